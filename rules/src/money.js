@@ -1,0 +1,44 @@
+// Amounts travel as rupees with at most two decimals, and are stored and computed as whole paise.
+import { withoutInvisibleMarks } from "./text.js";
+
+const LAKH = 100_000;
+const CRORE = 100 * LAKH;
+export const MAX_RUPEES = 1000 * CRORE;
+
+export const toPaise = (rupees) => Math.round(rupees * 100);
+export const toRupees = (paise) => paise / 100;
+export const hasAtMostTwoDecimals = (number) => Math.round(number * 100) / 100 === number;
+
+const groupIndian = (whole) => String(whole).replace(/(\d)(?=(\d\d)*\d{3}$)/g, "$1,");
+
+/** `₹2,36,000.00` */
+export const formatRupees = (rupees) => {
+  const paise = Math.abs(toPaise(rupees));
+  const fraction = String(paise % 100).padStart(2, "0");
+  return `${rupees < 0 ? "-" : ""}₹${groupIndian(Math.floor(paise / 100))}.${fraction}`;
+};
+
+/** `₹85.5 L` or `₹1.25 Cr`, for prices on cards. */
+export const formatRupeesShort = (rupees) => {
+  if (rupees < LAKH) return formatRupees(rupees).replace(/\.00$/, "");
+  const inUnitsOf = (unit) => Math.round(toPaise(rupees) / unit) / 100;
+  return inUnitsOf(LAKH) < 100 ? `₹${inUnitsOf(LAKH)} L` : `₹${inUnitsOf(CRORE)} Cr`;
+};
+
+// Commas must group thousands, the Indian or the Western way: "12,50" could mean 12.50.
+const TYPED_NUMBER = /^(\d+|\d{1,3}(,\d{3})+|\d{1,2}(,\d{2})+,\d{3})(\.\d*)?$/;
+
+/** Reads `1,250.5` or `85,00,000`. Gives NaN for anything unclear. */
+export const parseTypedNumber = (text) => {
+  const digits = withoutInvisibleMarks(text).replace(/\s/g, "");
+  return TYPED_NUMBER.test(digits) ? Number(digits.replace(/,/g, "")) : NaN;
+};
+
+/** Reads `₹85,00,000`, `Rs. 8500000/-` and the like. Gives NaN for anything unclear. */
+export const parseTypedAmount = (text) =>
+  parseTypedNumber(
+    withoutInvisibleMarks(text)
+      .trim()
+      .replace(/^(₹|rs\.?|inr)/i, "")
+      .replace(/(\/-|₹|inr)$/i, ""),
+  );

@@ -1,0 +1,54 @@
+// An instant is ISO 8601 text in UTC, so instants compare and sort as text. A date is
+// YYYY-MM-DD in India. India has no daylight saving, and some phones lack its zone data,
+// so the offset is fixed here and date-fns works in UTC.
+import { UTCDateMini } from "@date-fns/utc/date/mini";
+import { format } from "date-fns/format";
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+export const INDIA_OFFSET_MINUTES = 330;
+export const WEEKDAYS = [
+  "sunday",
+  "monday",
+  "tuesday",
+  "wednesday",
+  "thursday",
+  "friday",
+  "saturday",
+];
+
+const INDIA_OFFSET = INDIA_OFFSET_MINUTES * MINUTE;
+const epoch = (instant) => new Date(instant).getTime();
+
+export const toInstant = (value) => new Date(value).toISOString();
+export const shiftInstant = (instant, milliseconds) => toInstant(epoch(instant) + milliseconds);
+export const millisecondsBetween = (from, to) => epoch(to) - epoch(from);
+
+export const indiaDate = (instant) => shiftInstant(instant, INDIA_OFFSET).slice(0, 10);
+export const indiaClock = (instant) => shiftInstant(instant, INDIA_OFFSET).slice(11, 16);
+export const atIndiaTime = (date, clock) => shiftInstant(`${date}T${clock}:00Z`, -INDIA_OFFSET);
+
+export const shiftDate = (date, days) => shiftInstant(date, days * DAY).slice(0, 10);
+export const daysBetween = (fromDate, toDate) => millisecondsBetween(fromDate, toDate) / DAY;
+export const weekdayOf = (date) => WEEKDAYS[new Date(date).getUTCDay()];
+
+export const startOfIndiaDay = (date) => atIndiaTime(date, "00:00");
+/** The first instant that is no longer on this date. */
+export const endOfIndiaDay = (date) => startOfIndiaDay(shiftDate(date, 1));
+
+/** Takes a date-fns pattern; by default `31 Dec 2029`. */
+export const formatDate = (date, pattern = "d MMM yyyy") =>
+  format(new UTCDateMini(epoch(date)), pattern);
+/** `Sat 9 Jan` */
+export const formatDay = (date) => formatDate(date, "EEE d MMM");
+/** `11:00 am` from `11:00` */
+export const formatClock = (clock) => formatDate(`2000-01-01T${clock}:00Z`, "h:mm aaa");
+export const formatTime = (instant) => formatClock(indiaClock(instant));
+/** `Sat 9 Jan, 11:00 am` */
+export const formatMoment = (instant) => `${formatDay(indiaDate(instant))}, ${formatTime(instant)}`;
+
+const NEAR_DAYS = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
+export const formatNearDay = (date, now) =>
+  NEAR_DAYS[daysBetween(indiaDate(now), date)] ?? formatDay(date);
