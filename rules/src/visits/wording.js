@@ -1,0 +1,62 @@
+// A visit in plain words.
+import { formatPhone } from "../phone.js";
+import { countOf } from "../text.js";
+import { formatMoment } from "../time.js";
+import { isOpen } from "./actions.js";
+import { formatVisitCode } from "./code.js";
+
+export const partyOf = (attendees) => countOf(attendees, "person", "people");
+
+const WORDING = {
+  requested: ["Requested", "warning", "Waiting for the site desk to confirm."],
+  confirmed: ["Confirmed", "success", "The site desk is expecting you."],
+  unmarked: ["Outcome due", "warning", "The site desk has not yet recorded this visit."],
+  completed: ["Completed", "info", "The site desk checked the buyer in."],
+  cancelled: ["Cancelled", "neutral", "This visit was cancelled."],
+  lapsed: ["Not confirmed", "neutral", "The site desk did not confirm this visit in time."],
+  no_show: ["No-show", "danger", "The site desk recorded that the buyer did not come."],
+};
+
+const stateOf = (visit, now) => {
+  if (visit.status === "cancelled" && visit.lapsed) return "lapsed";
+  // A list kept offline can outlive the day of its visits.
+  if (visit.status === "requested" && !isOpen(visit, now)) return "lapsed";
+  if (visit.status === "confirmed" && !isOpen(visit, now)) return "unmarked";
+  return visit.status;
+};
+
+/** `{label, tone, sentence}` */
+export const describeStatus = (visit, now) => {
+  const [label, tone, sentence] = WORDING[stateOf(visit, now)];
+  return { label, tone, sentence };
+};
+
+const EVENTS = {
+  request: ({ scheduledAt }) => `Requested for ${formatMoment(scheduledAt)}`,
+  confirm: () => "Confirmed",
+  reject: () => "Declined",
+  reschedule: ({ scheduledAt }) => `Moved to ${formatMoment(scheduledAt)}`,
+  attendees: ({ attendees }) => `Party changed to ${partyOf(attendees)}`,
+  cancel: () => "Cancelled",
+  complete: ({ attendees }) => `Checked in, ${partyOf(attendees)}`,
+  "no-show": () => "Marked as a no-show",
+  undo: ({ status }) => `Undone: now ${WORDING[status][0].toLowerCase()}`,
+  "walk-in": ({ attendees }) => `Walked in, ${partyOf(attendees)}`,
+  lapse: () => "Lapsed",
+};
+
+/** One line of a visit's history. An event holds the visit's state after it. */
+export const describeEvent = (event) => EVENTS[event.action](event);
+
+/** What the buyer needs to know, for a message or a calendar entry. */
+export const detailsForBuyer = (visit) =>
+  [
+    `Site visit to ${visit.projectName}`,
+    `${formatMoment(visit.scheduledAt)} (India time), ${partyOf(visit.attendees)}`,
+    visit.status === "requested" && "Waiting for the site desk to confirm",
+    `Code for the gate: ${formatVisitCode(visit.code)}`,
+    visit.projectAddress && `Address: ${visit.projectAddress}`,
+    visit.deskPhone && `Site desk: ${formatPhone(visit.deskPhone)}`,
+  ]
+    .filter(Boolean)
+    .join("\n");
