@@ -1,0 +1,82 @@
+// The geometry of the crop screen. A frame is `{left, top, right, bottom}` in fractions of the
+// picture as it is shown, so it means the same on the preview and on the original. The
+// functions marked "worklet" also run on the phone's UI thread, while a finger is down.
+
+export const WHOLE_PICTURE = { left: 0, top: 0, right: 1, bottom: 1 };
+export const UNCROPPED = { frame: WHOLE_PICTURE, turns: 0 };
+
+const clamp = (value, least, most) => {
+  "worklet";
+  return Math.min(Math.max(value, least), most);
+};
+
+/**
+ * Drags the named edges by `by` ({x, y}). They stop at the picture's border and at `least`
+ * ({width, height}) from the opposite edge, or where they are if the frame is already smaller.
+ */
+export const resizeFrame = (frame, edges, by, least) => {
+  "worklet";
+  const { left, top, right, bottom } = frame;
+  const drag = (edge, shift, from, to) =>
+    edges.includes(edge) ? clamp(frame[edge] + shift, from, to) : frame[edge];
+  return {
+    left: drag("left", by.x, 0, Math.max(left, right - least.width)),
+    top: drag("top", by.y, 0, Math.max(top, bottom - least.height)),
+    right: drag("right", by.x, Math.min(right, left + least.width), 1),
+    bottom: drag("bottom", by.y, Math.min(bottom, top + least.height), 1),
+  };
+};
+
+export const moveFrame = (frame, by) => {
+  "worklet";
+  const x = clamp(by.x, -frame.left, 1 - frame.right);
+  const y = clamp(by.y, -frame.top, 1 - frame.bottom);
+  return {
+    left: frame.left + x,
+    top: frame.top + y,
+    right: Math.min(1, frame.right + x),
+    bottom: Math.min(1, frame.bottom + y),
+  };
+};
+
+const turnFrame = ({ left, top, right, bottom }) => ({
+  left: 1 - bottom,
+  top: left,
+  right: 1 - top,
+  bottom: right,
+});
+
+/** A quarter turn clockwise. The frame stays on the same part of the picture. */
+export const turnCrop = ({ frame, turns }) => ({ frame: turnFrame(frame), turns: (turns + 1) % 4 });
+
+export const turnedSize = ({ width, height }, turns) =>
+  turns % 2 === 0 ? { width, height } : { width: height, height: width };
+
+/** The largest size of these proportions that fits in the box. */
+export const fitWithin = (size, box) => {
+  const scale = Math.min(box.width / size.width, box.height / size.height);
+  return { width: size.width * scale, height: size.height * scale };
+};
+
+// Android throws on a crop that overflows: round the edges, clamp them, and only then subtract.
+const spanInPixels = (from, to, length) => {
+  const start = clamp(Math.round(from * length), 0, length - 1);
+  return [start, clamp(Math.round(to * length), start + 1, length) - start];
+};
+
+/** The pixels to cut from the picture before it is turned: whole, never empty, never outside. */
+export const cropInPixels = (crop, size) => {
+  if (crop.turns !== 0) return cropInPixels(turnCrop(crop), size);
+  const [originX, width] = spanInPixels(crop.frame.left, crop.frame.right, size.width);
+  const [originY, height] = spanInPixels(crop.frame.top, crop.frame.bottom, size.height);
+  return { originX, originY, width, height };
+};
+
+/** Whole pixels, in proportion, with the long side at most `longSide`. It never enlarges. */
+export const shrinkTo = ({ width, height }, longSide) => {
+  const scale = Math.min(1, longSide / Math.max(width, height));
+  return {
+    width: Math.max(1, Math.round(width * scale)),
+    height: Math.max(1, Math.round(height * scale)),
+  };
+};

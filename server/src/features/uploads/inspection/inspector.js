@@ -1,0 +1,63 @@
+// Files from outside are opened in a process of their own, one at a time, so that a heavy or
+// malformed one can neither slow the server's requests nor take its memory.
+import { fork } from "node:child_process";
+import { once } from "node:events";
+import { FILE_PROBLEMS } from "../../../../../rules/src/files.js";
+import { INSPECTION_LIMITS } from "./limits.js";
+
+let running = null;
+let idleTimer;
+let queue = Promise.resolve();
+
+const stop = (child) => {
+  if (running === child) running = null;
+  child.kill("SIGKILL");
+};
+
+const start = () => {
+  const child = fork(new URL("./process.js", import.meta.url), {
+    execArgv: ["--expose-gc", "--max-semi-space-size=4"],
+    stdio: ["ignore", "ignore", "inherit", "ipc"],
+  });
+  // The inspection under way, if any, hears of these too and reports them.
+  child.on("error", () => stop(child)).on("exit", () => stop(child));
+  child.unref();
+  child.channel.unref();
+  return child;
+};
+
+const inspectNow = async (job) => {
+  clearTimeout(idleTimer);
+  const child = (running ??= start());
+  const finished = new AbortController();
+  const { signal } = finished;
+  const overdue = setTimeout(() => stop(child), INSPECTION_LIMITS.waitMilliseconds);
+  try {
+    child.send(job);
+    const { result, failure, spent } = await Promise.race([
+      once(child, "message", { signal }).then(([message]) => message),
+      once(child, "exit", { signal }).then(([code, killedBy]) =>
+        killedBy
+          ? { result: { problem: FILE_PROBLEMS.tooHeavy } }
+          : { failure: { message: `The file inspector exited with code ${code}.` } },
+      ),
+    ]);
+    if (spent) stop(child);
+    if (failure) throw Object.assign(new Error(failure.message), failure);
+    return result;
+  } finally {
+    finished.abort();
+    clearTimeout(overdue);
+    idleTimer = setTimeout(() => stop(child), INSPECTION_LIMITS.idleMilliseconds).unref();
+  }
+};
+
+/**
+ * Opens the file at `path`, and replaces a picture with its cleaned copy. Gives
+ * `{kind, bytes, pages, text}`, or `{problem}` with a message for the sender.
+ */
+export const inspectFile = (path, limits = INSPECTION_LIMITS) => {
+  const inspection = queue.then(() => inspectNow({ path, limits }));
+  queue = Promise.allSettled([inspection]).then(() => undefined);
+  return inspection;
+};

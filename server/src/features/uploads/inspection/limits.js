@@ -1,0 +1,11 @@
+const MIB = 1024 * 1024;
+
+export const INSPECTION_LIMITS = {
+  // Processor time, not the clock's, so that a busy server refuses no sound file.
+  processorMilliseconds: 10_000,
+  memoryBytes: 512 * MIB,
+  waitMilliseconds: 60_000,
+  // A process that is idle, or that a large file has swollen, gives its memory back.
+  idleMilliseconds: 15_000,
+  restingMemoryBytes: 220 * MIB,
+};
