@@ -1,0 +1,54 @@
+import { Pressable, ScrollView, View } from "react-native";
+import { GUTTER } from "../../constants/theme";
+import { Text } from "./Text";
+
+export const Chip = ({ label, selected = false, onPress, role = "radio", disabled }) => (
+  <Pressable
+    role={role}
+    aria-checked={role === "button" ? undefined : selected}
+    aria-label={label}
+    disabled={disabled}
+    onPress={() => onPress()}
+    className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-70"
+  >
+    <View
+      className={`rounded-full border px-4 py-2 ${selected ? "border-brand bg-brand" : "border-outline bg-white"}`}
+    >
+      <Text variant="label" tone={selected ? "white" : disabled ? "muted" : "ink"}>
+        {label}
+      </Text>
+    </View>
+  </Pressable>
+);
+
+/** One choice among a few: a row that scrolls sideways as a filter, or `wrap` in a form. */
+export const Chips = ({ label, options, value, onChange, wrap = false }) => {
+  const group = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={`flex-row gap-x-2 ${wrap ? "flex-wrap" : ""}`}
+    >
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.count ? `${option.label} · ${option.count}` : option.label}
+          selected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+  if (wrap) return group;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -GUTTER, flexGrow: 0, flexShrink: 0 }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER }}
+    >
+      {group}
+    </ScrollView>
+  );
+};

@@ -1,0 +1,81 @@
+import { useState } from "react";
+import { useController } from "react-hook-form";
+import { View } from "react-native";
+import { BareInput } from "./BareInput";
+import { FieldFrame, OUTLINED, outlineStyle } from "./FieldFrame";
+import { Text } from "./Text";
+
+const KINDS = {
+  name: { autoCapitalize: "words", autoCorrect: false },
+  phone: { inputMode: "tel", autoCorrect: false },
+  email: { inputMode: "email", autoCapitalize: "none", autoCorrect: false },
+  url: { inputMode: "url", autoCapitalize: "none", autoCorrect: false },
+  code: { autoCapitalize: "characters", autoCorrect: false, spellCheck: false },
+  digits: { inputMode: "numeric" },
+  decimal: { inputMode: "decimal" },
+  amount: { inputMode: "decimal" },
+};
+
+export const Field = ({
+  label,
+  optional,
+  hint,
+  error,
+  kind,
+  prefix = kind === "amount" ? "₹" : null,
+  right,
+  className,
+  onFocus,
+  onBlur,
+  style,
+  ...input
+}) => {
+  const [focused, setFocused] = useState(false);
+  const following = (handler, isFocused) => (event) => {
+    setFocused(isFocused);
+    handler?.(event);
+  };
+  return (
+    <FieldFrame {...{ label, optional, hint, error, className }}>
+      <View
+        className={OUTLINED}
+        style={outlineStyle({ error, focused, disabled: input.editable === false })}
+      >
+        {prefix ? <Text tone="muted">{prefix}</Text> : null}
+        <BareInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          onFocus={following(onFocus, true)}
+          onBlur={following(onBlur, false)}
+          style={[
+            { paddingVertical: 14 },
+            input.multiline && { minHeight: 104, textAlignVertical: "top" },
+            style,
+          ]}
+          {...KINDS[kind]}
+          {...input}
+        />
+        {right}
+      </View>
+    </FieldFrame>
+  );
+};
+
+/** A Field bound to one value of a form from useAppForm. */
+export const FormField = ({ form, name, onChangeText, ...props }) => {
+  const { field, fieldState } = useController({ control: form.control, name });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <Field
+      ref={ref}
+      value={String(value ?? "")}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+};

@@ -1,0 +1,96 @@
+import { FlashList } from "@shopify/flash-list";
+import { useContext, useMemo } from "react";
+import { View } from "react-native";
+import { GUTTER } from "../../constants/theme";
+import { ScrollContext } from "../../contexts/screen";
+import { useRefresh } from "../../hooks/useRefresh";
+import { Button } from "./Button";
+import { EmptyState, ErrorState } from "./EmptyState";
+import { SkeletonList } from "./Skeleton";
+import { Text } from "./Text";
+
+// Otherwise a row added at the top would stay out of sight.
+const FOLLOW_THE_TOP = { disabled: true };
+
+const withHeadings = (items, headingOf) =>
+  items.flatMap((item, index) => {
+    const heading = headingOf?.(item);
+    const startsSection = heading && (index === 0 || heading !== headingOf(items[index - 1]));
+    return startsSection
+      ? [
+          { heading, item },
+          { item, index },
+        ]
+      : [{ item, index }];
+  });
+
+const Nothing = ({ query, empty, cards }) => {
+  if (query.data !== undefined) return <EmptyState {...empty} />;
+  if (!query.error) return <SkeletonList cards={cards} />;
+  return <ErrorState error={query.error} onRetry={query.refetch} retrying={query.isFetching} />;
+};
+
+const NextPage = ({ query, cards }) => {
+  if (query.isFetchingNextPage) return <SkeletonList cards={cards} count={1} />;
+  if (!query.hasNextPage) return null;
+  const title = query.isFetchNextPageError ? "More didn't load. Try again" : "Show more";
+  return <Button small variant="ghost" title={title} onPress={query.fetchNextPage} />;
+};
+
+/** A query from usePagedResource, with all its states. It fills a Screen with `scroll={false}`. */
+export const PagedList = ({
+  query,
+  items = query.items,
+  renderItem,
+  keyOf = (item) => item.id,
+  headingOf,
+  empty,
+  header,
+  cards = false,
+  ...props
+}) => {
+  const { onScroll, underlap, bottomSpace } = useContext(ScrollContext);
+  const refresh = useRefresh(query.refetch);
+  const rows = useMemo(() => withHeadings(items, headingOf), [items, headingOf]);
+
+  const renderRow = ({ item: { heading, item, index } }) =>
+    heading ? (
+      <Text variant="label" tone="muted" role="heading" aria-level={2} className="pb-2 pt-3">
+        {heading}
+      </Text>
+    ) : (
+      <View className={cards ? "pb-3" : ""}>{renderItem(item, index)}</View>
+    );
+
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+      query.fetchNextPage();
+    }
+  };
+
+  return (
+    <View className="flex-1" style={{ marginBottom: -underlap }}>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={({ heading, item }) => `${heading ? "heading-" : ""}${keyOf(item)}`}
+        getItemType={({ heading }) => (heading ? "heading" : "item")}
+        ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
+        ListEmptyComponent={<Nothing query={query} empty={empty} cards={cards} />}
+        ListFooterComponent={<NextPage query={query} cards={cards} />}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        onScroll={onScroll}
+        maintainVisibleContentPosition={FOLLOW_THE_TOP}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingHorizontal: GUTTER,
+          paddingTop: 10,
+          paddingBottom: underlap + bottomSpace,
+        }}
+        {...refresh}
+        {...props}
+      />
+    </View>
+  );
+};

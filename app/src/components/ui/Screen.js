@@ -1,0 +1,116 @@
+import { useContext, useMemo, useState } from "react";
+import { Animated, RefreshControl, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLUMN_WIDTHS, GUTTER } from "../../constants/theme";
+import { PlaceContext, ScrollContext } from "../../contexts/screen";
+import { useRefresh } from "../../hooks/useRefresh";
+import { Bell } from "./Bell";
+import { Header } from "./Header";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
+import { StatusStrips } from "./StatusStrips";
+
+const FLOATING_SPACE = 72;
+
+/** The frame of every screen. A tab gets a large title and the bell, any other screen Back. */
+export const Screen = (props) => {
+  const { isTab, tabBarHeight, goBack } = useContext(PlaceContext);
+  const {
+    title,
+    subtitle,
+    onBack = goBack,
+    large = !onBack,
+    bell = isTab,
+    right,
+    toolbar,
+    footer,
+    floating,
+    scroll = true,
+    scrollRef,
+    onRefresh,
+    width = "usual",
+    children,
+  } = props;
+  const insets = useSafeAreaInsets();
+  const refresh = useRefresh(onRefresh);
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  // Content scrolls on under the tab bar or the home bar, unless a footer is in the way.
+  const bottomBar = tabBarHeight || insets.bottom;
+  const underlap = footer ? 0 : bottomBar;
+  const bottomSpace = GUTTER + (floating ? FLOATING_SPACE : 0);
+  const scrolling = useMemo(
+    () => ({
+      underlap,
+      bottomSpace,
+      onScroll: (event) => scrolled.setValue(event.nativeEvent.contentOffset.y),
+    }),
+    [underlap, bottomSpace, scrolled],
+  );
+  const column = { width: "100%", maxWidth: COLUMN_WIDTHS[width], alignSelf: "center" };
+
+  return (
+    <View role="main" className="flex-1 bg-white" style={{ paddingTop: insets.top }}>
+      <StatusStrips />
+      <View style={column}>
+        {title !== undefined && (
+          <Header
+            {...{ title, subtitle, large, onBack, scrolled }}
+            right={
+              <>
+                {right}
+                {bell && <Bell />}
+              </>
+            }
+          />
+        )}
+        {toolbar ? <View className="gap-2 px-5 pb-2 pt-1">{toolbar}</View> : null}
+      </View>
+
+      <ScrollContext value={scrolling}>
+        {scroll ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={(footer ? footerHeight : 0) + 40}
+            keyboardShouldPersistTaps="handled"
+            onScroll={scrolling.onScroll}
+            scrollEventThrottle={16}
+            refreshControl={onRefresh ? <RefreshControl {...refresh} /> : undefined}
+            style={{ flex: 1 }}
+            contentContainerStyle={{ flexGrow: 1, paddingBottom: underlap + bottomSpace }}
+          >
+            <View className="grow gap-4 px-5 pt-2.5" style={column}>
+              {children}
+            </View>
+          </KeyboardAwareScrollView>
+        ) : (
+          <View className="flex-1" style={[column, { paddingBottom: underlap }]}>
+            {children}
+          </View>
+        )}
+      </ScrollContext>
+
+      {floating ? (
+        <View className="items-end" style={[column, { pointerEvents: "box-none" }]}>
+          <View className="absolute right-5" style={{ bottom: underlap + 16 }}>
+            {floating}
+          </View>
+        </View>
+      ) : null}
+
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomBar }}>
+          <View
+            className="border-t border-line bg-white"
+            style={{ paddingBottom: bottomBar }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomBar)}
+          >
+            <View className="gap-2.5 px-5 py-3" style={column}>
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+};

@@ -1,0 +1,8 @@
+export { useAction } from "./useAction";
+export { useAppForm } from "./useAppForm";
+export { useConfig, useMe } from "./useMe";
+export { useNow } from "./useNow";
+export { useOnline } from "./useOnline";
+export { cachedRow, resourceQuery, usePagedResource, useResource } from "./useResource";
+export { useSignOut } from "./useSignOut";
+export { useWide } from "./useWide";

@@ -1,0 +1,40 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef, useState } from "react";
+import { useForm } from "react-hook-form";
+import { messageOf } from "../utils/messageOf";
+
+/**
+ * react-hook-form with a zod schema. `submit()` checks the values and hands the parsed ones to
+ * `onSubmit`. If that rejects, the server's field messages land on the fields, and anything else
+ * becomes `failure`, for a FormError to show.
+ */
+export const useAppForm = ({ schema, onSubmit, ...options }) => {
+  const form = useForm({ resolver: zodResolver(schema), ...options });
+  const [failure, setFailure] = useState(null);
+  const saving = useRef(false);
+
+  const showFailure = (error) => {
+    const messages = Object.entries(error.fields ?? {});
+    const placed = messages.filter(([name]) => form.getValues(name) !== undefined);
+    placed.forEach(([name, message], index) =>
+      form.setError(name, { type: "server", message }, { shouldFocus: index === 0 }),
+    );
+    if (placed.length === 0 || placed.length < messages.length) setFailure(messageOf(error));
+  };
+
+  const submit = async () => {
+    if (saving.current) return;
+    saving.current = true;
+    setFailure(null);
+    await form.handleSubmit(onSubmit)().catch(showFailure);
+    saving.current = false;
+  };
+
+  return {
+    ...form,
+    submit,
+    submitting: form.formState.isSubmitting,
+    failure,
+    isSaving: () => saving.current,
+  };
+};

@@ -1,0 +1,6 @@
+import { onlineManager } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+
+/** False with no network, and while the server does not answer. */
+export const useOnline = () =>
+  useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());

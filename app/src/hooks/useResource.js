@@ -1,0 +1,66 @@
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useContext, useMemo } from "react";
+import { SECOND } from "#rules/time";
+import { FocusContext } from "../contexts/screen";
+import { api } from "../services/api";
+import { queryClient } from "../services/queryCache";
+
+const POLL_EVERY = 30 * SECOND;
+// Refreshing a list refetches each of its pages in turn.
+const MOST_PAGES_POLLED = 3;
+
+const withoutBlanks = (params) =>
+  Object.fromEntries(
+    Object.entries(params ?? {}).filter(([, value]) => value != null && value !== ""),
+  );
+
+const get = async (path, params, signal) => (await api.get(path, { params, signal })).data;
+
+const useSharedOptions = (path, { persist = true, keepPrevious = false, ...options }) => ({
+  subscribed: useContext(FocusContext),
+  meta: { persist },
+  ...(keepPrevious && { placeholderData: keepPreviousData }),
+  ...options,
+  enabled: Boolean(path) && (options.enabled ?? true),
+});
+
+/** For `queryClient.prefetchQuery`, `fetchQuery` and `setQueryData`. */
+export const resourceQuery = (path, params) => ({
+  queryKey: [path, withoutBlanks(params)],
+  queryFn: ({ queryKey, signal }) => get(path, queryKey[1], signal),
+});
+
+/** One GET, kept fresh while its screen is in front. A null path waits. */
+export const useResource = (path, params, options = {}) =>
+  useQuery({
+    ...resourceQuery(path, params),
+    refetchInterval: POLL_EVERY,
+    ...useSharedOptions(path, options),
+  });
+
+/** A list of `{items, nextCursor}` pages. Adds `items`, and `firstPage` for its totals. */
+export const usePagedResource = (path, params, options = {}) => {
+  const filters = withoutBlanks(params);
+  const query = useInfiniteQuery({
+    queryKey: [path, filters, "pages"],
+    queryFn: ({ pageParam, signal }) => get(path, { ...filters, cursor: pageParam }, signal),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    refetchInterval: ({ state }) =>
+      (state.data?.pages.length ?? 0) <= MOST_PAGES_POLLED && POLL_EVERY,
+    ...useSharedOptions(path, { persist: !filters.search, ...options }),
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  return { ...query, items, firstPage: pages?.[0] };
+};
+
+/** A record as the newest cached list at `listPath` has it, to show while its detail loads. */
+export const cachedRow = (listPath, id) =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: [listPath] })
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap(({ state: { data } }) => data?.pages ?? data ?? [])
+    .flatMap((page) => page.items ?? [])
+    .find((row) => row.id === id);

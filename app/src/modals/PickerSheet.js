@@ -1,0 +1,102 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { foldForSearch } from "#rules/text";
+import { Button } from "../components/ui/Button";
+import { EmptyState } from "../components/ui/EmptyState";
+import { Icon } from "../components/ui/Icon";
+import { QueryState } from "../components/ui/QueryState";
+import { Row } from "../components/ui/Row";
+import { SearchBox } from "../components/ui/SearchBox";
+import { SkeletonList } from "../components/ui/Skeleton";
+import { usePagedResource } from "../hooks/useResource";
+import { Sheet } from "./Sheet";
+
+const FEW_OPTIONS = 8;
+const NONE = { value: null, label: "None" };
+const NO_MATCH = { icon: "search", title: "Nothing matches", message: "Try fewer letters." };
+const byName = (item) => ({ value: item.id, label: item.name });
+
+const Options = ({ options, search, value, clearable, empty, onPick }) => {
+  if (options.length === 0) {
+    return <EmptyState {...(search ? NO_MATCH : (empty ?? { title: "Nothing to choose yet" }))} />;
+  }
+  return (
+    <View role="radiogroup" aria-label="Choices">
+      {(clearable && value ? [NONE, ...options] : options).map((option) => (
+        <Row
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          disabled={option.disabled}
+          tone={option.disabled ? "muted" : undefined}
+          title={option.label}
+          subtitle={option.description}
+          chevron={false}
+          right={option.value === value && <Icon name="check" tone="success" />}
+          onPress={() => onPick(option)}
+        />
+      ))}
+    </View>
+  );
+};
+
+const ServerOptions = ({ source: { path, params, toOption = byName }, search, ...props }) => {
+  const query = usePagedResource(path, { ...params, search }, { keepPrevious: true });
+  const options = query.items.map((item) => ({ item, ...toOption(item) }));
+  return (
+    <QueryState query={query} skeleton={<SkeletonList count={4} />}>
+      {() => (
+        <>
+          <Options options={options} search={search} {...props} />
+          {query.hasNextPage && (
+            <Button
+              small
+              variant="ghost"
+              title="Show more"
+              loading={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          )}
+        </>
+      )}
+    </QueryState>
+  );
+};
+
+const Choices = ({ options, source, searchable, searchLabel = "Search", ...props }) => {
+  const [search, setSearch] = useState("");
+  const matches = ({ label, description = "" }) =>
+    foldForSearch(`${label} ${description}`).includes(foldForSearch(search));
+  return (
+    <>
+      {searchable && <SearchBox label={searchLabel} onSearch={setSearch} />}
+      {source ? (
+        <ServerOptions source={source} search={search} {...props} />
+      ) : (
+        <Options options={options.filter(matches)} search={search} {...props} />
+      )}
+    </>
+  );
+};
+
+/** One choice from `options`, or from a `source`: a paged list on the server that takes `search`. */
+export const PickerSheet = ({
+  open,
+  onClose,
+  title,
+  onPick,
+  options = [],
+  source,
+  searchable = Boolean(source) || options.length > FEW_OPTIONS,
+  ...props
+}) => (
+  <Sheet open={open} onClose={onClose} title={title} tall={searchable}>
+    <Choices
+      {...{ options, source, searchable, ...props }}
+      onPick={(option) => {
+        onClose();
+        onPick(option);
+      }}
+    />
+  </Sheet>
+);

@@ -1,0 +1,108 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useContext, useEffect, useEffectEvent, useRef, useState } from "react";
+import { Platform, View, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "../components/ui/IconButton";
+import { Text } from "../components/ui/Text";
+import { COLUMN_WIDTHS, colors } from "../constants/theme";
+import { FocusContext, InSheetContext } from "../contexts/screen";
+import { SheetLayer } from "./SheetLayer";
+
+const SLIDE = { duration: 220 };
+
+const Backdrop = (props) => (
+  <BottomSheetBackdrop
+    {...props}
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.4}
+    accessible={false}
+    accessibilityRole="none"
+    accessibilityLabel={null}
+  />
+);
+
+const Handle = () => (
+  <View className="items-center pb-1 pt-2.5">
+    <View className="h-1 w-10 rounded-full bg-outline" />
+  </View>
+);
+
+const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
+  const sheet = useRef(null);
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const close = () => sheet.current?.close();
+  const finish = useEffectEvent(onGone);
+
+  useEffect(() => {
+    if (!leaving) return;
+    sheet.current?.close();
+    // The sheet ignores a close that comes before it has been measured.
+    const timer = setTimeout(finish, SLIDE.duration);
+    return () => {
+      clearTimeout(timer);
+    };
+  }, [leaving]);
+
+  return (
+    <SheetLayer title={title} onRequestClose={close}>
+      <BottomSheet
+        ref={sheet}
+        onClose={onGone}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        enablePanDownToClose
+        // With a mouse, dragging the content selects text.
+        enableContentPanningGesture={Platform.OS !== "web"}
+        enableDynamicSizing={!tall}
+        snapPoints={tall ? ["90%"] : undefined}
+        topInset={insets.top + 24}
+        keyboardBlurBehavior="restore"
+        animationConfigs={SLIDE}
+        backdropComponent={Backdrop}
+        handleComponent={Handle}
+        backgroundComponent={null}
+        style={{
+          marginHorizontal: Math.max(0, (window.width - COLUMN_WIDTHS.sheet) / 2),
+          backgroundColor: colors.white,
+          borderTopLeftRadius: 25,
+          borderTopRightRadius: 25,
+        }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+            <View className="-mr-2.5 flex-row items-start gap-2">
+              <View className="flex-1 gap-1 pt-2">
+                <Text variant="heading" role="heading" aria-level={2}>
+                  {title}
+                </Text>
+                {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+              </View>
+              <IconButton plain icon="x" tone="neutral" label="Close" onPress={close} />
+            </View>
+            <InSheetContext value>{children}</InSheetContext>
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </SheetLayer>
+  );
+};
+
+/** A bottom sheet. Its children exist only while it shows, so their state starts fresh. */
+export const Sheet = (props) => {
+  const { open, onClose, onClosed } = props;
+  const wanted = useContext(FocusContext) && open;
+  // While it slides away it keeps what it last showed, though the caller has moved on.
+  const [shown, setShown] = useState(null);
+  if (wanted && shown !== props) setShown(props);
+  if (!shown) return null;
+
+  const handleGone = () => {
+    setShown(null);
+    if (open) onClose();
+    onClosed?.();
+  };
+  return <OpenSheet {...shown} leaving={!wanted} onGone={handleGone} />;
+};

@@ -1,0 +1,60 @@
+import { useIsRestoring, useQuery } from "@tanstack/react-query";
+import { Suspense, lazy, useEffect, useMemo } from "react";
+import { useSelector } from "react-redux";
+import { standingOf } from "#rules/standing";
+import { MINUTE, SECOND } from "#rules/time";
+import { AT_WORK, EVERYONE } from "../constants/standings";
+import { MeContext } from "../hooks/useMe";
+import { useOnline } from "../hooks/useOnline";
+import { selectSession } from "../redux/slices/session";
+import { LockedOutScreen, NoServerScreen, StartingScreen } from "../screens/sign-in/GateScreens";
+import SignInScreen from "../screens/sign-in/SignInScreen";
+import { SERVER_ADDRESS_PROBLEM } from "../services/serverAddress";
+import { meQuery } from "../services/session";
+import { loadSignedInApp } from "./loadSignedInApp";
+
+const SignedInApp = lazy(loadSignedInApp);
+
+const describe = (data) => {
+  const standing = standingOf(data.member, data.partner);
+  return {
+    ...data,
+    standing,
+    isStaff: standing === "staff",
+    isOwner: data.member.role === "owner",
+  };
+};
+
+const AccountGate = ({ lockout }) => {
+  const online = useOnline();
+  const query = useQuery({
+    ...meQuery,
+    // Whoever waits, for approval or for the server, moves on without touching anything.
+    refetchInterval: ({ state: { data } }) =>
+      online && !lockout && data && AT_WORK.includes(describe(data).standing) ? MINUTE : 4 * SECOND,
+  });
+  const me = useMemo(() => query.data && describe(query.data), [query.data]);
+
+  useEffect(() => {
+    loadSignedInApp();
+  }, []);
+
+  if (lockout || (me && !EVERYONE.includes(me.standing)))
+    return <LockedOutScreen lockout={lockout} />;
+  if (!me) return <StartingScreen query={query} />;
+  return (
+    <MeContext value={me}>
+      <Suspense fallback={<StartingScreen />}>
+        <SignedInApp key={`${me.member.id} ${me.standing}`} />
+      </Suspense>
+    </MeContext>
+  );
+};
+
+export const SessionGate = () => {
+  const { signedIn, lockout } = useSelector(selectSession);
+  const restoring = useIsRestoring();
+  if (SERVER_ADDRESS_PROBLEM) return <NoServerScreen problem={SERVER_ADDRESS_PROBLEM} />;
+  if (restoring) return <StartingScreen />;
+  return signedIn ? <AccountGate lockout={lockout} /> : <SignInScreen />;
+};

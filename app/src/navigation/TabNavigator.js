@@ -1,0 +1,66 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { BlurView } from "expo-blur";
+import { Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "../components/ui/Icon";
+import { colors } from "../constants/theme";
+import { useMe } from "../hooks/useMe";
+import { useWide } from "../hooks/useWide";
+import { ScreenPlace } from "./ScreenPlace";
+import { tabsFor } from "./tabs";
+
+const Tab = createBottomTabNavigator();
+
+// Blur is costly on Android.
+const Frosted = () =>
+  Platform.OS === "android" ? (
+    <View className="flex-1 bg-white opacity-95" />
+  ) : (
+    <BlurView tint="light" intensity={100} style={StyleSheet.absoluteFill} />
+  );
+
+const SIDE_RAIL = {
+  tabBarPosition: "left",
+  tabBarActiveTintColor: colors.brand.DEFAULT,
+  tabBarActiveBackgroundColor: colors.brand.tint,
+  tabBarStyle: { minWidth: 208, width: 208, paddingTop: 24 },
+  tabBarItemStyle: { marginBottom: 4 },
+  tabBarLabelStyle: { fontSize: 15, fontWeight: "600" },
+};
+
+const bottomBar = (insets) => ({
+  tabBarActiveTintColor: colors.ink,
+  tabBarBackground: Frosted,
+  tabBarLabelPosition: "below-icon",
+  tabBarStyle: { position: "absolute", height: 60 + insets.bottom, paddingTop: 3 },
+  tabBarLabelStyle: { fontSize: 11, lineHeight: 15, fontWeight: "600" },
+});
+
+export const TabNavigator = () => {
+  const me = useMe();
+  const insets = useSafeAreaInsets();
+  const wide = useWide();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      screenLayout={({ children }) => <ScreenPlace isTab>{children}</ScreenPlace>}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        ...(wide ? SIDE_RAIL : bottomBar(insets)),
+      }}
+    >
+      {tabsFor(me).map(({ name, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+};

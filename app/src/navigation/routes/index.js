@@ -1,0 +1,28 @@
+import desk from "./desk";
+import earnings from "./earnings";
+import files from "./files";
+import home from "./home";
+import leads from "./leads";
+import onboarding from "./onboarding";
+import projects from "./projects";
+import visits from "./visits";
+
+// The order of the areas is the order of the Review sections.
+const AREAS = [desk, onboarding, earnings, projects, visits, leads, files, home];
+
+const openTo = (kind) => (me) =>
+  AREAS.flatMap((area) => area[kind] ?? []).filter(
+    ({ standings, when }) => (standings?.includes(me.standing) ?? true) && (when?.(me) ?? true),
+  );
+
+/** `{name, path, component, standings, when?, options?}`. With no tabs, the first is the start. */
+export const screensFor = openTo("screens");
+
+/** `{name, component}`. tabs.js says who gets which. */
+export const tabScreensFor = openTo("tabs");
+
+/** `{key, label, component}` */
+export const reviewSectionsFor = openTo("reviewSections");
+
+/** `{key, component, standings}`: mounted once, draws nothing, and works behind every screen. */
+export const workersFor = openTo("workers");

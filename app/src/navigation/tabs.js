@@ -1,0 +1,23 @@
+import { AT_WORK, PARTNERS, STAFF } from "../constants/standings";
+import ReviewScreen from "../screens/review/ReviewScreen";
+import { tabScreensFor } from "./routes";
+
+const TABS = [
+  { name: "Home", path: "", icon: "home", standings: AT_WORK },
+  {
+    name: "Review",
+    path: "review",
+    icon: "check-square",
+    standings: STAFF,
+    component: ReviewScreen,
+  },
+  { name: "Leads", path: "leads", icon: "users", standings: PARTNERS },
+  { name: "Projects", path: "projects", icon: "grid", standings: AT_WORK },
+  { name: "Earnings", path: "earnings", icon: "trending-up", standings: PARTNERS },
+  { name: "Profile", path: "profile", icon: "user", standings: AT_WORK },
+];
+
+export const tabsFor = (me) =>
+  TABS.filter(({ standings }) => standings.includes(me.standing))
+    .map((tab) => ({ ...tab, ...tabScreensFor(me).find(({ name }) => name === tab.name) }))
+    .filter(({ component }) => component);

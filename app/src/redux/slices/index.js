@@ -1,0 +1,7 @@
+import { sessionSlice } from "./session";
+
+/** Every slice is kept on the phone between starts. */
+export const slices = [
+  // The session comes first.
+  sessionSlice,
+];

@@ -1,0 +1,16 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { combineSlices, configureStore } from "@reduxjs/toolkit";
+import { PERSIST, REHYDRATE, persistReducer, persistStore } from "redux-persist";
+import { slices } from "./slices";
+
+export const store = configureStore({
+  // With a timeout, a slow start would overwrite what is stored with an empty state.
+  reducer: persistReducer(
+    { key: "client", storage: AsyncStorage, timeout: 0 },
+    combineSlices(...slices),
+  ),
+  middleware: (defaults) =>
+    defaults({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+});
+
+export const persistor = persistStore(store);

@@ -1,0 +1,28 @@
+import { Chips, Screen } from "../../components/ui";
+import { useMe } from "../../hooks";
+import { reviewSectionsFor } from "../../navigation/routes";
+
+const ReviewScreen = ({ navigation, route }) => {
+  const sections = reviewSectionsFor(useMe());
+  const section = sections.find(({ key }) => key === route.params?.section) ?? sections[0];
+
+  return (
+    <Screen
+      title="Review"
+      width="wide"
+      scroll={false}
+      toolbar={
+        <Chips
+          label="Queue"
+          options={sections.map(({ key, label }) => ({ value: key, label }))}
+          value={section?.key}
+          onChange={(key) => navigation.replaceParams({ section: key })}
+        />
+      }
+    >
+      {section && <section.component key={section.key} navigation={navigation} route={route} />}
+    </Screen>
+  );
+};
+
+export default ReviewScreen;

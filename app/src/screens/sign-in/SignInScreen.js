@@ -1,0 +1,28 @@
+import { useState } from "react";
+import { useSignIn } from "../../hooks/useSignIn";
+import { CodeStep } from "./CodeStep";
+import { PhoneStep } from "./PhoneStep";
+
+const SignInScreen = () => {
+  const { sent, requestCode, verify } = useSignIn();
+  const [changingNumber, setChangingNumber] = useState(false);
+
+  const continueWith = async (values) => {
+    // The code that was just sent to this number still works.
+    if (values.phone !== sent?.phone) await requestCode(values);
+    setChangingNumber(false);
+  };
+
+  return sent && !changingNumber ? (
+    <CodeStep
+      sent={sent}
+      onVerify={verify}
+      onResend={() => requestCode(sent)}
+      onBack={() => setChangingNumber(true)}
+    />
+  ) : (
+    <PhoneStep lastPhone={sent?.phone} onContinue={continueWith} />
+  );
+};
+
+export default SignInScreen;
