@@ -1,0 +1,74 @@
+import * as z from "zod";
+import {
+  TEXT_LIMITS,
+  amount,
+  anyPhone,
+  choice,
+  email,
+  listQuery,
+  optional,
+  reason,
+  reference,
+  search,
+  text,
+} from "./fields.js";
+
+export const LEAD_STATUS_LABELS = {
+  new: "New",
+  contacted: "Contacted",
+  visit_scheduled: "Visit scheduled",
+  visited: "Visited",
+  negotiation: "Negotiation",
+  booked: "Booked",
+  lost: "Lost",
+};
+export const LEAD_STATUSES = Object.keys(LEAD_STATUS_LABELS);
+export const REOPENED_STATUS = "contacted";
+
+export const isOpenLead = (status) => status !== "booked" && status !== "lost";
+export const OPEN_LEAD_STATUSES = LEAD_STATUSES.filter(isOpenLead);
+
+export const isForward = (from, to) =>
+  isOpenLead(from) && to !== "lost" && LEAD_STATUSES.indexOf(to) > LEAD_STATUSES.indexOf(from);
+
+/** Why a partner may not set this status by hand, or null. */
+export const statusChangeProblem = (from, to) => {
+  if (to === "booked") {
+    return { code: "needs_booking", message: "Use Mark booked, which records the unit and value." };
+  }
+  if (!isOpenLead(from)) {
+    const message =
+      from === "lost" ? "This lead is lost. Reopen it first." : "This lead is already booked.";
+    return { code: "lead_closed", message };
+  }
+  if (to === "lost" || isForward(from, to)) return null;
+  return {
+    code: "not_forward",
+    message: `A lead only moves forward, and this one is at ${LEAD_STATUS_LABELS[from]}.`,
+  };
+};
+
+export const nextLeadStatuses = (from) =>
+  LEAD_STATUSES.filter((to) => !statusChangeProblem(from, to));
+
+export const leadSchema = z.object({
+  name: text("the buyer's name"),
+  phone: anyPhone,
+  email: optional(email),
+  projectId: optional(reference("a project")),
+  budget: optional(amount("the budget")),
+  notes: optional(text("a note", TEXT_LIMITS.note)),
+});
+
+export const leadStatusSchema = z
+  .object({ status: choice(LEAD_STATUSES, "a status"), lostReason: optional(reason) })
+  .refine(({ status, lostReason }) => status !== "lost" || lostReason, {
+    path: ["lostReason"],
+    error: "Say why the lead was lost.",
+  });
+
+export const leadListQuery = listQuery({
+  search,
+  status: optional(choice(["open", ...LEAD_STATUSES], "a status")),
+  memberId: optional(reference("a member")),
+});

@@ -1,0 +1,73 @@
+// Which records each caller may see. A record outside that reach does not exist for them.
+import { sql } from "kysely";
+import { notFound } from "../refusals.js";
+
+const everything = () => sql`1 = 1`;
+const nothing = () => sql`1 = 0`;
+const ofFirm = (column) => (caller) => sql`${sql.ref(column)} = ${caller.partnerId}`;
+const ofSelf = (column) => (caller) => sql`${sql.ref(column)} = ${caller.id}`;
+
+const published = (what) => ({ what, staff: everything, owner: everything, member: everything });
+
+/** An owner sees the firm's, and a member their own. */
+const worked = (what, table, memberColumn = "memberId") => ({
+  what,
+  staff: everything,
+  owner: ofFirm(`${table}.partnerId`),
+  member: ofSelf(`${table}.${memberColumn}`),
+});
+
+const ownersOnly = (what, table) => ({
+  what,
+  staff: everything,
+  owner: ofFirm(`${table}.partnerId`),
+});
+
+// By table, then by role. A role that is left out sees nothing.
+const REACH = {
+  partners: {
+    what: "firm",
+    staff: everything,
+    owner: ofFirm("partners.id"),
+    member: ofFirm("partners.id"),
+  },
+  submissions: ownersOnly("submission", "submissions"),
+  members: worked("member", "members", "id"),
+  notices: {
+    what: "notice",
+    staff: ofSelf("notices.memberId"),
+    owner: ofSelf("notices.memberId"),
+    member: ofSelf("notices.memberId"),
+  },
+  projects: published("project"),
+  units: published("unit"),
+  collaterals: published("collateral"),
+  projectUpdates: published("update"),
+  offers: published("offer"),
+  leads: worked("lead", "leads", "ownerMemberId"),
+  visits: worked("visit", "visits"),
+  blocks: worked("block", "blocks"),
+  bookings: worked("booking", "bookings"),
+  invoices: ownersOnly("invoice", "invoices"),
+  disbursements: ownersOnly("disbursement", "disbursements"),
+};
+
+/** The condition that keeps a query on `table` within the caller's reach. */
+export const reachOf = (caller, table) => (REACH[table][caller.role] ?? nothing)(caller);
+
+export const selectInReach = ({ db, caller }, table) =>
+  db.selectFrom(table).where(reachOf(caller, table));
+
+/** The row that a query on `table` has for this id, or a 404. */
+export const oneOrNotFound = async (query, table, id) => {
+  const row = await query.where(`${table}.id`, "=", id).executeTakeFirst();
+  if (!row) throw notFound(REACH[table].what);
+  return row;
+};
+
+export const findInReach = (ctx, table, id) =>
+  oneOrNotFound(selectInReach(ctx, table).selectAll(), table, id);
+
+/** As `findInReach`, holding the row until the transaction ends; see `lockRow` for the order. */
+export const lockInReach = (ctx, table, id) =>
+  oneOrNotFound(selectInReach(ctx, table).selectAll().forNoKeyUpdate(), table, id);

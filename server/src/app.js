@@ -1,0 +1,54 @@
+import Fastify from "fastify";
+import { featureRoutes } from "./features/index.js";
+import access from "./plugins/access.js";
+import errors, { sendError } from "./plugins/errors.js";
+import input from "./plugins/input.js";
+import openapi from "./plugins/openapi.js";
+import outside from "./plugins/outside.js";
+import timedWork from "./plugins/timed-work.js";
+import webApp from "./plugins/web-app.js";
+
+const BODY_LIMIT = 64 * 1024;
+const IDLE_CONNECTION_LIMIT = 120_000;
+
+// Addresses hold searched phone numbers, and a database error's details hold the row.
+const serializers = {
+  req: ({ method }) => ({ method }),
+  err: (error) => ({ type: error?.name, code: error?.code, stack: error?.stack }),
+};
+
+/**
+ * Builds the server from its parts, without listening.
+ *
+ * - `sendCode({phone, code})` delivers a sign-in code; what it returns is added to the reply.
+ * - `publicConfig` is added to GET /config.
+ */
+export const buildApp = (parts) => {
+  const { db, clock, files, settings, secret, logStream = process.stderr } = parts;
+  const app = Fastify({
+    logger: { level: "warn", stream: logStream, serializers },
+    bodyLimit: BODY_LIMIT,
+    connectionTimeout: IDLE_CONNECTION_LIMIT,
+    trustProxy: settings.trustedProxies ?? false,
+    frameworkErrors: sendError,
+    // Requests that arrive on an open connection during shutdown are still answered properly.
+    return503OnClosing: false,
+  });
+
+  // Added first, so that it runs after the hooks that still use the database.
+  app.addHook("onClose", () => db.destroy());
+  app.decorate("secret", secret);
+  app.decorate("createContext", (now = clock.now()) => ({
+    db,
+    now,
+    caller: null,
+    settings,
+    files,
+  }));
+
+  for (const plugin of [errors, outside, timedWork, access, input, openapi, webApp]) {
+    app.register(plugin, parts);
+  }
+  for (const routes of featureRoutes) app.register(routes, parts);
+  return app;
+};

@@ -1,0 +1,35 @@
+import { hasWebBuild } from "../plugins/web-app.js";
+
+// Less than the 30 seconds that process managers commonly wait before they kill.
+const SHUTDOWN_LIMIT = 25_000;
+
+const stopOnSignal = (app) => {
+  let isStopping = false;
+  const stop = async () => {
+    if (isStopping) return;
+    isStopping = true;
+    // A connection whose request is in hand turns idle only later.
+    setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_LIMIT).unref();
+    await app.close();
+  };
+  process.on("SIGTERM", stop).on("SIGINT", stop);
+};
+
+/** Listens until a signal, then finishes the requests in hand. */
+export const listen = async (app, { port, host }) => {
+  try {
+    await app.listen({ port, host });
+  } catch (cause) {
+    await app.close();
+    const advice =
+      cause.code === "EADDRINUSE" ? "It is in use; choose another --port." : cause.message;
+    throw new Error(`Cannot listen on --host ${host} --port ${port}. ${advice}`, { cause });
+  }
+  stopOnSignal(app);
+  console.log(
+    hasWebBuild()
+      ? `Channel Partner is ready. Open ${app.listeningOrigin}/app/`
+      : `Channel Partner's API is ready at ${app.listeningOrigin} (the web app is not built).`,
+  );
+};

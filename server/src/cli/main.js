@@ -1,0 +1,60 @@
+#!/usr/bin/env node
+import { Command, InvalidArgumentError } from "commander";
+import { readSettings } from "../settings.js";
+import { version } from "../version.js";
+
+// What this process stores is closed to the machine's other users.
+process.umask(0o077);
+
+const parsePort = (text) => {
+  if (!/^\d+$/.test(text) || Number(text) > 65535) {
+    throw new InvalidArgumentError("A port is a whole number from 0 to 65535.");
+  }
+  return Number(text);
+};
+
+// Each command loads only its own code, so that --help and the staff commands start quickly.
+const run =
+  (module, name) =>
+  async (...input) =>
+    (await import(module))[name](readSettings(process.env), ...input);
+
+const program = new Command("channel-partner")
+  .description("The server that a real estate developer runs for its brokers.")
+  .version(version);
+
+const listening = (name) =>
+  program
+    .command(name)
+    .option("--port <port>", "the port to listen on", parsePort, 3000)
+    .option("--host <host>", "the address to listen on", "127.0.0.1");
+
+listening("serve")
+  .description("run the API, and the web app under /app/")
+  .action(run("./serve.js", "serve"));
+
+listening("demo")
+  .description("run the same server in memory, with sample data")
+  .option("--empty", "start with only the staff account")
+  .action(run("./demo.js", "demo"));
+
+const staff = program.command("staff").description("manage staff accounts");
+staff
+  .command("add")
+  .description("add a staff account")
+  .requiredOption("--name <name>")
+  .requiredOption("--phone <phone>", "an Indian mobile number")
+  .action(run("./staff.js", "add"));
+staff.command("list").description("list the staff").action(run("./staff.js", "list"));
+staff
+  .command("remove")
+  .description("remove a staff account")
+  .requiredOption("--phone <phone>")
+  .action(run("./staff.js", "remove"));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,17 @@
+import { buildApp } from "../app.js";
+import { systemClock } from "../clock.js";
+import { postCodeTo, printCode } from "../features/sign-in/senders.js";
+import { openStore } from "../store.js";
+import { listen } from "./listen.js";
+import { seeToFirstStaff } from "./staff.js";
+
+export const serve = async (settings, address) => {
+  const store = await openStore(settings);
+  await seeToFirstStaff(store.db);
+  const sendCode = settings.otpWebhookUrl ? postCodeTo(settings.otpWebhookUrl) : printCode;
+  const app = buildApp({ ...store, clock: systemClock, settings, sendCode });
+  await listen(app, address);
+  if (!settings.otpWebhookUrl) {
+    console.log("OTP_WEBHOOK_URL is not set, so sign-in codes are printed here.");
+  }
+};

@@ -1,0 +1,67 @@
+import { createInterface } from "node:readline/promises";
+import { personSchema } from "#rules/members";
+import { formatPhone } from "#rules/phone";
+import { systemClock } from "../clock.js";
+import { inTransaction } from "../db/transaction.js";
+import { addStaff, listStaff, removeStaff } from "../features/members/staff.js";
+import { openStore } from "../store.js";
+
+const transact = (db, work) => inTransaction({ db, now: systemClock.now() }, work);
+
+const withStore = async (settings, work) => {
+  const { db } = await openStore(settings);
+  try {
+    return await transact(db, work);
+  } finally {
+    await db.destroy();
+  }
+};
+
+const parseOptions = (schema, options) => {
+  const { data, error } = schema.safeParse(options);
+  if (data) return data;
+  throw new Error(error.issues.map(({ path, message }) => `--${path[0]}: ${message}`).join("\n"));
+};
+
+const announce = ({ name, phone }) =>
+  console.log(`${name} can now sign in with ${formatPhone(phone)}.`);
+
+export const add = async (settings, options) => {
+  const person = parseOptions(personSchema, options);
+  announce(await withStore(settings, (ctx) => addStaff(ctx, person)));
+};
+
+export const list = async (settings) => {
+  const staff = await withStore(settings, listStaff);
+  console.log(staff.map(({ name, phone }) => `${phone}  ${name}`).join("\n") || "No staff yet.");
+};
+
+export const remove = async (settings, options) => {
+  const person = parseOptions(personSchema.pick({ phone: true }), options);
+  const { name } = await withStore(settings, (ctx) => removeStaff(ctx, person));
+  console.log(`${name} is no longer staff.`);
+};
+
+const askFor = async (terminal, question, field) => {
+  for (;;) {
+    const { data, error } = field.safeParse(await terminal.question(question));
+    if (data) return data;
+    console.log(error.issues[0].message);
+  }
+};
+
+/** Nobody can approve a firm until there is staff. */
+export const seeToFirstStaff = async (db) => {
+  if ((await listStaff({ db })).length > 0) return;
+  if (!process.stdin.isTTY || !process.stdout.isTTY) {
+    console.log("There is no staff account yet. Add one, even while the server runs:");
+    console.log('  npx channel-partner staff add --name "Your Name" --phone 9876543210');
+    return;
+  }
+  console.log("There is no staff account yet, so add the first.");
+  const terminal = createInterface({ input: process.stdin, output: process.stdout });
+  const name = await askFor(terminal, "Name: ", personSchema.shape.name);
+  const phone = await askFor(terminal, "Mobile number: ", personSchema.shape.phone);
+  terminal.close();
+  announce(await transact(db, (ctx) => addStaff(ctx, { name, phone })));
+};

@@ -1,0 +1,27 @@
+export const up = async ({ createTable, createIndex }) => {
+  await createTable("projects", {
+    id: "text primary",
+    name: "text",
+    city: "text",
+    status: "text",
+    startingPrice: "paise",
+    commissionRate: "real",
+    taxRate: "real",
+    address: "text?",
+    deskPhone: "text?",
+    visitRules: "text",
+    createdAt: "text",
+  });
+
+  await createTable("units", {
+    id: "text primary",
+    projectId: "text -> projects",
+    label: "text",
+    tower: "text",
+    floor: "integer",
+    areaSqft: "real",
+    price: "paise",
+    state: "text",
+  });
+  await createIndex("units", ["projectId", "tower", "floor", "label"]);
+};

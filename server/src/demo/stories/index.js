@@ -1,0 +1,10 @@
+import { addStaff } from "../../features/members/staff.js";
+import { PEOPLE } from "../cast.js";
+import { firms } from "./firms.js";
+import { leads } from "./leads.js";
+import { projects } from "./projects.js";
+
+export const staff = ({ scene, day }) =>
+  scene(day(-120), "staff", (ctx) => addStaff(ctx, PEOPLE.staff));
+
+export const stories = [staff, projects, firms, leads];

@@ -1,0 +1,27 @@
+import { leadStatusSchema } from "#rules/leads";
+import { AT_WORK, PARTNER } from "../../access/audiences.js";
+import { acts, reads } from "../../handlers.js";
+import { changeLeadStatus, getLeadDetail, reopenLead } from "./service.js";
+
+export default async (app) => {
+  app.get(
+    "/leads/:id",
+    { config: { allow: AT_WORK }, schema: { summary: "A lead, with all that hangs from it" } },
+    reads((ctx, { params }) => getLeadDetail(ctx, params.id)),
+  );
+
+  app.post(
+    "/leads/:id/status",
+    {
+      config: { allow: PARTNER },
+      schema: { summary: "Move a lead forward, or lose it", body: leadStatusSchema },
+    },
+    acts((ctx, { params, body }) => changeLeadStatus(ctx, params.id, body)),
+  );
+
+  app.post(
+    "/leads/:id/reopen",
+    { config: { allow: PARTNER }, schema: { summary: "Reopen a lost lead" } },
+    acts((ctx, { params }) => reopenLead(ctx, params.id)),
+  );
+};

@@ -1,0 +1,40 @@
+// What is done to a lead and reaches the visits, blocks and bookings that hang from it.
+import { LEAD_STATUS_LABELS, REOPENED_STATUS, statusChangeProblem } from "#rules/leads";
+import { lockInReach } from "../../access/reach.js";
+import { conflict, invalid } from "../../refusals.js";
+import { readTimeline } from "../leads/queries.js";
+import { getLead } from "../leads/service.js";
+import { moveLead } from "../leads/status.js";
+import { notify, toMembers } from "../notices/notify.js";
+
+export const getLeadDetail = async (ctx, id) => {
+  const lead = await getLead(ctx, id);
+  const [timeline] = await Promise.all([readTimeline(ctx.db, id)]);
+  return { ...lead, timeline };
+};
+
+const moveAndTell = async (ctx, lead, status, note) => {
+  await moveLead(ctx, lead, status, note);
+  await notify(ctx, toMembers(lead.ownerMemberId), {
+    type: "lead_status",
+    targetType: "lead",
+    targetId: lead.id,
+    text: `${ctx.caller.name} moved ${lead.name} to ${LEAD_STATUS_LABELS[status]}.`,
+  });
+};
+
+export const changeLeadStatus = async (ctx, id, { status, lostReason }) => {
+  const lead = await lockInReach(ctx, "leads", id);
+  const problem = statusChangeProblem(lead.status, status);
+  if (problem?.code === "lead_closed") throw conflict(problem.code, problem.message);
+  if (problem) throw invalid({ status: problem.message }, { code: problem.code });
+  await moveAndTell(ctx, lead, status, status === "lost" ? lostReason : null);
+  return getLeadDetail(ctx, id);
+};
+
+export const reopenLead = async (ctx, id) => {
+  const lead = await lockInReach(ctx, "leads", id);
+  if (lead.status !== "lost") throw conflict("not_lost", "Only a lost lead can be reopened.");
+  await moveAndTell(ctx, lead, REOPENED_STATUS, "Reopened");
+  return getLeadDetail(ctx, id);
+};

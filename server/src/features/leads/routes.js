@@ -1,0 +1,27 @@
+import { leadListQuery, leadSchema } from "#rules/leads";
+import { AT_WORK, PARTNER } from "../../access/audiences.js";
+import { acts, creates, reads } from "../../handlers.js";
+import { createLead, editLead, listLeads } from "./service.js";
+
+export default async (app) => {
+  app.post(
+    "/leads",
+    { config: { allow: PARTNER }, schema: { summary: "Add a lead", body: leadSchema } },
+    creates((ctx, { body }) => createLead(ctx, body)),
+  );
+
+  app.get(
+    "/leads",
+    {
+      config: { allow: AT_WORK },
+      schema: { summary: "Leads, last changed first", querystring: leadListQuery },
+    },
+    reads((ctx, { query }) => listLeads(ctx, query)),
+  );
+
+  app.patch(
+    "/leads/:id",
+    { config: { allow: PARTNER }, schema: { summary: "Edit a lead", body: leadSchema.partial() } },
+    acts((ctx, { params, body }) => editLead(ctx, params.id, body)),
+  );
+};

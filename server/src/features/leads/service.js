@@ -1,0 +1,76 @@
+import { OPEN_LEAD_STATUSES } from "#rules/leads";
+import { toPaise } from "#rules/money";
+import { foldForSearch } from "#rules/text";
+import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
+import { readPage } from "../../db/paging.js";
+import { insertRow, lockRow, newId, updateRow } from "../../db/rows.js";
+import { conflict } from "../../refusals.js";
+import { findLeadWithPhone, leadMatches, presentLead, selectLeads } from "./queries.js";
+
+export const getLead = async (ctx, id) =>
+  presentLead(await oneOrNotFound(selectLeads(ctx), "leads", id));
+
+export const listLeads = (ctx, { search, status, memberId, ...page }) => {
+  let leads = selectLeads(ctx);
+  if (search) leads = leads.where(leadMatches(search));
+  if (status === "open") leads = leads.where("leads.status", "in", OPEN_LEAD_STATUSES);
+  else if (status) leads = leads.where("leads.status", "=", status);
+  if (memberId) leads = leads.where("leads.ownerMemberId", "=", memberId);
+  return readPage(leads, page, { keys: ["leads.updatedAt", "leads.id"], present: presentLead });
+};
+
+const refuseDuplicate = async (ctx, phone) => {
+  const existing = await findLeadWithPhone(ctx.db, ctx.caller.partnerId, phone);
+  if (!existing) return;
+  const openable = await selectInReach(ctx, "leads")
+    .select("id as leadId")
+    .where("id", "=", existing.id)
+    .executeTakeFirst();
+  const message = openable
+    ? `${existing.name} is already a lead with this number.`
+    : `${existing.ownerName} already has a lead with this number.`;
+  throw conflict("duplicate_lead", message, openable);
+};
+
+const toColumns = async (ctx, { name, budget, notes, ...rest }) => {
+  if (rest.projectId) await findInReach(ctx, "projects", rest.projectId);
+  return {
+    ...rest,
+    ...(name !== undefined && { name, searchName: foldForSearch(name) }),
+    ...(budget !== undefined && { budget: budget === null ? null : toPaise(budget) }),
+    ...(notes !== undefined && { notes: notes ?? "" }),
+    updatedAt: ctx.now,
+  };
+};
+
+export const createLead = async (ctx, input) => {
+  const { db, now, caller } = ctx;
+  await lockRow(db, "partners", caller.partnerId);
+  await refuseDuplicate(ctx, input.phone);
+  const eventId = newId();
+  const lead = await insertRow(db, "leads", {
+    notes: "",
+    ...(await toColumns(ctx, input)),
+    partnerId: caller.partnerId,
+    ownerMemberId: caller.id,
+    status: "new",
+    statusEventId: eventId,
+    createdAt: now,
+  });
+  await insertRow(db, "leadEvents", {
+    id: eventId,
+    leadId: lead.id,
+    status: "new",
+    byMemberId: caller.id,
+    at: now,
+  });
+  return getLead(ctx, lead.id);
+};
+
+export const editLead = async (ctx, id, changes) => {
+  await lockRow(ctx.db, "partners", ctx.caller.partnerId);
+  const lead = await lockInReach(ctx, "leads", id);
+  if (changes.phone && changes.phone !== lead.phone) await refuseDuplicate(ctx, changes.phone);
+  await updateRow(ctx.db, "leads", id, await toColumns(ctx, changes));
+  return getLead(ctx, id);
+};

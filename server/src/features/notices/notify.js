@@ -1,0 +1,48 @@
+import { topicOf } from "#rules/notices";
+import { newId } from "../../db/rows.js";
+
+const ROWS_PER_INSERT = 1000;
+
+export const toMembers =
+  (...ids) =>
+  (members) =>
+    members.where("members.id", "in", ids);
+export const toStaff = (members) => members.where("members.role", "=", "staff");
+export const toFirm = (partnerId) => (members) =>
+  members.where("members.partnerId", "=", partnerId);
+export const toOwnerOf = (partnerId) => (members) =>
+  toFirm(partnerId)(members).where("members.role", "=", "owner");
+export const toApprovedFirms = (members) =>
+  members
+    .innerJoin("partners", "partners.id", "members.partnerId")
+    .where("partners.status", "=", "approved");
+
+/**
+ * Gives each active member of the audience one notice, but never the one who acted.
+ * A notice on a topic that its reader has muted arrives already read, so it raises no alert.
+ */
+export const notify = async ({ db, now, caller }, audience, notice) => {
+  const { type, targetType, targetId, text } = notice;
+  const members = await audience(db.selectFrom("members"))
+    .select(["members.id", "members.mutedTopics"])
+    .where("members.active", "=", 1)
+    .execute();
+  const rows = members
+    .filter(({ id }) => id !== caller?.id)
+    .map(({ id, mutedTopics }) => ({
+      id: newId(),
+      memberId: id,
+      type,
+      targetType,
+      targetId,
+      text,
+      read: Number(JSON.parse(mutedTopics).includes(topicOf(notice))),
+      createdAt: now,
+    }));
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    await db
+      .insertInto("notices")
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .execute();
+  }
+};

@@ -1,0 +1,32 @@
+import { noticeListQuery } from "#rules/notices";
+import { ADMITTED } from "../../access/audiences.js";
+import { acts, reads } from "../../handlers.js";
+import { getNotice, listNotices, markAllNoticesRead, markNoticeRead } from "./service.js";
+
+const config = { allow: ADMITTED };
+
+export default async (app) => {
+  app.get(
+    "/notices",
+    { config, schema: { summary: "Notices, newest first", querystring: noticeListQuery } },
+    reads((ctx, { query }) => listNotices(ctx, query)),
+  );
+
+  app.get(
+    "/notices/:id",
+    { config, schema: { summary: "One notice" } },
+    reads((ctx, { params }) => getNotice(ctx, params.id)),
+  );
+
+  app.post(
+    "/notices/:id/read",
+    { config, schema: { summary: "Mark a notice read" } },
+    acts((ctx, { params }) => markNoticeRead(ctx, params.id)),
+  );
+
+  app.post(
+    "/notices/read-all",
+    { config, schema: { summary: "Mark every notice read" } },
+    acts(markAllNoticesRead),
+  );
+};

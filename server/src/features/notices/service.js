@@ -1,0 +1,46 @@
+import { sql } from "kysely";
+import { MOST_UNREAD_COUNTED } from "#rules/notices";
+import { findInReach, reachOf, selectInReach } from "../../access/reach.js";
+import { readPage } from "../../db/paging.js";
+import { updateRow } from "../../db/rows.js";
+
+const present = (row) => ({ ...row, read: row.read === 1 });
+
+const countUnread = async (ctx) => {
+  const unread = selectInReach(ctx, "notices")
+    .select("memberId")
+    .where("read", "=", sql.lit(0))
+    .limit(MOST_UNREAD_COUNTED);
+  const { count } = await ctx.db
+    .selectFrom(unread.as("unread"))
+    .select((eb) => eb.fn.countAll().as("count"))
+    .executeTakeFirstOrThrow();
+  return count;
+};
+
+export const listNotices = async (ctx, { after, ...page }) => {
+  let notices = selectInReach(ctx, "notices").selectAll();
+  if (after) notices = notices.where("id", ">", after);
+  const [list, unreadCount] = await Promise.all([
+    readPage(notices, page, { keys: ["id"], present }),
+    countUnread(ctx),
+  ]);
+  return { ...list, unreadCount };
+};
+
+export const getNotice = async (ctx, id) => present(await findInReach(ctx, "notices", id));
+
+export const markNoticeRead = async (ctx, id) => {
+  await findInReach(ctx, "notices", id);
+  return present(await updateRow(ctx.db, "notices", id, { read: 1 }));
+};
+
+export const markAllNoticesRead = async ({ db, caller }) => {
+  await db
+    .updateTable("notices")
+    .set({ read: 1 })
+    .where(reachOf(caller, "notices"))
+    .where("read", "=", sql.lit(0))
+    .execute();
+  return { unreadCount: 0 };
+};

@@ -1,0 +1,7 @@
+import { toRupees } from "#rules/money";
+
+export const presentProject = (row) => ({
+  ...row,
+  startingPrice: toRupees(row.startingPrice),
+  visitRules: JSON.parse(row.visitRules),
+});

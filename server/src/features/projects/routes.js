@@ -1,0 +1,25 @@
+import { listQuery } from "#rules/fields";
+import { projectSchema } from "#rules/projects";
+import { AT_WORK, STAFF } from "../../access/audiences.js";
+import { creates, reads } from "../../handlers.js";
+import { createProject, getProject, listProjects } from "./service.js";
+
+export default async (app) => {
+  app.post(
+    "/projects",
+    { config: { allow: STAFF }, schema: { summary: "Create a project", body: projectSchema } },
+    creates((ctx, { body }) => createProject(ctx, body)),
+  );
+
+  app.get(
+    "/projects",
+    { config: { allow: AT_WORK }, schema: { summary: "Projects", querystring: listQuery() } },
+    reads((ctx, { query }) => listProjects(ctx, query)),
+  );
+
+  app.get(
+    "/projects/:id",
+    { config: { allow: AT_WORK }, schema: { summary: "One project" } },
+    reads((ctx, { params }) => getProject(ctx, params.id)),
+  );
+};

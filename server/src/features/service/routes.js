@@ -1,0 +1,19 @@
+import { PUBLIC } from "../../access/audiences.js";
+import { reads } from "../../handlers.js";
+
+export default async (app, { publicConfig }) => {
+  app.get(
+    "/health",
+    { config: { allow: PUBLIC }, schema: { summary: "Whether the server can reach its data" } },
+    reads(async ({ db }) => {
+      await db.selectFrom("timers").select("dueAt").limit(1).execute();
+      return { status: "ready" };
+    }),
+  );
+
+  app.get(
+    "/config",
+    { config: { allow: PUBLIC }, schema: { summary: "The settings that the app follows" } },
+    reads(({ settings }) => ({ reraNumberRule: settings.reraNumberRule, ...publicConfig })),
+  );
+};

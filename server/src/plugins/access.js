@@ -1,0 +1,54 @@
+import fp from "fastify-plugin";
+import { PUBLIC, refusalFor } from "../access/audiences.js";
+import { toCaller } from "../access/caller.js";
+import { createSessionReader } from "../features/sign-in/queries.js";
+import { tooOften, unauthorised } from "../refusals.js";
+
+const signInAgain = () => unauthorised("unauthorised", "Sign in to continue.");
+
+/** Gives each request its context, and lets through only the callers that its route allows. */
+export default fp(async (app, { db, clock }) => {
+  const readSession = createSessionReader(db);
+  const countRequest = app.createRateLimit();
+
+  const sessionIdOf = (request) => {
+    try {
+      return app.jwt.verify(app.jwt.lookupToken(request)).sid;
+    } catch {
+      throw signInAgain();
+    }
+  };
+
+  const identify = async (request) => {
+    const sessionId = sessionIdOf(request);
+    let session = await readSession(sessionId);
+    if (!session || session.expiresAt <= clock.real()) throw signInAgain();
+    // Whatever time has ended must have ended before this request sees it.
+    if (session.nextDueAt !== null && session.nextDueAt <= request.ctx.now) {
+      await app.runDueTimers(request.ctx.now);
+      session = (await readSession(sessionId)) ?? session;
+    }
+    request.sessionId = sessionId;
+    return toCaller(session);
+  };
+
+  app.decorateRequest("ctx", null);
+  app.decorateRequest("sessionId", null);
+
+  app.addHook("onRoute", ({ method, url, config }) => {
+    if (!config?.allow) throw new Error(`${method} ${url} does not say who may call it.`);
+  });
+
+  app.addHook("onRequest", async (request, reply) => {
+    request.ctx = app.createContext();
+    reply.header("x-server-time", request.ctx.now).header("cache-control", "no-store");
+    const { allow } = request.routeOptions.config;
+    if (request.is404 || allow === PUBLIC) return;
+
+    const caller = await identify(request);
+    request.ctx.caller = caller;
+    const rate = await countRequest(request);
+    if (rate.isExceeded) throw tooOften("Too many requests. Wait a minute.", rate.ttl);
+    if (!allow.includes(caller.standing)) throw refusalFor(caller);
+  });
+});

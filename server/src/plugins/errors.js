@@ -1,0 +1,59 @@
+import fp from "fastify-plugin";
+import { Refusal, invalid, notFound, unavailable } from "../refusals.js";
+
+const STORAGE_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
+const STORAGE_AWAY =
+  /^(ECONN(REFUSED|RESET)|EPIPE|ETIMEDOUT|SQLITE_(BUSY|IOERR).*|08...|53300|57P0[123])$/;
+// The PostgreSQL client gives these no code.
+const CONNECTION_LOST = /Connection terminated|not queryable|timeout exceeded when trying/;
+
+const fromValidation = ({ validation, validationContext }) => {
+  if (validationContext === "params") return notFound("record");
+  const fields = {};
+  for (const { instancePath, message } of validation) {
+    const field = instancePath.split("/")[1];
+    fields[field || "body"] ??= field ? message : "Send the request's fields as a JSON object.";
+  }
+  return invalid(fields);
+};
+
+const toRefusal = (error, request) => {
+  if (error instanceof Refusal) return error;
+  if (error.validation) return fromValidation(error);
+  if (error.code === "FST_ERR_CTP_BODY_TOO_LARGE") {
+    const kilobytes = Math.floor(request.routeOptions.bodyLimit / 1024);
+    return invalid({ body: `The request is over ${kilobytes} KB.` }, { code: "too_large" });
+  }
+  if (error.statusCode === 400 || error.statusCode === 415) {
+    return invalid({ body: `The request could not be read. ${error.message}` });
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return new Refusal(error.statusCode, "bad_request", error.message);
+  }
+  if (STORAGE_FULL.test(error.code)) {
+    return unavailable("storage_full", "The server's disk is full, so nothing was saved.", error);
+  }
+  if (STORAGE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message)) {
+    return unavailable("storage_away", "The server cannot reach its data. Try again.", error);
+  }
+  const fault = new Refusal(500, "server_error", "Something went wrong on the server. Try again.");
+  return Object.assign(fault, { cause: error });
+};
+
+export const sendError = (error, request, reply) => {
+  const { status, code, message, details, cause } = toRefusal(error, request);
+  if (status >= 500) {
+    request.log.error(
+      { err: cause, method: request.method, route: request.routeOptions.url },
+      code,
+    );
+  }
+  if (details.retryAfter) reply.header("retry-after", details.retryAfter);
+  return reply.code(status).send({ code, message, ...details });
+};
+
+/** Gives every failure the shape `{code, message}`. */
+export default fp(async (app) => {
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError(notFound("address"), request, reply));
+});

@@ -1,0 +1,29 @@
+import fp from "fastify-plugin";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import * as z from "zod";
+import { reference } from "#rules/fields";
+
+const idParams = z.object({ id: reference("a record") });
+const noFields = z.object({});
+
+/** Checks input with zod, and lets an action that takes no fields be sent with no body. */
+export default fp(async (app) => {
+  app.setValidatorCompiler(validatorCompiler);
+
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.removeContentTypeParser(["application/json", "text/plain"]);
+  app.addContentTypeParser("application/json", { parseAs: "string" }, (request, body, done) =>
+    body === "" ? done(null, {}) : parseJson(request, body, done),
+  );
+
+  app.addHook("onRoute", (route) => {
+    route.schema = { ...route.schema };
+    if (route.url.includes(":id")) route.schema.params ??= idParams;
+    if (route.handler.successStatus) route.schema.body ??= noFields;
+  });
+
+  app.addHook("preValidation", (request, _reply, done) => {
+    if (request.body === undefined && request.method !== "GET") request.body = {};
+    done();
+  });
+});

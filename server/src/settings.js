@@ -1,0 +1,49 @@
+import { resolve } from "node:path";
+import * as z from "zod";
+
+const settingsSchema = z.object({
+  DATA_DIR: z.string().default("./data"),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database")
+    .optional(),
+  OTP_WEBHOOK_URL: z
+    .url({ protocol: /^https?$/, error: "must be an http:// or https:// address" })
+    .optional(),
+  RERA_NUMBER_RULE: z
+    .enum(["standard", "extended"], "must be standard or extended")
+    .default("standard"),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(",").map((address) => address.trim()))
+    .pipe(
+      z.array(
+        z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+          error: "must be addresses or ranges with commas between, such as 127.0.0.1,10.0.0.0/8",
+        }),
+      ),
+    )
+    .optional(),
+  REQUESTS_PER_MINUTE: z
+    .string()
+    .regex(/^[1-9]\d{0,8}$/, "must be a whole number above zero")
+    .transform(Number)
+    .default(12_000),
+});
+
+/** Reads the settings from environment variables, where an empty one counts as unset. */
+export const readSettings = (environment) => {
+  const given = Object.entries(environment).filter(([, value]) => value !== "");
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  if (error) {
+    throw new Error(error.issues.map(({ path, message }) => `${path[0]} ${message}.`).join("\n"));
+  }
+  return {
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    otpWebhookUrl: data.OTP_WEBHOOK_URL,
+    reraNumberRule: data.RERA_NUMBER_RULE,
+    trustedProxies: data.TRUSTED_PROXIES,
+    requestsPerMinute: data.REQUESTS_PER_MINUTE,
+  };
+};

@@ -1,0 +1,74 @@
+import { Writable } from "node:stream";
+import { buildApp } from "../../src/app.js";
+import { createStoppableClock } from "../../src/clock.js";
+import { inTransaction } from "../../src/db/transaction.js";
+import { addStaff } from "../../src/features/members/staff.js";
+import { readSettings } from "../../src/settings.js";
+import { openStore } from "../../src/store.js";
+import { createBusiness } from "./business.js";
+import { createClient, injectInto } from "./client.js";
+import { createEmptyStore } from "./database.js";
+
+/** Monday 7 January 2030, 09:00 in India. */
+export const START = "2030-01-07T03:30:00.000Z";
+
+/**
+ * The real server on an empty database, with its clock stopped at `now` (null lets it run).
+ * It has a signed-in `staff`, and all that `createBusiness` offers. Close it when done.
+ */
+export const startWorld = async ({ now = START, environment, ...parts } = {}) => {
+  const empty = await createEmptyStore();
+  const settings = readSettings({ ...empty.environment, ...environment });
+  const store = await openStore(settings);
+  const clock = createStoppableClock(now);
+  const codes = new Map();
+  const logLines = [];
+  const app = buildApp({
+    ...store,
+    clock,
+    settings,
+    sendCode: ({ phone, code }) => void codes.set(phone, code),
+    logStream: new Writable({
+      write: (line, _encoding, done) => {
+        logLines.push(String(line));
+        process.stderr.write(line, done);
+      },
+    }),
+    ...parts,
+  });
+  await app.ready();
+
+  const transport = injectInto(app);
+  const codeFor = (phone) => codes.get(phone);
+  const business = await createBusiness({
+    transport,
+    codeFor,
+    db: store.db,
+    addStaff: (person) => inTransaction(app.createContext(), (ctx) => addStaff(ctx, person)),
+  });
+
+  return {
+    ...store,
+    ...business,
+    app,
+    clock,
+    settings,
+    logLines,
+    codeFor,
+    client: (token) => createClient(transport, token),
+    /** Stops the clock at another time. No timed work runs until a request or `runDue`. */
+    travelTo: (instant) => clock.stopAt(new Date(instant).toISOString()),
+    runDue: () => app.runDueTimers(clock.now()),
+    close: async () => {
+      await app.close();
+      await empty.remove();
+    },
+  };
+};
+
+/** A world that closes when the test ends. */
+export const worldFor = async (t, options) => {
+  const world = await startWorld(options);
+  t.after(world.close);
+  return world;
+};
