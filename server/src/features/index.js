@@ -1,12 +1,27 @@
 import account from "./account/routes.js";
+import blocks from "./blocks/routes.js";
+import { expireBlock } from "./blocks/service.js";
 import leadActs from "./lead-acts/routes.js";
 import leads from "./leads/routes.js";
 import notices from "./notices/routes.js";
 import projects from "./projects/routes.js";
 import service from "./service/routes.js";
 import signIn from "./sign-in/routes.js";
+import units from "./units/routes.js";
 
-export const featureRoutes = [service, signIn, account, notices, projects, leads, leadActs];
+export const featureRoutes = [
+  service,
+  signIn,
+  account,
+  notices,
+  projects,
+  units,
+  blocks,
+  leads,
+  leadActs,
+];
 
 /** What each kind of timer does: `kind: (ctx, {targetId, dueAt}) => …`, in one transaction. */
-export const timerHandlers = {};
+export const timerHandlers = {
+  blockExpiry: expireBlock,
+};

@@ -22,6 +22,8 @@ export const up = async ({ createTable, createIndex }) => {
     areaSqft: "real",
     price: "paise",
     state: "text",
+    searchKey: "text",
   });
+  await createIndex("units", ["projectId", "searchKey"], { unique: true });
   await createIndex("units", ["projectId", "tower", "floor", "label"]);
 };

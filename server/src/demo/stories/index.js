@@ -1,10 +1,11 @@
 import { addStaff } from "../../features/members/staff.js";
 import { PEOPLE } from "../cast.js";
 import { firms } from "./firms.js";
+import { inventory } from "./inventory.js";
 import { leads } from "./leads.js";
 import { projects } from "./projects.js";
 
 export const staff = ({ scene, day }) =>
   scene(day(-120), "staff", (ctx) => addStaff(ctx, PEOPLE.staff));
 
-export const stories = [staff, projects, firms, leads];
+export const stories = [staff, projects, inventory, firms, leads];

@@ -2,6 +2,8 @@
 import { LEAD_STATUS_LABELS, REOPENED_STATUS, statusChangeProblem } from "#rules/leads";
 import { lockInReach } from "../../access/reach.js";
 import { conflict, invalid } from "../../refusals.js";
+import { readBlocksOfLead } from "../blocks/queries.js";
+import { releaseBlocksOfLead } from "../blocks/service.js";
 import { readTimeline } from "../leads/queries.js";
 import { getLead } from "../leads/service.js";
 import { moveLead } from "../leads/status.js";
@@ -9,8 +11,11 @@ import { notify, toMembers } from "../notices/notify.js";
 
 export const getLeadDetail = async (ctx, id) => {
   const lead = await getLead(ctx, id);
-  const [timeline] = await Promise.all([readTimeline(ctx.db, id)]);
-  return { ...lead, timeline };
+  const [timeline, blocks] = await Promise.all([
+    readTimeline(ctx.db, id),
+    readBlocksOfLead(ctx, id),
+  ]);
+  return { ...lead, timeline, blocks };
 };
 
 const moveAndTell = async (ctx, lead, status, note) => {
@@ -29,6 +34,7 @@ export const changeLeadStatus = async (ctx, id, { status, lostReason }) => {
   if (problem?.code === "lead_closed") throw conflict(problem.code, problem.message);
   if (problem) throw invalid({ status: problem.message }, { code: problem.code });
   await moveAndTell(ctx, lead, status, status === "lost" ? lostReason : null);
+  if (status === "lost") await releaseBlocksOfLead(ctx, id);
   return getLeadDetail(ctx, id);
 };
 

@@ -1,0 +1,48 @@
+import * as z from "zod";
+import {
+  amount,
+  choice,
+  listQuery,
+  numberBetween,
+  optional,
+  reference,
+  search,
+  text,
+  wholeNumberBetween,
+} from "./fields.js";
+import { foldForSearch } from "./text.js";
+
+export const UNIT_STATE_LABELS = { available: "Available", blocked: "Blocked", booked: "Booked" };
+export const UNIT_STATES = Object.keys(UNIT_STATE_LABELS);
+
+/** A project's whole inventory travels in one reply, so it is bounded. */
+export const MOST_UNITS_IN_PROJECT = 5000;
+
+export const unitSchema = z.object({
+  label: text("the unit's label", 24),
+  tower: text("the tower", 40),
+  floor: wholeNumberBetween("a floor", -10, 200),
+  areaSqft: numberBetween("an area in square feet", 10, 1_000_000),
+  price: amount("the price"),
+});
+
+export const unitListQuery = listQuery({
+  projectId: optional(reference("a project")),
+  state: optional(choice(UNIT_STATES, "a state")),
+  search,
+});
+
+/** What tells a unit from the others in its project. Two towers may each have a 101. */
+export const unitKey = ({ tower, label }) => foldForSearch(`${tower} ${label}`);
+
+/** `Tower A` from `A`; a tower with a name of its own keeps it. */
+export const formatTower = (tower) =>
+  /^([a-z]|[a-z]?\d+)$/i.test(tower) ? `Tower ${tower}` : tower;
+
+/** `A-101, Tower A` */
+export const formatUnit = ({ label, tower }) => `${label}, ${formatTower(tower)}`;
+
+export const formatFloor = (floor) => {
+  if (floor === 0) return "Ground floor";
+  return floor < 0 ? `Basement ${-floor}` : `Floor ${floor}`;
+};

@@ -1,0 +1,36 @@
+import { blockListQuery, blockSchema } from "#rules/blocks";
+import { AT_WORK, PARTNER } from "../../access/audiences.js";
+import { acts, creates, reads } from "../../handlers.js";
+import { blockUnit, getBlock, listBlocks, releaseBlock } from "./service.js";
+
+export default async (app) => {
+  app.post(
+    "/units/:id/block",
+    {
+      config: { allow: PARTNER },
+      schema: { summary: "Block a unit for a lead", body: blockSchema },
+    },
+    creates((ctx, { params, body }) => blockUnit(ctx, params.id, body)),
+  );
+
+  app.get(
+    "/blocks",
+    {
+      config: { allow: AT_WORK },
+      schema: { summary: "Blocks, newest first", querystring: blockListQuery },
+    },
+    reads((ctx, { query }) => listBlocks(ctx, query)),
+  );
+
+  app.get(
+    "/blocks/:id",
+    { config: { allow: AT_WORK }, schema: { summary: "One block" } },
+    reads((ctx, { params }) => getBlock(ctx, params.id)),
+  );
+
+  app.post(
+    "/blocks/:id/release",
+    { config: { allow: PARTNER }, schema: { summary: "Release a block" } },
+    acts((ctx, { params }) => releaseBlock(ctx, params.id)),
+  );
+};
