@@ -5,14 +5,17 @@ import {
   choice,
   date,
   instant,
+  listQuery,
   optional,
   reason,
   reference,
+  search,
   text,
   wholeNumberBetween,
 } from "../fields.js";
 import { WEEKDAYS, formatClock } from "../time.js";
-import { DEFAULT_VISIT_RULES, SLOT_CLOCKS } from "./slots.js";
+import { VISIT_STATUSES } from "./actions.js";
+import { BOOKING_HORIZON_DAYS, DEFAULT_VISIT_RULES, SLOT_CLOCKS } from "./slots.js";
 
 export const PARTY_SIZE = { least: 1, usual: 2, most: 10 };
 export const MOST_PARTIES_IN_SLOT = 100;
@@ -85,3 +88,30 @@ export const visitRulesSchema = visitRuleFields.refine(
   (rules) => rules.firstSlot <= rules.lastSlot,
   { path: ["lastSlot"], error: "The last slot cannot start before the first." },
 );
+
+const projectId = optional(reference("a project"));
+const leadId = optional(reference("a lead"));
+
+export const slotsQuery = z.object({
+  from: optional(date),
+  days: wholeNumberBetween("a number of days", 1, BOOKING_HORIZON_DAYS + 2).default(7),
+});
+export const plannerQuery = z.object({
+  leadId,
+  projectId,
+  visitId: optional(reference("a visit")),
+});
+export const visitListQuery = listQuery({
+  segment: optional(choice(["upcoming", "past"], "a segment")),
+  status: optional(choice(VISIT_STATUSES, "a status")),
+  memberId: optional(reference("a member")),
+  leadId,
+  projectId,
+  search,
+});
+export const requestListQuery = listQuery({ projectId });
+export const deskDayQuery = z.object({ projectId, date: optional(date) });
+export const deskSearchQuery = z.object({
+  projectId,
+  search: text("a visit code, phone or name", TEXT_LIMITS.search),
+});

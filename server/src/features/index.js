@@ -8,6 +8,8 @@ import projects from "./projects/routes.js";
 import service from "./service/routes.js";
 import signIn from "./sign-in/routes.js";
 import units from "./units/routes.js";
+import visits from "./visits/routes.js";
+import { visitTimers } from "./visits/timed.js";
 
 export const featureRoutes = [
   service,
@@ -18,10 +20,12 @@ export const featureRoutes = [
   units,
   blocks,
   leads,
+  visits,
   leadActs,
 ];
 
 /** What each kind of timer does: `kind: (ctx, {targetId, dueAt}) => …`, in one transaction. */
 export const timerHandlers = {
+  ...visitTimers,
   blockExpiry: expireBlock,
 };

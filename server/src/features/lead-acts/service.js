@@ -8,14 +8,16 @@ import { readTimeline } from "../leads/queries.js";
 import { getLead } from "../leads/service.js";
 import { moveLead } from "../leads/status.js";
 import { notify, toMembers } from "../notices/notify.js";
+import { cancelVisitsOfLostLead, visitsOfLead } from "../visits/service.js";
 
 export const getLeadDetail = async (ctx, id) => {
   const lead = await getLead(ctx, id);
-  const [timeline, blocks] = await Promise.all([
+  const [timeline, visits, blocks] = await Promise.all([
     readTimeline(ctx.db, id),
+    visitsOfLead(ctx, id),
     readBlocksOfLead(ctx, id),
   ]);
-  return { ...lead, timeline, blocks };
+  return { ...lead, timeline, visits, blocks };
 };
 
 const moveAndTell = async (ctx, lead, status, note) => {
@@ -34,7 +36,10 @@ export const changeLeadStatus = async (ctx, id, { status, lostReason }) => {
   if (problem?.code === "lead_closed") throw conflict(problem.code, problem.message);
   if (problem) throw invalid({ status: problem.message }, { code: problem.code });
   await moveAndTell(ctx, lead, status, status === "lost" ? lostReason : null);
-  if (status === "lost") await releaseBlocksOfLead(ctx, id);
+  if (status === "lost") {
+    await cancelVisitsOfLostLead(ctx, lead);
+    await releaseBlocksOfLead(ctx, id);
+  }
   return getLeadDetail(ctx, id);
 };
 

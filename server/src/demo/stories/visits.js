@@ -1,0 +1,74 @@
+import { MINUTE, shiftInstant } from "#rules/time";
+import { cancelVisit, requestVisit, rescheduleVisit } from "../../features/visits/booking.js";
+import { confirmVisit, rejectVisit } from "../../features/visits/decisions.js";
+import { completeVisit, markNoShow } from "../../features/visits/outcomes.js";
+import { saveVisitRules } from "../../features/visits/visit-rules.js";
+import { leadOwnerOf } from "./leads.js";
+
+// [lead, project, day asked, day, time, party, how it goes, note for the desk]
+const VISITS = [
+  ["aarav", "lakeside", -60, -58, "11:00", 3, "comes"],
+  ["deepa", "orchard", -54, -52, "16:00", 2, "comes"],
+  ["farhan", "lakeside", -43, -41, "12:30", 4, "comes"],
+  ["gauri", "orchard", -32, -30, "10:30", 2, "comes"],
+  ["manish", "lakeside", -25, -23, "15:00", 2, "comes"],
+  ["lata", "lakeside", -20, -18, "11:30", 2, "comes"],
+  ["joseph", "orchard", -17, -12, "17:00", 3, "misses"],
+  ["ritu", "meadows", -15, -11, "14:00", 2, "cancels"],
+  ["snehaAtRival", "lakeside", -11, -9, "12:00", 2, "comes"],
+  ["sneha", "lakeside", -8, -6, "18:30", 3, "declined"],
+  ["nisha", "lakeside", -4, -3, "16:30", 2, "waits"],
+  ["tarun", "lakeside", -3, -1, "17:30", 2, "confirmed"],
+  ["lata", "lakeside", -2, 0, "10:00", 4, "comes", "Second visit, with her family."],
+  ["mohit", "lakeside", -2, 0, "11:30", 2, "confirmed"],
+  ["aarav", "lakeside", -1, 0, "16:00", 2, "confirmed"],
+  ["karan", "orchard", -3, 0, "17:30", 3, "confirmed"],
+  ["sneha", "lakeside", -2, 1, "11:00", 3, "moved", "Her father uses a wheelchair."],
+  ["nisha", "lakeside", -1, 1, "11:00", 2, "waits"],
+  ["arjun", "lakeside", -1, 1, "11:00", 5, "waits", "Wants to see the show flat."],
+  ["yamini", "orchard", -1, 1, "15:30", 2, "waits"],
+  ["pooja", "orchard", -2, 2, "12:00", 2, "confirmed"],
+  ["joseph", "orchard", -1, 3, "10:30", 3, "waits"],
+  ["venkat", "meadows", -1, 9, "14:00", 1, "confirmed"],
+];
+
+export const visits = ({ scene, day, date, ids }) => {
+  scene(day(-4), "staff", (ctx) =>
+    saveVisitRules(ctx, ids.projects.lakeside, { closedDates: [date(5)] }),
+  );
+
+  for (const [lead, project, askedOn, on, clock, attendees, course, note] of VISITS) {
+    const agent = leadOwnerOf(lead);
+    const scheduledAt = day(on, clock);
+    const afterStart = (minutes) => shiftInstant(scheduledAt, minutes * MINUTE);
+    let id;
+    const act = (at, person, action, input = {}) =>
+      scene(at, person, (ctx) => action(ctx, id, input));
+
+    scene(day(askedOn, "10:15"), agent, async (ctx) => {
+      ({ id } = await requestVisit(ctx, {
+        leadId: ids.leads[lead],
+        projectId: ids.projects[project],
+        scheduledAt: course === "moved" ? day(on, "15:00") : scheduledAt,
+        attendees,
+        note,
+      }));
+    });
+    if (course === "waits") continue;
+    if (course === "declined") {
+      act(day(askedOn, "11:05"), "staff", rejectVisit, {
+        reason: "The show flat is being painted",
+      });
+      continue;
+    }
+    if (course === "moved") act(day(askedOn, "10:40"), agent, rescheduleVisit, { scheduledAt });
+    act(day(askedOn, "11:05"), "staff", confirmVisit);
+    if (course === "comes") {
+      act(afterStart(5), "staff", completeVisit, { outcomeNote: "Saw the show flat." });
+    }
+    if (course === "misses") act(afterStart(90), "staff", markNoShow);
+    if (course === "cancels") {
+      act(day(on - 1, "18:10"), agent, cancelVisit, { reason: "The buyer is travelling" });
+    }
+  }
+};

@@ -1,0 +1,151 @@
+// What the site desk reads. Every visit here carries the facts that flags.js adds.
+import { sql } from "kysely";
+import { normalisePhone } from "#rules/phone";
+import { daysBetween, endOfIndiaDay, indiaDate, shiftDate, startOfIndiaDay } from "#rules/time";
+import { LOST_LEAD } from "#rules/visits/clashes";
+import { visitCodeIn } from "#rules/visits/code";
+import { firmFlags } from "#rules/visits/flags";
+import { closureOn, slotHolding, slotStartsOn } from "#rules/visits/slots";
+import { leadMatches } from "../leads/queries.js";
+import { readArrivals, readExpected, withDeskFacts } from "./flags.js";
+import { readVisitPage } from "./lists.js";
+import {
+  IS_OUTCOME_DUE,
+  IS_REQUESTED,
+  countVisits,
+  presentVisit,
+  readProjectChoices,
+  readSite,
+  selectVisits,
+  soonestFirst,
+} from "./queries.js";
+
+const MOST_SHOWN = 50;
+const NAME_SEARCH_DAYS = { back: 7, ahead: 7 };
+
+const atProject = (projectId) => (projectId ? sql`visits."projectId" = ${projectId}` : sql`1 = 1`);
+const onDates = (first, last) =>
+  sql`visits."scheduledAt" >= ${startOfIndiaDay(first)} and visits."scheduledAt" < ${endOfIndiaDay(last)}`;
+
+export const readForDesk = async (ctx, visits) =>
+  withDeskFacts(ctx, (await visits.execute()).map(presentVisit));
+
+/** `{items, nextCursor, total}`, soonest first. */
+export const listRequests = async (ctx, { projectId, ...page }) => {
+  const requests = selectVisits(ctx).where(IS_REQUESTED).where(atProject(projectId));
+  return {
+    ...(await readVisitPage(ctx, requests, page, "upcoming")),
+    total: await countVisits(ctx.db, IS_REQUESTED, atProject(projectId)),
+  };
+};
+
+const layOutDay = (visitRules, date, visits) => {
+  const offered = slotStartsOn(visitRules, date);
+  const used = visits.map((visit) => slotHolding(visit.scheduledAt));
+  return [...new Set([...offered, ...used])].sort().map((startsAt) => {
+    const inSlot = visits.filter((_, index) => used[index] === startsAt);
+    return {
+      startsAt,
+      offered: offered.includes(startsAt),
+      taken: inSlot.filter((visit) => visit.status !== "cancelled").length,
+      capacity: visitRules.slotCapacity,
+      visits: inSlot,
+    };
+  });
+};
+
+/**
+ * One project's day: `{projects, project, date, closure, slots, outcomeDue: {items, total}}`.
+ * `project` is null while there are none. A slot that the rules do not offer is listed if it holds
+ * a visit, and `outcomeDue` has the confirmed visits of earlier days that nobody has marked.
+ */
+export const readDay = async (ctx, query) => {
+  const projects = await readProjectChoices(ctx.db);
+  const date = query.date ?? indiaDate(ctx.now);
+  const projectId = query.projectId ?? projects[0]?.id;
+  if (!projectId) {
+    const outcomeDue = { items: [], total: 0 };
+    return { projects, project: null, date, closure: null, slots: [], outcomeDue };
+  }
+
+  const project = await readSite(ctx, projectId);
+  const here = selectVisits(ctx).where(atProject(projectId));
+  const [visits, items, total] = await Promise.all([
+    readForDesk(ctx, soonestFirst(here.where(onDates(date, date)))),
+    readForDesk(
+      ctx,
+      here.where(IS_OUTCOME_DUE).orderBy("visits.scheduledAt", "desc").limit(MOST_SHOWN),
+    ),
+    countVisits(ctx.db, IS_OUTCOME_DUE, atProject(projectId)),
+  ]);
+  return {
+    projects,
+    project,
+    date,
+    closure: closureOn(project.visitRules, date),
+    slots: layOutDay(project.visitRules, date, visits),
+    outcomeDue: { items, total },
+  };
+};
+
+/**
+ * `{items}`, nearest to today first. A code or a whole phone number finds a visit of any date and
+ * project; part of a name or number finds those within a week of today.
+ */
+export const findAtDesk = async (ctx, { search, projectId }) => {
+  const today = indiaDate(ctx.now);
+  const [code, phone] = [visitCodeIn(search), normalisePhone(search)];
+  const { back, ahead } = NAME_SEARCH_DAYS;
+  const visits = selectVisits(ctx).limit(MOST_SHOWN);
+  const latest = visits.orderBy("visits.scheduledAt", "desc");
+  const nearby = visits
+    .where(atProject(projectId))
+    .where(sql`visits.open in (0, 1)`)
+    .where(leadMatches(search));
+
+  const searches = phone
+    ? [latest.where("leads.phone", "=", phone)]
+    : [
+        ...(code ? [latest.where("visits.code", "=", code)] : []),
+        soonestFirst(nearby.where(onDates(today, shiftDate(today, ahead)))),
+        nearby
+          .where(onDates(shiftDate(today, -back), shiftDate(today, -1)))
+          .orderBy("visits.scheduledAt", "desc"),
+      ];
+  const rows = (await Promise.all(searches.map((query) => query.execute()))).flat();
+  const found = [...new Map(rows.map((row) => [row.id, presentVisit(row)])).values()];
+  const rank = (visit) =>
+    visit.code === code ? -1 : Math.abs(daysBetween(today, indiaDate(visit.scheduledAt)));
+  found.sort((a, b) => rank(a) - rank(b));
+  return { items: await withDeskFacts(ctx, found.slice(0, MOST_SHOWN)) };
+};
+
+/**
+ * The leads that firms hold for a buyer who has walked in: `{items}`, each with its `firmName`,
+ * `memberName`, `flags`, the `openVisit` that a walk-in would move, and a `refusal` if it is lost.
+ */
+export const listWalkInLeads = async (ctx, { projectId, phone }) => {
+  const { db } = ctx;
+  await readSite(ctx, projectId);
+  const here = (rows) => rows.filter((row) => row.projectId === projectId);
+  const arrivals = here(await readArrivals(db, [phone]));
+  const expected = here(await readExpected(db, [phone]));
+  const leads = await db
+    .selectFrom("leads")
+    .innerJoin("partners", "partners.id", "leads.partnerId")
+    .innerJoin("members", "members.id", "leads.ownerMemberId")
+    .select(["leads.id", "leads.name", "leads.phone", "leads.status", "leads.createdAt"])
+    .select(["leads.partnerId", "firmName", "partners.status as firmStatus"])
+    .select("members.name as memberName")
+    .where("leads.phone", "=", phone)
+    .orderBy("leads.id")
+    .execute();
+
+  const items = leads.map(({ firmStatus, ...lead }) => ({
+    ...lead,
+    openVisit: expected.find((visit) => visit.leadId === lead.id) ?? null,
+    flags: firmFlags(lead.partnerId, { firmStatus, arrivals, expected }),
+    refusal: lead.status === "lost" ? LOST_LEAD : null,
+  }));
+  return { items };
+};

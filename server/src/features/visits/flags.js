@@ -1,0 +1,95 @@
+// What only the desk sees of a visit: its firm, its slot's load, and its flags.
+import { sql } from "kysely";
+import { visitFlags } from "#rules/visits/flags";
+import { slotHolding } from "#rules/visits/slots";
+
+const distinct = (rows, key) => [...new Set(rows.map((row) => row[key]))];
+const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+export const readArrivals = (db, phones) =>
+  db
+    .selectFrom("arrivals")
+    .innerJoin("partners", "partners.id", "arrivals.partnerId")
+    .select(["visitId", "projectId", "partnerId", "arrivals.phone", "at", "firmName"])
+    .where("arrivals.phone", "in", phones)
+    .orderBy("at")
+    .orderBy("arrivals.id")
+    .execute();
+
+export const readExpected = (db, phones) =>
+  db
+    .selectFrom("leads")
+    .innerJoin("visits", "visits.leadId", "leads.id")
+    .innerJoin("partners", "partners.id", "leads.partnerId")
+    .select(["visits.id", "leadId", "visits.projectId", "visits.partnerId", "leads.phone"])
+    .select(["scheduledAt", "attendees", "firmName"])
+    .where("leads.phone", "in", phones)
+    // The sum keeps the planner on the phone's index, and off that of all open visits.
+    .where(sql`visits.open + 0`, "=", 1)
+    .orderBy("scheduledAt")
+    .execute();
+
+const readFacts = (db, visits) =>
+  db
+    .selectFrom("visits")
+    .innerJoin("partners", "partners.id", "visits.partnerId")
+    .innerJoin("members", "members.id", "visits.memberId")
+    .leftJoin("arrivals", "arrivals.visitId", "visits.id")
+    .select(["visits.id", "firmName", "partners.status as firmStatus"])
+    .select(["members.phone as memberPhone", "arrivals.phone as arrivalPhone"])
+    .where("visits.id", "in", distinct(visits, "id"))
+    .execute();
+
+const readRules = (db, visits) =>
+  db
+    .selectFrom("projects")
+    .select(["id", "visitRules"])
+    .where("id", "in", distinct(visits, "projectId"))
+    .execute();
+
+const readLoads = (db, visits) =>
+  db
+    .selectFrom("visitSlots")
+    .selectAll()
+    .where("projectId", "in", distinct(visits, "projectId"))
+    .where("startsAt", "in", distinct(visits, "scheduledAt").map(slotHolding))
+    .execute();
+
+/** Adds `firmName`, `memberPhone`, `slot: {taken, capacity}` and `flags: [{code, tone, message}]`. */
+export const withDeskFacts = async ({ db, now }, visits) => {
+  if (visits.length === 0) return [];
+  const facts = byId(await readFacts(db, visits));
+  const phoneOf = (visit) => facts.get(visit.id).arrivalPhone ?? visit.leadPhone;
+  const phones = [...new Set(visits.map(phoneOf))];
+  const [projects, loads, arrivals, expected] = await Promise.all([
+    readRules(db, visits),
+    readLoads(db, visits),
+    readArrivals(db, phones),
+    readExpected(db, phones),
+  ]);
+  const rules = new Map(projects.map(({ id, visitRules }) => [id, JSON.parse(visitRules)]));
+  const taken = new Map(loads.map((slot) => [slot.projectId + slot.startsAt, slot.taken]));
+
+  return visits.map((visit) => {
+    const { firmName, firmStatus, memberPhone } = facts.get(visit.id);
+    const visitRules = rules.get(visit.projectId);
+    const phone = phoneOf(visit);
+    const ofBuyer = (row) => row.phone === phone && row.projectId === visit.projectId;
+    return {
+      ...visit,
+      firmName,
+      memberPhone,
+      slot: {
+        taken: taken.get(visit.projectId + slotHolding(visit.scheduledAt)) ?? 0,
+        capacity: visitRules.slotCapacity,
+      },
+      flags: visitFlags(visit, {
+        now,
+        visitRules,
+        firmStatus,
+        arrivals: arrivals.filter(ofBuyer),
+        expected: expected.filter(ofBuyer),
+      }),
+    };
+  });
+};

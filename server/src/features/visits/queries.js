@@ -1,0 +1,86 @@
+import { sql } from "kysely";
+import { visitCodeIn } from "#rules/visits/code";
+import { oneOrNotFound, reachOf } from "../../access/reach.js";
+import { leadMatches } from "../leads/queries.js";
+
+// One fragment, since building these columns one by one costs more than reading them.
+const COLUMNS = sql.raw(`
+  visits.id, visits."leadId", visits."projectId", visits."partnerId", visits."memberId",
+  visits."scheduledAt", visits.attendees, visits.status, visits.open, visits.lapsed,
+  visits.version, visits.code, visits.note, visits."cancelReason", visits."outcomeNote",
+  visits."markedAt", visits."createdAt", leads.name as "leadName", leads.phone as "leadPhone",
+  projects.name as "projectName", projects.address as "projectAddress", projects."deskPhone",
+  members.name as "memberName"`);
+
+// Left joins keep both databases reading visits first, in the order of their index.
+export const selectAnyVisits = (db) =>
+  db
+    .selectFrom("visits")
+    .leftJoin("leads", "leads.id", "visits.leadId")
+    .leftJoin("projects", "projects.id", "visits.projectId")
+    .leftJoin("members", "members.id", "visits.memberId")
+    .select(COLUMNS);
+
+export const selectVisits = ({ db, caller }) =>
+  selectAnyVisits(db).where(reachOf(caller, "visits"));
+
+export const readVisit = (ctx, id) => oneOrNotFound(selectVisits(ctx), "visits", id);
+
+export const presentVisit = ({ open, undo, ...visit }) => ({
+  ...visit,
+  lapsed: visit.lapsed === 1,
+});
+
+export const soonestFirst = (visits) => visits.orderBy("visits.scheduledAt").orderBy("visits.id");
+
+/** A condition on `selectVisits`: the gate code, or part of the buyer's phone or name. */
+export const visitMatches = (search) => {
+  const code = visitCodeIn(search);
+  return code ? sql`(visits.code = ${code} or ${leadMatches(search)})` : leadMatches(search);
+};
+
+// Written as literals, so that the partial indexes are used.
+export const IS_REQUESTED = sql`visits.status = 'requested'`;
+export const IS_OUTCOME_DUE = sql`visits.status = 'confirmed' and visits.open = 0`;
+
+/** What the rules on clashes need to know of a lead's visits. */
+export const readLeadVisits = (db, leadId) =>
+  db
+    .selectFrom("visits")
+    .select(["id", "projectId", "scheduledAt", "status"])
+    .where("leadId", "=", leadId)
+    .orderBy("scheduledAt")
+    .execute();
+
+export const readHistory = (db, visitId) =>
+  db
+    .selectFrom("visitEvents")
+    .leftJoin("members", "members.id", "visitEvents.byMemberId")
+    .select(["version", "action", "status", "scheduledAt", "attendees", "reason", "at"])
+    .select(["members.name as byName", "members.role as byRole"])
+    .where("visitId", "=", visitId)
+    .orderBy("version")
+    .execute();
+
+export const countVisits = async (db, ...conditions) => {
+  const { count } = await db
+    .selectFrom("visits")
+    .select((eb) => eb.fn.countAll().as("count"))
+    .where((eb) => eb.and(conditions))
+    .executeTakeFirstOrThrow();
+  return count;
+};
+
+export const readProjectChoices = (db) =>
+  db.selectFrom("projects").select(["id", "name", "city"]).orderBy("name").execute();
+
+/** A project as the visit rules and screens need it. */
+export const readSite = async ({ db }, projectId) => {
+  const columns = ["id", "name", "city", "address", "deskPhone", "visitRules"];
+  const project = await oneOrNotFound(
+    db.selectFrom("projects").select(columns),
+    "projects",
+    projectId,
+  );
+  return { ...project, visitRules: JSON.parse(project.visitRules) };
+};

@@ -1,0 +1,101 @@
+import {
+  cancelSchema,
+  checkInSchema,
+  plannerQuery,
+  rejectSchema,
+  rescheduleSchema,
+  slotsQuery,
+  versionSchema,
+  visitListQuery,
+  visitRequestSchema,
+} from "#rules/visits/schemas";
+import { AT_WORK, PARTNER, STAFF } from "../../access/audiences.js";
+import { acts, creates, reads } from "../../handlers.js";
+import { cancelVisit, requestVisit, rescheduleVisit } from "./booking.js";
+import { writeCalendarFile } from "./calendar.js";
+import { confirmVisit, rejectVisit } from "./decisions.js";
+import deskRoutes from "./desk-routes.js";
+import { getVisit, listVisits } from "./lists.js";
+import { completeVisit, markNoShow, undoOutcome } from "./outcomes.js";
+import { listSlots, planVisit } from "./planner.js";
+
+const ACTIONS = {
+  reschedule: [rescheduleVisit, AT_WORK, rescheduleSchema, "Move a visit, or change its party"],
+  cancel: [cancelVisit, AT_WORK, cancelSchema, "Cancel a visit"],
+  confirm: [confirmVisit, STAFF, versionSchema, "Confirm a request"],
+  reject: [rejectVisit, STAFF, rejectSchema, "Decline a request"],
+  complete: [completeVisit, STAFF, checkInSchema, "Check the buyer in"],
+  "no-show": [markNoShow, STAFF, versionSchema, "Record that the buyer did not come"],
+  undo: [undoOutcome, STAFF, versionSchema, "Undo a check-in or a no-show"],
+};
+
+export default async (app) => {
+  app.register(deskRoutes);
+
+  app.get(
+    "/projects/:id/slots",
+    {
+      config: { allow: AT_WORK },
+      schema: { summary: "A project's slots, day by day", querystring: slotsQuery },
+    },
+    reads((ctx, { params, query }) => listSlots(ctx, params.id, query)),
+  );
+
+  app.get(
+    "/visits/planner",
+    {
+      config: { allow: AT_WORK },
+      schema: { summary: "All that the visit form needs", querystring: plannerQuery },
+    },
+    reads((ctx, { query }) => planVisit(ctx, query)),
+  );
+
+  app.post(
+    "/visits",
+    {
+      config: { allow: PARTNER },
+      schema: { summary: "Request a visit", body: visitRequestSchema },
+    },
+    creates((ctx, { body }) => requestVisit(ctx, body)),
+  );
+
+  app.get(
+    "/visits",
+    {
+      config: { allow: AT_WORK },
+      schema: {
+        summary: "Visits: upcoming soonest first, past latest first",
+        querystring: visitListQuery,
+      },
+    },
+    reads((ctx, { query }) => listVisits(ctx, query)),
+  );
+
+  app.get(
+    "/visits/:id",
+    { config: { allow: AT_WORK }, schema: { summary: "A visit, with its history" } },
+    reads((ctx, { params }) => getVisit(ctx, params.id)),
+  );
+
+  app.get(
+    "/visits/:id/calendar.ics",
+    { config: { allow: AT_WORK }, schema: { summary: "A visit as a calendar file" } },
+    async ({ ctx, params }, reply) => {
+      const file = await writeCalendarFile(ctx, params.id);
+      reply.type("text/calendar; charset=utf-8");
+      reply.header("content-disposition", 'attachment; filename="site-visit.ics"');
+      return file;
+    },
+  );
+
+  for (const [action, [act, allow, body, summary]] of Object.entries(ACTIONS)) {
+    app.post(
+      `/visits/:id/${action}`,
+      { config: { allow }, schema: { summary, body } },
+      acts(async (ctx, { params, body: input }) => {
+        await act(ctx, params.id, input);
+        return getVisit(ctx, params.id);
+      }),
+    );
+  }
+};

@@ -1,0 +1,98 @@
+// The only writes to a visit. Each keeps its place, history and timers in step with it, and is
+// made while holding the lock on its lead.
+import { randomInt } from "node:crypto";
+import { dayEndOf, isOpen, nextReminder } from "#rules/visits/actions";
+import { CODE_ALPHABET, CODE_LENGTH } from "#rules/visits/code";
+import { insertRow } from "../../db/rows.js";
+import { clearTimers, setTimers } from "../timers/service.js";
+import { movePlace } from "./places.js";
+import { selectAnyVisits } from "./queries.js";
+
+const newCode = () =>
+  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
+    "",
+  );
+
+const recordEvent = ({ db, now, caller }, visit, { action, reason = null }) => {
+  const { id: visitId, version, status, scheduledAt, attendees } = visit;
+  const byMemberId = action === "lapse" ? null : caller.id;
+  return db
+    .insertInto("visitEvents")
+    .values({
+      visitId,
+      version,
+      action,
+      status,
+      scheduledAt,
+      attendees,
+      reason,
+      byMemberId,
+      at: now,
+    })
+    .execute();
+};
+
+export const startTimers = async (ctx, visit) => {
+  if (!isOpen(visit, ctx.now)) return;
+  const reminder = visit.status === "confirmed" && nextReminder(visit, ctx.now);
+  await setTimers(ctx, visit.id, {
+    visit_day_end: dayEndOf(visit),
+    ...(reminder && { visit_reminder: reminder }),
+  });
+};
+
+/** Locks a visit's lead, then reads both. The caller has checked its reach. */
+export const lockVisit = async (db, id) => {
+  const lead = await db
+    .selectFrom("leads")
+    .selectAll()
+    .where("id", "=", db.selectFrom("visits").select("leadId").where("visits.id", "=", id))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  const visit = await selectAnyVisits(db)
+    .select(["visits.undo"])
+    .where("visits.id", "=", id)
+    .executeTakeFirstOrThrow();
+  return { lead, visit };
+};
+
+/** `checkRoom(others)` may refuse, given the number of other parties in the slot entered. */
+export const insertVisit = async (ctx, lead, fields, { checkRoom, ...event }) => {
+  const others = await movePlace(ctx.db, null, fields);
+  await checkRoom?.(others);
+  const visit = await insertRow(ctx.db, "visits", {
+    leadId: lead.id,
+    partnerId: lead.partnerId,
+    memberId: lead.ownerMemberId,
+    open: Number(isOpen(fields, ctx.now)),
+    lapsed: 0,
+    version: 1,
+    code: newCode(),
+    note: null,
+    cancelReason: null,
+    outcomeNote: null,
+    markedAt: null,
+    createdAt: ctx.now,
+    ...fields,
+  });
+  await recordEvent(ctx, visit, event);
+  await startTimers(ctx, visit);
+  return visit;
+};
+
+/** Gives the visit as changed. `checkRoom` is as for `insertVisit`. */
+export const changeVisit = async (ctx, before, changes, { checkRoom, ...event }) => {
+  const columns = {
+    ...changes,
+    open: Number(isOpen({ ...before, ...changes }, ctx.now)),
+    version: before.version + 1,
+  };
+  const visit = { ...before, ...columns };
+  const others = await movePlace(ctx.db, before, visit);
+  await checkRoom?.(others);
+  await ctx.db.updateTable("visits").set(columns).where("id", "=", visit.id).execute();
+  await recordEvent(ctx, visit, event);
+  await clearTimers(ctx, visit.id);
+  await startTimers(ctx, visit);
+  return visit;
+};
