@@ -60,6 +60,11 @@ export const leadSchema = z.object({
   notes: optional(text("a note", TEXT_LIMITS.note)),
 });
 
+/** `clientId` is the sender's own id for the lead. A firm never gets a second lead with it. */
+export const newLeadSchema = leadSchema.extend({
+  clientId: optional(reference("an id of up to 64 letters, digits and hyphens")),
+});
+
 export const leadStatusSchema = z
   .object({ status: choice(LEAD_STATUSES, "a status"), lostReason: optional(reason) })
   .refine(({ status, lostReason }) => status !== "lost" || lostReason, {

@@ -1,4 +1,27 @@
 import * as z from "zod";
-import { mobile, text } from "./fields.js";
+import { listQuery, mobile, optional, reference, text } from "./fields.js";
 
 export const personSchema = z.object({ name: text("a name"), phone: mobile });
+
+export const reassignSchema = z.object({ toMemberId: reference("who takes the leads") });
+
+export const memberListQuery = listQuery({
+  partnerId: optional(reference("a firm")),
+  active: optional(z.stringbool("Give active as true or false.")),
+});
+
+/**
+ * Why staff may not release this member's number, or null. Only the owner can invoice, renew and
+ * run the team, so the owner leaves only a firm that staff have rejected or suspended.
+ */
+export const releaseProblem = (member, partner) => {
+  if (member.releasedAt) return { code: "released", message: "This number is already released." };
+  if (member.role !== "owner" || partner.status === "rejected" || partner.suspensionReason) {
+    return null;
+  }
+  const step = partner.status === "pending" ? "Reject its application" : "Suspend the firm";
+  return {
+    code: "owns_firm",
+    message: `${member.name} owns ${partner.firmName}, which cannot work without an owner. ${step} first.`,
+  };
+};

@@ -15,6 +15,7 @@ export const NOTICE_TOPICS = {
 const TOPIC_OF_TARGET = {
   visit: "visits",
   lead: "leads",
+  leads: "leads",
   block: "leads",
   booking: "earnings",
   invoice: "earnings",

@@ -10,6 +10,18 @@ export const insertRow = async (db, table, values) => {
   return row;
 };
 
+const ROWS_PER_INSERT = 1000;
+
+/** Any number of rows, in batches that stay under both databases' limits on bound values. */
+export const insertRows = async (db, table, rows) => {
+  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    const batch = rows
+      .slice(start, start + ROWS_PER_INSERT)
+      .map((row) => ({ id: newId(), ...row }));
+    await db.insertInto(table).values(batch).execute();
+  }
+};
+
 export const updateRow = (db, table, id, changes) =>
   db.updateTable(table).set(changes).where("id", "=", id).returningAll().executeTakeFirstOrThrow();
 

@@ -7,6 +7,7 @@ import notices from "./notices/routes.js";
 import projects from "./projects/routes.js";
 import service from "./service/routes.js";
 import signIn from "./sign-in/routes.js";
+import team from "./team/routes.js";
 import units from "./units/routes.js";
 import visits from "./visits/routes.js";
 import { visitTimers } from "./visits/timed.js";
@@ -22,6 +23,7 @@ export const featureRoutes = [
   leads,
   visits,
   leadActs,
+  team,
 ];
 
 /** What each kind of timer does: `kind: (ctx, {targetId, dueAt}) => …`, in one transaction. */

@@ -48,8 +48,7 @@ export const createBusiness = async ({ transport, codeFor, addStaff, db }) => {
   };
 
   const member = async (owner, name = `Agent ${serial + 1}`) => {
-    const { id, phone } = await signIn();
-    await updateRow(db, "members", id, { partnerId: owner.partnerId, name, role: "member" });
+    const { phone } = await owner.ok.post("/members", { name, phone: newPhone() });
     return signIn(phone);
   };
 

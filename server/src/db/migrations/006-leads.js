@@ -14,10 +14,12 @@ export const up = async ({ createTable, createIndex }) => {
     // The event that set the status, which tells whether anything has moved the lead since.
     statusEventId: "text",
     searchName: "text",
+    clientId: "text?",
     createdAt: "text",
     updatedAt: "text",
   });
   await createIndex("leads", ["phone", "partnerId"], { unique: true });
+  await createIndex("leads", ["clientId", "partnerId"], { unique: true });
   await createIndex("leads", ["updatedAt", "id"]);
   for (const holder of ["partnerId", "ownerMemberId"]) {
     await createIndex("leads", [holder, "updatedAt", "id"]);

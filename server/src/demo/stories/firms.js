@@ -2,7 +2,7 @@ import { insertRow, updateRow } from "../../db/rows.js";
 import { FIRM_NAMES, PEOPLE } from "../cast.js";
 
 export const firms = ({ scene, day, date, ids }) => {
-  for (const key of ["owner", "rival", "agent", "teammate", "formerAgent"]) {
+  for (const key of ["owner", "rival"]) {
     const { firm, name, phone, role } = PEOPLE[key];
     scene(day(-100), key, async ({ db, now, caller }) => {
       ids.firms[firm] ??= (

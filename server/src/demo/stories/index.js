@@ -4,9 +4,10 @@ import { firms } from "./firms.js";
 import { inventory } from "./inventory.js";
 import { leads } from "./leads.js";
 import { projects } from "./projects.js";
+import { team } from "./team.js";
 import { visits } from "./visits.js";
 
 export const staff = ({ scene, day }) =>
   scene(day(-120), "staff", (ctx) => addStaff(ctx, PEOPLE.staff));
 
-export const stories = [staff, projects, inventory, firms, leads, visits];
+export const stories = [staff, projects, inventory, firms, team, leads, visits];

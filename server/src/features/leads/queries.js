@@ -11,7 +11,7 @@ export const selectLeads = (ctx) =>
     .selectAll("leads")
     .select(["members.name as ownerName", "projects.name as projectName"]);
 
-export const presentLead = ({ statusEventId, searchName, ...lead }) => ({
+export const presentLead = ({ statusEventId, searchName, clientId, ...lead }) => ({
   ...lead,
   budget: lead.budget === null ? null : toRupees(lead.budget),
 });
@@ -24,20 +24,26 @@ export const leadMatches = (search) => {
     : contains("leads.searchName", foldForSearch(search));
 };
 
-export const findLeadWithPhone = (db, partnerId, phone) =>
+const findFirmLead = (db, partnerId, column, value) =>
   db
     .selectFrom("leads")
     .innerJoin("members", "members.id", "leads.ownerMemberId")
     .select(["leads.id", "leads.name", "members.name as ownerName"])
-    .where("leads.phone", "=", phone)
+    .where(`leads.${column}`, "=", value)
     .where("leads.partnerId", "=", partnerId)
     .executeTakeFirst();
+
+export const findLeadWithPhone = (db, partnerId, phone) =>
+  findFirmLead(db, partnerId, "phone", phone);
+
+export const findLeadWithClientId = (db, partnerId, clientId) =>
+  findFirmLead(db, partnerId, "clientId", clientId);
 
 export const readTimeline = (db, leadId) =>
   db
     .selectFrom("leadEvents")
     .leftJoin("members", "members.id", "leadEvents.byMemberId")
-    .select(["leadEvents.id", "status", "note", "at", "members.name as byName"])
+    .select(["leadEvents.id", "fromStatus", "status", "note", "at", "members.name as byName"])
     .where("leadId", "=", leadId)
     .orderBy("leadEvents.id")
     .execute();

@@ -1,4 +1,4 @@
-import { leadListQuery, leadSchema } from "#rules/leads";
+import { leadListQuery, leadSchema, newLeadSchema } from "#rules/leads";
 import { AT_WORK, PARTNER } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { createLead, editLead, listLeads } from "./service.js";
@@ -6,7 +6,7 @@ import { createLead, editLead, listLeads } from "./service.js";
 export default async (app) => {
   app.post(
     "/leads",
-    { config: { allow: PARTNER }, schema: { summary: "Add a lead", body: leadSchema } },
+    { config: { allow: PARTNER }, schema: { summary: "Add a lead", body: newLeadSchema } },
     creates((ctx, { body }) => createLead(ctx, body)),
   );
 

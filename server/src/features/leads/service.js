@@ -5,7 +5,13 @@ import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../ac
 import { readPage } from "../../db/paging.js";
 import { insertRow, lockRow, newId, updateRow } from "../../db/rows.js";
 import { conflict } from "../../refusals.js";
-import { findLeadWithPhone, leadMatches, presentLead, selectLeads } from "./queries.js";
+import {
+  findLeadWithClientId,
+  findLeadWithPhone,
+  leadMatches,
+  presentLead,
+  selectLeads,
+} from "./queries.js";
 
 export const getLead = async (ctx, id) =>
   presentLead(await oneOrNotFound(selectLeads(ctx), "leads", id));
@@ -19,13 +25,21 @@ export const listLeads = (ctx, { search, status, memberId, ...page }) => {
   return readPage(leads, page, { keys: ["leads.updatedAt", "leads.id"], present: presentLead });
 };
 
+/** `{leadId}` if the caller may open the lead. */
+const linkTo = (ctx, { id }) =>
+  selectInReach(ctx, "leads").select("id as leadId").where("id", "=", id).executeTakeFirst();
+
+// A queued lead can be sent again long after its Idempotency-Key has been forgotten.
+const refuseRepeat = async (ctx, clientId) => {
+  const existing = await findLeadWithClientId(ctx.db, ctx.caller.partnerId, clientId);
+  if (!existing) return;
+  throw conflict("already_added", "This lead was already added.", await linkTo(ctx, existing));
+};
+
 const refuseDuplicate = async (ctx, phone) => {
   const existing = await findLeadWithPhone(ctx.db, ctx.caller.partnerId, phone);
   if (!existing) return;
-  const openable = await selectInReach(ctx, "leads")
-    .select("id as leadId")
-    .where("id", "=", existing.id)
-    .executeTakeFirst();
+  const openable = await linkTo(ctx, existing);
   const message = openable
     ? `${existing.name} is already a lead with this number.`
     : `${existing.ownerName} already has a lead with this number.`;
@@ -46,6 +60,7 @@ const toColumns = async (ctx, { name, budget, notes, ...rest }) => {
 export const createLead = async (ctx, input) => {
   const { db, now, caller } = ctx;
   await lockRow(db, "partners", caller.partnerId);
+  if (input.clientId) await refuseRepeat(ctx, input.clientId);
   await refuseDuplicate(ctx, input.phone);
   const eventId = newId();
   const lead = await insertRow(db, "leads", {

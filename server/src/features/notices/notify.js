@@ -1,7 +1,5 @@
 import { topicOf } from "#rules/notices";
-import { newId } from "../../db/rows.js";
-
-const ROWS_PER_INSERT = 1000;
+import { insertRows } from "../../db/rows.js";
 
 export const toMembers =
   (...ids) =>
@@ -30,7 +28,6 @@ export const notify = async ({ db, now, caller }, audience, notice) => {
   const rows = members
     .filter(({ id }) => id !== caller?.id)
     .map(({ id, mutedTopics }) => ({
-      id: newId(),
       memberId: id,
       type,
       targetType,
@@ -39,10 +36,5 @@ export const notify = async ({ db, now, caller }, audience, notice) => {
       read: Number(JSON.parse(mutedTopics).includes(topicOf(notice))),
       createdAt: now,
     }));
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await db
-      .insertInto("notices")
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .execute();
-  }
+  await insertRows(db, "notices", rows);
 };

@@ -1,0 +1,61 @@
+import { countOf } from "#rules/text";
+import { lockInReach, selectInReach } from "../../access/reach.js";
+import { lockRow } from "../../db/rows.js";
+import { invalid } from "../../refusals.js";
+import { handOverOpenLeads } from "../leads/hand-over.js";
+import { notify, toMembers } from "../notices/notify.js";
+import { getMember } from "./queries.js";
+
+// Each keeps a copy of its lead's owner, so that a member's list is read from one index.
+const FOLLOWING_THE_LEAD = ["visits", "blocks"];
+
+const lockReceiver = async (ctx, from, toMemberId) => {
+  const to = await selectInReach(ctx, "members")
+    .selectAll()
+    .where("id", "=", toMemberId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!to?.active || to.id === from.id) {
+    throw invalid({ toMemberId: "Choose another active member of your team." });
+  }
+  return to;
+};
+
+const followLeads = (db, table, from, to) =>
+  db
+    .updateTable(table)
+    .set({ memberId: to.id })
+    .where("memberId", "=", from.id)
+    .where(({ exists, selectFrom }) =>
+      exists(
+        selectFrom("leads")
+          .select("leads.id")
+          .whereRef("leads.id", "=", `${table}.leadId`)
+          .where("leads.ownerMemberId", "=", to.id),
+      ),
+    )
+    .execute();
+
+const tell = (ctx, member, text) =>
+  notify(ctx, toMembers(member.id), {
+    type: "leads_reassigned",
+    targetType: "leads",
+    targetId: member.id,
+    text,
+  });
+
+/** Gives a member's open leads, and all that hangs from them, to another. */
+export const reassignLeads = async (ctx, id, { toMemberId }) => {
+  await lockRow(ctx.db, "partners", ctx.caller.partnerId);
+  const from = await lockInReach(ctx, "members", id);
+  const to = await lockReceiver(ctx, from, toMemberId);
+
+  const reassigned = await handOverOpenLeads(ctx, from, to);
+  if (reassigned > 0) {
+    for (const table of FOLLOWING_THE_LEAD) await followLeads(ctx.db, table, from, to);
+    const leads = countOf(reassigned, "open lead");
+    await tell(ctx, to, `${ctx.caller.name} gave you ${leads} from ${from.name}.`);
+    await tell(ctx, from, `${ctx.caller.name} gave your ${leads} to ${to.name}.`);
+  }
+  return { ...(await getMember(ctx, id)), reassigned };
+};

@@ -1,0 +1,56 @@
+import { memberListQuery, personSchema, reassignSchema } from "#rules/members";
+import { AT_WORK, OWNER, STAFF } from "../../access/audiences.js";
+import { acts, creates, reads } from "../../handlers.js";
+import { getMember, listMembers } from "./queries.js";
+import { reassignLeads } from "./reassign.js";
+import { deactivateMember, inviteMember, reactivateMember, releaseMember } from "./service.js";
+
+export default async (app) => {
+  app.get(
+    "/members",
+    {
+      config: { allow: AT_WORK },
+      schema: { summary: "Members, with their open leads counted", querystring: memberListQuery },
+    },
+    reads((ctx, { query }) => listMembers(ctx, query)),
+  );
+
+  app.get(
+    "/members/:id",
+    { config: { allow: AT_WORK }, schema: { summary: "A member" } },
+    reads((ctx, { params }) => getMember(ctx, params.id)),
+  );
+
+  app.post(
+    "/members",
+    { config: { allow: OWNER }, schema: { summary: "Invite a member", body: personSchema } },
+    creates((ctx, { body }) => inviteMember(ctx, body)),
+  );
+
+  app.post(
+    "/members/:id/deactivate",
+    { config: { allow: OWNER }, schema: { summary: "Shut a member out" } },
+    acts((ctx, { params }) => deactivateMember(ctx, params.id)),
+  );
+
+  app.post(
+    "/members/:id/reactivate",
+    { config: { allow: OWNER }, schema: { summary: "Let a member back in" } },
+    acts((ctx, { params }) => reactivateMember(ctx, params.id)),
+  );
+
+  app.post(
+    "/members/:id/reassign-leads",
+    {
+      config: { allow: OWNER },
+      schema: { summary: "Give a member's open leads to another", body: reassignSchema },
+    },
+    acts((ctx, { params, body }) => reassignLeads(ctx, params.id, body)),
+  );
+
+  app.post(
+    "/members/:id/release",
+    { config: { allow: STAFF }, schema: { summary: "Free a member's number for another firm" } },
+    acts((ctx, { params }) => releaseMember(ctx, params.id)),
+  );
+};

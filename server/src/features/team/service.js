@@ -1,0 +1,73 @@
+import { releaseProblem } from "#rules/members";
+import { formatPhone } from "#rules/phone";
+import { lockInReach } from "../../access/reach.js";
+import { lockRow, updateRow } from "../../db/rows.js";
+import { conflict } from "../../refusals.js";
+import { findOrCreateAccount } from "../members/accounts.js";
+import { notify, toMembers, toOwnerOf } from "../notices/notify.js";
+import { getMember } from "./queries.js";
+
+const refuseTaken = (caller, account) => {
+  if (account.partnerId === caller.partnerId) {
+    const message = account.active
+      ? `${account.name} is already in your team with this number.`
+      : `${account.name} has this number and is deactivated. Reactivate them instead.`;
+    throw conflict("already_member", message, { memberId: account.id });
+  }
+  if (account.partnerId || account.role === "staff") {
+    throw conflict(
+      "number_taken",
+      `${formatPhone(account.phone)} is already in use. Its holder can ask the developer's sales office to release it.`,
+    );
+  }
+};
+
+export const inviteMember = async (ctx, { name, phone }) => {
+  const { partnerId, partner } = ctx.caller;
+  const account = await findOrCreateAccount(ctx, phone);
+  refuseTaken(ctx.caller, account);
+  await updateRow(ctx.db, "members", account.id, { partnerId, name, role: "member" });
+  await notify(ctx, toMembers(account.id), {
+    type: "member_invited",
+    targetType: "partner",
+    targetId: partnerId,
+    text: `${ctx.caller.name} added you to ${partner.firmName}.`,
+  });
+  return getMember(ctx, account.id);
+};
+
+export const deactivateMember = async (ctx, id) => {
+  const member = await lockInReach(ctx, "members", id);
+  if (member.role === "owner") throw conflict("owns_firm", "The owner cannot be deactivated.");
+  if (!member.active) throw conflict("not_active", `${member.name} is already deactivated.`);
+  await updateRow(ctx.db, "members", id, { active: 0 });
+  return getMember(ctx, id);
+};
+
+export const reactivateMember = async (ctx, id) => {
+  const member = await lockInReach(ctx, "members", id);
+  if (member.active) throw conflict("already_active", `${member.name} is already active.`);
+  if (member.releasedAt) {
+    throw conflict("released", `${member.name}'s number was released. Invite it again instead.`);
+  }
+  await updateRow(ctx.db, "members", id, { active: 1 });
+  return getMember(ctx, id);
+};
+
+/** Frees the number for a new account. The old one stays with the firm, as its records do. */
+export const releaseMember = async (ctx, id) => {
+  const partner = await lockRow(ctx.db, "partners", (await getMember(ctx, id)).partnerId);
+  const problem = releaseProblem(await lockRow(ctx.db, "members", id), partner);
+  if (problem) throw conflict(problem.code, problem.message);
+
+  await updateRow(ctx.db, "members", id, { active: 0, releasedAt: ctx.now });
+  const member = await getMember(ctx, id);
+  const nextStep = member.openLeads > 0 ? " Reassign their open leads." : "";
+  await notify(ctx, toOwnerOf(partner.id), {
+    type: "member_released",
+    targetType: "member",
+    targetId: id,
+    text: `The sales office released ${member.name}'s number from your team.${nextStep}`,
+  });
+  return member;
+};
