@@ -52,6 +52,16 @@ staff
   .requiredOption("--phone <phone>")
   .action(run("./staff.js", "remove"));
 
+program
+  .command("backup <folder>")
+  .description("copy the database, files and secret to a new folder; safe while the server runs")
+  .action(run("./backup.js", "backup"));
+
+program
+  .command("restore <folder>")
+  .description("fill an empty store from a backup")
+  .action(run("./backup.js", "restore"));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -16,7 +16,8 @@ export const START = "2030-01-07T03:30:00.000Z";
  * The real server on an empty database, with its clock stopped at `now` (null lets it run).
  * It has a signed-in `staff`, and all that `createBusiness` offers. Close it when done.
  */
-export const startWorld = async ({ now = START, environment, ...parts } = {}) => {
+export const startWorld = async (options = {}) => {
+  const { now = START, environment, deliverCode, expectsErrors, ...parts } = options;
   const empty = await createEmptyStore();
   const settings = readSettings({ ...empty.environment, ...environment });
   const store = await openStore(settings);
@@ -27,11 +28,15 @@ export const startWorld = async ({ now = START, environment, ...parts } = {}) =>
     ...store,
     clock,
     settings,
-    sendCode: ({ phone, code }) => void codes.set(phone, code),
+    sendCode: async (message) => {
+      codes.set(message.phone, message.code);
+      await deliverCode?.(message);
+    },
     logStream: new Writable({
       write: (line, _encoding, done) => {
         logLines.push(String(line));
-        process.stderr.write(line, done);
+        if (!expectsErrors) process.stderr.write(line);
+        done();
       },
     }),
     ...parts,

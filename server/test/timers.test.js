@@ -1,0 +1,35 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { MINUTE, shiftInstant } from "#rules/time";
+import { createTimerRunner } from "../src/features/timers/runner.js";
+import { setTimers } from "../src/features/timers/service.js";
+import { START, worldFor } from "./support/world.js";
+
+const after = (minutes) => shiftInstant(START, minutes * MINUTE);
+
+test("each due timer fires once, oldest first, however many runners there are", async (t) => {
+  const world = await worldFor(t);
+  const fired = [];
+  const handlers = { ring: async (_ctx, { targetId }) => fired.push(targetId) };
+  for (const minutes of [2, 1, 3])
+    await setTimers(world, `at-${minutes}`, { ring: after(minutes) });
+  const runner = () => createTimerRunner(handlers, world.app.createContext, world.app.log);
+  await Promise.all([runner(), runner(), runner()].map(({ runDue }) => runDue(after(2))));
+  assert.deepEqual(fired, ["at-1", "at-2"]);
+});
+
+test("a timer that fails is logged and tried later, and holds up no other", async (t) => {
+  const world = await worldFor(t, { expectsErrors: true });
+  const fired = [];
+  const ring = async (ctx, { targetId }) => {
+    if (targetId === "faulty" && ctx.now === after(2)) throw new Error("out of order");
+    fired.push(targetId);
+  };
+  await setTimers(world, "faulty", { ring: after(1) });
+  await setTimers(world, "sound", { ring: after(2) });
+  const { runDue } = createTimerRunner({ ring }, world.app.createContext, world.app.log);
+  await runDue(after(2));
+  assert.match(world.logLines.join(), /out of order/);
+  await runDue(after(3));
+  assert.deepEqual(fired, ["sound", "faulty"]);
+});
