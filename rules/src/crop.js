@@ -4,26 +4,25 @@
 
 export const WHOLE_PICTURE = { left: 0, top: 0, right: 1, bottom: 1 };
 export const UNCROPPED = { frame: WHOLE_PICTURE, turns: 0 };
+const LEAST_SIDE = 0.1;
+const NUDGE = 0.025;
 
 const clamp = (value, least, most) => {
   "worklet";
   return Math.min(Math.max(value, least), most);
 };
 
-/**
- * Drags the named edges by `by` ({x, y}). They stop at the picture's border and at `least`
- * ({width, height}) from the opposite edge, or where they are if the frame is already smaller.
- */
-export const resizeFrame = (frame, edges, by, least) => {
+/** Drags the named edges by `{x, y}`. They stop at the border, and short of the opposite edge. */
+export const resizeFrame = (frame, edges, by) => {
   "worklet";
   const { left, top, right, bottom } = frame;
   const drag = (edge, shift, from, to) =>
     edges.includes(edge) ? clamp(frame[edge] + shift, from, to) : frame[edge];
   return {
-    left: drag("left", by.x, 0, Math.max(left, right - least.width)),
-    top: drag("top", by.y, 0, Math.max(top, bottom - least.height)),
-    right: drag("right", by.x, Math.min(right, left + least.width), 1),
-    bottom: drag("bottom", by.y, Math.min(bottom, top + least.height), 1),
+    left: drag("left", by.x, 0, Math.max(left, right - LEAST_SIDE)),
+    top: drag("top", by.y, 0, Math.max(top, bottom - LEAST_SIDE)),
+    right: drag("right", by.x, Math.min(right, left + LEAST_SIDE), 1),
+    bottom: drag("bottom", by.y, Math.min(bottom, top + LEAST_SIDE), 1),
   };
 };
 
@@ -37,6 +36,33 @@ export const moveFrame = (frame, by) => {
     right: Math.min(1, frame.right + x),
     bottom: Math.min(1, frame.bottom + y),
   };
+};
+
+/**
+ * What a finger at `point` takes hold of: the nearer edge on each axis if within `reach`, no
+ * edges (the whole frame) further inside, or null outside.
+ */
+export const gripAt = (frame, point, reach) => {
+  "worklet";
+  const edges = [];
+  for (const [axis, low, high] of [
+    ["x", "left", "right"],
+    ["y", "top", "bottom"],
+  ]) {
+    const at = point[axis];
+    if (at < frame[low] - reach[axis] || at > frame[high] + reach[axis]) return null;
+    // A small frame keeps its middle third for moving.
+    const inward = Math.min(reach[axis], (frame[high] - frame[low]) / 3);
+    if (at < frame[low] + inward) edges.push(low);
+    else if (at > frame[high] - inward) edges.push(high);
+  }
+  return edges;
+};
+
+/** One step of an edge towards the middle (`direction` 1) or away from it (-1). */
+export const nudgeEdge = (frame, edge, direction) => {
+  const shift = NUDGE * (edge === "left" || edge === "top" ? direction : -direction);
+  return resizeFrame(frame, [edge], { x: shift, y: shift });
 };
 
 const turnFrame = ({ left, top, right, bottom }) => ({

@@ -6,14 +6,15 @@ import {
   WHOLE_PICTURE,
   cropInPixels,
   fitWithin,
+  gripAt,
   moveFrame,
+  nudgeEdge,
   resizeFrame,
   shrinkTo,
   turnCrop,
 } from "../src/crop.js";
 
 const SEEDED = { seed: 17807, numRuns: 500 };
-const LEAST = { width: 0.15, height: 0.1 };
 const HANDLES = [["left"], ["top"], ["right"], ["bottom"]].concat(
   ["left", "right"].flatMap((side) => ["top", "bottom"].map((end) => [side, end])),
 );
@@ -28,7 +29,7 @@ const gesture = fc.oneof(
   by.map((to) => onFrame((frame) => moveFrame(frame, to))),
   fc
     .tuple(fc.constantFrom(...HANDLES), by)
-    .map(([edges, to]) => onFrame((frame) => resizeFrame(frame, edges, to, LEAST))),
+    .map(([edges, to]) => onFrame((frame) => resizeFrame(frame, edges, to))),
 );
 const anyCrop = fc
   .array(gesture, { maxLength: 30 })
@@ -65,7 +66,7 @@ test("dragging every handle past its edge keeps the whole of a 1683 x 2243 photo
   const frame = HANDLES.reduce((dragged, edges) => {
     const x = (edges.includes("left") ? -500 : 500) / preview.width;
     const y = (edges.includes("top") ? -500 : 500) / preview.height;
-    return resizeFrame(dragged, edges, { x, y }, LEAST);
+    return resizeFrame(dragged, edges, { x, y });
   }, WHOLE_PICTURE);
   assert.deepEqual(cropInPixels({ frame, turns: 0 }, photo), { originX: 0, originY: 0, ...photo });
 });
@@ -81,4 +82,26 @@ test("shrinking never enlarges, and never loses a side", () => {
   assert.deepEqual(shrinkTo({ width: 3000, height: 4000 }, 2200), { width: 1650, height: 2200 });
   assert.deepEqual(shrinkTo({ width: 300, height: 400 }, 2200), { width: 300, height: 400 });
   assert.deepEqual(shrinkTo({ width: 9000, height: 1 }, 800), { width: 800, height: 1 });
+});
+
+test("a finger takes a corner, an edge anywhere along it, the whole frame, or nothing", () => {
+  const frame = { left: 0.2, top: 0.2, right: 0.8, bottom: 0.8 };
+  const at = (x, y) => gripAt(frame, { x, y }, { x: 0.05, y: 0.05 });
+  assert.deepEqual(at(0.17, 0.83), ["left", "bottom"]);
+  assert.deepEqual(at(0.78, 0.35), ["right"]);
+  assert.deepEqual(at(0.5, 0.5), []);
+  assert.equal(at(0.2, 0.9), null);
+});
+
+test("the smallest frame can still be moved by its middle", () => {
+  const frame = { left: 0.4, top: 0.4, right: 0.5, bottom: 0.5 };
+  assert.deepEqual(gripAt(frame, { x: 0.45, y: 0.45 }, { x: 0.1, y: 0.1 }), []);
+});
+
+test("each edge steps in, and out no further than the picture", () => {
+  for (const edge of ["left", "top", "right", "bottom"]) {
+    const inward = WHOLE_PICTURE[edge] === 0 ? 0.025 : 0.975;
+    assert.deepEqual(nudgeEdge(WHOLE_PICTURE, edge, 1), { ...WHOLE_PICTURE, [edge]: inward });
+    assert.deepEqual(nudgeEdge(WHOLE_PICTURE, edge, -1), WHOLE_PICTURE);
+  }
 });

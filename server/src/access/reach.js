@@ -1,6 +1,7 @@
 // Which records each caller may see. A record outside that reach does not exist for them.
 import { sql } from "kysely";
 import { notFound } from "../refusals.js";
+import { AT_WORK } from "./audiences.js";
 
 const everything = () => sql`1 = 1`;
 const nothing = () => sql`1 = 0`;
@@ -23,6 +24,16 @@ const ownersOnly = (what, table) => ({
   owner: ofFirm(`${table}.partnerId`),
 });
 
+/** Who may open an upload that a record points at, narrowest first. Staff open them all. */
+export const UPLOAD_AUDIENCES = ["owner", "firm", "partners"];
+
+const ownOrSharedWith = (firmAudiences) => (caller) => (eb) =>
+  eb.or([
+    eb("uploads.memberId", "=", caller.id),
+    eb("uploads.partnerId", "=", caller.partnerId).and("uploads.audience", "in", firmAudiences),
+    AT_WORK.includes(caller.standing) ? eb("uploads.audience", "=", "partners") : nothing(),
+  ]);
+
 // By table, then by role. A role that is left out sees nothing.
 const REACH = {
   partners: {
@@ -38,6 +49,13 @@ const REACH = {
     staff: ofSelf("notices.memberId"),
     owner: ofSelf("notices.memberId"),
     member: ofSelf("notices.memberId"),
+  },
+  uploads: {
+    what: "file",
+    staff: (caller) => (eb) =>
+      eb("uploads.memberId", "=", caller.id).or("uploads.audience", "is not", null),
+    owner: ownOrSharedWith(["owner", "firm"]),
+    member: ownOrSharedWith(["firm"]),
   },
   projects: published("project"),
   units: published("unit"),

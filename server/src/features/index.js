@@ -9,6 +9,8 @@ import service from "./service/routes.js";
 import signIn from "./sign-in/routes.js";
 import team from "./team/routes.js";
 import units from "./units/routes.js";
+import uploads from "./uploads/routes.js";
+import { deleteUnattachedUpload } from "./uploads/service.js";
 import visits from "./visits/routes.js";
 import { visitTimers } from "./visits/timed.js";
 
@@ -17,6 +19,7 @@ export const featureRoutes = [
   signIn,
   account,
   notices,
+  uploads,
   projects,
   units,
   blocks,
@@ -28,6 +31,7 @@ export const featureRoutes = [
 
 /** What each kind of timer does: `kind: (ctx, {targetId, dueAt}) => …`, in one transaction. */
 export const timerHandlers = {
+  unattachedUpload: deleteUnattachedUpload,
   ...visitTimers,
   blockExpiry: expireBlock,
 };

@@ -2,6 +2,7 @@ import { Cron } from "croner";
 import fp from "fastify-plugin";
 import { timerHandlers } from "../features/index.js";
 import { createTimerRunner } from "../features/timers/runner.js";
+import { sweepAbandonedUploads } from "../features/uploads/service.js";
 
 const deleteExpired = async (db, clock) => {
   const expired = (table, now) => db.deleteFrom(table).where("expiresAt", "<=", now).execute();
@@ -25,6 +26,7 @@ export default fp(async (app, { db, clock }) => {
   app.addHook("onListen", async () => {
     every("*/15 * * * * *", () => runner.runDue(clock.now()));
     every("*/10 * * * *", () => deleteExpired(db, clock));
+    every("*/5 * * * *", () => sweepAbandonedUploads(app.createContext()));
   });
   app.addHook("onClose", async () => {
     jobs.forEach((job) => job.stop());

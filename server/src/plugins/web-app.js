@@ -7,6 +7,9 @@ import { Refusal } from "../refusals.js";
 
 const BUILD = fileURLToPath(new URL("../../../app/dist", import.meta.url));
 const HASHED_NAME = /[.-][0-9a-f]{32}\./;
+// The document viewer's pages carry a stricter policy of their own, with their scripts' hashes.
+const VIEWER_PAGE = /\/(pdf|picture)-viewer\.[0-9a-f]{32}\.html$/;
+const VIEWER_POLICY = "sandbox allow-scripts; frame-ancestors 'self'";
 const page = { config: { allow: PUBLIC }, schema: { hide: true }, compress: false };
 
 export const hasWebBuild = () => existsSync(join(BUILD, "index.html"));
@@ -35,6 +38,7 @@ export default async (app) => {
       "cache-control",
       HASHED_NAME.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
     );
+    if (VIEWER_PAGE.test(path)) reply.header("content-security-policy", VIEWER_POLICY);
     return reply.sendFile(extname(path) ? path : "index.html");
   });
 };

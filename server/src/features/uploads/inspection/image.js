@@ -1,7 +1,7 @@
 import { writeFile } from "node:fs/promises";
 import sharp from "sharp";
-import { shrinkTo } from "../../../../../rules/src/crop.js";
-import { FILE_LIMITS, FILE_PROBLEMS } from "../../../../../rules/src/files.js";
+import { shrinkTo } from "#rules/crop";
+import { FILE_LIMITS, FILE_PROBLEMS } from "#rules/files";
 
 sharp.cache(false);
 sharp.concurrency(1);

@@ -2,7 +2,7 @@
 // malformed one can neither slow the server's requests nor take its memory.
 import { fork } from "node:child_process";
 import { once } from "node:events";
-import { FILE_PROBLEMS } from "../../../../../rules/src/files.js";
+import { FILE_PROBLEMS } from "#rules/files";
 import { INSPECTION_LIMITS } from "./limits.js";
 
 let running = null;

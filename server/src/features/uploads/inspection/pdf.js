@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { VerbosityLevel, getDocument } from "pdfjs-dist/legacy/build/pdf.mjs";
-import { FILE_PROBLEMS } from "../../../../../rules/src/files.js";
+import { FILE_PROBLEMS } from "#rules/files";
 
 // A certificate has one or two pages; the rest of a brochure is not worth reading.
 const TEXT_PAGES = 5;

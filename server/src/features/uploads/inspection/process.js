@@ -1,12 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { constants, getPriority, setPriority } from "node:os";
 import { Worker } from "node:worker_threads";
-import {
-  FILE_PROBLEMS,
-  UPLOAD_FORMATS,
-  recogniseFile,
-  sizeProblem,
-} from "../../../../../rules/src/files.js";
+import { FILE_PROBLEMS, UPLOAD_FORMATS, recogniseFile, sizeProblem } from "#rules/files";
 
 const watchdog = new Worker(new URL("./watchdog.js", import.meta.url), { execArgv: [] });
 // After the watchdog has started: on Linux a thread takes the priority of the one that made it.

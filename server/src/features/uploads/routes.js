@@ -1,0 +1,55 @@
+import { open } from "node:fs/promises";
+import multipart from "@fastify/multipart";
+import { FILE_PROBLEMS, FILE_TYPES, uploadUrlOf } from "#rules/files";
+import { ADMITTED } from "../../access/audiences.js";
+import { invalid } from "../../refusals.js";
+import { createUploadGate, drain } from "./intake.js";
+import { findUpload, storeUpload } from "./service.js";
+
+const config = { allow: ADMITTED };
+
+const fileOf = async (request) => {
+  // Whatever the parser objects to, the sender's remedy is the same.
+  const part = await request.file().catch(() => null);
+  if (part?.fieldname !== "file") throw invalid({ file: FILE_PROBLEMS.missing });
+  return part.file;
+};
+
+export default async (app) => {
+  // storeUpload limits the file's size, once it can tell the sender which limit applies.
+  await app.register(multipart, { limits: { fileSize: Infinity, fields: 10, fieldSize: 1024 } });
+  const admit = createUploadGate();
+
+  const upload = async (request, reply) => {
+    const { ctx } = request;
+    const stored = await admit(ctx.caller.id, async () => storeUpload(ctx, await fileOf(request)));
+    reply.code(201);
+    return stored;
+  };
+
+  app.post(
+    "/uploads",
+    {
+      config,
+      schema: { summary: 'Upload a PDF or a picture, as the multipart field "file"' },
+      onSend: async (request) => drain(request.raw),
+    },
+    Object.assign(upload, { successStatus: 201 }),
+  );
+
+  app.get(
+    "/uploads/:id",
+    { config, schema: { summary: "Download a file" }, compress: false },
+    async ({ ctx, params }, reply) => {
+      const { id, kind, bytes } = await findUpload(ctx, uploadUrlOf(params.id));
+      const { mimeType, extension } = FILE_TYPES[kind];
+      const file = await open(ctx.files.pathOf(id));
+      return reply
+        .type(mimeType)
+        .header("content-length", bytes)
+        .header("content-disposition", `attachment; filename="${id}.${extension}"`)
+        .header("content-security-policy", "default-src 'none'; sandbox")
+        .send(file.createReadStream());
+    },
+  );
+};

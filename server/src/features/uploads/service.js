@@ -1,0 +1,128 @@
+import { FILE_LIMITS, uploadIdOf, uploadUrlOf } from "#rules/files";
+import {
+  DAY,
+  MINUTE,
+  endOfIndiaDay,
+  indiaDate,
+  millisecondsBetween,
+  shiftInstant,
+  startOfIndiaDay,
+} from "#rules/time";
+import { AT_WORK } from "../../access/audiences.js";
+import { UPLOAD_AUDIENCES, oneOrNotFound, selectInReach } from "../../access/reach.js";
+import { insertRow, lockRow, newId, readRow, updateRow } from "../../db/rows.js";
+import { inTransaction } from "../../db/transaction.js";
+import { invalid, notFound, tooOften } from "../../refusals.js";
+import { clearTimers, setTimers } from "../timers/service.js";
+import { inspectFile } from "./inspection/inspector.js";
+
+// Longer than a silent connection is kept, and than the longest wait for inspection.
+const ABANDONED_AFTER = 15 * MINUTE;
+const KIND_NAMES = { pdf: "a PDF", image: "a picture" };
+
+const refuseOverDailyLimit = async ({ db, caller, now }) => {
+  if (AT_WORK.includes(caller.standing)) return;
+  const today = indiaDate(now);
+  const { count } = await db
+    .selectFrom("uploads")
+    .select((eb) => eb.fn.countAll().as("count"))
+    .where("memberId", "=", caller.id)
+    .where("createdAt", ">=", startOfIndiaDay(today))
+    .where("createdAt", "<", endOfIndiaDay(today))
+    .executeTakeFirstOrThrow();
+  if (count < FILE_LIMITS.dailyBeforeApproval) return;
+  throw tooOften(
+    `You can upload ${FILE_LIMITS.dailyBeforeApproval} files a day until your firm is approved. Try again tomorrow.`,
+    millisecondsBetween(now, endOfIndiaDay(today)),
+  );
+};
+
+/** Stops just past the largest size allowed, which is enough for inspection to refuse it. */
+async function* upToTheLimit(stream) {
+  let bytes = 0;
+  try {
+    for await (const chunk of stream) {
+      yield chunk;
+      bytes += chunk.length;
+      if (bytes > FILE_LIMITS.pdfBytes) return;
+    }
+  } catch {
+    throw invalid({ file: "The file did not arrive whole. Send it again." });
+  }
+}
+
+const saveUpload = async (ctx, file) => {
+  await lockRow(ctx.db, "members", ctx.caller.id);
+  await refuseOverDailyLimit(ctx);
+  await insertRow(ctx.db, "uploads", { ...file, memberId: ctx.caller.id, createdAt: ctx.now });
+  const unattachedUpload = shiftInstant(ctx.now, FILE_LIMITS.daysKeptUnattached * DAY);
+  await setTimers(ctx, file.id, { unattachedUpload });
+};
+
+// A commit can fail and still have happened, so the row decides whether the file stays.
+const clearUnfinished = async ({ db, files }, id) => {
+  if (!(await readRow(db, "uploads", id))) await files.remove(id);
+  await files.clearIncoming(id);
+};
+
+/** Receives, checks and keeps a file. Call it outside any transaction: bytes can take minutes. */
+export const storeUpload = async (ctx, stream) => {
+  await refuseOverDailyLimit(ctx);
+  const id = newId();
+  try {
+    const { problem, ...file } = await inspectFile(
+      await ctx.files.receive(id, upToTheLimit(stream)),
+    );
+    if (problem) throw invalid({ file: problem });
+    await ctx.files.keep(id);
+    await inTransaction(ctx, (inside) => saveUpload(inside, { id, ...file }));
+  } finally {
+    await clearUnfinished(ctx, id);
+  }
+  return { url: uploadUrlOf(id) };
+};
+
+/**
+ * Records that something points at the caller's own upload, and who may open it. A file that is
+ * pointed at twice keeps the narrower audience, so a certificate reused as a photo stays closed.
+ */
+export const attachUpload = async (ctx, url, { field, audience, partnerId = null, kinds }) => {
+  const id = uploadIdOf(url);
+  const upload = id && (await lockRow(ctx.db, "uploads", id));
+  if (upload?.memberId !== ctx.caller.id) {
+    throw invalid({ [field]: "This file is not one of your uploads. Attach it again." });
+  }
+  if (kinds && !kinds.includes(upload.kind)) {
+    const wanted = kinds.map((kind) => KIND_NAMES[kind]).join(" or ");
+    throw invalid({ [field]: `This is ${KIND_NAMES[upload.kind]}. Attach ${wanted} here.` });
+  }
+  await updateRow(ctx.db, "uploads", id, {
+    audience: UPLOAD_AUDIENCES.find((one) => one === audience || one === upload.audience),
+    partnerId: upload.partnerId ?? partnerId,
+  });
+  await clearTimers(ctx, id);
+  return { id, kind: upload.kind, bytes: upload.bytes, pages: upload.pages };
+};
+
+/** A file that the caller may open, or a 404. `text` is null for a picture and "" for a scan. */
+export const findUpload = async (ctx, url) => {
+  const id = uploadIdOf(url);
+  if (!id) throw notFound("file");
+  const query = selectInReach(ctx, "uploads").select(["id", "kind", "bytes", "pages", "text"]);
+  return oneOrNotFound(query, "uploads", id);
+};
+
+export const deleteUnattachedUpload = async ({ db, files }, { targetId }) => {
+  const deleted = await db
+    .deleteFrom("uploads")
+    .where("id", "=", targetId)
+    .where("audience", "is", null)
+    .returning("id")
+    .executeTakeFirst();
+  if (deleted) await files.remove(targetId);
+};
+
+/** Clears what a server that was killed mid-upload left behind. */
+export const sweepAbandonedUploads = async (ctx) => {
+  for (const id of await ctx.files.abandoned(ABANDONED_AFTER)) await clearUnfinished(ctx, id);
+};

@@ -1,0 +1,132 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import { readdir, utimes } from "node:fs/promises";
+import { request } from "node:http";
+import { join } from "node:path";
+import { json } from "node:stream/consumers";
+import { test } from "node:test";
+import { setTimeout as pause } from "node:timers/promises";
+import { FILE_LIMITS, FILE_PROBLEMS, uploadIdOf } from "#rules/files";
+import { sweepAbandonedUploads } from "../../src/features/uploads/service.js";
+import { assertRefused } from "../support/client.js";
+import { makePdf, multipartOf, sendFile, uploadPdf } from "../support/files.js";
+import { worldFor } from "../support/world.js";
+
+const LONG = { timeout: 60_000 };
+const incomingOf = (world) => join(world.files.directory, ".incoming");
+const everythingIn = (world) => readdir(world.files.directory, { recursive: true });
+
+const untilIncoming = async (world, count) => {
+  while ((await readdir(incomingOf(world))).length !== count) await pause(10);
+};
+
+/** Sends the first `bytes` of an upload over a real connection, and holds back the rest. */
+const startSending = (origin, token, { payload, headers }, bytes) => {
+  const outgoing = request(`${origin}/uploads`, {
+    method: "POST",
+    headers: { "content-length": payload.length, ...headers, authorization: `Bearer ${token}` },
+  });
+  const response = once(outgoing, "response").then(([incoming]) => incoming);
+  outgoing.write(payload.subarray(0, bytes));
+  return {
+    response,
+    finish: () => once(outgoing.end(payload.subarray(bytes)), "finish"),
+    cut: () => Promise.all([assert.rejects(response), outgoing.destroy()]),
+    close: () => outgoing.destroy(),
+  };
+};
+
+const listening = async (t) => {
+  const world = await worldFor(t);
+  return { world, origin: await world.app.listen({ host: "127.0.0.1", port: 0 }) };
+};
+
+test("a connection cut halfway leaves nothing, and the next try works", LONG, async (t) => {
+  const { world, origin } = await listening(t);
+  const body = await multipartOf(await makePdf({ bytes: 3_000_000 }));
+  const sending = startSending(origin, world.staff.token, body, 1_500_000);
+  await untilIncoming(world, 1);
+  await sending.cut();
+  await untilIncoming(world, 0);
+  assert.deepEqual(await everythingIn(world), [".incoming"]);
+  assert.deepEqual(world.logLines, []);
+  assert.equal((await world.staff.post("/uploads", body.payload, body.headers)).status, 201);
+});
+
+test("a 9 MB PDF with a dead token is read to its end before the 401", LONG, async (t) => {
+  const { origin } = await listening(t);
+  const body = await multipartOf(await makePdf({ bytes: 9_000_000 }));
+  const sending = startSending(origin, "expired", body, 100_000);
+  assert.equal(await Promise.race([sending.response, pause(200, "no answer")]), "no answer");
+  await sending.finish();
+  const response = await sending.response;
+  assert.deepEqual([response.statusCode, (await json(response)).code], [401, "unauthorised"]);
+});
+
+test("a PDF far over the limit is refused without waiting for the rest", LONG, async (t) => {
+  const { world, origin } = await listening(t);
+  const { payload, headers } = await multipartOf(await makePdf({ bytes: 12_000_000 }));
+  const body = { payload, headers: { ...headers, "content-length": 2_000_000_000 } };
+  const sending = startSending(origin, world.staff.token, body, 11_900_000);
+  assert.equal((await json(await sending.response)).fields.file, FILE_PROBLEMS.pdfTooLarge);
+  sending.close();
+  assert.deepEqual(await everythingIn(world), [".incoming"]);
+});
+
+test("one account cannot take every place for uploads", LONG, async (t) => {
+  const { world, origin } = await listening(t);
+  const [greedy, other, pdf] = [await world.firm(), await world.firm(), await makePdf()];
+  const body = await multipartOf(pdf);
+  const held = Array.from({ length: FILE_LIMITS.atOncePerAccount }, () =>
+    startSending(origin, greedy.token, body, 500),
+  );
+  await untilIncoming(world, held.length);
+  assertRefused(await sendFile(greedy, pdf), 429);
+  assert.equal((await sendFile(other, pdf)).status, 201);
+
+  await Promise.all(held.map((sending) => sending.cut()));
+  await untilIncoming(world, 0);
+  await uploadPdf(greedy);
+});
+
+test("a request that holds no whole file gets 422", async (t) => {
+  const { staff, files } = await worldFor(t);
+  const pdf = await makePdf();
+  const { payload, headers } = await multipartOf(pdf);
+  const replies = [
+    await staff.post("/uploads", {}),
+    await staff.post("/uploads", pdf, { "content-type": "application/pdf" }),
+    await staff.post("/uploads", payload, { "content-type": "multipart/form-data" }),
+    await staff.post("/uploads", "", headers),
+    await staff.post("/uploads", payload.subarray(0, 600), headers),
+    await sendFile(staff, pdf, { field: "document" }),
+  ];
+  for (const reply of replies) assertRefused(reply, 422);
+  assert.deepEqual(await everythingIn({ files }), [".incoming"]);
+});
+
+test("a full disk is named as the cause, and leaves nothing", async (t) => {
+  const world = await worldFor(t);
+  const full = Object.assign(new Error("no space left on device"), { code: "ENOSPC" });
+  t.mock.method(world.files, "keep", () => Promise.reject(full));
+  assertRefused(await sendFile(world.staff, await makePdf()), 503, "storage_full");
+  assert.deepEqual(await everythingIn(world), [".incoming"]);
+});
+
+test("what a killed server left is swept, but not a saved file or a live upload", async (t) => {
+  const world = await worldFor(t);
+  const { files } = world;
+  const saved = uploadIdOf(await uploadPdf(world.staff));
+  for (const id of ["half-received", "never-recorded", saved, "live"])
+    await files.receive(id, ["%PDF"]);
+  await files.keep("never-recorded");
+  const anHourAgo = new Date(Date.now() - 3_600_000);
+  for (const path of await readdir(incomingOf(world), { recursive: true })) {
+    if (path !== join("live", "received"))
+      await utimes(join(incomingOf(world), path), anHourAgo, anHourAgo);
+  }
+
+  await sweepAbandonedUploads(world.app.createContext());
+  assert.deepEqual((await readdir(files.directory)).sort(), [".incoming", saved]);
+  assert.deepEqual(await readdir(incomingOf(world)), ["live"]);
+});
