@@ -30,7 +30,10 @@ export default defineConfig([
       ...forbidImports(["**/server/**"], "The app reaches the server only over HTTP."),
     },
   },
-  { files: ["app/*.config.js", "app/plugins/**"], languageOptions: { globals: globals.node } },
+  {
+    files: ["app/*.config.js", "app/plugins/**", "app/viewer/build.js"],
+    languageOptions: { globals: globals.node },
+  },
   {
     files: ["app/test/**", "app/**/*.test.js"],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },

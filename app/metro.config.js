@@ -1,6 +1,9 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
+const buildViewerPages = require("./viewer/build");
+
+buildViewerPages();
 
 const RULES = path.join(__dirname, "../rules/src");
 const config = getDefaultConfig(__dirname);
