@@ -40,9 +40,7 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
     sheet.current?.close();
     // The sheet ignores a close that comes before it has been measured.
     const timer = setTimeout(finish, SLIDE.duration);
-    return () => {
-      clearTimeout(timer);
-    };
+    return () => clearTimeout(timer);
   }, [leaving]);
 
   return (
@@ -97,6 +95,9 @@ export const Sheet = (props) => {
   // While it slides away it keeps what it last showed, though the caller has moved on.
   const [shown, setShown] = useState(null);
   if (wanted && shown !== props) setShown(props);
+  // One that is asked for again before it has gone is a new sheet.
+  const [turn, setTurn] = useState({ wanted, number: 0 });
+  if (turn.wanted !== wanted) setTurn({ wanted, number: turn.number + Number(wanted) });
   if (!shown) return null;
 
   const handleGone = () => {
@@ -104,5 +105,5 @@ export const Sheet = (props) => {
     if (open) onClose();
     onClosed?.();
   };
-  return <OpenSheet {...shown} leaving={!wanted} onGone={handleGone} />;
+  return <OpenSheet key={turn.number} {...shown} leaving={!wanted} onGone={handleGone} />;
 };

@@ -1,10 +1,9 @@
 import { useIsRestoring, useQuery } from "@tanstack/react-query";
 import { Suspense, lazy, useEffect, useMemo } from "react";
 import { useSelector } from "react-redux";
-import { standingOf } from "#rules/standing";
 import { MINUTE, SECOND } from "#rules/time";
 import { AT_WORK, EVERYONE } from "../constants/standings";
-import { MeContext } from "../hooks/useMe";
+import { MeContext, describeAccount } from "../hooks/useMe";
 import { useOnline } from "../hooks/useOnline";
 import { selectSession } from "../redux/slices/session";
 import { LockedOutScreen, NoServerScreen, StartingScreen } from "../screens/sign-in/GateScreens";
@@ -15,25 +14,17 @@ import { loadSignedInApp } from "./loadSignedInApp";
 
 const SignedInApp = lazy(loadSignedInApp);
 
-const describe = (data) => {
-  const standing = standingOf(data.member, data.partner);
-  return {
-    ...data,
-    standing,
-    isStaff: standing === "staff",
-    isOwner: data.member.role === "owner",
-  };
-};
-
 const AccountGate = ({ lockout }) => {
   const online = useOnline();
   const query = useQuery({
     ...meQuery,
     // Whoever waits, for approval or for the server, moves on without touching anything.
     refetchInterval: ({ state: { data } }) =>
-      online && !lockout && data && AT_WORK.includes(describe(data).standing) ? MINUTE : 4 * SECOND,
+      online && !lockout && data && AT_WORK.includes(describeAccount(data).standing)
+        ? MINUTE
+        : 4 * SECOND,
   });
-  const me = useMemo(() => query.data && describe(query.data), [query.data]);
+  const me = useMemo(() => query.data && describeAccount(query.data), [query.data]);
 
   useEffect(() => {
     loadSignedInApp();

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useResource } from "../../hooks/useResource";
+import { useQuery } from "@tanstack/react-query";
+import { latestNotices } from "../../services/pushChannel";
 import { IconButton } from "./IconButton";
 
 export const Bell = () => {
   const navigation = useNavigation();
-  const unread = useResource("/notices", { limit: 1 }).data?.unreadCount ?? 0;
+  // The push channel keeps this query fresh.
+  const unread = useQuery({ ...latestNotices, enabled: false }).data?.unreadCount ?? 0;
   return (
     <IconButton
       icon="bell"

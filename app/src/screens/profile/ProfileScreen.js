@@ -1,0 +1,45 @@
+import { View } from "react-native";
+import { formatPhone } from "#rules/phone";
+import { formatDate } from "#rules/time";
+import { Avatar, Card, Row, Screen, StatusChip, Text } from "../../components/ui";
+import { useMe } from "../../hooks";
+import { SignOutRow } from "./SignOutRow";
+
+const ROLE_NAMES = { owner: "Owner", member: "Team member", staff: "Developer staff" };
+
+const ProfileScreen = ({ navigation }) => {
+  const { member, partner, isOwner } = useMe();
+  return (
+    <Screen title="Profile">
+      <Card className="flex-row items-center gap-4">
+        <Avatar name={member.name} size={68} />
+        <View className="flex-1 gap-1">
+          <Text variant="heading">{member.name}</Text>
+          <Text variant="small" tone="muted">
+            {formatPhone(member.phone)}
+          </Text>
+          <StatusChip tone="success" label={ROLE_NAMES[member.role]} />
+        </View>
+      </Card>
+      <View>
+        {partner && (
+          <Row
+            icon="briefcase"
+            title="Firm details"
+            subtitle={`${partner.firmName}\nRERA valid until ${formatDate(partner.reraExpiry)}`}
+            onPress={() => navigation.navigate("FirmDetails")}
+          />
+        )}
+        {isOwner && <Row icon="users" title="Team" onPress={() => navigation.navigate("Team")} />}
+        <Row
+          icon="bell"
+          title="Notification settings"
+          onPress={() => navigation.navigate("NoticeSettings")}
+        />
+        <SignOutRow />
+      </View>
+    </Screen>
+  );
+};
+
+export default ProfileScreen;

@@ -1,0 +1,1 @@
+// Metro compiles the style sheet, and nothing is laid out under Jest.

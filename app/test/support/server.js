@@ -1,0 +1,61 @@
+import { AxiosError } from "axios";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { request } from "node:http";
+import { join } from "node:path";
+import { text } from "node:stream/consumers";
+import { api } from "../../src/services/api";
+import { startSession } from "../../src/services/session";
+
+// From the sample data's cast.
+export const PHONES = { staff: "+919000000001", owner: "+919000000002", agent: "+919000000003" };
+
+const send = async (url, { method, headers, body }) => {
+  const [reply] = await once(request(url, { method, headers, agent: false }).end(body), "response");
+  return { status: reply.statusCode, headers: reply.headers, data: await text(reply) };
+};
+
+/** Stands in for the phone's XMLHttpRequest, which is native. */
+export const overNodeHttp = async (config) => {
+  const { method, headers, data: body } = config;
+  const reply = await send(api.getUri(config), { method, headers: headers.toJSON(), body }).catch(
+    () => {
+      throw new AxiosError("Network Error", "ERR_NETWORK", config);
+    },
+  );
+  const response = { ...reply, config };
+  if (reply.status >= 400) throw new AxiosError("Refused", "ERR_BAD_REQUEST", config, {}, response);
+  return response;
+};
+
+/** Runs the real server, with its sample data, for the tests of one file. */
+export const withSampleServer = () => {
+  let server;
+
+  beforeAll(async () => {
+    const main = join(__dirname, "../../../server/src/cli/main.js");
+    server = spawn(process.execPath, [main, "demo", "--port", "0"], {
+      stdio: ["ignore", "pipe", "inherit"],
+    });
+    api.defaults.baseURL = await new Promise((resolve, reject) => {
+      server.once("exit", () => reject(new Error("The sample server did not start.")));
+      server.stdout.on("data", (output) => {
+        const [origin] = String(output).match(/http:\/\/[\w.]+:\d+/) ?? [];
+        if (origin) resolve(origin);
+      });
+    });
+  });
+
+  beforeEach(() => {
+    api.defaults.adapter = overNodeHttp;
+  });
+
+  afterAll(() => server.kill());
+};
+
+/** Signs in without the screen, and gives `{member, partner}`. */
+export const signInAs = async (phone) => {
+  const { code } = (await api.post("/auth/otp/request", { phone })).data;
+  await startSession((await api.post("/auth/otp/verify", { phone, code })).data.token);
+  return (await api.get("/me")).data;
+};

@@ -1,0 +1,98 @@
+import assert from "node:assert/strict";
+import { mkdir } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import { fileURLToPath } from "node:url";
+import axe from "axe-core";
+
+export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 360, height: 640 };
+export const DESK = { width: 1280, height: 800 };
+
+const SHOTS = process.env.SHOTS_DIR ?? fileURLToPath(new URL("../shots", import.meta.url));
+const FAILED_REQUEST = /^Failed to load resource: (?:.* status of (\d+)|net::)/;
+
+/** What the app keeps in a browser once someone has signed in. */
+const storedSession = (token) => [
+  { name: "session-token", value: token },
+  {
+    name: "persist:client",
+    value: JSON.stringify({ session: JSON.stringify({ signedIn: true }) }),
+  },
+];
+
+const watchForFaults = (page, faults) => {
+  const expected = new Set();
+  page.on("pageerror", (error) => faults.push(error.stack ?? error.message));
+  page.on("console", (message) => {
+    if (message.type() !== "error") return;
+    const request = message.text().match(FAILED_REQUEST);
+    if (request && expected.has(Number(request[1] ?? 0))) return;
+    faults.push(`${message.text()} (${message.location().url})`);
+  });
+  return expected;
+};
+
+const settle = async (page) => {
+  await page.getByRole("progressbar", { name: "Loading" }).first().waitFor({ state: "detached" });
+  // Sheets and toasts slide in.
+  await page.waitForTimeout(400);
+};
+
+/** A Playwright page on the app, with a few helpers. Its console errors are added to `faults`. */
+export const openWindow = async ({ browser, origin, faults }, token, path, options) => {
+  const { viewport = PHONE, zone = "Asia/Kolkata", clock, refusals = [], ...more } = options;
+  const context = await browser.newContext({
+    viewport,
+    timezoneId: zone,
+    locale: "en-IN",
+    storageState: {
+      cookies: [],
+      origins: token ? [{ origin, localStorage: storedSession(token) }] : [],
+    },
+    ...more,
+  });
+  context.setDefaultTimeout(20_000);
+  if (clock) await context.clock.setSystemTime(clock);
+  const page = await context.newPage();
+  const expected = watchForFaults(page, faults);
+
+  const helpers = {
+    /** Opens a screen by its address, such as `leads/123`. */
+    visit: (to) => page.goto(`${origin}/app/${to.replace(/^\//, "")}`),
+    button: (name) => page.getByRole("button", { name, exact: true }),
+    field: (name) => page.getByRole("textbox", { name, exact: true }),
+    heading: (name) => page.getByRole("heading", { name, exact: true }),
+    sheet: () => page.getByRole("dialog").last(),
+    openTab: (name) => page.getByRole("tablist").last().getByLabel(name, { exact: true }).click(),
+    /** Waits until this text shows on the screen in front. */
+    see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
+    seeNo: (text) =>
+      page.getByText(text).filter({ visible: true }).first().waitFor({ state: "detached" }),
+    /** Declares the statuses that this journey provokes; 0 is a request that gets no answer. */
+    expectRefusal: (...statuses) => statuses.forEach((status) => expected.add(status)),
+    setOffline: (offline) => {
+      expected.add(0);
+      return context.setOffline(offline);
+    },
+    shot: async (name) => {
+      const file = join(SHOTS, `${name}.png`);
+      await mkdir(dirname(file), { recursive: true });
+      await settle(page);
+      await page.screenshot({ path: file });
+    },
+    /** Fails if axe-core finds anything serious on the screen. */
+    checkAccess: async () => {
+      await settle(page);
+      await page.evaluate(axe.source);
+      const { violations } = await page.evaluate(() => window.axe.run());
+      const serious = violations
+        .filter(({ impact }) => impact === "serious" || impact === "critical")
+        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
+      assert.deepEqual(serious, []);
+    },
+  };
+
+  helpers.expectRefusal(...refusals);
+  await helpers.visit(path);
+  return Object.assign(page, helpers);
+};
