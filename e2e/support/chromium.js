@@ -1,14 +1,5 @@
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
 import { chromium } from "playwright-core";
-
-const NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
-
-export const findChromium = () =>
-  process.env.CHROMIUM_PATH ||
-  process.env.PATH.split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)))
-    .find((path) => existsSync(path));
+import { findChromium } from "../../scripts/support/programs.js";
 
 export const launchChromium = () => {
   const executablePath = findChromium();
