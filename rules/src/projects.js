@@ -1,5 +1,15 @@
 import * as z from "zod";
-import { TEXT_LIMITS, amount, anyPhone, choice, numberBetween, optional, text } from "./fields.js";
+import {
+  TEXT_LIMITS,
+  amount,
+  anyPhone,
+  choice,
+  listQuery,
+  numberBetween,
+  optional,
+  search,
+  text,
+} from "./fields.js";
 
 export const PROJECT_STATUS_LABELS = { upcoming: "Upcoming", launched: "Launched", ready: "Ready" };
 
@@ -22,3 +32,5 @@ export const projectSchema = z.object({
   address: optional(text("the site's address", TEXT_LIMITS.reason)),
   deskPhone: optional(anyPhone),
 });
+
+export const projectListQuery = listQuery({ search });

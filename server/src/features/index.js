@@ -5,6 +5,7 @@ import leadActs from "./lead-acts/routes.js";
 import leads from "./leads/routes.js";
 import notices from "./notices/routes.js";
 import projects from "./projects/routes.js";
+import publishing from "./publishing/routes.js";
 import service from "./service/routes.js";
 import signIn from "./sign-in/routes.js";
 import team from "./team/routes.js";
@@ -23,6 +24,7 @@ export const featureRoutes = [
   projects,
   units,
   blocks,
+  publishing,
   leads,
   visits,
   leadActs,

@@ -22,3 +22,14 @@ export const tryBlock = (client, unit, lead) =>
 
 export const makeBlock = (client, unit, lead) =>
   client.ok.post(`/units/${unit.id}/block`, { leadId: lead.id });
+
+/** A clean file of this many units: 8 to a floor, and 25 floors to a tower. */
+export const unitsCsv = (count) =>
+  [
+    "Label,Tower,Floor,Area,Price",
+    ...Array.from({ length: count }, (_, index) => {
+      const tower = Math.floor(index / 200) + 1;
+      const floor = (Math.floor(index / 8) % 25) + 1;
+      return `${tower}-${floor}0${(index % 8) + 1},${tower},${floor},950,8500000`;
+    }),
+  ].join("\n");

@@ -10,6 +10,7 @@ export const up = async ({ createTable, createIndex }) => {
     address: "text?",
     deskPhone: "text?",
     visitRules: "text",
+    searchKey: "text",
     createdAt: "text",
   });
 
@@ -25,5 +26,6 @@ export const up = async ({ createTable, createIndex }) => {
     searchKey: "text",
   });
   await createIndex("units", ["projectId", "searchKey"], { unique: true });
+  await createIndex("units", ["projectId", "state"]);
   await createIndex("units", ["projectId", "tower", "floor", "label"]);
 };

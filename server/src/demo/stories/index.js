@@ -4,10 +4,11 @@ import { firms } from "./firms.js";
 import { inventory } from "./inventory.js";
 import { leads } from "./leads.js";
 import { projects } from "./projects.js";
+import { publishing } from "./publishing.js";
 import { team } from "./team.js";
 import { visits } from "./visits.js";
 
 export const staff = ({ scene, day }) =>
   scene(day(-120), "staff", (ctx) => addStaff(ctx, PEOPLE.staff));
 
-export const stories = [staff, projects, inventory, firms, team, leads, visits];
+export const stories = [staff, projects, inventory, publishing, firms, team, leads, visits];

@@ -1,8 +1,7 @@
-import { listQuery } from "#rules/fields";
-import { projectSchema } from "#rules/projects";
+import { projectListQuery, projectSchema } from "#rules/projects";
 import { AT_WORK, STAFF } from "../../access/audiences.js";
-import { creates, reads } from "../../handlers.js";
-import { createProject, getProject, listProjects } from "./service.js";
+import { acts, creates, reads } from "../../handlers.js";
+import { createProject, editProject, getProject, listProjects } from "./service.js";
 
 export default async (app) => {
   app.post(
@@ -13,7 +12,7 @@ export default async (app) => {
 
   app.get(
     "/projects",
-    { config: { allow: AT_WORK }, schema: { summary: "Projects", querystring: listQuery() } },
+    { config: { allow: AT_WORK }, schema: { summary: "Projects", querystring: projectListQuery } },
     reads((ctx, { query }) => listProjects(ctx, query)),
   );
 
@@ -21,5 +20,14 @@ export default async (app) => {
     "/projects/:id",
     { config: { allow: AT_WORK }, schema: { summary: "One project" } },
     reads((ctx, { params }) => getProject(ctx, params.id)),
+  );
+
+  app.patch(
+    "/projects/:id",
+    {
+      config: { allow: STAFF },
+      schema: { summary: "Edit a project", body: projectSchema.partial() },
+    },
+    acts((ctx, { params, body }) => editProject(ctx, params.id, body)),
   );
 };

@@ -1,27 +1,56 @@
+import { sql } from "kysely";
 import { toPaise } from "#rules/money";
+import { foldForSearch } from "#rules/text";
 import { DEFAULT_VISIT_RULES } from "#rules/visits/slots";
-import { findInReach, selectInReach } from "../../access/reach.js";
+import { lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
-import { insertRow } from "../../db/rows.js";
+import { contains, insertRow, updateRow } from "../../db/rows.js";
 import { presentProject } from "./present.js";
 
-export const createProject = async ({ db, now }, input) =>
-  presentProject(
-    await insertRow(db, "projects", {
-      ...input,
-      startingPrice: toPaise(input.startingPrice),
-      address: input.address ?? null,
-      deskPhone: input.deskPhone ?? null,
-      visitRules: JSON.stringify(DEFAULT_VISIT_RULES),
-      createdAt: now,
-    }),
-  );
+const countUnits = (eb) =>
+  eb
+    .selectFrom("units")
+    .select(sql`cast(count(*) as integer)`.as("count"))
+    .whereRef("units.projectId", "=", "projects.id");
 
-export const listProjects = (ctx, page) =>
-  readPage(selectInReach(ctx, "projects").selectAll(), page, {
-    keys: ["name", "id"],
+const selectProjects = (ctx) =>
+  selectInReach(ctx, "projects")
+    .selectAll()
+    .select((eb) => [
+      countUnits(eb).as("unitCount"),
+      countUnits(eb).where("units.state", "=", "available").as("availableCount"),
+    ]);
+
+export const getProject = async (ctx, id) =>
+  presentProject(await oneOrNotFound(selectProjects(ctx), "projects", id));
+
+export const listProjects = (ctx, { search, ...page }) => {
+  let projects = selectProjects(ctx);
+  if (search) projects = projects.where(contains("searchKey", foldForSearch(search)));
+  return readPage(projects, page, {
+    keys: ["searchKey", "id"],
     direction: "asc",
     present: presentProject,
   });
+};
 
-export const getProject = async (ctx, id) => presentProject(await findInReach(ctx, "projects", id));
+const toColumns = ({ startingPrice, ...rest }, { name, city }) => ({
+  ...rest,
+  ...(startingPrice !== undefined && { startingPrice: toPaise(startingPrice) }),
+  searchKey: foldForSearch(`${name} ${city}`),
+});
+
+export const createProject = async (ctx, input) => {
+  const { id } = await insertRow(ctx.db, "projects", {
+    ...toColumns(input, input),
+    visitRules: JSON.stringify(DEFAULT_VISIT_RULES),
+    createdAt: ctx.now,
+  });
+  return getProject(ctx, id);
+};
+
+export const editProject = async (ctx, id, changes) => {
+  const project = await lockInReach(ctx, "projects", id);
+  await updateRow(ctx.db, "projects", id, toColumns(changes, { ...project, ...changes }));
+  return getProject(ctx, id);
+};

@@ -1,6 +1,8 @@
-import { unitListQuery, unitSchema } from "#rules/units";
+import { MOST_CSV_BYTES, unitImportSchema, unitListQuery, unitSchema } from "#rules/units";
 import { AT_WORK, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { importUnits } from "./import.js";
+import { getInventory } from "./inventory.js";
 import { createUnit, editUnit, getUnit, listUnits } from "./service.js";
 
 export default async (app) => {
@@ -8,6 +10,26 @@ export default async (app) => {
     "/projects/:id/units",
     { config: { allow: STAFF }, schema: { summary: "Add a unit", body: unitSchema } },
     creates((ctx, { params, body }) => createUnit(ctx, params.id, body)),
+  );
+
+  app.post(
+    "/projects/:id/units/import",
+    {
+      config: { allow: STAFF },
+      // In JSON a quote or a line break takes two bytes.
+      bodyLimit: 2 * MOST_CSV_BYTES,
+      schema: { summary: "Add every unit of a CSV file, or none", body: unitImportSchema },
+    },
+    creates((ctx, { params, body }) => importUnits(ctx, params.id, body)),
+  );
+
+  app.get(
+    "/projects/:id/inventory",
+    {
+      config: { allow: AT_WORK },
+      schema: { summary: "All units by floor, each as [id, label, areaSqft, price, state]" },
+    },
+    reads((ctx, { params }) => getInventory(ctx, params.id)),
   );
 
   app.get(

@@ -57,10 +57,12 @@ export const refuseOverflow = (present, added) => {
   );
 };
 
+export const duplicateMessage = (unit) => `This project already has ${formatUnit(unit)}.`;
+
 const refuseDuplicate = (keys, unit) => {
   const holder = keys.get(unitKey(unit));
   if (!holder || holder === unit.id) return;
-  const message = `This project already has ${formatUnit(unit)}.`;
+  const message = duplicateMessage(unit);
   throw conflict("duplicate_unit", message, { fields: { label: message } });
 };
 

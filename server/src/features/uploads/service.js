@@ -51,12 +51,16 @@ async function* upToTheLimit(stream) {
   }
 }
 
+const deleteUnlessAttached = (ctx, id) =>
+  setTimers(ctx, id, {
+    unattachedUpload: shiftInstant(ctx.now, FILE_LIMITS.daysKeptUnattached * DAY),
+  });
+
 const saveUpload = async (ctx, file) => {
   await lockRow(ctx.db, "members", ctx.caller.id);
   await refuseOverDailyLimit(ctx);
   await insertRow(ctx.db, "uploads", { ...file, memberId: ctx.caller.id, createdAt: ctx.now });
-  const unattachedUpload = shiftInstant(ctx.now, FILE_LIMITS.daysKeptUnattached * DAY);
-  await setTimers(ctx, file.id, { unattachedUpload });
+  await deleteUnlessAttached(ctx, file.id);
 };
 
 // A commit can fail and still have happened, so the row decides whether the file stays.
@@ -102,6 +106,13 @@ export const attachUpload = async (ctx, url, { field, audience, partnerId = null
   });
   await clearTimers(ctx, id);
   return { id, kind: upload.kind, bytes: upload.bytes, pages: upload.pages };
+};
+
+/** Closes a file that nothing points at any more to its audience, and lets it be deleted. */
+export const detachUpload = async (ctx, url) => {
+  const id = uploadIdOf(url);
+  await updateRow(ctx.db, "uploads", id, { audience: null });
+  await deleteUnlessAttached(ctx, id);
 };
 
 /** A file that the caller may open, or a 404. `text` is null for a picture and "" for a scan. */

@@ -1,0 +1,92 @@
+// What staff publish to every approved firm: the tables offers, collaterals and projectUpdates.
+import { isOfferValid } from "#rules/publishing";
+import { formatDate, indiaDate } from "#rules/time";
+import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
+import { readPage } from "../../db/paging.js";
+import { insertRow } from "../../db/rows.js";
+import { invalid } from "../../refusals.js";
+import { notify, toApprovedFirms } from "../notices/notify.js";
+import { attachUpload, detachUpload } from "../uploads/service.js";
+
+const selectPublished = (ctx, table) =>
+  selectInReach(ctx, table)
+    .leftJoin("projects", "projects.id", `${table}.projectId`)
+    .selectAll(table)
+    .select("projects.name as projectName");
+
+export const getPublished = (ctx, table, id) =>
+  oneOrNotFound(selectPublished(ctx, table), table, id);
+
+export const listOfProject = (ctx, table, { projectId, ...page }) => {
+  let records = selectPublished(ctx, table);
+  if (projectId) records = records.where(`${table}.projectId`, "=", projectId);
+  return readPage(records, page, { keys: [`${table}.id`] });
+};
+
+/** The offers that still hold. An offer with no project holds for every project. */
+export const listOffers = (ctx, { projectId, ...page }) => {
+  let offers = selectPublished(ctx, "offers").where("validUntil", ">=", indiaDate(ctx.now));
+  if (projectId) {
+    offers = offers.where((eb) => eb("projectId", "=", projectId).or("projectId", "is", null));
+  }
+  return readPage(offers, page, { keys: ["offers.id"] });
+};
+
+export const latestOffer = async (ctx) => (await listOffers(ctx, { limit: 1 })).items[0] ?? null;
+
+const publish = async (ctx, table, input) => {
+  if (input.projectId) await findInReach(ctx, "projects", input.projectId);
+  const { id } = await insertRow(ctx.db, table, { ...input, publishedAt: ctx.now });
+  return getPublished(ctx, table, id);
+};
+
+export const publishOffer = async (ctx, input) => {
+  if (!isOfferValid(input, ctx.now)) {
+    throw invalid({ validUntil: "This date has passed. Enter today or a later date." });
+  }
+  const offer = await publish(ctx, "offers", input);
+  await notify(ctx, toApprovedFirms, {
+    type: "offer",
+    targetType: "offer",
+    targetId: offer.id,
+    text: `New offer until ${formatDate(offer.validUntil)}: ${offer.title}`,
+  });
+  return offer;
+};
+
+const announce = (ctx, type, { projectId }, text) =>
+  notify(ctx, toApprovedFirms, { type, targetType: "project", targetId: projectId, text });
+
+export const publishCollateral = async (ctx, input) => {
+  if (input.kind !== "video") {
+    await attachUpload(ctx, input.url, { field: "url", audience: "partners", kinds: [input.kind] });
+  }
+  const collateral = await publish(ctx, "collaterals", input);
+  const text = `New collateral for ${collateral.projectName}: ${collateral.title}`;
+  await announce(ctx, "collateral", collateral, text);
+  return collateral;
+};
+
+export const publishUpdate = async (ctx, input) => {
+  const update = await publish(ctx, "projectUpdates", input);
+  await announce(ctx, "project_update", update, `${update.projectName}: ${update.title}`);
+  return update;
+};
+
+/** Removes something published by mistake, and gives it for the last time. */
+export const takeDown = async (ctx, table, id) => {
+  const record = await lockInReach(ctx, table, id);
+  await ctx.db.deleteFrom(table).where("id", "=", id).execute();
+  return record;
+};
+
+export const takeDownCollateral = async (ctx, id) => {
+  const collateral = await takeDown(ctx, "collaterals", id);
+  const stillShown = await ctx.db
+    .selectFrom("collaterals")
+    .select("id")
+    .where("url", "=", collateral.url)
+    .executeTakeFirst();
+  if (collateral.kind !== "video" && !stillShown) await detachUpload(ctx, collateral.url);
+  return collateral;
+};
