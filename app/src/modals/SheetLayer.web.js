@@ -1,9 +1,11 @@
-import { Modal } from "react-native";
+import { Modal, View } from "react-native";
 
 /** A modal dialog holds the keyboard's focus, and closes on Escape. */
 export const SheetLayer = ({ title, onRequestClose, children }) => (
   <Modal transparent aria-label={title} onRequestClose={onRequestClose}>
-    {children}
+    <View dataSet={{ sheetLayer: "" }} className="flex-1">
+      {children}
+    </View>
   </Modal>
 );
 
