@@ -22,7 +22,8 @@ const withBrowser = async (t, world) => {
 
   /**
    * A new window at `path`, signed in as `person` (a client with a token), or signed out with null.
-   * Options: `viewport`, `zone`, `clock` (the phone's own), `refusals`, and a context's options.
+   * Options: `viewport`, `zone`, `clock` (the phone's own), `refusals` (statuses) and `crashes`
+   * (messages) that the journey provokes, and a browser context's options.
    */
   const open = (person, path = "", options = {}) =>
     openWindow({ browser, origin, faults }, person?.token, path, options);

@@ -20,9 +20,11 @@ const storedSession = (token) => [
   },
 ];
 
-const watchForFaults = (page, faults) => {
+const watchForFaults = (page, faults, crashes) => {
   const expected = new Set();
-  page.on("pageerror", (error) => faults.push(error.stack ?? error.message));
+  page.on("pageerror", (error) => {
+    if (!crashes.includes(error.message)) faults.push(error.stack ?? error.message);
+  });
   page.on("console", (message) => {
     if (message.type() !== "error") return;
     const request = message.text().match(FAILED_REQUEST);
@@ -40,7 +42,14 @@ const settle = async (page) => {
 
 /** A Playwright page on the app, with a few helpers. Its console errors are added to `faults`. */
 export const openWindow = async ({ browser, origin, faults }, token, path, options) => {
-  const { viewport = PHONE, zone = "Asia/Kolkata", clock, refusals = [], ...more } = options;
+  const {
+    viewport = PHONE,
+    zone = "Asia/Kolkata",
+    clock,
+    refusals = [],
+    crashes = [],
+    ...more
+  } = options;
   const context = await browser.newContext({
     viewport,
     timezoneId: zone,
@@ -54,7 +63,7 @@ export const openWindow = async ({ browser, origin, faults }, token, path, optio
   context.setDefaultTimeout(20_000);
   if (clock) await context.clock.setSystemTime(clock);
   const page = await context.newPage();
-  const expected = watchForFaults(page, faults);
+  const expected = watchForFaults(page, faults, crashes);
 
   const helpers = {
     /** Opens a screen by its address, such as `leads/123`. */

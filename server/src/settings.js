@@ -13,6 +13,10 @@ const settingsSchema = z.object({
   RERA_NUMBER_RULE: z
     .enum(["standard", "extended"], "must be standard or extended")
     .default("standard"),
+  SENTRY_DSN: z
+    .url({ protocol: /^https?$/, error: "must look like https://key@host/project" })
+    .regex(/^https?:\/\/\w+@[^/]+\/(.+\/)?\d+$/, "must look like https://key@host/project")
+    .optional(),
   TRUSTED_PROXIES: z
     .string()
     .transform((list) => list.split(",").map((address) => address.trim()))
@@ -43,6 +47,7 @@ export const readSettings = (environment) => {
     databaseUrl: data.DATABASE_URL,
     otpWebhookUrl: data.OTP_WEBHOOK_URL,
     reraNumberRule: data.RERA_NUMBER_RULE,
+    sentryDsn: data.SENTRY_DSN,
     trustedProxies: data.TRUSTED_PROXIES,
     requestsPerMinute: data.REQUESTS_PER_MINUTE,
   };

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { createContext, useContext } from "react";
 import { standingOf } from "#rules/standing";
+import { HOUR } from "#rules/time";
 import { resourceQuery } from "./useResource";
 
 export const MeContext = createContext(null);
@@ -16,6 +17,6 @@ export const describeAccount = ({ member, partner }) => ({
 /** `{member, partner, standing, isStaff, isOwner}`. Null only where nobody is signed in. */
 export const useMe = () => useContext(MeContext);
 
-/** `{reraNumberRule, sampleAccounts?}`, or undefined until it has loaded once. */
+/** `{reraNumberRule, sentryDsn?, sampleAccounts?}`, or undefined until it has loaded once. */
 export const useConfig = () =>
-  useQuery({ ...resourceQuery("/config"), refetchOnMount: false, meta: { essential: true } }).data;
+  useQuery({ ...resourceQuery("/config"), staleTime: HOUR, meta: { essential: true } }).data;

@@ -3,11 +3,12 @@ import { Suspense, lazy, useEffect, useMemo } from "react";
 import { useSelector } from "react-redux";
 import { MINUTE, SECOND } from "#rules/time";
 import { AT_WORK, EVERYONE } from "../constants/standings";
-import { MeContext, describeAccount } from "../hooks/useMe";
+import { MeContext, describeAccount, useConfig } from "../hooks/useMe";
 import { useOnline } from "../hooks/useOnline";
 import { selectSession } from "../redux/slices/session";
 import { LockedOutScreen, NoServerScreen, StartingScreen } from "../screens/sign-in/GateScreens";
 import SignInScreen from "../screens/sign-in/SignInScreen";
+import { startCrashReports } from "../services/crashReports";
 import { SERVER_ADDRESS_PROBLEM } from "../services/serverAddress";
 import { meQuery } from "../services/session";
 import { loadSignedInApp } from "./loadSignedInApp";
@@ -45,6 +46,12 @@ const AccountGate = ({ lockout }) => {
 export const SessionGate = () => {
   const { signedIn, lockout } = useSelector(selectSession);
   const restoring = useIsRestoring();
+  const sentryDsn = useConfig()?.sentryDsn;
+
+  useEffect(() => {
+    startCrashReports(sentryDsn);
+  }, [sentryDsn]);
+
   if (SERVER_ADDRESS_PROBLEM) return <NoServerScreen problem={SERVER_ADDRESS_PROBLEM} />;
   if (restoring) return <StartingScreen />;
   return signedIn ? <AccountGate lockout={lockout} /> : <SignInScreen />;

@@ -2,6 +2,7 @@ import { create } from "axios";
 import { SECOND } from "#rules/time";
 import { ApiError } from "./apiError";
 import { isConnected, noteServerAnswers } from "./connection";
+import { noteFailedRequest } from "./crashReports";
 import { SERVER_ADDRESS } from "./serverAddress";
 import { noteServerTime } from "./serverClock";
 
@@ -52,6 +53,7 @@ api.interceptors.response.use(
   (failure) => {
     if (!failure.isAxiosError) throw failure;
     const error = ApiError.from(failure);
+    if (error.code !== "cancelled") noteFailedRequest(failure.config, error);
     if (error.isOffline) noteServerAnswers(false);
     if (error.status > 0) {
       noteReply(failure.response);

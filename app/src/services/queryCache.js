@@ -7,6 +7,7 @@ import { version } from "../../package.json";
 import { boundedSnapshot } from "../utils/boundedSnapshot";
 
 const KEPT_FOR = 14 * DAY;
+const OF_THE_ACCOUNT = { predicate: ({ queryKey }) => queryKey[0] !== "/config" };
 
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -47,9 +48,9 @@ export const persistOptions = {
 };
 
 /** Refetches what is on screen. Everything else is refetched when it is next shown. */
-export const refreshScreens = () => queryClient.invalidateQueries();
+export const refreshScreens = () => queryClient.invalidateQueries(OF_THE_ACCOUNT);
 
 export const clearCache = () => {
-  queryClient.clear();
+  queryClient.removeQueries(OF_THE_ACCOUNT);
   return persister.removeClient();
 };

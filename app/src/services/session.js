@@ -64,6 +64,6 @@ setRefusalHandler(({ status, code, message }, path) => {
   if (path !== ME) return queryClient.invalidateQueries(meQuery, { cancelRefetch: false });
   store.dispatch(lockedOut({ code, message }));
   if (code === "member_deactivated") {
-    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== ME });
+    queryClient.removeQueries({ predicate: ({ meta }) => !meta?.essential });
   }
 });

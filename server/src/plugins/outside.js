@@ -6,11 +6,12 @@ import fp from "fastify-plugin";
 
 /** The plugins that others wrote, with our settings for them. */
 export default fp(async (app, { secret, settings }) => {
+  const crashReceivers = settings.sentryDsn ? [new URL(settings.sentryDsn).origin] : [];
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", "data:", "blob:"],
-        connectSrc: ["'self'", "data:", "blob:"],
+        connectSrc: ["'self'", "data:", "blob:", ...crashReceivers],
         // HTTPS is the job of the proxy in front; on loopback there is none to upgrade to.
         upgradeInsecureRequests: null,
       },

@@ -14,6 +14,10 @@ export default async (app, { publicConfig }) => {
   app.get(
     "/config",
     { config: { allow: PUBLIC }, schema: { summary: "The settings that the app follows" } },
-    reads(({ settings }) => ({ reraNumberRule: settings.reraNumberRule, ...publicConfig })),
+    reads(({ settings }) => ({
+      reraNumberRule: settings.reraNumberRule,
+      sentryDsn: settings.sentryDsn,
+      ...publicConfig,
+    })),
   );
 };
