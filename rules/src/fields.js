@@ -11,6 +11,7 @@ import {
 import { isIndianMobile, normalisePhone } from "./phone.js";
 import { withoutInvisibleMarks } from "./text.js";
 import { toInstant } from "./time.js";
+import { parseTypedDate } from "./typed-date.js";
 
 export const TEXT_LIMITS = { name: 120, reason: 500, note: 2000, search: 100 };
 export const PAGE_SIZE = { usual: 20, most: 200 };
@@ -103,6 +104,16 @@ export const instant = z.iso
 export const date = z.iso
   .date({ error: "Give a date as YYYY-MM-DD." })
   .refine(inKnownYears, "Check the year.");
+
+/** A date as people write it, day first, or as YYYY-MM-DD. `what` completes "Enter …". */
+export const typedDate = (what) =>
+  text(what, 60)
+    .transform((typed, context) => {
+      const { date: parsed, error } = parseTypedDate(typed);
+      if (error) context.addIssue(error);
+      return parsed;
+    })
+    .pipe(date);
 
 export const search = optional(text("something to search for", TEXT_LIMITS.search));
 

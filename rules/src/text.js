@@ -9,3 +9,17 @@ export const foldForSearch = (text) =>
   withoutInvisibleMarks(text).normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
 
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+const DEVANAGARI_DIGITS = "०१२३४५६७८९";
+
+/** Hindi and Marathi keyboards type digits of their own. */
+export const withLatinDigits = (text) =>
+  text.replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit));
+
+/** A code or a date as it was meant: upper case, with plain digits, hyphens and single spaces. */
+export const plainCode = (typed) =>
+  withLatinDigits(withoutInvisibleMarks(typed).normalize("NFKC"))
+    .replace(/[\u2010-\u2015\u2212]/g, "-")
+    .replace(/\s+/g, " ")
+    .trim()
+    .toUpperCase();

@@ -1,10 +1,9 @@
-import { foldForSearch } from "../text.js";
+import { foldForSearch, withLatinDigits } from "../text.js";
 import { DEFAULT_VISIT_RULES } from "./slots.js";
 
 const EXAMPLE = "Type a time, such as 4:30 pm or 16:30.";
 const TYPED_TIME = /^(\d{1,2})(?:\s?[:.\s]?\s?(\d{2}))?\s?(?:([ap])\.?\s?m?\.?)?$/;
 const FILLER = /^at |\s?(o['’]? ?clock|hours|hrs?\.?|baje|बजे)|\s?ist$/g;
-const DEVANAGARI_DIGITS = "०१२३४५६७८९";
 
 const clockOf = (hour, minutes) => `${String(hour).padStart(2, "0")}:${minutes}`;
 const inVisitingHours = (clock) =>
@@ -15,8 +14,7 @@ const inVisitingHours = (clock) =>
  * Without am or pm, an hour means the one of the two on which sites are open.
  */
 export const parseTypedTime = (typed) => {
-  const text = foldForSearch(typed)
-    .replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit))
+  const text = withLatinDigits(foldForSearch(typed))
     .replace(FILLER, "")
     .replace(/^(12(:00)? ?)?(noon|midday)$/, "12 pm");
   const match = TYPED_TIME.exec(text);

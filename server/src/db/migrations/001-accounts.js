@@ -16,8 +16,15 @@ export const up = async ({ createTable, createIndex }) => {
     // The two causes of a suspension are lifted separately.
     reraExpired: "flag",
     suspensionReason: "text?",
+    // The submission whose details these are: the one approved, or else the latest.
+    submissionId: "text",
+    sortName: "text",
+    searchText: "text",
     createdAt: "text",
   });
+  await createIndex("partners", ["sortName", "id"]);
+  await createIndex("partners", ["status", "sortName", "id"]);
+  await createIndex("partners", ["status", "reraExpiry", "id"]);
 
   await createTable("members", {
     id: "text primary",

@@ -1,15 +1,16 @@
 import { readRow, updateRow } from "../../db/rows.js";
 import { presentMember } from "../members/present.js";
-import { presentPartner } from "../partners/present.js";
+import { getOwnFirm } from "../partners/directory.js";
 
-export const getAccount = async ({ db, caller }) => {
+export const getAccount = async (ctx) => {
+  const { db, caller } = ctx;
   const [member, partner] = await Promise.all([
     readRow(db, "members", caller.id),
-    caller.partnerId && readRow(db, "partners", caller.partnerId),
+    caller.partnerId && getOwnFirm(ctx),
   ]);
   return {
     member: { ...presentMember(member), mutedTopics: JSON.parse(member.mutedTopics) },
-    partner: partner && presentPartner(partner, caller),
+    partner,
   };
 };
 

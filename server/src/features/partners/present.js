@@ -1,4 +1,7 @@
-/** A firm as its own people see it. A member gets no bank details and no document. */
+// Account numbers leave here masked. Only the reviewer's view in review.js has them whole.
+import { maskAccount } from "#rules/partners/identifiers";
+
+/** A member gets no bank details and no document. */
 export const presentPartner = (row, caller) => ({
   id: row.id,
   firmName: row.firmName,
@@ -13,9 +16,15 @@ export const presentPartner = (row, caller) => ({
   ...(caller.role !== "member" && {
     reraDocUrl: row.reraDocUrl,
     taxId: row.taxId,
-    bankAccount: `••••${row.bankAccount.slice(-4)}`,
+    bankAccount: maskAccount(row.bankAccount),
     bankCode: row.bankCode,
     rejectionReason: row.rejectionReason,
     suspensionReason: row.suspensionReason,
   }),
+});
+
+export const presentSubmission = ({ reraKey, pan, comparedWithId, decidedById, ...row }) => ({
+  ...row,
+  bankAccount: maskAccount(row.bankAccount),
+  changedFields: JSON.parse(row.changedFields),
 });

@@ -1,0 +1,69 @@
+import * as z from "zod";
+import {
+  choice,
+  email,
+  listQuery,
+  optional,
+  reason,
+  reference,
+  search,
+  text,
+  typedDate,
+} from "../fields.js";
+import { uploadUrl } from "../files.js";
+import { PARTNER_STATUSES } from "../standing.js";
+import { plainCode } from "../text.js";
+import {
+  bankAccountProblem,
+  bankCodeProblem,
+  reraNumberProblem,
+  taxIdProblem,
+  withoutGaps,
+} from "./identifiers.js";
+
+const LONGEST_TYPED_CODE = 200;
+
+const code = (what, clean, problemOf) =>
+  text(what, LONGEST_TYPED_CODE)
+    .transform(clean)
+    .superRefine((value, context) => {
+      const problem = problemOf(value);
+      if (problem) context.addIssue(problem);
+    });
+
+// A JSON number would already have lost its leading zeros, or its last digits.
+const bankAccount = z
+  .string({
+    error: ({ input }) =>
+      typeof input === "number" ? "Send the account number as text." : "Enter the account number.",
+  })
+  .pipe(code("the account number", withoutGaps, bankAccountProblem));
+
+/** A firm's details. `rule` is the server's rule for RERA numbers, `standard` or `extended`. */
+export const partnerSchema = (rule) =>
+  z.object({
+    firmName: text("your firm's name"),
+    contactName: text("the contact's name"),
+    email,
+    photoUrl: optional(uploadUrl("a photo")),
+    reraNumber: code("your RERA number", plainCode, (number) => reraNumberProblem(number, rule)),
+    reraExpiry: typedDate("the expiry date"),
+    reraDocUrl: uploadUrl("your RERA certificate"),
+    taxId: code("your PAN or GSTIN", withoutGaps, taxIdProblem),
+    bankAccount,
+    bankCode: code("the branch's IFSC", withoutGaps, bankCodeProblem),
+  });
+
+export const submissionSchema = (rule) => partnerSchema(rule).partial();
+
+export const certificateCheckQuery = (rule) =>
+  partnerSchema(rule).pick({ reraNumber: true, reraExpiry: true });
+
+const submissionId = optional(reference("the submission that you saw"));
+export const approvalSchema = z.object({ submissionId });
+export const rejectionSchema = z.object({ submissionId, reason });
+
+export const partnerListQuery = listQuery({
+  search,
+  status: optional(choice([...PARTNER_STATUSES, "expiring"], "a status")),
+});

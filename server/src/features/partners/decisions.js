@@ -1,0 +1,102 @@
+// What staff decide about a firm.
+import { expiryProblem } from "#rules/partners/expiry";
+import {
+  SUBMISSION_KINDS,
+  canReinstate,
+  canSuspend,
+  statusOfApproved,
+  wasApproved,
+} from "#rules/partners/submissions";
+import { formatDate } from "#rules/time";
+import { lockInReach } from "../../access/reach.js";
+import { updateRow } from "../../db/rows.js";
+import { conflict, invalid } from "../../refusals.js";
+import { toFirm, toOwnerOf } from "../notices/notify.js";
+import { watchExpiry } from "./expiry.js";
+import { notifyOfFirm } from "./notices.js";
+import { presentPartner } from "./present.js";
+import { adoptDetails, findLatestSubmission } from "./queries.js";
+
+/** The waiting submission, provided that it is the one that the reviewer saw. */
+const submissionSeen = async ({ db }, partnerId, submissionId) => {
+  const latest = await findLatestSubmission(db, partnerId);
+  if (submissionId && submissionId !== latest.id) {
+    throw conflict("stale", "The firm has sent newer details. Review those instead.");
+  }
+  if (latest.status !== "pending") {
+    throw conflict("already_decided", `${latest.decidedByName} has already ${latest.status} this.`);
+  }
+  if (!submissionId && latest.comparedWithId) {
+    throw invalid({ submissionId: "This firm has sent several submissions. Name the one you saw." });
+  }
+  return latest;
+};
+
+const decide = ({ db, now, caller }, submission, outcome) =>
+  updateRow(db, "submissions", submission.id, { ...outcome, decidedAt: now, decidedById: caller.id });
+
+const approvalText = ({ kind, firmName, reraExpiry }) =>
+  ({
+    onboarding: `${firmName} is approved. You can now add leads and book site visits.`,
+    renewal: `The renewed RERA certificate is approved, and holds until ${formatDate(reraExpiry)}.`,
+    change: "The changes to your firm's details are approved.",
+  })[kind];
+
+export const approvePartner = async (ctx, id, { submissionId }) => {
+  const before = await lockInReach(ctx, "partners", id);
+  const submission = await submissionSeen(ctx, id, submissionId);
+  const problem = expiryProblem(submission.reraExpiry, ctx.now);
+  if (problem) throw conflict("rera_expired", `${problem} Reject it, so the firm sends a new one.`);
+
+  await decide(ctx, submission, { status: "approved" });
+  const status = statusOfApproved({ ...before, reraExpired: 0 });
+  const partner = await adoptDetails(ctx.db, before, submission, { status, reraExpired: 0 });
+  await watchExpiry(ctx, partner);
+  const audience = before.status === status ? toOwnerOf(id) : toFirm(id);
+  await notifyOfFirm(ctx, audience, id, "submission_approved", approvalText(submission));
+  return presentPartner(partner, ctx.caller);
+};
+
+export const rejectPartner = async (ctx, id, { submissionId, reason }) => {
+  let partner = await lockInReach(ctx, "partners", id);
+  const submission = await submissionSeen(ctx, id, submissionId);
+  await decide(ctx, submission, { status: "rejected", reason });
+  if (!wasApproved(partner)) {
+    partner = await updateRow(ctx.db, "partners", id, { status: "rejected", rejectionReason: reason });
+  }
+  const text = `Your ${SUBMISSION_KINDS[submission.kind].toLowerCase()} was not approved: ${reason}`;
+  await notifyOfFirm(ctx, toOwnerOf(id), id, "submission_rejected", text);
+  return presentPartner(partner, ctx.caller);
+};
+
+const setSuspension = async ({ db, caller }, partner, suspensionReason) => {
+  const status = statusOfApproved({ ...partner, suspensionReason });
+  const row = await updateRow(db, "partners", partner.id, { status, suspensionReason });
+  return presentPartner(row, caller);
+};
+
+export const suspendPartner = async (ctx, id, { reason }) => {
+  const partner = await lockInReach(ctx, "partners", id);
+  if (!canSuspend(partner)) {
+    throw wasApproved(partner)
+      ? conflict("already_suspended", "This firm is already suspended.")
+      : conflict("not_approved", "Only an approved firm can be suspended.");
+  }
+  await notifyOfFirm(ctx, toOwnerOf(id), id, "firm_suspended", `Your firm was suspended: ${reason}`);
+  return setSuspension(ctx, partner, reason);
+};
+
+export const reinstatePartner = async (ctx, id) => {
+  const partner = await lockInReach(ctx, "partners", id);
+  if (!canReinstate(partner)) {
+    const message = partner.reraExpired
+      ? "This firm's RERA registration has expired. Only an approved renewal lifts that."
+      : "This firm is not suspended.";
+    throw conflict("not_suspended", message);
+  }
+  const text = partner.reraExpired
+    ? "Your firm's suspension is lifted. Work resumes once its RERA registration is renewed."
+    : "Your firm is reinstated, and can work again.";
+  await notifyOfFirm(ctx, toFirm(id), id, "firm_reinstated", text);
+  return setSuspension(ctx, partner, null);
+};

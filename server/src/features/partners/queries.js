@@ -1,0 +1,59 @@
+import { SUBMISSION_FIELDS } from "#rules/partners/submissions";
+import { foldForSearch } from "#rules/text";
+import { updateRow } from "../../db/rows.js";
+
+// The name is part of a list's cursor, which must stay short.
+const SORTED_CHARACTERS = 40;
+
+export const detailsOf = (submission) =>
+  Object.fromEntries(SUBMISSION_FIELDS.map((field) => [field, submission[field] ?? null]));
+
+export const selectSubmissions = (db) =>
+  db
+    .selectFrom("submissions")
+    .leftJoin("members", "members.id", "submissions.decidedById")
+    .selectAll("submissions")
+    .select("members.name as decidedByName");
+
+export const selectSubmissionsOf = (db, partnerId) =>
+  selectSubmissions(db).where("submissions.partnerId", "=", partnerId);
+
+/** The firm's newest submission with this status. */
+export const findSubmission = (db, partnerId, status) =>
+  selectSubmissionsOf(db, partnerId)
+    .where("submissions.status", "=", status)
+    .orderBy("submissions.id", "desc")
+    .limit(1)
+    .executeTakeFirst();
+
+/** The one that waits, else the newest. Ids from two servers' clocks need not be in order. */
+export const findLatestSubmission = (db, partnerId) =>
+  selectSubmissionsOf(db, partnerId)
+    .orderBy((eb) => eb("submissions.status", "=", "pending"), "desc")
+    .orderBy("submissions.id", "desc")
+    .limit(1)
+    .executeTakeFirst();
+
+/** The columns of a firm that holds this submission's details. */
+export const partnerColumns = (submission, phone) => {
+  const { photoUrl, ...details } = detailsOf(submission);
+  const { firmName, contactName, reraNumber, email } = details;
+  return {
+    ...details,
+    submissionId: submission.id,
+    sortName: [...foldForSearch(firmName)].slice(0, SORTED_CHARACTERS).join(""),
+    searchText: foldForSearch([firmName, contactName, reraNumber, email, phone].join(" ")),
+  };
+};
+
+/** Makes a submission's details the firm's, and its contact's name and photo the owner's. */
+export const adoptDetails = async (db, partner, submission, changes) => {
+  await db
+    .updateTable("members")
+    .set({ name: submission.contactName, photoUrl: submission.photoUrl })
+    .where("partnerId", "=", partner.id)
+    .where("role", "=", "owner")
+    .execute();
+  const columns = partnerColumns(submission, partner.phone);
+  return updateRow(db, "partners", partner.id, { ...columns, ...changes });
+};

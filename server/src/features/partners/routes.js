@@ -1,0 +1,102 @@
+import { listQuery, reasonSchema } from "#rules/fields";
+import { uploadUrlOf } from "#rules/files";
+import {
+  approvalSchema,
+  certificateCheckQuery,
+  partnerListQuery,
+  partnerSchema,
+  rejectionSchema,
+  submissionSchema,
+} from "#rules/partners/schemas";
+import { ADMITTED, ANY_OWNER, ANY_OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
+import { acts, creates, reads } from "../../handlers.js";
+import { approvePartner, reinstatePartner, rejectPartner, suspendPartner } from "./decisions.js";
+import { getPartner, listPartners, listSubmissionsOf } from "./directory.js";
+import { checkUploadedCertificate, listWaitingSubmissions } from "./review.js";
+import { createPartner, sendSubmission } from "./submissions.js";
+
+const DECISIONS = [
+  ["approve", "Approve a firm's waiting submission", approvalSchema, approvePartner],
+  ["reject", "Reject a firm's waiting submission", rejectionSchema, rejectPartner],
+  ["suspend", "Suspend an approved firm", reasonSchema, suspendPartner],
+  ["reinstate", "Lift a suspension by staff", undefined, reinstatePartner],
+];
+
+export default async (app, { settings: { reraNumberRule } }) => {
+  app.post(
+    "/partners",
+    {
+      config: { allow: ANY_OWNER },
+      schema: { summary: "Apply as a firm", body: partnerSchema(reraNumberRule) },
+    },
+    creates((ctx, { body }) => createPartner(ctx, body)),
+  );
+
+  app.get(
+    "/partners",
+    {
+      config: { allow: ADMITTED },
+      schema: {
+        summary: "Firms by name, or those expiring by date",
+        querystring: partnerListQuery,
+      },
+    },
+    reads((ctx, { query }) => listPartners(ctx, query)),
+  );
+
+  app.get(
+    "/partners/:id",
+    { config: { allow: ADMITTED }, schema: { summary: "A firm; for staff, with checks on it" } },
+    reads((ctx, { params }) => getPartner(ctx, params.id)),
+  );
+
+  app.post(
+    "/partners/:id/submissions",
+    {
+      config: { allow: ANY_OWNER },
+      schema: {
+        summary: "Resubmit, renew or change a firm's details",
+        body: submissionSchema(reraNumberRule),
+      },
+    },
+    creates((ctx, { params, body }) => sendSubmission(ctx, params.id, body)),
+  );
+
+  app.get(
+    "/partners/:id/submissions",
+    {
+      config: { allow: ANY_OWNER_OR_STAFF },
+      schema: { summary: "A firm's submissions, newest first", querystring: listQuery() },
+    },
+    reads((ctx, { params, query }) => listSubmissionsOf(ctx, params.id, query)),
+  );
+
+  app.get(
+    "/submissions",
+    {
+      config: { allow: STAFF },
+      schema: { summary: "Waiting submissions, oldest first", querystring: listQuery() },
+    },
+    reads((ctx, { query }) => listWaitingSubmissions(ctx, query)),
+  );
+
+  app.get(
+    "/uploads/:id/certificate-check",
+    {
+      config: { allow: ANY_OWNER_OR_STAFF },
+      schema: {
+        summary: "Whether a RERA number and expiry date appear in a file's text",
+        querystring: certificateCheckQuery(reraNumberRule),
+      },
+    },
+    reads((ctx, { params, query }) => checkUploadedCertificate(ctx, uploadUrlOf(params.id), query)),
+  );
+
+  for (const [action, summary, body, service] of DECISIONS) {
+    app.post(
+      `/partners/:id/${action}`,
+      { config: { allow: STAFF }, schema: { summary, body } },
+      acts((ctx, request) => service(ctx, request.params.id, request.body)),
+    );
+  }
+};

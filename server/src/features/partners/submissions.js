@@ -1,0 +1,112 @@
+// Onboarding, resubmitting, renewing and changing details are all one thing: a submission.
+import { expiryProblem } from "#rules/partners/expiry";
+import { panOf, reraKeyOf } from "#rules/partners/identifiers";
+import {
+  changedFields,
+  documentProblem,
+  kindOfSubmission,
+  wasApproved,
+} from "#rules/partners/submissions";
+import { lockInReach } from "../../access/reach.js";
+import { insertRow, lockRow, newId, readRow, updateRow } from "../../db/rows.js";
+import { conflict, invalid } from "../../refusals.js";
+import { toStaff } from "../notices/notify.js";
+import { attachUpload } from "../uploads/service.js";
+import { notifyOfFirm } from "./notices.js";
+import { presentPartner, presentSubmission } from "./present.js";
+import { adoptDetails, detailsOf, findSubmission, partnerColumns } from "./queries.js";
+
+const FILES = {
+  reraDocUrl: { audience: "owner" },
+  photoUrl: { audience: "firm", kinds: ["image"] },
+};
+
+const WHAT_WAS_SENT = {
+  onboarding: "applied to be a channel partner",
+  renewal: "sent a renewed RERA certificate",
+  change: "asked to change its details",
+};
+
+const refuseProblems = ({ now }, partner, details) => {
+  const problems = Object.entries({
+    reraExpiry: expiryProblem(details.reraExpiry, now),
+    reraDocUrl: documentProblem(partner, details),
+  }).filter(([, problem]) => problem);
+  if (problems.length > 0) throw invalid(Object.fromEntries(problems));
+};
+
+const attachFiles = async (ctx, partnerId, details) => {
+  for (const [field, options] of Object.entries(FILES)) {
+    if (details[field]) await attachUpload(ctx, details[field], { field, partnerId, ...options });
+  }
+};
+
+const recordSubmission = async (ctx, partner, { id, details, comparedWith }) => {
+  const submission = await insertRow(ctx.db, "submissions", {
+    id,
+    partnerId: partner.id,
+    kind: kindOfSubmission(partner, details),
+    status: "pending",
+    ...details,
+    reraKey: reraKeyOf(details.reraNumber),
+    pan: panOf(details.taxId),
+    comparedWithId: comparedWith?.id ?? null,
+    changedFields: JSON.stringify(comparedWith ? changedFields(comparedWith, details) : []),
+    submittedAt: ctx.now,
+    decidedAt: null,
+    reason: null,
+  });
+  const text = `${partner.firmName} ${WHAT_WAS_SENT[submission.kind]}.`;
+  await notifyOfFirm(ctx, toStaff, partner.id, "submission_received", text);
+  return submission;
+};
+
+export const createPartner = async (ctx, input) => {
+  const { db, now, caller } = ctx;
+  const account = await lockRow(db, "members", caller.id);
+  if (account.partnerId || account.role !== "owner") {
+    throw conflict("firm_exists", "This number already belongs to a firm.");
+  }
+  const details = detailsOf(input);
+  refuseProblems(ctx, null, details);
+
+  const id = newId();
+  const partner = await insertRow(db, "partners", {
+    ...partnerColumns({ id, ...details }, caller.phone),
+    phone: caller.phone,
+    status: "pending",
+    rejectionReason: null,
+    reraExpired: 0,
+    suspensionReason: null,
+    createdAt: now,
+  });
+  await updateRow(db, "members", caller.id, {
+    partnerId: partner.id,
+    name: details.contactName,
+    photoUrl: details.photoUrl,
+  });
+  await attachFiles(ctx, partner.id, details);
+  await recordSubmission(ctx, partner, { id, details });
+  return presentPartner(partner, caller);
+};
+
+export const sendSubmission = async (ctx, partnerId, input) => {
+  const { db, now } = ctx;
+  let partner = await lockInReach(ctx, "partners", partnerId);
+  const held = await readRow(db, "submissions", partner.submissionId);
+  const waiting = await findSubmission(db, partnerId, "pending");
+  const details = detailsOf({ ...(waiting ?? held), ...input });
+  refuseProblems(ctx, partner, details);
+
+  const id = newId();
+  // Changes are shown against what staff last decided, so that sending twice cannot hide one.
+  let comparedWith = held;
+  if (!wasApproved(partner)) {
+    comparedWith = (await findSubmission(db, partnerId, "rejected")) ?? held;
+    const pending = { status: "pending", rejectionReason: null };
+    partner = await adoptDetails(db, partner, { id, ...details }, pending);
+  }
+  await attachFiles(ctx, partnerId, input);
+  if (waiting) await updateRow(db, "submissions", waiting.id, { status: "replaced", decidedAt: now });
+  return presentSubmission(await recordSubmission(ctx, partner, { id, details, comparedWith }));
+};
