@@ -48,7 +48,6 @@ export const startWorld = async (options = {}) => {
   const business = await createBusiness({
     transport,
     codeFor,
-    db: store.db,
     addStaff: (person) => inTransaction(app.createContext(), (ctx) => addStaff(ctx, person)),
   });
 
