@@ -4,7 +4,9 @@ import { plainCode } from "./text.js";
 
 const EXAMPLE = "such as 31/12/2029";
 const MONTHS =
-  "JANUARY FEBRUARY MARCH APRIL MAY JUNE JULY AUGUST SEPTEMBER OCTOBER NOVEMBER DECEMBER".split(" ");
+  "JANUARY FEBRUARY MARCH APRIL MAY JUNE JULY AUGUST SEPTEMBER OCTOBER NOVEMBER DECEMBER".split(
+    " ",
+  );
 
 const GAP = "(?: ?[-/.,] ?| )";
 const DAY = "(\\d{1,2})(?:ST|ND|RD|TH)?";

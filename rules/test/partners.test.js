@@ -97,7 +97,10 @@ test("the form adds the checks of time, of the account typed twice and of a rene
   assert.deepEqual(Object.keys(problems), ["reraExpiry", "reraDocUrl", "bankAccountAgain"]);
   assert.equal(firstStepWith(["bankCode", "reraExpiry"]), "rera");
 
-  const kept = checkForm({ ...FORM, bankAccount: "" }, { rule: "standard", now: NOW, keepsAccount: true });
+  const kept = checkForm(
+    { ...FORM, bankAccount: "" },
+    { rule: "standard", now: NOW, keepsAccount: true },
+  );
   assert.deepEqual([kept.problems, "bankAccount" in kept.details], [{}, false]);
 });
 

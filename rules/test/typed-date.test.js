@@ -56,10 +56,18 @@ test("what is not a date is refused with the cause", () => {
 test("both ends of a period are found in a sentence", () => {
   const joined = fc.constantFrom(" to ", " - ", " and ending with\n");
   fc.assert(
-    fc.property(anyDate, anyDate, fc.constantFrom(...PRINTED), joined, (from, to, pattern, join) => {
-      const found = datesIn(`From ${formatDate(from, pattern)}${join}${formatDate(to, pattern)}.`);
-      assert.ok(found.includes(from) && found.includes(to), found.join());
-    }),
+    fc.property(
+      anyDate,
+      anyDate,
+      fc.constantFrom(...PRINTED),
+      joined,
+      (from, to, pattern, join) => {
+        const found = datesIn(
+          `From ${formatDate(from, pattern)}${join}${formatDate(to, pattern)}.`,
+        );
+        assert.ok(found.includes(from) && found.includes(to), found.join());
+      },
+    ),
     SEEDED,
   );
 });

@@ -4,6 +4,8 @@ import { expireBlock } from "./blocks/service.js";
 import leadActs from "./lead-acts/routes.js";
 import leads from "./leads/routes.js";
 import notices from "./notices/routes.js";
+import { expireRegistration, remindOfExpiry } from "./partners/expiry.js";
+import partners from "./partners/routes.js";
 import projects from "./projects/routes.js";
 import publishing from "./publishing/routes.js";
 import service from "./service/routes.js";
@@ -21,6 +23,7 @@ export const featureRoutes = [
   account,
   notices,
   uploads,
+  partners,
   projects,
   units,
   blocks,
@@ -34,6 +37,8 @@ export const featureRoutes = [
 /** What each kind of timer does: `kind: (ctx, {targetId, dueAt}) => …`, in one transaction. */
 export const timerHandlers = {
   unattachedUpload: deleteUnattachedUpload,
+  reraReminder: remindOfExpiry,
+  reraExpiry: expireRegistration,
   ...visitTimers,
   blockExpiry: expireBlock,
 };

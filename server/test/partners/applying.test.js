@@ -86,7 +86,9 @@ test("the certificate must be the sender's own upload, and the photo a picture",
 test("five applications at once make one firm", async () => {
   const owner = await world.signIn();
   const application = await world.application(owner);
-  const replies = await Promise.all([1, 2, 3, 4, 5].map(() => owner.post("/partners", application)));
+  const replies = await Promise.all(
+    [1, 2, 3, 4, 5].map(() => owner.post("/partners", application)),
+  );
   assert.deepEqual(countStatuses(replies), { 201: 1, 409: 4 });
 });
 

@@ -76,5 +76,17 @@ export const createBusiness = async ({ transport, codeFor, addStaff }) => {
   const lead = (client, details) =>
     client.ok.post("/leads", { name: `Buyer ${serial + 1}`, phone: newPhone(), ...details });
 
-  return { anonymous, staff, newPhone, trySignIn, signIn, application, applicant, firm, member, project, lead };
+  return {
+    anonymous,
+    staff,
+    newPhone,
+    trySignIn,
+    signIn,
+    application,
+    applicant,
+    firm,
+    member,
+    project,
+    lead,
+  };
 };

@@ -1,7 +1,11 @@
 import { Readable } from "node:stream";
 import { gstinCheckCharacter } from "#rules/partners/identifiers";
 import { formatDate, shiftInstant, MINUTE } from "#rules/time";
-import { approvePartner, rejectPartner, suspendPartner } from "../../features/partners/decisions.js";
+import {
+  approvePartner,
+  rejectPartner,
+  suspendPartner,
+} from "../../features/partners/decisions.js";
 import { createPartner, sendSubmission } from "../../features/partners/submissions.js";
 import { storeUpload } from "../../features/uploads/service.js";
 import { FIRM_NAMES, PEOPLE } from "../cast.js";

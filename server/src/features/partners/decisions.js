@@ -27,13 +27,19 @@ const submissionSeen = async ({ db }, partnerId, submissionId) => {
     throw conflict("already_decided", `${latest.decidedByName} has already ${latest.status} this.`);
   }
   if (!submissionId && latest.comparedWithId) {
-    throw invalid({ submissionId: "This firm has sent several submissions. Name the one you saw." });
+    throw invalid({
+      submissionId: "This firm has sent several submissions. Name the one you saw.",
+    });
   }
   return latest;
 };
 
 const decide = ({ db, now, caller }, submission, outcome) =>
-  updateRow(db, "submissions", submission.id, { ...outcome, decidedAt: now, decidedById: caller.id });
+  updateRow(db, "submissions", submission.id, {
+    ...outcome,
+    decidedAt: now,
+    decidedById: caller.id,
+  });
 
 const approvalText = ({ kind, firmName, reraExpiry }) =>
   ({
@@ -62,7 +68,10 @@ export const rejectPartner = async (ctx, id, { submissionId, reason }) => {
   const submission = await submissionSeen(ctx, id, submissionId);
   await decide(ctx, submission, { status: "rejected", reason });
   if (!wasApproved(partner)) {
-    partner = await updateRow(ctx.db, "partners", id, { status: "rejected", rejectionReason: reason });
+    partner = await updateRow(ctx.db, "partners", id, {
+      status: "rejected",
+      rejectionReason: reason,
+    });
   }
   const text = `Your ${SUBMISSION_KINDS[submission.kind].toLowerCase()} was not approved: ${reason}`;
   await notifyOfFirm(ctx, toOwnerOf(id), id, "submission_rejected", text);
@@ -82,7 +91,13 @@ export const suspendPartner = async (ctx, id, { reason }) => {
       ? conflict("already_suspended", "This firm is already suspended.")
       : conflict("not_approved", "Only an approved firm can be suspended.");
   }
-  await notifyOfFirm(ctx, toOwnerOf(id), id, "firm_suspended", `Your firm was suspended: ${reason}`);
+  await notifyOfFirm(
+    ctx,
+    toOwnerOf(id),
+    id,
+    "firm_suspended",
+    `Your firm was suspended: ${reason}`,
+  );
   return setSuspension(ctx, partner, reason);
 };
 

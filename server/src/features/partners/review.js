@@ -61,7 +61,10 @@ const findChanges = async (db, submission) => {
   if (!submission.comparedWithId) return null;
   const before = await readRow(db, "submissions", submission.comparedWithId);
   const fields = JSON.parse(submission.changedFields);
-  return { since: before.status, before: Object.fromEntries(fields.map((one) => [one, before[one]])) };
+  return {
+    since: before.status,
+    before: Object.fromEntries(fields.map((one) => [one, before[one]])),
+  };
 };
 
 const checksOf = async (ctx, submission) => {

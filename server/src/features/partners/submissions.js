@@ -107,6 +107,7 @@ export const sendSubmission = async (ctx, partnerId, input) => {
     partner = await adoptDetails(db, partner, { id, ...details }, pending);
   }
   await attachFiles(ctx, partnerId, input);
-  if (waiting) await updateRow(db, "submissions", waiting.id, { status: "replaced", decidedAt: now });
+  if (waiting)
+    await updateRow(db, "submissions", waiting.id, { status: "replaced", decidedAt: now });
   return presentSubmission(await recordSubmission(ctx, partner, { id, details, comparedWith }));
 };
