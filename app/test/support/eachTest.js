@@ -17,3 +17,8 @@ afterEach(() => {
   require("expo-network").setConnected(true);
   require("../../src/services/queryCache").queryClient.clear();
 });
+
+// A real server answers when it will, so tests wait for what shows rather than wrap it in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -79,3 +79,9 @@ jest.mock("../../src/navigation/loadSignedInApp", () => ({
 
 // Fonts load natively.
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
+// The preset fakes every native module, Expo Go's own among them.
+jest.mock("expo/src/environment/ExpoGo", () => ({
+  ...jest.requireActual("expo/src/environment/ExpoGo"),
+  isRunningInExpoGo: () => false,
+}));

@@ -8,7 +8,12 @@ import { api } from "../../src/services/api";
 import { startSession } from "../../src/services/session";
 
 // From the sample data's cast.
-export const PHONES = { staff: "+919000000001", owner: "+919000000002", agent: "+919000000003" };
+export const PHONES = {
+  staff: "+919000000001",
+  owner: "+919000000002",
+  agent: "+919000000003",
+  teammate: "+919000000004",
+};
 
 const send = async (url, { method, headers, body }) => {
   const [reply] = await once(request(url, { method, headers, agent: false }).end(body), "response");
@@ -53,9 +58,27 @@ export const withSampleServer = () => {
   afterAll(() => server.kill());
 };
 
+const post = async (path, body, token) => {
+  const headers = { "content-type": "application/json", authorization: `Bearer ${token}` };
+  const { status, data } = await send(api.defaults.baseURL + path, {
+    method: "POST",
+    headers,
+    body: JSON.stringify(body),
+  });
+  if (status >= 400) throw new Error(`POST ${path} answered ${status}: ${data}`);
+  return JSON.parse(data);
+};
+
+const tokenFor = async (phone) => {
+  const { code } = await post("/auth/otp/request", { phone });
+  return (await post("/auth/otp/verify", { phone, code })).token;
+};
+
+/** Something that another person does, on another phone. */
+export const postAs = async (phone, path, body = {}) => post(path, body, await tokenFor(phone));
+
 /** Signs in without the screen, and gives `{member, partner}`. */
 export const signInAs = async (phone) => {
-  const { code } = (await api.post("/auth/otp/request", { phone })).data;
-  await startSession((await api.post("/auth/otp/verify", { phone, code })).data.token);
+  await startSession(await tokenFor(phone));
   return (await api.get("/me")).data;
 };

@@ -1,0 +1,35 @@
+import { waitFor } from "@testing-library/react-native";
+import * as Notifications from "expo-notifications";
+import { latestNotices, pushChannel } from "../src/services/pushChannel";
+import { queryClient, refreshScreens } from "../src/services/queryCache";
+import { PHONES, postAs, signInAs, withSampleServer } from "./support/server";
+
+withSampleServer();
+
+const publishOffer = (title) =>
+  postAs(PHONES.staff, "/offers", { title, body: "For a test.", validUntil: "2099-01-01" });
+
+test("with permission denied, each new notice is emitted once, oldest first", async () => {
+  await signInAs(PHONES.agent);
+  await publishOffer("Old news");
+  expect(await pushChannel.register()).toBe("denied");
+
+  const texts = [];
+  const stop = pushChannel.onMessage(({ text }) => texts.push(text));
+  await waitFor(() => expect(queryClient.getQueryData(latestNotices.queryKey)).toBeDefined());
+  await publishOffer("First");
+  await publishOffer("Second");
+  await refreshScreens();
+  await refreshScreens();
+  stop();
+
+  expect(texts).toEqual([expect.stringContaining("First"), expect.stringContaining("Second")]);
+});
+
+test("someone who has already answered is not asked again", async () => {
+  Notifications.requestPermissionsAsync.mockClear();
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: "denied" });
+  expect(await pushChannel.register()).toBe("denied");
+  expect(await pushChannel.permission()).toBe("denied");
+  expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
+});
