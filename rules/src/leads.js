@@ -77,3 +77,9 @@ export const leadListQuery = listQuery({
   status: optional(choice(["open", ...LEAD_STATUSES], "a status")),
   memberId: optional(reference("a member")),
 });
+
+/** One line of a lead's timeline. An event that leaves the status alone is told by its note. */
+export const describeLeadEvent = ({ fromStatus, status, note }) => {
+  if (fromStatus === status) return { title: note, note: null };
+  return { title: fromStatus ? LEAD_STATUS_LABELS[status] : "Lead added", note };
+};

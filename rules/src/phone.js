@@ -31,3 +31,12 @@ export const phoneDigitsIn = (search) => {
   const digits = parseDigits(normalisePhone(search) ?? search);
   return digits === "" ? null : digits;
 };
+
+/** A contact's numbers, each once however it was saved. One that is no number stays as typed. */
+export const distinctPhones = (saved) => {
+  const shown = saved.map((typed) => {
+    const phone = normalisePhone(typed);
+    return phone ? formatPhone(phone) : typed.trim();
+  });
+  return [...new Set(shown)].filter(Boolean);
+};

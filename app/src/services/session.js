@@ -62,7 +62,7 @@ setRefusalHandler(({ status, code, message }, path) => {
   if (!LOCKOUT_CODES.includes(code)) return;
   // Only /me can tell a lockout from an owner who may still renew.
   if (path !== ME) return queryClient.invalidateQueries(meQuery, { cancelRefetch: false });
-  store.dispatch(lockedOut({ code, message }));
+  store.dispatch(lockedOut({ code, message, memberId: session().memberId }));
   if (code === "member_deactivated") {
     queryClient.removeQueries({ predicate: ({ meta }) => !meta?.essential });
   }

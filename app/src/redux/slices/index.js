@@ -1,7 +1,9 @@
+import { leadQueueSlice } from "./leadQueue";
 import { sessionSlice } from "./session";
 
 /** Every slice is kept on the phone between starts. */
 export const slices = [
   // The session comes first.
   sessionSlice,
+  leadQueueSlice,
 ];

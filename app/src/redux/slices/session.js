@@ -8,7 +8,7 @@ export const sessionSlice = createSlice({
   reducers: {
     signedIn: () => ({ ...initialState, signedIn: true }),
     recognised: (state, { payload: memberId }) => ({ ...state, memberId, lockout: null }),
-    /** `{code, message}`, the code being `partner_suspended` or `member_deactivated`. */
+    /** `{code, message, memberId}`, the code being `partner_suspended` or `member_deactivated`. */
     lockedOut: (state, { payload: lockout }) => ({ ...state, lockout }),
     /** The token stopped working. Drafts and unsent work wait for the same account. */
     sessionExpired: () => ({ ...initialState, expired: true }),

@@ -1,0 +1,73 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+import { isOpenLead } from "#rules/leads";
+import { useAction } from "../../hooks";
+import { PickerSheet } from "../../modals";
+import { Button } from "../ui";
+import { PROJECT_CHOICES } from "./LeadForm";
+import { StatusSheet } from "./StatusSheet";
+
+/** With no handlers the buttons are off, as for a lead that has not been sent. */
+export const ActionButtons = ({ onChangeStatus, onBlock, onBook }) => (
+  <View className="flex-row flex-wrap gap-2">
+    {[
+      ["Change status", "trending-up", onChangeStatus, "w-full"],
+      ["Block unit", "lock", onBlock, "grow"],
+      ["Mark booked", "key", onBook, "grow"],
+    ].map(([title, icon, onPress, className]) => (
+      <Button
+        key={title}
+        small
+        variant="soft"
+        disabled={!onPress}
+        {...{ title, icon, onPress, className }}
+      />
+    ))}
+  </View>
+);
+
+export const LeadActions = ({ lead }) => {
+  const navigation = useNavigation();
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const isOpen = isOpenLead(lead.status);
+  const chooseUnit = (projectId) =>
+    navigation.navigate("ProjectDetail", { projectId, leadId: lead.id, section: "units" });
+
+  return (
+    <>
+      {isOpen && (
+        <ActionButtons
+          onChangeStatus={() => setSheet("status")}
+          onBlock={() => (lead.projectId ? chooseUnit(lead.projectId) : setSheet("project"))}
+          onBook={() => navigation.navigate("BookingForm", { leadId: lead.id })}
+        />
+      )}
+      <StatusSheet lead={lead} open={isOpen && sheet === "status"} onClose={close} />
+      <PickerSheet
+        open={sheet === "project"}
+        onClose={close}
+        title="Block a unit in"
+        onPick={({ value }) => chooseUnit(value)}
+        {...PROJECT_CHOICES}
+      />
+    </>
+  );
+};
+
+export const MainLeadAction = ({ lead }) => {
+  const navigation = useNavigation();
+  const reopen = useAction(`/leads/${lead.id}/reopen`, { success: "Lead reopened" });
+  if (lead.status === "lost") {
+    return <Button title="Reopen lead" loading={reopen.pending} onPress={reopen.fire} />;
+  }
+  const params = { leadId: lead.id, ...(lead.projectId && { projectId: lead.projectId }) };
+  return (
+    <Button
+      icon="calendar"
+      title="Schedule visit"
+      onPress={() => navigation.navigate("VisitForm", params)}
+    />
+  );
+};

@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { leadSchema } from "#rules/leads";
+import { formatPhone } from "#rules/phone";
+import { useAppForm } from "../../hooks";
+import { Button, FormControl, FormError, FormField, LeaveGuard, PickerField, Screen } from "../ui";
+import { ContactImport } from "./ContactImport";
+
+export const PROJECT_CHOICES = {
+  source: {
+    path: "/projects",
+    toOption: ({ id, name, city }) => ({ value: id, label: name, description: city }),
+  },
+  searchable: false,
+  empty: { icon: "grid", title: "No projects yet" },
+};
+
+const asTyped = ({ name, phone, email, projectId, budget, notes }) => ({
+  name: name ?? "",
+  phone: phone ? formatPhone(phone) : "",
+  email: email ?? "",
+  projectId: projectId ?? null,
+  budget: budget?.toLocaleString("en-IN") ?? "",
+  notes: notes ?? "",
+});
+
+/**
+ * A whole screen, filled from `lead`. `onSave(values, {projectName})` may reject; a duplicate then
+ * shows under the phone, and `onDuplicate` gets the existing lead's id where it can be opened.
+ */
+export const LeadForm = ({ title, lead = {}, onSave, onDuplicate }) => {
+  const [projectName, setProjectName] = useState(lead.projectName);
+
+  const form = useAppForm({
+    schema: leadSchema,
+    defaultValues: asTyped(lead),
+    onSubmit: (values) =>
+      onSave(values, { projectName }).catch((error) => {
+        if (error.code !== "duplicate_lead") throw error;
+        if (error.details.leadId) onDuplicate?.(error.details.leadId);
+        throw Object.assign(error, { fields: { phone: error.message } });
+      }),
+  });
+
+  const fill = (contact) =>
+    Object.entries(contact).forEach(([field, value]) =>
+      form.setValue(field, value, { shouldDirty: true, shouldValidate: true }),
+    );
+
+  return (
+    <Screen
+      title={title}
+      width="narrow"
+      footer={
+        <>
+          <FormError form={form} />
+          <Button title="Save lead" loading={form.submitting} onPress={form.submit} />
+        </>
+      }
+    >
+      <ContactImport onImport={fill} />
+      <FormField form={form} name="name" label="Name" kind="name" />
+      <FormField form={form} name="phone" label="Phone" kind="phone" placeholder="98765 43210" />
+      <FormField form={form} name="email" label="E-mail" kind="email" optional />
+      <FormControl
+        as={PickerField}
+        form={form}
+        name="projectId"
+        label="Project"
+        optional
+        valueLabel={projectName}
+        onChange={(_id, project) => setProjectName(project?.name)}
+        {...PROJECT_CHOICES}
+      />
+      <FormField form={form} name="budget" label="Budget" kind="amount" optional />
+      <FormField form={form} name="notes" label="Notes" multiline optional />
+      <LeaveGuard form={form} />
+    </Screen>
+  );
+};

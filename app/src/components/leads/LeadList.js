@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import { LEAD_STATUS_LABELS } from "#rules/leads";
+import { HOUR } from "#rules/time";
+import { usePagedResource } from "../../hooks";
+import { selectQueuedLeads } from "../../redux/slices/leadQueue";
+import { Chips, PagedList, SearchBox } from "../ui";
+import { LeadRow, QueuedLeadRow } from "./LeadRow";
+
+const FILTERS = [
+  { value: null, label: "All" },
+  ...Object.entries(LEAD_STATUS_LABELS).map(([value, label]) => ({ value, label })),
+];
+
+const NO_MATCH = {
+  icon: "search",
+  title: "No leads match",
+  message: "Try another name, number or status.",
+};
+
+export const LeadList = () => {
+  const navigation = useNavigation();
+  const [search, setSearch] = useState("");
+  const [status, setStatus] = useState(null);
+  const query = usePagedResource("/leads", { search, status }, { keepPrevious: true });
+  // Kept on the phone, so that a lead added offline can be given its project.
+  usePagedResource("/projects", {}, { refetchInterval: false, staleTime: HOUR });
+
+  // Unsent leads head the list whatever the filter, so that none is forgotten.
+  const queued = useSelector(selectQueuedLeads);
+  const items = useMemo(() => {
+    const isListed = ({ leadId }) => leadId && query.items.some(({ id }) => id === leadId);
+    return [...queued.filter((entry) => !isListed(entry)).reverse(), ...query.items];
+  }, [queued, query.items]);
+
+  const renderItem = (item) =>
+    item.lead ? (
+      <QueuedLeadRow
+        entry={item}
+        onPress={() => navigation.navigate("QueuedLead", { queuedId: item.id })}
+      />
+    ) : (
+      <LeadRow lead={item} onPress={() => navigation.navigate("LeadDetail", { leadId: item.id })} />
+    );
+
+  const firstLead = {
+    icon: "user-plus",
+    title: "No leads yet",
+    message: "A lead is a buyer whom you bring to a project.",
+    action: { title: "Add your first lead", onPress: () => navigation.navigate("LeadForm") },
+  };
+
+  return (
+    <>
+      <View className="gap-1 px-5">
+        <SearchBox
+          label="Search leads"
+          placeholder="Search by name or phone"
+          onSearch={setSearch}
+        />
+        <Chips label="Status" options={FILTERS} value={status} onChange={setStatus} />
+      </View>
+      <PagedList
+        key={`${status} ${search}`}
+        query={query}
+        items={items}
+        renderItem={renderItem}
+        empty={search || status ? NO_MATCH : firstLead}
+      />
+    </>
+  );
+};

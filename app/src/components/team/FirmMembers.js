@@ -1,0 +1,63 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { formatPhone } from "#rules/phone";
+import { useAction, usePagedResource } from "../../hooks";
+import { ConfirmSheet } from "../../modals";
+import { Button, QueryState, Section, SkeletonList } from "../ui";
+import { MemberRow } from "./MemberRow";
+
+/** A firm's members, for staff, who can release a number so that it may join another firm. */
+export const FirmMembers = ({ partnerId }) => {
+  const query = usePagedResource("/members", { partnerId });
+  const [releasing, setReleasing] = useState(null);
+  const release = useAction(({ id }) => `/members/${id}/release`, {
+    body: {},
+    success: "Number released",
+  });
+
+  const releaseButton = (member) => (
+    <Button
+      small
+      variant="secondary"
+      title="Release"
+      label={`Release ${member.name}'s number`}
+      onPress={() => setReleasing(member)}
+    />
+  );
+
+  return (
+    <Section title="Team" caption="A released number can join or start another firm.">
+      <QueryState query={query} skeleton={<SkeletonList count={2} />}>
+        {() => (
+          <View>
+            {query.items.map((member) => (
+              <MemberRow
+                key={member.id}
+                member={member}
+                right={!member.releasedAt && releaseButton(member)}
+              />
+            ))}
+          </View>
+        )}
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          small
+          variant="ghost"
+          title="Show more"
+          loading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+      <ConfirmSheet
+        open={releasing !== null}
+        onClose={() => setReleasing(null)}
+        title={releasing && `Release ${formatPhone(releasing.phone)}?`}
+        message={`${releasing?.name} is shut out of this firm at once, and the firm keeps their records. This cannot be undone.`}
+        confirmLabel="Release number"
+        danger
+        onConfirm={() => release.run(releasing)}
+      />
+    </Section>
+  );
+};

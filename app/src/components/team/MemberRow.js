@@ -1,0 +1,27 @@
+import { formatPhone } from "#rules/phone";
+import { countOf } from "#rules/text";
+import { Avatar, Row, StatusChip, Text } from "../ui";
+
+export const MemberChip = ({ member }) => {
+  if (member.releasedAt) return <StatusChip label="Number released" />;
+  if (!member.active) return <StatusChip label="Deactivated" tone="danger" />;
+  return member.role === "owner" ? <StatusChip label="Owner" tone="success" /> : null;
+};
+
+export const MemberRow = ({ member, ...row }) => {
+  const stranded = !member.active && member.openLeads > 0;
+  return (
+    <Row
+      left={<Avatar name={member.name} tone={member.active ? "success" : "neutral"} />}
+      title={member.name}
+      subtitle={formatPhone(member.phone)}
+      {...row}
+    >
+      <Text variant="small" tone={stranded ? "warning" : "muted"}>
+        {countOf(member.openLeads, "open lead")}
+        {stranded && " to reassign"}
+      </Text>
+      <MemberChip member={member} />
+    </Row>
+  );
+};

@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { countOf } from "#rules/text";
+import { useAction } from "../../hooks";
+import { ConfirmSheet, PickerSheet } from "../../modals";
+
+/** Asks who takes a member's open leads, then asks once more before moving them. */
+export const ReassignSheets = ({ member, open, onClose }) => {
+  const [receiver, setReceiver] = useState(null);
+  const reassign = useAction(`/members/${member.id}/reassign-leads`, {
+    success: ({ reassigned }) => `${countOf(reassigned, "lead")} reassigned`,
+  });
+  const toOption = ({ id, name, openLeads }) => ({
+    value: id,
+    label: name,
+    description: countOf(openLeads, "open lead"),
+    disabled: id === member.id,
+  });
+
+  return (
+    <>
+      <PickerSheet
+        open={open}
+        onClose={onClose}
+        title="Who takes the leads?"
+        source={{ path: "/members", params: { active: true }, toOption }}
+        searchable={false}
+        onPick={({ item }) => setReceiver(item)}
+      />
+      <ConfirmSheet
+        open={receiver !== null}
+        onClose={() => setReceiver(null)}
+        title={`Give ${countOf(member.openLeads, "open lead")} to ${receiver?.name}?`}
+        message={`Their visits and blocks go too. Booked and lost leads stay with ${member.name}.`}
+        confirmLabel="Reassign"
+        onConfirm={() => reassign.run({ toMemberId: receiver.id })}
+      />
+    </>
+  );
+};

@@ -1,0 +1,67 @@
+import { LeadActions, MainLeadAction } from "../../components/leads/LeadActions";
+import { LeadFacts } from "../../components/leads/LeadFacts";
+import { LeadTimeline, LeadUnits } from "../../components/leads/LeadRecords";
+import { LeadStatusChip } from "../../components/leads/LeadStatusChip";
+import { PersonHeading } from "../../components/PersonHeading";
+import {
+  Banner,
+  ErrorState,
+  IconButton,
+  QueryState,
+  Screen,
+  SkeletonList,
+} from "../../components/ui";
+import { useMe } from "../../hooks";
+import { useLead } from "../../hooks/useLead";
+
+const Records = ({ lead, query }) => {
+  if (lead.timeline) {
+    return (
+      <>
+        <LeadUnits lead={lead} />
+        <LeadTimeline lead={lead} />
+      </>
+    );
+  }
+  if (!query.error) return <SkeletonList count={2} />;
+  return <ErrorState error={query.error} onRetry={query.refetch} retrying={query.isFetching} />;
+};
+
+const LeadDetailScreen = ({ navigation, route }) => {
+  const { leadId, duplicate } = route.params;
+  const query = useLead(leadId);
+  const mayAct = !useMe().isStaff && query.data && query.error?.status !== 404;
+  const edit = () => navigation.navigate("LeadForm", { leadId });
+
+  return (
+    <Screen
+      title="Lead"
+      onRefresh={query.refetch}
+      right={mayAct && <IconButton icon="edit-2" label="Edit lead" onPress={edit} />}
+      footer={mayAct && <MainLeadAction lead={query.data} />}
+    >
+      {duplicate && (
+        <Banner
+          tone="warning"
+          title="Duplicate lead"
+          message="This lead already has that number, so no new one was added."
+        />
+      )}
+      <QueryState query={query}>
+        {(lead) => (
+          <>
+            <PersonHeading person={lead} chip={<LeadStatusChip status={lead.status} />} />
+            {lead.lostReason && (
+              <Banner tone="neutral" title="Why it was lost" message={lead.lostReason} />
+            )}
+            {mayAct && <LeadActions lead={lead} />}
+            <LeadFacts lead={lead} />
+            <Records lead={lead} query={query} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default LeadDetailScreen;

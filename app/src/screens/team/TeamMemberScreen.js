@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { formatPhone } from "#rules/phone";
+import { countOf } from "#rules/text";
+import { PersonHeading } from "../../components/PersonHeading";
+import { MemberChip } from "../../components/team/MemberRow";
+import { ReassignSheets } from "../../components/team/ReassignSheets";
+import { Banner, Button, Card, Details, QueryState, Screen } from "../../components/ui";
+import { cachedRow, useAction, useResource } from "../../hooks";
+import { ConfirmSheet } from "../../modals";
+
+const Member = ({ member }) => {
+  const { id, name, active, openLeads } = member;
+  const [sheet, setSheet] = useState(null);
+  const close = () => setSheet(null);
+  const deactivate = useAction(`/members/${id}/deactivate`, { success: `${name} is deactivated` });
+  const reactivate = useAction(`/members/${id}/reactivate`, {
+    success: `${name} can sign in again`,
+  });
+
+  return (
+    <>
+      <PersonHeading person={member} chip={<MemberChip member={member} />} />
+      {!active && openLeads > 0 && (
+        <Banner
+          tone="warning"
+          title={`${countOf(openLeads, "open lead")} to reassign`}
+          message="Until then, nobody is told of their visits and blocks."
+        />
+      )}
+      <Card padded={false} className="px-4 py-1">
+        <Details
+          items={[
+            { label: "Mobile number", value: formatPhone(member.phone) },
+            { label: "Open leads", value: String(openLeads) },
+          ]}
+        />
+      </Card>
+      {openLeads > 0 && (
+        <Button
+          variant={active ? "soft" : "primary"}
+          title="Reassign open leads"
+          onPress={() => setSheet("reassign")}
+        />
+      )}
+      {active && member.role !== "owner" && (
+        <Button variant="danger" title="Deactivate member" onPress={() => setSheet("deactivate")} />
+      )}
+      {!active && !member.releasedAt && (
+        <Button
+          variant="secondary"
+          title="Reactivate member"
+          loading={reactivate.pending}
+          onPress={reactivate.fire}
+        />
+      )}
+      <ReassignSheets member={member} open={sheet === "reassign"} onClose={close} />
+      <ConfirmSheet
+        open={sheet === "deactivate"}
+        onClose={close}
+        title={`Deactivate ${name}?`}
+        message="They are shut out at once. Their leads stay with your firm, and you can reactivate them later."
+        confirmLabel="Deactivate"
+        danger
+        onConfirm={deactivate.run}
+      />
+    </>
+  );
+};
+
+const TeamMemberScreen = ({ route }) => {
+  const { memberId } = route.params;
+  const query = useResource(`/members/${encodeURIComponent(memberId)}`, undefined, {
+    initialData: () => cachedRow("/members", memberId),
+    initialDataUpdatedAt: 0,
+  });
+  return (
+    <Screen title="Team member" width="narrow" onRefresh={query.refetch}>
+      <QueryState query={query}>{(member) => <Member member={member} />}</QueryState>
+    </Screen>
+  );
+};
+
+export default TeamMemberScreen;

@@ -1,0 +1,123 @@
+// Every new lead is stored on the phone before it is sent, so neither a lost signal nor a closed
+// app loses it.
+import { onlineManager } from "@tanstack/react-query";
+import { SECOND } from "#rules/time";
+import {
+  leadAnswered,
+  leadQueued,
+  leadsDropped,
+  selectQueuedLead,
+  selectQueuedLeads,
+} from "../redux/slices/leadQueue";
+import { selectSession } from "../redux/slices/session";
+import { persistor, store } from "../redux/store";
+import { randomId } from "../utils/randomId";
+import { api } from "./api";
+import { ApiError } from "./apiError";
+import { reportError } from "./crashReports";
+import { refreshScreens } from "./queryCache";
+
+const REST_AFTER_SILENCE = 2 * SECOND;
+const REST_AFTER_FAILURE = 10 * SECOND;
+// Any other failure is about the account or the server, and says nothing of this lead.
+const ABOUT_THE_LEAD = [400, 404, 409, 413, 422];
+
+let sending = null;
+let resting = null;
+
+const entriesIn = (wanted) =>
+  selectQueuedLeads(store.getState()).filter(({ state }) => state === wanted);
+
+const mayBeSent = () => onlineManager.isOnline() && !selectSession(store.getState()).lockout;
+
+/** The server's definite answer. Rejects when there was none, and the lead must be sent again. */
+const deliver = async ({ id, lead }) => {
+  try {
+    const headers = { "Idempotency-Key": id };
+    const { data } = await api.post("/leads", { ...lead, clientId: id }, { headers });
+    return { state: "sent", leadId: data.id };
+  } catch (error) {
+    const { status, code, message, fields, details } = error;
+    if (code === "already_added") return { state: "sent", leadId: details.leadId };
+    if (!ABOUT_THE_LEAD.includes(status) || code === "server_error") throw error;
+    return { state: "refused", refusal: { status, code, message, fields, ...details } };
+  }
+};
+
+const rest = (error) => {
+  if (!(error instanceof ApiError)) reportError(error);
+  const asked = error.details?.retryAfterSeconds * SECOND;
+  resting = setTimeout(
+    () => {
+      resting = null;
+      sendQueuedLeads();
+    },
+    asked || (error.isOffline ? REST_AFTER_SILENCE : REST_AFTER_FAILURE),
+  );
+};
+
+// A sent lead keeps its row until the list has its own.
+const clearSent = async () => {
+  const ids = entriesIn("sent").map(({ id }) => id);
+  if (ids.length === 0) return;
+  await refreshScreens();
+  store.dispatch(leadsDropped(ids));
+};
+
+const drain = async () => {
+  while (!resting && mayBeSent()) {
+    const [entry] = entriesIn("waiting");
+    if (!entry) return;
+    await deliver(entry).then(
+      (answer) => store.dispatch(leadAnswered({ id: entry.id, ...answer })),
+      rest,
+    );
+  }
+};
+
+/** Sends the account's waiting leads, oldest first, until one gets no definite answer. */
+export const sendQueuedLeads = () => {
+  sending ??= drain().then(() => {
+    sending = null;
+    clearSent();
+  });
+  return sending;
+};
+
+/** Ends a rest, as when another account signs in. */
+export const stopResting = () => {
+  clearTimeout(resting);
+  resting = null;
+};
+
+export const discardQueuedLead = (id) => store.dispatch(leadsDropped([id]));
+
+const refuseQueuedTwin = (id, { phone }) => {
+  const twin = entriesIn("waiting").find((entry) => entry.id !== id && entry.lead.phone === phone);
+  if (!twin) return;
+  const message = `${twin.lead.name} has this number, and is waiting to be sent.`;
+  throw new ApiError(409, { code: "duplicate_lead", message });
+};
+
+/**
+ * Adds a lead, or corrects the refused one with this `id`. Resolves with its id on the server, or
+ * with null if it has to wait. Rejects with the server's refusal, if that comes at once.
+ */
+export const addLead = async (lead, { projectName, id: refusedId } = {}) => {
+  const id = refusedId ?? randomId();
+  refuseQueuedTwin(id, lead);
+  const isFirst = entriesIn("waiting").length === 0;
+  const { memberId } = selectSession(store.getState());
+  store.dispatch(leadQueued({ id, memberId, lead, projectName }));
+  await persistor.flush();
+
+  const sent = sendQueuedLeads();
+  if (!isFirst) return null;
+  await sent;
+  const { leadId = null, refusal } = selectQueuedLead(store.getState(), id) ?? {};
+  if (!refusal) return leadId;
+  // A new lead's form is still open, and takes it back.
+  if (!refusedId) discardQueuedLead(id);
+  const { status, ...reply } = refusal;
+  throw new ApiError(status, reply);
+};
