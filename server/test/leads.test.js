@@ -88,3 +88,27 @@ test("an edit changes only what it names, and a blank clears a field", async () 
   const edited = await owner.ok.patch(`/leads/${lead.id}`, { email: "", status: "booked" });
   assert.deepEqual([edited.budget, edited.email, edited.status], [8_500_000, null, "new"]);
 });
+
+test("a lead sent again with its clientId is never added twice, whatever became of it", async () => {
+  const owner = await world.firm();
+  const agent = await world.member(owner);
+  const queued = { name: "Asha", phone: "9876500000", clientId: "from-one-phone" };
+  const { id, clientId } = await agent.ok.post("/leads", queued);
+  assert.equal(clientId, undefined);
+
+  await agent.ok.patch(`/leads/${id}`, { phone: "9876500001" });
+  assert.equal(assertRefused(await agent.post("/leads", queued), 409, "already_added").leadId, id);
+
+  await owner.ok.post(`/members/${agent.id}/reassign-leads`, { toMemberId: owner.id });
+  const closed = assertRefused(await agent.post("/leads", queued), 409, "already_added");
+  assert.equal(closed.leadId, undefined);
+  assert.equal((await (await world.firm()).post("/leads", queued)).status, 201);
+});
+
+test("an edit cannot take another lead's number", async () => {
+  const owner = await world.firm();
+  const [first, second] = [await world.lead(owner), await world.lead(owner)];
+  const reply = await owner.patch(`/leads/${second.id}`, { phone: first.phone });
+  assert.equal(assertRefused(reply, 409, "duplicate_lead").leadId, first.id);
+  assert.equal((await owner.patch(`/leads/${second.id}`, { phone: second.phone })).status, 200);
+});

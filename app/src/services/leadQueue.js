@@ -101,9 +101,9 @@ const refuseQueuedTwin = (id, { phone }) => {
 
 /**
  * Adds a lead, or corrects the refused one with this `id`. Resolves with its id on the server, or
- * with null if it has to wait. Rejects with the server's refusal, if that comes at once.
+ * with null if it stays in the queue. A refusal rejects only while `isFormOpen()` to show it.
  */
-export const addLead = async (lead, { projectName, id: refusedId } = {}) => {
+export const addLead = async (lead, { projectName, id: refusedId, isFormOpen }) => {
   const id = refusedId ?? randomId();
   refuseQueuedTwin(id, lead);
   const isFirst = entriesIn("waiting").length === 0;
@@ -115,8 +115,7 @@ export const addLead = async (lead, { projectName, id: refusedId } = {}) => {
   if (!isFirst) return null;
   await sent;
   const { leadId = null, refusal } = selectQueuedLead(store.getState(), id) ?? {};
-  if (!refusal) return leadId;
-  // A new lead's form is still open, and takes it back.
+  if (!refusal || !isFormOpen()) return leadId;
   if (!refusedId) discardQueuedLead(id);
   const { status, ...reply } = refusal;
   throw new ApiError(status, reply);

@@ -17,12 +17,14 @@ const AddLead = ({ navigation, queuedId }) => {
   });
 
   const save = async (values, { projectName }) => {
-    const leadId = await addLead(values, { projectName, id: refused?.id });
+    // The user may leave while a slow request is out.
+    const isFormOpen = () => navigation.isFocused();
+    const leadId = await addLead(values, { projectName, id: refused?.id, isFormOpen });
+    if (!isFormOpen()) return;
+
     if (leadId) toast.success("Lead added");
     else toast.info("Saved on this phone. It will be sent as soon as it can be.");
 
-    // The user may have left while a slow request was out.
-    if (!navigation.isFocused()) return;
     if (refused) navigation.goBack();
     else if (leadId) navigation.replace("LeadDetail", { leadId });
     else navigation.navigate("Leads", { section: "leads" });

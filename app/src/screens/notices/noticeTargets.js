@@ -1,6 +1,8 @@
 const TARGETS = {
   visit: { icon: "calendar", route: (visitId) => ["VisitDetail", { visitId }] },
   lead: { icon: "user", route: (leadId) => ["LeadDetail", { leadId }] },
+  leads: { icon: "users", route: () => ["Leads", { section: "leads" }] },
+  member: { icon: "users", route: (memberId) => ["TeamMember", { memberId }] },
   block: { icon: "lock", route: () => ["Blocks"] },
   project: { icon: "grid", route: (projectId) => ["ProjectDetail", { projectId }] },
   offer: { icon: "gift", route: (offerId) => ["OfferDetail", { offerId }] },

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { UnsentLeadsWarning } from "../../components/leads/UnsentLeadsWarning";
 import { Row } from "../../components/ui";
 import { ConfirmSheet } from "../../modals";
 import { signOut } from "../../services/session";
@@ -24,7 +25,9 @@ export const SignOutRow = () => {
         cancelLabel="Stay signed in"
         danger
         onConfirm={signOut}
-      />
+      >
+        <UnsentLeadsWarning />
+      </ConfirmSheet>
     </>
   );
 };

@@ -1,5 +1,6 @@
 // What shows in place of the app while it starts, or when it cannot.
 import { View } from "react-native";
+import { UnsentLeadsWarning } from "../../components/leads/UnsentLeadsWarning";
 import { Button } from "../../components/ui/Button";
 import { EmptyState, ErrorState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
@@ -11,7 +12,12 @@ const WithSignOut = ({ children }) => {
   return (
     <Screen
       width="narrow"
-      footer={<Button variant="secondary" title="Sign out" loading={pending} onPress={signOut} />}
+      footer={
+        <>
+          <UnsentLeadsWarning />
+          <Button variant="secondary" title="Sign out" loading={pending} onPress={signOut} />
+        </>
+      }
     >
       <View className="grow justify-center">{children}</View>
     </Screen>

@@ -1,0 +1,49 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { startJourney } from "./support/journey.js";
+
+test("acceptance check 10: a deactivated member is refused, and their leads move", async (t) => {
+  const journey = await startJourney(t);
+  const owner = await journey.firm();
+  const vikram = await journey.member(owner, "Vikram Rao");
+  await journey.lead(vikram, { name: "Omkar" });
+  await journey.lead(vikram, { name: "Bhavna" });
+  const hisPhone = await journey.open(vikram, "leads", { refusals: [403] });
+  await hisPhone.see("Omkar");
+
+  const page = await journey.open(owner, "profile", { refusals: [409] });
+  await page.button("Team").click();
+  await page.button("Invite a member").click();
+  await page.field("Name").fill("Priya Sharma");
+  await page.field("Mobile number").fill(vikram.phone);
+  await page.button("Invite").click();
+  await page.see("Vikram Rao is already in your team");
+  await page.field("Mobile number").fill("91234 56789");
+  await page.button("Invite").click();
+  await page.see("+91 91234 56789");
+  await page.checkAccess();
+
+  await page.getByRole("button", { name: /Vikram Rao/ }).click();
+  await page.button("Deactivate member").click();
+  await page.button("Deactivate").click();
+  await page.see("2 open leads to reassign");
+  await page.checkAccess();
+  await page.button("Reassign open leads").click();
+  await page.getByRole("radio", { name: /Priya Sharma/ }).click();
+  await page.button("Reassign").click();
+  await page.see("2 leads reassigned");
+
+  await page.visit("leads");
+  for (const name of ["Omkar", "Bhavna"]) {
+    await page.getByRole("button", { name: new RegExp(`${name}.*Priya Sharma`) }).waitFor();
+  }
+  await page.getByRole("button", { name: /Omkar/ }).click();
+  await page.see("Reassigned from Vikram Rao to Priya Sharma");
+
+  await hisPhone.getByRole("button", { name: /Omkar/ }).click();
+  await hisPhone.see("Your account is deactivated");
+  await hisPhone.button("Sign out").click();
+  await journey.signInOnScreen(hisPhone, vikram.phone);
+  await hisPhone.see("Your account was deactivated");
+  assert.equal(await hisPhone.getByRole("tablist").count(), 0);
+});
