@@ -22,7 +22,7 @@ const on = (platform) => ({
   testMatch: ["<rootDir>/test/**/*.test.js"],
   resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup", "./test/support/nativeFakes.js"],
-  setupFilesAfterEnv: ["./test/support/eachTest.js"],
+  setupFilesAfterEnv: ["./test/support/eachTest.js", "./test/support/files/fakes.js"],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
   moduleNameMapper: {
     "^#rules/(.*)$": "<rootDir>/../rules/src/$1.js",

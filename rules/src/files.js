@@ -12,9 +12,17 @@ export const FILE_LIMITS = {
   atOncePerAccount: 24,
 };
 
-export const FILE_TYPES = {
+const FILE_TYPES = {
   pdf: { mimeType: "application/pdf", extension: "pdf" },
-  image: { mimeType: "image/jpeg", extension: "jpg" },
+  jpeg: { mimeType: "image/jpeg", extension: "jpg" },
+  png: { mimeType: "image/png", extension: "png" },
+};
+
+/** The name and type under which a file leaves the server or the app. */
+export const sharedAs = (title, format) => {
+  const { mimeType, extension } = FILE_TYPES[format];
+  const words = title.match(/[\p{L}\p{M}\p{N}-]+/gu) ?? ["Document"];
+  return { name: `${[...words.join(" ")].slice(0, 60).join("")}.${extension}`, mimeType };
 };
 
 const SEND_INSTEAD = "Send a PDF, or a JPEG, PNG or WebP picture.";

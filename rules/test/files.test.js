@@ -6,6 +6,7 @@ import {
   FILE_PROBLEMS,
   formatBytes,
   recogniseFile,
+  sharedAs,
   sizeProblem,
   uploadIdOf,
 } from "../src/files.js";
@@ -72,4 +73,12 @@ test("a crop that suits a face is too small for a certificate", () => {
   assert.equal(isTooSmallToRead("photo", { width: 400, height: 500 }), false);
   assert.equal(isTooSmallToRead("document", { width: 400, height: 500 }), true);
   assert.equal(isTooSmallToRead("document", { width: 1650, height: 2200 }), false);
+});
+
+test("a title becomes a file name that any phone takes", () => {
+  const nameOf = (title) => sharedAs(title, "pdf").name;
+  assert.equal(nameOf("../Price list: 2/3 BHK #1?"), "Price list 2 3 BHK 1.pdf");
+  assert.equal(nameOf("मूल्य सूची"), "मूल्य सूची.pdf");
+  assert.equal(nameOf("***"), "Document.pdf");
+  assert.equal(nameOf("a".repeat(300)).length, 64);
 });

@@ -5,4 +5,5 @@ export { useNow } from "./useNow";
 export { useOnline } from "./useOnline";
 export { cachedRow, resourceQuery, usePagedResource, useResource } from "./useResource";
 export { useSignOut } from "./useSignOut";
+export { useUpload, useUploading } from "./useUploads";
 export { useWide } from "./useWide";

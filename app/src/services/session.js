@@ -10,6 +10,7 @@ import { store } from "../redux/store";
 import { api, setRefusalHandler, setToken } from "./api";
 import { reportError } from "./crashReports";
 import { forgetAddress } from "./device";
+import { forgetFiles } from "./files/forgetFiles";
 import { clearCache, queryClient } from "./queryCache";
 import { tokenVault } from "./tokenVault";
 
@@ -30,7 +31,7 @@ export const meQuery = {
 const endSession = async (action) => {
   setToken(null);
   store.dispatch(action);
-  await Promise.all([tokenVault.erase(), clearCache()]).catch(reportError);
+  await Promise.all([tokenVault.erase(), clearCache(), forgetFiles()]).catch(reportError);
 };
 
 export const startSession = async (token) => {
@@ -65,5 +66,6 @@ setRefusalHandler(({ status, code, message }, path) => {
   store.dispatch(lockedOut({ code, message, memberId: session().memberId }));
   if (code === "member_deactivated") {
     queryClient.removeQueries({ predicate: ({ meta }) => !meta?.essential });
+    forgetFiles().catch(reportError);
   }
 });

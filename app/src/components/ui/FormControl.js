@@ -5,6 +5,7 @@ export const FormControl = ({ as: Control, form, name, onChange, ...props }) => 
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <Control
+      name={name}
       value={field.value}
       onChange={(value, ...more) => {
         field.onChange(value);

@@ -1,6 +1,6 @@
 import { open } from "node:fs/promises";
 import multipart from "@fastify/multipart";
-import { FILE_PROBLEMS, FILE_TYPES, uploadUrlOf } from "#rules/files";
+import { FILE_PROBLEMS, sharedAs, uploadUrlOf } from "#rules/files";
 import { ADMITTED } from "../../access/audiences.js";
 import { invalid } from "../../refusals.js";
 import { createUploadGate, drain } from "./intake.js";
@@ -42,12 +42,12 @@ export default async (app) => {
     { config, schema: { summary: "Download a file" }, compress: false },
     async ({ ctx, params }, reply) => {
       const { id, kind, bytes } = await findUpload(ctx, uploadUrlOf(params.id));
-      const { mimeType, extension } = FILE_TYPES[kind];
+      const { name, mimeType } = sharedAs(id, kind === "pdf" ? "pdf" : "jpeg");
       const file = await open(ctx.files.pathOf(id));
       return reply
         .type(mimeType)
         .header("content-length", bytes)
-        .header("content-disposition", `attachment; filename="${id}.${extension}"`)
+        .header("content-disposition", `attachment; filename="${name}"`)
         .header("content-security-policy", "default-src 'none'; sandbox")
         .send(file.createReadStream());
     },

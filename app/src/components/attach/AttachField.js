@@ -1,0 +1,88 @@
+import { useEffect, useState } from "react";
+import { useUpload, useUploadKey } from "../../hooks/useUploads";
+import { usePicking } from "../../hooks/usePicking";
+import { openSettings } from "../../services/device";
+import {
+  cancelUpload,
+  receiveUploads,
+  retryUpload,
+  startUpload,
+} from "../../services/files/uploads";
+import { Banner, FieldFrame } from "../ui";
+import { AttachedCard, EmptyCard, UploadCard } from "./AttachCards";
+import { PictureEditor } from "./PictureEditor";
+import { SourceSheet } from "./SourceSheet";
+
+/**
+ * Picks, crops, compresses and uploads one file. `value` is `{url, kind, bytes?}` or null, and
+ * changes only when an upload has finished, which may be after the field has left the screen.
+ * `name` must be the same after a restart. `purpose` is "document" or "photo" (pictures only).
+ */
+export const AttachField = (props) => {
+  const { name, label, hint, optional, purpose = "document", value, error } = props;
+  const { onChange, onBusyChange } = props;
+  const [choosing, setChoosing] = useState(false);
+  const key = useUploadKey(name);
+  const upload = useUpload(name);
+  const send = (file) => startUpload(key, file);
+  const picking = usePicking({ field: name, purpose, onPdf: send });
+
+  useEffect(() => receiveUploads(key, { onChange, onBusyChange }), [key, onChange, onBusyChange]);
+
+  const choose = () => {
+    picking.clearProblem();
+    setChoosing(true);
+  };
+  const card = { label, purpose, opening: picking.opening, onChoose: choose };
+  const shownError = picking.problem ?? (upload ? upload.problem : error);
+
+  return (
+    <FieldFrame label={label} optional={optional} hint={hint} error={shownError}>
+      {upload && (
+        <UploadCard
+          {...card}
+          upload={upload}
+          onRetry={() => retryUpload(key)}
+          onCancel={() => cancelUpload(key)}
+        />
+      )}
+      {!upload && value && <AttachedCard {...card} file={value} onRemove={() => onChange(null)} />}
+      {!upload && !value && <EmptyCard {...card} invalid={Boolean(shownError)} />}
+
+      {picking.cameraDenied && (
+        <Banner
+          tone="warning"
+          icon="camera-off"
+          title="The camera is off for this app"
+          message="Allow it in Settings to take a photo. You can still choose a photo or a file."
+          action={{ title: "Open Settings", onPress: openSettings }}
+        />
+      )}
+
+      <SourceSheet
+        open={choosing}
+        title={label}
+        purpose={purpose}
+        onClose={() => setChoosing(false)}
+        onPick={(source) => {
+          setChoosing(false);
+          picking.pick(source);
+        }}
+      />
+      {picking.picture && (
+        <PictureEditor
+          picture={picking.picture}
+          label={label}
+          purpose={purpose}
+          retaking={picking.opening}
+          onRetake={() => picking.pick(picking.picture.from)}
+          onClose={picking.closePicture}
+          onDone={(file) => {
+            picking.closePicture();
+            send(file);
+          }}
+        />
+      )}
+    </FieldFrame>
+  );
+};

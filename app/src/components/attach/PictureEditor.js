@@ -1,0 +1,95 @@
+import { useEffect, useRef, useState } from "react";
+import { Modal, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { UNCROPPED } from "#rules/crop";
+import { reportError } from "../../services/crashReports";
+import { discardFile } from "../../services/files/localFile";
+import { cropAndCompress } from "../../services/files/pictures";
+import { CheckStep } from "./CheckStep";
+import { CropStep } from "./CropStep";
+
+const NOT_PREPARED = "This photo couldn't be prepared. Try again, or take another.";
+
+const Steps = ({ picture, label, purpose, onDone, onClose, ...retake }) => {
+  const [crop, setCrop] = useState(UNCROPPED);
+  const [result, setResult] = useState(null);
+  const [working, setWorking] = useState(false);
+  const [problem, setProblem] = useState(null);
+  // The result is this editor's to discard until it is handed on.
+  const held = useRef({ result: null, closed: false });
+
+  const hold = (next) => {
+    if (held.current.result) discardFile(held.current.result.uri);
+    held.current.result = next;
+    setResult(next);
+  };
+  useEffect(() => {
+    const holding = held.current;
+    return () => {
+      holding.closed = true;
+      if (holding.result) discardFile(holding.result.uri);
+    };
+  }, []);
+
+  const apply = async (chosen) => {
+    setCrop(chosen);
+    setProblem(null);
+    setWorking(true);
+    try {
+      const file = await cropAndCompress(picture.source, chosen, purpose);
+      if (held.current.closed) discardFile(file.uri);
+      else hold(file);
+    } catch (error) {
+      if (!held.current.closed) reportError(error);
+      setProblem(NOT_PREPARED);
+    } finally {
+      setWorking(false);
+    }
+  };
+
+  const accept = () => {
+    if (!held.current.result) return;
+    held.current.result = null;
+    onDone(result);
+  };
+
+  return result ? (
+    <CheckStep
+      {...{ result, label, purpose, onClose, ...retake }}
+      fromCamera={picture.from === "camera"}
+      onCropAgain={() => hold(null)}
+      onAccept={accept}
+    />
+  ) : (
+    <CropStep
+      {...{ label, purpose, working, problem, onClose }}
+      preview={picture.preview}
+      initial={crop}
+      onApply={apply}
+    />
+  );
+};
+
+/** Crop, then check the result. It covers the form, which stays as it was beneath. */
+export const PictureEditor = (props) => {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={`Crop ${props.label}`}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={props.onClose}
+    >
+      {/* On Android a modal is a window of its own, which needs its own gesture root. */}
+      <GestureHandlerRootView>
+        <View
+          className="flex-1 bg-white"
+          style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+        >
+          <Steps key={props.picture.source.uri} {...props} />
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+};

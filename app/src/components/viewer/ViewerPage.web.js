@@ -1,0 +1,30 @@
+import { Asset } from "expo-asset";
+import { useEffect, useImperativeHandle, useRef } from "react";
+import { blobOf } from "../../services/files/localFile";
+import { viewerPageFor } from "./viewerPages";
+
+const FILL = { position: "absolute", width: "100%", height: "100%", border: 0 };
+
+/** The sandbox gives the page an origin of its own, out of reach of the app's token. */
+export const ViewerPage = ({ ref, file, label, onEvent }) => {
+  const frame = useRef(null);
+  const send = (command) => frame.current?.contentWindow.postMessage(command, "*");
+  useImperativeHandle(ref, () => ({ send }));
+
+  useEffect(() => {
+    const handOver = async () => {
+      send({ type: "part", blob: await blobOf(file.uri) });
+      send({ type: "open", kind: file.kind, label });
+    };
+    const onMessage = ({ source, data }) => {
+      if (source !== frame.current?.contentWindow) return;
+      if (data.type !== "ready") onEvent(data);
+      else handOver().catch((error) => onEvent({ type: "failed", cause: error.message }));
+    };
+    window.addEventListener("message", onMessage);
+    return () => window.removeEventListener("message", onMessage);
+  }, [file.uri, file.kind, label, onEvent]);
+
+  const { uri } = Asset.fromModule(viewerPageFor(file.kind));
+  return <iframe ref={frame} title={label} src={uri} sandbox="allow-scripts" style={FILL} />;
+};

@@ -1,0 +1,5 @@
+/** The asset that shows this kind of file. metro.config.js generates both from app/viewer. */
+export const viewerPageFor = (kind) =>
+  kind === "pdf"
+    ? require("../../../viewer/generated/pdf-viewer.html")
+    : require("../../../viewer/generated/picture-viewer.html");

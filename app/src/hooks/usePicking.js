@@ -1,0 +1,74 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { AppState } from "react-native";
+import { reportError } from "../services/crashReports";
+import { discardPicture, openPickedFile } from "../services/files/pickedFile";
+import { askForCamera, mayUseCamera, pickFrom, recoverPhoto } from "../services/files/pickers";
+
+const DID_NOT_OPEN = {
+  camera: "The camera didn't open. Try again, or choose a file.",
+  library: "That photo couldn't be opened. Try again, or choose a file.",
+  file: "That file couldn't be opened. Save it to this device, and try again.",
+};
+
+/**
+ * Gets a file from the user. A PDF goes to `onPdf`; a picture waits as `picture` to be cropped.
+ * A file that cannot be used leaves a `problem`, and changes nothing else.
+ */
+export const usePicking = ({ field, purpose, onPdf }) => {
+  const [picture, setPicture] = useState(null);
+  const [opening, setOpening] = useState(false);
+  const [problem, setProblem] = useState(null);
+  const [cameraDenied, setCameraDenied] = useState(false);
+
+  const take = async (from, getUri) => {
+    try {
+      const uri = await getUri();
+      if (!uri) return;
+      setOpening(true);
+      const opened = await openPickedFile(uri, purpose);
+      setProblem(opened.problem ?? null);
+      setCameraDenied(false);
+      setPicture(opened.picture ? { ...opened.picture, from } : null);
+      if (opened.pdf) onPdf(opened.pdf);
+    } catch (error) {
+      reportError(error);
+      setPicture(null);
+      setProblem(DID_NOT_OPEN[from]);
+    } finally {
+      setOpening(false);
+    }
+  };
+
+  const pick = (from) =>
+    take(from, async () => {
+      if (from !== "camera" || (await askForCamera())) return pickFrom(from, { field, purpose });
+      setPicture(null);
+      setCameraDenied(true);
+      return null;
+    });
+
+  const recover = useEffectEvent((uri) => take("camera", () => uri));
+  useEffect(() => {
+    recoverPhoto(field).then((uri) => recover(uri), reportError);
+  }, [field]);
+
+  useEffect(() => (picture ? () => discardPicture(picture) : undefined), [picture]);
+
+  useEffect(() => {
+    if (!cameraDenied) return;
+    const backFromSettings = AppState.addEventListener("change", (state) => {
+      if (state === "active") mayUseCamera().then((may) => setCameraDenied(!may), reportError);
+    });
+    return () => backFromSettings.remove();
+  }, [cameraDenied]);
+
+  return {
+    pick,
+    picture,
+    opening,
+    problem,
+    cameraDenied,
+    closePicture: () => setPicture(null),
+    clearProblem: () => setProblem(null),
+  };
+};

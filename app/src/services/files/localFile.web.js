@@ -1,0 +1,17 @@
+// In the browser, a local file is a blob: URL.
+import { FILE_HEAD_BYTES } from "#rules/files";
+
+export const blobOf = async (uri) => (await fetch(uri)).blob();
+
+export const sizeOf = async (uri) => (await blobOf(uri)).size;
+
+export const headOf = async (uri) =>
+  new Uint8Array(await (await blobOf(uri)).slice(0, FILE_HEAD_BYTES).arrayBuffer());
+
+export const discardFile = (uri) => URL.revokeObjectURL(uri);
+
+export const formWith = async (uri) => {
+  const form = new FormData();
+  form.append("file", await blobOf(uri), "upload");
+  return form;
+};

@@ -1,0 +1,100 @@
+// Uploads live here and not in their fields, so one goes on when the user moves to the next step.
+import { api } from "../api";
+import { ApiError } from "../apiError";
+import { reportError } from "../crashReports";
+import { toast } from "../toast";
+import { messageOf } from "../../utils/messageOf";
+import { keepDocument } from "./documents";
+import { discardFile, formWith } from "./localFile";
+import { withStallGuard } from "./stallGuard";
+
+/** By field: `{file, progress, problem?, canRetry?, controller}`. With no problem, it is sending. */
+let uploads = {};
+const subscribers = new Set();
+/** By field: its latest `{onChange, onBusyChange, onScreen}`. */
+const receivers = new Map();
+
+export const isSending = (upload) => Boolean(upload) && !upload.problem;
+export const currentUploads = () => uploads;
+
+export const subscribeToUploads = (subscriber) => {
+  subscribers.add(subscriber);
+  return () => subscribers.delete(subscriber);
+};
+
+/** Gives a function to call when the field leaves the screen. It still gets its result. */
+export const receiveUploads = (key, handlers) => {
+  const receiver = { ...handlers, onScreen: true };
+  receivers.set(key, receiver);
+  return () => {
+    receiver.onScreen = false;
+  };
+};
+
+const put = (key, upload) => {
+  const { [key]: before, ...others } = uploads;
+  uploads = upload ? { ...others, [key]: upload } : others;
+  subscribers.forEach((subscriber) => subscriber());
+  if (isSending(before) !== isSending(upload))
+    receivers.get(key)?.onBusyChange?.(isSending(upload));
+};
+
+const post = (uri, cancelled, onProgress) =>
+  withStallGuard(cancelled, async ({ signal, noteProgress }) => {
+    const { data } = await api.post("/uploads", await formWith(uri), {
+      signal,
+      // On Android a timeout covers the whole transfer.
+      timeout: 0,
+      onUploadProgress: ({ bytes, progress = 0 }) => {
+        noteProgress(bytes);
+        onProgress(progress);
+      },
+    });
+    // A Wi-Fi network's sign-in page answers 200 too.
+    if (!data?.url) throw ApiError.unanswered("unreachable");
+    return data.url;
+  });
+
+const send = async (key, file) => {
+  const controller = new AbortController();
+  const update = (change) => {
+    if (!controller.signal.aborted) put(key, { file, controller, progress: 0, ...change });
+  };
+  update();
+  try {
+    const url = await post(file.uri, controller.signal, (progress) => update({ progress }));
+    await keepDocument(url, file.uri).catch(reportError);
+    if (controller.signal.aborted) return;
+    receivers.get(key).onChange({ url, kind: file.kind, bytes: file.bytes });
+    put(key, null);
+    discardFile(file.uri);
+  } catch (error) {
+    if (controller.signal.aborted) return;
+    const problem = messageOf(error);
+    update({ problem, canRetry: error.status !== 422 });
+    if (!receivers.get(key).onScreen) toast.error(`Your file wasn't uploaded. ${problem}`);
+  }
+};
+
+export const cancelUpload = (key) => {
+  const upload = uploads[key];
+  if (!upload) return;
+  upload.controller.abort();
+  put(key, null);
+  discardFile(upload.file.uri);
+};
+
+/** `file` is `{uri, kind, bytes}`, and is this module's to discard from now on. */
+export const startUpload = (key, file) => {
+  cancelUpload(key);
+  send(key, file);
+};
+
+export const retryUpload = (key) => {
+  if (!isSending(uploads[key])) send(key, uploads[key].file);
+};
+
+export const cancelAllUploads = () => {
+  Object.keys(uploads).forEach(cancelUpload);
+  receivers.clear();
+};

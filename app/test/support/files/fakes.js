@@ -1,0 +1,38 @@
+// The native modules behind attaching and viewing files.
+jest.mock("expo-file-system", () => require("./fileSystem"));
+jest.mock("expo-image-manipulator", () => require("./imageManipulator"));
+
+jest.mock("expo-image-picker", () => ({
+  getCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+  getPendingResultAsync: jest.fn(async () => null),
+}));
+
+jest.mock("expo-document-picker", () => ({
+  getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
+
+jest.mock("expo-sharing", () => ({
+  shareAsync: jest.fn(async (uri, { mimeType } = {}) => {
+    if (!uri.startsWith("file://") || !mimeType)
+      throw new Error("Only typed local files are shared.");
+  }),
+}));
+
+jest.mock("react-native-webview", () => ({ WebView: require("./WebView").WebView }));
+
+// Metro generates the viewer's pages and ships them as assets. The journeys run the real ones.
+jest.mock("../../../src/components/viewer/viewerPages", () => ({ viewerPageFor: (kind) => kind }));
+jest.mock("expo-asset", () => ({
+  Asset: {
+    fromModule: (name) => ({
+      downloadAsync: async () => ({
+        localUri: require("./fileSystem").writeToCache("page.html", `<title>${name}</title>`),
+      }),
+    }),
+  },
+}));
+
+afterAll(() => require("./fileSystem").emptyCache());
