@@ -21,6 +21,13 @@ export const conflict = (code, message, details) => new Refusal(409, code, messa
 export const invalid = (fields, { code = "invalid", ...details } = {}) =>
   new Refusal(422, code, Object.values(fields)[0], { fields, ...details });
 
+/** Throws for a rule's `{code, message, field?}`: 422 if it names a field, else 409. Null passes. */
+export const refuseFor = (problem) => {
+  if (!problem) return;
+  const { code, message, field } = problem;
+  throw field ? invalid({ [field]: message }, { code }) : conflict(code, message);
+};
+
 export const tooOften = (message, milliseconds) =>
   new Refusal(429, "too_often", message, { retryAfter: Math.ceil(milliseconds / 1000) });
 

@@ -38,3 +38,7 @@ export const lockRow = (db, table, id) =>
 /** A condition on a column that was stored through `foldForSearch`. */
 export const contains = (column, folded) =>
   sql`${sql.ref(column)} like ${`%${folded.replace(/[!%_]/g, "!$&")}%`} escape '!'`;
+
+/** The sum of a column or an expression, which is 0 over no rows. */
+export const sumOf = (value) =>
+  sql`coalesce(sum(${typeof value === "string" ? sql.ref(value) : value}), 0)`;

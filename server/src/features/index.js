@@ -1,11 +1,15 @@
 import account from "./account/routes.js";
 import blocks from "./blocks/routes.js";
 import { expireBlock } from "./blocks/service.js";
+import bookings from "./bookings/routes.js";
+import disbursements from "./disbursements/routes.js";
+import invoices from "./invoices/routes.js";
 import leadActs from "./lead-acts/routes.js";
 import leads from "./leads/routes.js";
 import notices from "./notices/routes.js";
 import { expireRegistration, remindOfExpiry } from "./partners/expiry.js";
 import partners from "./partners/routes.js";
+import performance from "./performance/routes.js";
 import projects from "./projects/routes.js";
 import publishing from "./publishing/routes.js";
 import service from "./service/routes.js";
@@ -31,6 +35,10 @@ export const featureRoutes = [
   leads,
   visits,
   leadActs,
+  bookings,
+  invoices,
+  disbursements,
+  performance,
   team,
 ];
 

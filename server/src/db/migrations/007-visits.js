@@ -24,7 +24,7 @@ export const up = async ({ createTable, createIndex }) => {
   });
   // A query by time alone uses these if it also says `open in (0, 1)`.
   await createIndex("visits", ["partnerId", "open", "scheduledAt", "id"]);
-  await createIndex("visits", ["memberId", "open", "scheduledAt", "id"]);
+  await createIndex("visits", ["memberId", "open", "scheduledAt", "id", "status"]);
   await createIndex("visits", ["open", "scheduledAt", "id"]);
   await createIndex("visits", ["projectId", "scheduledAt"]);
   await createIndex("visits", ["leadId"]);

@@ -1,5 +1,6 @@
 import { addStaff } from "../../features/members/staff.js";
 import { PEOPLE } from "../cast.js";
+import { earnings } from "./earnings.js";
 import { firms } from "./firms.js";
 import { inventory } from "./inventory.js";
 import { leads } from "./leads.js";
@@ -11,4 +12,4 @@ import { visits } from "./visits.js";
 export const staff = ({ scene, day }) =>
   scene(day(-120), "staff", (ctx) => addStaff(ctx, PEOPLE.staff));
 
-export const stories = [staff, projects, inventory, publishing, firms, team, leads, visits];
+export const stories = [staff, projects, inventory, publishing, firms, team, leads, visits, earnings];

@@ -27,6 +27,8 @@ const LEADS = {
   snehaAtRival: ["Sneha R", "rival", "lakeside", 100, 12],
   mohit: ["Mohit Saxena", "rival", "lakeside", 94, 10],
   yamini: ["Yamini Hegde", "rival", "orchard", 145, 6],
+  harsha: ["Harsha Vardhan", "teammate", "orchard", 155, 28],
+  rekha: ["Rekha Nambiar", "rival", "lakeside", 102, 19],
 };
 
 // Key: [status, days ago, reason].

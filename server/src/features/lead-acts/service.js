@@ -4,6 +4,7 @@ import { lockInReach } from "../../access/reach.js";
 import { conflict, invalid } from "../../refusals.js";
 import { readBlocksOfLead } from "../blocks/queries.js";
 import { releaseBlocksOfLead } from "../blocks/service.js";
+import { bookingsOfLead } from "../bookings/queries.js";
 import { readTimeline } from "../leads/queries.js";
 import { getLead } from "../leads/service.js";
 import { moveLead } from "../leads/status.js";
@@ -12,12 +13,13 @@ import { cancelVisitsOfLostLead, visitsOfLead } from "../visits/service.js";
 
 export const getLeadDetail = async (ctx, id) => {
   const lead = await getLead(ctx, id);
-  const [timeline, visits, blocks] = await Promise.all([
+  const [timeline, visits, blocks, bookings] = await Promise.all([
     readTimeline(ctx.db, id),
     visitsOfLead(ctx, id),
     readBlocksOfLead(ctx, id),
+    bookingsOfLead(ctx, id),
   ]);
-  return { ...lead, timeline, visits, blocks };
+  return { ...lead, timeline, visits, blocks, bookings };
 };
 
 const moveAndTell = async (ctx, lead, status, note) => {

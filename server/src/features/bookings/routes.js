@@ -1,0 +1,50 @@
+import { bookingListQuery, bookingSchema } from "#rules/bookings";
+import { reasonSchema } from "#rules/fields";
+import { AT_WORK, PARTNER, STAFF } from "../../access/audiences.js";
+import { acts, creates, reads } from "../../handlers.js";
+import { getBooking } from "./queries.js";
+import { cancelBooking, confirmBooking, createBooking, listBookings } from "./service.js";
+
+export default async (app) => {
+  app.post(
+    "/bookings",
+    { config: { allow: PARTNER }, schema: { summary: "Mark a lead booked", body: bookingSchema } },
+    creates((ctx, { body }) => createBooking(ctx, body)),
+  );
+
+  app.get(
+    "/bookings",
+    {
+      config: { allow: AT_WORK },
+      schema: {
+        summary: "Bookings, newest first; the queue of submitted ones, oldest first",
+        querystring: bookingListQuery,
+      },
+    },
+    reads((ctx, { query }) => listBookings(ctx, query)),
+  );
+
+  app.get(
+    "/bookings/:id",
+    { config: { allow: AT_WORK }, schema: { summary: "One booking" } },
+    reads((ctx, { params }) => getBooking(ctx, params.id)),
+  );
+
+  app.post(
+    "/bookings/:id/confirm",
+    { config: { allow: STAFF }, schema: { summary: "Confirm a booking, which fixes its rates" } },
+    acts((ctx, { params }) => confirmBooking(ctx, params.id)),
+  );
+
+  app.post(
+    "/bookings/:id/reject",
+    {
+      config: { allow: STAFF },
+      schema: {
+        summary: "Reject a booking, or cancel a confirmed one on which nothing is paid",
+        body: reasonSchema,
+      },
+    },
+    acts((ctx, { params, body }) => cancelBooking(ctx, params.id, body.reason)),
+  );
+};

@@ -1,0 +1,117 @@
+import { bookingProblem, cancelProblem, confirmProblem, formatSoldUnit } from "#rules/bookings";
+import { invoiceAmounts } from "#rules/commission";
+import { toPaise } from "#rules/money";
+import { indiaDate } from "#rules/time";
+import { formatUnit } from "#rules/units";
+import { findInReach, lockInReach } from "../../access/reach.js";
+import { readPage } from "../../db/paging.js";
+import { insertRow, lockRow, readRow, updateRow } from "../../db/rows.js";
+import { refuseFor } from "../../refusals.js";
+import { returnUnitToSale, takeUnitForBooking } from "../blocks/service.js";
+import { moveLead, restoreLead } from "../leads/status.js";
+import { notify, toMembers, toOwnerOf, toStaff } from "../notices/notify.js";
+import { getBooking, presentBooking, selectBookings } from "./queries.js";
+
+export const listBookings = (ctx, { status, ...page }) =>
+  readPage(
+    selectBookings(ctx).$if(Boolean(status), (all) => all.where("bookings.status", "=", status)),
+    page,
+    {
+      keys: ["bookings.id"],
+      direction: status === "submitted" ? "asc" : "desc",
+      present: (row) => presentBooking(row, ctx.caller),
+    },
+  );
+
+export const decisionBy = ({ caller, now }) => ({ decidedById: caller.id, decidedAt: now });
+
+const saleIn = (booking) => `${formatSoldUnit(booking)} for ${booking.leadName}`;
+
+const tell = (ctx, audience, booking, text) =>
+  notify(ctx, audience, {
+    type: `booking_${booking.status}`,
+    targetType: "booking",
+    targetId: booking.id,
+    text,
+  });
+
+/** Tells the lead's agent and the firm's owner. Only the owner reads `ofInvoice`. */
+const tellFirm = async (ctx, booking, text, ofInvoice) => {
+  const toAgent = (members) => toMembers(booking.memberId)(members).where("role", "=", "member");
+  await tell(ctx, toAgent, booking, text);
+  await tell(ctx, toOwnerOf(booking.partnerId), booking, ofInvoice ? `${ofInvoice} ${text}` : text);
+};
+
+export const createBooking = async (ctx, { leadId, unitId, agreementValue }) => {
+  const lead = await lockInReach(ctx, "leads", leadId);
+  refuseFor(bookingProblem(lead.status));
+  const unit = await takeUnitForBooking(ctx, { unitId, lead });
+  const { id } = await insertRow(ctx.db, "bookings", {
+    leadId,
+    unitId,
+    partnerId: lead.partnerId,
+    memberId: lead.ownerMemberId,
+    agreementValue: toPaise(agreementValue),
+    bookedAt: indiaDate(ctx.now),
+    status: "submitted",
+    leadEventId: await moveLead(ctx, lead, "booked", formatUnit(unit)),
+    createdAt: ctx.now,
+  });
+  const booking = await getBooking(ctx, id);
+  await tell(ctx, toStaff, booking, `${booking.firmName} booked ${saleIn(booking)}.`);
+  await tellFirm(ctx, booking, `${ctx.caller.name} booked ${saleIn(booking)}.`);
+  return booking;
+};
+
+export const confirmBooking = async (ctx, id) => {
+  const row = await lockInReach(ctx, "bookings", id);
+  refuseFor(confirmProblem(row));
+  const { projectId } = await readRow(ctx.db, "units", row.unitId);
+  const { commissionRate, taxRate } = await readRow(ctx.db, "projects", projectId);
+  await updateRow(ctx.db, "bookings", id, {
+    status: "confirmed",
+    commissionRate,
+    taxRate,
+    commission: invoiceAmounts({ ...row, commissionRate, taxRate }).baseAmount,
+    ...decisionBy(ctx),
+  });
+  const booking = await getBooking(ctx, id);
+  await tellFirm(ctx, booking, `The booking of ${saleIn(booking)} is confirmed.`);
+  return booking;
+};
+
+/** Rejects a submitted booking or cancels a confirmed one, and undoes all that it did. */
+export const cancelBooking = async (ctx, id, reason) => {
+  const { db } = ctx;
+  const { leadId, unitId } = await findInReach(ctx, "bookings", id);
+  const lead = await lockRow(db, "leads", leadId);
+  await lockRow(db, "units", unitId);
+  const { status, invoiceId, leadEventId } = await lockRow(db, "bookings", id);
+  const invoice = invoiceId && (await lockRow(db, "invoices", invoiceId));
+  refuseFor(cancelProblem({ status, invoice }));
+
+  const rejectsInvoice = invoice && invoice.status !== "rejected";
+  if (rejectsInvoice) {
+    await updateRow(db, "invoices", invoiceId, {
+      status: "rejected",
+      rejectionReason: `The booking was cancelled: ${reason}`,
+      ...decisionBy(ctx),
+    });
+  }
+  await updateRow(db, "bookings", id, {
+    status: "cancelled",
+    rejectionReason: reason,
+    ...decisionBy(ctx),
+  });
+  await returnUnitToSale(ctx, unitId);
+  await restoreLead(ctx, lead, leadEventId, `Booking cancelled: ${reason}`);
+
+  const booking = await getBooking(ctx, id);
+  await tellFirm(
+    ctx,
+    booking,
+    `The booking of ${saleIn(booking)} was cancelled: ${reason}`,
+    rejectsInvoice && `Invoice ${invoice.invoiceNumber} is rejected.`,
+  );
+  return booking;
+};

@@ -1,0 +1,48 @@
+import { reasonSchema } from "#rules/fields";
+import { disbursementListQuery, disbursementSchema } from "#rules/invoices";
+import { OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
+import { acts, creates, reads } from "../../handlers.js";
+import {
+  getDisbursement,
+  listDisbursements,
+  recordDisbursement,
+  voidDisbursement,
+} from "./service.js";
+
+export default async (app) => {
+  app.post(
+    "/disbursements",
+    {
+      config: { allow: STAFF },
+      schema: { summary: "Record a payment on an approved invoice", body: disbursementSchema },
+    },
+    creates((ctx, { body }) => recordDisbursement(ctx, body)),
+  );
+
+  app.get(
+    "/disbursements",
+    {
+      config: { allow: OWNER_OR_STAFF },
+      schema: {
+        summary: "Disbursements, last paid first, with their total and what is still due",
+        querystring: disbursementListQuery,
+      },
+    },
+    reads((ctx, { query }) => listDisbursements(ctx, query)),
+  );
+
+  app.get(
+    "/disbursements/:id",
+    { config: { allow: OWNER_OR_STAFF }, schema: { summary: "One disbursement" } },
+    reads((ctx, { params }) => getDisbursement(ctx, params.id)),
+  );
+
+  app.post(
+    "/disbursements/:id/void",
+    {
+      config: { allow: STAFF },
+      schema: { summary: "Void a mistaken disbursement", body: reasonSchema },
+    },
+    acts((ctx, { params, body }) => voidDisbursement(ctx, params.id, body.reason)),
+  );
+};

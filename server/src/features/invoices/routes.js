@@ -1,0 +1,65 @@
+import { reasonSchema } from "#rules/fields";
+import { invoiceListQuery, invoiceSchema } from "#rules/invoices";
+import { OWNER, OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
+import { acts, creates, reads } from "../../handlers.js";
+import {
+  approveInvoice,
+  draftInvoice,
+  getInvoiceWithPayee,
+  listInvoices,
+  rejectInvoice,
+  submitInvoice,
+} from "./service.js";
+
+export default async (app) => {
+  app.get(
+    "/bookings/:id/invoice-draft",
+    {
+      config: { allow: OWNER_OR_STAFF },
+      schema: { summary: "The amounts of the invoice that a booking is ready for" },
+    },
+    reads((ctx, { params }) => draftInvoice(ctx, params.id)),
+  );
+
+  app.post(
+    "/invoices",
+    {
+      config: { allow: OWNER },
+      schema: { summary: "Submit an invoice, or a rejected one again", body: invoiceSchema },
+    },
+    creates((ctx, { body }) => submitInvoice(ctx, body)),
+  );
+
+  app.get(
+    "/invoices",
+    {
+      config: { allow: OWNER_OR_STAFF },
+      schema: {
+        summary: "Invoices, newest first; the queues of submitted and approved ones, oldest first",
+        querystring: invoiceListQuery,
+      },
+    },
+    reads((ctx, { query }) => listInvoices(ctx, query)),
+  );
+
+  app.get(
+    "/invoices/:id",
+    {
+      config: { allow: OWNER_OR_STAFF },
+      schema: { summary: "An invoice with its disbursements and, for staff, the account to pay" },
+    },
+    reads((ctx, { params }) => getInvoiceWithPayee(ctx, params.id)),
+  );
+
+  app.post(
+    "/invoices/:id/approve",
+    { config: { allow: STAFF }, schema: { summary: "Approve an invoice" } },
+    acts((ctx, { params }) => approveInvoice(ctx, params.id)),
+  );
+
+  app.post(
+    "/invoices/:id/reject",
+    { config: { allow: STAFF }, schema: { summary: "Reject an invoice", body: reasonSchema } },
+    acts((ctx, { params, body }) => rejectInvoice(ctx, params.id, body.reason)),
+  );
+};

@@ -1,0 +1,114 @@
+import { invoiceAmounts } from "#rules/commission";
+import { comparableCode, decisionProblem, invoiceProblem } from "#rules/invoices";
+import { formatRupees } from "#rules/money";
+import { lockInReach } from "../../access/reach.js";
+import { readPage } from "../../db/paging.js";
+import { insertRow, lockRow, readRow, updateRow } from "../../db/rows.js";
+import { invalid, refuseFor } from "../../refusals.js";
+import { getBooking } from "../bookings/queries.js";
+import { decisionBy } from "../bookings/service.js";
+import { notify, toOwnerOf, toStaff } from "../notices/notify.js";
+import { attachUpload } from "../uploads/service.js";
+import { getInvoice, presentInvoice, selectInvoices } from "./queries.js";
+
+const OPEN_STATUSES = ["submitted", "approved"];
+
+export const listInvoices = (ctx, { status, ...page }) =>
+  readPage(
+    selectInvoices(ctx).$if(Boolean(status), (all) => all.where("invoices.status", "=", status)),
+    page,
+    {
+      keys: ["invoices.submittedAt", "invoices.id"],
+      direction: OPEN_STATUSES.includes(status) ? "asc" : "desc",
+      present: presentInvoice,
+    },
+  );
+
+/** Adds the full bank account for staff who have this invoice to pay. Never reply so to a POST. */
+export const getInvoiceWithPayee = async (ctx, id) => {
+  const invoice = await getInvoice(ctx, id);
+  if (ctx.caller.role !== "staff" || !OPEN_STATUSES.includes(invoice.status)) return invoice;
+  const { bankAccount, bankCode } = await readRow(ctx.db, "partners", invoice.partnerId);
+  return { ...invoice, payee: { bankAccount, bankCode } };
+};
+
+export const draftInvoice = async (ctx, bookingId) => {
+  const booking = await getBooking(ctx, bookingId);
+  refuseFor(invoiceProblem(booking));
+  const { agreementValue, commissionRate, taxRate, amounts } = booking;
+  return { bookingId, status: "draft", agreementValue, commissionRate, taxRate, ...amounts };
+};
+
+/** A member never hears of invoices, so these go to the owner. */
+export const tellOwner = (ctx, invoice, type, text) =>
+  notify(ctx, toOwnerOf(invoice.partnerId), {
+    type,
+    targetType: "invoice",
+    targetId: invoice.id,
+    text,
+  });
+
+const findByNumber = ({ db, caller }, numberKey) =>
+  db
+    .selectFrom("invoices")
+    .select(["id", "bookingId"])
+    .where("partnerId", "=", caller.partnerId)
+    .where("numberKey", "=", numberKey)
+    .executeTakeFirst();
+
+export const submitInvoice = async (ctx, { bookingId, invoiceNumber, fileUrl }) => {
+  const { db, now, caller } = ctx;
+  const { partnerId } = caller;
+  await lockRow(db, "partners", partnerId);
+  const booking = await lockInReach(ctx, "bookings", bookingId);
+  refuseFor(invoiceProblem(await getBooking(ctx, bookingId)));
+
+  const numberKey = comparableCode(invoiceNumber);
+  const earlier = await findByNumber(ctx, numberKey);
+  if (earlier && earlier.bookingId !== bookingId) {
+    throw invalid(
+      { invoiceNumber: "Your firm has already used this number for another booking." },
+      { code: "duplicate_invoice_number" },
+    );
+  }
+  await attachUpload(ctx, fileUrl, { field: "fileUrl", audience: "owner", partnerId });
+
+  const submission = {
+    invoiceNumber,
+    fileUrl,
+    ...invoiceAmounts(booking),
+    status: "submitted",
+    rejectionReason: null,
+    decidedById: null,
+    decidedAt: null,
+    submittedAt: now,
+  };
+  const first = { bookingId, partnerId, numberKey, paidAmount: 0 };
+  const { id } = await (earlier
+    ? updateRow(db, "invoices", earlier.id, submission)
+    : insertRow(db, "invoices", { ...first, ...submission }));
+  await updateRow(db, "bookings", bookingId, { invoiceId: id });
+
+  const invoice = await getInvoice(ctx, id);
+  await notify(ctx, toStaff, {
+    type: "invoice_submitted",
+    targetType: "invoice",
+    targetId: id,
+    text: `${invoice.firmName} sent invoice ${invoiceNumber} for ${formatRupees(invoice.total)}.`,
+  });
+  return invoice;
+};
+
+const decide = async (ctx, id, decision, outcome) => {
+  refuseFor(decisionProblem(await lockInReach(ctx, "invoices", id)));
+  await updateRow(ctx.db, "invoices", id, { ...decision, ...decisionBy(ctx) });
+  const invoice = await getInvoice(ctx, id);
+  const text = `Invoice ${invoice.invoiceNumber} for ${formatRupees(invoice.total)} ${outcome}`;
+  await tellOwner(ctx, invoice, `invoice_${invoice.status}`, text);
+  return invoice;
+};
+
+export const approveInvoice = (ctx, id) => decide(ctx, id, { status: "approved" }, "is approved.");
+
+export const rejectInvoice = (ctx, id, reason) =>
+  decide(ctx, id, { status: "rejected", rejectionReason: reason }, `was rejected: ${reason}`);

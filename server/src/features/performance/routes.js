@@ -1,0 +1,18 @@
+import { performanceQuery } from "#rules/performance";
+import { PARTNER } from "../../access/audiences.js";
+import { reads } from "../../handlers.js";
+import { getPerformance } from "./service.js";
+
+export default async (app) => {
+  app.get(
+    "/performance",
+    {
+      config: { allow: PARTNER },
+      schema: {
+        summary: "The figures of the month or the year to date, for the firm and each member",
+        querystring: performanceQuery,
+      },
+    },
+    reads((ctx, { query }) => getPerformance(ctx, query)),
+  );
+};

@@ -1,0 +1,59 @@
+import { toRupees } from "#rules/money";
+import { conversionOf, periodAt } from "#rules/performance";
+import { findInReach, selectInReach } from "../../access/reach.js";
+import { countByMember, countWithStatus, sumDisbursed } from "./queries.js";
+
+const figuresFrom = (counts) => {
+  const sum = (name) => counts.reduce((total, row) => total + (row[name] ?? 0), 0);
+  const figures = { leads: sum("leads"), visits: sum("visits"), bookings: sum("bookings") };
+  return { ...figures, conversion: conversionOf(figures), commission: toRupees(sum("commission")) };
+};
+
+const countPeriod = async (ctx, kind) => {
+  const period = periodAt(kind, ctx.now);
+  const seesPayments = ctx.caller.role !== "member";
+  const [groups, disbursed] = await Promise.all([
+    countByMember(ctx, period),
+    seesPayments && sumDisbursed(ctx, period),
+  ]);
+  const counts = groups.flat();
+  const whole = { ...figuresFrom(counts), ...(seesPayments && { disbursed: toRupees(disbursed) }) };
+  return { period, counts, whole };
+};
+
+/**
+ * `{period, leads, visits, bookings, conversion, commission, disbursed}` for all that the caller
+ * reaches. A member gets no `disbursed`.
+ */
+export const periodFigures = async (ctx, kind = "month") => {
+  const { period, whole } = await countPeriod(ctx, kind);
+  return { period, ...whole };
+};
+
+const byResults = (a, b) =>
+  b.commission - a.commission || b.bookings - a.bookings || a.name.localeCompare(b.name);
+
+/** The same figures, or one member's, with a row for each member who is active or has any. */
+export const getPerformance = async (ctx, { period: kind, memberId }) => {
+  if (memberId) await findInReach(ctx, "members", memberId);
+  const [{ period, counts, whole }, team] = await Promise.all([
+    countPeriod(ctx, kind),
+    selectInReach(ctx, "members").select(["id", "name", "active"]).execute(),
+  ]);
+  const figuresOf = (id) => figuresFrom(counts.filter((row) => row.memberId === id));
+  const members = team
+    .map(({ id, name, active }) => ({ id, name, active: active === 1, ...figuresOf(id) }))
+    .filter(({ active, leads, visits, bookings }) => active || leads + visits + bookings > 0)
+    .sort(byResults);
+  return { period, ...(memberId ? figuresOf(memberId) : whole), members };
+};
+
+/** What waits for staff: `bookings` to confirm, `invoices` to decide and `invoicesToPay`. */
+export const countWaitingEarnings = async (ctx) => {
+  const [bookings, invoices, invoicesToPay] = await Promise.all([
+    countWithStatus(ctx, "bookings", "submitted"),
+    countWithStatus(ctx, "invoices", "submitted"),
+    countWithStatus(ctx, "invoices", "approved"),
+  ]);
+  return { bookings, invoices, invoicesToPay };
+};
