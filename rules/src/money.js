@@ -1,5 +1,5 @@
 // Amounts travel as rupees with at most two decimals, and are stored and computed as whole paise.
-import { withoutInvisibleMarks } from "./text.js";
+import { withPlainDigits } from "./text.js";
 
 const LAKH = 100_000;
 const CRORE = 100 * LAKH;
@@ -22,23 +22,27 @@ export const formatRupees = (rupees) => {
 export const formatRupeesShort = (rupees) => {
   if (rupees < LAKH) return formatRupees(rupees).replace(/\.00$/, "");
   const inUnitsOf = (unit) => Math.round(toPaise(rupees) / unit) / 100;
-  return inUnitsOf(LAKH) < 100 ? `₹${inUnitsOf(LAKH)} L` : `₹${inUnitsOf(CRORE)} Cr`;
+  if (inUnitsOf(LAKH) < 100) return `₹${inUnitsOf(LAKH)} L`;
+  return `₹${String(inUnitsOf(CRORE)).replace(/^\d+/, groupIndian)} Cr`;
 };
 
-// Commas must group thousands, the Indian or the Western way: "12,50" could mean 12.50.
+// Commas or spaces must group thousands, the Indian or the Western way: "12,50" could mean 12.50.
 const TYPED_NUMBER = /^(\d+|\d{1,3}(,\d{3})+|\d{1,2}(,\d{2})+,\d{3})(\.\d*)?$/;
 
 /** Reads `1,250.5` or `85,00,000`. Gives NaN for anything unclear. */
 export const parseTypedNumber = (text) => {
-  const digits = withoutInvisibleMarks(text).replace(/\s/g, "");
+  const digits = withPlainDigits(text)
+    .trim()
+    .replace(/\s*,\s*|\s+/g, ",")
+    .replace(/^\.(?=\d)/, "0.");
   return TYPED_NUMBER.test(digits) ? Number(digits.replace(/,/g, "")) : NaN;
 };
 
 /** Reads `₹85,00,000`, `Rs. 8500000/-` and the like. Gives NaN for anything unclear. */
 export const parseTypedAmount = (text) =>
   parseTypedNumber(
-    withoutInvisibleMarks(text)
+    withPlainDigits(text)
       .trim()
       .replace(/^(₹|rs\.?|inr)/i, "")
-      .replace(/(\/-|₹|inr)$/i, ""),
+      .replace(/(\/-|₹|rs\.?|inr)$/i, ""),
   );

@@ -1,11 +1,11 @@
 import { parseDigits, parsePhoneNumberFromString } from "libphonenumber-js/min";
-import { withoutInvisibleMarks } from "./text.js";
+import { withPlainDigits } from "./text.js";
 
 const INDIAN_MOBILE = /^\+91[6-9]\d{9}$/;
 
 /** The number in E.164, or null. Without a country code it is read as Indian. */
 export const normalisePhone = (typed) => {
-  const text = withoutInvisibleMarks(typed).normalize("NFKC").replace(/\s+/g, " ").trim();
+  const text = withPlainDigits(typed).replace(/\s+/g, " ").trim();
   // "(+91) 98765 43210" is common on visiting cards.
   const number = parsePhoneNumberFromString(text.replace(/^\(\+(\d+)\)/, "+$1"), {
     defaultCountry: "IN",
@@ -27,8 +27,8 @@ export const formatPhone = (phone) =>
 
 /** The digits to look for when a search is part of a phone number, or null when it is not. */
 export const phoneDigitsIn = (search) => {
-  if (/[^\p{Nd}\s()+.\-\u2010-\u2015]/u.test(withoutInvisibleMarks(search))) return null;
-  const digits = parseDigits(normalisePhone(search) ?? search);
+  if (/[^\p{Nd}\s()+.\-\u2010-\u2015]/u.test(withPlainDigits(search))) return null;
+  const digits = parseDigits(normalisePhone(search) ?? withPlainDigits(search));
   return digits === "" ? null : digits;
 };
 

@@ -4,6 +4,15 @@ const INVISIBLE_MARKS = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\uf
 /** For codes and numbers only: names in Indian scripts need their zero-width joiners. */
 export const withoutInvisibleMarks = (text) => text.replace(INVISIBLE_MARKS, "");
 
+// From Devanagari to Malayalam, each script keeps its digits at the same place in its block.
+const INDIAN_SCRIPT_DIGIT = /(?=\p{Nd})[\u0966-\u0d6f]/gu;
+
+/** Typed digits as ASCII, from whichever keyboard, with no invisible marks. */
+export const withPlainDigits = (text) =>
+  withoutInvisibleMarks(text)
+    .normalize("NFKC")
+    .replace(INDIAN_SCRIPT_DIGIT, (digit) => String((digit.charCodeAt(0) - 6) % 16));
+
 /** The form in which text is stored for searching, and in which a search is compared with it. */
 export const foldForSearch = (text) =>
   withoutInvisibleMarks(text).normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
