@@ -2,7 +2,7 @@
 import * as z from "zod";
 import { amount, choice, date, listQuery, optional, reference, text } from "./fields.js";
 import { formatRupees, toPaise } from "./money.js";
-import { withoutInvisibleMarks } from "./text.js";
+import { plainCode } from "./text.js";
 import { indiaDate } from "./time.js";
 
 const LONGEST_CODE = 60;
@@ -13,10 +13,6 @@ export const INVOICE_STATUS_LABELS = {
   rejected: "Rejected",
   paid: "Paid",
 };
-
-/** The form in which invoice numbers and payment references are compared. */
-export const comparableCode = (code) =>
-  withoutInvisibleMarks(code).normalize("NFKC").trim().toUpperCase();
 
 /** Why no invoice can be raised on this booking, or null. `invoice` is its latest, if any. */
 export const invoiceProblem = ({ status, commission, invoice }) => {
@@ -61,7 +57,7 @@ export const paymentProblem = (invoice, payment, now) => {
     return { code: "future_date", field: "paidOn", message: "Enter today or an earlier date." };
   }
   const isSame = (earlier) =>
-    !earlier.voidedAt && comparableCode(earlier.reference) === comparableCode(payment.reference);
+    !earlier.voidedAt && plainCode(earlier.reference) === plainCode(payment.reference);
   if (!invoice.disbursements.some(isSame)) return null;
   return {
     code: "duplicate_reference",

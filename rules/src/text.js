@@ -7,11 +7,13 @@ export const withoutInvisibleMarks = (text) => text.replace(INVISIBLE_MARKS, "")
 // From Devanagari to Malayalam, each script keeps its digits at the same place in its block.
 const INDIAN_SCRIPT_DIGIT = /(?=\p{Nd})[\u0966-\u0d6f]/gu;
 
+/** Keyboards for Indian languages type digits of their own. */
+export const withLatinDigits = (text) =>
+  text.replace(INDIAN_SCRIPT_DIGIT, (digit) => (digit.charCodeAt(0) - 6) % 16);
+
 /** Typed digits as ASCII, from whichever keyboard, with no invisible marks. */
 export const withPlainDigits = (text) =>
-  withoutInvisibleMarks(text)
-    .normalize("NFKC")
-    .replace(INDIAN_SCRIPT_DIGIT, (digit) => String((digit.charCodeAt(0) - 6) % 16));
+  withLatinDigits(withoutInvisibleMarks(text).normalize("NFKC"));
 
 /** The form in which text is stored for searching, and in which a search is compared with it. */
 export const foldForSearch = (text) =>
@@ -19,15 +21,9 @@ export const foldForSearch = (text) =>
 
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
-const DEVANAGARI_DIGITS = "०१२३४५६७८९";
-
-/** Hindi and Marathi keyboards type digits of their own. */
-export const withLatinDigits = (text) =>
-  text.replace(/[०-९]/g, (digit) => DEVANAGARI_DIGITS.indexOf(digit));
-
 /** A code or a date as it was meant: upper case, with plain digits, hyphens and single spaces. */
 export const plainCode = (typed) =>
-  withLatinDigits(withoutInvisibleMarks(typed).normalize("NFKC"))
+  withPlainDigits(typed)
     .replace(/[\u2010-\u2015\u2212]/g, "-")
     .replace(/\s+/g, " ")
     .trim()

@@ -3,9 +3,10 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { bookingProblem, cancelProblem, confirmProblem } from "../src/bookings.js";
 import { invoiceAmounts } from "../src/commission.js";
-import { comparableCode, invoiceProblem, paymentProblem } from "../src/invoices.js";
+import { invoiceProblem, paymentProblem } from "../src/invoices.js";
 import { MAX_RUPEES, formatRupees, toPaise, toRupees } from "../src/money.js";
 import { conversionOf, formatConversion, periodAt } from "../src/performance.js";
+import { plainCode } from "../src/text.js";
 import { indiaDate, shiftDate } from "../src/time.js";
 
 const SEEDED = { seed: 236_000, numRuns: 5000 };
@@ -79,8 +80,8 @@ test("a confirmed booking takes one invoice, or another after a rejection", () =
 });
 
 test("numbers are compared without case, outer spaces or invisible marks", () => {
-  assert.equal(comparableCode(" \u200einv/7a "), comparableCode("INV/7A"));
-  assert.notEqual(comparableCode("INV 7"), comparableCode("INV7"));
+  assert.equal(plainCode(" \u200einv/7a "), plainCode("INV/7A"));
+  assert.notEqual(plainCode("INV 7"), plainCode("INV7"));
 });
 
 test("a payment may reach the balance, and not pass it by a paisa", () => {

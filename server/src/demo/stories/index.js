@@ -12,4 +12,14 @@ import { visits } from "./visits.js";
 export const staff = ({ scene, day }) =>
   scene(day(-120), "staff", (ctx) => addStaff(ctx, PEOPLE.staff));
 
-export const stories = [staff, projects, inventory, publishing, firms, team, leads, visits, earnings];
+export const stories = [
+  staff,
+  projects,
+  inventory,
+  publishing,
+  firms,
+  team,
+  leads,
+  visits,
+  earnings,
+];

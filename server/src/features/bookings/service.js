@@ -115,8 +115,3 @@ export const cancelBooking = async (ctx, id, reason) => {
   );
   return booking;
 };
-
-/** An open lead's cancelled bookings follow it. `leadIds` is a list that is not empty, or a query. */
-export const moveBookingsOfLeads = async ({ db }, leadIds, memberId) => {
-  await db.updateTable("bookings").set({ memberId }).where("leadId", "in", leadIds).execute();
-};

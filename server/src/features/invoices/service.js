@@ -1,6 +1,7 @@
 import { invoiceAmounts } from "#rules/commission";
-import { comparableCode, decisionProblem, invoiceProblem } from "#rules/invoices";
+import { decisionProblem, invoiceProblem } from "#rules/invoices";
 import { formatRupees } from "#rules/money";
+import { plainCode } from "#rules/text";
 import { lockInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, lockRow, readRow, updateRow } from "../../db/rows.js";
@@ -63,7 +64,7 @@ export const submitInvoice = async (ctx, { bookingId, invoiceNumber, fileUrl }) 
   const booking = await lockInReach(ctx, "bookings", bookingId);
   refuseFor(invoiceProblem(await getBooking(ctx, bookingId)));
 
-  const numberKey = comparableCode(invoiceNumber);
+  const numberKey = plainCode(invoiceNumber);
   const earlier = await findByNumber(ctx, numberKey);
   if (earlier && earlier.bookingId !== bookingId) {
     throw invalid(

@@ -7,7 +7,7 @@ import { notify, toMembers } from "../notices/notify.js";
 import { getMember } from "./queries.js";
 
 // Each keeps a copy of its lead's owner, so that a member's list is read from one index.
-const FOLLOWING_THE_LEAD = ["visits", "blocks"];
+const FOLLOWING_THE_LEAD = ["visits", "blocks", "bookings"];
 
 const lockReceiver = async (ctx, from, toMemberId) => {
   const to = await selectInReach(ctx, "members")
