@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { formatMoment, formatNearDay, formatTime, indiaDate } from "#rules/time";
+import { isOpen } from "#rules/visits/actions";
+import { describeStatus, partyOf } from "#rules/visits/wording";
+import { useMe, useNow } from "../../hooks";
+import { Card, Text } from "../ui";
+import { VisitStatusChip } from "./VisitStatusChip";
+
+const TimeTile = ({ visit, now }) => {
+  const [clock, half] = formatTime(visit.scheduledAt).split(" ");
+  const open = isOpen(visit, now);
+  return (
+    <View
+      className={`min-h-16 min-w-16 items-center justify-center self-start rounded-2xl px-2 ${open ? "bg-brand-tint" : "bg-fill"}`}
+    >
+      <Text variant="strong" tone={open ? "brand" : "muted"}>
+        {clock}
+      </Text>
+      <Text variant="caption" tone={open ? "brand" : "muted"}>
+        {half}
+      </Text>
+    </View>
+  );
+};
+
+/** Opens its visit. Leave out the day with `showDay={false}` under a heading that gives it. */
+export const VisitCard = ({ visit, showDay = true }) => {
+  const navigation = useNavigation();
+  const { member } = useMe();
+  const now = useNow();
+  const facts = [
+    showDay && formatNearDay(indiaDate(visit.scheduledAt), now),
+    partyOf(visit.attendees),
+    visit.memberId !== member.id && visit.memberName,
+  ];
+  const { label: status } = describeStatus(visit, now);
+
+  return (
+    <Card
+      label={`${visit.leadName}, ${visit.projectName}, ${formatMoment(visit.scheduledAt)}, ${status}`}
+      onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}
+      className="flex-row gap-3.5"
+    >
+      <TimeTile visit={visit} now={now} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" numberOfLines={2}>
+          {visit.leadName}
+        </Text>
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {visit.projectName}
+        </Text>
+        <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <VisitStatusChip visit={visit} now={now} />
+          <Text variant="small" tone="muted" className="shrink">
+            {facts.filter(Boolean).join(" · ")}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+};

@@ -1,0 +1,68 @@
+import { Pressable, View } from "react-native";
+import { formatTime } from "#rules/time";
+import { partOfDay } from "#rules/visits/slots";
+import { Text } from "../../ui";
+import { choiceLook } from "./looks";
+
+const REASONS = {
+  too_soon: "Too soon",
+  too_far: "Too far ahead",
+  full: "Full",
+  lead_busy: "Other visit",
+  current: "Booked now",
+};
+
+// Only staff can choose a slot with no place left.
+const noteOn = ({ reason, placesLeft }) =>
+  REASONS[reason] ?? (placesLeft === 0 ? "Full" : `${placesLeft} left`);
+
+const Slot = ({ slot, chosen, onPress }) => {
+  const available = slot.bookable || slot.reason === "current";
+  const selected = chosen && available;
+  const look = choiceLook({ selected, available });
+  const scarce = slot.bookable && slot.placesLeft <= 1 && !selected;
+  return (
+    <View className="w-1/3 p-1">
+      <Pressable
+        role="radio"
+        aria-checked={selected}
+        aria-label={`${formatTime(slot.startsAt)}, ${noteOn(slot)}`}
+        disabled={!available}
+        onPress={onPress}
+        className={`min-h-[52px] grow items-center justify-center rounded-xl border px-1 py-1.5 active:opacity-70 ${look.box}`}
+      >
+        <Text variant="label" tone={look.main} className="text-center">
+          {formatTime(slot.startsAt)}
+        </Text>
+        <Text variant="caption" tone={scarce ? "warning" : look.minor} className="text-center">
+          {noteOn(slot)}
+        </Text>
+      </Pressable>
+    </View>
+  );
+};
+
+/** A day's slots that have not passed, by morning, afternoon and evening. */
+export const SlotGrid = ({ slots, value, onChange }) => {
+  const ahead = slots.filter((slot) => slot.reason !== "past");
+  const parts = [...new Set(ahead.map((slot) => partOfDay(slot.startsAt)))];
+  return parts.map((part) => (
+    <View key={part} className="gap-1">
+      <Text variant="small" tone="muted">
+        {part}
+      </Text>
+      <View role="radiogroup" aria-label={part} className="-mx-1 flex-row flex-wrap">
+        {ahead
+          .filter((slot) => partOfDay(slot.startsAt) === part)
+          .map((slot) => (
+            <Slot
+              key={slot.startsAt}
+              slot={slot}
+              chosen={slot.startsAt === value}
+              onPress={() => onChange(slot.startsAt)}
+            />
+          ))}
+      </View>
+    </View>
+  ));
+};

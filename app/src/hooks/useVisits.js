@@ -1,0 +1,36 @@
+import { queryClient } from "../services/queryCache";
+import { useAction } from "./useAction";
+import { cachedRow, resourceQuery, usePagedResource, useResource } from "./useResource";
+
+/** `filters` are `{segment, search?, memberId?}`. */
+export const useVisitList = (filters) => usePagedResource("/visits", filters);
+
+/** A visit with its `history`, which is missing while only a list's row is known. */
+export const useVisit = (id) => {
+  const query = useResource(`/visits/${id}`);
+  return { ...query, data: query.data ?? cachedRow("/visits", id) };
+};
+
+/** What a SlotPicker and its form need, for a `visitId`, or for a `leadId` and `projectId`. */
+export const useVisitPlan = (subject) =>
+  useResource("/visits/planner", subject, { persist: false, keepPrevious: true });
+
+export const useRequestVisit = () => {
+  const action = useAction("/visits", { success: "Visit requested" });
+  const run = async (request) => {
+    const visit = await action.run(request);
+    // Its screen then opens at once, and fetches the history behind.
+    queryClient.setQueryData(resourceQuery(`/visits/${visit.id}`).queryKey, visit, {
+      updatedAt: 0,
+    });
+    return visit;
+  };
+  return { ...action, run };
+};
+
+/** `run({visit, ...fields})` takes an action, named as its route is, on the version shown. */
+export const useVisitAction = (action, success) =>
+  useAction(({ visit }) => `/visits/${visit.id}/${action}`, {
+    body: ({ visit, ...fields }) => ({ ...fields, version: visit.version }),
+    success,
+  });

@@ -1,0 +1,37 @@
+import { QueryState, Screen } from "../../components/ui";
+import { useMe, useNow } from "../../hooks";
+import { useVisit } from "../../hooks/useVisits";
+import { AgentChanges, AgentNextStep, TooLateNotice, hasNextStep } from "./detail/AgentActions";
+import { Shortcuts } from "./detail/Shortcuts";
+import { VisitFacts } from "./detail/VisitFacts";
+import { VisitHistory } from "./detail/VisitHistory";
+import { VisitPass } from "./detail/VisitPass";
+
+export const VisitDetailScreen = ({ route }) => {
+  const query = useVisit(route.params.visitId);
+  const { isStaff } = useMe();
+  const now = useNow();
+  const visit = query.error?.isRefusal ? undefined : query.data;
+  const shown = { visit, now };
+
+  return (
+    <Screen
+      title="Site visit"
+      onRefresh={query.refetch}
+      footer={visit && !isStaff && hasNextStep(visit, now) && <AgentNextStep {...shown} />}
+    >
+      <QueryState query={{ ...query, data: visit }}>
+        {() => (
+          <>
+            <VisitPass {...shown} />
+            {!isStaff && <TooLateNotice {...shown} />}
+            {!isStaff && <Shortcuts {...shown} />}
+            <VisitFacts {...shown} />
+            {!isStaff && <AgentChanges {...shown} />}
+            <VisitHistory history={visit.history} failed={query.isError} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+};

@@ -1,0 +1,97 @@
+import { useContext } from "react";
+import { useWatch } from "react-hook-form";
+import { formatMoment } from "#rules/time";
+import { actionRefusal } from "#rules/visits/actions";
+import { rescheduleSchema } from "#rules/visits/schemas";
+import {
+  Banner,
+  FormControl,
+  FormField,
+  LeaveGuard,
+  QueryState,
+  Screen,
+} from "../../../components/ui";
+import { PartyStepper } from "../../../components/visits/PartyStepper";
+import { SlotPicker } from "../../../components/visits/SlotPicker";
+import { PlaceContext } from "../../../contexts/screen";
+import { useMe, useNow } from "../../../hooks";
+import { useVisitAction, useVisitPlan } from "../../../hooks/useVisits";
+import { CallDeskButton } from "../detail/CallDeskButton";
+import { FormSkeleton } from "./FormSkeleton";
+import { OfflineNote, SlotFooter } from "./SlotFooter";
+import { BuyerLine } from "./Subject";
+import { useSlotForm } from "./useSlotForm";
+
+const TITLE = "Reschedule";
+
+const Form = ({ planQuery, plan, plan: { visit } }) => {
+  const { goBack } = useContext(PlaceContext);
+  const { member, isStaff } = useMe();
+  const now = useNow();
+  const reschedule = useVisitAction("reschedule", "Visit updated");
+  const { form, inDoubt } = useSlotForm({
+    planQuery,
+    schema: rescheduleSchema,
+    // What the user has not touched follows the visit, if someone else changes it meanwhile.
+    values: { scheduledAt: visit.scheduledAt, attendees: visit.attendees, reason: "" },
+    resetOptions: { keepDirtyValues: true },
+    onSubmit: async (values) => {
+      await reschedule.run({ visit, ...values });
+      goBack();
+    },
+  });
+  const { scheduledAt, attendees } = useWatch({ control: form.control });
+  const unchanged = scheduledAt === visit.scheduledAt && attendees === visit.attendees;
+  const refusal = !inDoubt && actionRefusal("reschedule", visit, { role: member.role, now });
+  const buyer = (
+    <BuyerLine
+      name={visit.leadName}
+      detail={`${visit.projectName}\nNow ${formatMoment(visit.scheduledAt)}`}
+    />
+  );
+
+  if (refusal) {
+    return (
+      <Screen
+        title={TITLE}
+        footer={!isStaff && visit.deskPhone && <CallDeskButton visit={visit} />}
+      >
+        {buyer}
+        <Banner tone="warning" message={refusal.message} />
+      </Screen>
+    );
+  }
+
+  const missing = unchanged && !inDoubt ? "Choose a new time" : null;
+  return (
+    <Screen
+      title={TITLE}
+      footer={<SlotFooter {...{ form, plan, inDoubt, missing }} title="Save changes" />}
+    >
+      {buyer}
+      {!isStaff && visit.status === "confirmed" && (
+        <Banner message="The site desk will need to confirm a new time." />
+      )}
+      <FormControl as={SlotPicker} form={form} name="scheduledAt" plan={plan} />
+      <FormControl as={PartyStepper} form={form} name="attendees" />
+      <FormField
+        form={form}
+        name="reason"
+        label="Reason"
+        hint={isStaff ? "The agent sees this." : "The site desk sees this."}
+        optional={!isStaff}
+      />
+      <LeaveGuard form={form} when={Boolean(form.formState.dirtyFields.reason)} />
+    </Screen>
+  );
+};
+
+export const RescheduleForm = ({ visitId }) => {
+  const planQuery = useVisitPlan({ visitId });
+  if (planQuery.data) return <Form planQuery={planQuery} plan={planQuery.data} />;
+  return (
+    <Screen title={TITLE} footer={planQuery.error?.isOffline && <OfflineNote />}>
+      <QueryState query={planQuery} skeleton={<FormSkeleton />} />
+    </Screen>
+  );
+};
