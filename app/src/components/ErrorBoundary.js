@@ -1,3 +1,4 @@
+import { reloadAppAsync } from "expo";
 import { Component } from "react";
 import { View } from "react-native";
 import { reportError } from "../services/crashReports";
@@ -27,7 +28,7 @@ export class ErrorBoundary extends Component {
           action={
             onBack
               ? { title: "Go back", onPress: onBack }
-              : { title: "Try again", onPress: () => this.setState({ failed: false }) }
+              : { title: "Restart the app", onPress: reloadAppAsync }
           }
         />
       </View>

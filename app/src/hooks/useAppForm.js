@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { useForm } from "react-hook-form";
-import { messageOf } from "../utils/messageOf";
+import { useFailure } from "./useFailure";
 
 /**
  * react-hook-form with a zod schema. `submit()` checks the values and hands the parsed ones to
@@ -10,7 +10,7 @@ import { messageOf } from "../utils/messageOf";
  */
 export const useAppForm = ({ schema, onSubmit, ...options }) => {
   const form = useForm({ resolver: zodResolver(schema), ...options });
-  const [failure, setFailure] = useState(null);
+  const { failure, fail, clearFailure } = useFailure();
   const saving = useRef(false);
 
   const showFailure = (error) => {
@@ -19,13 +19,13 @@ export const useAppForm = ({ schema, onSubmit, ...options }) => {
     placed.forEach(([name, message], index) =>
       form.setError(name, { type: "server", message }, { shouldFocus: index === 0 }),
     );
-    if (placed.length === 0 || placed.length < messages.length) setFailure(messageOf(error));
+    if (placed.length === 0 || placed.length < messages.length) fail(error);
   };
 
   const submit = async () => {
     if (saving.current) return;
     saving.current = true;
-    setFailure(null);
+    clearFailure();
     await form.handleSubmit(onSubmit)().catch(showFailure);
     saving.current = false;
   };

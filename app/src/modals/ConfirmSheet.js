@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Banner } from "../components/ui/Banner";
 import { Button } from "../components/ui/Button";
-import { messageOf } from "../utils/messageOf";
+import { useFailure } from "../hooks/useFailure";
 import { Sheet } from "./Sheet";
 
 const Choice = ({
@@ -13,15 +13,18 @@ const Choice = ({
   onConfirm,
   onClose,
 }) => {
-  const [{ pending, failure }, setAttempt] = useState({ pending: false, failure: null });
+  const [pending, setPending] = useState(false);
+  const { failure, fail, clearFailure } = useFailure();
 
   const confirm = async () => {
-    setAttempt({ pending: true, failure: null });
+    setPending(true);
+    clearFailure();
     try {
       await onConfirm();
       onClose();
     } catch (error) {
-      setAttempt({ pending: false, failure: messageOf(error) });
+      fail(error);
+      setPending(false);
     }
   };
 

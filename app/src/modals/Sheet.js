@@ -1,7 +1,8 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useContext, useEffect, useEffectEvent, useRef, useState } from "react";
+import { useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { Platform, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Banner } from "../components/ui/Banner";
 import { IconButton } from "../components/ui/IconButton";
 import { Text } from "../components/ui/Text";
 import { COLUMN_WIDTHS, colors } from "../constants/theme";
@@ -22,6 +23,8 @@ const Backdrop = (props) => (
   />
 );
 
+const FirmBackdrop = (props) => <Backdrop {...props} pressBehavior="none" />;
+
 const Handle = () => (
   <View className="items-center pb-1 pt-2.5">
     <View className="h-1 w-10 rounded-full bg-outline" />
@@ -32,7 +35,17 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
   const sheet = useRef(null);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
+  const scroller = useRef(null);
+  const [typed, setTyped] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const inSheet = useMemo(() => ({ noteTyping: () => setTyped(true) }), []);
+
   const close = () => sheet.current?.close();
+  const closeOrAsk = () => {
+    if (!typed) return close();
+    setAsking(true);
+    scroller.current?.scrollTo({ y: 0 });
+  };
   const finish = useEffectEvent(onGone);
 
   useEffect(() => {
@@ -44,14 +57,14 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
   }, [leaving]);
 
   return (
-    <SheetLayer title={title} onRequestClose={close}>
+    <SheetLayer title={title} onRequestClose={closeOrAsk}>
       <BottomSheet
         ref={sheet}
         onClose={onGone}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        enablePanDownToClose
+        enablePanDownToClose={!typed}
         // With a mouse, dragging the content selects text.
         enableContentPanningGesture={Platform.OS !== "web"}
         enableDynamicSizing={!tall}
@@ -59,7 +72,7 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
         topInset={insets.top + 24}
         keyboardBlurBehavior="restore"
         animationConfigs={SLIDE}
-        backdropComponent={Backdrop}
+        backdropComponent={typed ? FirmBackdrop : Backdrop}
         handleComponent={Handle}
         backgroundComponent={null}
         style={{
@@ -69,7 +82,7 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
           borderTopRightRadius: 25,
         }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
           <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
             <View className="-mr-2.5 flex-row items-start gap-2">
               <View className="flex-1 gap-1 pt-2">
@@ -78,9 +91,16 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
                 </Text>
                 {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
               </View>
-              <IconButton plain icon="x" tone="neutral" label="Close" onPress={close} />
+              <IconButton plain icon="x" tone="neutral" label="Close" onPress={closeOrAsk} />
             </View>
-            <InSheetContext value>{children}</InSheetContext>
+            {asking && (
+              <Banner
+                tone="warning"
+                message="What you typed has not been saved."
+                action={{ title: "Discard and close", onPress: close }}
+              />
+            )}
+            <InSheetContext value={inSheet}>{children}</InSheetContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

@@ -1,6 +1,6 @@
 import { Portal } from "@gorhom/portal";
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
-import { useContext, useEffect } from "react";
+import { useContext, useEffect, useEffectEvent } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 
 /** What lies between a sheet and the screen. Android's Back button closes the sheet. */
@@ -9,17 +9,17 @@ export const SheetLayer = ({ onRequestClose, children }) => {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
+  // Listening once keeps the newest sheet first in line.
+  const handleBack = useEffectEvent(onRequestClose);
 
   useEffect(() => {
+    Keyboard.dismiss();
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      onRequestClose();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [onRequestClose]);
+  }, []);
 
   return (
     <Portal>

@@ -1,6 +1,7 @@
-import { useState } from "react";
+import { useContext, useState } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
+import { InSheetContext } from "../../contexts/screen";
 import { BareInput } from "./BareInput";
 import { FieldFrame, OUTLINED, outlineStyle } from "./FieldFrame";
 import { Text } from "./Text";
@@ -27,9 +28,11 @@ export const Field = ({
   className,
   onFocus,
   onBlur,
+  onChangeText,
   style,
   ...input
 }) => {
+  const sheet = useContext(InSheetContext);
   const [focused, setFocused] = useState(false);
   const following = (handler, isFocused) => (event) => {
     setFocused(isFocused);
@@ -45,6 +48,10 @@ export const Field = ({
         <BareInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          onChangeText={(text) => {
+            sheet?.noteTyping();
+            onChangeText?.(text);
+          }}
           onFocus={following(onFocus, true)}
           onBlur={following(onBlur, false)}
           style={[

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
+import { useUnloadWarning } from "../../hooks/useUnloadWarning";
 import { ConfirmSheet } from "../../modals/ConfirmSheet";
 
 /** Asks before a screen with unsaved changes is left. Leaving from the form's `onSubmit` is free. */
@@ -7,6 +8,7 @@ export const LeaveGuard = ({ form, when = form.formState.isDirty }) => {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState(null);
 
+  useUnloadWarning(when);
   usePreventRemove(when, ({ data: { action } }) =>
     form?.isSaving() ? navigation.dispatch(action) : setLeaving(action),
   );

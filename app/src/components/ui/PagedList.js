@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useContext, useMemo } from "react";
+import { useContext, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { GUTTER } from "../../constants/theme";
 import { ScrollContext } from "../../contexts/screen";
@@ -37,6 +37,17 @@ const NextPage = ({ query, cards }) => {
   return <Button small variant="ghost" title={title} onPress={query.fetchNextPage} />;
 };
 
+/** Asking for the next page would cancel a refresh that is under way, so it waits its turn. */
+const useLoadMore = ({ data, hasNextPage, isFetching, isError, fetchNextPage }) => {
+  const [wantedAfter, setWantedAfter] = useState(null);
+  const lastCursor = data?.pages?.at(-1).nextCursor;
+  const due = hasNextPage && wantedAfter === lastCursor && !isFetching && !isError;
+  useEffect(() => {
+    if (due) fetchNextPage();
+  }, [due, lastCursor, fetchNextPage]);
+  return () => setWantedAfter(lastCursor);
+};
+
 /** A query from usePagedResource, with all its states. It fills a Screen with `scroll={false}`. */
 export const PagedList = ({
   query,
@@ -51,6 +62,7 @@ export const PagedList = ({
 }) => {
   const { onScroll, underlap, bottomSpace } = useContext(ScrollContext);
   const refresh = useRefresh(query.refetch);
+  const loadMore = useLoadMore(query);
   const rows = useMemo(() => withHeadings(items, headingOf), [items, headingOf]);
 
   const renderRow = ({ item: { heading, item, index } }) =>
@@ -61,12 +73,6 @@ export const PagedList = ({
     ) : (
       <View className={cards ? "pb-3" : ""}>{renderItem(item, index)}</View>
     );
-
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  };
 
   return (
     <View className="flex-1" style={{ marginBottom: -underlap }}>

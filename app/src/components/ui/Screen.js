@@ -67,36 +67,40 @@ export const Screen = (props) => {
         {toolbar ? <View className="gap-2 px-5 pb-2 pt-1">{toolbar}</View> : null}
       </View>
 
-      <ScrollContext value={scrolling}>
-        {scroll ? (
-          <KeyboardAwareScrollView
-            ref={scrollRef}
-            bottomOffset={(footer ? footerHeight : 0) + 40}
-            keyboardShouldPersistTaps="handled"
-            onScroll={scrolling.onScroll}
-            scrollEventThrottle={16}
-            refreshControl={onRefresh ? <RefreshControl {...refresh} /> : undefined}
-            style={{ flex: 1 }}
-            contentContainerStyle={{ flexGrow: 1, paddingBottom: underlap + bottomSpace }}
-          >
-            <View className="grow gap-4 px-5 pt-2.5" style={column}>
+      <View className="flex-1">
+        <ScrollContext value={scrolling}>
+          {scroll ? (
+            <KeyboardAwareScrollView
+              ref={scrollRef}
+              bottomOffset={(footer ? footerHeight : 0) + 40}
+              keyboardShouldPersistTaps="handled"
+              onScroll={scrolling.onScroll}
+              scrollEventThrottle={16}
+              refreshControl={onRefresh ? <RefreshControl {...refresh} /> : undefined}
+              style={{ flex: 1 }}
+              contentContainerStyle={{ flexGrow: 1, paddingBottom: underlap + bottomSpace }}
+            >
+              <View className="grow gap-4 px-5 pt-2.5" style={column}>
+                {children}
+              </View>
+            </KeyboardAwareScrollView>
+          ) : (
+            <View className="flex-1" style={[column, { paddingBottom: underlap }]}>
               {children}
             </View>
-          </KeyboardAwareScrollView>
-        ) : (
-          <View className="flex-1" style={[column, { paddingBottom: underlap }]}>
-            {children}
-          </View>
-        )}
-      </ScrollContext>
+          )}
+        </ScrollContext>
 
-      {floating ? (
-        <View className="items-end" style={[column, { pointerEvents: "box-none" }]}>
-          <View className="absolute right-5" style={{ bottom: underlap + 16 }}>
+        {floating ? (
+          <View
+            className="absolute items-end px-5"
+            style={[column, { bottom: underlap + 16 }]}
+            pointerEvents="box-none"
+          >
             {floating}
           </View>
-        </View>
-      ) : null}
+        ) : null}
+      </View>
 
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomBar }}>

@@ -10,7 +10,8 @@ const Pill = ({ text1, isVisible, hide, props: { tone, onPress } }) =>
     <View
       role="status"
       className="px-16"
-      style={{ maxWidth: COLUMN_WIDTHS.sheet, pointerEvents: "box-none" }}
+      style={{ maxWidth: COLUMN_WIDTHS.sheet }}
+      pointerEvents="box-none"
     >
       <Pressable
         role="button"
