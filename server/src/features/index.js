@@ -3,6 +3,7 @@ import blocks from "./blocks/routes.js";
 import { expireBlock } from "./blocks/service.js";
 import bookings from "./bookings/routes.js";
 import disbursements from "./disbursements/routes.js";
+import home from "./home/routes.js";
 import invoices from "./invoices/routes.js";
 import leadActs from "./lead-acts/routes.js";
 import leads from "./leads/routes.js";
@@ -40,6 +41,7 @@ export const featureRoutes = [
   disbursements,
   performance,
   team,
+  home,
 ];
 
 /** What each kind of timer does: `kind: (ctx, {targetId, dueAt}) => …`, in one transaction. */

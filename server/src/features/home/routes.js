@@ -1,0 +1,16 @@
+import { AT_WORK } from "../../access/audiences.js";
+import { reads } from "../../handlers.js";
+import { getHome } from "./service.js";
+
+export default async (app) => {
+  app.get(
+    "/home",
+    {
+      config: { allow: AT_WORK },
+      schema: {
+        summary: "A partner's month, next visits and latest offer, or what waits for staff",
+      },
+    },
+    reads(getHome),
+  );
+};
