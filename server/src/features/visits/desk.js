@@ -30,12 +30,23 @@ const onDates = (first, last) =>
 export const readForDesk = async (ctx, visits) =>
   withDeskFacts(ctx, (await visits.execute()).map(presentVisit));
 
-/** `{items, nextCursor, total}`, soonest first. */
+const countRequestsByProject = (db) =>
+  db
+    .selectFrom("visits")
+    .leftJoin("projects", "projects.id", "visits.projectId")
+    .select(["projects.id", "projects.name", (eb) => eb.fn.countAll().as("waiting")])
+    .where(IS_REQUESTED)
+    .groupBy(["projects.id", "projects.name"])
+    .orderBy("projects.name")
+    .execute();
+
+/** `{items, nextCursor, total, projects}`, soonest first. `projects` says how many wait at each. */
 export const listRequests = async (ctx, { projectId, ...page }) => {
   const requests = selectVisits(ctx).where(IS_REQUESTED).where(atProject(projectId));
   return {
     ...(await readVisitPage(ctx, requests, page, "upcoming")),
     total: await countVisits(ctx.db, IS_REQUESTED, atProject(projectId)),
+    projects: await countRequestsByProject(ctx.db),
   };
 };
 
