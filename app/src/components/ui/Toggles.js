@@ -14,19 +14,17 @@ const toggling = ({ label, hint, value, onChange, ...props }) => ({
   ...props,
 });
 
+/** A checkbox's square alone. */
+export const Tick = ({ checked }) => (
+  <View
+    className={`h-6 w-6 items-center justify-center rounded-md border-2 ${checked ? "border-brand bg-brand" : "border-muted bg-white"}`}
+  >
+    {checked && <Icon name="check" size={16} color={colors.white} />}
+  </View>
+);
+
 export const Checkbox = (props) => (
-  <Row
-    role="checkbox"
-    divider={false}
-    left={
-      <View
-        className={`h-6 w-6 items-center justify-center rounded-md border-2 ${props.value ? "border-brand bg-brand" : "border-muted bg-white"}`}
-      >
-        {props.value && <Icon name="check" size={16} color={colors.white} />}
-      </View>
-    }
-    {...toggling(props)}
-  />
+  <Row role="checkbox" divider={false} left={<Tick checked={props.value} />} {...toggling(props)} />
 );
 
 export const Switch = (props) => (

@@ -27,4 +27,4 @@ export { StatusChip } from "./StatusChip";
 export { Stepper } from "./Stepper";
 export { Text } from "./Text";
 export { Timeline } from "./Timeline";
-export { Checkbox, Switch } from "./Toggles";
+export { Checkbox, Switch, Tick } from "./Toggles";

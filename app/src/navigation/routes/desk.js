@@ -1,1 +1,5 @@
-export default {};
+import RequestsSection from "../../screens/desk/RequestsSection";
+
+export default {
+  reviewSections: [{ key: "requests", label: "Requests", component: RequestsSection }],
+};

@@ -1,4 +1,5 @@
 import { leadQueueSlice } from "./leadQueue";
+import { deskSlice } from "./desk";
 import { sessionSlice } from "./session";
 
 /** Every slice is kept on the phone between starts. */
@@ -6,4 +7,5 @@ export const slices = [
   // The session comes first.
   sessionSlice,
   leadQueueSlice,
+  deskSlice,
 ];

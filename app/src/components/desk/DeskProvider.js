@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { actionRefusal } from "#rules/visits/actions";
+import { useNow } from "../../hooks";
+import { toast } from "../../services/toast";
+import { ACTIONS } from "./actions";
+import { CallOffSheet } from "./CallOffSheet";
+import { CheckInSheet } from "./CheckInSheet";
+import { DeskContext } from "./deskContext";
+import { MoreSheet } from "./MoreSheet";
+import { useDeskActs } from "./useDeskActs";
+import { WalkInSheet } from "./WalkInSheet";
+
+const SHEETS = {
+  complete: CheckInSheet,
+  reject: CallOffSheet,
+  cancel: CallOffSheet,
+  more: MoreSheet,
+  "walk-in": WalkInSheet,
+};
+
+/** Gives the visits inside it their actions. Its sheets outlive a row that a refresh takes away. */
+export const DeskProvider = ({ children }) => {
+  const now = useNow();
+  const { act, actAtOnce, ...progress } = useDeskActs();
+  // `{action, visit}`, with the visit as it was seen when the sheet opened.
+  const [task, setTask] = useState(null);
+
+  const start = (action, visit, options) =>
+    ACTIONS[action]?.atOnce ? actAtOnce(action, visit) : setTask({ action, visit, ...options });
+
+  const submit = async (details) => {
+    const { action, visit } = task;
+    try {
+      await act(action, visit, details);
+    } catch (error) {
+      const { current } = error;
+      if (current && actionRefusal(action, current, { role: "staff", now })) {
+        return toast.error(error.message);
+      }
+      // The sheet keeps what was typed, and a second try acts on the visit as it now shows.
+      if (current) setTask((open) => (open === task ? { ...task, visit: current } : open));
+      throw error;
+    }
+  };
+
+  const openWalkIn = (project, phone = "") => setTask({ action: "walk-in", project, phone });
+
+  return (
+    <DeskContext value={{ now, start, openWalkIn, ...progress }}>
+      {children}
+      {Object.entries(SHEETS).map(([action, ActionSheet]) => (
+        <TaskSheet
+          key={action}
+          as={ActionSheet}
+          task={task?.action === action ? task : null}
+          onSubmit={submit}
+          onClose={() => setTask((open) => (open?.action === action ? null : open))}
+        />
+      ))}
+    </DeskContext>
+  );
+};
+
+/** Keeps a sheet's task while it slides away. */
+const TaskSheet = ({ as: ActionSheet, task, ...handlers }) => {
+  const [last, setLast] = useState(task);
+  if (task && task !== last) setLast(task);
+  return last && <ActionSheet open={task !== null} {...last} {...handlers} />;
+};

@@ -1,0 +1,80 @@
+import { Pressable, View } from "react-native";
+import { formatTime } from "#rules/time";
+import { describeStatus } from "#rules/visits/wording";
+import { useWide } from "../../hooks";
+import { Card, StatusChip, Text, Tick } from "../ui";
+import { FOR_REQUESTS } from "./actions";
+import { useDesk } from "./deskContext";
+import { SlotLoad } from "./SlotLoad";
+import { VisitButtons } from "./VisitButtons";
+import { Buyer, Firm, Remarks } from "./VisitFacts";
+
+export const RequestCard = ({ visit, selected, onSelect }) => {
+  const { now } = useDesk();
+  const wide = useWide();
+  const waits = visit.status === "requested";
+
+  const box = (
+    <Pressable
+      role="checkbox"
+      aria-label={`Select ${visit.leadName}`}
+      aria-checked={selected}
+      disabled={!waits}
+      onPress={() => onSelect(!selected)}
+      className="-m-2.5 h-11 w-11 items-center justify-center active:opacity-60"
+    >
+      <Tick checked={selected} />
+    </Pressable>
+  );
+  const time = <Text variant="strong">{formatTime(visit.scheduledAt)}</Text>;
+  const project = (
+    <Text variant="small" tone="muted">
+      {visit.projectName}
+    </Text>
+  );
+  const answers = waits ? (
+    <VisitButtons visit={visit} preferred={FOR_REQUESTS} more={false} />
+  ) : (
+    <StatusChip {...describeStatus(visit, now)} />
+  );
+
+  return (
+    <Card role="group" aria-label={visit.leadName} className="gap-2.5">
+      {wide ? (
+        <View className="flex-row items-center gap-4">
+          {box}
+          <View className="w-56">
+            <View className="flex-row flex-wrap items-center gap-x-3">
+              <View className="min-w-20">{time}</View>
+              <SlotLoad {...visit.slot} />
+            </View>
+            {project}
+          </View>
+          <Buyer visit={visit} className="flex-1" />
+          <View className="flex-1">
+            <Firm visit={visit} stacked />
+          </View>
+          <View className="w-72">{answers}</View>
+        </View>
+      ) : (
+        <>
+          <View className="flex-row items-start gap-3 border-b border-line pb-2.5">
+            {box}
+            <View className="flex-1">
+              <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+                {time}
+                <SlotLoad {...visit.slot} />
+              </View>
+              {project}
+            </View>
+          </View>
+          <Buyer visit={visit}>
+            <Firm visit={visit} />
+          </Buyer>
+        </>
+      )}
+      <Remarks visit={visit} className={wide ? "pl-10" : ""} />
+      {!wide && answers}
+    </Card>
+  );
+};

@@ -1,0 +1,44 @@
+import { View } from "react-native";
+import { countOf } from "#rules/text";
+import { useConfirmMany } from "../../hooks/useDesk";
+import { toast } from "../../services/toast";
+import { Button, Text } from "../ui";
+
+const report = ({ confirmedIds, refused }, visits) => {
+  const done = `Confirmed ${countOf(confirmedIds.length, "visit")}`;
+  if (refused.length === 0) return toast.success(done);
+  const [{ id, message }, ...others] = refused;
+  const { leadName } = visits.find((visit) => visit.id === id);
+  const who = others.length > 0 ? `${leadName} and ${countOf(others.length, "other")}` : leadName;
+  toast.error(`${done}, but not ${who}. ${message}`);
+};
+
+/** Confirms the ticked requests together. */
+export const SelectionBar = ({ visits, onClear }) => {
+  const confirm = useConfirmMany();
+  const flagged = visits.filter((visit) => visit.flags.length > 0).length;
+  const finish = (outcome) => {
+    report(outcome, visits);
+    onClear();
+  };
+
+  return (
+    <View className="flex-row items-center gap-2 border-t border-line bg-white px-5 py-2.5">
+      <View className="flex-1" aria-live="polite">
+        <Text variant="label">{visits.length} selected</Text>
+        {flagged > 0 && (
+          <Text variant="caption" tone="danger">
+            {flagged} flagged
+          </Text>
+        )}
+      </View>
+      <Button small variant="ghost" title="Clear" label="Clear selection" onPress={onClear} />
+      <Button
+        small
+        title={`Confirm ${visits.length}`}
+        loading={confirm.pending}
+        onPress={() => confirm.fire(visits, finish)}
+      />
+    </View>
+  );
+};

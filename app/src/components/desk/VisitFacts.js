@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { Pressable, View } from "react-native";
+import { formatMoment } from "#rules/time";
+import { formatVisitCode } from "#rules/visits/code";
+import { partyOf } from "#rules/visits/wording";
+import { Icon, Text } from "../ui";
+import { VisitFlags } from "./VisitFlags";
+
+/** One line that says which visit a sheet is about. */
+export const summaryOf = (visit) =>
+  `${visit.leadName} · ${formatMoment(visit.scheduledAt)} · ${visit.firmName}`;
+
+/** The buyer and their party. It opens the visit. */
+export const Buyer = ({ visit, className = "", children }) => {
+  const navigation = useNavigation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Open ${visit.leadName}'s visit`}
+      onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}
+      className={`min-h-11 justify-center active:opacity-60 ${className}`}
+    >
+      <Text variant="strong">{visit.leadName}</Text>
+      <Text variant="small" tone="muted">
+        {formatVisitCode(visit.code)} · {partyOf(visit.attendees)}
+      </Text>
+      {children}
+    </Pressable>
+  );
+};
+
+export const Firm = ({ visit, stacked = false }) =>
+  stacked ? (
+    <>
+      <Text variant="label">{visit.firmName}</Text>
+      <Text variant="small" tone="muted">
+        {visit.memberName}
+      </Text>
+    </>
+  ) : (
+    <Text variant="small" tone="muted">
+      <Text variant="label">{visit.firmName}</Text> · {visit.memberName}
+    </Text>
+  );
+
+const Remark = ({ icon, text }) =>
+  text ? (
+    <View className="flex-row gap-2">
+      <View className="pt-0.5">
+        <Icon name={icon} size={14} tone="neutral" />
+      </View>
+      <Text variant="small" tone="muted" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  ) : null;
+
+/** A visit's flags, and what people have written about it. */
+export const Remarks = ({ visit, className = "" }) => {
+  const { flags, note, outcomeNote, cancelReason } = visit;
+  if (flags.length === 0 && !note && !outcomeNote && !cancelReason) return null;
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      <VisitFlags flags={flags} />
+      <Remark icon="message-square" text={note} />
+      <Remark icon="edit-3" text={outcomeNote} />
+      <Remark icon="x-circle" text={cancelReason} />
+    </View>
+  );
+};

@@ -1,0 +1,76 @@
+import { useEffect } from "react";
+import { useWatch } from "react-hook-form";
+import { normalisePhone } from "#rules/phone";
+import { PARTY_SIZE, walkInLookupSchema, walkInSchema } from "#rules/visits/schemas";
+import { useAppForm } from "../../hooks";
+import { useWalkIn, useWalkInLeads } from "../../hooks/useDesk";
+import { Sheet } from "../../modals";
+import { Button, FormControl, FormError, FormField, QueryState, SkeletonList } from "../ui";
+import { ArrivalFields } from "./ArrivalFields";
+import { WalkInFirms } from "./WalkInFirms";
+
+const schema = walkInSchema.extend(walkInLookupSchema.shape);
+
+const WalkInForm = ({ project, phone, onClose }) => {
+  const walkIn = useWalkIn();
+  const form = useAppForm({
+    schema,
+    defaultValues: {
+      projectId: project.id,
+      phone,
+      leadId: "",
+      attendees: PARTY_SIZE.usual,
+      outcomeNote: "",
+    },
+    onSubmit: async ({ phone, ...arrival }) => {
+      await walkIn.run(arrival);
+      onClose();
+    },
+  });
+  const { control, setValue } = form;
+  const number = normalisePhone(useWatch({ control, name: "phone" }));
+  const lookUp = useWalkInLeads(project.id, number);
+  const leads = lookUp.data?.items;
+
+  // Between two firms the desk must choose, since the commission can rest on it.
+  const onlyLeadId = leads?.length === 1 && !leads[0].refusal ? leads[0].id : "";
+  useEffect(() => setValue("leadId", onlyLeadId), [number, onlyLeadId, setValue]);
+
+  return (
+    <>
+      <FormField
+        form={form}
+        name="phone"
+        label="Buyer's phone"
+        hint={number ? undefined : "The firms that have this buyer show once the number is whole."}
+        kind="phone"
+        autoFocus={phone === ""}
+      />
+      {number && (
+        <QueryState query={lookUp} skeleton={<SkeletonList count={1} />}>
+          {({ items }) => <FormControl as={WalkInFirms} form={form} name="leadId" leads={items} />}
+        </QueryState>
+      )}
+      {leads?.length > 0 && <ArrivalFields form={form} />}
+      <FormError form={form} />
+      {number && !leads?.length ? (
+        leads && (
+          <Button
+            title="Look again"
+            variant="secondary"
+            loading={lookUp.isFetching}
+            onPress={lookUp.refetch}
+          />
+        )
+      ) : (
+        <Button title="Record walk-in" loading={form.submitting} onPress={form.submit} />
+      )}
+    </>
+  );
+};
+
+export const WalkInSheet = ({ open, project, phone, onClose }) => (
+  <Sheet tall open={open} onClose={onClose} title="Walk-in" subtitle={`Now, at ${project.name}`}>
+    <WalkInForm {...{ project, phone, onClose }} />
+  </Sheet>
+);

@@ -1,0 +1,15 @@
+/** How each of the desk's actions looks. One with `atOnce` needs nothing more than the tap. */
+export const ACTIONS = {
+  confirm: { title: "Confirm", icon: "check", forward: true, atOnce: true },
+  complete: { title: "Check in", icon: "log-in", forward: true },
+  "no-show": { title: "No-show", icon: "user-x", atOnce: true },
+  undo: { title: "Undo", icon: "rotate-ccw", atOnce: true },
+  reschedule: { title: "Move", longTitle: "Move to another time", icon: "clock" },
+  reject: { title: "Reject", longTitle: "Reject request", icon: "x-circle", tone: "danger" },
+  cancel: { title: "Cancel", longTitle: "Cancel visit", icon: "x-circle", tone: "danger" },
+};
+
+// The actions that get a button of their own, by where the visit is listed.
+export const FOR_REQUESTS = ["confirm", "reschedule", "reject"];
+export const FOR_THE_DAY = ["complete", "confirm", "no-show", "undo"];
+export const FOR_MISFITS = ["reschedule", "cancel"];
