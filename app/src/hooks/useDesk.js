@@ -26,7 +26,6 @@ export const useWalkInLeads = (projectId, phone) =>
 const DONE = {
   confirm: (visit) => `Confirmed: ${visit.leadName}, ${formatMoment(visit.scheduledAt)}`,
   reject: (visit) => `Rejected: ${visit.leadName}`,
-  reschedule: (visit) => `Moved: ${visit.leadName}, to ${formatMoment(visit.scheduledAt)}`,
   cancel: (visit) => `Cancelled: ${visit.leadName}`,
   complete: (visit) => `Checked in: ${visit.leadName}`,
   "no-show": (visit) => `No-show: ${visit.leadName}`,
@@ -54,7 +53,6 @@ export const useRulesPreview = (projectId, changes) => {
   return useResource(path, changes, {
     queryFn: async ({ signal }) => (await api.post(path, changes, { signal })).data,
     enabled: changes !== null,
-    keepPrevious: true,
     persist: false,
   });
 };

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { actionRefusal } from "#rules/visits/actions";
 import { useNow } from "../../hooks";
@@ -20,13 +21,17 @@ const SHEETS = {
 
 /** Gives the visits inside it their actions. Its sheets outlive a row that a refresh takes away. */
 export const DeskProvider = ({ children }) => {
+  const navigation = useNavigation();
   const now = useNow();
   const { act, actAtOnce, ...progress } = useDeskActs();
   // `{action, visit}`, with the visit as it was seen when the sheet opened.
   const [task, setTask] = useState(null);
 
-  const start = (action, visit, options) =>
-    ACTIONS[action]?.atOnce ? actAtOnce(action, visit) : setTask({ action, visit, ...options });
+  const start = (action, visit, options) => {
+    if (ACTIONS[action]?.atOnce) actAtOnce(action, visit);
+    else if (action === "reschedule") navigation.navigate("VisitForm", { visitId: visit.id });
+    else setTask({ action, visit, ...options });
+  };
 
   const submit = async (details) => {
     const { action, visit } = task;
