@@ -42,7 +42,7 @@ export const LeadForm = ({ title, lead = {}, onSave, onDuplicate }) => {
   });
 
   const fill = (contact) =>
-    Object.entries(contact).forEach(([field, value]) =>
+    Object.entries(contact).filter(([, value]) => value).forEach(([field, value]) =>
       form.setValue(field, value, { shouldDirty: true, shouldValidate: true }),
     );
 
