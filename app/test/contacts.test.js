@@ -8,7 +8,9 @@ import { renderInApp } from "./support/render";
 // As the native modules behave: the picker opens without permission, reading needs it, only the
 // fields asked for come back, and a second picker throws. The older functions are absent.
 jest.mock("expo-contacts", () => {
-  const { ContactField } = jest.requireActual("expo-contacts/src/types/Contact.props");
+  const { ContactField } = jest.requireActual(
+    "../../node_modules/expo-contacts/src/types/Contact.props",
+  );
   const state = {};
   const getDetails = async (fields) => {
     if (!state.permission.granted || state.unreadable) throw new Error("Contact not found");

@@ -44,7 +44,13 @@ const failOnce = (fault) => {
 const replyWith =
   (status, data, headers = {}) =>
   async (config) => {
-    throw new AxiosError("Refused", "ERR_BAD_RESPONSE", config, {}, { status, data, headers, config });
+    throw new AxiosError(
+      "Refused",
+      "ERR_BAD_RESPONSE",
+      config,
+      {},
+      { status, data, headers, config },
+    );
   };
 
 beforeEach(async () => {
@@ -148,7 +154,7 @@ test("a number that is already waiting is refused offline", async () => {
 
 test("after a 401 the queue waits for its own account, whoever signs in and out meanwhile", async () => {
   await addOffline(newLead("Kept Apart"));
-  await api.post("/auth/sign-out");
+  await api.post("/auth/sign-out", {});
   await sendQueuedLeads();
   expect(store.getState().session.expired).toBe(true);
   stopResting();

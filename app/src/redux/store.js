@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
-import { PERSIST, REHYDRATE, persistReducer, persistStore } from "redux-persist";
+import { FLUSH, PERSIST, REHYDRATE, persistReducer, persistStore } from "redux-persist";
 import { slices } from "./slices";
 
 export const store = configureStore({
@@ -10,7 +10,7 @@ export const store = configureStore({
     combineSlices(...slices),
   ),
   middleware: (defaults) =>
-    defaults({ serializableCheck: { ignoredActions: [PERSIST, REHYDRATE] } }),
+    defaults({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REHYDRATE] } }),
 });
 
 export const persistor = persistStore(store);

@@ -42,9 +42,11 @@ export const LeadForm = ({ title, lead = {}, onSave, onDuplicate }) => {
   });
 
   const fill = (contact) =>
-    Object.entries(contact).filter(([, value]) => value).forEach(([field, value]) =>
-      form.setValue(field, value, { shouldDirty: true, shouldValidate: true }),
-    );
+    Object.entries(contact)
+      .filter(([, value]) => value)
+      .forEach(([field, value]) =>
+        form.setValue(field, value, { shouldDirty: true, shouldValidate: true }),
+      );
 
   return (
     <Screen

@@ -54,7 +54,7 @@ export const LeadList = () => {
 
   return (
     <>
-      <View className="gap-1 px-5">
+      <View className="gap-1 px-5 pt-1">
         <SearchBox
           label="Search leads"
           placeholder="Search by name or phone"

@@ -1,30 +1,55 @@
 // What hangs from a lead: its units, its visits and its history.
 import { useNavigation } from "@react-navigation/native";
+import { BOOKING_STATUS_LABELS } from "#rules/bookings";
 import { describeLeadEvent } from "#rules/leads";
+import { formatRupeesShort } from "#rules/money";
 import { formatMoment } from "#rules/time";
 import { Card, Row, Section, Timeline } from "../ui";
+import { VisitCard } from "../visits/VisitCard";
 import { LEAD_TONES } from "./LeadStatusChip";
 
-export const LeadUnits = ({ lead }) => {
+const UnitCard = ({ of: { unitLabel, projectName }, ...row }) => (
+  <Card padded={false} className="px-4">
+    <Row divider={false} title={`${unitLabel}, ${projectName}`} {...row} />
+  </Card>
+);
+
+export const LeadUnits = ({ lead: { blocks, bookings } }) => {
   const navigation = useNavigation();
-  const blocks = lead.blocks.filter(({ status }) => status === "active");
-  if (blocks.length === 0) return null;
+  const held = blocks.filter(({ status }) => status === "active");
+  if (held.length + bookings.length === 0) return null;
   return (
     <Section title="Units">
-      {blocks.map((block) => (
-        <Card key={block.id} padded={false} className="px-4">
-          <Row
-            icon="lock"
-            divider={false}
-            title={`${block.unitLabel}, ${block.projectName}`}
-            subtitle={`Blocked until ${formatMoment(block.expiresAt)}`}
-            onPress={() => navigation.navigate("Blocks")}
-          />
-        </Card>
+      {held.map((block) => (
+        <UnitCard
+          key={block.id}
+          of={block}
+          icon="lock"
+          subtitle={`Blocked until ${formatMoment(block.expiresAt)}`}
+          onPress={() => navigation.navigate("Blocks")}
+        />
+      ))}
+      {bookings.map((booking) => (
+        <UnitCard
+          key={booking.id}
+          of={booking}
+          icon="key"
+          subtitle={`Booking of ${formatRupeesShort(booking.agreementValue)} · ${BOOKING_STATUS_LABELS[booking.status]}`}
+          onPress={() => navigation.navigate("BookingDetail", { bookingId: booking.id })}
+        />
       ))}
     </Section>
   );
 };
+
+export const LeadVisits = ({ lead: { visits } }) =>
+  visits.length > 0 && (
+    <Section title="Site visits">
+      {visits.map((visit) => (
+        <VisitCard key={visit.id} visit={visit} />
+      ))}
+    </Section>
+  );
 
 export const LeadTimeline = ({ lead }) => (
   <Section title="Timeline">

@@ -37,6 +37,7 @@ const MemberFilter = ({ member, onChange }) => {
         onClose={() => setOpen(false)}
         title="Whose visits?"
         source={{ path: "/members" }}
+        searchable={false}
         onPick={onChange}
       />
     </>

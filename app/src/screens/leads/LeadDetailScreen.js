@@ -1,6 +1,6 @@
 import { LeadActions, MainLeadAction } from "../../components/leads/LeadActions";
 import { LeadFacts } from "../../components/leads/LeadFacts";
-import { LeadTimeline, LeadUnits } from "../../components/leads/LeadRecords";
+import { LeadTimeline, LeadUnits, LeadVisits } from "../../components/leads/LeadRecords";
 import { LeadStatusChip } from "../../components/leads/LeadStatusChip";
 import { PersonHeading } from "../../components/PersonHeading";
 import {
@@ -18,6 +18,7 @@ const Records = ({ lead, query }) => {
   if (lead.timeline) {
     return (
       <>
+        <LeadVisits lead={lead} />
         <LeadUnits lead={lead} />
         <LeadTimeline lead={lead} />
       </>
