@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { TEXT_LIMITS, choice, date, listQuery, optional, reference, text } from "./fields.js";
+import { TEXT_LIMITS, choice, listQuery, optional, reference, text, typedDate } from "./fields.js";
 import { uploadIdOf } from "./files.js";
 import { indiaDate } from "./time.js";
 
@@ -34,7 +34,7 @@ export const offerSchema = z.object({
   projectId: optional(reference("a project")),
   title,
   body,
-  validUntil: date,
+  validUntil: typedDate("the offer's last day"),
 });
 
 /** An offer holds through the end of its last day, in India. */

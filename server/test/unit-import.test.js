@@ -43,13 +43,18 @@ for (const [name, csv] of Object.entries(AS_SAVED)) {
   });
 }
 
+test("a name in an Indian script keeps its joiners", () => {
+  const tower = "सूर्\u200dया";
+  assert.equal(readUnitRows(`${HEADER}\n1,${tower},1,950,8500000`)[0].unit.tower, tower);
+});
+
 test("a doubtful value is refused with its cause, never guessed at", () => {
   const causes = {
     "1,A,1,950,85.5": /^Price "85.5": This is under ₹1 L/,
-    "1,A,1,950,8.5E+06": /^Price "8.5E\+06": Enter the price in rupees/,
+    "1,A,1,950,8.5E+06": /^Price "8.5E\+06": A spreadsheet drops digits/,
     "1,A,1,950,8.500.000": /^Price "8.500.000"/,
     "1,A,1,950,85,00,000": /more values than columns/,
-    '1,A,1,"950,5",8500000': /^Area "950,5"/,
+    '1,A,1,"950,5",8500000': /^Area "950,5": The last comma/,
     "1,A,1,12.500,8500000": /thousands or decimals/,
     "1,A,1.5,950,8500000": /whole number/,
     "1,,1,950,8500000": /^Tower is empty/,

@@ -5,6 +5,8 @@ import { FILE_HEAD_BYTES } from "#rules/files";
 /** 0 when the file cannot be read. */
 export const sizeOf = async (uri) => new File(uri).size;
 
+export const textOf = (uri) => new File(uri).text();
+
 export const headOf = async (uri) => {
   const handle = new File(uri).open(FileMode.ReadOnly);
   try {

@@ -5,6 +5,8 @@ export const blobOf = async (uri) => (await fetch(uri)).blob();
 
 export const sizeOf = async (uri) => (await blobOf(uri)).size;
 
+export const textOf = async (uri) => (await blobOf(uri)).text();
+
 export const headOf = async (uri) =>
   new Uint8Array(await (await blobOf(uri)).slice(0, FILE_HEAD_BYTES).arrayBuffer());
 

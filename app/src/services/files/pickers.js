@@ -50,16 +50,30 @@ export const askForCamera = async () => (await ImagePicker.requestCameraPermissi
 
 export const mayUseCamera = async () => (await ImagePicker.getCameraPermissionsAsync()).granted;
 
-/** The address of what the user chose from `camera`, `library` or `file`, or null. */
-export const pickFrom = async (source, target) => {
-  // A second picker throws while one is open.
+// A second picker throws while one is open.
+const alone = async (launch) => {
   if (pickerIsOpen) return null;
   pickerIsOpen = true;
   try {
-    return uriOf(await LAUNCHERS[source](target));
+    return await launch();
   } finally {
     pickerIsOpen = false;
   }
+};
+
+/** The address of what the user chose from `camera`, `library` or `file`, or null. */
+export const pickFrom = async (source, target) =>
+  uriOf(await alone(() => LAUNCHERS[source](target)));
+
+// Systems give a CSV file any of these types.
+const CSV_TYPES = ["text/*", "text/csv", "application/csv", "application/vnd.ms-excel"];
+
+/** The `{uri, name}` of the CSV file that the user chose, or null. */
+export const pickCsvFile = async () => {
+  const result = await alone(() =>
+    getDocumentAsync({ type: CSV_TYPES, copyToCacheDirectory: true }),
+  );
+  return result?.assets?.[0] ?? null;
 };
 
 /** The photo that was being taken for this field when the app was killed, or null. */

@@ -1,7 +1,7 @@
 // Reads a list of units as spreadsheets save it.
 import { CsvError, parse } from "csv-parse/sync";
 import { formatRupeesShort, hasAtMostTwoDecimals } from "#rules/money";
-import { foldForSearch, withoutInvisibleMarks } from "#rules/text";
+import { foldForSearch } from "#rules/text";
 import { MOST_UNITS_IN_PROJECT, unitSchema } from "#rules/units";
 import { invalid } from "../../refusals.js";
 
@@ -21,10 +21,12 @@ const COLUMNS = {
   price: { name: "Price", heading: /^(unit|total)?price(in)?(inr|rs|rupees)?$/ },
   state: { name: "Status", heading: /^(state|status|availability)$/, optional: true },
 };
+const NUMBERS = ["floor", "areaSqft", "price"];
 const REQUIRED = Object.keys(COLUMNS).filter((field) => !COLUMNS[field].optional);
 
 const refuse = (message) => invalid({ csv: message });
-const tidy = (cell = "") => withoutInvisibleMarks(cell).replace(/\s+/g, " ").trim();
+const tidy = (cell) => cell.replace(/\s+/g, " ").trim();
+const isFilled = (cell) => foldForSearch(cell) !== "";
 
 const readRecords = (text, delimiter, more) =>
   parse(text, {
@@ -82,11 +84,17 @@ const asTyped = ({ floor, areaSqft, ...rest }) => ({
   areaSqft: areaSqft.replace(/ ?(sq\.? ?ft|sft)\.?$/i, ""),
 });
 
-/** Why a value that reads as a number, or as text, may still not be what was meant. */
+/** Why a cell may not say what was meant. `value` is what it reads as, if anything. */
 const doubtAbout = (field, cell, value) => {
   if (cell.includes("\ufffd")) return "A letter was lost in saving. Save the sheet as CSV UTF-8.";
   if (field === "state" && !/^(available|unsold|)$/i.test(cell)) {
     return "Every unit is loaded as available. Remove this row.";
+  }
+  if (NUMBERS.includes(field) && /\d,\d\d?$/.test(cell)) {
+    return "The last comma could mark thousands or decimals. Write decimals after a dot.";
+  }
+  if (NUMBERS.includes(field) && /\de[+-]?\d/i.test(cell)) {
+    return "A spreadsheet drops digits when it shortens a number like this. Format the column as Number, and save again.";
   }
   if (field === "price" && value < LOWEST_PRICE) {
     return `This is under ${formatRupeesShort(LOWEST_PRICE)}. Write the whole price in rupees, such as 8550000.`;
@@ -98,7 +106,7 @@ const doubtAbout = (field, cell, value) => {
 };
 
 const readUnit = (cells, header) => {
-  if (cells.slice(header.cells.length).some((cell) => cell !== "")) {
+  if (cells.slice(header.cells.length).some(isFilled)) {
     return {
       causes: ["There are more values than columns. Put quotes around one that has commas."],
     };
@@ -110,7 +118,7 @@ const readUnit = (cells, header) => {
   for (const [field, { name }] of Object.entries(COLUMNS)) {
     const cell = cellOf(field);
     const { data, error } = unitSchema.shape[field]?.safeParse(typed[field]) ?? {};
-    const cause = error?.issues[0].message ?? doubtAbout(field, cell, data);
+    const cause = doubtAbout(field, cell, data) ?? error?.issues[0].message;
     if (cause) causes.push(cell ? `${name} "${cell.slice(0, 40)}": ${cause}` : `${name} is empty.`);
     else if (data !== undefined) unit[field] = data;
   }
@@ -140,7 +148,7 @@ export const readUnitRows = (text) => {
   const header = findHeader(text);
   checkHeader(header);
 
-  const rows = readBelow(text, header).filter(({ cells }) => cells.some((cell) => cell !== ""));
+  const rows = readBelow(text, header).filter(({ cells }) => cells.some(isFilled));
   if (rows.length === 0) throw refuse("There are no units under the row of column names.");
   if (rows.length > MOST_UNITS_IN_PROJECT) {
     throw refuse(`${tooMany}, and this one has ${rows.length}.`);

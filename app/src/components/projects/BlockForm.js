@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  BLOCK_HOURS,
+  BLOCK_LIMIT,
+  MOST_BLOCKS_PER_FIRM,
+  UNIT_TAKEN,
+  blockSchema,
+} from "#rules/blocks";
+import { formatPhone } from "#rules/phone";
+import { useAction, useAppForm } from "../../hooks";
+import { Banner, Button, FormControl, FormError, PickerField } from "../ui";
+
+const OPEN_LEADS = {
+  path: "/leads",
+  params: { status: "open" },
+  toOption: ({ id, name, phone }) => ({ value: id, label: name, description: formatPhone(phone) }),
+};
+
+export const blocksInUse = (held) =>
+  `Your firm is using ${held} of its ${MOST_BLOCKS_PER_FIRM} blocks`;
+
+export const BlockForm = ({ unit, lead, heldByFirm, onBlocked, onClose }) => {
+  const { navigate } = useNavigation();
+  const block = useAction(`/units/${unit.id}/block`, { success: "Unit blocked" });
+  const form = useAppForm({
+    schema: blockSchema,
+    defaultValues: { leadId: lead?.id ?? null },
+    onSubmit: async (values) => onBlocked(await block.run(values)),
+  });
+
+  if (block.error?.code === UNIT_TAKEN.code) {
+    return (
+      <>
+        <Banner tone="danger" title={UNIT_TAKEN.message} message="Someone else got there first." />
+        <Button title="Choose another unit" onPress={onClose} />
+      </>
+    );
+  }
+
+  const leaveFor = (screen) => () => {
+    onClose();
+    navigate(screen);
+  };
+  return (
+    <>
+      <FormControl
+        as={PickerField}
+        form={form}
+        name="leadId"
+        label="Lead"
+        valueLabel={lead?.name ?? "Your chosen lead"}
+        source={OPEN_LEADS}
+        hint={heldByFirm === undefined ? undefined : blocksInUse(heldByFirm)}
+        empty={{
+          icon: "users",
+          title: "No open leads",
+          action: { title: "Add a lead", onPress: () => navigate("LeadForm") },
+        }}
+      />
+      <FormError form={form} />
+      {block.error?.code === BLOCK_LIMIT.code && (
+        <Button variant="secondary" title="See your blocks" onPress={leaveFor("Blocks")} />
+      )}
+      <Button
+        title={`Block for ${BLOCK_HOURS} hours`}
+        icon="lock"
+        loading={form.submitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+};

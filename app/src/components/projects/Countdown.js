@@ -1,0 +1,36 @@
+import { useEffect } from "react";
+import { View } from "react-native";
+import { formatCountdown } from "#rules/blocks";
+import { SECOND, formatMoment } from "#rules/time";
+import { useNow } from "../../hooks";
+import { refreshScreens } from "../../services/queryCache";
+import { Icon, Text } from "../ui";
+
+/** The time that a block has left, by the server's clock. */
+export const Countdown = ({ expiresAt }) => {
+  const now = useNow(SECOND);
+  const isOver = now >= expiresAt;
+
+  useEffect(() => {
+    if (isOver) refreshScreens();
+  }, [isOver]);
+
+  return (
+    <View className="flex-row items-center gap-3 rounded-2xl bg-warning-tint px-4 py-3">
+      <Icon name="clock" tone="warning" />
+      <View className="flex-1">
+        <Text
+          variant="heading"
+          tone="warning"
+          role="timer"
+          style={{ fontVariant: ["tabular-nums"] }}
+        >
+          {isOver ? "Expired" : `${formatCountdown(expiresAt, now)} left`}
+        </Text>
+        <Text variant="small">
+          {isOver ? "Ended" : "Ends"} {formatMoment(expiresAt)}
+        </Text>
+      </View>
+    </View>
+  );
+};

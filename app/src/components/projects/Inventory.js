@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useMe } from "../../hooks";
+import { refreshScreens } from "../../services/queryCache";
+import { EmptyState, QueryState, SkeletonList } from "../ui";
+import { UnitGrid } from "./UnitGrid";
+import { UnitSheet } from "./UnitSheet";
+
+const SKELETON = (
+  <View className="px-5">
+    <SkeletonList />
+  </View>
+);
+
+export const Inventory = ({ query, blocks, lead }) => {
+  const { isStaff } = useMe();
+  const [unit, setUnit] = useState(null);
+  const yours = blocks.items.map(({ unitId }) => unitId);
+  const prompt = isStaff
+    ? "Import them from a spreadsheet, or add them one by one."
+    : "They show here once the developer releases them.";
+
+  return (
+    <>
+      <QueryState query={query} skeleton={SKELETON}>
+        {({ floors }) =>
+          floors.length === 0 ? (
+            <EmptyState icon="grid" title="No units yet" message={prompt} />
+          ) : (
+            <UnitGrid {...{ floors, yours }} onPick={setUnit} onRefresh={refreshScreens} />
+          )
+        }
+      </QueryState>
+      <UnitSheet {...{ unit, blocks, lead }} onClose={() => setUnit(null)} />
+    </>
+  );
+};

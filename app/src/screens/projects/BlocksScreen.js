@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { BLOCK_HOURS } from "#rules/blocks";
+import { BlockCard, unitOfBlock } from "../../components/projects/BlockCard";
+import { blocksInUse } from "../../components/projects/BlockForm";
+import { IndiaTimeNote, PagedList, Screen, Segments } from "../../components/ui";
+import { useAction, useMe, usePagedResource } from "../../hooks";
+import { ConfirmSheet } from "../../modals";
+
+const VIEWS = [
+  { value: "active", label: "Active" },
+  { value: "", label: "All" },
+];
+
+const BlocksScreen = ({ navigation }) => {
+  const { isStaff } = useMe();
+  const [status, setStatus] = useState("active");
+  const [releasing, setReleasing] = useState(null);
+  const blocks = usePagedResource("/blocks", { status });
+  const release = useAction(({ id }) => `/blocks/${id}/release`, {
+    body: () => ({}),
+    success: "Block released",
+  });
+  const held = blocks.firstPage?.heldByFirm;
+
+  return (
+    <Screen
+      title="Blocks"
+      subtitle={held == null ? undefined : blocksInUse(held)}
+      scroll={false}
+      toolbar={
+        <>
+          <Segments label="Blocks" options={VIEWS} value={status} onChange={setStatus} />
+          <IndiaTimeNote />
+        </>
+      }
+    >
+      <PagedList
+        cards
+        query={blocks}
+        renderItem={(block) => <BlockCard block={block} onRelease={setReleasing} />}
+        empty={{
+          icon: "lock",
+          title: status ? "No active blocks" : "No blocks yet",
+          message: `A block holds a unit for a lead for ${BLOCK_HOURS} hours.`,
+          action: !isStaff && {
+            title: "Find a unit",
+            onPress: () => navigation.navigate("Projects"),
+          },
+        }}
+      />
+      <ConfirmSheet
+        open={Boolean(releasing)}
+        onClose={() => setReleasing(null)}
+        title="Release this block?"
+        message={
+          releasing && `${unitOfBlock(releasing)} goes back on sale, and anyone can take it.`
+        }
+        confirmLabel="Release block"
+        cancelLabel="Keep it"
+        danger
+        onConfirm={() => release.run(releasing)}
+      />
+    </Screen>
+  );
+};
+
+export default BlocksScreen;

@@ -1,0 +1,84 @@
+import { useState } from "react";
+import { isOfferValid } from "#rules/publishing";
+import { formatDate } from "#rules/time";
+import { TakeDownSheet } from "../../components/projects/TakeDownSheet";
+import {
+  Avatar,
+  Button,
+  EmptyState,
+  QueryState,
+  Row,
+  Screen,
+  StatusChip,
+  Text,
+} from "../../components/ui";
+import { cachedRow, useMe, useNow, useResource } from "../../hooks";
+
+const Offer = ({ offer, navigate }) => {
+  const { projectId, projectName, validUntil } = offer;
+  const validity = isOfferValid(offer, useNow())
+    ? { tone: "success", label: `Valid until ${formatDate(validUntil)}` }
+    : { tone: "danger", label: `Ended on ${formatDate(validUntil)}` };
+  return (
+    <>
+      <Avatar icon="gift" tone="success" size={56} />
+      <Text variant="title" role="heading" aria-level={2}>
+        {offer.title}
+      </Text>
+      <StatusChip icon="calendar" {...validity} />
+      <Text selectable>{offer.body}</Text>
+      <Row
+        icon="grid"
+        title={projectName ?? "All projects"}
+        subtitle="Where this offer applies"
+        divider={false}
+        onPress={() =>
+          projectId ? navigate("ProjectDetail", { projectId }) : navigate("Projects")
+        }
+      />
+    </>
+  );
+};
+
+const OfferDetailScreen = ({ navigation, route }) => {
+  const { offerId } = route.params;
+  const { isStaff } = useMe();
+  const [doomed, setDoomed] = useState(null);
+  const offer = useResource(`/offers/${offerId}`, null, {
+    placeholderData: () => cachedRow("/offers", offerId),
+  });
+  const isGone = offer.error?.status === 404;
+  const canTakeDown = isStaff && offer.data && !isGone;
+
+  return (
+    <Screen
+      title="Offer"
+      footer={
+        canTakeDown && (
+          <Button variant="danger" title="Take down offer" onPress={() => setDoomed(offer.data)} />
+        )
+      }
+    >
+      {isGone ? (
+        <EmptyState
+          icon="gift"
+          tone="neutral"
+          title="This offer was taken down"
+          action={{ title: "See current offers", onPress: () => navigation.popTo("Offers") }}
+        />
+      ) : (
+        <QueryState query={offer}>
+          {(data) => <Offer offer={data} navigate={navigation.navigate} />}
+        </QueryState>
+      )}
+      <TakeDownSheet
+        path="/offers"
+        record={doomed}
+        onClose={() => setDoomed(null)}
+        onDone={() => navigation.goBack()}
+      />
+    </Screen>
+  );
+};
+
+export default OfferDetailScreen;

@@ -1,0 +1,33 @@
+import { OfferCard } from "../../components/projects/OfferCard";
+import { AddButton, PagedList, Screen } from "../../components/ui";
+import { useMe, usePagedResource } from "../../hooks";
+
+const OffersScreen = ({ navigation, route }) => {
+  const { isStaff } = useMe();
+  const projectId = route.params?.projectId;
+  const offers = usePagedResource("/offers", { projectId });
+  const create = () => navigation.navigate("OfferForm", route.params);
+
+  return (
+    <Screen
+      title="Offers"
+      scroll={false}
+      floating={isStaff && <AddButton label="New offer" onPress={create} />}
+    >
+      <PagedList
+        cards
+        query={offers}
+        renderItem={(offer) => <OfferCard offer={offer} />}
+        empty={{
+          icon: "gift",
+          title: "No offers just now",
+          message: isStaff
+            ? "Publish one, and every approved partner is told."
+            : "You will get a notification when there is one.",
+        }}
+      />
+    </Screen>
+  );
+};
+
+export default OffersScreen;

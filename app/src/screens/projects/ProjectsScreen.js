@@ -1,0 +1,42 @@
+import { View } from "react-native";
+import { ProjectCard } from "../../components/projects/ProjectCard";
+import { AddButton, Button, PagedList, Screen } from "../../components/ui";
+import { useMe, usePagedResource } from "../../hooks";
+
+const ProjectsScreen = ({ navigation: { navigate } }) => {
+  const { isStaff } = useMe();
+  const projects = usePagedResource("/projects");
+  const create = () => navigate("ProjectForm");
+  const shortcut = { small: true, variant: "soft", className: "flex-1" };
+  const empty = isStaff
+    ? { title: "Create your first project", action: { title: "Create a project", onPress: create } }
+    : { title: "No projects yet", message: "They show here once the developer publishes them." };
+
+  return (
+    <Screen
+      title="Projects"
+      scroll={false}
+      floating={isStaff && <AddButton label="New project" onPress={create} />}
+    >
+      <PagedList
+        cards
+        query={projects}
+        empty={{ icon: "grid", ...empty }}
+        header={
+          <View className="flex-row gap-2.5">
+            <Button {...shortcut} icon="lock" title="Blocks" onPress={() => navigate("Blocks")} />
+            <Button {...shortcut} icon="gift" title="Offers" onPress={() => navigate("Offers")} />
+          </View>
+        }
+        renderItem={(project) => (
+          <ProjectCard
+            project={project}
+            onPress={() => navigate("ProjectDetail", { projectId: project.id })}
+          />
+        )}
+      />
+    </Screen>
+  );
+};
+
+export default ProjectsScreen;

@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { collateralSchema } from "#rules/publishing";
+import { AttachField } from "../../components/attach/AttachField";
+import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
+import { Field, FormField, Segments } from "../../components/ui";
+import { useAction, useAppForm } from "../../hooks";
+import { useUploading } from "../../hooks/useUploads";
+
+const SOURCES = [
+  { value: "file", label: "PDF or picture" },
+  { value: "link", label: "Video link" },
+];
+
+/** Fills the form's `kind` and `url`. The file and the link each survive a look at the other. */
+const SourceFields = ({ form }) => {
+  const { field: url, fieldState } = useController({ control: form.control, name: "url" });
+  const isVideo = useWatch({ control: form.control, name: "kind" }) === "video";
+  const [file, setFile] = useState(null);
+  const [link, setLink] = useState("");
+  const error = fieldState.error?.message;
+
+  const fill = (source) => {
+    form.setValue("kind", source?.kind ?? "pdf");
+    url.onChange(source?.url ?? "");
+  };
+  const attach = (attached) => {
+    setFile(attached);
+    if (form.getValues("kind") !== "video") fill(attached);
+  };
+  const type = (text) => {
+    setLink(text);
+    url.onChange(text);
+  };
+
+  return (
+    <>
+      <Segments
+        label="Kind of collateral"
+        options={SOURCES}
+        value={isVideo ? "link" : "file"}
+        onChange={(source) => fill(source === "link" ? { kind: "video", url: link } : file)}
+      />
+      {isVideo ? (
+        <Field
+          label="Link"
+          kind="url"
+          placeholder="https://"
+          value={link}
+          onChangeText={type}
+          error={error}
+        />
+      ) : (
+        <AttachField name="collateral" label="File" value={file} onChange={attach} error={error} />
+      )}
+    </>
+  );
+};
+
+const CollateralFormScreen = ({ navigation, route }) => {
+  const uploading = useUploading();
+  const publish = useAction("/collaterals", { success: "Collateral published" });
+  const form = useAppForm({
+    schema: collateralSchema,
+    defaultValues: { projectId: route.params?.projectId ?? null, title: "", kind: "pdf", url: "" },
+    onSubmit: async (values) => {
+      const { projectId } = await publish.run(values);
+      navigation.popTo("ProjectDetail", { projectId, section: "collaterals" });
+    },
+  });
+
+  return (
+    <StaffForm
+      form={form}
+      title="New collateral"
+      subtitle="Every approved partner is told"
+      submit={{ title: "Publish collateral", disabled: uploading }}
+    >
+      <ProjectField form={form} />
+      <FormField
+        form={form}
+        name="title"
+        label="Title"
+        hint="Such as Brochure, or 2 BHK floor plan"
+      />
+      <SourceFields form={form} />
+    </StaffForm>
+  );
+};
+
+export default CollateralFormScreen;

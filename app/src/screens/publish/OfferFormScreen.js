@@ -1,0 +1,44 @@
+import { offerSchema } from "#rules/publishing";
+import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
+import { FormField } from "../../components/ui";
+import { useAction, useAppForm } from "../../hooks";
+
+const OfferFormScreen = ({ navigation, route }) => {
+  const publish = useAction("/offers", { success: "Offer published" });
+  const form = useAppForm({
+    schema: offerSchema,
+    defaultValues: {
+      projectId: route.params?.projectId ?? null,
+      title: "",
+      body: "",
+      validUntil: "",
+    },
+    onSubmit: async (values) => {
+      const { id } = await publish.run(values);
+      navigation.replace("OfferDetail", { offerId: id });
+    },
+  });
+
+  return (
+    <StaffForm
+      form={form}
+      title="New offer"
+      subtitle="Every approved partner is told"
+      submit={{ title: "Publish offer" }}
+    >
+      <ProjectField form={form} optional placeholder="All projects" />
+      <FormField form={form} name="title" label="Title" />
+      <FormField form={form} name="body" label="Details" multiline />
+      <FormField
+        form={form}
+        name="validUntil"
+        label="Valid until"
+        placeholder="DD/MM/YYYY"
+        hint="The offer holds through the end of this day."
+        keyboardType="numbers-and-punctuation"
+      />
+    </StaffForm>
+  );
+};
+
+export default OfferFormScreen;
