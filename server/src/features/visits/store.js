@@ -15,7 +15,8 @@ const newCode = () =>
 
 const recordEvent = ({ db, now, caller }, visit, { action, reason = null }) => {
   const { id: visitId, version, status, scheduledAt, attendees } = visit;
-  const byMemberId = action === "lapse" ? null : caller.id;
+  // A lapse is the clock's doing, and is dated when it fell due, however late it is noticed.
+  const [byMemberId, at] = action === "lapse" ? [null, dayEndOf(visit)] : [caller.id, now];
   return db
     .insertInto("visitEvents")
     .values({
@@ -27,7 +28,7 @@ const recordEvent = ({ db, now, caller }, visit, { action, reason = null }) => {
       attendees,
       reason,
       byMemberId,
-      at: now,
+      at,
     })
     .execute();
 };
