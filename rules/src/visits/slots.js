@@ -163,5 +163,5 @@ export const withWayForward = (message, nearest) =>
 export const partOfDay = (instant) => {
   const clock = indiaClock(instant);
   if (clock < "12:00") return "Morning";
-  return clock < "17:00" ? "Afternoon" : "Evening";
+  return clock < "16:30" ? "Afternoon" : "Evening";
 };

@@ -165,5 +165,7 @@ test("new rules show the visits affected, and cancel none", async () => {
   assert.deepEqual(saved.visitRules, { firstSlot: "09:00", weeklyOff: [], ...rules });
   const outside = await site.read(affected[0]);
   assert.deepEqual([outside.status, flagsOf(outside)], ["requested", ["outside_rules"]]);
-  assert.ok(assertRefused(await site.staff.patch(path, { firstSlot: "18:00" }), 422).fields.lastSlot);
+  assert.ok(
+    assertRefused(await site.staff.patch(path, { firstSlot: "18:00" }), 422).fields.lastSlot,
+  );
 });

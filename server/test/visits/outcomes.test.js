@@ -21,12 +21,15 @@ test("confirming and completing move the lead, with one notice each", async () =
     attendees: 5,
     outcomeNote: "Liked the view",
   });
-  assert.deepEqual([done.status, done.attendees, done.outcomeNote], ["completed", 5, "Liked the view"]);
+  assert.deepEqual(
+    [done.status, done.attendees, done.outcomeNote],
+    ["completed", 5, "Liked the view"],
+  );
   assert.equal(await site.leadStatus(visit), "visited");
   const { items } = await site.agent.ok.get("/notices");
   assert.deepEqual(
     items.map(({ type }) => type),
-    ["visit_completed", "visit_reminder", "visit_confirmed"],
+    ["visit_completed", "visit_reminder", "visit_confirmed", "member_invited"],
   );
 });
 
@@ -47,7 +50,10 @@ test("a rejection needs a reason, frees the place and tells the agent why", asyn
   const rejected = await site.insist(site.staff, visit, "reject", { reason: "Lift repairs" });
   assert.equal(rejected.status, "cancelled");
   assert.equal(await site.placesLeft(at("12:00")), 4);
-  assert.match((await site.noticesOf(site.agent, visit))[0].text, /12:00 pm\. Reason: Lift repairs/);
+  assert.match(
+    (await site.noticesOf(site.agent, visit))[0].text,
+    /12:00 pm\. Reason: Lift repairs/,
+  );
 });
 
 test("a no-show is for a confirmed visit that has started, and can still be checked in", async () => {

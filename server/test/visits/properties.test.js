@@ -22,7 +22,13 @@ test("every slot that is listed as bookable can be booked, and no other time", a
     closedDates: fc.constantFrom([], [], ["2030-01-08"]),
     slotCapacity: fc.integer({ min: 1, max: 2 }),
     booked: fc.array(fc.constantFrom(...TIMES), { maxLength: 8 }),
-    now: fc.constantFrom(at("09:00"), at("09:00:01"), at("10:10"), at("09:30", 1), at("11:00", -60)),
+    now: fc.constantFrom(
+      at("09:00"),
+      at("09:00:01"),
+      at("10:10"),
+      at("09:30", 1),
+      at("11:00", -60),
+    ),
   });
   await fc.assert(
     fc.asyncProperty(situations, async ({ booked, now, ...rules }) => {
@@ -85,7 +91,9 @@ const assertSound = (visits, upcoming, now) => {
     const inSlot = holding.filter(({ scheduledAt }) => slotHolding(scheduledAt) === slot);
     assert.equal(visit.slot.taken, inSlot.length);
     if (slot > now) assert.ok(inSlot.length <= CAPACITY, `${slot} is over capacity`);
-    const movable = visits.filter((each) => each.leadId === visit.leadId && isChangeable(each, now));
+    const movable = visits.filter(
+      (each) => each.leadId === visit.leadId && isChangeable(each, now),
+    );
     assert.ok(movable.length <= 1, "a lead has two visits that can be moved");
     assert.equal(
       upcoming.some(({ id }) => id === visit.id),

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { formatMoment, formatNearDay, formatTime, indiaDate } from "#rules/time";
+import { formatNearDay, formatTime, indiaDate } from "#rules/time";
 import { isOpen } from "#rules/visits/actions";
-import { describeStatus, partyOf } from "#rules/visits/wording";
+import { partyOf } from "#rules/visits/wording";
 import { useMe, useNow } from "../../hooks";
 import { Card, Text } from "../ui";
 import { VisitStatusChip } from "./VisitStatusChip";
+
+const line = (...facts) => facts.filter(Boolean).join(" · ");
 
 const TimeTile = ({ visit, now }) => {
   const [clock, half] = formatTime(visit.scheduledAt).split(" ");
@@ -29,16 +31,11 @@ export const VisitCard = ({ visit, showDay = true }) => {
   const navigation = useNavigation();
   const { member } = useMe();
   const now = useNow();
-  const facts = [
-    showDay && formatNearDay(indiaDate(visit.scheduledAt), now),
-    partyOf(visit.attendees),
-    visit.memberId !== member.id && visit.memberName,
-  ];
-  const { label: status } = describeStatus(visit, now);
+  const day = showDay && formatNearDay(indiaDate(visit.scheduledAt), now);
+  const teammate = visit.memberId !== member.id && visit.memberName.split(" ")[0];
 
   return (
     <Card
-      label={`${visit.leadName}, ${visit.projectName}, ${formatMoment(visit.scheduledAt)}, ${status}`}
       onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}
       className="flex-row gap-3.5"
     >
@@ -47,13 +44,13 @@ export const VisitCard = ({ visit, showDay = true }) => {
         <Text variant="strong" numberOfLines={2}>
           {visit.leadName}
         </Text>
-        <Text variant="small" tone="muted" numberOfLines={1}>
-          {visit.projectName}
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {line(day, visit.projectName)}
         </Text>
         <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <VisitStatusChip visit={visit} now={now} />
           <Text variant="small" tone="muted" className="shrink">
-            {facts.filter(Boolean).join(" · ")}
+            {line(partyOf(visit.attendees), teammate)}
           </Text>
         </View>
       </View>

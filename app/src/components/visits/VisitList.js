@@ -28,7 +28,7 @@ const MemberFilter = ({ member, onChange }) => {
         variant="ghost"
         icon={member ? "x" : "users"}
         title={member ? member.label.split(" ")[0] : "Team"}
-        label={member ? `Show everyone's, not only ${member.label}'s` : "Filter by team member"}
+        label={member ? `${member.label}: clear this filter` : "Filter by team member"}
         className="-mr-4 shrink"
         onPress={() => (member ? onChange(null) : setOpen(true))}
       />

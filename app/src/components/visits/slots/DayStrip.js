@@ -3,20 +3,19 @@ import { Pressable, ScrollView, View, useWindowDimensions } from "react-native";
 import { formatDate } from "#rules/time";
 import { GUTTER } from "../../../constants/theme";
 import { Text } from "../../ui";
-import { choiceLook, describeDay } from "./looks";
+import { choiceLook, noteOnDay } from "./looks";
 
 const DAYS_SHOWN = 14;
 const DAY_WIDTH = 58;
 const GAP = 8;
 
 const Day = ({ day, isToday, selected, width, onPress }) => {
-  const { note, label } = describeDay(day);
+  const note = noteOnDay(day);
   const look = choiceLook({ selected, available: !note });
   return (
     <Pressable
       role="radio"
       aria-checked={selected}
-      aria-label={label}
       onPress={onPress}
       className={`items-center rounded-2xl border py-2 active:opacity-70 ${look.box}`}
       style={{ width }}

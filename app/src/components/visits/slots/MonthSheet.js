@@ -3,7 +3,7 @@ import { formatDate } from "#rules/time";
 import { BOOKING_HORIZON_DAYS } from "#rules/visits/slots";
 import { Sheet } from "../../../modals";
 import { Text } from "../../ui";
-import { describeDay } from "./looks";
+import { noteOnDay } from "./looks";
 import { MonthGrid } from "./MonthGrid";
 
 const lookOf = (selected, available) => {
@@ -12,13 +12,13 @@ const lookOf = (selected, available) => {
 };
 
 const MonthDay = ({ date, day, selected, onPress }) => {
-  const { note, label } = day ? describeDay(day) : { label: formatDate(date, "EEEE d MMMM") };
+  const note = day && noteOnDay(day);
   const available = Boolean(day) && !note;
   const [box, tone] = lookOf(selected, available);
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={[formatDate(date, "EEEE, MMMM d"), note].filter(Boolean).join(", ")}
       disabled={!available}
       onPress={onPress}
       className={`min-h-11 items-center justify-center rounded-xl border-x border-white active:opacity-70 ${box}`}

@@ -9,7 +9,7 @@ const REASONS = {
   too_far: "Too far ahead",
   full: "Full",
   lead_busy: "Other visit",
-  current: "Booked now",
+  current: "Current",
 };
 
 // Only staff can choose a slot with no place left.

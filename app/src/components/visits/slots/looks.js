@@ -1,4 +1,3 @@
-import { formatDate } from "#rules/time";
 import { dayState } from "#rules/visits/slots";
 
 /** The box and the two text tones of a day or a slot. */
@@ -10,9 +9,5 @@ export const choiceLook = ({ selected, available }) => {
 
 const DAY_NOTES = { closed: "Closed", full: "Full", over: "Over" };
 
-/** `note` says why a day has no room, and is undefined when it has. */
-export const describeDay = (day) => {
-  const note = DAY_NOTES[dayState(day)];
-  const name = formatDate(day.date, "EEEE d MMMM");
-  return { note, label: note ? `${name}, ${note.toLowerCase()}` : name };
-};
+/** Why a day has no room, in a word; undefined when it has. */
+export const noteOnDay = (day) => DAY_NOTES[dayState(day)];

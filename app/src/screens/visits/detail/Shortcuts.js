@@ -20,7 +20,7 @@ const SHORTCUTS = [
   ["share-2", "Share", "Share the details", (visit) => shareText(detailsForBuyer(visit))],
   [
     "navigation",
-    "Map",
+    "Maps",
     "Open the site in maps",
     (visit) => openInMaps(visit.projectAddress ?? visit.projectName),
   ],

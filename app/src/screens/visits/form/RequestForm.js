@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { TEXT_LIMITS } from "#rules/fields";
 import { formatMoment } from "#rules/time";
 import { LOST_LEAD, movableVisitTo } from "#rules/visits/clashes";
 import { PARTY_SIZE, visitRequestSchema } from "#rules/visits/schemas";
@@ -92,7 +91,7 @@ export const RequestForm = ({ leadId, projectId }) => {
                   form={form}
                   name="note"
                   label="Note for the desk"
-                  hint={`A wheelchair, a flat to see: up to ${TEXT_LIMITS.reason} characters.`}
+                  hint="Such as a wheelchair, or a flat to see."
                   optional
                   multiline
                 />

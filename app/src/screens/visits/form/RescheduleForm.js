@@ -46,7 +46,7 @@ const Form = ({ planQuery, plan, plan: { visit } }) => {
   const buyer = (
     <BuyerLine
       name={visit.leadName}
-      detail={`${visit.projectName}\nNow ${formatMoment(visit.scheduledAt)}`}
+      detail={`${visit.projectName}\nBooked for ${formatMoment(visit.scheduledAt)}`}
     />
   );
 
