@@ -25,4 +25,6 @@ export const shadows = {
 
 export const GUTTER = 20;
 export const WIDE_WINDOW = 900;
+/** From here a table has room beside the side rail. */
+export const TABLE_WINDOW = 1180;
 export const COLUMN_WIDTHS = { sheet: 520, narrow: 440, usual: 720, wide: 1120 };

@@ -1,4 +1,4 @@
 import { useWindowDimensions } from "react-native";
 import { WIDE_WINDOW } from "../constants/theme";
 
-export const useWide = () => useWindowDimensions().width >= WIDE_WINDOW;
+export const useWide = (least = WIDE_WINDOW) => useWindowDimensions().width >= least;

@@ -1,17 +1,15 @@
-import { PARTY_SIZE } from "#rules/visits/schemas";
-import { FormControl, FormField, Stepper } from "../ui";
+import { FormControl, FormField } from "../ui";
+import { PartyStepper } from "../visits/PartyStepper";
 
 /** What the desk records of a party that has come. */
 export const ArrivalFields = ({ form, hint }) => (
   <>
     <FormControl
-      as={Stepper}
+      as={PartyStepper}
       form={form}
       name="attendees"
       label="People who came"
       hint={hint}
-      min={PARTY_SIZE.least}
-      max={PARTY_SIZE.most}
     />
     <FormField
       form={form}

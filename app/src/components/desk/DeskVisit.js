@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { formatMoment } from "#rules/time";
 import { isLate } from "#rules/visits/desk";
-import { describeStatus } from "#rules/visits/wording";
 import { StatusChip, Text } from "../ui";
+import { VisitStatusChip } from "../visits/VisitStatusChip";
 import { FOR_THE_DAY } from "./actions";
 import { useDesk } from "./deskContext";
 import { VisitButtons } from "./VisitButtons";
@@ -14,7 +14,7 @@ const Status = ({ visit, now }) =>
   isLate(visit, now) ? (
     <StatusChip label="Late" tone="warning" icon="clock" />
   ) : (
-    <StatusChip {...describeStatus(visit, now)} />
+    <VisitStatusChip visit={visit} now={now} />
   );
 
 /**

@@ -1,8 +1,9 @@
 import { Pressable, View } from "react-native";
 import { formatTime } from "#rules/time";
-import { describeStatus } from "#rules/visits/wording";
+import { TABLE_WINDOW } from "../../constants/theme";
 import { useWide } from "../../hooks";
-import { Card, StatusChip, Text, Tick } from "../ui";
+import { Card, Text, Tick } from "../ui";
+import { VisitStatusChip } from "../visits/VisitStatusChip";
 import { FOR_REQUESTS } from "./actions";
 import { useDesk } from "./deskContext";
 import { SlotLoad } from "./SlotLoad";
@@ -11,7 +12,7 @@ import { Buyer, Firm, Remarks } from "./VisitFacts";
 
 export const RequestCard = ({ visit, selected, onSelect }) => {
   const { now } = useDesk();
-  const wide = useWide();
+  const wide = useWide(TABLE_WINDOW);
   const waits = visit.status === "requested";
 
   const box = (
@@ -35,7 +36,7 @@ export const RequestCard = ({ visit, selected, onSelect }) => {
   const answers = waits ? (
     <VisitButtons visit={visit} preferred={FOR_REQUESTS} more={false} />
   ) : (
-    <StatusChip {...describeStatus(visit, now)} />
+    <VisitStatusChip visit={visit} now={now} />
   );
 
   return (

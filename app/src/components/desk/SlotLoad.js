@@ -4,9 +4,8 @@ import { Text } from "../ui";
 
 const describe = (taken, capacity) => {
   const count = `${taken} of ${capacity}`;
-  if (taken > capacity) return { words: `Over, ${count}`, tone: "danger" };
-  if (taken === capacity) return { words: `Full, ${count}`, tone: "warning" };
-  return { words: `${count} booked`, tone: "muted" };
+  if (taken > capacity) return { words: `${count}, overbooked`, tone: "danger" };
+  return { words: `${count} booked`, tone: taken === capacity ? "warning" : "muted" };
 };
 
 /** How many parties a slot holds. */

@@ -1,8 +1,14 @@
 import { View } from "react-native";
+import { formatDay, formatTime, indiaDate } from "#rules/time";
 import { arrangeActions } from "#rules/visits/desk";
-import { Button, IconButton } from "../ui";
-import { ACTIONS } from "./actions";
+import { Button, IconButton, Text } from "../ui";
+import { ACTIONS, isNextStep } from "./actions";
 import { useDesk } from "./deskContext";
+
+const describeMarking = ({ markedAt, scheduledAt }) =>
+  indiaDate(markedAt) === indiaDate(scheduledAt)
+    ? `In at ${formatTime(markedAt)}`
+    : `Marked ${formatDay(indiaDate(markedAt))}`;
 
 /** Buttons for up to `room` of the `preferred` actions. With `more`, a menu holds the rest. */
 export const VisitButtons = ({ visit, preferred, room, more = true, className = "" }) => {
@@ -15,16 +21,21 @@ export const VisitButtons = ({ visit, preferred, room, more = true, className = 
       className={`flex-row items-center justify-end gap-2 ${className}`}
       style={{ pointerEvents: resting ? "none" : "auto" }}
     >
-      <View className="flex-1 flex-row flex-wrap gap-2">
+      <View className="flex-1 flex-row flex-wrap items-center gap-2">
+        {visit.status === "completed" && (
+          <Text variant="small" tone="muted" className="flex-1">
+            {describeMarking(visit)}
+          </Text>
+        )}
         {first.map((action, index) => {
-          const { title, forward } = ACTIONS[action];
-          const leads = forward && index === 0 && visit.status !== "no_show";
+          const { title, quiet } = ACTIONS[action];
+          const usual = quiet ? "ghost" : "secondary";
           return (
             <Button
               key={action}
               small
-              className="grow"
-              variant={leads ? "soft" : "secondary"}
+              className={quiet ? "" : "grow"}
+              variant={index === 0 && isNextStep(action, visit) ? "soft" : usual}
               title={title}
               label={`${title}: ${visit.leadName}`}
               loading={underWay === action}

@@ -6,9 +6,9 @@ import { partyOf } from "#rules/visits/wording";
 import { Icon, Text } from "../ui";
 import { VisitFlags } from "./VisitFlags";
 
-/** One line that says which visit a sheet is about. */
+/** Says which visit a sheet is about. */
 export const summaryOf = (visit) =>
-  `${visit.leadName} · ${formatMoment(visit.scheduledAt)} · ${visit.firmName}`;
+  `${visit.leadName}, ${visit.firmName}\n${formatMoment(visit.scheduledAt)}`;
 
 /** The buyer and their party. It opens the visit. */
 export const Buyer = ({ visit, className = "", children }) => {

@@ -3,11 +3,15 @@ export const ACTIONS = {
   confirm: { title: "Confirm", icon: "check", forward: true, atOnce: true },
   complete: { title: "Check in", icon: "log-in", forward: true },
   "no-show": { title: "No-show", icon: "user-x", atOnce: true },
-  undo: { title: "Undo", icon: "rotate-ccw", atOnce: true },
+  undo: { title: "Undo", icon: "rotate-ccw", quiet: true, atOnce: true },
   reschedule: { title: "Move", longTitle: "Move to another time", icon: "clock" },
   reject: { title: "Reject", longTitle: "Reject request", icon: "x-circle", tone: "danger" },
   cancel: { title: "Cancel", longTitle: "Cancel visit", icon: "x-circle", tone: "danger" },
 };
+
+/** Whether the action is what usually comes next, and so stands out. */
+export const isNextStep = (action, visit) =>
+  Boolean(ACTIONS[action].forward) && visit.status !== "no_show";
 
 // The actions that get a button of their own, by where the visit is listed.
 export const FOR_REQUESTS = ["confirm", "reschedule", "reject"];

@@ -1,5 +1,19 @@
+import { STAFF } from "../../constants/standings";
 import RequestsSection from "../../screens/desk/RequestsSection";
+import SiteDeskSection from "../../screens/desk/SiteDeskSection";
+import VisitRulesScreen from "../../screens/desk/VisitRulesScreen";
 
 export default {
-  reviewSections: [{ key: "requests", label: "Requests", component: RequestsSection }],
+  reviewSections: [
+    { key: "requests", label: "Requests", component: RequestsSection },
+    { key: "site-desk", label: "Site desk", component: SiteDeskSection },
+  ],
+  screens: [
+    {
+      name: "VisitRules",
+      path: "projects/:projectId/visit-rules",
+      component: VisitRulesScreen,
+      standings: STAFF,
+    },
+  ],
 };

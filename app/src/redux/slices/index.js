@@ -1,5 +1,5 @@
-import { leadQueueSlice } from "./leadQueue";
 import { deskSlice } from "./desk";
+import { leadQueueSlice } from "./leadQueue";
 import { sessionSlice } from "./session";
 
 /** Every slice is kept on the phone between starts. */

@@ -1,3 +1,4 @@
+import { StaffActions } from "../../components/desk/StaffActions";
 import { QueryState, Screen } from "../../components/ui";
 import { useMe, useNow } from "../../hooks";
 import { useVisit } from "../../hooks/useVisits";
@@ -24,6 +25,7 @@ export const VisitDetailScreen = ({ route }) => {
         {() => (
           <>
             <VisitPass {...shown} />
+            {isStaff && <StaffActions visit={visit} />}
             {!isStaff && <TooLateNotice {...shown} />}
             {!isStaff && <Shortcuts {...shown} />}
             <VisitFacts {...shown} />

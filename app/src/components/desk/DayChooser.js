@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { formatDay, formatNearDay, indiaDate, shiftDate } from "#rules/time";
+import { lastBookableDate } from "#rules/visits/slots";
+import { Sheet } from "../../modals";
+import { Button, IconButton } from "../ui";
+import { MonthGrid } from "../visits/slots/MonthGrid";
+import { DateCell } from "./DateCell";
+import { useDesk } from "./deskContext";
+
+const DAYS_BACK = 366;
+
+/** Steps through the days, or opens the month. It gives null for today, to follow the clock. */
+export const DayChooser = ({ date, onChange }) => {
+  const { now } = useDesk();
+  const [open, setOpen] = useState(false);
+  const today = indiaDate(now);
+  const [first, last] = [shiftDate(today, -DAYS_BACK), lastBookableDate(now)];
+  const title = [...new Set([formatNearDay(date, now), formatDay(date)])].join(", ");
+  const turnTo = (other) => {
+    onChange(other === today ? null : other);
+    setOpen(false);
+  };
+
+  return (
+    <View className="flex-row items-center rounded-full bg-fill">
+      <IconButton
+        plain
+        icon="chevron-left"
+        label="Day before"
+        disabled={date <= first}
+        onPress={() => turnTo(shiftDate(date, -1))}
+      />
+      <Button
+        small
+        variant="ghost"
+        className="min-w-48 flex-1"
+        title={title}
+        label={`Day: ${title}`}
+        onPress={() => setOpen(true)}
+      />
+      <IconButton
+        plain
+        icon="chevron-right"
+        label="Day after"
+        disabled={date >= last}
+        onPress={() => turnTo(shiftDate(date, 1))}
+      />
+      <Sheet open={open} onClose={() => setOpen(false)} title="Choose a day">
+        <MonthGrid
+          {...{ first, last }}
+          initialDate={date}
+          renderDay={(each) => (
+            <DateCell
+              role="radio"
+              date={each}
+              today={today}
+              selected={each === date}
+              disabled={each < first || each > last}
+              onPress={() => turnTo(each)}
+            />
+          )}
+        />
+        <Button title="Go to today" variant="soft" onPress={() => turnTo(today)} />
+      </Sheet>
+    </View>
+  );
+};

@@ -1,0 +1,78 @@
+import { View } from "react-native";
+import { formatPhone } from "#rules/phone";
+import { arrangeActions, isForLaterDay } from "#rules/visits/desk";
+import { callPhone } from "../../services/device";
+import { Button } from "../ui";
+import { ACTIONS, FOR_THE_DAY, isNextStep } from "./actions";
+import { useDesk } from "./deskContext";
+import { DeskProvider } from "./DeskProvider";
+import { SlotLoad } from "./SlotLoad";
+import { VisitFlags } from "./VisitFlags";
+
+const Buttons = ({ visit }) => {
+  const { now, start, sending, resting, openWalkIn } = useDesk();
+  const { first, rest } = arrangeActions(visit, now, FOR_THE_DAY);
+  const project = { id: visit.projectId, name: visit.projectName };
+  const underWay = sending[visit.id];
+
+  return (
+    <View className="flex-row flex-wrap gap-2" style={{ pointerEvents: resting ? "none" : "auto" }}>
+      {[...first, ...rest].map((action, index) => {
+        const { title, longTitle = title, icon, tone = "secondary" } = ACTIONS[action];
+        return (
+          <Button
+            key={action}
+            small
+            className="grow"
+            variant={index === 0 && isNextStep(action, visit) ? "primary" : tone}
+            icon={icon}
+            title={longTitle}
+            loading={underWay === action}
+            disabled={Boolean(underWay) && underWay !== action}
+            onPress={() => start(action, visit)}
+          />
+        );
+      })}
+      {isForLaterDay(visit, now) && (
+        <Button
+          small
+          className="grow"
+          variant="secondary"
+          icon="log-in"
+          title="Here now"
+          onPress={() => openWalkIn(project, formatPhone(visit.leadPhone))}
+        />
+      )}
+    </View>
+  );
+};
+
+const Call = ({ who, phone }) => (
+  <Button
+    small
+    variant="ghost"
+    icon="phone"
+    title={who}
+    label={`Call the ${who.toLowerCase()}`}
+    onPress={() => callPhone(phone)}
+  />
+);
+
+/** A visit's flags, and everything that staff may do to it now. */
+export const StaffActions = ({ visit }) => (
+  <DeskProvider>
+    <VisitFlags flags={visit.flags} />
+    <View className="gap-2">
+      <Buttons visit={visit} />
+      <View className="-mx-4 flex-row flex-wrap items-center">
+        <Call who="Buyer" phone={visit.leadPhone} />
+        <Call who="Agent" phone={visit.memberPhone} />
+        {visit.slot && (
+          <View className="grow items-end px-4">
+            <SlotLoad {...visit.slot} />
+          </View>
+        )}
+      </View>
+    </View>
+  </DeskProvider>
+);

@@ -1,0 +1,119 @@
+import { useRef, useState } from "react";
+import { View } from "react-native";
+import { countOf } from "#rules/text";
+import { AffectedVisits, WouldBeAffected } from "../../components/desk/AffectedVisits";
+import { DeskProvider } from "../../components/desk/DeskProvider";
+import { RulesFields } from "../../components/desk/RulesFields";
+import {
+  Banner,
+  Button,
+  IndiaTimeNote,
+  LeaveGuard,
+  QueryState,
+  Screen,
+  SkeletonList,
+} from "../../components/ui";
+import { useResource, useWide } from "../../hooks";
+import { useRulesPreview, useSaveRules } from "../../hooks/useDesk";
+import { ConfirmSheet } from "../../modals";
+import { messageOf } from "../../utils/messageOf";
+import { useRulesDraft } from "./useRulesDraft";
+
+const NAMED_IN_QUESTION = 4;
+
+const VisitRules = ({ projectId }) => {
+  const wide = useWide();
+  const project = useResource(`/projects/${projectId}`);
+  const draft = useRulesDraft(project.data?.visitRules);
+  const preview = useRulesPreview(projectId, draft.isValid ? draft.changes : null);
+  const saveRules = useSaveRules(projectId);
+  const [{ checking, asking, failure }, setAttempt] = useState({});
+  const scroller = useRef(null);
+  const affectedTop = useRef(0);
+
+  const save = async () => {
+    const { affected } = await saveRules.run(draft.changes);
+    draft.reset();
+    if (affected.total > 0) scroller.current?.scrollTo({ y: affectedTop.current });
+  };
+
+  // Visits may have been booked since the list was drawn, so it is read again.
+  const checkAndSave = async () => {
+    setAttempt({ checking: true });
+    try {
+      const { affected } = (await preview.refetch({ throwOnError: true })).data;
+      if (affected.total > 0) return setAttempt({ asking: affected });
+      await save();
+      setAttempt({});
+    } catch (error) {
+      setAttempt({ failure: messageOf(error) });
+    }
+  };
+
+  const footer = draft.isDirty && (
+    <>
+      {failure && <Banner tone="danger" message={failure} />}
+      <View className="flex-row justify-end gap-2.5">
+        <Button title="Reset" variant="secondary" onPress={draft.reset} />
+        <Button
+          title="Save rules"
+          className={wide ? "w-56" : "flex-1"}
+          loading={checking}
+          disabled={!draft.isValid}
+          onPress={checkAndSave}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen
+      title="Visit rules"
+      subtitle={project.data?.name}
+      width="wide"
+      scrollRef={scroller}
+      footer={footer}
+    >
+      <QueryState query={project}>
+        {() => (
+          <View className={wide ? "flex-row items-start gap-12" : "gap-6"}>
+            <View className={wide ? "flex-1 gap-5" : "gap-5"}>
+              <IndiaTimeNote />
+              <RulesFields rules={draft.rules} errors={draft.errors} onChange={draft.change} />
+            </View>
+            <View
+              className={wide ? "flex-1" : ""}
+              onLayout={(event) => (affectedTop.current = event.nativeEvent.layout.y)}
+            >
+              {draft.isValid && (
+                <QueryState query={preview} skeleton={<SkeletonList count={2} />}>
+                  {({ affected }) => <AffectedVisits {...affected} saved={!draft.isDirty} />}
+                </QueryState>
+              )}
+            </View>
+          </View>
+        )}
+      </QueryState>
+      <ConfirmSheet
+        open={Boolean(asking)}
+        onClose={() => setAttempt({})}
+        title={`${countOf(asking?.total, "visit")} will not fit`}
+        message="Saving cancels nothing. You can then move or cancel each one."
+        confirmLabel="Save anyway"
+        cancelLabel="Keep editing"
+        onConfirm={save}
+      >
+        {asking && <WouldBeAffected {...asking} most={NAMED_IN_QUESTION} />}
+      </ConfirmSheet>
+      <LeaveGuard when={draft.isDirty} />
+    </Screen>
+  );
+};
+
+const VisitRulesScreen = ({ route: { params } }) => (
+  <DeskProvider>
+    <VisitRules key={params.projectId} projectId={params.projectId} />
+  </DeskProvider>
+);
+
+export default VisitRulesScreen;
