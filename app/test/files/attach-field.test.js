@@ -1,0 +1,239 @@
+import {
+  choose,
+  fixtures,
+  holdNextRequest,
+  pickerResult,
+  press,
+  sizeOfImage,
+  withSignedInPhone,
+} from "../support/files/attaching";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
+import * as ImagePicker from "expo-image-picker";
+import { openSettings } from "expo-linking";
+import { useState } from "react";
+import { AppState } from "react-native";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
+import { FILE_LIMITS } from "#rules/files";
+import { AttachField } from "../../src/components/attach/AttachField";
+import { Button, Text } from "../../src/components/ui";
+import { useUploading } from "../../src/hooks";
+import { store } from "../../src/redux/store";
+import { api, authHeaders, setToken } from "../../src/services/api";
+import { cachedFiles } from "../support/files/fileSystem";
+import { exchange } from "../support/files/network";
+import { PhoneRequest } from "../support/files/phoneRequests";
+import { renderInApp, setConnected } from "../support/render";
+
+jest.mock("expo-linking", () => ({ openSettings: jest.fn(async () => {}) }));
+withSignedInPhone();
+
+const EARLIER = { url: "/uploads/earlier", kind: "pdf", bytes: 2048 };
+
+const renderForm = async ({ initial = null, ...props } = {}) => {
+  const [onChange, onBusyChange] = [jest.fn(), jest.fn()];
+  await renderInApp(function Form() {
+    const [value, setValue] = useState(initial);
+    const [onStep, setOnStep] = useState(true);
+    const change = (next) => [setValue(next), onChange(next)];
+    const field = { name: "certificate", label: "Certificate", value, onBusyChange, ...props };
+    return (
+      <>
+        {onStep && <AttachField {...field} onChange={change} />}
+        <Button title="Other step" onPress={() => setOnStep(!onStep)} />
+        <Text>{useUploading("certificate") ? "Form waits" : "Form is free"}</Text>
+      </>
+    );
+  });
+  const stored = async () => {
+    await waitFor(() => expect(onChange).toHaveBeenCalledTimes(1));
+    const { url } = onChange.mock.lastCall[0];
+    return (await exchange(api.getUri({ url }), { headers: authHeaders() })).body;
+  };
+  return { onChange, onBusyChange, stored };
+};
+
+test("a PDF arrives byte for byte, whatever the picker calls it", async () => {
+  const pdf = await fixtures.makePdf({ bytes: 12_609 });
+  const { stored, onChange } = await renderForm();
+  await choose(pdf);
+  expect((await stored()).equals(pdf)).toBe(true);
+  expect(onChange).toHaveBeenCalledWith({ url: expect.any(String), kind: "pdf", bytes: 12_609 });
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(true);
+  expect(PhoneRequest.latest.timeout).toBe(0);
+  expect(cachedFiles()).toEqual([onChange.mock.lastCall[0].url.split("/").pop()]);
+});
+
+test("a photo is cropped by a drag, checked, cropped again and uploaded", async () => {
+  const { stored } = await renderForm();
+  await choose(await fixtures.makeImage({ orientation: 6 }), "Take a photo");
+  expect(ImagePicker.launchCameraAsync.mock.lastCall[0]).toMatchObject({
+    mediaTypes: ["images"],
+    quality: 1,
+    allowsEditing: false,
+    preferredAssetRepresentationMode: "compatible",
+  });
+
+  // The picture shows at 300 by 400, inside a margin of 28.
+  const layout = { width: 356, height: 456 };
+  fireEvent(await screen.findByTestId("crop-stage"), "layout", { nativeEvent: { layout } });
+  const [start, end] = [
+    { x: 178, y: 28 },
+    { x: 178, y: 228 },
+  ];
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("crop-drag"), [start, start, end, end]),
+  );
+  await press("Crop");
+  await screen.findByText(/600 × 400 px/);
+  expect(screen.getByText(/too small to read/)).toBeOnTheScreen();
+
+  await press("Crop again");
+  await press("Adjust");
+  await press("Move in the left edge");
+  await press("Crop");
+  await press("Use this photo");
+  const image = await stored();
+  expect(await sizeOfImage(image)).toEqual({ width: 585, height: 400 });
+  expect(await fixtures.coloursOf(image)).toEqual(["blue", "yellow", "blue", "yellow"]);
+});
+
+test("a file that cannot be used is refused before a byte is sent, and the earlier one stays", async () => {
+  const { onChange } = await renderForm({ initial: EARLIER });
+  const cases = [
+    [await fixtures.makePdf({ bytes: FILE_LIMITS.pdfBytes + 1 }), /larger than 10 MB/],
+    [fixtures.makeUndecodableHeic(), /can't open that picture.*choose a PDF/],
+    [Buffer.alloc(0), /empty/],
+    [Buffer.from("PK\x03\x04 a Word file"), /Send a PDF, or a JPEG/],
+  ];
+  for (const [content, message] of cases) {
+    await choose(content);
+    await screen.findByText(message);
+    expect(screen.getByText("PDF · 2 KB")).toBeOnTheScreen();
+  }
+  expect([exchange.mock.calls, onChange.mock.calls, cachedFiles()]).toEqual([[], [], []]);
+});
+
+test("a profile photo takes no PDF", async () => {
+  await renderForm({ purpose: "photo" });
+  await choose(await fixtures.makePdf());
+  expect(await screen.findByText(/isn't a picture/)).toBeOnTheScreen();
+});
+
+test("a locked PDF is refused with the server's reason, and no Retry", async () => {
+  const { stored } = await renderForm();
+  await choose(await fixtures.makeEncryptedPdf({ password: "secret" }));
+  await screen.findByText(/unlocked copy/);
+  expect(screen.queryByText("Retry")).toBeNull();
+  await choose(await fixtures.makeEncryptedPdf());
+  expect((await stored()).length).toBeGreaterThan(0);
+});
+
+test("a denied camera is explained until Settings allows it, and other sources ask nothing", async () => {
+  await renderForm();
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({
+    granted: false,
+    canAskAgain: false,
+  });
+  await press(/Add a photo/);
+  await press("Take a photo");
+  await press("Open Settings");
+  expect(openSettings).toHaveBeenCalled();
+
+  for (const source of ["Choose from library", "Choose a file"]) {
+    await press(/Add a photo/);
+    await press(source);
+  }
+  expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledTimes(1);
+  expect(getDocumentAsync).toHaveBeenCalledTimes(1);
+  expect(ImagePicker.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
+
+  await act(async () => AppState.addEventListener.mock.lastCall[1]("active"));
+  expect(screen.queryByText("Open Settings")).toBeNull();
+});
+
+test("a camera that throws is explained", async () => {
+  const report = jest.spyOn(console, "error").mockImplementation(() => {});
+  await renderForm();
+  ImagePicker.launchCameraAsync.mockRejectedValueOnce(new Error("No activity found"));
+  await press(/Add a photo/);
+  await press("Take a photo");
+  expect(await screen.findByText(/camera didn't open/)).toBeOnTheScreen();
+  report.mockRestore();
+});
+
+test("a photo taken as the app was killed opens in crop, for its own field only", async () => {
+  let storedWhenKilled;
+  ImagePicker.launchCameraAsync.mockImplementationOnce(async () => {
+    storedWhenKilled = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    return { canceled: true };
+  });
+  await renderForm();
+  await press(/Add a photo/);
+  await press("Take a photo");
+  await waitFor(() => expect(storedWhenKilled).toBeDefined());
+  screen.unmount();
+
+  await AsyncStorage.multiSet(storedWhenKilled);
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(pickerResult(await fixtures.makeImage()));
+  await renderForm({ name: "profilePhoto" });
+  expect(ImagePicker.getPendingResultAsync).not.toHaveBeenCalled();
+  screen.unmount();
+
+  const { stored } = await renderForm();
+  await press("Crop");
+  await press("Use this photo");
+  expect(await fixtures.coloursOf(await stored())).toEqual(fixtures.QUADRANTS);
+});
+
+test("an upload shows its progress, goes on when its field leaves, and still delivers", async () => {
+  const { stored, onBusyChange } = await renderForm();
+  const release = holdNextRequest();
+  await choose(await fixtures.makePdf());
+  await waitFor(() => expect(exchange).toHaveBeenCalled());
+  act(() => PhoneRequest.latest.reportProgress(40, 100));
+  await screen.findByText("Uploading… 40%");
+
+  await press("Other step");
+  expect(screen.getByText("Form waits")).toBeOnTheScreen();
+  await release();
+  await stored();
+  expect(screen.getByText("Form is free")).toBeOnTheScreen();
+  expect(onBusyChange.mock.calls).toEqual([[true], [false]]);
+  await press("Other step");
+  expect(screen.getByText("Uploaded")).toBeOnTheScreen();
+});
+
+test("cancelling an upload brings back the earlier file", async () => {
+  const { onChange } = await renderForm({ initial: EARLIER });
+  holdNextRequest();
+  await choose(await fixtures.makePdf());
+  await waitFor(() => expect(exchange).toHaveBeenCalled());
+  await press("Cancel upload of Certificate");
+  expect(screen.getByText("PDF · 2 KB")).toBeOnTheScreen();
+  expect(PhoneRequest.latest.aborter.signal.aborted).toBe(true);
+  expect([onChange.mock.calls, cachedFiles()]).toEqual([[], []]);
+});
+
+test("offline, an upload fails at once and is never sent by itself", async () => {
+  const { stored } = await renderForm();
+  await setConnected(false);
+  await choose(await fixtures.makePdf());
+  await screen.findByText(/You're offline/);
+  await setConnected(true);
+  expect(exchange).not.toHaveBeenCalled();
+  await press("Retry");
+  expect((await stored()).length).toBeGreaterThan(0);
+});
+
+test("a 9 MB PDF with a dead token ends the session, with no spinner and no talk of offline", async () => {
+  await renderForm();
+  setToken("dead");
+  await choose(await fixtures.makePdf({ bytes: 9_000_000 }));
+  await waitFor(() => expect(store.getState().session.expired).toBe(true));
+  await screen.findByText("Form is free");
+  expect(screen.queryByText(/offline|connection/i)).toBeNull();
+  expect(cachedFiles()).toEqual([]);
+});
