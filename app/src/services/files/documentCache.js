@@ -2,7 +2,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { api, authHeaders } from "../api";
 import { ApiError } from "../apiError";
-import { SERVER_ADDRESS } from "../serverAddress";
 import { randomId } from "../../utils/randomId";
 
 export const CACHE_BYTES = 150 * 1024 * 1024;
@@ -53,7 +52,7 @@ export const copyToCache = (id, uri) => addThrough(id, (partial) => new File(uri
 
 export const downloadToCache = (id, path, { signal, onProgress }) =>
   addThrough(id, (partial) =>
-    File.downloadFileAsync(SERVER_ADDRESS + path, partial, {
+    File.downloadFileAsync(api.getUri({ url: path }), partial, {
       headers: authHeaders(),
       signal,
       onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten / totalBytes),

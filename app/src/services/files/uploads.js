@@ -62,7 +62,9 @@ const send = async (key, file) => {
   };
   update();
   try {
-    const url = await post(file.uri, controller.signal, (progress) => update({ progress }));
+    const url = await post(file.uri, controller.signal, (progress) => {
+      if (isSending(uploads[key])) update({ progress });
+    });
     await keepDocument(url, file.uri).catch(reportError);
     if (controller.signal.aborted) return;
     receivers.get(key).onChange({ url, kind: file.kind, bytes: file.bytes });

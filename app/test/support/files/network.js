@@ -4,10 +4,7 @@ import { buffer } from "node:stream/consumers";
 
 /** Every request that the phone makes for a file. A test can hold or fail the next one. */
 export const exchange = jest.fn(async (url, { method = "GET", headers, body, signal }) => {
-  const { api } = require("../../../src/services/api");
-  // The sample server's port is not known when the app reads its address.
-  const address = new URL(new URL(url).pathname, api.defaults.baseURL).href;
-  const outgoing = request(address, { method, headers, agent: false });
+  const outgoing = request(url, { method, headers, agent: false });
   signal?.addEventListener("abort", () => outgoing.destroy());
   const [reply] = await once(outgoing.end(body), "response");
   return { status: reply.statusCode, headers: reply.headers, body: await buffer(reply) };
