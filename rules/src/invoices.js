@@ -1,6 +1,6 @@
 // Records here are as the API gives them, with amounts in rupees.
 import * as z from "zod";
-import { amount, choice, date, listQuery, optional, reference, text } from "./fields.js";
+import { amount, choice, date, listQuery, optional, reference, text, typedDate } from "./fields.js";
 import { formatRupees, toPaise } from "./money.js";
 import { plainCode } from "./text.js";
 import { indiaDate } from "./time.js";
@@ -38,6 +38,10 @@ export const decisionProblem = ({ status }) =>
   status === "submitted"
     ? null
     : { code: "invoice_decided", message: `This invoice is already ${status}.` };
+
+/** Not once its booking is cancelled, or another invoice has taken its place. */
+export const canBeRaisedAgain = ({ id, status, bookingStatus, latestInvoiceId }) =>
+  status === "rejected" && bookingStatus === "confirmed" && latestInvoiceId === id;
 
 export const wasApproved = ({ status }) => status === "approved" || status === "paid";
 
@@ -84,3 +88,6 @@ export const invoiceListQuery = listQuery({
 });
 
 export const disbursementListQuery = listQuery({ invoiceId: optional(reference("an invoice")) });
+
+/** The payment form also takes its date as people write it. */
+export const paymentFormSchema = disbursementSchema.extend({ paidOn: typedDate("the date paid") });

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
+import { canBeRaisedAgain } from "#rules/invoices";
 import { assertRefused, countStatuses } from "../support/client.js";
 import { noticesAbout, openSales } from "../support/earnings.js";
 import { uploadPdf } from "../support/files.js";
@@ -75,9 +76,10 @@ test("a rejected invoice is resubmitted under its number, or replaced under a ne
     [first.id, "submitted", null, fileUrl],
   );
 
-  await reject(first);
+  assert.ok(canBeRaisedAgain(await reject(first)));
   const { body: second } = await tryInvoice(booking, { invoiceNumber: "A-2" });
   assert.notEqual(second.id, first.id);
+  assert.ok(!canBeRaisedAgain(await owner.ok.get(`/invoices/${first.id}`)));
   assert.equal((await owner.ok.get(`/bookings/${booking.id}`)).invoice.id, second.id);
   assertRefused(await tryInvoice(booking, { invoiceNumber: "A-1" }), 409, "invoice_exists");
 });

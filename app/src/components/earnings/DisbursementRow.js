@@ -1,0 +1,20 @@
+import { formatRupees } from "#rules/money";
+import { formatDate } from "#rules/time";
+import { Row, StatusChip, Text } from "../ui";
+
+export const DisbursementRow = ({ disbursement, ...row }) => {
+  const { amount, paidOn, reference, invoiceNumber, voidedAt, voidReason } = disbursement;
+  return (
+    <Row
+      title={formatRupees(amount)}
+      subtitle={[formatDate(paidOn), invoiceNumber].filter(Boolean).join(" · ")}
+      {...row}
+      {...(voidedAt && { tone: "muted", right: <StatusChip label="Void" /> })}
+    >
+      <Text variant="small" tone="muted">
+        Ref. {reference}
+      </Text>
+      {voidReason && <Text variant="small">{voidReason}</Text>}
+    </Row>
+  );
+};

@@ -1,0 +1,89 @@
+import { View } from "react-native";
+import { cancelProblem } from "#rules/bookings";
+import { invoiceProblem } from "#rules/invoices";
+import { formatRupees } from "#rules/money";
+import { formatPhone } from "#rules/phone";
+import { formatDate } from "#rules/time";
+import { BookingDecision } from "../../components/earnings/BookingDecision";
+import { InvoiceRejection, SaleHeading } from "../../components/earnings/SaleParts";
+import { bookingState, invoiceState } from "../../components/earnings/states";
+import { Banner, Button, Details, QueryState, Row, Screen, StatusChip } from "../../components/ui";
+import { useMe } from "../../hooks";
+import { useBooking } from "../../hooks/useEarnings";
+
+const factsOf = (booking, isStaff) => [
+  { label: "Agreement value", value: formatRupees(booking.agreementValue), strong: true },
+  isStaff && { label: "List price", value: formatRupees(booking.unitPrice) },
+  booking.commission !== null && {
+    label: `Commission at ${booking.commissionRate}%`,
+    value: formatRupees(booking.commission),
+  },
+  { label: "Booked on", value: formatDate(booking.bookedAt) },
+  isStaff && { label: "Buyer's phone", value: formatPhone(booking.leadPhone) },
+  isStaff && { label: "Firm", value: booking.firmName },
+  { label: "Agent", value: booking.memberName },
+];
+
+const Booking = ({ booking, navigation }) => {
+  const { isStaff } = useMe();
+  const { status, invoice } = booking;
+  return (
+    <>
+      <SaleHeading sale={booking} state={bookingState(booking)} />
+      {status === "submitted" && !isStaff && (
+        <Banner message="The unit is booked for your buyer. You will get a notice when the developer confirms it." />
+      )}
+      {status === "cancelled" ? (
+        <Banner tone="danger" title="Why it was cancelled" message={booking.rejectionReason} />
+      ) : (
+        <InvoiceRejection invoice={invoice} />
+      )}
+      <Details items={factsOf(booking, isStaff)} />
+      <View>
+        {invoice && (
+          <Row
+            icon="file-text"
+            title={`Invoice ${invoice.invoiceNumber}`}
+            right={<StatusChip {...invoiceState(invoice)} />}
+            onPress={() => navigation.navigate("InvoiceDetail", { invoiceId: invoice.id })}
+          />
+        )}
+        {!isStaff && (
+          <Row
+            icon="user"
+            title="Open the lead"
+            onPress={() => navigation.navigate("LeadDetail", { leadId: booking.leadId })}
+          />
+        )}
+      </View>
+    </>
+  );
+};
+
+const BookingDetailScreen = ({ navigation, route }) => {
+  const { bookingId } = route.params;
+  const { isStaff, isOwner } = useMe();
+  const query = useBooking(bookingId);
+  const booking = query.data;
+
+  const footer = isStaff
+    ? booking && !cancelProblem(booking) && <BookingDecision booking={booking} />
+    : booking &&
+      isOwner &&
+      !invoiceProblem(booking) && (
+        <Button
+          title={booking.invoice ? "Raise invoice again" : "Raise invoice"}
+          onPress={() => navigation.navigate("InvoiceForm", { bookingId })}
+        />
+      );
+
+  return (
+    <Screen title="Booking" onRefresh={query.refetch} footer={footer}>
+      <QueryState query={query}>
+        {() => <Booking booking={booking} navigation={navigation} />}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default BookingDetailScreen;

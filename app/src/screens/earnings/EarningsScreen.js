@@ -1,0 +1,37 @@
+import { Screen, Segments } from "../../components/ui";
+import { useMe } from "../../hooks";
+import { refreshScreens } from "../../services/queryCache";
+import { PerformanceSection } from "./PerformanceSection";
+import { BookingsSection, DisbursementsSection } from "./lists";
+
+const SECTIONS = [
+  { value: "bookings", label: "Bookings", component: BookingsSection },
+  { value: "disbursements", label: "Disbursements", component: DisbursementsSection, owner: true },
+  { value: "performance", label: "Performance", component: PerformanceSection },
+];
+
+const EarningsScreen = ({ navigation, route }) => {
+  const { isOwner } = useMe();
+  const sections = SECTIONS.filter(({ owner }) => isOwner || !owner);
+  const section = sections.find(({ value }) => value === route.params?.section) ?? sections[0];
+
+  return (
+    <Screen
+      title="Earnings"
+      scroll={section.value === "performance"}
+      onRefresh={refreshScreens}
+      toolbar={
+        <Segments
+          label="Earnings sections"
+          options={sections}
+          value={section.value}
+          onChange={(value) => navigation.setParams({ section: value })}
+        />
+      }
+    >
+      <section.component navigation={navigation} />
+    </Screen>
+  );
+};
+
+export default EarningsScreen;
