@@ -2,7 +2,7 @@
 import { expiryProblem } from "./expiry.js";
 import { withoutGaps } from "./identifiers.js";
 import { partnerSchema } from "./schemas.js";
-import { documentProblem } from "./submissions.js";
+import { documentProblem, wasApproved } from "./submissions.js";
 
 export const STEP_FIELDS = {
   firm: ["firmName", "contactName", "email", "photoUrl"],
@@ -43,4 +43,33 @@ export const checkForm = (values, { rule, now, partner, keepsAccount }) => {
   };
   for (const [field, problem] of Object.entries(further)) if (problem) problems[field] = problem;
   return { details, problems };
+};
+
+/**
+ * What the form holds when it opens to `apply`, `resubmit`, `renew` or `change`. `heldAccount`
+ * is the masked account that the server keeps if none is typed, where that is the one meant.
+ */
+export const openingDetails = (purpose, { member, partner }) => {
+  if (!partner) return { details: {}, heldAccount: null };
+  const { submission } = partner;
+  const held =
+    submission.status === "pending" ? submission : { ...partner, photoUrl: member.photoUrl };
+  if (purpose !== "resubmit") {
+    const renewed = purpose === "renew" && { reraExpiry: null, reraDocUrl: null };
+    return { details: { ...held, ...renewed }, heldAccount: held.bankAccount };
+  }
+  const lostItsAccount =
+    submission.status === "rejected" &&
+    wasApproved(partner) &&
+    submission.changedFields.includes("bankAccount");
+  return { details: submission, heldAccount: lostItsAccount ? null : held.bankAccount };
+};
+
+/** What the form opened with, for each field that the owner has since changed. */
+export const earlierValues = (opening, details) => {
+  const isChanged = (field) =>
+    field === "bankAccount" ? opening.heldAccount : opening.details[field] !== details[field];
+  const wasKnown = (field) => field === "photoUrl" ? field in opening.details : opening.details[field];
+  const changed = Object.keys(details).filter((field) => wasKnown(field) && isChanged(field));
+  return Object.fromEntries(changed.map((field) => [field, opening.details[field]]));
 };

@@ -1,0 +1,101 @@
+import { useNavigation } from "@react-navigation/native";
+import { Pressable, View } from "react-native";
+import { STEP_FIELDS } from "#rules/partners/form";
+import { taxIdKind } from "#rules/partners/identifiers";
+import { FIELD_LABELS } from "#rules/partners/submissions";
+import { formatDate } from "#rules/time";
+import { Button, Card, Details, Icon, StatusChip, Text } from "../ui";
+
+const GROUP_TITLES = { firm: "Firm", rera: "RERA registration", bank: "Tax and bank" };
+const FILE_FIELDS = ["reraDocUrl", "photoUrl"];
+
+const FileLink = ({ url, title, text = "View" }) => {
+  const navigation = useNavigation();
+  return (
+    <Pressable
+      role="button"
+      aria-label={`View ${title}`}
+      onPress={() => navigation.navigate("Viewer", { url, title })}
+      className="-my-2.5 min-h-11 flex-row items-center gap-1.5 pl-3 active:opacity-60"
+    >
+      <Icon name="eye" size={16} tone="success" />
+      <Text variant="row" tone="brand">
+        {text}
+      </Text>
+    </Pressable>
+  );
+};
+
+const inWords = (field, value) => (field === "reraExpiry" ? formatDate(value) : value);
+
+const Value = ({ field, value, before }) => {
+  const label = FIELD_LABELS[field];
+  const isFile = FILE_FIELDS.includes(field);
+  const changed = before !== undefined;
+  return (
+    <View className="ml-auto max-w-full items-end gap-1">
+      <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-2">
+        {changed && <StatusChip tone="warning" label="Changed" />}
+        {isFile && value ? (
+          <FileLink url={value} title={label} />
+        ) : (
+          <Text selectable variant="row" className="max-w-full shrink">
+            {value ? inWords(field, value) : "None"}
+          </Text>
+        )}
+      </View>
+      {before && isFile ? (
+        <View className="pt-4">
+          <FileLink url={before} title={`Earlier ${label}`} text="View the earlier one" />
+        </View>
+      ) : null}
+      {before && !isFile ? (
+        <Text variant="small" tone="muted" className="max-w-full">
+          was {inWords(field, before)}
+        </Text>
+      ) : null}
+    </View>
+  );
+};
+
+const labelOf = (field, details) =>
+  field === "taxId" && details.taxId ? taxIdKind(details.taxId) : FIELD_LABELS[field];
+
+/**
+ * A firm's or a submission's details, one card to a step of the form. `before` has the earlier
+ * value of each field that changed, `notes` an element to show in place of a field's value, and
+ * `onEdit(step)` gives each card an Edit button.
+ */
+export const FirmFacts = ({ details, before = {}, notes = {}, onEdit }) =>
+  Object.entries(GROUP_TITLES).map(([step, title]) => {
+    const items = STEP_FIELDS[step]
+      .filter((field) => notes[field] || details[field] || field in before)
+      .map((field) => ({
+        label: labelOf(field, details),
+        value: notes[field] ?? (
+          <Value field={field} value={details[field]} before={before[field]} />
+        ),
+      }));
+    if (items.length === 0) return null;
+    return (
+      <Card key={step} padded={false} className="px-4 pb-1 pt-4">
+        <View className="flex-row items-center justify-between gap-2">
+          <Text variant="strong" role="heading" aria-level={2} className="shrink">
+            {title}
+          </Text>
+          {onEdit && (
+            <Button
+              small
+              variant="ghost"
+              icon="edit-2"
+              title="Edit"
+              label={`Edit ${title}`}
+              className="-my-3 -mr-4"
+              onPress={() => onEdit(step)}
+            />
+          )}
+        </View>
+        <Details items={items} />
+      </Card>
+    );
+  });

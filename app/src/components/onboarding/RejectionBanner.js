@@ -1,0 +1,13 @@
+import { SUBMISSION_KINDS } from "#rules/partners/submissions";
+import { Banner } from "../ui";
+
+/** The reviewer's reason, if this submission was rejected. */
+export const RejectionBanner = ({ submission, action }) =>
+  submission?.status === "rejected" ? (
+    <Banner
+      tone="danger"
+      title={`${SUBMISSION_KINDS[submission.kind]} not approved`}
+      message={submission.reason}
+      action={action}
+    />
+  ) : null;

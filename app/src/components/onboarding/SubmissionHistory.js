@@ -1,0 +1,41 @@
+import { FIELD_LABELS, SUBMISSION_KINDS } from "#rules/partners/submissions";
+import { usePagedResource } from "../../hooks";
+import { Button, QueryState, Section, SkeletonList, Timeline } from "../ui";
+import { formatStamp, statusChipOf } from "./firmStatus";
+
+const lines = (...texts) => texts.filter(Boolean).join("\n");
+
+const toEntry = (submission) => {
+  const { kind, reason, changedFields, submittedAt, decidedAt, decidedByName } = submission;
+  const { label, tone } = statusChipOf(submission);
+  const changed = changedFields.map((field) => FIELD_LABELS[field]).join(", ");
+  return {
+    tone,
+    title: `${SUBMISSION_KINDS[kind]} · ${label}`,
+    note: lines(reason, changed && `Changed: ${changed}`),
+    caption: lines(
+      `Sent ${formatStamp(submittedAt)}`,
+      decidedByName && `${label} by ${decidedByName}, ${formatStamp(decidedAt)}`,
+    ),
+  };
+};
+
+export const SubmissionHistory = ({ partnerId }) => {
+  const query = usePagedResource(`/partners/${partnerId}/submissions`);
+  return (
+    <Section title="History">
+      <QueryState query={query} skeleton={<SkeletonList count={2} />}>
+        {() => <Timeline items={query.items.map(toEntry)} />}
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          small
+          variant="ghost"
+          title="Show earlier"
+          loading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </Section>
+  );
+};

@@ -1,0 +1,49 @@
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+import { earlierValues } from "#rules/partners/form";
+import { maskAccount } from "#rules/partners/identifiers";
+import { FIELD_LABELS } from "#rules/partners/submissions";
+import { ProgressBar, Text } from "../ui";
+import { CertificateMatch } from "./CertificateMatch";
+import { FirmFacts } from "./FirmFacts";
+
+const Missing = ({ children }) => (
+  <Text variant="row" tone="danger" className="max-w-full">
+    {children}
+  </Text>
+);
+
+const Transfer = ({ label, upload }) =>
+  upload.problem ? (
+    <Missing>Not uploaded</Missing>
+  ) : (
+    <View className="w-32">
+      <ProgressBar value={upload.progress} label={`Uploading ${label}`} />
+    </View>
+  );
+
+const noteOn = (field, problem, upload) => {
+  if (upload) return <Transfer label={FIELD_LABELS[field]} upload={upload} />;
+  return problem ? <Missing>{problem}</Missing> : undefined;
+};
+
+export const SummaryStep = ({ firmForm: { form, check, steps, opening, uploads } }) => {
+  const { details, problems } = check(useWatch({ control: form.control }));
+  const bankAccount = details.bankAccount ? maskAccount(details.bankAccount) : opening.heldAccount;
+  const notes = Object.fromEntries(
+    Object.keys(FIELD_LABELS).map((field) => [field, noteOn(field, problems[field], uploads[field])]),
+  );
+  return (
+    <>
+      {!uploads.reraDocUrl && (
+        <CertificateMatch details={details} onEdit={() => steps.open("rera")} />
+      )}
+      <FirmFacts
+        details={{ ...details, bankAccount }}
+        before={earlierValues(opening, details)}
+        notes={notes}
+        onEdit={steps.open}
+      />
+    </>
+  );
+};

@@ -1,0 +1,157 @@
+// The steps of the firm's form that are typed in. Each takes what useFirmForm gives.
+import { useWatch } from "react-hook-form";
+import { daysToExpiry } from "#rules/partners/expiry";
+import { RERA_NUMBER_RULES } from "#rules/partners/identifiers";
+import { FIELD_LABELS } from "#rules/partners/submissions";
+import { formatDate } from "#rules/time";
+import { parseTypedDate } from "#rules/typed-date";
+import { useNow } from "../../hooks";
+import { AttachField } from "../attach/AttachField";
+import { FormControl, FormField, Switch } from "../ui";
+
+/** A text field whose Enter key moves to the field `then`, or else goes on to the next step. */
+const Entry = ({ firmForm: { form, next }, name, then, ...props }) => (
+  <FormField
+    form={form}
+    name={name}
+    label={FIELD_LABELS[name]}
+    enterKeyHint="next"
+    submitBehavior="submit"
+    onSubmitEditing={() => (then ? form.setFocus(then) : next())}
+    {...props}
+  />
+);
+
+// The upload may finish after the form has closed, and must still reach the draft.
+const Attachment = ({ firmForm: { form, draft }, name, ...props }) => (
+  <FormControl
+    as={AttachField}
+    form={form}
+    name={name}
+    label={FIELD_LABELS[name]}
+    onChange={(file) => draft.save({ values: { [name]: file } })}
+    {...props}
+  />
+);
+
+export const FirmStep = ({ firmForm }) => (
+  <>
+    <Entry
+      firmForm={firmForm}
+      name="firmName"
+      then="contactName"
+      kind="name"
+      placeholder="e.g. Sunrise Realty"
+    />
+    <Entry
+      firmForm={firmForm}
+      name="contactName"
+      then="email"
+      kind="name"
+      autoComplete="name"
+      placeholder="e.g. Asha Rao"
+    />
+    <Entry
+      firmForm={firmForm}
+      name="email"
+      kind="email"
+      autoComplete="email"
+      placeholder="e.g. asha@example.com"
+    />
+    <Attachment firmForm={firmForm} name="photoUrl" purpose="photo" optional />
+  </>
+);
+
+const useDateInWords = (form) => {
+  const { date } = parseTypedDate(useWatch({ control: form.control, name: "reraExpiry" }));
+  const now = useNow();
+  if (!date) return "Day first, as 31/12/2034 or 31 Dec 2034.";
+  const words = formatDate(date, "d MMMM yyyy");
+  return daysToExpiry(date, now) < 0 ? `${words}, which has passed` : `Valid until ${words}`;
+};
+
+// The certificate comes first, so that it uploads while the rest is typed.
+export const ReraStep = ({ firmForm }) => {
+  const { least, most, allows } = RERA_NUMBER_RULES[firmForm.rule];
+  return (
+    <>
+      <Attachment
+        firmForm={firmForm}
+        name="reraDocUrl"
+        purpose="document"
+        hint="The PDF from your state's portal, or a clear photo of the whole page."
+      />
+      <Entry
+        firmForm={firmForm}
+        name="reraNumber"
+        then="reraExpiry"
+        kind="code"
+        placeholder="e.g. A51800012345"
+        hint={`${least} to ${most} letters, digits, ${allows}.`}
+      />
+      <Entry
+        firmForm={firmForm}
+        name="reraExpiry"
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+        placeholder="DD/MM/YYYY"
+        hint={useDateInWords(firmForm.form)}
+      />
+    </>
+  );
+};
+
+export const BankStep = ({ firmForm }) => {
+  const { form, opening } = firmForm;
+  const keeps = useWatch({ control: form.control, name: "keepsAccount" }) && opening.heldAccount;
+  // Keeps the number out of the browser's and the phone's saved suggestions.
+  const unsaved = { kind: "digits", autoComplete: "off", importantForAutofill: "no" };
+  return (
+    <>
+      <Entry
+        firmForm={firmForm}
+        name="taxId"
+        then={keeps ? "bankCode" : "bankAccount"}
+        kind="code"
+        placeholder="e.g. ABCFE1234F"
+        hint="Your GSTIN if you are registered for GST, or else your PAN."
+      />
+      {opening.heldAccount && (
+        <FormControl
+          as={Switch}
+          form={form}
+          name="keepsAccount"
+          label={`Keep account ${opening.heldAccount}`}
+          hint="Turn this off to be paid into another account."
+        />
+      )}
+      {!keeps && (
+        <>
+          <Entry
+            firmForm={firmForm}
+            name="bankAccount"
+            then="bankAccountAgain"
+            placeholder="e.g. 50100123456789"
+            hint="For your safety, this is never saved on the phone."
+            {...unsaved}
+          />
+          <Entry
+            firmForm={firmForm}
+            name="bankAccountAgain"
+            then="bankCode"
+            label="Account number again"
+            placeholder="Type it once more"
+            {...unsaved}
+          />
+        </>
+      )}
+      <Entry
+        firmForm={firmForm}
+        name="bankCode"
+        kind="code"
+        placeholder="e.g. HDFC0001234"
+        hint="Your branch's code, printed on each cheque."
+      />
+    </>
+  );
+};

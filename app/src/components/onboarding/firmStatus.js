@@ -1,0 +1,30 @@
+import { REMINDER_DAYS, WARNING_DAYS, daysToExpiry, describeExpiry } from "#rules/partners/expiry";
+import { formatDate, formatTime, indiaDate } from "#rules/time";
+
+const STATUS_CHIPS = {
+  pending: { label: "Pending", tone: "warning" },
+  approved: { label: "Approved", tone: "success" },
+  rejected: { label: "Rejected", tone: "danger" },
+  suspended: { label: "Suspended", tone: "danger" },
+  replaced: { label: "Replaced", tone: "neutral" },
+};
+
+/** A StatusChip's props, for a firm or a submission. */
+export const statusChipOf = ({ status }) => STATUS_CHIPS[status];
+
+/** A StatusChip's props, for how long a registration has left. */
+export const expiryChipOf = ({ reraExpiry }, now) => {
+  const days = daysToExpiry(reraExpiry, now);
+  if (days > REMINDER_DAYS[0]) {
+    return { label: `RERA valid for ${days.toLocaleString("en-IN")} days`, tone: "neutral" };
+  }
+  const soon = days <= WARNING_DAYS ? "warning" : "info";
+  return { label: `RERA ${describeExpiry(reraExpiry, now)}`, tone: days < 0 ? "danger" : soon };
+};
+
+/** `7 Jan 2030, 9:00 am`. A firm's history runs over years. */
+export const formatStamp = (instant) => `${formatDate(indiaDate(instant))}, ${formatTime(instant)}`;
+
+/** The firm's latest submission, if it is a renewal that has not been approved. */
+export const openRenewalOf = ({ submission }) =>
+  submission?.kind === "renewal" && submission.status !== "approved" ? submission : null;

@@ -1,0 +1,59 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import { BackHandler, Keyboard, Platform } from "react-native";
+import { STEPS } from "#rules/partners/form";
+
+const ROUTES = {
+  apply: STEPS,
+  renew: ["rera", "summary"],
+  resubmit: ["summary"],
+  change: ["summary"],
+};
+
+const startingPlace = (purpose, saved) => {
+  if (saved?.purpose !== purpose) return { purpose, index: 0, detour: null };
+  // A draft has no account number, so an application resumes no later than where it is typed.
+  const index = purpose === "apply" ? Math.min(saved.index, STEPS.indexOf("bank")) : saved.index;
+  return { ...saved, index };
+};
+
+/** Where the owner is in the form. A detour is a step opened from the summary, and leads back. */
+export const useFirmSteps = (purpose, draft) => {
+  const route = ROUTES[purpose];
+  const [place, setPlace] = useState(() => startingPlace(purpose, draft.found?.place));
+  const { index, detour } = place;
+  const canGoBack = Boolean(detour) || index > 0;
+
+  const moveTo = useCallback(
+    (next) => {
+      Keyboard.dismiss();
+      setPlace({ purpose, detour: null, ...next });
+      draft.save({ place: { purpose, detour: null, ...next } });
+    },
+    [purpose, draft],
+  );
+  const back = useCallback(
+    () => moveTo({ index: detour ? index : index - 1 }),
+    [moveTo, index, detour],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android" || !canGoBack) return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        back();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [canGoBack, back]),
+  );
+
+  return {
+    step: detour ?? route[index],
+    progress: route.length > 1 && !detour ? { number: index + 1, count: route.length } : null,
+    isDetour: Boolean(detour),
+    back: canGoBack ? back : undefined,
+    forward: () => moveTo({ index: detour ? index : index + 1 }),
+    open: (step) => moveTo({ index, detour: step }),
+  };
+};
