@@ -1,9 +1,9 @@
 import { useMemo, useState } from "react";
 import { useStore } from "react-redux";
-import { firmDraftChanged, firmDraftDropped } from "../redux/slices/firmDraft";
+import { firmDraftChanged, firmDraftDropped, firmFormClosed } from "../redux/slices/firmDraft";
 import { useMe } from "./useMe";
 
-/** `{found, save, drop}`. `found` is the draft as it was when the caller mounted, if there was one. */
+/** `{found, save, close, drop}`. `found` is the draft as it was when the caller mounted, if any. */
 export const useFirmDraft = () => {
   const store = useStore();
   const { member, partner } = useMe();
@@ -14,6 +14,7 @@ export const useFirmDraft = () => {
     return {
       found: stored?.after === owner.after ? stored : undefined,
       save: (change) => void store.dispatch(firmDraftChanged({ ...owner, ...change })),
+      close: () => void store.dispatch(firmFormClosed(owner)),
       drop: () => void store.dispatch(firmDraftDropped(owner)),
     };
   }, [store, owner]);

@@ -1,6 +1,12 @@
 import { useEffect, useState } from "react";
 import * as z from "zod";
-import { STEP_FIELDS, checkForm, firstStepWith, openingDetails } from "#rules/partners/form";
+import {
+  STEP_FIELDS,
+  checkForm,
+  earlierValues,
+  firstStepWith,
+  openingDetails,
+} from "#rules/partners/form";
 import { formatDate } from "#rules/time";
 import { queryClient } from "../services/queryCache";
 import { serverNow } from "../services/serverClock";
@@ -86,6 +92,21 @@ export const useFirmForm = (purpose, onSent) => {
     [subscribe, trigger, getFieldState, draft],
   );
 
+  useEffect(() => {
+    draft.save({ openFor: purpose });
+    return draft.close;
+  }, [draft, purpose]);
+
+  // What was rejected may be sent again as it was, since the cause may lie elsewhere.
+  const mustChange =
+    purpose === "change" || (purpose === "resubmit" && opening.details.status !== "rejected");
+  const isUnchanged = () => {
+    const { details, problems } = check(form.getValues());
+    return (
+      mustChange && Object.keys({ ...earlierValues(opening, details), ...problems }).length === 0
+    );
+  };
+
   const failedUploads = Object.keys(uploads).filter((field) => uploads[field]?.problem);
 
   const next = async () => {
@@ -101,5 +122,17 @@ export const useFirmForm = (purpose, onSent) => {
     steps.open(firstStepWith(wrong));
   };
 
-  return { form, steps, draft, opening, uploads, uploading, rule, check, next, submit };
+  return {
+    form,
+    steps,
+    draft,
+    opening,
+    uploads,
+    uploading,
+    rule,
+    check,
+    isUnchanged,
+    next,
+    submit,
+  };
 };

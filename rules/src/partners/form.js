@@ -69,7 +69,8 @@ export const openingDetails = (purpose, { member, partner }) => {
 export const earlierValues = (opening, details) => {
   const isChanged = (field) =>
     field === "bankAccount" ? opening.heldAccount : opening.details[field] !== details[field];
-  const wasKnown = (field) => field === "photoUrl" ? field in opening.details : opening.details[field];
+  const wasKnown = (field) =>
+    field === "photoUrl" ? field in opening.details : opening.details[field];
   const changed = Object.keys(details).filter((field) => wasKnown(field) && isChanged(field));
   return Object.fromEntries(changed.map((field) => [field, opening.details[field]]));
 };

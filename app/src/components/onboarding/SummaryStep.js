@@ -31,7 +31,10 @@ export const SummaryStep = ({ firmForm: { form, check, steps, opening, uploads }
   const { details, problems } = check(useWatch({ control: form.control }));
   const bankAccount = details.bankAccount ? maskAccount(details.bankAccount) : opening.heldAccount;
   const notes = Object.fromEntries(
-    Object.keys(FIELD_LABELS).map((field) => [field, noteOn(field, problems[field], uploads[field])]),
+    Object.keys(FIELD_LABELS).map((field) => [
+      field,
+      noteOn(field, problems[field], uploads[field]),
+    ]),
   );
   return (
     <>

@@ -19,10 +19,11 @@ export const firmDraftSlice = createSlice({
         drafts[memberId] = { ...draft, ...rest, after, values: { ...draft.values, ...values } };
       },
     },
+    firmFormClosed: (drafts, { payload }) => void delete drafts[payload.memberId]?.openFor,
     firmDraftDropped: (drafts, { payload }) => void delete drafts[payload.memberId],
   },
   extraReducers: (builder) =>
     builder.addCase(signedOut, (drafts, { payload }) => void delete drafts[payload.memberId]),
 });
 
-export const { firmDraftChanged, firmDraftDropped } = firmDraftSlice.actions;
+export const { firmDraftChanged, firmFormClosed, firmDraftDropped } = firmDraftSlice.actions;

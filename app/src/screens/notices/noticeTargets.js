@@ -1,3 +1,5 @@
+const OWN_FIRM_SCREENS = { applicant: "AwaitingApproval", renewing: "Renew" };
+
 const TARGETS = {
   visit: { icon: "calendar", route: (visitId) => ["VisitDetail", { visitId }] },
   lead: { icon: "user", route: (leadId) => ["LeadDetail", { leadId }] },
@@ -10,7 +12,8 @@ const TARGETS = {
   invoice: { icon: "file-text", route: (invoiceId) => ["InvoiceDetail", { invoiceId }] },
   partner: {
     icon: "shield",
-    route: (partnerId, me) => (me.isStaff ? ["FirmReview", { partnerId }] : ["FirmDetails"]),
+    route: (partnerId, me) =>
+      me.isStaff ? ["FirmReview", { partnerId }] : [OWN_FIRM_SCREENS[me.standing] ?? "FirmDetails"],
   },
 };
 

@@ -16,7 +16,11 @@ const NO_FIRMS = {
   title: "No firms yet",
   message: "A broker appears here after signing in and sending an application.",
 };
-const NO_MATCH = { icon: "search", title: "No firm matches", message: "Try another search or filter." };
+const NO_MATCH = {
+  icon: "search",
+  title: "No firm matches",
+  message: "Try another search or filter.",
+};
 
 const FirmList = ({ navigation }) => {
   const [search, setSearch] = useState("");

@@ -34,7 +34,7 @@ const STEP_VIEWS = {
 
 const summaryLead = (partner) =>
   partner?.status === "approved"
-    ? "Your firm works on under its present details until these are approved."
+    ? "Edit what has changed. Your firm works on under its present details until these are approved."
     : "The developer's team reviews these, and you get a notice when they decide.";
 
 /** Leaves without the draft: by signing out where there is no firm yet, or else by going back. */
@@ -80,11 +80,6 @@ const OnboardingScreen = ({ navigation, route }) => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step]);
 
-  useEffect(() => {
-    draft.save({ openFor: purpose });
-    return () => draft.save({ openFor: null });
-  }, [draft, purpose]);
-
   const discard = () => {
     draft.drop();
     leave();
@@ -94,7 +89,7 @@ const OnboardingScreen = ({ navigation, route }) => {
     step === "summary"
       ? {
           title: uploading ? "Waiting for the upload…" : "Submit",
-          disabled: uploading,
+          disabled: uploading || firmForm.isUnchanged(),
           loading: form.submitting,
           onPress: firmForm.submit,
         }

@@ -1,0 +1,116 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { decide, firmOf, submit } from "../server/test/support/partners.js";
+import { DESK, SMALL_PHONE, startJourney } from "./support/journey.js";
+import {
+  approveOnScreen,
+  attachCertificate,
+  fillIn,
+  finishStep,
+  openInQueue,
+} from "./support/onboarding.js";
+
+const HARBOUR = { firmName: "Harbour Homes", reraNumber: "A51800012345" };
+
+test("expiry stops the firm, its owner renews, and approval lets everyone back in", async (t) => {
+  const journey = await startJourney(t);
+  const owner = await journey.firm({ ...HARBOUR, reraExpiry: "2030-01-19" });
+  const member = await journey.member(owner);
+  journey.travelTo("2030-01-20T00:00:00+05:30");
+
+  const agent = await journey.open(member, "", { refusals: [403] });
+  await agent.see("Your firm's RERA registration has expired.");
+  const page = await journey.open(null, "", { refusals: [403], viewport: SMALL_PHONE });
+  await journey.signInOnScreen(page, owner.phone);
+  await page.heading("Your RERA registration has expired").waitFor();
+  await page.checkAccess();
+  await page.shot("onboarding/renew");
+
+  await page.button("Send renewed certificate").click();
+  assert.equal(await page.field("RERA number").inputValue(), HARBOUR.reraNumber);
+  await attachCertificate(page, "19/01/2035");
+  await finishStep(page, { "RERA expiry date": "19/01/2035" });
+  await page.button("Submit").click();
+  await page.heading("Renewal awaiting approval").waitFor();
+  await page.shot("onboarding/renew-waiting");
+
+  const desk = await journey.open(journey.staff, "", { viewport: DESK });
+  await openInQueue(desk, "Harbour Homes");
+  await desk.see("was 19 Jan 2030");
+  await desk.shot("onboarding/review-renewal");
+  await approveOnScreen(desk);
+  for (const window of [page, agent]) await window.openTab("Leads");
+});
+
+test("a change of account waits for approval, and a rejected one is typed again", async (t) => {
+  const journey = await startJourney(t);
+  const owner = await journey.firm({ ...HARBOUR, bankAccount: "111100001111" });
+  const page = await journey.open(owner, "firm");
+  await page.see("••••1111");
+  await page.checkAccess();
+  await page.button("Change details").click();
+  assert.equal(await page.button("Submit").isDisabled(), true);
+
+  const account = { "Account number": "222200002222", "Account number again": "222200002222" };
+  await page.button("Edit Tax and bank").click();
+  await page.getByRole("switch", { name: "Keep account ••••1111" }).click();
+  await fillIn(page, account);
+  await page.shot("onboarding/change-bank");
+  await page.button("Done").click();
+  await page.button("Submit").click();
+  await page.see("Change of details awaiting approval");
+  await page.shot("onboarding/firm-details");
+
+  await decide(journey.staff, owner, "reject", { reason: "Send it from the firm's e-mail." });
+  await page.reload();
+  await page.button("Edit and resubmit").click();
+  await page.button("Submit").click();
+  await page.see("Enter the account number.");
+  await fillIn(page, account);
+  await page.button("Done").click();
+  await page.button("Submit").click();
+  await page.see("Change of details awaiting approval");
+  await decide(journey.staff, owner, "approve");
+  assert.equal((await firmOf(owner)).bankAccount, "••••2222");
+});
+
+test("staff cannot approve details that changed while they were deciding", async (t) => {
+  const journey = await startJourney(t);
+  const owner = await journey.applicant(HARBOUR);
+  const desk = await journey.open(journey.staff, "", { viewport: DESK, refusals: [409] });
+  await openInQueue(desk, "Harbour Homes");
+  await desk.button("Approve").click();
+  await submit(owner, { bankAccount: "999900009999" });
+
+  for (let tries = 0; tries < 2; tries += 1) {
+    await Promise.all([
+      desk.waitForResponse("**/approve"),
+      desk.sheet().getByRole("button", { name: "Approve anyway" }).click(),
+    ]);
+    await desk.see("Review those instead.");
+    await desk.see("The firm has just sent newer details");
+  }
+  assert.equal((await firmOf(owner)).status, "pending");
+});
+
+test("staff find a firm, suspend it and reinstate it", async (t) => {
+  const journey = await startJourney(t);
+  const owner = await journey.firm({ ...HARBOUR, reraExpiry: "2030-01-19" });
+  await journey.firm({ firmName: "Zenith Realty" });
+  const desk = await journey.open(journey.staff, "review?section=firms");
+  await desk.see("RERA expires in 12 days");
+  await desk.checkAccess();
+  await desk.getByRole("searchbox", { name: "Search firms" }).fill("a51800012345");
+  await desk.seeNo("Zenith Realty");
+  await desk.getByRole("button", { name: "Harbour Homes" }).click();
+
+  await desk.button("Suspend firm").click();
+  await desk.field("Reason").fill("Misquoted prices.");
+  await desk.button("Suspend").click();
+  await desk.see("Suspended by staff");
+  assert.equal((await owner.get("/leads")).status, 403);
+  await desk.button("Reinstate firm").click();
+  await desk.button("Reinstate").click();
+  await desk.seeNo("Suspended by staff");
+  assert.equal((await owner.get("/leads")).status, 200);
+});
