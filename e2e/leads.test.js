@@ -111,3 +111,19 @@ test("a list of 5,000 leads mounts under 60 rows, however far it is scrolled", a
   }
   assert.ok(most > 0 && most < 60, `${most} rows were mounted`);
 });
+
+test("a browser that has a contact picker fills the form from it", async (t) => {
+  const journey = await startJourney(t);
+  const page = await journey.open(await journey.firm(), "leads");
+  await page.evaluate(() => {
+    navigator.contacts = {
+      select: async () => [{ name: ["Asha Rao"], tel: ["098765 43210", "+971501234567"] }],
+    };
+  });
+  await page.button("Add lead").click();
+  await page.button("Import from contacts").click();
+  await page.getByRole("radio", { name: "+971 50 123 4567" }).click();
+  await page.button("Save lead").click();
+  await page.heading("Asha Rao").waitFor();
+  await page.see("+971 50 123 4567");
+});

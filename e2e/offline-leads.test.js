@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY, shiftInstant } from "#rules/time";
+import { makeManyLeads } from "../server/test/support/leads.js";
 import { START } from "../server/test/support/world.js";
-import { startJourney } from "./support/journey.js";
+import { PHONE, startJourney } from "./support/journey.js";
 import { fillLead } from "./support/leads.js";
 
 const openLeads = async (t) => {
@@ -70,7 +71,7 @@ test("the queue survives a restart, keeps its order, and a refused lead holds no
   assert.deepEqual(await namesOnServer(), ["Earlier Buyer", "First", "Third", "Fourth"]);
 
   await page.reload();
-  await page.getByText("Not added").click();
+  await page.getByText("Not added", { exact: true }).click();
   await page.button("Fix and send").click();
   await fillLead(page, "Clash", "9876500002");
   await page.see("Timeline");
@@ -110,10 +111,28 @@ test("a refused lead can be discarded, and signing out warns of those unsent", a
 
   await page.setOffline(false);
   await page.openTab("Leads");
-  await page.getByText("Not added").click();
+  await page.getByText("Not added", { exact: true }).click();
   await page.button("Discard lead").click();
   await page.button("Discard").click();
   await page.see("Earlier Buyer");
   await page.seeNo("Clash");
   assert.deepEqual(await namesOnServer(), ["Earlier Buyer"]);
+});
+
+test("a lead added offline comes into sight in a list that was scrolled", async (t) => {
+  const journey = await startJourney(t);
+  const owner = await journey.firm();
+  await makeManyLeads(journey, owner, 20);
+  const page = await journey.open(owner, "leads");
+  await page.see("Buyer 20");
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, 3000);
+  await page.see(/^Buyer 1$/);
+
+  await page.setOffline(true);
+  await page.button("Add lead").click();
+  await fillLead(page, "Asha Rao", "98765 43210");
+  await page.see("Pending");
+  const { y } = await page.getByText("Pending").boundingBox();
+  assert.ok(y > 0 && y < PHONE.height / 2, `the new row is at ${y}`);
 });

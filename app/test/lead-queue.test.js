@@ -8,8 +8,11 @@ import { api } from "../src/services/api";
 import { addLead, sendQueuedLeads, stopResting } from "../src/services/leadQueue";
 import { queryClient } from "../src/services/queryCache";
 import { meQuery, signOut } from "../src/services/session";
+import { toast } from "../src/services/toast";
 import { setConnected } from "./support/render";
 import { PHONES, overNodeHttp, signInAs, withSampleServer } from "./support/server";
+
+jest.mock("../src/services/toast");
 
 withSampleServer();
 
@@ -54,6 +57,7 @@ const replyWith =
   };
 
 beforeEach(async () => {
+  toast.error.mockClear();
   queryClient.mount();
   await setConnected(true);
   await enter(PHONES.agent);
@@ -127,6 +131,7 @@ test("a refused lead stays with its reason, holds nothing up, and can be correct
   await addOffline({ ...lead, projectId: "gone" }, newLead("Refused 2"));
   await sendQueuedLeads();
   await waitFor(() => expect(states()).toEqual(["refused"]));
+  expect(toast.error).toHaveBeenCalledWith("Refused 1 was not added. See why in Leads.");
   expect(queued()[0].refusal.message).toBe("This project was not found.");
 
   await add(lead, { id: queued()[0].id });
@@ -140,6 +145,7 @@ test("a refusal goes back to an open form, and stays in the queue if the form ha
   await emptied();
   await expect(add(lead)).rejects.toMatchObject({ code: "duplicate_lead", details: { leadId } });
   expect(queued()).toEqual([]);
+  expect(toast.error).not.toHaveBeenCalled();
   expect(await add(lead, { isFormOpen: () => false })).toBeNull();
   expect(states()).toEqual(["refused"]);
 });

@@ -113,3 +113,25 @@ test("neither the owner of a working firm nor staff can be released", async () =
   assert.match(assertRefused(reply, 409, "owns_firm").message, /Suspend the firm first/);
   assertRefused(await world.staff.post(`/members/${world.staff.id}/release`), 404);
 });
+
+test("an agent who applied as a firm by mistake is rejected, released, then invited", async () => {
+  const [owner, agent] = [await world.firm(), await world.applicant()];
+  const release = () => world.staff.post(`/members/${agent.id}/release`);
+  assertRefused(await invite(owner, agent.phone), 409, "number_taken");
+  assert.match(assertRefused(await release(), 409).message, /Reject its application first/);
+
+  await world.staff.ok.post(`/partners/${agent.partnerId}/reject`, { reason: "Not a firm" });
+  assert.equal((await release()).status, 200);
+  assert.equal((await invite(owner, agent.phone)).status, 201);
+});
+
+test("a suspended firm's owner can start afresh, and that firm is never reinstated", async () => {
+  const owner = await world.firm();
+  const firm = `/partners/${owner.partnerId}`;
+  await world.staff.ok.post(`${firm}/suspend`, { reason: "Closed down" });
+  await world.staff.ok.post(`/members/${owner.id}/release`);
+
+  assertRefused(await world.staff.post(`${firm}/reinstate`), 409, "no_owner");
+  const { role, partnerStatus } = (await world.trySignIn(owner.phone)).body;
+  assert.deepEqual([role, partnerStatus], ["owner", null]);
+});

@@ -16,6 +16,7 @@ import { api } from "./api";
 import { ApiError } from "./apiError";
 import { reportError } from "./crashReports";
 import { refreshScreens } from "./queryCache";
+import { toast } from "./toast";
 
 const REST_AFTER_SILENCE = 2 * SECOND;
 const REST_AFTER_FAILURE = 10 * SECOND;
@@ -24,6 +25,8 @@ const ABOUT_THE_LEAD = [400, 404, 409, 413, 422];
 
 let sending = null;
 let resting = null;
+// The lead whose form is waiting for the answer, and will show a refusal itself.
+let watched = null;
 
 const entriesIn = (wanted) =>
   selectQueuedLeads(store.getState()).filter(({ state }) => state === wanted);
@@ -64,14 +67,18 @@ const clearSent = async () => {
   store.dispatch(leadsDropped(ids));
 };
 
+const record = ({ id, lead }, answer) => {
+  store.dispatch(leadAnswered({ id, ...answer }));
+  if (answer.refusal && !(watched?.id === id && watched.isFormOpen())) {
+    toast.error(`${lead.name} was not added. See why in Leads.`);
+  }
+};
+
 const drain = async () => {
   while (!resting && mayBeSent()) {
     const [entry] = entriesIn("waiting");
     if (!entry) return;
-    await deliver(entry).then(
-      (answer) => store.dispatch(leadAnswered({ id: entry.id, ...answer })),
-      rest,
-    );
+    await deliver(entry).then((answer) => record(entry, answer), rest);
   }
 };
 
@@ -107,6 +114,7 @@ export const addLead = async (lead, { projectName, id: refusedId, isFormOpen }) 
   const id = refusedId ?? randomId();
   refuseQueuedTwin(id, lead);
   const isFirst = entriesIn("waiting").length === 0;
+  if (isFirst) watched = { id, isFormOpen };
   const { memberId } = selectSession(store.getState());
   store.dispatch(leadQueued({ id, memberId, lead, projectName }));
   await persistor.flush();

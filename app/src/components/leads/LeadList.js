@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { LEAD_STATUS_LABELS } from "#rules/leads";
@@ -35,6 +35,13 @@ export const LeadList = () => {
     return [...queued.filter((entry) => !isListed(entry)).reverse(), ...query.items];
   }, [queued, query.items]);
 
+  // A new lead goes on top, which may have been scrolled out of sight.
+  const list = useRef(null);
+  const newestId = queued.at(-1)?.id;
+  useEffect(() => {
+    if (newestId) list.current?.scrollToOffset({ offset: 0 });
+  }, [newestId]);
+
   const renderItem = (item) =>
     item.lead ? (
       <QueuedLeadRow
@@ -64,6 +71,7 @@ export const LeadList = () => {
       </View>
       <PagedList
         key={`${status} ${search}`}
+        ref={list}
         query={query}
         items={items}
         renderItem={renderItem}

@@ -53,7 +53,7 @@ export const FirmMembers = ({ partnerId }) => {
         open={releasing !== null}
         onClose={() => setReleasing(null)}
         title={releasing && `Release ${formatPhone(releasing.phone)}?`}
-        message={`${releasing?.name} is shut out of this firm at once, and the firm keeps their records. This cannot be undone.`}
+        message={`${releasing?.name} is shut out of this firm at once, and the firm keeps their records. ${releasing?.role === "owner" ? "Without its owner, the firm can never work again." : "This cannot be undone."}`}
         confirmLabel="Release number"
         danger
         onConfirm={() => release.run(releasing)}

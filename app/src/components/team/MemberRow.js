@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { formatPhone } from "#rules/phone";
 import { countOf } from "#rules/text";
 import { Avatar, Row, StatusChip, Text } from "../ui";
@@ -17,11 +18,13 @@ export const MemberRow = ({ member, ...row }) => {
       subtitle={formatPhone(member.phone)}
       {...row}
     >
-      <Text variant="small" tone={stranded ? "warning" : "muted"}>
-        {countOf(member.openLeads, "open lead")}
-        {stranded && " to reassign"}
-      </Text>
-      <MemberChip member={member} />
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-0.5">
+        <MemberChip member={member} />
+        <Text variant="small" tone={stranded ? "warning" : "muted"}>
+          {countOf(member.openLeads, "open lead")}
+          {stranded && " to reassign"}
+        </Text>
+      </View>
     </Row>
   );
 };

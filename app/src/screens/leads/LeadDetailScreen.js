@@ -3,14 +3,7 @@ import { LeadFacts } from "../../components/leads/LeadFacts";
 import { LeadTimeline, LeadUnits, LeadVisits } from "../../components/leads/LeadRecords";
 import { LeadStatusChip } from "../../components/leads/LeadStatusChip";
 import { PersonHeading } from "../../components/PersonHeading";
-import {
-  Banner,
-  ErrorState,
-  IconButton,
-  QueryState,
-  Screen,
-  SkeletonList,
-} from "../../components/ui";
+import { Banner, IconButton, QueryState, Screen, SkeletonList } from "../../components/ui";
 import { useMe } from "../../hooks";
 import { useLead } from "../../hooks/useLead";
 
@@ -25,7 +18,14 @@ const Records = ({ lead, query }) => {
     );
   }
   if (!query.error) return <SkeletonList count={2} />;
-  return <ErrorState error={query.error} onRetry={query.refetch} retrying={query.isFetching} />;
+  return (
+    <Banner
+      tone="neutral"
+      title="Visits and timeline did not load"
+      message={query.error.message}
+      action={{ title: "Try again", loading: query.isFetching, onPress: query.refetch }}
+    />
+  );
 };
 
 const LeadDetailScreen = ({ navigation, route }) => {
@@ -45,7 +45,7 @@ const LeadDetailScreen = ({ navigation, route }) => {
         <Banner
           tone="warning"
           title="Duplicate lead"
-          message="This lead already has that number, so no new one was added."
+          message="That number belongs to this lead, so no new one was added."
         />
       )}
       <QueryState query={query}>

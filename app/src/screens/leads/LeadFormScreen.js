@@ -23,7 +23,7 @@ const AddLead = ({ navigation, queuedId }) => {
     if (!isFormOpen()) return;
 
     if (leadId) toast.success("Lead added");
-    else toast.info("Saved on this phone. It will be sent as soon as it can be.");
+    else toast.info("Saved, to be sent later");
 
     if (refused) navigation.goBack();
     else if (leadId) navigation.replace("LeadDetail", { leadId });

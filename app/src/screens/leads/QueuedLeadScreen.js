@@ -63,7 +63,7 @@ const QueuedLeadScreen = ({ navigation, route }) => {
             tone="warning"
             icon="upload-cloud"
             title="Saved on this phone"
-            message="It is sent by itself when the server can be reached. Visits, blocks and bookings open then."
+            message="It will be sent as soon as the server can be reached. You can then schedule a visit, block a unit or mark it booked."
           />
           <ActionButtons />
         </>

@@ -11,6 +11,18 @@ export const lockAccount = (db, phone) =>
     .forNoKeyUpdate()
     .executeTakeFirst();
 
+/** False once staff have released the owner's number. */
+export const hasOwner = async (db, partnerId) =>
+  Boolean(
+    await db
+      .selectFrom("members")
+      .select("id")
+      .where("partnerId", "=", partnerId)
+      .where("role", "=", "owner")
+      .where("active", "=", 1)
+      .executeTakeFirst(),
+  );
+
 /** A new number is an owner with no firm yet. */
 export const findOrCreateAccount = async ({ db, now }, phone) => {
   await db

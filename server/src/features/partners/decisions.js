@@ -11,6 +11,7 @@ import { formatDate } from "#rules/time";
 import { lockInReach } from "../../access/reach.js";
 import { updateRow } from "../../db/rows.js";
 import { conflict, invalid } from "../../refusals.js";
+import { hasOwner } from "../members/accounts.js";
 import { toFirm, toOwnerOf } from "../notices/notify.js";
 import { watchExpiry } from "./expiry.js";
 import { notifyOfFirm } from "./notices.js";
@@ -108,6 +109,9 @@ export const reinstatePartner = async (ctx, id) => {
       ? "This firm's RERA registration has expired. Only an approved renewal lifts that."
       : "This firm is not suspended.";
     throw conflict("not_suspended", message);
+  }
+  if (!(await hasOwner(ctx.db, id))) {
+    throw conflict("no_owner", "The owner's number was released, so this firm cannot work again.");
   }
   const text = partner.reraExpired
     ? "Your firm's suspension is lifted. Work resumes once its RERA registration is renewed."
