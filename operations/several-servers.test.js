@@ -6,7 +6,7 @@ import { countStatuses } from "../server/test/support/client.js";
 import { uploadPdf } from "../server/test/support/files.js";
 import { makeUnit, makeUnits, tryBlock } from "../server/test/support/inventory.js";
 import { assertNothingHalfDone } from "./support/consistency.js";
-import { createInstallation, inDays, sharedPostgres } from "./support/installation.js";
+import { createInstallation, inDays, sharedPostgres, stoppedAt } from "./support/installation.js";
 
 const postgres = sharedPostgres();
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, at) => make(at)));
@@ -93,12 +93,7 @@ test("three servers on one PostgreSQL and one DATA_DIR", async (t) => {
       return (await staff.ok.post(`/visits/${asked.body.id}/confirm`)).id;
     });
     await Promise.all(servers.map((server) => server.stop()));
-    servers = await startThree({
-      environment: {
-        NODE_OPTIONS: `--import=${new URL("./support/shifted-clock.js", import.meta.url)}`,
-        STOPPED_AT: shiftInstant(inDays(3, "18:00"), -24 * HOUR),
-      },
-    });
+    servers = await startThree(stoppedAt(shiftInstant(inDays(3, "18:00"), -24 * HOUR)));
     for (const { items } of await times(6, () => owner.ok.get("/notices?limit=200"))) {
       const reminded = items.filter(({ type }) => type === "visit_reminder");
       assert.deepEqual(reminded.map(({ targetId }) => targetId).sort(), visitIds.toSorted());

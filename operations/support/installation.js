@@ -86,3 +86,11 @@ export const createInstallation = async (t, { postgres, ...usual } = {}) => {
     },
   };
 };
+
+/** Options for `serve` that stop the server's clock at an instant. */
+export const stoppedAt = (instant) => ({
+  environment: {
+    NODE_OPTIONS: `--import=${new URL("./stopped-clock.js", import.meta.url)}`,
+    STOPPED_AT: instant,
+  },
+});
