@@ -72,7 +72,7 @@ export const openWindow = async ({ browser, origin, faults }, token, path, optio
     field: (name) => page.getByRole("textbox", { name, exact: true }),
     heading: (name) => page.getByRole("heading", { name, exact: true }),
     sheet: () => page.getByRole("dialog").last(),
-    openTab: (name) => page.getByRole("tablist").last().getByLabel(name, { exact: true }).click(),
+    openTab: (name) => page.locator(`a[role="tab"][aria-label="${name}"]`).click(),
     /** Waits until this text shows on the screen in front. */
     see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     seeNo: (text) =>

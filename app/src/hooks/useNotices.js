@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { AT_WORK } from "../constants/standings";
 import { routeOf } from "../screens/notices/noticeTargets";
 import { reportError } from "../services/crashReports";
 import { useAction } from "./useAction";
@@ -18,9 +19,8 @@ export const useOpenNotice = () => {
     // Offline, the target still opens and the notice stays unread.
     if (!notice.read) markRead.run(notice).catch((error) => error.isOffline || reportError(error));
     const route = routeOf(notice, me);
-    const { routeNames } = navigation.getState();
     // Someone who is waiting for approval has only their start screen.
-    if (routeNames.includes(route?.[0])) navigation.navigate(...route);
-    else navigation.navigate(routeNames[0], undefined, { pop: true });
+    if (route && AT_WORK.includes(me.standing)) navigation.navigate(...route);
+    else navigation.navigate(navigation.getState().routeNames[0], undefined, { pop: true });
   };
 };

@@ -11,13 +11,17 @@ import { tabsFor } from "./tabs";
 
 const Tab = createBottomTabNavigator();
 
-// Blur is costly on Android.
-const Frosted = () =>
-  Platform.OS === "android" ? (
-    <View className="flex-1 bg-white opacity-95" />
-  ) : (
-    <BlurView tint="light" intensity={100} style={StyleSheet.absoluteFill} />
-  );
+// The tint keeps the labels readable over any picture. Blur is costly on Android.
+const Frosted = () => (
+  <>
+    {Platform.OS !== "android" && (
+      <BlurView tint="light" intensity={100} style={StyleSheet.absoluteFill} />
+    )}
+    <View className="flex-1 bg-white" style={{ opacity: Platform.OS === "android" ? 0.97 : 0.6 }} />
+  </>
+);
+
+const LABEL = { fontFamily: "System", fontWeight: "600" };
 
 const SIDE_RAIL = {
   tabBarPosition: "left",
@@ -25,7 +29,7 @@ const SIDE_RAIL = {
   tabBarActiveBackgroundColor: colors.brand.tint,
   tabBarStyle: { minWidth: 208, width: 208, paddingTop: 24 },
   tabBarItemStyle: { marginBottom: 4 },
-  tabBarLabelStyle: { fontSize: 15, fontWeight: "600" },
+  tabBarLabelStyle: { fontSize: 15, ...LABEL },
 };
 
 const bottomBar = (insets) => ({
@@ -33,7 +37,7 @@ const bottomBar = (insets) => ({
   tabBarBackground: Frosted,
   tabBarLabelPosition: "below-icon",
   tabBarStyle: { position: "absolute", height: 60 + insets.bottom, paddingTop: 3 },
-  tabBarLabelStyle: { fontSize: 11, lineHeight: 15, fontWeight: "600" },
+  tabBarLabelStyle: { fontSize: 11, lineHeight: 15, ...LABEL },
 });
 
 export const TabNavigator = () => {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { latestNotices } from "../../services/pushChannel";
-import { IconButton } from "./IconButton";
+import { IconButton, badgeText } from "./IconButton";
 
 export const Bell = () => {
   const navigation = useNavigation();
@@ -10,7 +10,7 @@ export const Bell = () => {
   return (
     <IconButton
       icon="bell"
-      label={unread > 0 ? `Notifications, ${unread} unread` : "Notifications"}
+      label={unread > 0 ? `Notifications, ${badgeText(unread)} unread` : "Notifications"}
       badge={unread}
       onPress={() => navigation.navigate("Notifications")}
     />

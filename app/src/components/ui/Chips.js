@@ -1,13 +1,17 @@
+import { useEffect, useRef, useState } from "react";
 import { Pressable, ScrollView, View } from "react-native";
 import { GUTTER } from "../../constants/theme";
 import { Text } from "./Text";
 
-export const Chip = ({ label, selected = false, onPress, role = "radio", disabled }) => (
+const SPACE_BEFORE_CHOSEN = 120;
+
+export const Chip = ({ label, selected = false, onPress, role = "radio", disabled, onLayout }) => (
   <Pressable
     role={role}
     aria-checked={role === "button" ? undefined : selected}
     aria-label={label}
     disabled={disabled}
+    onLayout={onLayout}
     onPress={() => onPress()}
     className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-70"
   >
@@ -23,6 +27,17 @@ export const Chip = ({ label, selected = false, onPress, role = "radio", disable
 
 /** One choice among a few: a row that scrolls sideways as a filter, or `wrap` in a form. */
 export const Chips = ({ label, options, value, onChange, wrap = false }) => {
+  const scroller = useRef(null);
+  const [starts, setStarts] = useState({});
+  const chosenStart = starts[value];
+  const noteStart = (key, { x }) => setStarts((known) => ({ ...known, [key]: x }));
+
+  // A choice that was made elsewhere, such as on Home, may lie beyond the edge.
+  useEffect(() => {
+    if (chosenStart !== undefined)
+      scroller.current?.scrollTo({ x: Math.max(0, chosenStart - SPACE_BEFORE_CHOSEN) });
+  }, [chosenStart]);
+
   const group = (
     <View
       role="radiogroup"
@@ -33,6 +48,7 @@ export const Chips = ({ label, options, value, onChange, wrap = false }) => {
         <Chip
           key={String(option.value)}
           label={option.count ? `${option.label} · ${option.count}` : option.label}
+          onLayout={(event) => noteStart(option.value, event.nativeEvent.layout)}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -42,6 +58,7 @@ export const Chips = ({ label, options, value, onChange, wrap = false }) => {
   if (wrap) return group;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

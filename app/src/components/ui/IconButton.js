@@ -3,6 +3,8 @@ import { colors, shadows } from "../../constants/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
+export const badgeText = (count) => (count > 9 ? "9+" : String(count));
+
 export const IconButton = ({ icon, label, onPress, plain = false, tone, badge = 0, disabled }) => (
   <Pressable
     role="button"
@@ -21,7 +23,7 @@ export const IconButton = ({ icon, label, onPress, plain = false, tone, badge = 
     {badge > 0 && (
       <View className="absolute -right-1 -top-1 min-h-5 min-w-5 items-center justify-center rounded-full bg-danger-bright px-1">
         <Text variant="caption" tone="white" maxFontSizeMultiplier={1.2}>
-          {badge > 9 ? "9+" : badge}
+          {badgeText(badge)}
         </Text>
       </View>
     )}

@@ -1,7 +1,7 @@
 import { useContext, useMemo, useState } from "react";
 import { Animated, RefreshControl, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { COLUMN_WIDTHS, GUTTER } from "../../constants/theme";
+import { COLUMN_WIDTHS, GUTTER, colors } from "../../constants/theme";
 import { PlaceContext, ScrollContext } from "../../contexts/screen";
 import { useRefresh } from "../../hooks/useRefresh";
 import { Bell } from "./Bell";
@@ -10,6 +10,8 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
 import { StatusStrips } from "./StatusStrips";
 
 const FLOATING_SPACE = 72;
+// A line fades in where content passes under the header.
+const EDGE = { inputRange: [0, 16], outputRange: [0, 1], extrapolate: "clamp" };
 
 /** The frame of every screen. A tab gets a large title and the bell, any other screen Back. */
 export const Screen = (props) => {
@@ -66,6 +68,9 @@ export const Screen = (props) => {
         )}
         {toolbar ? <View className="gap-2 px-5 pb-2 pt-1">{toolbar}</View> : null}
       </View>
+      <Animated.View
+        style={{ height: 1, backgroundColor: colors.line, opacity: scrolled.interpolate(EDGE) }}
+      />
 
       <View className="flex-1">
         <ScrollContext value={scrolling}>

@@ -1,11 +1,40 @@
-import { Screen, Text } from "../../components/ui";
-import { useMe } from "../../hooks";
+import { MonthFigures } from "../../components/home/MonthFigures";
+import { NextVisits } from "../../components/home/NextVisits";
+import { WaitingQueues } from "../../components/home/WaitingQueues";
+import { ExpiryWarning } from "../../components/onboarding/ExpiryWarning";
+import { OfferCard } from "../../components/projects/OfferCard";
+import { QueryState, Screen, Section } from "../../components/ui";
+import { useMe, useResource } from "../../hooks";
 
-const HomeScreen = () => {
-  const { member } = useMe();
+const HomeScreen = ({ navigation }) => {
+  const { member, partner } = useMe();
+  const home = useResource("/home");
+  const allOffers = {
+    title: "See all",
+    label: "See all offers",
+    onPress: () => navigation.navigate("Offers"),
+  };
+
   return (
-    <Screen title="Home">
-      <Text variant="heading">Hello, {member.name}</Text>
+    <Screen
+      title="Home"
+      subtitle={[member.name, partner?.firmName].filter(Boolean).join(" · ")}
+      onRefresh={home.refetch}
+    >
+      <ExpiryWarning />
+      <QueryState query={home}>
+        {({ month, waiting, visits, offer }) => (
+          <>
+            {month ? <MonthFigures month={month} /> : <WaitingQueues waiting={waiting} />}
+            <NextVisits visits={visits} />
+            {offer && (
+              <Section title="Latest offer" action={allOffers}>
+                <OfferCard offer={offer} />
+              </Section>
+            )}
+          </>
+        )}
+      </QueryState>
     </Screen>
   );
 };

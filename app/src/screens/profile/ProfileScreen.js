@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { formatPhone } from "#rules/phone";
 import { formatDate } from "#rules/time";
 import { Avatar, Card, Row, Screen, StatusChip, Text } from "../../components/ui";
+import { ProtectedImage } from "../../components/viewer/ProtectedImage";
 import { useMe } from "../../hooks";
 import { SignOutRow } from "./SignOutRow";
 
@@ -12,7 +13,9 @@ const ProfileScreen = ({ navigation }) => {
   return (
     <Screen title="Profile">
       <Card className="flex-row items-center gap-4">
-        <Avatar name={member.name} size={68} />
+        <Avatar name={member.name} size={68}>
+          {member.photoUrl && <ProtectedImage url={member.photoUrl} />}
+        </Avatar>
         <View className="flex-1 gap-1">
           <Text variant="heading">{member.name}</Text>
           <Text variant="small" tone="muted">

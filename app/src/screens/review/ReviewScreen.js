@@ -1,10 +1,13 @@
 import { Chips, Screen } from "../../components/ui";
-import { useMe } from "../../hooks";
+import { STAFF_QUEUES } from "../../constants/staffQueues";
+import { useMe, useResource } from "../../hooks";
 import { reviewSectionsFor } from "../../navigation/routes";
 
 const ReviewScreen = ({ navigation, route }) => {
   const sections = reviewSectionsFor(useMe());
   const section = sections.find(({ key }) => key === route.params?.section) ?? sections[0];
+  const waiting = useResource("/home").data?.waiting;
+  const countIn = (key) => waiting?.[STAFF_QUEUES.find((queue) => queue.section === key)?.name];
 
   return (
     <Screen
@@ -14,7 +17,7 @@ const ReviewScreen = ({ navigation, route }) => {
       toolbar={
         <Chips
           label="Queue"
-          options={sections.map(({ key, label }) => ({ value: key, label }))}
+          options={sections.map(({ key, label }) => ({ value: key, label, count: countIn(key) }))}
           value={section?.key}
           onChange={(key) => navigation.replaceParams({ section: key })}
         />
