@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { HOUR, shiftInstant } from "#rules/time";
+import { HOUR, SECOND, shiftInstant } from "#rules/time";
 import { makeBlock, makeUnit, unitsCsv } from "../server/test/support/inventory.js";
 import { START } from "../server/test/support/world.js";
 import { startJourney } from "./support/journey.js";
@@ -80,6 +80,38 @@ test("a block counts down by the server's clock, and after 24 hours the unit is 
   assert.equal((await owner.ok.get(`/blocks/${block.id}`)).status, "expired");
 });
 
+test("a countdown that runs out frees the unit on screen, with no refresh", async (t) => {
+  const { world, owner, lead, units } = await setUp(t);
+  const { expiresAt } = await makeBlock(owner, units[0], lead);
+  world.travelTo(shiftInstant(expiresAt, -4 * SECOND));
+  const page = await world.open(owner, "blocks");
+  await page.see(/^00:00:0\d left$/);
+  world.travelTo(expiresAt);
+  await page.see("Your firm is using 0 of its 3 blocks");
+});
+
+test("after a cold start with no server, every section of a project is still there", async (t) => {
+  const { world, owner, project } = await setUp(t);
+  const update = { projectId: project.id, title: "Slab cast", body: "Floor 9." };
+  await world.staff.ok.post("/project-updates", update);
+  const page = await world.open(owner, `projects/${project.id}`, { refusals: [0] });
+  await page.waitForFunction(() =>
+    ["Slab cast", "floors", "commissionRate"].every((text) =>
+      window.localStorage["query-cache"]?.includes(text),
+    ),
+  );
+  await page.route(
+    ({ pathname }) => !pathname.startsWith("/app/"),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await page.see("1 of 1 available");
+  await page.getByRole("tab", { name: "Units" }).click();
+  await cell(page, "101", "Available").waitFor();
+  await page.getByRole("tab", { name: "Updates" }).click();
+  await page.see("Slab cast");
+});
+
 test("a fourth block is refused with the limit, until one is released", async (t) => {
   const { world, owner, lead, units, grid } = await setUp(t, ["101", "102", "103", "104"]);
   for (const unit of units.slice(0, 3)) await makeBlock(owner, unit, lead);
@@ -102,10 +134,10 @@ test("a fourth block is refused with the limit, until one is released", async (t
   await page.getByRole("timer").waitFor();
 });
 
-test("offline the grid still shows, and a block fails at once and keeps its lead", async (t) => {
+test("offline, a block fails at once and keeps its lead", async (t) => {
   const { world, owner, project } = await setUp(t);
   const page = await world.open(owner, `projects/${project.id}`);
-  await page.button("Block a unit").click();
+  await page.button("Block unit").click();
   await cell(page, "101", "Available").click();
   await page.button("Block for 24 hours").click();
   await page.see("Choose a lead.");

@@ -152,7 +152,7 @@ test("a partner reads the update, and opens the brochure and the video, that sta
 
   const phone = await world.open(owner, "projects");
   await named(phone, /Palm Grove/).click();
-  await phone.button("Block a unit").waitFor();
+  await phone.button("Block unit").waitFor();
   await openSection(phone, "Updates");
   await phone.see("The ninth floor is done.");
   await openSection(phone, "Collaterals");

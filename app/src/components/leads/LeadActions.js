@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { isOpenLead } from "#rules/leads";
 import { useAction } from "../../hooks";
 import { PickerSheet } from "../../modals";
+import { PROJECT_CHOICES } from "../projects/projectChoices";
 import { Button } from "../ui";
-import { PROJECT_CHOICES } from "./LeadForm";
 import { StatusSheet } from "./StatusSheet";
 
 /** With no handlers the buttons are off, as for a lead that has not been sent. */

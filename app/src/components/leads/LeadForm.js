@@ -2,17 +2,9 @@ import { useState } from "react";
 import { leadSchema } from "#rules/leads";
 import { formatPhone } from "#rules/phone";
 import { useAppForm } from "../../hooks";
+import { PROJECT_CHOICES } from "../projects/projectChoices";
 import { Button, FormControl, FormError, FormField, LeaveGuard, PickerField, Screen } from "../ui";
 import { ContactImport } from "./ContactImport";
-
-export const PROJECT_CHOICES = {
-  source: {
-    path: "/projects",
-    toOption: ({ id, name, city }) => ({ value: id, label: name, description: city }),
-  },
-  searchable: false,
-  empty: { icon: "grid", title: "No projects yet" },
-};
 
 const asTyped = ({ name, phone, email, projectId, budget, notes }) => ({
   name: name ?? "",

@@ -14,7 +14,10 @@ export const OfferCard = ({ offer }) => {
       <View className="flex-1 gap-0.5">
         <Text variant="strong">{offer.title}</Text>
         <Text variant="small" tone="muted">
-          {offer.projectName ?? "All projects"} · until {formatDate(offer.validUntil)}
+          {offer.projectName ?? "All projects"}
+        </Text>
+        <Text variant="caption" tone="brand">
+          Until {formatDate(offer.validUntil)}
         </Text>
       </View>
     </Card>

@@ -1,6 +1,7 @@
 import { useResource } from "../../hooks";
 import { useProject } from "../../hooks/useProjects";
 import { Button, FormControl, FormError, LeaveGuard, PickerField, QueryState, Screen } from "../ui";
+import { PROJECT_CHOICES } from "./projectChoices";
 
 /** The screen around a form from useAppForm. `submit` is its button's props. */
 export const StaffForm = ({ form, submit, children, ...screen }) => (
@@ -18,17 +19,11 @@ export const StaffForm = ({ form, submit, children, ...screen }) => (
   </Screen>
 );
 
-const PROJECTS = {
-  path: "/projects",
-  toOption: ({ id, name, city }) => ({ value: id, label: name, description: city }),
-};
-
 const ProjectPicker = (props) => (
   <PickerField
     label="Project"
-    source={PROJECTS}
+    {...PROJECT_CHOICES}
     valueLabel={useProject(props.value, { refetchInterval: false }).data?.name}
-    empty={{ icon: "grid", title: "No projects yet", message: "Create a project first." }}
     {...props}
   />
 );

@@ -1,0 +1,9 @@
+/** The props with which a PickerField or PickerSheet offers the projects. */
+export const PROJECT_CHOICES = {
+  source: {
+    path: "/projects",
+    toOption: ({ id, name, city }) => ({ value: id, label: name, description: city }),
+  },
+  searchable: false,
+  empty: { icon: "grid", title: "No projects yet" },
+};
