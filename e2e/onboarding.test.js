@@ -167,11 +167,7 @@ test("the form goes on during an upload, waits for it, and returns to one that f
 
   await page.setOffline(true);
   await page.button("Submit").click();
-  await page
-    .getByRole("alert")
-    .filter({ hasText: /connection/i })
-    .first()
-    .waitFor();
+  await page.getByRole("alert").filter({ hasText: "You're offline. Connect" }).first().waitFor();
   await page.shot("onboarding/summary-offline");
   await page.setOffline(false);
   await page.button("Submit").click();

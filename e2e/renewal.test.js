@@ -16,6 +16,12 @@ test("expiry stops the firm, its owner renews, and approval lets everyone back i
   const journey = await startJourney(t);
   const owner = await journey.firm({ ...HARBOUR, reraExpiry: "2030-01-19" });
   const member = await journey.member(owner);
+  const home = await journey.open(owner);
+  await home.see("Your RERA registration expires in 12 days");
+  await home.shot("onboarding/home-warning");
+  await home.button("Renew now").click();
+  await home.heading("Renew registration").waitFor();
+  await home.close();
   journey.travelTo("2030-01-20T00:00:00+05:30");
 
   const agent = await journey.open(member, "", { refusals: [403] });

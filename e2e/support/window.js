@@ -35,7 +35,10 @@ const watchForFaults = (page, faults, crashes) => {
 };
 
 const settle = async (page) => {
-  await page.getByRole("progressbar", { name: "Loading" }).first().waitFor({ state: "detached" });
+  await page
+    .getByRole("progressbar", { name: /^Loading/ })
+    .first()
+    .waitFor({ state: "detached" });
   // Sheets and toasts slide in.
   await page.waitForTimeout(400);
 };

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { checkCertificate } from "#rules/partners/certificate";
 import { describeExpiry, expiryProblem, nextReminderAt } from "#rules/partners/expiry";
-import { checkForm, firstStepWith } from "#rules/partners/form";
+import { checkForm, earlierValues, firstStepWith, openingDetails } from "#rules/partners/form";
 import { gstinCheckCharacter, taxIdProblem } from "#rules/partners/identifiers";
 import { partnerSchema } from "#rules/partners/schemas";
 import { daysBetween, indiaDate, toInstant } from "#rules/time";
@@ -102,6 +102,27 @@ test("the form adds the checks of time, of the account typed twice and of a rene
     { rule: "standard", now: NOW, keepsAccount: true },
   );
   assert.deepEqual([kept.problems, "bankAccount" in kept.details], [{}, false]);
+});
+
+test("the form opens on the details that the server would keep, or on those rejected", () => {
+  const approved = { ...FORM, status: "approved", bankAccount: "••••1111" };
+  const sent = { ...FORM, firmName: "Renamed", bankAccount: "••••2222" };
+  const open = (purpose, status, changedFields = ["bankAccount"]) => {
+    const partner = { ...approved, submission: { ...sent, status, changedFields } };
+    const { details, heldAccount } = openingDetails(purpose, { member: {}, partner });
+    return [details.firmName, details.reraDocUrl, heldAccount];
+  };
+  assert.deepEqual(open("change", "pending"), ["Renamed", FORM.reraDocUrl, "••••2222"]);
+  assert.deepEqual(open("renew", "rejected"), [FORM.firmName, null, "••••1111"]);
+  assert.deepEqual(open("resubmit", "rejected"), ["Renamed", FORM.reraDocUrl, null]);
+  assert.equal(open("resubmit", "rejected", ["firmName"])[2], "••••1111");
+});
+
+test("only what differs from the opening details counts as changed", () => {
+  const details = { firmName: "Old", email: "a@example.com", photoUrl: null, reraExpiry: null };
+  const typed = { ...details, firmName: "New", photoUrl: "/uploads/me", reraExpiry: "2035-01-01" };
+  assert.deepEqual(earlierValues({ details }, typed), { firmName: "Old", photoUrl: null });
+  assert.deepEqual(earlierValues({ details: {} }, typed), {});
 });
 
 test("today is India's today", () => {

@@ -51,6 +51,7 @@ export const useFirmSteps = (purpose, draft) => {
   return {
     step: detour ?? route[index],
     progress: route.length > 1 && !detour ? { number: index + 1, count: route.length } : null,
+    isFirstTime: purpose === "apply",
     isDetour: Boolean(detour),
     back: canGoBack ? back : undefined,
     forward: () => moveTo({ index: detour ? index : index + 1 }),

@@ -63,7 +63,7 @@ export const UploadCard = ({ label, upload, opening, onChoose, onRetry, onCancel
         <Thumbnail kind={file.kind}>
           <Image
             source={{ uri: file.uri }}
-            alt=""
+            accessibilityLabel=""
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
           />

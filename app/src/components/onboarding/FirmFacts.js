@@ -7,6 +7,7 @@ import { formatDate } from "#rules/time";
 import { Button, Card, Details, Icon, StatusChip, Text } from "../ui";
 
 const GROUP_TITLES = { firm: "Firm", rera: "RERA registration", bank: "Tax and bank" };
+const RERA_FIRST = ["rera", "firm", "bank"];
 const FILE_FIELDS = ["reraDocUrl", "photoUrl"];
 
 const FileLink = ({ url, title, text = "View" }) => {
@@ -62,12 +63,13 @@ const labelOf = (field, details) =>
   field === "taxId" && details.taxId ? taxIdKind(details.taxId) : FIELD_LABELS[field];
 
 /**
- * A firm's or a submission's details, one card to a step of the form. `before` has the earlier
- * value of each field that changed, `notes` an element to show in place of a field's value, and
- * `onEdit(step)` gives each card an Edit button.
+ * A firm's or a submission's details, one card for each of the form's `steps`. `before` has the
+ * earlier value of each field that changed, `notes` an element to show in place of a field's value,
+ * and `onEdit(step)` gives each card an Edit button.
  */
-export const FirmFacts = ({ details, before = {}, notes = {}, onEdit }) =>
-  Object.entries(GROUP_TITLES).map(([step, title]) => {
+export const FirmFacts = ({ details, steps = RERA_FIRST, before = {}, notes = {}, onEdit }) =>
+  steps.map((step) => {
+    const title = GROUP_TITLES[step];
     const items = STEP_FIELDS[step]
       .filter((field) => notes[field] || details[field] || field in before)
       .map((field) => ({

@@ -38,17 +38,13 @@ export const FirmStanding = ({ firm }) => {
         <Banner tone="danger" icon="slash" title="Suspended by staff" message={suspensionReason} />
       )}
       <RejectionBanner submission={submission} />
+      {waits && firstSeen !== submission.id && (
+        <Banner tone="warning" title="The firm has just sent newer details" />
+      )}
       {waits && (
-        <Banner
-          icon="inbox"
-          tone={firstSeen === submission.id ? "neutral" : "warning"}
-          title={
-            firstSeen === submission.id
-              ? `${SUBMISSION_KINDS[submission.kind]} to review`
-              : "The firm has just sent newer details"
-          }
-          message={`Sent ${formatStamp(submission.submittedAt)}`}
-        />
+        <Text variant="label">
+          {SUBMISSION_KINDS[submission.kind]} sent {formatStamp(submission.submittedAt)}
+        </Text>
       )}
     </>
   );

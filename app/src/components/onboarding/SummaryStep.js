@@ -43,6 +43,7 @@ export const SummaryStep = ({ firmForm: { form, check, steps, opening, uploads }
       )}
       <FirmFacts
         details={{ ...details, bankAccount }}
+        steps={steps.isFirstTime ? ["firm", "rera", "bank"] : undefined}
         before={earlierValues(opening, details)}
         notes={notes}
         onEdit={steps.open}

@@ -114,7 +114,7 @@ export const BankStep = ({ firmForm }) => {
         then={keeps ? "bankCode" : "bankAccount"}
         kind="code"
         placeholder="e.g. ABCFE1234F"
-        hint="Your GSTIN if you are registered for GST, or else your PAN."
+        hint="Your GSTIN if you have one, or else your PAN."
       />
       {opening.heldAccount && (
         <FormControl

@@ -11,6 +11,12 @@ export const ProtectedImage = ({ url, label = "", style = StyleSheet.absoluteFil
   if (file?.kind !== "image") return null;
   // The document cache holds the only copy on disk, and signing out clears it.
   return (
-    <Image source={{ uri: file.uri }} alt={label} cachePolicy="memory" style={style} {...props} />
+    <Image
+      source={{ uri: file.uri }}
+      accessibilityLabel={label}
+      cachePolicy="memory"
+      style={style}
+      {...props}
+    />
   );
 };

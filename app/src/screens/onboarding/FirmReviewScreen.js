@@ -27,16 +27,18 @@ const FirmReviewScreen = ({ navigation, route }) => {
   const now = useNow();
   const findings = firm ? findingsOn(firm, now) : [];
   const waits = firm?.submission.status === "pending";
+  const before = waits ? firm.checks.changes?.before : undefined;
 
   const details = (
     <>
       <QueryState query={query}>
-        {({ submission, checks }) => (
+        {({ submission }) => (
           <>
             <FirmStanding firm={firm} />
             {!wide && <Certificate firm={firm} className="h-[360px]" />}
+            <FirmFacts details={submission} before={before} steps={["rera"]} />
             <ReviewChecks findings={findings} />
-            <FirmFacts details={submission} before={waits ? checks.changes?.before : undefined} />
+            <FirmFacts details={submission} before={before} steps={["firm", "bank"]} />
           </>
         )}
       </QueryState>

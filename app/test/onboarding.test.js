@@ -1,0 +1,160 @@
+import { choose, fixtures, press, withSignedInPhone } from "./support/files/attaching";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
+import { formatDate, indiaDate, shiftDate } from "#rules/time";
+import { ExpiryWarning } from "../src/components/onboarding/ExpiryWarning";
+import { findingsOn } from "../src/components/onboarding/findings";
+import { firmDraftChanged } from "../src/redux/slices/firmDraft";
+import { sessionExpired, signedOut } from "../src/redux/slices/session";
+import { persistor, store } from "../src/redux/store";
+import { DraftReopener } from "../src/screens/onboarding/DraftReopener";
+import FirmDetailsScreen from "../src/screens/onboarding/FirmDetailsScreen";
+import OnboardingScreen from "../src/screens/onboarding/OnboardingScreen";
+import { api } from "../src/services/api";
+import { AN_OWNER, renderInApp } from "./support/render";
+import { PHONES, signInAs } from "./support/server";
+
+withSignedInPhone();
+
+const inDays = (days) => shiftDate(indiaDate(new Date()), days);
+const EXPIRY = formatDate(inDays(900), "dd/MM/yyyy");
+const FIRM = { "Firm name": "Harbour Homes", "Contact name": "Asha", "E-mail": "a@example.com" };
+
+let serial = 0;
+const signInAsNewcomer = () => signInAs(`98123400${String((serial += 1)).padStart(2, "0")}`);
+
+const finishStep = async (fields) => {
+  for (const [label, text] of Object.entries(fields)) {
+    const field = await screen.findByLabelText(label);
+    await act(async () => fireEvent.changeText(field, text));
+  }
+  await press("Continue");
+};
+
+test("each step is checked before the next, and the account number is never stored", async () => {
+  await renderInApp(OnboardingScreen, { me: await signInAsNewcomer() });
+  await finishStep({ ...FIRM, "E-mail": "asha" });
+  expect(screen.getByText(/^Enter an e-mail address/)).toBeTruthy();
+  expect(screen.getByLabelText("E-mail").props.inputMode).toBe("email");
+  await finishStep(FIRM);
+
+  await choose(await fixtures.makePdf({ lines: ["No. A51800012345", `Valid to ${EXPIRY}`] }));
+  await screen.findByText("Uploaded");
+  await finishStep({ "RERA number": "a51800054321", "RERA expiry date": "1 Jan 2020" });
+  expect(screen.getByText(/^This registration expired on 1 Jan 2020/)).toBeTruthy();
+  await finishStep({ "RERA expiry date": EXPIRY });
+
+  expect(screen.getByLabelText("Account number").props.inputMode).toBe("numeric");
+  await finishStep({
+    "PAN or GSTIN": "abcfe1234f",
+    "Account number": "5010 0123 456789",
+    "Account number again": "50100123456789",
+    IFSC: "hdfc0001234",
+  });
+  await screen.findByText("We couldn't find this RERA number in your certificate");
+  await persistor.flush();
+  const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  expect(stored).toContain("hdfc0001234");
+  expect(stored).not.toContain("456789");
+
+  await press("Submit");
+  await screen.findByText("Sent for approval");
+  expect((await api.get("/me")).data.partner).toMatchObject({
+    status: "pending",
+    reraNumber: "A51800054321",
+    reraExpiry: inDays(900),
+    bankAccount: "••••6789",
+  });
+});
+
+test("Back goes to the step before, with what was typed", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await renderInApp(OnboardingScreen, { me: await signInAsNewcomer() });
+  await finishStep(FIRM);
+  await screen.findByText("Step 2 of 4");
+  if (Platform.OS === "android") await act(async () => listen.mock.lastCall[1]());
+  else await press("Back");
+  expect(screen.getByLabelText("Firm name").props.value).toBe("Harbour Homes");
+});
+
+test("a draft waits through an ended session for its own account, and goes at sign-out", async () => {
+  const me = await signInAsNewcomer();
+  const reopen = async (account) => {
+    screen.unmount();
+    await renderInApp(OnboardingScreen, { me: account });
+  };
+  await renderInApp(OnboardingScreen, { me });
+  await finishStep(FIRM);
+  await act(async () => store.dispatch(sessionExpired()));
+
+  await reopen(await signInAsNewcomer());
+  expect(screen.getByLabelText("Firm name").props.value).toBe("");
+  await reopen(me);
+  expect(screen.getByText("Step 2 of 4")).toBeTruthy();
+
+  await act(async () => store.dispatch(signedOut({ memberId: me.member.id })));
+  screen.unmount();
+  expect(store.getState().firmDraft[me.member.id]).toBeUndefined();
+});
+
+test("a form that was open when the app was killed opens again, and one that was closed does not", async () => {
+  const me = (await api.get("/me")).data;
+  const killed = { memberId: me.member.id, after: me.partner.submission.id, openFor: "renew" };
+  const screensOpenedAtStart = async () => {
+    const { unhandled } = await renderInApp(DraftReopener, { me });
+    screen.unmount();
+    return unhandled;
+  };
+  store.dispatch(firmDraftChanged(killed));
+  expect(await screensOpenedAtStart()).toMatchObject([
+    { name: "EditFirm", params: { purpose: "renew" } },
+  ]);
+
+  await renderInApp(OnboardingScreen, { me, params: { purpose: "renew" } });
+  await waitFor(() => expect(screen.getByLabelText("RERA expiry date").props.value).toBe(""));
+  screen.unmount();
+  expect(await screensOpenedAtStart()).toEqual([]);
+});
+
+test("a member sees the firm without its bank details, certificate or buttons", async () => {
+  await renderInApp(FirmDetailsScreen, { me: await signInAs(PHONES.agent) });
+  expect(screen.getByText("RERA number")).toBeTruthy();
+  expect(screen.queryByText(/Tax and bank|RERA certificate|Renew|Change details/)).toBeNull();
+});
+
+test.each([
+  ["owner", 31, null, null],
+  ["member", 5, null, null],
+  ["owner", 30, null, /^Renew now$/],
+  ["owner", 5, { kind: "change", status: "pending" }, /^Renew now$/],
+  ["owner", 5, { kind: "renewal", status: "pending" }, /awaiting approval/],
+  ["owner", 5, { kind: "renewal", status: "rejected", reason: "Blurred." }, /Blurred\.$/],
+])("the %s, %i days out with %j, is warned: %s", async (role, days, submission, warning) => {
+  const me = {
+    member: { ...AN_OWNER.member, role },
+    partner: { ...AN_OWNER.partner, reraExpiry: inDays(days), submission },
+  };
+  await renderInApp(<ExpiryWarning />, { me });
+  expect(screen.queryAllByText(warning ?? /RERA/)).toHaveLength(warning ? 1 : 0);
+});
+
+test("the reviewer's findings come gravest first", () => {
+  const firm = {
+    submission: { status: "pending", reraExpiry: "2030-01-06" },
+    checks: {
+      certificate: { reraNumber: "found", reraExpiry: "not_found", latestDate: null },
+      duplicates: [{ field: "bankAccount", firmName: "Apex", status: "suspended" }],
+      changes: { since: "approved", before: { reraExpiry: "2029-01-06", bankAccount: "1" } },
+    },
+  };
+  expect(findingsOn(firm, "2030-01-07T03:30:00.000Z").map(({ text }) => text)).toEqual([
+    expect.stringMatching(/^This registration expired/),
+    "Expiry date not found in the certificate",
+    "Account number is also used by Apex",
+    "Payments would go to other bank details",
+    "The registration changed, but the certificate is the old one",
+    "Changed since the approved details",
+    "RERA number found in the certificate",
+  ]);
+});
