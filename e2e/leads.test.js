@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { makeUnit } from "../server/test/support/inventory.js";
 import { makeManyLeads } from "../server/test/support/leads.js";
 import { startJourney } from "./support/journey.js";
 import { fillLead } from "./support/leads.js";
@@ -126,4 +127,22 @@ test("a browser that has a contact picker fills the form from it", async (t) => 
   await page.button("Save lead").click();
   await page.heading("Asha Rao").waitFor();
   await page.see("+971 50 123 4567");
+});
+
+test("a lead with no project chooses one to block a unit in, and then shows its block", async (t) => {
+  const journey = await startJourney(t);
+  const owner = await journey.firm();
+  await makeUnit(journey, await journey.project({ name: "Lakeside" }), { label: "A-101" });
+  const lead = await journey.lead(owner, { name: "Asha Rao" });
+  const page = await journey.open(owner, `leads/${lead.id}`);
+
+  await page.button("Block unit").click();
+  await page.getByRole("radio", { name: /Lakeside/ }).click();
+  await page.getByRole("button", { name: /^A-101/ }).click();
+  await page.button("Lead: Asha Rao").waitFor();
+  await page.button("Block for 24 hours").click();
+  await page.getByRole("timer").first().waitFor();
+  await page.button("Close").click();
+  await page.button("Back").click();
+  await page.see("Blocked until Tue 8 Jan, 9:00 am");
 });

@@ -136,3 +136,25 @@ test("a lead added offline comes into sight in a list that was scrolled", async 
   const { y } = await page.getByText("Pending").boundingBox();
   assert.ok(y > 0 && y < PHONE.height / 2, `the new row is at ${y}`);
 });
+
+test("a lead never opened before shows offline, and what needs the server says so", async (t) => {
+  const { page, row } = await openLeads(t);
+  await page.setOffline(true);
+  await row("Earlier Buyer").click();
+  await page.see("+91 98765 00000");
+  await page.see("Visits and timeline did not load");
+  await page.button("Mark booked").click();
+  await page.heading("Mark booked").waitFor();
+  await page.see("Connect to the internet");
+  await page.button("Back").click();
+
+  await page.button("Edit lead").click();
+  await page.field("Notes").fill("Wants a corner flat");
+  await page.button("Save lead").click();
+  await page.getByRole("alert").getByText("Connect to the internet").waitFor();
+  await page.setOffline(false);
+  await page.seeNo("Showing what was last saved");
+  await page.button("Save lead").click();
+  await page.see("Timeline");
+  await page.see("Wants a corner flat");
+});

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { startJourney } from "./support/journey.js";
+import { DESK, startJourney } from "./support/journey.js";
 
 test("acceptance check 10: a deactivated member is refused, and their leads move", async (t) => {
   const journey = await startJourney(t);
@@ -46,4 +46,27 @@ test("acceptance check 10: a deactivated member is refused, and their leads move
   await journey.signInOnScreen(hisPhone, vikram.phone);
   await hisPhone.see("Your account was deactivated");
   assert.equal(await hisPhone.getByRole("tablist").count(), 0);
+});
+
+test("staff release a member's number, and the owner's notice leads to their open leads", async (t) => {
+  const journey = await startJourney(t);
+  const owner = await journey.firm();
+  await journey.lead(await journey.member(owner, "Vikram Rao"));
+  const desk = await journey.open(journey.staff, `firms/${owner.partnerId}`, {
+    viewport: DESK,
+    refusals: [409],
+  });
+
+  await desk.button(`Release ${owner.name}'s number`).click();
+  await desk.button("Release number").click();
+  await desk.see("Suspend the firm first.");
+  await desk.button("Not now").click();
+  await desk.button("Release Vikram Rao's number").click();
+  await desk.button("Release number").click();
+  await desk.button("Release Vikram Rao's number").waitFor({ state: "detached" });
+
+  const page = await journey.open(owner, "notifications");
+  await page.getByRole("button", { name: /released Vikram Rao's number/ }).click();
+  await page.button("Reassign open leads").waitFor();
+  assert.equal(await page.button("Reactivate member").count(), 0);
 });

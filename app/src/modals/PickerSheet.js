@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { foldForSearch } from "#rules/text";
-import { Button } from "../components/ui/Button";
 import { EmptyState } from "../components/ui/EmptyState";
 import { Icon } from "../components/ui/Icon";
 import { QueryState } from "../components/ui/QueryState";
 import { Row } from "../components/ui/Row";
 import { SearchBox } from "../components/ui/SearchBox";
+import { ShowMore } from "../components/ui/ShowMore";
 import { SkeletonList } from "../components/ui/Skeleton";
 import { usePagedResource } from "../hooks/useResource";
 import { Sheet } from "./Sheet";
@@ -48,15 +48,7 @@ const ServerOptions = ({ source: { path, params, toOption = byName }, search, ..
       {() => (
         <>
           <Options options={options} search={search} {...props} />
-          {query.hasNextPage && (
-            <Button
-              small
-              variant="ghost"
-              title="Show more"
-              loading={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
-            />
-          )}
+          <ShowMore query={query} />
         </>
       )}
     </QueryState>

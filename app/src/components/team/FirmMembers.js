@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { formatPhone } from "#rules/phone";
 import { useAction, usePagedResource } from "../../hooks";
 import { ConfirmSheet } from "../../modals";
-import { Button, QueryState, Section, SkeletonList } from "../ui";
+import { Button, QueryState, Section, ShowMore, SkeletonList } from "../ui";
 import { MemberRow } from "./MemberRow";
 
 /** A firm's members, for staff, who can release a number so that it may join another firm. */
@@ -40,15 +40,7 @@ export const FirmMembers = ({ partnerId }) => {
           </View>
         )}
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          small
-          variant="ghost"
-          title="Show more"
-          loading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMore query={query} />
       <ConfirmSheet
         open={releasing !== null}
         onClose={() => setReleasing(null)}

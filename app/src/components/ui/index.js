@@ -22,6 +22,7 @@ export { Screen } from "./Screen";
 export { SearchBox } from "./SearchBox";
 export { Section } from "./Section";
 export { Segments } from "./Segments";
+export { ShowMore } from "./ShowMore";
 export { Skeleton, SkeletonList } from "./Skeleton";
 export { StatusChip } from "./StatusChip";
 export { Stepper } from "./Stepper";
