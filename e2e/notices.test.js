@@ -10,6 +10,7 @@ test("a confirmed visit reaches the agent's open Home, and its notice opens the 
   const world = await startJourney(t);
   const { agent, staff, book, insist } = await openSite(world);
   const visit = await book(at("11:00", 1));
+  await agent.ok.post("/notices/read-all");
   const page = await world.open(agent);
   await page.getByRole("button", { name: /11:00 am.*Requested/ }).waitFor();
 

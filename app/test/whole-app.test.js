@@ -1,0 +1,116 @@
+import "./support/files/fakes";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import * as Notifications from "expo-notifications";
+import * as SecureStore from "expo-secure-store";
+import App from "../App";
+// Loaded here, so that compiling every screen does not count against the first test's time.
+import "../src/navigation/SignedInApp";
+import { api, setToken } from "../src/services/api";
+import { queryClient, refreshScreens } from "../src/services/queryCache";
+import { signOut } from "../src/services/session";
+import { setConnected } from "./support/render";
+import { PHONES, postAs, signInAs, withSampleServer } from "./support/server";
+
+jest.mock("expo-contacts", () => ({}));
+jest.mock("../src/services/serverAddress", () => ({
+  SERVER_ADDRESS: "",
+  SERVER_ADDRESS_PROBLEM: null,
+}));
+
+withSampleServer();
+afterEach(() => act(signOut));
+
+const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
+const openTab = async (name) => fireEvent.press(await screen.findByLabelText(name));
+const stored = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const untilStored = (text) => waitFor(async () => expect(await stored()).toContain(text));
+
+const startAs = async (phone) => {
+  const account = await signInAs(phone);
+  render(<App />);
+  await screen.findByRole("heading", { name: "Home" });
+  return account;
+};
+
+/** Leaves only what the phone has stored. */
+const killApp = () => {
+  screen.unmount();
+  queryClient.clear();
+  setToken(null);
+};
+
+test("signing in keeps the token in the secure store alone, and asks to notify", async () => {
+  render(<App />);
+  fireEvent.changeText(await screen.findByLabelText("Mobile number"), "90000 00002");
+  await press("Send code");
+  await press("Use this code");
+  await screen.findByRole("heading", { name: "Home" });
+  await untilStored("firmName");
+
+  const token = await SecureStore.getItemAsync("session-token");
+  expect(token).toMatch(/^eyJ/);
+  expect(await stored()).not.toContain(token);
+  expect(Notifications.requestPermissionsAsync).toHaveBeenCalled();
+});
+
+test.each([
+  ["owner", ["Home", "Leads", "Projects", "Earnings", "Profile"]],
+  ["agent", ["Home", "Leads", "Projects", "Earnings", "Profile"]],
+  ["staff", ["Home", "Review", "Projects", "Profile"]],
+])("the %s has the tabs %j", async (who, tabs) => {
+  await startAs(PHONES[who]);
+  const shown = screen.getAllByLabelText(/^(Home|Review|Leads|Projects|Earnings|Profile)$/);
+  expect(shown.map(({ props }) => props.accessibilityLabel)).toEqual(tabs);
+});
+
+test("after a cold start with no network, what was seen is there under the offline bar", async () => {
+  await startAs(PHONES.owner);
+  const [notice] = (await api.get("/notices")).data.items;
+  await press(/^Notifications/);
+  await screen.findAllByText(notice.text);
+  await untilStored("pageParams");
+
+  killApp();
+  await setConnected(false);
+  render(<App />);
+  await screen.findByText(/You're offline/);
+  await screen.findByText("This month");
+  await press(/^Notifications/);
+  await screen.findAllByText(notice.text);
+
+  await setConnected(true);
+  await waitFor(() => expect(screen.queryByText(/You're offline/)).toBeNull());
+});
+
+test("signing out leaves nothing of the account on the phone", async () => {
+  await startAs(PHONES.owner);
+  await untilStored("firmName");
+  await openTab("Profile");
+  await press("Sign out");
+  await screen.findByText("Sign out?");
+  fireEvent.press(screen.getAllByRole("button", { name: "Sign out" }).at(-1));
+
+  await screen.findByLabelText("Mobile number");
+  await waitFor(async () => expect(await stored()).not.toContain("firmName"));
+  expect(await SecureStore.getItemAsync("session-token")).toBeNull();
+});
+
+test("a token that an earlier install left in the keychain is not used", async () => {
+  await SecureStore.setItemAsync("session-token", "left-behind");
+  render(<App />);
+  await screen.findByLabelText("Mobile number");
+  expect(await SecureStore.getItemAsync("session-token")).toBeNull();
+});
+
+test("a member who is deactivated is told so, and their lists leave the phone", async () => {
+  const { member } = await startAs(PHONES.teammate);
+  await untilStored("/home");
+
+  await postAs(PHONES.owner, `/members/${member.id}/deactivate`);
+  await act(refreshScreens);
+
+  await screen.findByText("Your account is deactivated");
+  await waitFor(async () => expect(await stored()).not.toContain("/home"));
+});
