@@ -7,26 +7,10 @@ import { VisitList } from "../src/components/visits/VisitList";
 import { VisitDetailScreen } from "../src/screens/visits/VisitDetailScreen";
 import { VisitFormScreen } from "../src/screens/visits/VisitFormScreen";
 import { api } from "../src/services/api";
+import { contentOf } from "./support/files/fileSystem";
 import { renderInApp } from "./support/render";
 import { PHONES, signInAs, withSampleServer } from "./support/server";
 
-const mockFiles = new Map();
-jest.mock("expo-file-system", () => ({
-  Paths: { cache: "file:///cache" },
-  File: class {
-    constructor(folder, name) {
-      this.uri = `${folder}/${name}`;
-    }
-    create({ overwrite } = {}) {
-      if (mockFiles.has(this.uri) && !overwrite) throw new Error("The file already exists.");
-      mockFiles.set(this.uri, "");
-    }
-    write(text) {
-      mockFiles.set(this.uri, text);
-    }
-  },
-}));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock("expo-linking", () => ({ openURL: jest.fn(async () => true) }));
 
 withSampleServer();
@@ -101,7 +85,7 @@ test("a visit reaches the phone's maps, share sheet and calendar", async () => {
   }
   const [uri, { mimeType }] = shareAsync.mock.lastCall;
   expect(mimeType).toBe("text/calendar");
-  expect(mockFiles.get(uri)).toContain(`UID:${visit.id}`);
+  expect(String(contentOf(uri))).toContain(`UID:${visit.id}`);
 });
 
 test("inside the last hour, a visit says why it is fixed and calls the desk", async () => {

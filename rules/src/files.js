@@ -16,6 +16,7 @@ const FILE_TYPES = {
   pdf: { mimeType: "application/pdf", extension: "pdf" },
   jpeg: { mimeType: "image/jpeg", extension: "jpg" },
   png: { mimeType: "image/png", extension: "png" },
+  calendar: { mimeType: "text/calendar", extension: "ics" },
 };
 
 /** The name and type under which a file leaves the server or the app. */

@@ -25,6 +25,7 @@ export const Field = ({
   kind,
   prefix = kind === "amount" ? "₹" : null,
   right,
+  disposable = false,
   className,
   onFocus,
   onBlur,
@@ -49,7 +50,7 @@ export const Field = ({
           aria-label={label}
           aria-invalid={Boolean(error)}
           onChangeText={(text) => {
-            sheet?.noteTyping();
+            if (!disposable) sheet?.noteTyping();
             onChangeText?.(text);
           }}
           onFocus={following(onFocus, true)}

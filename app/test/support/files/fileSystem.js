@@ -52,6 +52,13 @@ export class File extends Entry {
   }
   text = async () => fs.readFileSync(this.path, "utf8");
   base64 = async () => fs.readFileSync(this.path, "base64");
+  create(options) {
+    requireVacant(this, options);
+    this.write("");
+  }
+  write(content) {
+    fs.writeFileSync(this.path, content);
+  }
   open() {
     const content = fs.readFileSync(this.path);
     const readBytes = (length) => new Uint8Array(content.subarray(0, length));

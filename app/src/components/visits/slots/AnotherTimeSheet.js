@@ -24,6 +24,7 @@ const TimeForm = ({ date, refusalOf, onPick }) => {
         hint="Such as 4:30 pm or 16:30, in India time."
         error={problem?.message}
         value={typed}
+        disposable
         autoFocus
         autoCapitalize="none"
         autoCorrect={false}

@@ -3,8 +3,8 @@ import { isOpen } from "#rules/visits/actions";
 import { detailsForBuyer } from "#rules/visits/wording";
 import { Avatar, Text } from "../../../components/ui";
 import { api } from "../../../services/api";
-import { openCalendarFile } from "../../../services/calendarFile";
 import { callPhone, shareText } from "../../../services/device";
+import { shareTextAsFile } from "../../../services/files/share";
 import { openInMaps } from "../../../services/maps";
 import { toast } from "../../../services/toast";
 import { messageOf } from "../../../utils/messageOf";
@@ -12,7 +12,7 @@ import { messageOf } from "../../../utils/messageOf";
 const addToCalendar = (visit) =>
   api
     .get(`/visits/${visit.id}/calendar.ics`, { responseType: "text" })
-    .then(({ data }) => openCalendarFile("site-visit.ics", data))
+    .then(({ data }) => shareTextAsFile({ text: data, format: "calendar" }, "Site visit"))
     .catch((error) => toast.error(messageOf(error)));
 
 const SHORTCUTS = [
