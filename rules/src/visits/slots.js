@@ -40,6 +40,12 @@ export const SLOT_CLOCKS = Array.from(
   (_, index) => indiaClock(shiftInstant(opening, index * SLOT_LENGTH)),
 );
 
+// Every slot has the same date in UTC as in India, so its instant is its date and one of these.
+// That spares a phone some 1,300 conversions each time that it lists the slots.
+const UTC_TIMES = Object.fromEntries(
+  SLOT_CLOCKS.map((clock) => [clock, atIndiaTime(ANY_DAY, clock).slice(ANY_DAY.length)]),
+);
+
 export const lastBookableDate = (now) => shiftDate(indiaDate(now), BOOKING_HORIZON_DAYS);
 
 /** The start of the half hour that holds this instant, such as a walk-in's. */
@@ -109,8 +115,8 @@ export const slotRefusal = (site, startsAt, { now, overbook = false }) => {
 export const slotStartsOn = (visitRules, date) =>
   closureOn(visitRules, date)
     ? []
-    : SLOT_CLOCKS.filter((clock) => withinHours(visitRules, clock)).map((clock) =>
-        atIndiaTime(date, clock),
+    : SLOT_CLOCKS.filter((clock) => withinHours(visitRules, clock)).map(
+        (clock) => date + UTC_TIMES[clock],
       );
 
 /** `[{date, closure, slots}]`; by default, every day that can be booked. */
@@ -138,17 +144,15 @@ export const dayState = ({ closure, slots }) => {
 
 /** The starts of the bookable slots nearest to a wanted time, nearest first and that day's first. */
 export const nearestFree = (days, wanted, count = 3) => {
-  const wantedDate = indiaDate(wanted);
-  return days
-    .flatMap(({ date, slots }) =>
-      slots
-        .filter((slot) => slot.bookable)
-        .map(({ startsAt }) => ({
-          startsAt,
-          otherDay: Number(date !== wantedDate),
-          distance: Math.abs(millisecondsBetween(wanted, startsAt)),
-        })),
-    )
+  const free = days.flatMap(({ slots }) => slots.filter((slot) => slot.bookable));
+  const earlier = free.filter((slot) => slot.startsAt < wanted).length;
+  return free
+    .slice(Math.max(0, earlier - count), earlier + count)
+    .map(({ startsAt }) => ({
+      startsAt,
+      otherDay: Number(indiaDate(startsAt) !== indiaDate(wanted)),
+      distance: Math.abs(millisecondsBetween(wanted, startsAt)),
+    }))
     .sort((a, b) => a.otherDay - b.otherDay || a.distance - b.distance)
     .slice(0, count)
     .map((slot) => slot.startsAt);

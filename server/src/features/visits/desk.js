@@ -18,6 +18,7 @@ import {
   readSite,
   selectVisits,
   soonestFirst,
+  unindexed,
 } from "./queries.js";
 
 const MOST_SHOWN = 50;
@@ -42,10 +43,11 @@ const countRequestsByProject = (db) =>
 
 /** `{items, nextCursor, total, projects}`, soonest first. `projects` says how many wait at each. */
 export const listRequests = async (ctx, { projectId, ...page }) => {
-  const requests = selectVisits(ctx).where(IS_REQUESTED).where(atProject(projectId));
+  const here = unindexed(atProject(projectId));
+  const requests = selectVisits(ctx).where(IS_REQUESTED).where(here);
   return {
     ...(await readVisitPage(ctx, requests, page, "upcoming")),
-    total: await countVisits(ctx.db, IS_REQUESTED, atProject(projectId)),
+    total: await countVisits(ctx.db, IS_REQUESTED, here),
     projects: await countRequestsByProject(ctx.db),
   };
 };

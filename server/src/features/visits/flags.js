@@ -2,6 +2,7 @@
 import { sql } from "kysely";
 import { visitFlags } from "#rules/visits/flags";
 import { slotHolding } from "#rules/visits/slots";
+import { unindexed } from "./queries.js";
 
 const distinct = (rows, key) => [...new Set(rows.map((row) => row[key]))];
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
@@ -24,8 +25,7 @@ export const readExpected = (db, phones) =>
     .select(["visits.id", "leadId", "visits.projectId", "visits.partnerId", "leads.phone"])
     .select(["scheduledAt", "attendees", "firmName"])
     .where("leads.phone", "in", phones)
-    // The sum keeps the planner on the phone's index, and off that of all open visits.
-    .where(sql`visits.open + 0`, "=", 1)
+    .where(unindexed(sql`visits.open = 1`))
     .orderBy("scheduledAt")
     .execute();
 

@@ -1,8 +1,13 @@
 // Reading visits, as a firm or as staff.
+import { sql } from "kysely";
+import { normalisePhone } from "#rules/phone";
+import { visitCodeIn } from "#rules/visits/code";
+import { reachOf } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
+import { leadMatches } from "../leads/queries.js";
 import { isStaff } from "./checks.js";
 import { withDeskFacts } from "./flags.js";
-import { presentVisit, readHistory, readVisit, selectVisits, visitMatches } from "./queries.js";
+import { presentVisit, readHistory, readVisit, selectAnyVisits, unindexed } from "./queries.js";
 
 const BY_TIME = ["visits.scheduledAt", "visits.id"];
 const SEGMENTS = {
@@ -19,13 +24,32 @@ export const readVisitPage = async (ctx, visits, page, segment) => {
   return { items: await forCaller(ctx, items), nextCursor };
 };
 
+/** By gate code, or by the buyer's phone or name. It finds the leads first, then their visits. */
+const matching = (ctx, search) => {
+  const [code, phone] = [visitCodeIn(search), normalisePhone(search)];
+  const leads = ctx.db.selectFrom("leads").select("leads.id");
+  const inReach = reachOf(ctx.caller, "leads");
+  const buyers = phone
+    ? leads.where("leads.phone", "=", phone)
+    : leads.where(inReach).where(leadMatches(search));
+  if (!code) return sql`visits."leadId" in ${buyers}`;
+  const coded = ctx.db.selectFrom("visits").select("leadId").where("code", "=", code);
+  return sql`visits."leadId" in ${buyers.union(coded)}
+    and (visits.code = ${code} or ${leadMatches(search)})`;
+};
+
 export const listVisits = (ctx, { segment, search, limit, cursor, ...filters }) => {
   const listed = segment ?? "all";
-  let visits = selectVisits(ctx);
-  for (const [column, value] of Object.entries({ ...filters, open: SEGMENTS[listed].open })) {
-    if (value != null) visits = visits.where(`visits.${column}`, "=", value);
-  }
-  if (search) visits = visits.where(visitMatches(search));
+  const conditions = Object.entries({ ...filters, open: SEGMENTS[listed].open })
+    .filter(([, value]) => value != null)
+    .map(([column, value]) => sql`${sql.ref(`visits.${column}`)} = ${value}`);
+  const reach = reachOf(ctx.caller, "visits");
+  conditions.push(filters.memberId || filters.leadId ? unindexed(reach) : reach);
+
+  const all = sql.join(conditions, sql` and `);
+  const visits = search
+    ? selectAnyVisits(ctx.db).where(matching(ctx, search)).where(unindexed(all))
+    : selectAnyVisits(ctx.db).where(all);
   return readVisitPage(ctx, visits, { limit, cursor }, listed);
 };
 

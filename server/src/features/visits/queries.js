@@ -1,7 +1,5 @@
 import { sql } from "kysely";
-import { visitCodeIn } from "#rules/visits/code";
 import { oneOrNotFound, reachOf } from "../../access/reach.js";
-import { leadMatches } from "../leads/queries.js";
 
 // One fragment, since building these columns one by one costs more than reading them.
 const COLUMNS = sql.raw(`
@@ -26,18 +24,36 @@ export const selectVisits = ({ db, caller }) =>
 
 export const readVisit = (ctx, id) => oneOrNotFound(selectVisits(ctx), "visits", id);
 
-export const presentVisit = ({ open, undo, ...visit }) => ({
-  ...visit,
-  lapsed: visit.lapsed === 1,
+/** All that a firm may see of a visit. */
+export const presentVisit = (row) => ({
+  id: row.id,
+  leadId: row.leadId,
+  projectId: row.projectId,
+  partnerId: row.partnerId,
+  memberId: row.memberId,
+  scheduledAt: row.scheduledAt,
+  attendees: row.attendees,
+  status: row.status,
+  lapsed: row.lapsed === 1,
+  version: row.version,
+  code: row.code,
+  note: row.note,
+  cancelReason: row.cancelReason,
+  outcomeNote: row.outcomeNote,
+  markedAt: row.markedAt,
+  createdAt: row.createdAt,
+  leadName: row.leadName,
+  leadPhone: row.leadPhone,
+  projectName: row.projectName,
+  projectAddress: row.projectAddress,
+  deskPhone: row.deskPhone,
+  memberName: row.memberName,
 });
 
 export const soonestFirst = (visits) => visits.orderBy("visits.scheduledAt").orderBy("visits.id");
 
-/** A condition on `selectVisits`: the gate code, or part of the buyer's phone or name. */
-export const visitMatches = (search) => {
-  const code = visitCodeIn(search);
-  return code ? sql`(visits.code = ${code} or ${leadMatches(search)})` : leadMatches(search);
-};
+/** The same condition, hidden from the planner so that it takes a narrower one's index. */
+export const unindexed = (condition) => sql`coalesce(${condition}, false)`;
 
 // Written as literals, so that the partial indexes are used.
 export const IS_REQUESTED = sql`visits.status = 'requested'`;
