@@ -9,7 +9,6 @@ const UNTRANSPILED = [
   "@gorhom",
   "@shopify/flash-list",
   "@reduxjs",
-  "@date-fns/utc",
   "immer",
   "nativewind",
   "react-redux",

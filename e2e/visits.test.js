@@ -113,9 +113,8 @@ test("offline, the form needs a connection and sends nothing by itself", async (
   await page.see("A visit needs a connection");
   await page.button("Request visit").click();
 
-  const caughtUp = page.waitForResponse("**/visits/planner*");
   await page.setOffline(false);
-  await caughtUp;
+  await page.seeNo(/needs a connection|offline/);
   assert.deepEqual(await saved(), []);
   await page.button("Request visit").click();
   await page.see("Code for the gate");
@@ -179,10 +178,10 @@ test("a visit is found, shared, added to a calendar, changed, cancelled and book
   await page.see("Waiting for the site desk to confirm.");
 });
 
-test("the list and a visit's code can be read offline", async (t) => {
+test("a visit on Home opens offline, with its code", async (t) => {
   const { site, lead, open } = await start(t);
   const visit = await site.bookConfirmed(at("15:00"), { lead });
-  const page = await open("visits");
+  const page = await open("");
   await page.see("Sneha Reddy");
   await page.setOffline(true);
   await page.getByRole("button", { name: /Sneha Reddy/ }).click();

@@ -95,20 +95,21 @@ test("inside the last hour, a visit says why it is fixed and calls the desk", as
 
   await press("Call the desk");
   expect(Linking.openURL).toHaveBeenLastCalledWith(`tel:${visit.deskPhone}`);
-  expect(screen.getByText(/until 1 hour before it starts, which was 11:00 am/)).toBeOnTheScreen();
+  expect(screen.getByText(/Changes closed at 11:00 am, 1 hour before/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: /Reschedule|Cancel visit/ })).toBeNull();
 });
 
 test("staff cannot move a visit without a reason", async () => {
   const { visit, params } = await addVisit("13:00");
-  await renderInApp(VisitFormScreen, { me: await signInAs(PHONES.staff), params });
+  const me = await signInAs(PHONES.staff);
+  const { navigation } = await renderInApp(VisitFormScreen, { me, params });
   await press(/^5:00 pm/, "radio");
   await press("Save changes");
   await screen.findByText("Give the agent a reason.");
 
   fireEvent.changeText(screen.getByLabelText("Reason"), "Lift repairs");
   await press("Save changes");
-  await screen.findByText("Visit updated");
+  await waitFor(() => expect(navigation.getCurrentRoute().name).toBe("Beneath"));
   expect((await api.get(`/visits/${visit.id}`)).data).toMatchObject({
     status: "confirmed",
     scheduledAt: atIndiaTime(DATE, "17:00"),

@@ -1,7 +1,6 @@
 // An instant is ISO 8601 text in UTC, so instants compare and sort as text. A date is
 // YYYY-MM-DD in India. India has no daylight saving, and some phones lack its zone data,
-// so the offset is fixed here and date-fns works in UTC.
-import { UTCDateMini } from "@date-fns/utc/date/mini";
+// so the offset is fixed here.
 import { format } from "date-fns/format";
 
 export const SECOND = 1000;
@@ -38,13 +37,18 @@ export const startOfIndiaDay = (date) => atIndiaTime(date, "00:00");
 /** The first instant that is no longer on this date. */
 export const endOfIndiaDay = (date) => startOfIndiaDay(shiftDate(date, 1));
 
+// date-fns reads a Date in the device's own zone, so it is given one built in that zone.
+const formatLocally = (date, clock, pattern) => {
+  const [year, month, day] = date.split("-").map(Number);
+  return format(new Date(year, month - 1, day, ...clock.split(":").map(Number)), pattern);
+};
+
 /** Takes a date-fns pattern; by default `31 Dec 2029`. */
-export const formatDate = (date, pattern = "d MMM yyyy") =>
-  format(new UTCDateMini(epoch(date)), pattern);
+export const formatDate = (date, pattern = "d MMM yyyy") => formatLocally(date, "12:00", pattern);
 /** `Sat 9 Jan` */
 export const formatDay = (date) => formatDate(date, "EEE d MMM");
 /** `11:00 am` from `11:00` */
-export const formatClock = (clock) => formatDate(`2000-01-01T${clock}:00Z`, "h:mm aaa");
+export const formatClock = (clock) => formatLocally("2001-01-15", clock, "h:mm aaa");
 export const formatTime = (instant) => formatClock(indiaClock(instant));
 /** `Sat 9 Jan, 11:00 am` */
 export const formatMoment = (instant) => `${formatDay(indiaDate(instant))}, ${formatTime(instant)}`;

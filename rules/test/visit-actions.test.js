@@ -48,7 +48,7 @@ test("each role is offered what the table of actions allows", () => {
 test("the cut-off says when it was, and what to do", () => {
   const refusal = actionRefusal("cancel", visit(), { role: "member", now: at("14:30") });
   assert.equal(refusal.code, "too_late");
-  assert.match(refusal.message, /2:00 pm\. Call the site desk/);
+  assert.match(refusal.message, /2:00 pm, 1 hour before the visit\. Call the site desk/);
 });
 
 test("reminders fall 24 hours and 2 hours before, and never in the past", () => {

@@ -11,18 +11,24 @@ export const useVisit = (id) => {
   return { ...query, data: query.data ?? cachedRow("/visits", id) };
 };
 
+/** Lets a visit's screen open at once from a row, offline too. It fetches the history behind. */
+export const seedVisit = (visit) =>
+  queryClient.setQueryData(
+    resourceQuery(`/visits/${visit.id}`).queryKey,
+    (known) => (known?.version >= visit.version ? undefined : visit),
+    { updatedAt: 0 },
+  );
+
 /** What a SlotPicker and its form need, for a `visitId`, or for a `leadId` and `projectId`. */
 export const useVisitPlan = (subject) =>
-  useResource("/visits/planner", subject, { persist: false, keepPrevious: true });
+  // Not kept: an old plan would offer slots that have gone, or a visit that was cancelled.
+  useResource("/visits/planner", subject, { persist: false, gcTime: 0, keepPrevious: true });
 
 export const useRequestVisit = () => {
   const action = useAction("/visits", { success: "Visit requested" });
   const run = async (request) => {
     const visit = await action.run(request);
-    // Its screen then opens at once, and fetches the history behind.
-    queryClient.setQueryData(resourceQuery(`/visits/${visit.id}`).queryKey, visit, {
-      updatedAt: 0,
-    });
+    seedVisit(visit);
     return visit;
   };
   return { ...action, run };

@@ -59,7 +59,7 @@ const unlessChangeable = (visit, now) => {
   return (
     unlessOpen(visit, now) ?? {
       code: "too_late",
-      message: `A visit can be changed until ${CHANGE_CUT_OFF / HOUR} hour before it starts, which was ${formatTime(changeDeadline(visit))}. Call the site desk.`,
+      message: `Changes closed at ${formatTime(changeDeadline(visit))}, ${CHANGE_CUT_OFF / HOUR} hour before the visit. Call the site desk.`,
     }
   );
 };

@@ -4,6 +4,7 @@ import { formatNearDay, formatTime, indiaDate } from "#rules/time";
 import { isOpen } from "#rules/visits/actions";
 import { partyOf } from "#rules/visits/wording";
 import { useMe, useNow } from "../../hooks";
+import { seedVisit } from "../../hooks/useVisits";
 import { Card, Text } from "../ui";
 import { VisitStatusChip } from "./VisitStatusChip";
 
@@ -33,12 +34,13 @@ export const VisitCard = ({ visit, showDay = true }) => {
   const now = useNow();
   const day = showDay && formatNearDay(indiaDate(visit.scheduledAt), now);
   const teammate = visit.memberId !== member.id && visit.memberName.split(" ")[0];
+  const open = () => {
+    seedVisit(visit);
+    navigation.navigate("VisitDetail", { visitId: visit.id });
+  };
 
   return (
-    <Card
-      onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}
-      className="flex-row gap-3.5"
-    >
+    <Card onPress={open} className="flex-row gap-3.5">
       <TimeTile visit={visit} now={now} />
       <View className="flex-1 gap-0.5">
         <Text variant="strong" numberOfLines={2}>

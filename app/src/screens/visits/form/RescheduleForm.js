@@ -1,4 +1,4 @@
-import { useContext } from "react";
+import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { formatMoment } from "#rules/time";
 import { actionRefusal } from "#rules/visits/actions";
@@ -13,7 +13,6 @@ import {
 } from "../../../components/ui";
 import { PartyStepper } from "../../../components/visits/PartyStepper";
 import { SlotPicker } from "../../../components/visits/SlotPicker";
-import { PlaceContext } from "../../../contexts/screen";
 import { useMe, useNow } from "../../../hooks";
 import { useVisitAction, useVisitPlan } from "../../../hooks/useVisits";
 import { CallDeskButton } from "../detail/CallDeskButton";
@@ -25,7 +24,7 @@ import { useSlotForm } from "./useSlotForm";
 const TITLE = "Reschedule";
 
 const Form = ({ planQuery, plan, plan: { visit } }) => {
-  const { goBack } = useContext(PlaceContext);
+  const navigation = useNavigation();
   const { member, isStaff } = useMe();
   const now = useNow();
   const reschedule = useVisitAction("reschedule", "Visit updated");
@@ -37,7 +36,7 @@ const Form = ({ planQuery, plan, plan: { visit } }) => {
     resetOptions: { keepDirtyValues: true },
     onSubmit: async (values) => {
       await reschedule.run({ visit, ...values });
-      goBack();
+      navigation.goBack();
     },
   });
   const { scheduledAt, attendees } = useWatch({ control: form.control });

@@ -4,33 +4,30 @@ import { useAppForm } from "../../../hooks";
 
 /**
  * A form around a slot. A refusal refreshes its plan, so that the grid shows what changed.
- * `inDoubt` is true from sending until the server has said no.
+ * `inDoubt` is true while the chosen slot was sent and the server has not said no.
  */
 export const useSlotForm = ({ planQuery, onSubmit, ...options }) => {
-  const [inDoubt, setInDoubt] = useState(false);
+  const [attempt, setAttempt] = useState(null);
   const form = useAppForm({
     ...options,
     onSubmit: async (values) => {
-      setInDoubt(true);
+      const { scheduledAt } = values;
+      setAttempt({ scheduledAt, inDoubt: true });
       try {
         await onSubmit(values);
       } catch (error) {
         if (error.isRefusal) await planQuery.refetch();
-        setInDoubt(!error.isRefusal && error.code !== "offline");
+        // Offline nothing is sent, and the footer says so for as long as that lasts.
+        setAttempt(error.code === "offline" ? null : { scheduledAt, inDoubt: !error.isRefusal });
         throw error;
       }
     },
   });
-  // A failure is about the slot that was sent, and says nothing of another.
-  const scheduledAt = useWatch({ control: form.control, name: "scheduledAt" });
-  const [sentFor, setSentFor] = useState(null);
-  const submit = () => {
-    setSentFor(scheduledAt);
-    return form.submit();
-  };
-  const isAsSent = sentFor === scheduledAt;
+  // What became of one slot says nothing of another.
+  const chosen = useWatch({ control: form.control, name: "scheduledAt" });
+  const isAsSent = attempt?.scheduledAt === chosen;
   return {
-    form: { ...form, submit, failure: isAsSent ? form.failure : null },
-    inDoubt: inDoubt && isAsSent,
+    form: { ...form, failure: isAsSent ? form.failure : null },
+    inDoubt: isAsSent && attempt.inDoubt,
   };
 };
