@@ -122,6 +122,7 @@ export const addLead = async (lead, { projectName, id: refusedId, isFormOpen }) 
   const sent = sendQueuedLeads();
   if (!isFirst) return null;
   await sent;
+  watched = null;
   const { leadId = null, refusal } = selectQueuedLead(store.getState(), id) ?? {};
   if (!refusal || !isFormOpen()) return leadId;
   if (!refusedId) discardQueuedLead(id);
