@@ -47,6 +47,7 @@ const FirmList = ({ navigation }) => {
             left={<Avatar name={firm.firmName} />}
             title={firm.firmName}
             subtitle={`${firm.contactName} · ${firm.reraNumber}`}
+            chevron={false}
             onPress={() => navigation.navigate("FirmReview", { partnerId: firm.id })}
           >
             <View className="mt-1 flex-row flex-wrap gap-1.5">
