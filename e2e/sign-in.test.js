@@ -1,6 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { updateRow } from "../server/src/db/rows.js";
 import { startJourney, startSampleJourney } from "./support/journey.js";
 
 test("an owner signs in, stays signed in after a reload, and signs out", async (t) => {
@@ -50,12 +49,12 @@ test("a suspended firm is told why, and let back in once it is reinstated", asyn
   const page = await world.open(owner, "", { refusals: [403] });
   await page.openTab("Profile");
 
-  await updateRow(world.db, "partners", owner.partnerId, { status: "suspended" });
+  await world.staff.ok.post(`/partners/${owner.partnerId}/suspend`, { reason: "A complaint." });
   await page.reload();
   await page.heading("Your firm is suspended").waitFor();
   await page.see("Contact the developer's sales office");
 
-  await updateRow(world.db, "partners", owner.partnerId, { status: "approved" });
+  await world.staff.ok.post(`/partners/${owner.partnerId}/reinstate`);
   await page.heading("Profile").waitFor();
 });
 

@@ -17,11 +17,7 @@ test("an offer reaches every active member of every approved firm, and nobody el
   const [owner, rival, suspended] = [await world.firm(), await world.firm(), await world.firm()];
   const [agent, former] = [await world.member(owner), await world.member(owner)];
   await owner.ok.post(`/members/${former.id}/deactivate`);
-  await world.db
-    .updateTable("partners")
-    .set({ status: "suspended" })
-    .where("id", "=", suspended.partnerId)
-    .execute();
+  await world.staff.ok.post(`/partners/${suspended.partnerId}/suspend`, { reason: "A complaint." });
   await world.signIn();
 
   const offer = await world.staff.ok.post("/offers", OFFER);

@@ -1,6 +1,6 @@
 import { FIELD_LABELS, SUBMISSION_KINDS } from "#rules/partners/submissions";
 import { usePagedResource } from "../../hooks";
-import { Button, QueryState, Section, SkeletonList, Timeline } from "../ui";
+import { QueryState, Section, ShowMore, SkeletonList, Timeline } from "../ui";
 import { formatStamp, statusChipOf } from "./firmStatus";
 
 const lines = (...texts) => texts.filter(Boolean).join("\n");
@@ -27,15 +27,7 @@ export const SubmissionHistory = ({ partnerId }) => {
       <QueryState query={query} skeleton={<SkeletonList count={2} />}>
         {() => <Timeline items={query.items.map(toEntry)} />}
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          small
-          variant="ghost"
-          title="Show earlier"
-          loading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <ShowMore query={query} />
     </Section>
   );
 };
