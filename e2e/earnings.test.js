@@ -80,9 +80,11 @@ test("acceptance 9: 1,00,000 and 1,36,000 pay the invoice, and a further 1 is re
   await seeLine(desk, "Still due", "₹1,36,000.00");
   await desk.checkAccess();
 
-  // The cache is written a moment after it changes: wait for a write that follows the invoice.
-  await desk.waitForFunction(() => localStorage.getItem("query-cache")?.includes("approved"));
+  // Once the queue is stored with this payment, the invoice has had its chance to be stored too.
+  await desk.button("Back").click();
+  await desk.waitForFunction(() => localStorage["query-cache"]?.includes('"paidAmount":100000'));
   assert.ok(!(await desk.evaluate(() => JSON.stringify(localStorage))).includes(bankAccount));
+  await openCard(desk, invoice.invoiceNumber);
 
   // A paid invoice offers no form, so the further rupee comes from one that was already open.
   const options = { viewport: SMALL_PHONE, refusals: [422] };
@@ -93,6 +95,7 @@ test("acceptance 9: 1,00,000 and 1,36,000 pay the invoice, and a further 1 is re
   await seeLine(desk, "Disbursed", "₹2,36,000.00");
   await fillPayment(colleague, "1", "UTR-C");
   await colleague.see("This invoice is paid in full.");
+  await colleague.sheet().getByText("₹0.00").waitFor();
   await colleague.shot("earnings/payment-refused");
 
   const phone = await journey.open(owner, "earnings?section=disbursements");
@@ -256,7 +259,7 @@ test("the sample data shows each state to the owner, and a member only their own
   await owner.checkAccess();
   await owner.getByRole("tab", { name: "Disbursements" }).click();
   await seeLine(owner, "Total disbursed", "₹4,54,880.00");
-  await owner.see(/^Void$/);
+  await owner.see(/^Voided$/);
   await owner.getByRole("tab", { name: "Performance" }).click();
   await seeLine(owner, "Commission", "₹2,00,000.00");
   await owner.getByRole("radio", { name: "Year to date" }).click();

@@ -7,11 +7,10 @@ export const PERIOD_LABELS = { month: "This month", year: "Year to date" };
 /** How each figure is counted, wherever it is shown. */
 export const FIGURE_NOTES = {
   leads: "Added in the period",
-  visits: "Held, or still due this month, less the cancelled",
+  visits: "Dated in the period, less the cancelled",
   bookings: "Made in the period, less the cancelled",
   conversion: "Bookings ÷ leads × 100",
-  commission: "On those bookings that are confirmed, before tax",
-  disbursed: "By date paid, with tax",
+  commission: "On the period's confirmed bookings, before tax",
 };
 
 const firstOfMonth = (date) => `${date.slice(0, 7)}-01`;

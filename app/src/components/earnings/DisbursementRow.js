@@ -9,7 +9,7 @@ export const DisbursementRow = ({ disbursement, ...row }) => {
       title={formatRupees(amount)}
       subtitle={[formatDate(paidOn), invoiceNumber].filter(Boolean).join(" · ")}
       {...row}
-      {...(voidedAt && { tone: "muted", right: <StatusChip label="Void" /> })}
+      {...(voidedAt && { tone: "muted", right: <StatusChip label="Voided" /> })}
     >
       <Text variant="small" tone="muted">
         Ref. {reference}

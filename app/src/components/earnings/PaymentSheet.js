@@ -3,6 +3,7 @@ import { formatRupees } from "#rules/money";
 import { formatDate, indiaDate } from "#rules/time";
 import { useAction, useAppForm } from "../../hooks";
 import { Sheet } from "../../modals";
+import { refreshScreens } from "../../services/queryCache";
 import { serverNow } from "../../services/serverClock";
 import { Button, Details, FormError, FormField } from "../ui";
 
@@ -21,7 +22,11 @@ const PaymentForm = ({ invoice, record, onClose }) => {
       reference: "",
     },
     onSubmit: async (payment) => {
-      await record(payment);
+      await record(payment).catch((error) => {
+        // A colleague may have paid meanwhile: show the balance that the refusal speaks of.
+        if (error.code === "over_total") refreshScreens();
+        throw error;
+      });
       onClose();
     },
   });

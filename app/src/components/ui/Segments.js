@@ -3,6 +3,7 @@ import { colors, shadows } from "../../constants/theme";
 import { Text } from "./Text";
 
 const SELECTED = { ...shadows.card, backgroundColor: colors.white };
+const ON_ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 /** Two to four views of one screen. */
 export const Segments = ({ label, options, value, onChange }) => (
@@ -18,7 +19,13 @@ export const Segments = ({ label, options, value, onChange }) => (
           className="min-h-11 shrink grow items-center justify-center rounded-full px-2.5 active:opacity-70"
           style={selected ? SELECTED : null}
         >
-          <Text variant="label" tone={selected ? "ink" : "muted"} className="text-center">
+          <Text
+            variant="label"
+            tone={selected ? "ink" : "muted"}
+            className="text-center"
+            // With large text, one long word shrinks to fit, where it would otherwise break in two.
+            {...(!option.count && !option.label.includes(" ") && ON_ONE_LINE)}
+          >
             {option.count ? `${option.label} · ${option.count}` : option.label}
           </Text>
         </Pressable>

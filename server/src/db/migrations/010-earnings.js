@@ -24,6 +24,7 @@ export const up = async ({ createTable, createIndex }) => {
   for (const holder of ["leadId", "partnerId", "memberId", "status"]) {
     await createIndex("bookings", [holder, "id"]);
   }
+  await createIndex("bookings", ["partnerId", "status", "id"]);
   await createIndex("bookings", ["memberId", "bookedAt", "status", "commission"]);
 
   await createTable("invoices", {
@@ -47,7 +48,7 @@ export const up = async ({ createTable, createIndex }) => {
   await createIndex("invoices", ["partnerId", "numberKey"], { unique: true });
   await createIndex("invoices", ["bookingId"], { unique: true, where: `status <> 'rejected'` });
   await createIndex("invoices", ["submittedAt", "id"]);
-  await createIndex("invoices", ["status", "submittedAt", "id"]);
+  await createIndex("invoices", ["status", "submittedAt", "id", "total", "paidAmount"]);
   await createIndex("invoices", ["partnerId", "submittedAt", "id"]);
   await createIndex("invoices", ["partnerId", "status", "total", "paidAmount"]);
 
