@@ -73,15 +73,17 @@ const clearUnfinished = async ({ db, files }, id) => {
 export const storeUpload = async (ctx, stream) => {
   await refuseOverDailyLimit(ctx);
   const id = newId();
+  let mayBeKept = false;
   try {
     const { problem, ...file } = await inspectFile(
       await ctx.files.receive(id, upToTheLimit(stream)),
     );
     if (problem) throw invalid({ file: problem });
+    mayBeKept = true;
     await ctx.files.keep(id);
     await inTransaction(ctx, (inside) => saveUpload(inside, { id, ...file }));
   } finally {
-    await clearUnfinished(ctx, id);
+    await (mayBeKept ? clearUnfinished(ctx, id) : ctx.files.clearIncoming(id));
   }
   return { url: uploadUrlOf(id) };
 };

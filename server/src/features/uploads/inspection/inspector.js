@@ -2,6 +2,7 @@
 // malformed one can neither slow the server's requests nor take its memory.
 import { fork } from "node:child_process";
 import { once } from "node:events";
+import { setTimeout as pause } from "node:timers/promises";
 import { FILE_PROBLEMS } from "#rules/files";
 import { INSPECTION_LIMITS } from "./limits.js";
 
@@ -16,7 +17,9 @@ const stop = (child) => {
 
 const start = () => {
   const child = fork(new URL("./process.js", import.meta.url), {
-    execArgv: ["--expose-gc", "--max-semi-space-size=4"],
+    execArgv: ["--expose-gc", "--max-semi-space-size=2"],
+    // pdf.js loads a canvas library, which would read every font on the machine. Nothing is drawn.
+    env: { ...process.env, DISABLE_SYSTEM_FONTS_LOAD: "1", MALLOC_ARENA_MAX: "2" },
     stdio: ["ignore", "ignore", "inherit", "ipc"],
   });
   // The inspection under way, if any, hears of these too and reports them.
@@ -58,6 +61,8 @@ const inspectNow = async (job) => {
  */
 export const inspectFile = (path, limits = INSPECTION_LIMITS) => {
   const inspection = queue.then(() => inspectNow({ path, limits }));
-  queue = Promise.allSettled([inspection]).then(() => undefined);
+  queue = Promise.allSettled([inspection]).then(([{ value }]) =>
+    pause((value?.bytes ?? 0) / limits.bytesPerMillisecond),
+  );
   return inspection;
 };

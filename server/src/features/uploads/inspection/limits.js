@@ -5,7 +5,9 @@ export const INSPECTION_LIMITS = {
   processorMilliseconds: 10_000,
   memoryBytes: 512 * MIB,
   waitMilliseconds: 60_000,
+  // Receiving takes the server's own thread, so uploads sent back to back are held to this pace.
+  bytesPerMillisecond: 100_000,
   // A process that is idle, or that a large file has swollen, gives its memory back.
   idleMilliseconds: 15_000,
-  restingMemoryBytes: 220 * MIB,
+  restingMemoryBytes: 180 * MIB,
 };

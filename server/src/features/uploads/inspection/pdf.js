@@ -1,5 +1,6 @@
 import { fileURLToPath } from "node:url";
-import { VerbosityLevel, getDocument } from "pdfjs-dist/legacy/build/pdf.mjs";
+import { VerbosityLevel, getDocument } from "pdfjs-dist/legacy/build/pdf.min.mjs";
+import "pdfjs-dist/legacy/build/pdf.worker.min.mjs";
 import { FILE_PROBLEMS } from "#rules/files";
 
 // A certificate has one or two pages; the rest of a brochure is not worth reading.
