@@ -5,6 +5,36 @@ import { createWriter } from "./sqlite-writer.js";
 
 export const IN_MEMORY = ":memory:";
 
+// Rows are read as arrays and shaped here, which takes half the time of the library's own objects.
+const prepare = (database, sql) => {
+  const statement = database.prepare(sql);
+  if (!statement.reader) {
+    const execute = (parameters) => ({
+      rows: [],
+      numAffectedRows: BigInt(statement.run(parameters).changes),
+    });
+    return { onlyReads: false, execute };
+  }
+
+  let names = [];
+  let blank;
+  const toRow = (values) => {
+    // Also true when another process has added a column.
+    if (values.length !== names.length) {
+      names = statement.columns().map(({ name }) => name);
+      blank = Object.fromEntries(names.map((name) => [name, null]));
+    }
+    const row = { ...blank };
+    for (let column = 0; column < names.length; column += 1) row[names[column]] = values[column];
+    return row;
+  };
+  statement.raw();
+  return {
+    onlyReads: statement.readonly,
+    execute: (parameters) => ({ rows: statement.all(parameters).map(toRow) }),
+  };
+};
+
 const connect = (path) => {
   const database = new Database(path);
   database.pragma("journal_mode = WAL");
@@ -12,16 +42,14 @@ const connect = (path) => {
   database.pragma("synchronous = FULL");
   database.pragma("foreign_keys = ON");
   database.pragma("temp_store = MEMORY");
-  const statements = new LRUCache({ max: 1000, memoMethod: (sql) => database.prepare(sql) });
+  const statements = new LRUCache({ max: 1000 });
+  const prepared = (sql) =>
+    statements.get(sql) ?? statements.set(sql, prepare(database, sql)).get(sql);
   return {
     inTransaction: () => database.inTransaction,
-    onlyReads: ({ sql }) => statements.memo(sql).readonly,
-    run: (sql) => statements.memo(sql).run(),
-    execute: ({ sql, parameters }) => {
-      const statement = statements.memo(sql);
-      if (statement.reader) return { rows: statement.all(parameters) };
-      return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
-    },
+    onlyReads: ({ sql }) => prepared(sql).onlyReads,
+    run: (sql) => prepared(sql).execute([]),
+    execute: ({ sql, parameters }) => prepared(sql).execute(parameters),
     close: () => database.close(),
   };
 };

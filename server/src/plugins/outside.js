@@ -1,13 +1,14 @@
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import jwt from "@fastify/jwt";
 import rateLimit from "@fastify/rate-limit";
 import fp from "fastify-plugin";
+import helmet from "helmet";
 
 /** The plugins that others wrote, with our settings for them. */
 export default fp(async (app, { secret, settings }) => {
   const crashReceivers = settings.sentryDsn ? [new URL(settings.sentryDsn).origin] : [];
-  await app.register(helmet, {
+  // Fastify's own plugin for helmet builds these again for every request.
+  const addSafetyHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         imgSrc: ["'self'", "data:", "blob:"],
@@ -17,6 +18,9 @@ export default fp(async (app, { secret, settings }) => {
       },
     },
   });
+  app.addHook("onRequest", (request, reply, done) =>
+    addSafetyHeaders(request.raw, reply.raw, done),
+  );
   await app.register(compress, { encodings: ["gzip"], globalDecompression: false });
   // The session's row decides when a token ends.
   await app.register(jwt, { secret, verify: { cache: 5000, ignoreExpiration: true } });
