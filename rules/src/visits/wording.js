@@ -9,7 +9,7 @@ export const partyOf = (attendees) => countOf(attendees, "person", "people");
 
 const WORDING = {
   requested: ["Requested", "warning", "Waiting for the site desk to confirm."],
-  confirmed: ["Confirmed", "success", "The site desk is expecting you."],
+  confirmed: ["Confirmed", "success", "The site desk is expecting the buyer."],
   unmarked: ["Outcome due", "warning", "The site desk has not yet recorded this visit."],
   completed: ["Completed", "info", "The site desk checked the buyer in."],
   cancelled: ["Cancelled", "neutral", "This visit was cancelled."],
