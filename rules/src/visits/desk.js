@@ -1,10 +1,15 @@
 // How the site desk sees a day: what is still to do, and what can be put out of the way.
+import { phoneDigitsIn } from "../phone.js";
+import { foldForSearch } from "../text.js";
 import { HOUR, MINUTE, indiaDate, millisecondsBetween, shiftInstant } from "../time.js";
 import { AWAITED_STATUSES, allowedActions, isOpen } from "./actions.js";
+import { visitCodeIn } from "./code.js";
 import { slotHolding } from "./slots.js";
 
-export const LATE_AFTER = 15 * MINUTE;
-export const KEPT_IN_SIGHT = HOUR;
+const LATE_AFTER = 15 * MINUTE;
+const KEPT_IN_SIGHT = HOUR;
+
+const callsOff = (action) => action === "reject" || action === "cancel";
 
 /**
  * The desk's actions on a visit: the first `room` of the `preferred` ones that are allowed, and
@@ -14,7 +19,8 @@ export const arrangeActions = (visit, now, preferred, room = preferred.length) =
   const allowed = allowedActions(visit, { role: "staff", now });
   const first = preferred.filter((action) => allowed.includes(action)).slice(0, room);
   const twin = first.includes("cancel") ? "reject" : allowed.includes("reject") && "cancel";
-  return { first, rest: allowed.filter((action) => action !== twin && !first.includes(action)) };
+  const rest = allowed.filter((action) => action !== twin && !first.includes(action));
+  return { first, rest: rest.sort((a, b) => callsOff(a) - callsOff(b)) };
 };
 
 /** A confirmed party that should be here by now. */
@@ -27,7 +33,7 @@ export const isLate = (visit, now) =>
 export const isForLaterDay = (visit, now) =>
   isOpen(visit, now) && indiaDate(visit.scheduledAt) > indiaDate(now);
 
-export const DAY_FILTERS = {
+const DAY_FILTERS = {
   all: (visit) => visit.status !== "cancelled" || visit.lapsed,
   expected: (visit) => AWAITED_STATUSES.includes(visit.status),
   completed: (visit) => visit.status === "completed",
@@ -41,6 +47,16 @@ export const countByFilter = (slots) => {
   return Object.fromEntries(
     Object.entries(DAY_FILTERS).map(([name, shows]) => [name, visits.filter(shows).length]),
   );
+};
+
+/** Searches a day that is already at hand, for when the server cannot be asked. */
+export const findInDay = ({ slots }, search) => {
+  const [code, digits, name] = [visitCodeIn(search), phoneDigitsIn(search), foldForSearch(search)];
+  const isBuyer = (visit) =>
+    digits ? visit.leadPhone.includes(digits) : foldForSearch(visit.leadName).includes(name);
+  return slots
+    .flatMap((slot) => slot.visits)
+    .filter((visit) => visit.code === code || isBuyer(visit));
 };
 
 // What was marked a moment ago stays, so that a mistake can be seen and undone.

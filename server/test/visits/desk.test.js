@@ -31,6 +31,19 @@ test("requests come soonest first, with their firm and their slot's load", async
   assert.match(items[0].firmName, /^Firm/);
 });
 
+test("the queue says how many requests wait at every project, whichever it lists", async () => {
+  const [busy, quiet, idle] = [
+    await openSite(world()),
+    await openSite(world()),
+    await openSite(world()),
+  ];
+  for (const site of [busy, busy, quiet]) await site.book(at("12:00"));
+  await idle.bookConfirmed(at("12:00"));
+  const { projects } = await ask(quiet, "requests");
+  const waitingAt = ({ project }) => projects.find(({ id }) => id === project.id)?.waiting;
+  assert.deepEqual([busy, quiet, idle].map(waitingAt), [2, 1, undefined]);
+});
+
 test("confirming several confirms those that can be, and says why not of the rest", async () => {
   const site = await openSite(world());
   const [fine, moved] = [await site.book(at("12:00")), await site.book(at("13:00"))];

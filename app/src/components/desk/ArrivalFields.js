@@ -1,15 +1,16 @@
+import { partyOf } from "#rules/visits/wording";
 import { FormControl, FormField } from "../ui";
 import { PartyStepper } from "../visits/PartyStepper";
 
 /** What the desk records of a party that has come. */
-export const ArrivalFields = ({ form, hint }) => (
+export const ArrivalFields = ({ form, booked }) => (
   <>
     <FormControl
       as={PartyStepper}
       form={form}
       name="attendees"
       label="People who came"
-      hint={hint}
+      hint={booked ? `Booked for ${partyOf(booked)}` : null}
     />
     <FormField
       form={form}

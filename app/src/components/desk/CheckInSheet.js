@@ -1,7 +1,6 @@
 import { formatPhone } from "#rules/phone";
 import { formatVisitCode } from "#rules/visits/code";
 import { checkInSchema } from "#rules/visits/schemas";
-import { partyOf } from "#rules/visits/wording";
 import { useAppForm } from "../../hooks";
 import { Sheet } from "../../modals";
 import { Button, FormError, Text } from "../ui";
@@ -24,7 +23,7 @@ const CheckInForm = ({ visit, onSubmit, onClose }) => {
         {formatVisitCode(visit.code)} · {formatPhone(visit.leadPhone)}
       </Text>
       <VisitFlags flags={visit.flags} />
-      <ArrivalFields form={form} hint={`Booked for ${partyOf(visit.attendees)}`} />
+      <ArrivalFields form={form} booked={visit.attendees} />
       <FormError form={form} />
       <Button title="Check in" loading={form.submitting} onPress={form.submit} />
     </>

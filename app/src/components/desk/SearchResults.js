@@ -1,14 +1,23 @@
+import { formatDay } from "#rules/time";
+import { findInDay } from "#rules/visits/desk";
 import { useDeskSearch } from "../../hooks/useDesk";
-import { Card, PagedList } from "../ui";
+import { Banner, Card, PagedList } from "../ui";
 import { DeskVisit } from "./DeskVisit";
 
-export const SearchResults = ({ projectId, search, wide, onWalkIn }) => {
+/** What the server finds, or while it cannot be asked, what the loaded `day` holds. */
+export const SearchResults = ({ projectId, day, search, wide, onWalkIn }) => {
   const query = useDeskSearch(projectId, search);
+  const atHand = query.error && !query.data && day ? findInDay(day, search) : [];
   return (
     <PagedList
       cards
       query={query}
-      items={query.data?.items ?? []}
+      items={query.data?.items ?? atHand}
+      header={
+        atHand.length > 0 && (
+          <Banner tone="neutral" message={`Only ${formatDay(day.date)} could be searched.`} />
+        )
+      }
       renderItem={(visit) => (
         <Card padded={false} className="px-4">
           <DeskVisit visit={visit} wide={wide} dated placed={visit.projectId !== projectId} />

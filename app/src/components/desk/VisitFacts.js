@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import { formatMoment } from "#rules/time";
 import { formatVisitCode } from "#rules/visits/code";
 import { partyOf } from "#rules/visits/wording";
+import { seedVisit } from "../../hooks/useVisits";
 import { Icon, Text } from "../ui";
 import { VisitFlags } from "./VisitFlags";
 
@@ -16,8 +17,10 @@ export const Buyer = ({ visit, className = "", children }) => {
   return (
     <Pressable
       role="button"
-      aria-label={`Open ${visit.leadName}'s visit`}
-      onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}
+      onPress={() => {
+        seedVisit(visit);
+        navigation.navigate("VisitDetail", { visitId: visit.id });
+      }}
       className={`min-h-11 justify-center active:opacity-60 ${className}`}
     >
       <Text variant="strong">{visit.leadName}</Text>

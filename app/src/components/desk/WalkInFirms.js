@@ -15,7 +15,7 @@ const Firm = ({ lead, chosen, onPress }) => (
     chevron={false}
     onPress={onPress}
   >
-    <View className="gap-1.5">
+    <View className="gap-1.5 pt-1">
       {lead.openVisit && (
         <Text variant="small" tone="info">
           Its visit on {formatMoment(lead.openVisit.scheduledAt)} moves to now.

@@ -28,9 +28,12 @@ const WalkInForm = ({ project, phone, onClose }) => {
     },
   });
   const { control, setValue } = form;
-  const number = normalisePhone(useWatch({ control, name: "phone" }));
+  const [typed, leadId] = useWatch({ control, name: ["phone", "leadId"] });
+  const number = normalisePhone(typed);
   const lookUp = useWalkInLeads(project.id, number);
   const leads = lookUp.data?.items;
+
+  const booked = leads?.find(({ id }) => id === leadId)?.openVisit?.attendees;
 
   // Between two firms the desk must choose, since the commission can rest on it.
   const onlyLeadId = leads?.length === 1 && !leads[0].refusal ? leads[0].id : "";
@@ -51,7 +54,7 @@ const WalkInForm = ({ project, phone, onClose }) => {
           {({ items }) => <FormControl as={WalkInFirms} form={form} name="leadId" leads={items} />}
         </QueryState>
       )}
-      {leads?.length > 0 && <ArrivalFields form={form} />}
+      {leads?.length > 0 && <ArrivalFields form={form} booked={booked} />}
       <FormError form={form} />
       {number && !leads?.length ? (
         leads && (

@@ -18,7 +18,11 @@ const SiteDesk = ({ navigation }) => {
   const wide = useWide(TABLE_WINDOW);
   const [chosenProject, chooseProject] = useDeskProject();
   const [chosenDate, chooseDate] = useState(null);
-  const [search, setSearch] = useState("");
+  // Turning to another project or day ends a search, which would otherwise hide it.
+  const view = `${chosenProject?.id} ${chosenDate}`;
+  const [searched, setSearched] = useState({ view, search: "" });
+  if (searched.view !== view) setSearched({ view, search: "" });
+  const { search } = searched;
 
   const date = chosenDate ?? indiaDate(now);
   const query = useDeskDay(chosenProject?.id, date);
@@ -49,16 +53,25 @@ const SiteDesk = ({ navigation }) => {
         {wide && <View className="mr-4 max-w-80">{site}</View>}
         {wide && days}
         <View className="flex-1">
-          <SearchBox label="Find a visit" placeholder="Code, phone or name" onSearch={setSearch} />
+          <SearchBox
+            key={view}
+            label="Find a visit"
+            placeholder="Code, phone or name"
+            onSearch={(text) => setSearched({ view, search: text })}
+          />
         </View>
         <Button small title="Walk-in" disabled={!project} onPress={walkIn} />
       </View>
       {search ? (
-        <SearchResults {...{ search, wide }} projectId={project?.id} onWalkIn={project && walkIn} />
+        <SearchResults
+          {...{ search, day, wide }}
+          projectId={project?.id}
+          onWalkIn={project && walkIn}
+        />
       ) : (
         <DayList
           // The choosers of a wide window stay put, so another day has to start from its top.
-          key={wide && `${chosenProject?.id} ${date}`}
+          key={wide && view}
           query={{ ...query, data: day }}
           wide={wide}
           header={

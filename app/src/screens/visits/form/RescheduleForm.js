@@ -5,6 +5,7 @@ import { actionRefusal } from "#rules/visits/actions";
 import { rescheduleSchema } from "#rules/visits/schemas";
 import {
   Banner,
+  Chips,
   FormControl,
   FormField,
   LeaveGuard,
@@ -22,6 +23,7 @@ import { BuyerLine } from "./Subject";
 import { useSlotForm } from "./useSlotForm";
 
 const TITLE = "Reschedule";
+const STAFF_REASONS = ["As the buyer asked", "That slot is crowded", "The site is closed then"];
 
 const Form = ({ planQuery, plan, plan: { visit } }) => {
   const navigation = useNavigation();
@@ -39,7 +41,7 @@ const Form = ({ planQuery, plan, plan: { visit } }) => {
       navigation.goBack();
     },
   });
-  const { scheduledAt, attendees } = useWatch({ control: form.control });
+  const { scheduledAt, attendees, reason } = useWatch({ control: form.control });
   const unchanged = scheduledAt === visit.scheduledAt && attendees === visit.attendees;
   const refusal = !inDoubt && actionRefusal("reschedule", visit, { role: member.role, now });
   const buyer = (
@@ -73,6 +75,17 @@ const Form = ({ planQuery, plan, plan: { visit } }) => {
       )}
       <FormControl as={SlotPicker} form={form} name="scheduledAt" plan={plan} />
       <FormControl as={PartyStepper} form={form} name="attendees" />
+      {isStaff && (
+        <Chips
+          wrap
+          label="Common answers"
+          options={STAFF_REASONS.map((preset) => ({ value: preset, label: preset }))}
+          value={reason}
+          onChange={(preset) =>
+            form.setValue("reason", preset, { shouldValidate: true, shouldDirty: true })
+          }
+        />
+      )}
       <FormField
         form={form}
         name="reason"
