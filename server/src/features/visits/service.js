@@ -34,13 +34,6 @@ export const cancelVisitsOfLostLead = async (ctx, lead) => {
   });
 };
 
-/** Makes every visit of these leads follow them to another member. Update the leads first. */
-export const moveVisitsToMember = async ({ db }, leadIds, memberId) => {
-  // `leadIds` is a list or a subquery.
-  if (leadIds.length === 0) return;
-  await db.updateTable("visits").set({ memberId }).where("leadId", "in", leadIds).execute();
-};
-
 /** The caller's next open visits. */
 export const nextOpenVisits = async (ctx, count) => {
   const open = selectVisits(ctx).where("visits.open", "=", 1);
