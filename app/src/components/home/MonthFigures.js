@@ -55,13 +55,13 @@ export const MonthFigures = ({ month }) => {
             key={name}
             onPress={() => navigation.navigate(...route)}
             padded={false}
-            className="flex-1 px-3 py-3.5"
+            className="min-w-24 grow px-3 py-3.5"
           >
             <Icon name={icon} size={18} tone="success" />
             <Text variant="title" className="mt-2">
               {month[name]}
             </Text>
-            <Text variant="small" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
+            <Text variant="small" tone="muted">
               {label}
             </Text>
           </Card>

@@ -25,8 +25,24 @@ export const Chip = ({ label, selected = false, onPress, role = "radio", disable
   </Pressable>
 );
 
+const Underlined = ({ label, selected, onPress, onLayout }) => (
+  <Pressable
+    role="radio"
+    aria-checked={selected}
+    aria-label={label}
+    onLayout={onLayout}
+    onPress={() => onPress()}
+    className={`min-h-11 justify-center border-b-2 px-2 active:opacity-70 ${selected ? "border-brand" : "border-white"}`}
+  >
+    <Text variant="strong" tone={selected ? "brand" : "muted"}>
+      {label}
+    </Text>
+  </Pressable>
+);
+
 /** One choice among a few: a row that scrolls sideways as a filter, or `wrap` in a form. */
-export const Chips = ({ label, options, value, onChange, wrap = false }) => {
+export const Chips = ({ label, options, value, onChange, wrap = false, underlined = false }) => {
+  const Choice = underlined ? Underlined : Chip;
   const scroller = useRef(null);
   const [starts, setStarts] = useState({});
   const chosenStart = starts[value];
@@ -45,7 +61,7 @@ export const Chips = ({ label, options, value, onChange, wrap = false }) => {
       className={`flex-row gap-x-2 ${wrap ? "flex-wrap" : ""}`}
     >
       {options.map((option) => (
-        <Chip
+        <Choice
           key={String(option.value)}
           label={option.count ? `${option.label} · ${option.count}` : option.label}
           onLayout={(event) => noteStart(option.value, event.nativeEvent.layout)}

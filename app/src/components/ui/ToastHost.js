@@ -5,11 +5,14 @@ import { COLUMN_WIDTHS, shadows, tones } from "../../constants/theme";
 import { Avatar } from "./Avatar";
 import { Text } from "./Text";
 
+// A short one leaves Back and the bell within reach.
+const SHORT_TEXT = 50;
+
 const Pill = ({ text1, isVisible, hide, props: { tone, onPress } }) =>
   isVisible && (
     <View
       role="status"
-      className="px-16"
+      className={text1.length > SHORT_TEXT ? "px-4" : "px-16"}
       style={{ maxWidth: COLUMN_WIDTHS.sheet }}
       pointerEvents="box-none"
     >

@@ -16,6 +16,7 @@ const ReviewScreen = ({ navigation, route }) => {
       scroll={false}
       toolbar={
         <Chips
+          underlined
           label="Queue"
           options={sections.map(({ key, label }) => ({ value: key, label, count: countIn(key) }))}
           value={section?.key}
