@@ -1,14 +1,14 @@
 import { once } from "node:events";
-import { createServer, request } from "node:http";
+import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
 import { startSentry } from "../src/services/sentry";
+import { send } from "./support/server";
 
 // The phone's fetch is native.
-const fetchOverNodeHttp = async (url, { method, headers, body }) => {
-  const [reply] = await once(request(url, { method, headers, agent: false }).end(body), "response");
-  await text(reply);
-  return { status: reply.statusCode, headers: new Map() };
-};
+const fetchOverNodeHttp = async (url, options) => ({
+  ...(await send(url, options)),
+  headers: new Map(),
+});
 
 test("on a phone, an unhandled error reaches Sentry without what was typed or logged", async () => {
   const receiver = createServer();

@@ -15,7 +15,7 @@ export const PHONES = {
   teammate: "+919000000004",
 };
 
-const send = async (url, { method, headers, body }) => {
+export const send = async (url, { method, headers, body }) => {
   const [reply] = await once(request(url, { method, headers, agent: false }).end(body), "response");
   return { status: reply.statusCode, headers: reply.headers, data: await text(reply) };
 };
