@@ -49,6 +49,9 @@ export const countByFilter = (slots) => {
   );
 };
 
+/** Whoever the desk looks for is most likely still to come. */
+export const expectedFirst = (a, b) => DAY_FILTERS.expected(b) - DAY_FILTERS.expected(a);
+
 /** Searches a day that is already at hand, for when the server cannot be asked. */
 export const findInDay = ({ slots }, search) => {
   const [code, digits, name] = [visitCodeIn(search), phoneDigitsIn(search), foldForSearch(search)];
@@ -56,7 +59,8 @@ export const findInDay = ({ slots }, search) => {
     digits ? visit.leadPhone.includes(digits) : foldForSearch(visit.leadName).includes(name);
   return slots
     .flatMap((slot) => slot.visits)
-    .filter((visit) => visit.code === code || isBuyer(visit));
+    .filter((visit) => visit.code === code || isBuyer(visit))
+    .sort(expectedFirst);
 };
 
 // What was marked a moment ago stays, so that a mistake can be seen and undone.

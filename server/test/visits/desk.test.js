@@ -91,6 +91,10 @@ test("the desk finds a visit by code or phone on any date, and by name near toda
   assert.deepEqual(await found(far.code.toLowerCase()), [far.id]);
   assert.deepEqual(await found(`0${far.leadPhone.slice(3)}`), [far.id]);
   assert.deepEqual(await found("UMA"), [today.id, soon.id]);
+
+  const stillToCome = await book("Uma Later", 0);
+  await site.insist(site.staff, today, "complete");
+  assert.deepEqual(await found("UMA"), [stillToCome.id, today.id, soon.id]);
 });
 
 test("the first check-in decides who came first, whatever is edited later", async () => {

@@ -34,7 +34,7 @@ export const DayChooser = ({ date, onChange }) => {
       <Button
         small
         variant="ghost"
-        className="min-w-48 flex-1"
+        className="flex-1"
         title={title}
         label={`Day: ${title}`}
         onPress={() => setOpen(true)}

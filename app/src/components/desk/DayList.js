@@ -18,7 +18,7 @@ const FILTERS = {
 const emptyOf = (day, counts, filter) => {
   if (day.closure) return { icon: "moon", tone: "neutral", title: "Closed", message: day.closure };
   if (counts.all === 0) {
-    const message = "Requests show here as agents send them. A buyer with no booking is a walk-in.";
+    const message = "If a buyer comes without a booking, record a walk-in.";
     return { icon: "calendar", title: "No visits on this day", message };
   }
   if (filter === "all") return { icon: "check", title: "Every visit has its outcome" };

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { countOf } from "#rules/text";
 import { useConfirmMany } from "../../hooks/useDesk";
 import { toast } from "../../services/toast";
-import { Button, Text } from "../ui";
+import { Button, IconButton, Text } from "../ui";
 
 const report = ({ confirmedIds, refused }, visits) => {
   const done = `Confirmed ${countOf(confirmedIds.length, "visit")}`;
@@ -23,7 +23,8 @@ export const SelectionBar = ({ visits, onClear }) => {
   };
 
   return (
-    <View className="flex-row items-center gap-2 border-t border-line bg-white px-5 py-2.5">
+    <View className="flex-row items-center gap-2 border-t border-line bg-white py-2.5 pl-2.5 pr-5">
+      <IconButton plain icon="x" tone="neutral" label="Clear selection" onPress={onClear} />
       <View className="flex-1" aria-live="polite">
         <Text variant="label">{visits.length} selected</Text>
         {flagged > 0 && (
@@ -32,7 +33,6 @@ export const SelectionBar = ({ visits, onClear }) => {
           </Text>
         )}
       </View>
-      <Button small variant="ghost" title="Clear" label="Clear selection" onPress={onClear} />
       <Button
         small
         title={`Confirm ${visits.length}`}

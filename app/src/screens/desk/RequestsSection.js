@@ -85,8 +85,8 @@ const Requests = ({ navigation }) => {
           )}
           empty={{
             icon: "check",
-            title: "No requests waiting",
-            message: "A new request shows here as soon as an agent sends it.",
+            title: project ? `None waiting at ${project.name}` : "No requests waiting",
+            message: "New ones show here as agents send them.",
             action: {
               title: "Open the site desk",
               onPress: () => navigation.replaceParams({ section: "site-desk" }),

@@ -51,7 +51,7 @@ const SiteDesk = ({ navigation }) => {
     <>
       <View className="flex-row items-center gap-2 px-5 pb-1">
         {wide && <View className="mr-4 max-w-80">{site}</View>}
-        {wide && days}
+        {wide && <View className="w-72">{days}</View>}
         <View className="flex-1">
           <SearchBox
             key={view}

@@ -50,11 +50,16 @@ const VisitRules = ({ projectId }) => {
     }
   };
 
+  const reset = () => {
+    draft.reset();
+    setAttempt({});
+  };
+
   const footer = draft.isDirty && (
     <>
       {failure && <Banner tone="danger" message={failure} />}
       <View className="flex-row justify-end gap-2.5">
-        <Button title="Reset" variant="secondary" onPress={draft.reset} />
+        <Button title="Reset" variant="secondary" onPress={reset} />
         <Button
           title="Save rules"
           className={wide ? "w-56" : "flex-1"}

@@ -4,6 +4,7 @@ import { normalisePhone } from "#rules/phone";
 import { daysBetween, endOfIndiaDay, indiaDate, shiftDate, startOfIndiaDay } from "#rules/time";
 import { LOST_LEAD } from "#rules/visits/clashes";
 import { visitCodeIn } from "#rules/visits/code";
+import { expectedFirst } from "#rules/visits/desk";
 import { firmFlags } from "#rules/visits/flags";
 import { closureOn, slotHolding, slotStartsOn } from "#rules/visits/slots";
 import { leadMatches } from "../leads/queries.js";
@@ -129,7 +130,7 @@ export const findAtDesk = async (ctx, { search, projectId }) => {
   const found = [...new Map(rows.map((row) => [row.id, presentVisit(row)])).values()];
   const rank = (visit) =>
     visit.code === code ? -1 : Math.abs(daysBetween(today, indiaDate(visit.scheduledAt)));
-  found.sort((a, b) => rank(a) - rank(b));
+  found.sort((a, b) => rank(a) - rank(b) || expectedFirst(a, b));
   return { items: await withDeskFacts(ctx, found.slice(0, MOST_SHOWN)) };
 };
 
