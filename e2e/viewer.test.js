@@ -5,6 +5,7 @@ import {
   QUADRANTS,
   coloursOf,
   makePdf,
+  makeScannedPdf,
   publicFiles,
   upload,
   uploadImage,
@@ -55,6 +56,13 @@ test("a PDF is drawn page by page, zooms, and downloads unchanged", async (t) =>
   ]);
   assert.equal(download.suggestedFilename(), "Price list.pdf");
   assert.ok(pdf.equals(await readFile(await download.path())));
+});
+
+test("a scan is drawn by the bundled decoder", async (t) => {
+  const world = await startJourney(t);
+  const url = await upload(world.staff, await makeScannedPdf());
+  const page = await world.open(world.staff, addressOf(url));
+  assert.ok(Math.abs((await inkIn(await pixelsOfPage(page, 1))) - 0.5) < 0.02);
 });
 
 test("a picture shows whole without pdf.js, pinches, and its page cannot reach the token", async (t) => {

@@ -11,7 +11,7 @@ export const useDocument = (url) => {
     enabled: Boolean(url),
     // The file cache is what remembers, and it may drop a file that nothing shows.
     gcTime: 0,
-    staleTime: "static",
+    staleTime: ({ state }) => (state.data ? "static" : 0),
     meta: { persist: false },
   });
   return { data, error, refetch, isFetching, progress };

@@ -13,7 +13,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
 import { openSettings } from "expo-linking";
 import { useState } from "react";
-import { AppState } from "react-native";
+import { AppState, Modal } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { FILE_LIMITS } from "#rules/files";
 import { AttachField } from "../../src/components/attach/AttachField";
@@ -89,6 +89,8 @@ test("a photo is cropped by a drag, checked, cropped again and uploaded", async 
   await screen.findByText(/600 × 400 px/);
   expect(screen.getByText(/too small to read/)).toBeOnTheScreen();
 
+  await act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  await press("Crop");
   await press("Crop again");
   await press("Adjust");
   await press("Move in the left edge");

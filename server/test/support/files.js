@@ -58,6 +58,33 @@ export const makeEncryptedPdf = async ({ password = "" } = {}) => {
   return Buffer.from(await pdf.save({ useObjectStreams: false }));
 };
 
+/** A page as an office scanner writes it: one fax-coded picture, half of it black, and no text. */
+export const makeScannedPdf = async () => {
+  const size = { Width: 128, Height: 128 };
+  const tiff = await sharp({ create: { width: 64, height: 128, channels: 3, background: "black" } })
+    .extend({ right: 64, background: "white" })
+    .toColourspace("b-w")
+    .tiff({ compression: "ccittfax4", bitdepth: 1 })
+    .toBuffer();
+  // Its one strip lies between the header and the directory that the header points at.
+  const strip = tiff.subarray(8, tiff.readUInt32LE(4));
+
+  const pdf = await PDFDocument.create();
+  const { context } = pdf;
+  const picture = context.stream(strip, {
+    ...size,
+    Subtype: "Image",
+    ColorSpace: "DeviceGray",
+    BitsPerComponent: 1,
+    Filter: "CCITTFaxDecode",
+    DecodeParms: { K: -1, Columns: size.Width },
+  });
+  const page = pdf.addPage([400, 400]).node;
+  const name = page.newXObject("Scan", context.register(picture));
+  page.addContentStream(context.register(context.stream(`400 0 0 400 0 0 cm ${name} Do`)));
+  return Buffer.from(await pdf.save());
+};
+
 export const COLOURS = {
   red: [220, 30, 30],
   green: [30, 170, 60],

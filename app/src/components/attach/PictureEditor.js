@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Modal, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,7 +11,7 @@ import { CropStep } from "./CropStep";
 
 const NOT_PREPARED = "This photo couldn't be prepared. Try again, or take another.";
 
-const Steps = ({ picture, label, purpose, onDone, onClose, ...retake }) => {
+const Steps = ({ ref, picture, label, purpose, onDone, onClose, ...retake }) => {
   const [crop, setCrop] = useState(UNCROPPED);
   const [result, setResult] = useState(null);
   const [working, setWorking] = useState(false);
@@ -31,6 +31,8 @@ const Steps = ({ picture, label, purpose, onDone, onClose, ...retake }) => {
       if (holding.result) discardFile(holding.result.uri);
     };
   }, []);
+
+  useImperativeHandle(ref, () => ({ back: result ? () => hold(null) : onClose }));
 
   const apply = async (chosen) => {
     setCrop(chosen);
@@ -74,12 +76,13 @@ const Steps = ({ picture, label, purpose, onDone, onClose, ...retake }) => {
 /** Crop, then check the result. It covers the form, which stays as it was beneath. */
 export const PictureEditor = (props) => {
   const insets = useSafeAreaInsets();
+  const steps = useRef(null);
   return (
     <Modal
       aria-label={`Crop ${props.label}`}
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={props.onClose}
+      onRequestClose={() => steps.current.back()}
     >
       {/* On Android a modal is a window of its own, which needs its own gesture root. */}
       <GestureHandlerRootView>
@@ -87,7 +90,7 @@ export const PictureEditor = (props) => {
           className="flex-1 bg-white"
           style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
         >
-          <Steps key={props.picture.source.uri} {...props} />
+          <Steps ref={steps} key={props.picture.source.uri} {...props} />
         </View>
       </GestureHandlerRootView>
     </Modal>
