@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
+import fc from "fast-check";
+import { foldForSearch } from "#rules/text";
 import { assertRefused, countStatuses } from "./support/client.js";
 import { startWorld } from "./support/world.js";
 
@@ -111,4 +113,24 @@ test("an edit cannot take another lead's number", async () => {
   const reply = await owner.patch(`/leads/${second.id}`, { phone: first.phone });
   assert.equal(assertRefused(reply, 409, "duplicate_lead").leadId, first.id);
   assert.equal((await owner.patch(`/leads/${second.id}`, { phone: second.phone })).status, 200);
+});
+
+test("search gives just what holds the text, whether few leads match or many", async () => {
+  const owner = await world.firm();
+  const part = fc.constantFrom("ra", "o ", "देश", "मुख", "%", "_", "\\", '"', "*", "é", "OR", "😀");
+  const words = (most) =>
+    fc.array(part, { minLength: 1, maxLength: most }).map((all) => all.join(""));
+  const names = fc.sample(words(5), { seed: 1, numRuns: 510 }).map((name) => `Many ${name}.`);
+  const leads = await Promise.all(names.map((name) => world.lead(owner, { name })));
+  await owner.ok.patch(`/leads/${leads[0].id}`, { name: (names[0] = "Many renamed") });
+
+  for (const search of ["many", "renamed", ...fc.sample(words(3), { seed: 2, numRuns: 60 })]) {
+    const holding = names.filter((name) => foldForSearch(name).includes(foldForSearch(search)));
+    const found = await namesIn(owner, { search, limit: 200 });
+    assert.equal(found.length, Math.min(holding.length, 200), search);
+    assert.ok(
+      found.every((name) => holding.includes(name)),
+      search,
+    );
+  }
 });

@@ -2,12 +2,12 @@ import { sql } from "kysely";
 
 const ROWS_AT_ONCE = 500;
 
-/** A SQLite database's tables with their keys, parents before the tables that point at them. */
+/** A SQLite database's tables with their keys, parents first. The search index fills itself. */
 export const tablesOf = async (sqlite) => {
   const { rows } = await sql`
     select t.name as name, json_group_array(c.name order by c.pk) as key
-    from sqlite_master t, pragma_table_info(t.name) c
-    where t.type = 'table' and c.pk > 0 and t.name not like 'kysely%'
+    from sqlite_master t, pragma_table_list(t.name) kind, pragma_table_info(t.name) c
+    where kind.type = 'table' and c.pk > 0 and t.name not like 'kysely%'
     group by t.name order by min(t.rowid)`.execute(sqlite);
   return rows.map(({ name, key }) => ({ name, key: JSON.parse(key) }));
 };

@@ -2,6 +2,8 @@ import { PostgresDialect } from "kysely";
 import pg from "pg";
 
 const MOST_PREPARED = 1000;
+// Longer lists of values vary in length, and would use up the names.
+const MOST_VALUES_PREPARED = 64;
 const statementNames = new Map();
 
 const nameOf = (text) => {
@@ -14,7 +16,8 @@ const nameOf = (text) => {
 // A named statement is parsed and planned once for each connection.
 class PreparingClient extends pg.Client {
   query(text, values, ...rest) {
-    if (!values?.length) return super.query(text, values, ...rest);
+    if (!values?.length || values.length > MOST_VALUES_PREPARED)
+      return super.query(text, values, ...rest);
     return super.query({ name: nameOf(text), text, values });
   }
 }

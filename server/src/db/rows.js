@@ -39,6 +39,15 @@ export const lockRow = (db, table, id) =>
 export const contains = (column, folded) =>
   sql`${sql.ref(column)} like ${`%${folded.replace(/[!%_]/g, "!$&")}%`} escape '!'`;
 
+/** A condition that also takes an empty list, which PostgreSQL's IN does not. */
+export const isAmong = (column, values) =>
+  values.length === 0 ? sql`1 = 0` : sql`${sql.ref(column)} in (${sql.join(values)})`;
+
+export const allOf = (conditions) => sql.join(conditions, sql` and `);
+
+/** The same condition, hidden from the planner so that it takes a narrower one's index. */
+export const unindexed = (condition) => sql`coalesce(${condition}, false)`;
+
 /** The sum of a column or an expression, which is 0 over no rows. */
 export const sumOf = (value) =>
   sql`coalesce(sum(${typeof value === "string" ? sql.ref(value) : value}), 0)`;

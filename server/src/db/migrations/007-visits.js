@@ -23,7 +23,7 @@ export const up = async ({ createTable, createIndex }) => {
     createdAt: "text",
   });
   // A query by time alone uses these if it also says `open in (0, 1)`.
-  await createIndex("visits", ["partnerId", "open", "scheduledAt", "id"]);
+  await createIndex("visits", ["partnerId", "open", "scheduledAt", "id", "status"]);
   await createIndex("visits", ["memberId", "open", "scheduledAt", "id", "status"]);
   await createIndex("visits", ["open", "scheduledAt", "id"]);
   await createIndex("visits", ["projectId", "scheduledAt"]);

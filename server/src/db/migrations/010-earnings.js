@@ -25,7 +25,9 @@ export const up = async ({ createTable, createIndex }) => {
     await createIndex("bookings", [holder, "id"]);
   }
   await createIndex("bookings", ["partnerId", "status", "id"]);
-  await createIndex("bookings", ["memberId", "bookedAt", "status", "commission"]);
+  for (const holder of ["partnerId", "memberId"]) {
+    await createIndex("bookings", [holder, "bookedAt", "status", "commission"]);
+  }
 
   await createTable("invoices", {
     id: "text primary",

@@ -1,12 +1,9 @@
 import { toRupees } from "#rules/money";
-import { phoneDigitsIn } from "#rules/phone";
-import { foldForSearch } from "#rules/text";
-import { selectInReach } from "../../access/reach.js";
-import { contains } from "../../db/rows.js";
 
-export const selectLeads = (ctx) =>
-  selectInReach(ctx, "leads")
-    .innerJoin("members", "members.id", "leads.ownerMemberId")
+export const selectAnyLeads = (db) =>
+  db
+    .selectFrom("leads")
+    .leftJoin("members", "members.id", "leads.ownerMemberId")
     .leftJoin("projects", "projects.id", "leads.projectId")
     .selectAll("leads")
     .select(["members.name as ownerName", "projects.name as projectName"]);
@@ -15,14 +12,6 @@ export const presentLead = ({ statusEventId, searchName, clientId, ...lead }) =>
   ...lead,
   budget: lead.budget === null ? null : toRupees(lead.budget),
 });
-
-/** A condition on `leads`: part of the phone when the search is digits, else part of the name. */
-export const leadMatches = (search) => {
-  const digits = phoneDigitsIn(search);
-  return digits
-    ? contains("leads.phone", digits)
-    : contains("leads.searchName", foldForSearch(search));
-};
 
 const findFirmLead = (db, partnerId, column, value) =>
   db

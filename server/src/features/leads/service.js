@@ -1,27 +1,38 @@
+import { sql } from "kysely";
 import { OPEN_LEAD_STATUSES } from "#rules/leads";
 import { toPaise } from "#rules/money";
 import { foldForSearch } from "#rules/text";
-import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
-import { readPage } from "../../db/paging.js";
-import { insertRow, lockRow, newId, updateRow } from "../../db/rows.js";
-import { conflict } from "../../refusals.js";
 import {
-  findLeadWithClientId,
-  findLeadWithPhone,
-  leadMatches,
-  presentLead,
-  selectLeads,
-} from "./queries.js";
+  findInReach,
+  lockInReach,
+  oneOrNotFound,
+  reachOf,
+  selectInReach,
+} from "../../access/reach.js";
+import { readPage } from "../../db/paging.js";
+import { allOf, insertRow, isAmong, lockRow, newId, unindexed, updateRow } from "../../db/rows.js";
+import { conflict } from "../../refusals.js";
+import { findLeadWithClientId, findLeadWithPhone, presentLead, selectAnyLeads } from "./queries.js";
+import { findFewMatches, leadMatches } from "./search.js";
 
-export const getLead = async (ctx, id) =>
-  presentLead(await oneOrNotFound(selectLeads(ctx), "leads", id));
+export const getLead = async ({ db, caller }, id) =>
+  presentLead(await oneOrNotFound(selectAnyLeads(db).where(reachOf(caller, "leads")), "leads", id));
 
-export const listLeads = (ctx, { search, status, memberId, ...page }) => {
-  let leads = selectLeads(ctx);
-  if (search) leads = leads.where(leadMatches(search));
-  if (status === "open") leads = leads.where("leads.status", "in", OPEN_LEAD_STATUSES);
-  else if (status) leads = leads.where("leads.status", "=", status);
-  if (memberId) leads = leads.where("leads.ownerMemberId", "=", memberId);
+export const listLeads = async ({ db, caller }, { search, status, memberId, ...page }) => {
+  const wanted = allOf(
+    [
+      reachOf(caller, "leads"),
+      search && leadMatches(search),
+      // Most leads are open, so the index in the list's own order is the one to read.
+      status === "open" && unindexed(isAmong("leads.status", OPEN_LEAD_STATUSES)),
+      status && status !== "open" && sql`leads.status = ${status}`,
+      memberId && sql`leads."ownerMemberId" = ${memberId}`,
+    ].filter(Boolean),
+  );
+  const few = search && (await findFewMatches(db, search));
+  const leads = selectAnyLeads(db).where(
+    few ? allOf([isAmong("leads.id", few), unindexed(wanted)]) : wanted,
+  );
   return readPage(leads, page, { keys: ["leads.updatedAt", "leads.id"], present: presentLead });
 };
 

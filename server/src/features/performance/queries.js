@@ -11,29 +11,39 @@ const onDates = (column, { from, to }) => sql`${sql.ref(column)} between ${from}
 const atInstants = (column, { from, to }) =>
   sql`${sql.ref(column)} >= ${startOfIndiaDay(from)} and ${sql.ref(column)} < ${endOfIndiaDay(to)}`;
 
-/** Leads, visits and bookings, each as rows of `{memberId, …counts}` for the members in reach. */
-export const countByMember = (ctx, period) => {
-  const grouped = (table, memberColumn) =>
-    ctx.db
-      .selectFrom(table)
-      .select([`${memberColumn} as memberId`, COUNT.as(table)])
-      .where(memberColumn, "in", selectInReach(ctx, "members").select("members.id"))
-      .groupBy(memberColumn);
-  const confirmedCommission = sql`case when status = 'confirmed' then commission end`;
-  return Promise.all([
-    grouped("leads", "ownerMemberId").where(atInstants("createdAt", period)).execute(),
-    grouped("visits", "memberId")
+const confirmedCommission = sql`case when status = 'confirmed' then commission end`;
+
+// `rowsOf(table, memberColumn)` starts each query. The rows of all three come back as one list.
+const count = async (period, rowsOf) => {
+  const counting = (table, memberColumn) => rowsOf(table, memberColumn).select(COUNT.as(table));
+  const counts = await Promise.all([
+    counting("leads", "ownerMemberId").where(atInstants("createdAt", period)).execute(),
+    counting("visits", "memberId")
       .where(sql`${sql.ref("open")} in (0, 1)`)
       .where(atInstants("scheduledAt", period))
       .where("status", "<>", "cancelled")
       .execute(),
-    grouped("bookings", "memberId")
+    counting("bookings", "memberId")
       .select(sumOf(confirmedCommission).as("commission"))
       .where(onDates("bookedAt", period))
       .where("status", "<>", "cancelled")
       .execute(),
   ]);
+  return counts.flat();
 };
+
+/** Leads, visits and bookings in the caller's reach, as rows of counts. */
+export const countInReach = (ctx, period) => count(period, (table) => selectInReach(ctx, table));
+
+/** The same, with a `memberId` on each row. */
+export const countByMember = (ctx, period) =>
+  count(period, (table, memberColumn) =>
+    ctx.db
+      .selectFrom(table)
+      .select(`${memberColumn} as memberId`)
+      .where(memberColumn, "in", selectInReach(ctx, "members").select("members.id"))
+      .groupBy(memberColumn),
+  );
 
 export const sumDisbursed = async (ctx, period) => {
   const { paise } = await selectInReach(ctx, "disbursements")

@@ -1,7 +1,7 @@
 import { toRupees } from "#rules/money";
 import { conversionOf, periodAt } from "#rules/performance";
 import { findInReach, selectInReach } from "../../access/reach.js";
-import { countByMember, countWithStatus, sumDisbursed } from "./queries.js";
+import { countByMember, countInReach, countWithStatus, sumDisbursed } from "./queries.js";
 
 const figuresFrom = (counts) => {
   const sum = (name) => counts.reduce((total, row) => total + (row[name] ?? 0), 0);
@@ -9,14 +9,13 @@ const figuresFrom = (counts) => {
   return { ...figures, conversion: conversionOf(figures), commission: toRupees(sum("commission")) };
 };
 
-const countPeriod = async (ctx, kind) => {
+const countPeriod = async (ctx, kind, count) => {
   const period = periodAt(kind, ctx.now);
   const seesPayments = ctx.caller.role !== "member";
-  const [groups, disbursed] = await Promise.all([
-    countByMember(ctx, period),
+  const [counts, disbursed] = await Promise.all([
+    count(ctx, period),
     seesPayments && sumDisbursed(ctx, period),
   ]);
-  const counts = groups.flat();
   const whole = { ...figuresFrom(counts), ...(seesPayments && { disbursed: toRupees(disbursed) }) };
   return { period, counts, whole };
 };
@@ -26,7 +25,7 @@ const countPeriod = async (ctx, kind) => {
  * reaches. A member gets no `disbursed`.
  */
 export const periodFigures = async (ctx, kind = "month") => {
-  const { period, whole } = await countPeriod(ctx, kind);
+  const { period, whole } = await countPeriod(ctx, kind, countInReach);
   return { period, ...whole };
 };
 
@@ -37,10 +36,12 @@ const byResults = (a, b) =>
 export const getPerformance = async (ctx, { period: kind, memberId }) => {
   if (memberId) await findInReach(ctx, "members", memberId);
   const [{ period, counts, whole }, team] = await Promise.all([
-    countPeriod(ctx, kind),
+    countPeriod(ctx, kind, countByMember),
     selectInReach(ctx, "members").select(["id", "name", "active"]).execute(),
   ]);
-  const figuresOf = (id) => figuresFrom(counts.filter((row) => row.memberId === id));
+  const rowsByMember = new Map(team.map(({ id }) => [id, []]));
+  for (const row of counts) rowsByMember.get(row.memberId)?.push(row);
+  const figuresOf = (id) => figuresFrom(rowsByMember.get(id));
   const members = team
     .map(({ id, name, active }) => ({ id, name, active: active === 1, ...figuresOf(id) }))
     .filter(({ active, leads, visits, bookings }) => active || leads + visits + bookings > 0)

@@ -7,7 +7,8 @@ import { visitCodeIn } from "#rules/visits/code";
 import { expectedFirst } from "#rules/visits/desk";
 import { firmFlags } from "#rules/visits/flags";
 import { closureOn, slotHolding, slotStartsOn } from "#rules/visits/slots";
-import { leadMatches } from "../leads/queries.js";
+import { unindexed } from "../../db/rows.js";
+import { leadMatches } from "../leads/search.js";
 import { readArrivals, readExpected, withDeskFacts } from "./flags.js";
 import { readVisitPage } from "./lists.js";
 import {
@@ -19,7 +20,6 @@ import {
   readSite,
   selectVisits,
   soonestFirst,
-  unindexed,
 } from "./queries.js";
 
 const MOST_SHOWN = 50;

@@ -2,7 +2,7 @@
 import { sql } from "kysely";
 import { visitFlags } from "#rules/visits/flags";
 import { slotHolding } from "#rules/visits/slots";
-import { unindexed } from "./queries.js";
+import { unindexed } from "../../db/rows.js";
 
 const distinct = (rows, key) => [...new Set(rows.map((row) => row[key]))];
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));

@@ -1,13 +1,13 @@
 // Reading visits, as a firm or as staff.
 import { sql } from "kysely";
-import { normalisePhone } from "#rules/phone";
 import { visitCodeIn } from "#rules/visits/code";
 import { reachOf } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
-import { leadMatches } from "../leads/queries.js";
+import { allOf, isAmong, unindexed } from "../../db/rows.js";
+import { findFewMatches, leadMatches } from "../leads/search.js";
 import { isStaff } from "./checks.js";
 import { withDeskFacts } from "./flags.js";
-import { presentVisit, readHistory, readVisit, selectAnyVisits, unindexed } from "./queries.js";
+import { presentVisit, readHistory, readVisit, selectAnyVisits } from "./queries.js";
 
 const BY_TIME = ["visits.scheduledAt", "visits.id"];
 const SEGMENTS = {
@@ -24,21 +24,22 @@ export const readVisitPage = async (ctx, visits, page, segment) => {
   return { items: await forCaller(ctx, items), nextCursor };
 };
 
-/** By gate code, or by the buyer's phone or name. It finds the leads first, then their visits. */
-const matching = (ctx, search) => {
-  const [code, phone] = [visitCodeIn(search), normalisePhone(search)];
-  const leads = ctx.db.selectFrom("leads").select("leads.id");
-  const inReach = reachOf(ctx.caller, "leads");
-  const buyers = phone
-    ? leads.where("leads.phone", "=", phone)
-    : leads.where(inReach).where(leadMatches(search));
-  if (!code) return sql`visits."leadId" in ${buyers}`;
-  const coded = ctx.db.selectFrom("visits").select("leadId").where("code", "=", code);
-  return sql`visits."leadId" in ${buyers.union(coded)}
-    and (visits.code = ${code} or ${leadMatches(search)})`;
+/** The visits that meet a condition, and have this gate code or part of the buyer's phone or name. */
+const searchVisits = async (db, condition, search) => {
+  const code = visitCodeIn(search);
+  const visits = selectAnyVisits(db).where(
+    code ? sql`(visits.code = ${code} or ${leadMatches(search)})` : leadMatches(search),
+  );
+  const leadIds = await findFewMatches(db, search);
+  if (!leadIds) return visits.where(condition);
+  const coded = code
+    ? await db.selectFrom("visits").select("leadId").where("code", "=", code).execute()
+    : [];
+  const among = isAmong("visits.leadId", [...leadIds, ...coded.map(({ leadId }) => leadId)]);
+  return visits.where(among).where(unindexed(condition));
 };
 
-export const listVisits = (ctx, { segment, search, limit, cursor, ...filters }) => {
+export const listVisits = async (ctx, { segment, search, limit, cursor, ...filters }) => {
   const listed = segment ?? "all";
   const conditions = Object.entries({ ...filters, open: SEGMENTS[listed].open })
     .filter(([, value]) => value != null)
@@ -46,9 +47,9 @@ export const listVisits = (ctx, { segment, search, limit, cursor, ...filters }) 
   const reach = reachOf(ctx.caller, "visits");
   conditions.push(filters.memberId || filters.leadId ? unindexed(reach) : reach);
 
-  const all = sql.join(conditions, sql` and `);
+  const all = allOf(conditions);
   const visits = search
-    ? selectAnyVisits(ctx.db).where(matching(ctx, search)).where(unindexed(all))
+    ? await searchVisits(ctx.db, all, search)
     : selectAnyVisits(ctx.db).where(all);
   return readVisitPage(ctx, visits, { limit, cursor }, listed);
 };

@@ -52,9 +52,6 @@ export const presentVisit = (row) => ({
 
 export const soonestFirst = (visits) => visits.orderBy("visits.scheduledAt").orderBy("visits.id");
 
-/** The same condition, hidden from the planner so that it takes a narrower one's index. */
-export const unindexed = (condition) => sql`coalesce(${condition}, false)`;
-
 // Written as literals, so that the partial indexes are used.
 export const IS_REQUESTED = sql`visits.status = 'requested'`;
 export const IS_OUTCOME_DUE = sql`visits.status = 'confirmed' and visits.open = 0`;
