@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { listQuery, mobile, optional, reference, text } from "./fields.js";
+import { listQuery, mobile, optional, reference, search, text } from "./fields.js";
 
 export const personSchema = z.object({ name: text("a name"), phone: mobile });
 
@@ -8,6 +8,7 @@ export const reassignSchema = z.object({ toMemberId: reference("who takes the le
 export const memberListQuery = listQuery({
   partnerId: optional(reference("a firm")),
   active: optional(z.stringbool("Give active as true or false.")),
+  search,
 });
 
 /**

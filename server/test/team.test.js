@@ -135,3 +135,20 @@ test("a suspended firm's owner can start afresh, and that firm is never reinstat
   const { role, partnerStatus } = (await world.trySignIn(owner.phone)).body;
   assert.deepEqual([role, partnerStatus], ["owner", null]);
 });
+
+test("any of 300 members is found by part of their name or phone, and only by their firm", async () => {
+  const owner = await world.firm({ contactName: "Zoya Khan" });
+  for (let serial = 1; serial <= 300; serial += 1) {
+    const name = serial === 300 ? "Élodie D'Souza" : `Agent ${serial}`;
+    await owner.ok.post("/members", { name, phone: String(8123400000 + serial) });
+  }
+  const found = async (search, by = owner) =>
+    (await by.ok.get(`/members?${new URLSearchParams({ search })}`)).items.map(({ name }) => name);
+
+  for (const search of [" éLODIE  d'", "+91 81234 00300", "3400300"]) {
+    assert.deepEqual(await found(search), ["Élodie D'Souza"]);
+  }
+  assert.deepEqual(await found("zoya"), ["Zoya Khan"]);
+  assert.deepEqual(await found("%"), []);
+  assert.deepEqual(await found("Agent", await world.firm()), []);
+});

@@ -23,7 +23,7 @@ export const ReassignSheets = ({ member, open, onClose }) => {
         onClose={onClose}
         title="Who takes the leads?"
         source={{ path: "/members", params: { active: true }, toOption }}
-        searchable={false}
+        searchLabel="Search by name or phone"
         onPick={({ item }) => setReceiver(item)}
       />
       <ConfirmSheet

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
+import { formatPhone } from "#rules/phone";
 import { formatDate, formatDay, formatNearDay, indiaDate } from "#rules/time";
 import { useMe, useNow } from "../../hooks";
 import { useVisitList } from "../../hooks/useVisits";
@@ -17,6 +18,15 @@ const dayHeading = (date, today) => {
   if (date.slice(0, 4) !== today.slice(0, 4)) return formatDate(date, "EEE d MMM yyyy");
   const [near, day] = [formatNearDay(date, today), formatDay(date)];
   return near === day ? day : `${near} · ${day}`;
+};
+
+const MEMBERS = {
+  path: "/members",
+  toOption: ({ id, name, phone, active }) => ({
+    value: id,
+    label: name,
+    description: active ? formatPhone(phone) : "Deactivated",
+  }),
 };
 
 const MemberFilter = ({ member, onChange }) => {
@@ -36,8 +46,8 @@ const MemberFilter = ({ member, onChange }) => {
         open={open}
         onClose={() => setOpen(false)}
         title="Whose visits?"
-        source={{ path: "/members" }}
-        searchable={false}
+        source={MEMBERS}
+        searchLabel="Search by name or phone"
         onPick={onChange}
       />
     </>

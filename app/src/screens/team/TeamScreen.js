@@ -1,23 +1,38 @@
 import { useState } from "react";
 import { InviteSheet } from "../../components/team/InviteSheet";
 import { MemberRow } from "../../components/team/MemberRow";
-import { Banner, Button, PagedList, Screen } from "../../components/ui";
+import { Banner, Button, PagedList, Screen, SearchBox } from "../../components/ui";
 import { usePagedResource } from "../../hooks";
 
+const NO_MATCH = { icon: "search", title: "No member matches", message: "Try fewer letters." };
+
 const TeamScreen = ({ navigation }) => {
-  const query = usePagedResource("/members");
+  const [search, setSearch] = useState("");
+  const query = usePagedResource("/members", { search }, { keepPrevious: true });
+  const isAlone = !search && !query.isPlaceholderData && query.items.length === 1;
   const [inviting, setInviting] = useState(false);
 
   return (
     <Screen
       title="Team"
       scroll={false}
+      toolbar={
+        !isAlone && (
+          <SearchBox
+            label="Search the team"
+            placeholder="Search by name or phone"
+            onSearch={setSearch}
+          />
+        )
+      }
       footer={<Button icon="user-plus" title="Invite a member" onPress={() => setInviting(true)} />}
     >
       <PagedList
+        key={search}
         query={query}
+        empty={NO_MATCH}
         header={
-          query.items.length === 1 && (
+          isAlone && (
             <Banner
               icon="users"
               title="Invite your first member"

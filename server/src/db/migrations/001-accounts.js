@@ -30,6 +30,7 @@ export const up = async ({ createTable, createIndex }) => {
     id: "text primary",
     partnerId: "text? -> partners",
     name: "text",
+    searchName: "text",
     phone: "text",
     role: "text",
     active: "flag",

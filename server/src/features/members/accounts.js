@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { newId } from "../../db/rows.js";
+import { nameColumns } from "./name.js";
 
 /** The account that a number signs in to, held until the transaction ends. */
 export const lockAccount = (db, phone) =>
@@ -29,7 +30,7 @@ export const findOrCreateAccount = async ({ db, now }, phone) => {
     .insertInto("members")
     .values({
       id: newId(),
-      name: "",
+      ...nameColumns(""),
       phone,
       role: "owner",
       active: 1,

@@ -2,6 +2,7 @@ import { formatPhone } from "#rules/phone";
 import { updateRow } from "../../db/rows.js";
 import { Refusal, conflict } from "../../refusals.js";
 import { findOrCreateAccount, lockAccount } from "./accounts.js";
+import { nameColumns } from "./name.js";
 
 export const addStaff = async (ctx, { name, phone }) => {
   const account = await findOrCreateAccount(ctx, phone);
@@ -11,7 +12,7 @@ export const addStaff = async (ctx, { name, phone }) => {
       `${formatPhone(phone)} belongs to a firm. Release it in Review first, or use another number.`,
     );
   }
-  return updateRow(ctx.db, "members", account.id, { name, role: "staff" });
+  return updateRow(ctx.db, "members", account.id, { ...nameColumns(name), role: "staff" });
 };
 
 export const listStaff = ({ db }) =>

@@ -1,6 +1,7 @@
 import { SUBMISSION_FIELDS } from "#rules/partners/submissions";
 import { foldForSearch } from "#rules/text";
 import { updateRow } from "../../db/rows.js";
+import { nameColumns } from "../members/name.js";
 
 // The name is part of a list's cursor, which must stay short.
 const SORTED_CHARACTERS = 40;
@@ -50,7 +51,7 @@ export const partnerColumns = (submission, phone) => {
 export const adoptDetails = async (db, partner, submission, changes) => {
   await db
     .updateTable("members")
-    .set({ name: submission.contactName, photoUrl: submission.photoUrl })
+    .set({ ...nameColumns(submission.contactName), photoUrl: submission.photoUrl })
     .where("partnerId", "=", partner.id)
     .where("role", "=", "owner")
     .execute();

@@ -10,6 +10,7 @@ import {
 import { lockInReach } from "../../access/reach.js";
 import { insertRow, lockRow, newId, readRow, updateRow } from "../../db/rows.js";
 import { conflict, invalid } from "../../refusals.js";
+import { nameColumns } from "../members/name.js";
 import { toStaff } from "../notices/notify.js";
 import { attachUpload } from "../uploads/service.js";
 import { notifyOfFirm } from "./notices.js";
@@ -82,7 +83,7 @@ export const createPartner = async (ctx, input) => {
   });
   await updateRow(db, "members", caller.id, {
     partnerId: partner.id,
-    name: details.contactName,
+    ...nameColumns(details.contactName),
     photoUrl: details.photoUrl,
   });
   await attachFiles(ctx, partner.id, details);

@@ -1,6 +1,9 @@
 import { OPEN_LEAD_STATUSES } from "#rules/leads";
+import { phoneDigitsIn } from "#rules/phone";
+import { foldForSearch } from "#rules/text";
 import { oneOrNotFound, selectInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
+import { contains } from "../../db/rows.js";
 import { presentMember } from "../members/present.js";
 
 const selectTeam = (ctx) =>
@@ -20,9 +23,17 @@ const present = (row) => ({ ...presentMember(row), openLeads: row.openLeads });
 export const getMember = async (ctx, id) =>
   present(await oneOrNotFound(selectTeam(ctx), "members", id));
 
-export const listMembers = (ctx, { partnerId, active, ...page }) => {
+const matches = (search) => {
+  const digits = phoneDigitsIn(search);
+  return digits
+    ? contains("members.phone", digits)
+    : contains("members.searchName", foldForSearch(search));
+};
+
+export const listMembers = (ctx, { partnerId, active, search, ...page }) => {
   let members = selectTeam(ctx);
   if (partnerId) members = members.where("members.partnerId", "=", partnerId);
   if (active != null) members = members.where("members.active", "=", Number(active));
+  if (search) members = members.where(matches(search));
   return readPage(members, page, { keys: ["members.id"], direction: "asc", present });
 };

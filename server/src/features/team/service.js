@@ -4,6 +4,7 @@ import { lockInReach } from "../../access/reach.js";
 import { lockRow, updateRow } from "../../db/rows.js";
 import { conflict } from "../../refusals.js";
 import { findOrCreateAccount } from "../members/accounts.js";
+import { nameColumns } from "../members/name.js";
 import { notify, toMembers, toOwnerOf } from "../notices/notify.js";
 import { getMember } from "./queries.js";
 
@@ -26,7 +27,11 @@ export const inviteMember = async (ctx, { name, phone }) => {
   const { partnerId, partner } = ctx.caller;
   const account = await findOrCreateAccount(ctx, phone);
   refuseTaken(ctx.caller, account);
-  await updateRow(ctx.db, "members", account.id, { partnerId, name, role: "member" });
+  await updateRow(ctx.db, "members", account.id, {
+    partnerId,
+    ...nameColumns(name),
+    role: "member",
+  });
   await notify(ctx, toMembers(account.id), {
     type: "member_invited",
     targetType: "partner",
