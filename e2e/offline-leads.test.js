@@ -100,6 +100,29 @@ test("a lead whose reply was lost is added once, though the retry comes two days
   assert.deepEqual(await namesOnServer(), ["Earlier Buyer", "Asha Rao", "Bala Iyer"]);
 });
 
+test("two tabs keep each other's unsent leads, and each is added once", async (t) => {
+  const { page, add, row, namesOnServer } = await openLeads(t);
+  const other = await page.openAnotherTab("leads");
+  await other.see("Earlier Buyer");
+  await page.setOffline(true);
+  await add("First", "9876500001");
+  await other.button("Add lead").click();
+  await fillLead(other, "Second", "9876500002");
+  await row("Second").waitFor();
+  await add("Third", "9876500003");
+  await other.see("Third");
+
+  const sent = [];
+  page.context().on("request", (request) => {
+    if (request.method() === "POST") sent.push(request.postDataJSON().name);
+  });
+  await page.setOffline(false);
+  await Promise.all([page.seeNo("Pending"), other.seeNo("Pending")]);
+  // Storage can reach a tab later than its turn does. It then repeats the last lead, to no effect.
+  assert.deepEqual(sent.slice(0, 3), ["First", "Second", "Third"]);
+  assert.deepEqual(await namesOnServer(), ["Earlier Buyer", "First", "Second", "Third"]);
+});
+
 test("a refused lead can be discarded, and signing out warns of those unsent", async (t) => {
   const { page, add, namesOnServer } = await openLeads(t);
   await page.setOffline(true);

@@ -34,6 +34,7 @@ const enter = async (phone) => {
 const addOffline = async (...leads) => {
   await setConnected(false);
   for (const lead of leads) expect(await add(lead)).toBeNull();
+  await sendQueuedLeads();
   await setConnected(true);
 };
 
@@ -72,13 +73,24 @@ afterEach(async () => {
 test("a lead is on the phone's storage before its request leaves", async () => {
   let stored;
   failOnce(async (config) => {
-    stored = await AsyncStorage.getItem("persist:client");
+    stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
     return overNodeHttp(config);
   });
   const leadId = await add(newLead("Stored First"));
   expect(stored).toContain("Stored First");
   expect((await api.get(`/leads/${leadId}`)).data.name).toBe("Stored First");
   await emptied();
+});
+
+test("a lead that cannot be stored fails in its form, and the next one goes through", async () => {
+  AsyncStorage.setItem.mockImplementation((key, value) =>
+    value.includes("No Room")
+      ? Promise.reject(new Error("The disk is full"))
+      : AsyncStorage.multiSet([[key, value]]),
+  );
+  await expect(add(newLead("No Room"))).rejects.toThrow("The disk is full");
+  expect(await add(newLead("Room Again"))).toEqual(expect.any(String));
+  expect(await foundOnServer("Room")).toEqual(["Room Again"]);
 });
 
 test("leads go in order and once each, however often sending is asked for", async () => {
@@ -193,5 +205,5 @@ test("deactivation deletes the member's queue", async () => {
   const deactivation = { method: "post", url: `/members/${member.id}/deactivate` };
   await overNodeHttp({ ...deactivation, headers: { toJSON: () => ownersHeaders } });
   await expect(queryClient.fetchQuery(meQuery)).rejects.toThrow("deactivated");
-  expect(store.getState().leadQueue).toEqual([]);
+  await waitFor(() => expect(store.getState().leadQueue).toEqual([]));
 });

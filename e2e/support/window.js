@@ -65,12 +65,19 @@ export const openWindow = async ({ browser, origin, faults }, token, path, optio
   });
   context.setDefaultTimeout(20_000);
   if (clock) await context.clock.setSystemTime(clock);
+  return openPage({ context, origin, faults, refusals, crashes }, path);
+};
+
+const openPage = async (setting, path) => {
+  const { context, origin, faults, refusals, crashes } = setting;
   const page = await context.newPage();
   const expected = watchForFaults(page, faults, crashes);
 
   const helpers = {
     /** Opens a screen by its address, such as `leads/123`. */
     visit: (to) => page.goto(`${origin}/app/${to.replace(/^\//, "")}`),
+    /** A second browser tab, which shares this one's storage and connection. */
+    openAnotherTab: (to) => openPage(setting, to),
     button: (name) => page.getByRole("button", { name, exact: true }),
     field: (name) => page.getByRole("textbox", { name, exact: true }),
     heading: (name) => page.getByRole("heading", { name, exact: true }),

@@ -2,11 +2,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import { FLUSH, PERSIST, REHYDRATE, persistReducer, persistStore } from "redux-persist";
 import { slices } from "./slices";
+import { leadQueueSlice } from "./slices/leadQueue";
 
 export const store = configureStore({
   // With a timeout, a slow start would overwrite what is stored with an empty state.
   reducer: persistReducer(
-    { key: "client", storage: AsyncStorage, timeout: 0 },
+    { key: "client", storage: AsyncStorage, timeout: 0, blacklist: [leadQueueSlice.name] },
     combineSlices(...slices),
   ),
   middleware: (defaults) =>

@@ -2,20 +2,16 @@
 // app loses it.
 import { onlineManager } from "@tanstack/react-query";
 import { SECOND } from "#rules/time";
-import {
-  leadAnswered,
-  leadQueued,
-  leadsDropped,
-  selectQueuedLead,
-  selectQueuedLeads,
-} from "../redux/slices/leadQueue";
+import { selectQueuedLead, selectQueuedLeads } from "../redux/slices/leadQueue";
 import { selectSession } from "../redux/slices/session";
-import { persistor, store } from "../redux/store";
+import { store } from "../redux/store";
 import { randomId } from "../utils/randomId";
 import { api } from "./api";
 import { ApiError } from "./apiError";
 import { reportError } from "./crashReports";
+import { oneTabAtATime } from "./otherTabs";
 import { refreshScreens } from "./queryCache";
+import { dropLeads, loadLeads, storeAnswer, storeLead } from "./storedLeads";
 import { toast } from "./toast";
 
 const REST_AFTER_SILENCE = 2 * SECOND;
@@ -23,7 +19,7 @@ const REST_AFTER_FAILURE = 10 * SECOND;
 // Any other failure is about the account or the server, and says nothing of this lead.
 const ABOUT_THE_LEAD = [400, 404, 409, 413, 422];
 
-let sending = null;
+let sending = Promise.resolve();
 let resting = null;
 // The lead whose form is waiting for the answer, and will show a refusal itself.
 let watched = null;
@@ -50,6 +46,7 @@ const deliver = async ({ id, lead }) => {
 const rest = (error) => {
   if (!(error instanceof ApiError)) reportError(error);
   const asked = error.details?.retryAfterSeconds * SECOND;
+  clearTimeout(resting);
   resting = setTimeout(
     () => {
       resting = null;
@@ -64,29 +61,31 @@ const clearSent = async () => {
   const ids = entriesIn("sent").map(({ id }) => id);
   if (ids.length === 0) return;
   await refreshScreens();
-  store.dispatch(leadsDropped(ids));
+  await dropLeads(({ id }) => ids.includes(id));
 };
 
-const record = ({ id, lead }, answer) => {
-  store.dispatch(leadAnswered({ id, ...answer }));
+const record = async ({ id, lead }, answer) => {
+  await storeAnswer(id, answer);
   if (answer.refusal && !(watched?.id === id && watched.isFormOpen())) {
     toast.error(`${lead.name} was not added. See why in Leads.`);
   }
 };
 
 const drain = async () => {
+  // Another tab may have had its turn meanwhile.
+  await loadLeads();
   while (!resting && mayBeSent()) {
     const [entry] = entriesIn("waiting");
     if (!entry) return;
-    await deliver(entry).then((answer) => record(entry, answer), rest);
+    await record(entry, await deliver(entry));
   }
 };
 
 /** Sends the account's waiting leads, oldest first, until one gets no definite answer. */
 export const sendQueuedLeads = () => {
-  sending ??= drain().then(() => {
-    sending = null;
-    clearSent();
+  sending = sending.then(async () => {
+    await oneTabAtATime("lead-queue", drain).catch(rest);
+    clearSent().catch(reportError);
   });
   return sending;
 };
@@ -97,7 +96,7 @@ export const stopResting = () => {
   resting = null;
 };
 
-export const discardQueuedLead = (id) => store.dispatch(leadsDropped([id]));
+export const discardQueuedLead = (id) => dropLeads((entry) => entry.id === id);
 
 const refuseQueuedTwin = (id, { phone }) => {
   const twin = entriesIn("waiting").find((entry) => entry.id !== id && entry.lead.phone === phone);
@@ -116,8 +115,7 @@ export const addLead = async (lead, { projectName, id: refusedId, isFormOpen }) 
   const isFirst = entriesIn("waiting").length === 0;
   if (isFirst) watched = { id, isFormOpen };
   const { memberId } = selectSession(store.getState());
-  store.dispatch(leadQueued({ id, memberId, lead, projectName }));
-  await persistor.flush();
+  await storeLead({ id, memberId, lead, projectName });
 
   const sent = sendQueuedLeads();
   if (!isFirst) return null;
@@ -125,7 +123,7 @@ export const addLead = async (lead, { projectName, id: refusedId, isFormOpen }) 
   watched = null;
   const { leadId = null, refusal } = selectQueuedLead(store.getState(), id) ?? {};
   if (!refusal || !isFormOpen()) return leadId;
-  if (!refusedId) discardQueuedLead(id);
+  if (!refusedId) await discardQueuedLead(id);
   const { status, ...reply } = refusal;
   throw new ApiError(status, reply);
 };

@@ -12,6 +12,7 @@ import { reportError } from "./crashReports";
 import { forgetAddress } from "./device";
 import { forgetFiles } from "./files/forgetFiles";
 import { clearCache, queryClient } from "./queryCache";
+import { dropLeadsOf, loadLeads } from "./storedLeads";
 import { tokenVault } from "./tokenVault";
 
 const LOCKOUT_CODES = ["partner_suspended", "member_deactivated"];
@@ -41,6 +42,7 @@ export const startSession = async (token) => {
 };
 
 export const restoreSession = async () => {
+  await loadLeads().catch(reportError);
   // The iOS keychain outlives a reinstall, so a token counts only beside a stored session.
   if (!session().signedIn) return tokenVault.erase().catch(reportError);
   const token = await tokenVault.read().catch(reportError);
@@ -55,7 +57,7 @@ export const signOut = async () => {
   });
   const ended = endSession(action);
   forgetAddress();
-  await ended;
+  await Promise.all([ended, dropLeadsOf(action.payload.memberId).catch(reportError)]);
 };
 
 setRefusalHandler(({ status, code, message }, path) => {
@@ -66,6 +68,6 @@ setRefusalHandler(({ status, code, message }, path) => {
   store.dispatch(lockedOut({ code, message, memberId: session().memberId }));
   if (code === "member_deactivated") {
     queryClient.removeQueries({ predicate: ({ meta }) => !meta?.essential });
-    forgetFiles().catch(reportError);
+    Promise.all([forgetFiles(), dropLeadsOf(session().memberId)]).catch(reportError);
   }
 });

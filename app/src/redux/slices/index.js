@@ -3,7 +3,7 @@ import { leadQueueSlice } from "./leadQueue";
 import { firmDraftSlice } from "./firmDraft";
 import { sessionSlice } from "./session";
 
-/** Every slice is kept on the phone between starts. */
+/** Each is kept on the phone between starts; the lead queue by services/storedLeads. */
 export const slices = [
   // The session comes first.
   sessionSlice,
