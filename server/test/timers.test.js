@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MINUTE, shiftInstant } from "#rules/time";
 import { createTimerRunner } from "../src/features/timers/runner.js";
-import { setTimers } from "../src/features/timers/service.js";
+import { clearTimers, setTimers } from "../src/features/timers/service.js";
 import { START, worldFor } from "./support/world.js";
 
 const after = (minutes) => shiftInstant(START, minutes * MINUTE);
@@ -32,4 +32,36 @@ test("a timer that fails is logged and tried later, and holds up no other", asyn
   assert.match(world.logLines.join(), /out of order/);
   await runDue(after(3));
   assert.deepEqual(fired, ["sound", "faulty"]);
+});
+
+test("a timer that is moved or cleared just after it fails is not brought back", async (t) => {
+  const world = await worldFor(t, { expectsErrors: true });
+  await setTimers(world, "moved", { ring: after(1) });
+  await setTimers(world, "cleared", { ring: after(1) });
+  const changeOf = {
+    moved: () => setTimers(world, "moved", { ring: after(60) }),
+    cleared: () => clearTimers(world, "cleared"),
+  };
+  let failed;
+  const ring = async (_ctx, { targetId }) => {
+    failed = targetId;
+    throw new Error("out of order");
+  };
+  // Each change lands between the failure's rollback and the runner's next write.
+  const transaction = () => ({
+    execute: (work) =>
+      world.db
+        .transaction()
+        .execute(work)
+        .finally(() => changeOf[failed]()),
+  });
+  const createContext = (now) => ({
+    now,
+    db: Object.assign(world.db.withoutPlugins(), { transaction }),
+  });
+
+  await createTimerRunner({ ring }, createContext, world.app.log).runDue(after(1));
+  assert.deepEqual(await world.db.selectFrom("timers").selectAll().execute(), [
+    { targetId: "moved", kind: "ring", dueAt: after(60) },
+  ]);
 });

@@ -20,7 +20,7 @@ import units from "./units/routes.js";
 import uploads from "./uploads/routes.js";
 import { deleteUnattachedUpload } from "./uploads/service.js";
 import visits from "./visits/routes.js";
-import { visitTimers } from "./visits/timed.js";
+import { endVisitDay, remindOfVisit } from "./visits/timed.js";
 
 export const featureRoutes = [
   service,
@@ -49,6 +49,7 @@ export const timerHandlers = {
   unattachedUpload: deleteUnattachedUpload,
   reraReminder: remindOfExpiry,
   reraExpiry: expireRegistration,
-  ...visitTimers,
+  visitReminder: remindOfVisit,
+  visitDayEnd: endVisitDay,
   blockExpiry: expireBlock,
 };

@@ -1,6 +1,5 @@
 import { MINUTE, shiftInstant } from "#rules/time";
 import { inTransaction } from "../../db/transaction.js";
-import { setTimers } from "./service.js";
 
 const RETRY_AFTER = MINUTE;
 
@@ -13,13 +12,22 @@ const nextDue = ({ db, now }) =>
     .limit(1)
     .executeTakeFirst();
 
+const isTimer =
+  ({ targetId, kind, dueAt }) =>
+  (eb) =>
+    eb.and({ targetId, kind, dueAt });
+
 // Deleting the row claims it, so of several servers one does the work and the others wait for it.
-const claim = ({ db }, { targetId, kind, dueAt }) =>
+const claim = ({ db }, timer) =>
+  db.deleteFrom("timers").where(isTimer(timer)).returning("kind").executeTakeFirst();
+
+// One that has meanwhile been moved, cleared or done is left as it is.
+const postpone = ({ db, now }, timer) =>
   db
-    .deleteFrom("timers")
-    .where((eb) => eb.and({ targetId, kind, dueAt }))
-    .returning("kind")
-    .executeTakeFirst();
+    .updateTable("timers")
+    .set({ dueAt: shiftInstant(now, RETRY_AFTER) })
+    .where(isTimer(timer))
+    .execute();
 
 export const createTimerRunner = (handlers, createContext, log) => {
   const fire = async (outer, timer) => {
@@ -30,9 +38,7 @@ export const createTimerRunner = (handlers, createContext, log) => {
     } catch (err) {
       // One faulty timer must not hold up every request. If storage is at fault, this throws too.
       log.error({ err, kind: timer.kind, targetId: timer.targetId }, "a timer failed");
-      await setTimers(outer, timer.targetId, {
-        [timer.kind]: shiftInstant(outer.now, RETRY_AFTER),
-      });
+      await postpone(outer, timer);
     }
   };
 

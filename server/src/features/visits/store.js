@@ -35,10 +35,10 @@ const recordEvent = ({ db, now, caller }, visit, { action, reason = null }) => {
 
 export const startTimers = async (ctx, visit) => {
   if (!isOpen(visit, ctx.now)) return;
-  const reminder = visit.status === "confirmed" && nextReminder(visit, ctx.now);
+  const visitReminder = visit.status === "confirmed" && nextReminder(visit, ctx.now);
   await setTimers(ctx, visit.id, {
-    visit_day_end: dayEndOf(visit),
-    ...(reminder && { visit_reminder: reminder }),
+    visitDayEnd: dayEndOf(visit),
+    ...(visitReminder && { visitReminder }),
   });
 };
 

@@ -7,18 +7,16 @@ import { lockVisit, startTimers } from "./store.js";
 
 export const lapse = (ctx, visit) => callOff(ctx, visit, "lapse", LAPSE_REASON);
 
-const endDay = async (ctx, { targetId }) => {
+export const endVisitDay = async (ctx, { targetId }) => {
   const { visit } = await lockVisit(ctx.db, targetId);
   if (visit.status === "requested") await announce(ctx, "lapsed", await lapse(ctx, visit));
   else await updateRow(ctx.db, "visits", visit.id, { open: 0 });
 };
 
 // After an outage, reminders that were missed become one, and none comes once the visit is due.
-const remind = async (ctx, { targetId }) => {
+export const remindOfVisit = async (ctx, { targetId }) => {
   const { visit } = await lockVisit(ctx.db, targetId);
   if (ctx.now >= visit.scheduledAt) return;
   await announce(ctx, "reminder", visit);
   await startTimers(ctx, visit);
 };
-
-export const visitTimers = { visit_day_end: endDay, visit_reminder: remind };
