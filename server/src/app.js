@@ -10,6 +10,8 @@ import webApp from "./plugins/web-app.js";
 
 const BODY_LIMIT = 64 * 1024;
 const IDLE_CONNECTION_LIMIT = 120_000;
+// The largest PDF takes this long at 50 kbit/s.
+const REQUEST_TIME_LIMIT = 30 * 60_000;
 
 // Addresses hold searched phone numbers, and a database error's details hold the row.
 const serializers = {
@@ -29,6 +31,7 @@ export const buildApp = (parts) => {
     logger: { level: "warn", stream: logStream, serializers },
     bodyLimit: BODY_LIMIT,
     connectionTimeout: IDLE_CONNECTION_LIMIT,
+    requestTimeout: REQUEST_TIME_LIMIT,
     trustProxy: settings.trustedProxies ?? false,
     frameworkErrors: sendError,
     // Requests that arrive on an open connection during shutdown are still answered properly.

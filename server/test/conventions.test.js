@@ -1,9 +1,11 @@
 import assert from "node:assert/strict";
+import { Readable } from "node:stream";
 import { test } from "node:test";
 import { sql } from "kysely";
 import { DAY, shiftInstant } from "#rules/time";
 import { buildApp } from "../src/app.js";
 import { assertRefused, countStatuses } from "./support/client.js";
+import { at, openSite } from "./support/visits.js";
 import { START, worldFor } from "./support/world.js";
 
 const JSON_TYPE = { "content-type": "application/json" };
@@ -90,4 +92,28 @@ test("the OpenAPI document comes from the schemas that validate", async (t) => {
   assert.deepEqual(requestBody.content["application/json"].schema.required, ["name", "phone"]);
   assert.ok(responses[201]);
   assert.deepEqual(security, [{ token: [] }]);
+});
+
+test("an act is judged when its body has arrived, not when its headers did", async (t) => {
+  const world = await worldFor(t);
+  const { owner, agent, book } = await openSite(world);
+  const visit = await book(at("15:00"));
+  const cancelSlowly = async (meanwhile) => {
+    async function* body() {
+      await meanwhile();
+      yield "{}";
+    }
+    const headers = { ...JSON_TYPE, "content-length": "2", authorization: `Bearer ${agent.token}` };
+    const url = `/visits/${visit.id}/cancel`;
+    const payload = Readable.from(body());
+    return (await world.app.inject({ method: "POST", url, headers, payload })).json().code;
+  };
+
+  assert.equal(await cancelSlowly(() => world.travelTo(at("14:30"))), "too_late");
+  world.travelTo(START);
+  const deactivate = async () => {
+    world.travelTo(at("09:01"));
+    await owner.ok.post(`/members/${agent.id}/deactivate`);
+  };
+  assert.equal(await cancelSlowly(deactivate), "member_deactivated");
 });

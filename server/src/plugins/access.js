@@ -1,4 +1,5 @@
 import fp from "fastify-plugin";
+import { SECOND, millisecondsBetween } from "#rules/time";
 import { PUBLIC, refusalFor } from "../access/audiences.js";
 import { toCaller } from "../access/caller.js";
 import { createSessionReader } from "../features/sign-in/queries.js";
@@ -39,7 +40,7 @@ export default fp(async (app, { db, clock }) => {
     if (!config?.allow) throw new Error(`${method} ${url} does not say who may call it.`);
   });
 
-  app.addHook("onRequest", async (request, reply) => {
+  const admit = async (request, reply) => {
     request.ctx = app.createContext();
     reply.header("x-server-time", request.ctx.now).header("cache-control", "no-store");
     const { allow } = request.routeOptions.config;
@@ -50,5 +51,13 @@ export default fp(async (app, { db, clock }) => {
     const rate = await countRequest(request);
     if (rate.isExceeded) throw tooOften("Too many requests. Wait a minute.", rate.ttl);
     if (!allow.includes(caller.standing)) throw refusalFor(caller);
+  };
+  app.addHook("onRequest", admit);
+
+  // An act happens when its body has arrived, so holding that back gets nobody past a cut-off.
+  app.addHook("preValidation", (request, reply, done) => {
+    const isLate = request.body && millisecondsBetween(request.ctx.now, clock.now()) > SECOND;
+    if (isLate) admit(request, reply).then(() => done(), done);
+    else done();
   });
 });
