@@ -118,6 +118,43 @@ test("undo leaves a lead that has moved since", async () => {
   assert.equal(await site.leadStatus(visit), "negotiation");
 });
 
+test("a lead goes back with the last of its check-ins to be undone, in either order", async () => {
+  const site = await openSite(world());
+  const other = await world().project();
+  for (const order of [
+    [0, 1],
+    [1, 0],
+  ]) {
+    const lead = await world().lead(site.agent);
+    const visits = [
+      (await site.walkIn(lead.id)).body,
+      (await site.walkIn(lead.id, { projectId: other.id })).body,
+    ];
+    const statuses = [];
+    for (const index of order)
+      statuses.push(await site.leadStatus(await site.insist(site.staff, visits[index], "undo")));
+    assert.deepEqual(statuses, ["visited", "new"]);
+  }
+});
+
+test("undo puts back a reopened lead that had visited before it was lost", async () => {
+  const site = await openSite(world());
+  const first = await site.insist(site.staff, await site.book(at("12:00")), "complete");
+  await moveLead(site, first, "lost");
+  await site.agent.ok.post(`/leads/${first.leadId}/reopen`);
+  await site.insist(site.staff, (await site.walkIn(first.leadId)).body, "undo");
+  assert.equal(await site.leadStatus(first), "contacted");
+});
+
+test("undo keeps what a visit confirmed since the check-in has done for the lead", async () => {
+  const site = await openSite(world());
+  const lead = await world().lead(site.agent);
+  const { body: walkIn } = await site.walkIn(lead.id);
+  await site.bookConfirmed(at("12:00", 1), { lead });
+  await site.insist(site.staff, walkIn, "undo");
+  assert.equal(await site.leadStatus(walkIn), "visit_scheduled");
+});
+
 test("undo is refused where it would break a rule", async () => {
   const site = await openSite(world(), { slotCapacity: 1 });
   const checkInEarly = async (clock) =>

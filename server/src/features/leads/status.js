@@ -25,9 +25,10 @@ export const moveLead = async ({ db, now, caller }, lead, status, note = null) =
 export const advanceLead = (ctx, lead, status, note) =>
   isForward(lead.status, status) ? moveLead(ctx, lead, status, note) : null;
 
-/** Puts the lead back to where it was before an event, if nothing has moved it since. */
+/** Puts the lead back to where it was before an event, if nothing has moved it since. Gives it, if so. */
 export const restoreLead = async (ctx, lead, eventId, note) => {
-  if (lead.statusEventId !== eventId) return;
+  if (lead.statusEventId !== eventId) return null;
   const { fromStatus } = await readRow(ctx.db, "leadEvents", eventId);
-  await moveLead(ctx, lead, fromStatus, note);
+  const statusEventId = await moveLead(ctx, lead, fromStatus, note);
+  return { ...lead, status: fromStatus, statusEventId };
 };

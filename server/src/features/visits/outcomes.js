@@ -41,8 +41,34 @@ const marking = ({ now }, status, before, leadEventId = null) => ({
   undo: JSON.stringify({ before, leadEventId }),
 });
 
+/** Whether one of the lead's check-ins is what its present status rests on. */
+const restsOnCheckIn = async (db, lead) => {
+  const checkIns = await db
+    .selectFrom("visits")
+    .select("undo")
+    .where("leadId", "=", lead.id)
+    .where("undo", "is not", null)
+    .execute();
+  return checkIns.some(({ undo }) => JSON.parse(undo).leadEventId === lead.statusEventId);
+};
+
+// Check-ins share the event that made the lead visited, so it goes back with the last one undone.
+const markLeadVisited = async (ctx, lead) =>
+  (await advanceLead(ctx, lead, "visited")) ??
+  ((await restsOnCheckIn(ctx.db, lead)) ? lead.statusEventId : null);
+
+const unmarkLeadVisited = async (ctx, lead, leadEventId) => {
+  if (await restsOnCheckIn(ctx.db, lead)) return;
+  const restored = await restoreLead(ctx, lead, leadEventId, "Check-in undone");
+  if (!restored) return;
+  const visits = await readLeadVisits(ctx.db, lead.id);
+  if (visits.some((visit) => visit.status === "confirmed" && isOpen(visit, ctx.now))) {
+    await advanceLead(ctx, restored, "visit_scheduled");
+  }
+};
+
 const checkingIn = async (ctx, lead, before, { attendees, outcomeNote = null }) => ({
-  ...marking(ctx, "completed", before, await advanceLead(ctx, lead, "visited")),
+  ...marking(ctx, "completed", before, await markLeadVisited(ctx, lead)),
   attendees: attendees ?? before.attendees ?? PARTY_SIZE.least,
   outcomeNote,
 });
@@ -120,10 +146,7 @@ export const undoOutcome = async (ctx, id, { version }) => {
   const restored = await changeVisit(ctx, visit, before, { action: "undo", checkRoom });
   await db.deleteFrom("arrivals").where("visitId", "=", id).execute();
 
-  const leadVisits = await readLeadVisits(db, lead.id);
-  if (leadEventId && !leadVisits.some((other) => other.status === "completed")) {
-    await restoreLead(ctx, lead, leadEventId, "Check-in undone");
-  }
+  if (leadEventId) await unmarkLeadVisited(ctx, lead, leadEventId);
   const isOverdue = restored.status === "requested" && !isOpen(restored, now);
   await announce(ctx, "undone", isOverdue ? await lapse(ctx, restored) : restored);
 };
