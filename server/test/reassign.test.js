@@ -60,8 +60,11 @@ test("leads go only to another active member of the same firm", async () => {
   await owner.ok.post(`/members/${former.id}/deactivate`);
   const lead = await world.lead(agent);
 
-  for (const to of [agent, former, rival, world.staff, { id: "nobody" }]) {
+  for (const to of [agent, former]) {
     assert.ok(assertRefused(await reassign(owner, agent, to), 422).fields.toMemberId);
+  }
+  for (const to of [rival, world.staff, { id: "nobody" }]) {
+    assertRefused(await reassign(owner, agent, to), 404);
   }
   assertRefused(await reassign(rival, agent, rival), 404);
   assertRefused(await reassign(agent, agent, owner), 403);

@@ -15,6 +15,7 @@ const membersAct = { ok: ["member", "owner"], 404: ["teammate", "rival"] };
 const membersRecord = { ...membersAct, ok: [...membersAct.ok, "staff"] };
 const ownersAct = { ok: ["owner"], 404: ["rival"] };
 const ownersRecord = { ok: ["owner", "staff"], 404: ["rival"] };
+const moneyRecord = { ...ownersRecord, 404: ["member", "teammate", "rival"] };
 const ownersList = { ok: ["owner", "rival", "staff"] };
 const ownersFile = { ok: ["owner", "staff"], 404: ["member", "teammate", "rival", ...WAITING] };
 const firmsRecord = { ok: ["member", "teammate", "owner", "staff"], 404: ["rival", ...WAITING] };
@@ -85,7 +86,7 @@ export const ROWS = [
   ["POST /members/{id}/deactivate", on("member"), ownersAct],
   ["POST /members/{id}/reactivate", on("deactivated"), ownersAct],
   ["POST /members/{id}/reassign-leads", (s) => ({ id: s.member.id, body: { toMemberId: s.teammate.id } }), ownersAct],
-  ["POST /members/{id}/reassign-leads", (s) => ({ id: s.member.id, body: { toMemberId: s.rival.id } }), { 422: ["owner"], 404: ["rival"] }],
+  ["POST /members/{id}/reassign-leads", (s) => ({ id: s.member.id, body: { toMemberId: s.rival.id } }), { 404: ["owner", "rival"] }],
   ["POST /members/{id}/release", on("member"), staffOnly],
 
   ["POST /projects", sending(() => project), staffOnly],
@@ -153,12 +154,12 @@ export const ROWS = [
   ["POST /invoices", sending((s) => ({ bookingId: s.confirmedBooking.id, invoiceNumber: "N-1", fileUrl: s.ownersFile })), ownersAct],
   ["POST /invoices", sending((s) => ({ bookingId: s.confirmedBooking.id, invoiceNumber: "N-1", fileUrl: s.rival.sent.reraDocUrl })), { 422: ["owner"], 404: ["rival"] }],
   ["GET /invoices", null, ownersList],
-  ["GET /invoices/{id}", on("approvedInvoice"), ownersRecord],
+  ["GET /invoices/{id}", on("approvedInvoice"), moneyRecord],
   ["POST /invoices/{id}/approve", on("submittedInvoice"), staffOnly],
   ["POST /invoices/{id}/reject", on("submittedInvoice", reason), staffOnly],
   ["POST /disbursements", sending((s) => ({ invoiceId: s.approvedInvoice.id, amount: 5, paidOn: s.today, reference: "UTR2" })), staffOnly],
   ["GET /disbursements", asking((s) => ({ invoiceId: s.approvedInvoice.id })), ownersList],
-  ["GET /disbursements/{id}", on("disbursement"), ownersRecord],
+  ["GET /disbursements/{id}", on("disbursement"), moneyRecord],
   ["POST /disbursements/{id}/void", on("disbursement", reason), staffOnly],
   ["GET /performance", asking(() => ({ period: "year" })), { ok: PARTNERS }],
   ["GET /performance", asking((s) => ({ memberId: s.member.id })), membersAct],

@@ -1,6 +1,6 @@
 import { reasonSchema } from "#rules/fields";
 import { disbursementListQuery, disbursementSchema } from "#rules/invoices";
-import { OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
+import { AT_WORK, OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import {
   getDisbursement,
@@ -33,7 +33,7 @@ export default async (app) => {
 
   app.get(
     "/disbursements/:id",
-    { config: { allow: OWNER_OR_STAFF }, schema: { summary: "One disbursement" } },
+    { config: { allow: AT_WORK }, schema: { summary: "One disbursement" } },
     reads((ctx, { params }) => getDisbursement(ctx, params.id)),
   );
 

@@ -1,6 +1,6 @@
 import { reasonSchema } from "#rules/fields";
 import { invoiceListQuery, invoiceSchema } from "#rules/invoices";
-import { OWNER, OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
+import { AT_WORK, OWNER, OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import {
   approveInvoice,
@@ -45,7 +45,7 @@ export default async (app) => {
   app.get(
     "/invoices/:id",
     {
-      config: { allow: OWNER_OR_STAFF },
+      config: { allow: AT_WORK },
       schema: { summary: "An invoice with its disbursements and, for staff, the account to pay" },
     },
     reads((ctx, { params }) => getInvoiceWithPayee(ctx, params.id)),

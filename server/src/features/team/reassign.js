@@ -1,5 +1,5 @@
 import { countOf } from "#rules/text";
-import { lockInReach, selectInReach } from "../../access/reach.js";
+import { lockInReach } from "../../access/reach.js";
 import { lockRow } from "../../db/rows.js";
 import { invalid } from "../../refusals.js";
 import { handOverOpenLeads } from "../leads/hand-over.js";
@@ -10,12 +10,8 @@ import { getMember } from "./queries.js";
 const FOLLOWING_THE_LEAD = ["visits", "blocks", "bookings"];
 
 const lockReceiver = async (ctx, from, toMemberId) => {
-  const to = await selectInReach(ctx, "members")
-    .selectAll()
-    .where("id", "=", toMemberId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!to?.active || to.id === from.id) {
+  const to = await lockInReach(ctx, "members", toMemberId);
+  if (!to.active || to.id === from.id) {
     throw invalid({ toMemberId: "Choose another active member of your team." });
   }
   return to;
