@@ -128,3 +128,37 @@ test("a renewal does not lift a suspension, nor reinstating an expiry", async (t
   assert.equal((await decide(world.staff, owner, "approve")).status, "suspended");
   assert.equal((await act("reinstate")).body.status, "approved");
 });
+
+test("a new date sent with the old certificate does not lift an expiry that came since", async (t) => {
+  const { world, owner, act } = await startFirm(t);
+  const { id: submissionId } = await submit(owner, { reraExpiry: "2035-06-30" });
+  world.travelTo(EXPIRED);
+  assertRefused(await act("approve", { submissionId }), 409, "rera_expired");
+  assert.equal((await firmOf(owner)).status, "suspended");
+});
+
+test("staff see who suspended and reinstated a firm, and when; the firm does not", async (t) => {
+  const { world, owner, act } = await startFirm(t);
+  const steps = [["suspend", "Wrong prices"], ["reinstate"], ["suspend", "Wrong again"]];
+  const days = ["2030-02-01", "2030-02-02", "2030-02-03"].map((date) => atIndiaTime(date, "10:00"));
+  for (const [index, [action, reason]] of steps.entries()) {
+    world.travelTo(days[index]);
+    await act(action, { reason });
+    if (action === "reinstate") assert.equal((await firmOf(owner)).suspensions, undefined);
+  }
+  const { name } = world.staff;
+  const { suspensions } = await world.staff.ok.get(`/partners/${owner.partnerId}`);
+  assert.deepEqual(
+    suspensions.map((one) => [
+      one.reason,
+      one.suspendedByName,
+      one.suspendedAt,
+      one.reinstatedByName,
+      one.reinstatedAt,
+    ]),
+    [
+      ["Wrong again", name, days[2], null, null],
+      ["Wrong prices", name, days[0], name, days[1]],
+    ],
+  );
+});

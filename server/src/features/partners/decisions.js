@@ -4,6 +4,7 @@ import {
   SUBMISSION_KINDS,
   canReinstate,
   canSuspend,
+  documentProblem,
   statusOfApproved,
   wasApproved,
 } from "#rules/partners/submissions";
@@ -17,6 +18,7 @@ import { watchExpiry } from "./expiry.js";
 import { notifyOfFirm } from "./notices.js";
 import { presentPartner } from "./present.js";
 import { adoptDetails, findLatestSubmission } from "./queries.js";
+import { recordReinstatement, recordSuspension } from "./suspensions.js";
 
 /** The waiting submission, provided that it is the one that the reviewer saw. */
 const submissionSeen = async ({ db }, partnerId, submissionId) => {
@@ -54,6 +56,12 @@ export const approvePartner = async (ctx, id, { submissionId }) => {
   const submission = await submissionSeen(ctx, id, submissionId);
   const problem = expiryProblem(submission.reraExpiry, ctx.now);
   if (problem) throw conflict("rera_expired", `${problem} Reject it, so the firm sends a new one.`);
+  if (documentProblem(before, submission)) {
+    throw conflict(
+      "rera_expired",
+      "This came with the certificate that has since expired. Reject it, so the firm sends a new one.",
+    );
+  }
 
   await decide(ctx, submission, { status: "approved" });
   const status = statusOfApproved({ ...before, reraExpired: 0 });
@@ -99,6 +107,7 @@ export const suspendPartner = async (ctx, id, { reason }) => {
     "firm_suspended",
     `Your firm was suspended: ${reason}`,
   );
+  await recordSuspension(ctx, id, reason);
   return setSuspension(ctx, partner, reason);
 };
 
@@ -117,5 +126,6 @@ export const reinstatePartner = async (ctx, id) => {
     ? "Your firm's suspension is lifted. Work resumes once its RERA registration is renewed."
     : "Your firm is reinstated, and can work again.";
   await notifyOfFirm(ctx, toFirm(id), id, "firm_reinstated", text);
+  await recordReinstatement(ctx, id);
   return setSuspension(ctx, partner, null);
 };

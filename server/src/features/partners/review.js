@@ -5,6 +5,7 @@ import { readRow } from "../../db/rows.js";
 import { findUpload } from "../uploads/service.js";
 import { presentSubmission } from "./present.js";
 import { findSubmission, selectSubmissions } from "./queries.js";
+import { readSuspensions } from "./suspensions.js";
 
 const DUPLICATE_KEYS = { reraNumber: "reraKey", taxId: "pan", bankAccount: "bankAccount" };
 const MOST_DUPLICATES_SHOWN = 10;
@@ -77,8 +78,9 @@ const checksOf = async (ctx, submission) => {
 };
 
 /**
- * What staff see of a firm besides: whole account numbers, and the checks on the submission that
- * waits, or else on the details that it holds. For a GET only, since other replies are stored.
+ * What staff see of a firm besides: whole account numbers, its suspensions, and the checks on the
+ * submission that waits, or else on the details that it holds. For a GET only, since other replies
+ * are stored.
  */
 export const reviewOf = async (ctx, partner) => {
   const waiting = await findSubmission(ctx.db, partner.id, "pending");
@@ -87,5 +89,6 @@ export const reviewOf = async (ctx, partner) => {
     bankAccount: partner.bankAccount,
     submission: { ...presentSubmission(shown), bankAccount: shown.bankAccount },
     checks: await checksOf(ctx, shown),
+    suspensions: await readSuspensions(ctx.db, partner.id),
   };
 };
