@@ -103,3 +103,18 @@ test("more leads than one insert takes are all moved, with one notice", async ()
   assert.equal(new Set(notes.map(({ leadId }) => leadId)).size, 1001);
   assert.equal((await noticeTexts(heir)).length, 1);
 });
+
+test("until a deactivated member's leads are reassigned, the owner hears of them", async () => {
+  const world = theWorld();
+  const site = await openSite(world);
+  const { owner, agent, staff } = site;
+  const visit = await site.bookConfirmed(at("12:00", 1));
+  const block = await makeBlock(agent, await makeUnit(world), { id: visit.leadId });
+  await owner.ok.post(`/members/${agent.id}/deactivate`);
+
+  site.travelTo(at("09:00", 1));
+  await site.insist(staff, visit, "cancel", { reason: "The site is flooded" });
+  const typesOf = async (record) => (await site.noticesOf(owner, record)).map(({ type }) => type);
+  assert.deepEqual(await typesOf(visit), ["visit_reminder", "visit_cancelled"]);
+  assert.deepEqual(await typesOf(block), ["block_expired"]);
+});

@@ -6,7 +6,7 @@ import { findInReach, lockInReach, oneOrNotFound } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, lockRow, readRow, updateRow } from "../../db/rows.js";
 import { conflict, invalid } from "../../refusals.js";
-import { notify, toMembers } from "../notices/notify.js";
+import { notify, toAgent } from "../notices/notify.js";
 import { clearTimers, setTimers } from "../timers/service.js";
 import {
   IS_ACTIVE,
@@ -34,7 +34,7 @@ const describe = ({ unitLabel, tower, projectName, leadName }) =>
   `${formatUnit({ label: unitLabel, tower })} at ${projectName} for ${leadName}`;
 
 const tellHolder = (ctx, block, type, text) =>
-  notify(ctx, toMembers(block.memberId), { type, targetType: "block", targetId: block.id, text });
+  notify(ctx, toAgent(block.memberId), { type, targetType: "block", targetId: block.id, text });
 
 export const blockUnit = async (ctx, unitId, { leadId }) => {
   const { db, now, caller } = ctx;

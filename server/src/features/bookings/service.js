@@ -37,8 +37,9 @@ const tell = (ctx, audience, booking, text) =>
 
 /** Tells the lead's agent and the firm's owner. Only the owner reads `ofInvoice`. */
 const tellFirm = async (ctx, booking, text, ofInvoice) => {
-  const toAgent = (members) => toMembers(booking.memberId)(members).where("role", "=", "member");
-  await tell(ctx, toAgent, booking, text);
+  const toTeamMember = (members) =>
+    toMembers(booking.memberId)(members).where("role", "=", "member");
+  await tell(ctx, toTeamMember, booking, text);
   await tell(ctx, toOwnerOf(booking.partnerId), booking, ofInvoice ? `${ofInvoice} ${text}` : text);
 };
 

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { topicOf } from "#rules/notices";
 import { insertRows } from "../../db/rows.js";
 
@@ -5,6 +6,14 @@ export const toMembers =
   (...ids) =>
   (members) =>
     members.where("members.id", "in", ids);
+
+/** The member who works a lead or, once they are deactivated, the owner, who has to step in. */
+export const isAgent = (memberId) => sql`members.id = (
+  select case when agent.active = 1 then agent.id else (
+    select boss.id from members boss where boss."partnerId" = agent."partnerId" and boss.role = 'owner'
+  ) end from members agent where agent.id = ${memberId})`;
+export const toAgent = (memberId) => (members) => members.where(isAgent(memberId));
+
 export const toStaff = (members) => members.where("members.role", "=", "staff");
 export const toFirm = (partnerId) => (members) =>
   members.where("members.partnerId", "=", partnerId);

@@ -1,10 +1,10 @@
 // Who hears of a change to a visit, and in what words. `notify` leaves out whoever made it.
 import { formatMoment } from "#rules/time";
 import { describeStatus, partyOf } from "#rules/visits/wording";
-import { notify, toMembers } from "../notices/notify.js";
+import { isAgent, notify, toAgent } from "../notices/notify.js";
 
 const toAgentAndDesk = (memberId) => (members) =>
-  members.where((eb) => eb("members.id", "=", memberId).or("members.role", "=", "staff"));
+  members.where((eb) => eb("members.role", "=", "staff").or(isAgent(memberId)));
 
 const which = (visit) => `${visit.leadName}'s visit to ${visit.projectName}`;
 const when = (visit) => formatMoment(visit.scheduledAt);
@@ -34,7 +34,7 @@ const nameOf = (caller) =>
 export const announce = (ctx, what, visit, reason) => {
   const toDesk = ctx.caller?.partner && OF_INTEREST_TO_DESK.includes(what);
   const text = TEXTS[what](visit, nameOf(ctx.caller), ctx.now);
-  return notify(ctx, (toDesk ? toAgentAndDesk : toMembers)(visit.memberId), {
+  return notify(ctx, (toDesk ? toAgentAndDesk : toAgent)(visit.memberId), {
     type: `visit_${what}`,
     targetType: "visit",
     targetId: visit.id,
