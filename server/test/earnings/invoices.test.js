@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import { canBeRaisedAgain } from "#rules/invoices";
+import { DAY, shiftInstant } from "#rules/time";
 import { assertRefused, countStatuses } from "../support/client.js";
 import { noticesAbout, openSales } from "../support/earnings.js";
 import { uploadPdf } from "../support/files.js";
@@ -138,4 +139,21 @@ test("the full bank account is only in staff's GET of an invoice that they may p
   const others = [invoice, approval, await owner.ok.get(path), await staff.ok.get("/invoices")];
   others.push(await pay(invoice, 236_000), await staff.ok.get(path));
   assert.ok(!JSON.stringify(others).includes(shown.body.payee.bankAccount));
+});
+
+test("a file that a resubmission replaces is deleted in time, unless it is used elsewhere", async () => {
+  const { owner, submitted } = await openSales(world);
+  const [replaced, shared] = [await uploadPdf(owner), await uploadPdf(owner)];
+  await submitted({ fileUrl: shared });
+  const files = [replaced, shared, owner.sent.reraDocUrl];
+  for (const fileUrl of files) {
+    const { bookingId, invoiceNumber } = await reject(await submitted({ fileUrl }));
+    await owner.ok.post("/invoices", { bookingId, invoiceNumber, fileUrl: await uploadPdf(owner) });
+  }
+  world.travelTo(shiftInstant(world.clock.now(), 30 * DAY));
+  const replies = await Promise.all(files.map((url) => owner.get(url)));
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    [404, 200, 200],
+  );
 });

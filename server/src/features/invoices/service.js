@@ -9,7 +9,7 @@ import { invalid, refuseFor } from "../../refusals.js";
 import { getBooking } from "../bookings/queries.js";
 import { decisionBy } from "../bookings/service.js";
 import { notify, toOwnerOf, toStaff } from "../notices/notify.js";
-import { attachUpload } from "../uploads/service.js";
+import { attachUpload, detachUpload } from "../uploads/service.js";
 import { getInvoice, presentInvoice, selectInvoices } from "./queries.js";
 
 const OPEN_STATUSES = ["submitted", "approved"];
@@ -52,10 +52,25 @@ export const tellOwner = (ctx, invoice, type, text) =>
 const findByNumber = ({ db, caller }, numberKey) =>
   db
     .selectFrom("invoices")
-    .select(["id", "bookingId"])
+    .select(["id", "bookingId", "fileUrl"])
     .where("partnerId", "=", caller.partnerId)
     .where("numberKey", "=", numberKey)
     .executeTakeFirst();
+
+/** Lets go of the file that a resubmitted invoice had, unless the firm uses it elsewhere too. */
+const dropReplacedFile = async (ctx, url) => {
+  const uses = (table, column) =>
+    ctx.db
+      .selectFrom(table)
+      .select("id")
+      .where("partnerId", "=", ctx.caller.partnerId)
+      .where(column, "=", url);
+  const stillUsed = await uses("invoices", "fileUrl")
+    .unionAll(uses("submissions", "reraDocUrl"))
+    .unionAll(uses("submissions", "photoUrl"))
+    .executeTakeFirst();
+  if (!stillUsed) await detachUpload(ctx, url);
+};
 
 export const submitInvoice = async (ctx, { bookingId, invoiceNumber, fileUrl }) => {
   const { db, now, caller } = ctx;
@@ -89,6 +104,7 @@ export const submitInvoice = async (ctx, { bookingId, invoiceNumber, fileUrl }) 
     ? updateRow(db, "invoices", earlier.id, submission)
     : insertRow(db, "invoices", { ...first, ...submission }));
   await updateRow(db, "bookings", bookingId, { invoiceId: id });
+  if (earlier) await dropReplacedFile(ctx, earlier.fileUrl);
 
   const invoice = await getInvoice(ctx, id);
   await notify(ctx, toStaff, {
