@@ -14,7 +14,7 @@ import { toInstant } from "./time.js";
 import { parseTypedDate } from "./typed-date.js";
 
 export const TEXT_LIMITS = { name: 120, reason: 500, note: 2000, search: 100 };
-export const PAGE_SIZE = { usual: 20, most: 200 };
+const PAGE_SIZE = { usual: 20, most: 200 };
 
 // Control characters but tab and line breaks, and half of a surrogate pair.
 const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
@@ -121,7 +121,7 @@ export const search = optional(text("something to search for", TEXT_LIMITS.searc
 export const listQuery = (filters = {}) =>
   z.object({
     limit: wholeNumberBetween("a page size", 1, PAGE_SIZE.most).default(PAGE_SIZE.usual),
-    cursor: optional(text("the cursor of the last page", 1000)),
+    cursor: optional(text("the cursor of the last page", 2000)),
     ...filters,
   });
 

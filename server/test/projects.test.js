@@ -85,3 +85,11 @@ test("the inventory runs by tower, floor and label as people count", async (t) =
   assert.deepEqual(floors.flatMap(unpackFloor), expected);
   assertRefused(await world.staff.get("/projects/none/inventory"), 404);
 });
+
+test("the longest name and city in an Indian script can end a page", async (t) => {
+  const { staff, project } = await worldFor(t);
+  for (const letter of "कख") await project({ name: letter.repeat(120), city: "ग".repeat(120) });
+  const { nextCursor } = await staff.ok.get("/projects?limit=1");
+  const { items } = await staff.ok.get(`/projects?limit=1&cursor=${nextCursor}`);
+  assert.equal(items[0].name[0], "ख");
+});

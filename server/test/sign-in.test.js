@@ -145,3 +145,17 @@ test("codes go to the gateway; while it is down the error is clear and costs no 
   assert.equal(world.logLines.length, 2);
   assert.doesNotMatch(world.logLines.join(), /9876543210|p%40ss|p@ss/);
 });
+
+test("a code may be typed in an Indian script's digits", async (t) => {
+  const { anonymous, codeFor } = await worldFor(t);
+  await anonymous.ok.post("/auth/otp/request", { phone: PHONE });
+  const code = codeFor(PHONE).replace(/\d/g, (digit) => "०१२३४५६७८९"[digit]);
+  assert.ok((await anonymous.ok.post("/auth/otp/verify", { phone: PHONE, code })).token);
+});
+
+test("a guess for a number that was sent no code stores nothing", async (t) => {
+  const { anonymous, db } = await worldFor(t);
+  assertRefused(await anonymous.post("/auth/otp/verify", { phone: PHONE, code: "123456" }), 401);
+  const counts = db.selectFrom("codeCounts").selectAll().where("subject", "=", PHONE);
+  assert.deepEqual(await counts.execute(), []);
+});

@@ -11,7 +11,14 @@ import { countOf } from "#rules/text";
 import { HOUR, MINUTE, SECOND, shiftInstant } from "#rules/time";
 import { inTransaction } from "../../db/transaction.js";
 import { tooOften, unauthorised, unavailable } from "../../refusals.js";
-import { deleteCode, lockCode, lockSendings, saveCode, saveSendings } from "./queries.js";
+import {
+  deleteCode,
+  holdSendings,
+  lockCode,
+  lockSendings,
+  saveCode,
+  saveSendings,
+} from "./queries.js";
 
 const describeWait = (wait) =>
   wait > MINUTE
@@ -61,7 +68,7 @@ export const createCodes = ({ secret, sendCode }) => {
 
   // The refusal is returned and not thrown, so that a wrong try is committed.
   const spend = async (ctx, { phone, code }) => {
-    await lockLastHour(ctx, phone);
+    await holdSendings(ctx.db, phone);
     const stored = await lockCode(ctx.db, phone);
     if (!stored || stored.expiresAt <= ctx.now || stored.wrongTries >= CODE_WRONG_TRIES) {
       return unauthorised("code_expired", "That code no longer works. Ask for a new one.");

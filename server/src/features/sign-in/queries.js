@@ -28,6 +28,15 @@ export const lockSendings = async (db, subject, expiresAt) => {
   return JSON.parse(sentAt);
 };
 
+/** Takes the same lock, but stores nothing for a number that was sent no code. */
+export const holdSendings = (db, subject) =>
+  db
+    .selectFrom("codeCounts")
+    .select("subject")
+    .where("subject", "=", subject)
+    .forNoKeyUpdate()
+    .execute();
+
 export const saveSendings = (db, subject, sentAt) =>
   db
     .updateTable("codeCounts")
