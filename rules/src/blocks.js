@@ -17,6 +17,7 @@ export const UNIT_TAKEN = { code: "unit_taken", message: "Unit just taken" };
 
 export const BLOCK_LIMIT = {
   code: "block_limit",
+  field: "unitId",
   message: `Your firm has reached its limit of ${MOST_BLOCKS_PER_FIRM} active blocks. Release one, or wait for one to end.`,
 };
 

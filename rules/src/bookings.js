@@ -9,7 +9,7 @@ export const BOOKING_STATUS_LABELS = {
   cancelled: "Cancelled",
 };
 
-/** `A-101, Tower A at Lakeside Residences`, from a booking or an invoice. */
+/** `A-101, Tower A at Lakeside Residences`, from a block, a booking or an invoice. */
 export const formatSoldUnit = ({ unitLabel, tower, projectName }) =>
   `${formatUnit({ label: unitLabel, tower })} at ${projectName}`;
 

@@ -1,6 +1,7 @@
 // Records here are as the API gives them, with amounts in rupees.
 import * as z from "zod";
 import { amount, choice, date, listQuery, optional, reference, text, typedDate } from "./fields.js";
+import { uploadUrl } from "./files.js";
 import { formatRupees, toPaise } from "./money.js";
 import { plainCode } from "./text.js";
 import { indiaDate } from "./time.js";
@@ -73,7 +74,7 @@ export const paymentProblem = (invoice, payment, now) => {
 export const invoiceSchema = z.object({
   bookingId: reference("a booking"),
   invoiceNumber: text("the invoice number", LONGEST_CODE),
-  fileUrl: z.string({ error: "Attach the signed invoice." }).min(1, "Attach the signed invoice."),
+  fileUrl: uploadUrl("the signed invoice"),
 });
 
 export const disbursementSchema = z.object({

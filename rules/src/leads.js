@@ -34,7 +34,11 @@ export const isForward = (from, to) =>
 /** Why a partner may not set this status by hand, or null. */
 export const statusChangeProblem = (from, to) => {
   if (to === "booked") {
-    return { code: "needs_booking", message: "Use Mark booked, which records the unit and value." };
+    return {
+      code: "needs_booking",
+      field: "status",
+      message: "Use Mark booked, which records the unit and value.",
+    };
   }
   if (!isOpenLead(from)) {
     const message =
@@ -44,9 +48,13 @@ export const statusChangeProblem = (from, to) => {
   if (to === "lost" || isForward(from, to)) return null;
   return {
     code: "not_forward",
+    field: "status",
     message: `A lead only moves forward, and this one is at ${LEAD_STATUS_LABELS[from]}.`,
   };
 };
+
+export const reopenProblem = (status) =>
+  status === "lost" ? null : { code: "not_lost", message: "Only a lost lead can be reopened." };
 
 export const nextLeadStatuses = (from) =>
   LEAD_STATUSES.filter((to) => !statusChangeProblem(from, to));

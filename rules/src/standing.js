@@ -1,4 +1,3 @@
-export const ROLES = ["owner", "member", "staff"];
 export const PARTNER_STATUSES = ["pending", "approved", "rejected", "suspended"];
 
 /**

@@ -11,7 +11,7 @@ export const RERA_NUMBER_RULES = {
     allows: "slashes, hyphens, spaces, dots and brackets",
   },
 };
-export const ACCOUNT_DIGITS = { least: 9, most: 18 };
+const ACCOUNT_DIGITS = { least: 9, most: 18 };
 
 const PAN = /^[A-Z]{5}\d{4}[A-Z]$/;
 const GSTIN = /^\d{2}[A-Z]{5}\d{4}[A-Z][A-Z0-9]{3}$/;

@@ -12,9 +12,9 @@ import {
 
 export const VISIT_STATUSES = ["requested", "confirmed", "completed", "cancelled", "no_show"];
 export const AWAITED_STATUSES = ["requested", "confirmed"];
-export const CHANGE_CUT_OFF = HOUR;
-export const UNDO_WINDOW = DAY;
-export const REMINDER_LEADS = [24 * HOUR, 2 * HOUR];
+const CHANGE_CUT_OFF = HOUR;
+const UNDO_WINDOW = DAY;
+const REMINDER_LEADS = [24 * HOUR, 2 * HOUR];
 export const LAPSE_REASON = "Not confirmed in time";
 
 export const dayEndOf = (visit) => endOfIndiaDay(indiaDate(visit.scheduledAt));

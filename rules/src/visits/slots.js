@@ -18,8 +18,8 @@ import {
   weekdayOf,
 } from "../time.js";
 
-export const SLOT_LENGTH = 30 * MINUTE;
-export const BOOKING_NOTICE = 2 * HOUR;
+const SLOT_LENGTH = 30 * MINUTE;
+const BOOKING_NOTICE = 2 * HOUR;
 export const BOOKING_HORIZON_DAYS = 60;
 
 export const DEFAULT_VISIT_RULES = {

@@ -1,11 +1,11 @@
 // A unit's row guards its state and its block: whatever changes either locks the unit first.
-import { BLOCK_LIMIT, UNIT_TAKEN, blockExpiry, blockProblem } from "#rules/blocks";
+import { UNIT_TAKEN, blockExpiry, blockProblem } from "#rules/blocks";
+import { formatSoldUnit } from "#rules/bookings";
 import { formatMoment } from "#rules/time";
-import { formatUnit } from "#rules/units";
 import { findInReach, lockInReach, oneOrNotFound } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, lockRow, readRow, updateRow } from "../../db/rows.js";
-import { conflict, invalid } from "../../refusals.js";
+import { conflict, refuseFor } from "../../refusals.js";
 import { notify, toAgent } from "../notices/notify.js";
 import { clearTimers, setTimers } from "../timers/service.js";
 import {
@@ -30,8 +30,7 @@ export const listBlocks = async (ctx, { status, leadId, ...page }) => {
   return { ...listed, heldByFirm };
 };
 
-const describe = ({ unitLabel, tower, projectName, leadName }) =>
-  `${formatUnit({ label: unitLabel, tower })} at ${projectName} for ${leadName}`;
+const describe = (block) => `${formatSoldUnit(block)} for ${block.leadName}`;
 
 const tellHolder = (ctx, block, type, text) =>
   notify(ctx, toAgent(block.memberId), { type, targetType: "block", targetId: block.id, text });
@@ -46,8 +45,7 @@ export const blockUnit = async (ctx, unitId, { leadId }) => {
     leadStatus: lead.status,
     heldByFirm: await countHeldByFirm(ctx),
   });
-  if (problem === BLOCK_LIMIT) throw invalid({ unitId: problem.message }, { code: problem.code });
-  if (problem) throw conflict(problem.code, problem.message);
+  refuseFor(problem);
 
   const { id, expiresAt } = await insertRow(db, "blocks", {
     unitId,
@@ -113,17 +111,12 @@ export const releaseBlocksOfLead = async (ctx, leadId) => {
   for (const block of blocks) await endBlock(ctx, block, "released");
 };
 
-/** Blocks follow their lead. `leadIds` is a list that is not empty, or a query that selects ids. */
-export const moveBlocksOfLeads = async ({ db }, leadIds, memberId) => {
-  await db.updateTable("blocks").set({ memberId }).where("leadId", "in", leadIds).execute();
-};
-
 /** Books a unit that is available, or blocked for this lead, which the caller has locked. */
 export const takeUnitForBooking = async (ctx, { unitId, lead }) => {
   const unit = await lockInReach(ctx, "units", unitId);
   if (unit.state !== "available") {
     const block = await findActiveBlock(ctx.db, unitId);
-    if (block?.leadId !== lead.id) throw conflict(UNIT_TAKEN.code, UNIT_TAKEN.message);
+    if (block?.leadId !== lead.id) refuseFor(UNIT_TAKEN);
     await close(ctx, block, "converted", ctx.now);
   }
   return updateRow(ctx.db, "units", unitId, { state: "booked" });

@@ -1,7 +1,12 @@
 // What is done to a lead and reaches the visits, blocks and bookings that hang from it.
-import { LEAD_STATUS_LABELS, REOPENED_STATUS, statusChangeProblem } from "#rules/leads";
+import {
+  LEAD_STATUS_LABELS,
+  REOPENED_STATUS,
+  reopenProblem,
+  statusChangeProblem,
+} from "#rules/leads";
 import { lockInReach } from "../../access/reach.js";
-import { conflict, invalid } from "../../refusals.js";
+import { refuseFor } from "../../refusals.js";
 import { readBlocksOfLead } from "../blocks/queries.js";
 import { releaseBlocksOfLead } from "../blocks/service.js";
 import { bookingsOfLead } from "../bookings/queries.js";
@@ -34,9 +39,7 @@ const moveAndTell = async (ctx, lead, status, note) => {
 
 export const changeLeadStatus = async (ctx, id, { status, lostReason }) => {
   const lead = await lockInReach(ctx, "leads", id);
-  const problem = statusChangeProblem(lead.status, status);
-  if (problem?.code === "lead_closed") throw conflict(problem.code, problem.message);
-  if (problem) throw invalid({ status: problem.message }, { code: problem.code });
+  refuseFor(statusChangeProblem(lead.status, status));
   await moveAndTell(ctx, lead, status, status === "lost" ? lostReason : null);
   if (status === "lost") {
     await cancelVisitsOfLostLead(ctx, lead);
@@ -47,7 +50,7 @@ export const changeLeadStatus = async (ctx, id, { status, lostReason }) => {
 
 export const reopenLead = async (ctx, id) => {
   const lead = await lockInReach(ctx, "leads", id);
-  if (lead.status !== "lost") throw conflict("not_lost", "Only a lost lead can be reopened.");
+  refuseFor(reopenProblem(lead.status));
   await moveAndTell(ctx, lead, REOPENED_STATUS, "Reopened");
   return getLeadDetail(ctx, id);
 };

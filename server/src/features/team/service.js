@@ -2,7 +2,7 @@ import { releaseProblem } from "#rules/members";
 import { formatPhone } from "#rules/phone";
 import { lockInReach } from "../../access/reach.js";
 import { lockRow, updateRow } from "../../db/rows.js";
-import { conflict } from "../../refusals.js";
+import { conflict, refuseFor } from "../../refusals.js";
 import { findOrCreateAccount } from "../members/accounts.js";
 import { nameColumns } from "../members/name.js";
 import { notify, toMembers, toOwnerOf } from "../notices/notify.js";
@@ -62,8 +62,7 @@ export const reactivateMember = async (ctx, id) => {
 /** Frees the number for a new account. The old one stays with the firm, as its records do. */
 export const releaseMember = async (ctx, id) => {
   const partner = await lockRow(ctx.db, "partners", (await getMember(ctx, id)).partnerId);
-  const problem = releaseProblem(await lockRow(ctx.db, "members", id), partner);
-  if (problem) throw conflict(problem.code, problem.message);
+  refuseFor(releaseProblem(await lockRow(ctx.db, "members", id), partner));
 
   await updateRow(ctx.db, "members", id, { active: 0, releasedAt: ctx.now });
   const member = await getMember(ctx, id);

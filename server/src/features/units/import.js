@@ -1,11 +1,9 @@
 import { countOf } from "#rules/text";
 import { unitKey } from "#rules/units";
-import { newId } from "../../db/rows.js";
+import { insertRows } from "../../db/rows.js";
 import { invalid } from "../../refusals.js";
 import { readUnitRows } from "./csv.js";
 import { duplicateMessage, lockUnitKeys, refuseOverflow, unitColumns } from "./service.js";
-
-const ROWS_PER_INSERT = 500;
 
 const findBadRows = (rows, keysInProject) => {
   const firstRowOf = new Map();
@@ -32,17 +30,7 @@ export const importUnits = async (ctx, projectId, { csv }) => {
   }
   refuseOverflow(keys.size, rows.length);
 
-  const units = rows.map(({ unit }) => ({
-    id: newId(),
-    projectId,
-    state: "available",
-    ...unitColumns(unit),
-  }));
-  for (let start = 0; start < units.length; start += ROWS_PER_INSERT) {
-    await ctx.db
-      .insertInto("units")
-      .values(units.slice(start, start + ROWS_PER_INSERT))
-      .execute();
-  }
+  const units = rows.map(({ unit }) => ({ projectId, state: "available", ...unitColumns(unit) }));
+  await insertRows(ctx.db, "units", units);
   return { imported: units.length };
 };
