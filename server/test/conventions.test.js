@@ -92,6 +92,17 @@ test("the OpenAPI document comes from the schemas that validate", async (t) => {
   assert.deepEqual(requestBody.content["application/json"].schema.required, ["name", "phone"]);
   assert.ok(responses[201]);
   assert.deepEqual(security, [{ token: [] }]);
+  assert.deepEqual(
+    paths["/leads"].post.parameters.map(({ name }) => name),
+    ["Idempotency-Key"],
+  );
+
+  const upload = paths["/uploads"].post;
+  assert.equal(
+    upload.requestBody.content["multipart/form-data"].schema.properties.file.format,
+    "binary",
+  );
+  assert.deepEqual(upload.responses[201].content["application/json"].schema.required, ["url"]);
 });
 
 test("an act is judged when its body has arrived, not when its headers did", async (t) => {

@@ -13,15 +13,22 @@ const refusal = z
   })
   .describe("A refusal, whose message is fit to show");
 
+const repeatable = z.object({
+  "Idempotency-Key": z.string().optional().describe("A repeat gets the first success again"),
+});
+
 const describeRoute = (input) => {
   const { config, handler } = input.route;
   const isPublic = config.allow === PUBLIC;
+  const { consumes, response } = input.schema;
+  const success = response ?? { [handler.successStatus ?? 200]: z.unknown().describe("Done") };
   const schema = {
     description: `Open to: ${isPublic ? "anyone" : config.allow.join(", ")}.`,
     security: isPublic ? [] : [{ token: [] }],
     tags: [input.url.split("/")[1]],
-    response: { [handler.successStatus ?? 200]: z.unknown().describe("Done"), "4xx": refusal },
+    ...(handler.successStatus && !consumes && { headers: repeatable }),
     ...input.schema,
+    response: { ...success, "4xx": refusal },
   };
   return jsonSchemaTransform({ ...input, schema });
 };

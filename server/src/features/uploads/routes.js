@@ -1,5 +1,6 @@
 import { open } from "node:fs/promises";
 import multipart from "@fastify/multipart";
+import * as z from "zod";
 import { FILE_PROBLEMS, sharedAs, uploadUrlOf } from "#rules/files";
 import { ADMITTED } from "../../access/audiences.js";
 import { invalid } from "../../refusals.js";
@@ -31,7 +32,15 @@ export default async (app) => {
     "/uploads",
     {
       config,
-      schema: { summary: 'Upload a PDF or a picture, as the multipart field "file"' },
+      schema: {
+        summary: "Upload a PDF or a picture",
+        consumes: ["multipart/form-data"],
+        body: z.object({ file: z.file() }),
+        response: { 201: z.object({ url: z.string() }).describe("Where the file can be fetched") },
+      },
+      // The file is checked as it streams in, so these schemas only describe it.
+      validatorCompiler: () => () => true,
+      serializerCompiler: () => JSON.stringify,
       onSend: async (request) => drain(request.raw),
     },
     Object.assign(upload, { successStatus: 201 }),
