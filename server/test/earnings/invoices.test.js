@@ -120,11 +120,11 @@ test("the file is the owner's own upload, and neither it nor the invoice reaches
   }
   const { body: invoice } = await tryInvoice(booking);
   assert.equal((await staff.get(invoice.fileUrl)).status, 200);
-  for (const path of [`/invoices/${invoice.id}`, `/bookings/${booking.id}/invoice-draft`]) {
-    assertRefused(await agent.get(path), 403);
-    assertRefused(await rival.get(path), 404);
+  assertRefused(await agent.get(`/bookings/${booking.id}/invoice-draft`), 403);
+  assertRefused(await rival.get(`/bookings/${booking.id}/invoice-draft`), 404);
+  for (const path of [`/invoices/${invoice.id}`, invoice.fileUrl]) {
+    for (const client of [agent, rival]) assertRefused(await client.get(path), 404);
   }
-  for (const client of [agent, rival]) assertRefused(await client.get(invoice.fileUrl), 404);
 });
 
 test("the full bank account is only in staff's GET of an invoice that they may pay", async () => {
