@@ -137,3 +137,9 @@ test("5,000 rows load, and fill the project", async (t) => {
   const oneMore = await world.staff.post(`/projects/${project.id}/units`, UNITS[0]);
   assertRefused(oneMore, 409, "project_full");
 });
+
+test("a row may be as wide as a spreadsheet, and no wider", () => {
+  const shifted = (empty) => CLEAN.replace(/^(?=.)/gm, ",".repeat(empty));
+  assert.deepEqual(readUnitRows(shifted(16_379)), readUnitRows(CLEAN));
+  assert.throws(() => readUnitRows(shifted(16_380)), /at most 16384 columns/);
+});

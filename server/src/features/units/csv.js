@@ -9,6 +9,8 @@ const SEPARATORS = [",", ";", "\t", "|"];
 const HEADER_WITHIN = 30;
 // Room for empty rows. Counting lines first keeps the refusal of a huge file quick.
 const MOST_LINES = 4 * MOST_UNITS_IN_PROJECT;
+// As many as a spreadsheet has, since one can save them all, empty.
+const MOST_COLUMNS = 16_384;
 // Price sheets often count in lakhs or crores, and 85.5 must not become ₹85.50.
 const LOWEST_PRICE = 100_000;
 
@@ -28,8 +30,14 @@ const refuse = (message) => invalid({ csv: message });
 const tidy = (cell) => cell.replace(/\s+/g, " ").trim();
 const isFilled = (cell) => foldForSearch(cell) !== "";
 
+const refuseTooWide = (cells) => {
+  if (cells.length > MOST_COLUMNS) throw refuse(`A row may have at most ${MOST_COLUMNS} columns.`);
+  return cells;
+};
+
 const readRecords = (text, delimiter, more) =>
   parse(text, {
+    on_record: refuseTooWide,
     delimiter,
     bom: true,
     record_delimiter: ["\r\n", "\n", "\r"],
@@ -51,7 +59,10 @@ const findHeader = (text) =>
       (cells, index) => {
         const fields = cells.map(fieldOf);
         const missing = REQUIRED.filter((field) => !fields.includes(field));
-        return { separator, index, cells, fields, missing };
+        const places = Object.fromEntries(
+          Object.keys(COLUMNS).map((field) => [field, fields.indexOf(field)]),
+        );
+        return { separator, index, cells, fields, places, missing };
       },
     ),
   ).sort((a, b) => a.missing.length - b.missing.length)[0];
@@ -111,7 +122,7 @@ const readUnit = (cells, header) => {
       causes: ["There are more values than columns. Put quotes around one that has commas."],
     };
   }
-  const cellOf = (field) => cells[header.fields.indexOf(field)] ?? "";
+  const cellOf = (field) => cells[header.places[field]] ?? "";
   const typed = asTyped(Object.fromEntries(REQUIRED.map((field) => [field, cellOf(field)])));
   const unit = {};
   const causes = [];
