@@ -93,11 +93,20 @@ export const numberBetween = (what, min, max) => {
 export const wholeNumberBetween = (what, min, max) =>
   numberBetween(what, min, max).refine(Number.isInteger, "Enter a whole number.");
 
-export const instant = z.iso
-  .datetime({
-    offset: true,
-    error: "Give a time with its offset, such as 2030-01-09T11:00:00+05:30.",
-  })
+// ISO 8601 also lets the seconds, and the offset's colon or minutes, be left out.
+const inFull = (text) =>
+  text
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00")
+    .replace(/([+-]\d\d)(\d\d)?$/, (_, hours, minutes = "00") => `${hours}:${minutes}`);
+
+export const instant = z
+  .preprocess(
+    (value) => (typeof value === "string" ? inFull(value) : value),
+    z.iso.datetime({
+      offset: true,
+      error: "Give a time with its offset, such as 2030-01-09T11:00:00+05:30.",
+    }),
+  )
   .refine(inKnownYears, "Check the year.")
   .transform(toInstant);
 

@@ -105,3 +105,12 @@ test("no input makes a field throw, and each accepts its own output unchanged", 
     { seed: 422, numRuns: 2000 },
   );
 });
+
+test("an instant may leave out its seconds or shorten its offset, but not leave that out", () => {
+  for (const time of ["11:00+05:30", "11:00:00+0530", "05:30Z", "00:30:00.000-05", "00:30-0500"]) {
+    assert.equal(instant.parse(`2030-01-09T${time}`), "2030-01-09T05:30:00.000Z");
+  }
+  for (const text of ["2030-01-09T11:00", "2030-01-09", "2030-01-09T11:00+5", 5]) {
+    assert.match(instant.safeParse(text).error.issues[0].message, /with its offset/);
+  }
+});
