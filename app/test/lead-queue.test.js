@@ -110,6 +110,7 @@ test("a request that times out is queued, and sent again under the same key", as
   expect(await add(newLead("Timed Out"))).toBeNull();
   expect(states()).toEqual(["waiting"]);
 
+  await setConnected(false);
   await setConnected(true);
   await emptied();
   const [first, second] = requests.map(({ headers }) => headers["Idempotency-Key"]);

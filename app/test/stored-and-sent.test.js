@@ -1,4 +1,8 @@
-import { QueryClient, dehydrate } from "@tanstack/react-query";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { QueryClient, dehydrate, onlineManager } from "@tanstack/react-query";
+import { persistQueryClientSave } from "@tanstack/react-query-persist-client";
+import * as Network from "expo-network";
+import { noteServerAnswers } from "../src/services/connection";
 import { persistOptions } from "../src/services/queryCache";
 import { noteServerTime, serverNow } from "../src/services/serverClock";
 import { PAGES_KEPT, SNAPSHOT_CHARACTERS, boundedSnapshot } from "../src/utils/boundedSnapshot";
@@ -32,6 +36,25 @@ test("only a long list's first pages are stored, and nothing that opts out", asy
   ]);
   const kept = pages.slice(0, PAGES_KEPT);
   expect(queries.map(({ state }) => state.data)).toEqual([{ pages: kept, pageParams: kept }]);
+});
+
+test("a refresh that brings nothing new is not stored again", async () => {
+  const queryClient = new QueryClient();
+  for (const unread of [1, 1, 1, 2]) {
+    await queryClient.fetchQuery({ queryKey: ["/notices"], queryFn: () => ({ unread }) });
+    await persistQueryClientSave({ queryClient, ...persistOptions });
+  }
+  expect(AsyncStorage.setItem).toHaveBeenCalledTimes(2);
+});
+
+test("a silent server keeps the app offline until the network really changes", () => {
+  Network.setConnected(true);
+  noteServerAnswers(false);
+  Network.setConnected(true);
+  expect(onlineManager.isOnline()).toBe(false);
+  Network.setConnected(false);
+  Network.setConnected(true);
+  expect(onlineManager.isOnline()).toBe(true);
 });
 
 test.each([

@@ -1,16 +1,20 @@
 import "./support/files/fakes";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { AxiosError } from "axios";
 import * as Notifications from "expo-notifications";
 import * as SecureStore from "expo-secure-store";
+import { BackHandler, Platform } from "react-native";
+import { DAY } from "#rules/time";
 import App from "../App";
 // Loaded here, so that compiling every screen does not count against the first test's time.
 import "../src/navigation/SignedInApp";
+import { store } from "../src/redux/store";
 import { api, setToken } from "../src/services/api";
 import { queryClient, refreshScreens } from "../src/services/queryCache";
-import { signOut } from "../src/services/session";
+import { restoreSession, signOut } from "../src/services/session";
 import { setConnected } from "./support/render";
-import { PHONES, postAs, signInAs, withSampleServer } from "./support/server";
+import { PHONES, overNodeHttp, postAs, signInAs, withSampleServer } from "./support/server";
 
 jest.mock("expo-contacts", () => ({}));
 jest.mock("../src/services/serverAddress", () => ({
@@ -53,6 +57,58 @@ test("signing in keeps the token in the secure store alone, and asks to notify",
   expect(token).toMatch(/^eyJ/);
   expect(await stored()).not.toContain(token);
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalled();
+});
+
+test.each(["staff", "agent"])(
+  "the %s's Home is asked for together with the account",
+  async (who) => {
+    const asked = [];
+    // The account never arrives, so nothing that waits for it is asked for.
+    api.defaults.adapter = (config) => {
+      asked.push(config.url);
+      return config.url === "/me" ? new Promise(() => {}) : overNodeHttp(config);
+    };
+    render(<App />);
+    fireEvent.changeText(await screen.findByLabelText("Mobile number"), PHONES[who]);
+    await press("Send code");
+    await press("Use this code");
+    await waitFor(() => expect(asked).toEqual(expect.arrayContaining(["/me", "/home"])));
+  },
+);
+
+if (Platform.OS === "android") {
+  test("Android's Back button leads from the code to the number", async () => {
+    const listen = jest.spyOn(BackHandler, "addEventListener");
+    render(<App />);
+    fireEvent.changeText(await screen.findByLabelText("Mobile number"), "91234 50000");
+    await press("Send code");
+    await screen.findByLabelText("Code");
+    await waitFor(() => expect(listen).toHaveBeenCalled());
+    expect(listen.mock.lastCall[1]()).toBe(true);
+    await screen.findByLabelText("Mobile number");
+    listen.mockRestore();
+  });
+}
+
+describe("starting with a token that has expired by the phone's clock", () => {
+  const isSignedInAfterStart = async () => {
+    const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 31 * DAY);
+    await restoreSession();
+    clock.mockRestore();
+    return store.getState().session.signedIn;
+  };
+  beforeEach(() => signInAs(PHONES.agent));
+
+  test("ends the session before any screen shows, if the server agrees", async () => {
+    await api.post("/auth/sign-out", {});
+    expect(await isSignedInAfterStart()).toBe(false);
+  });
+
+  test("carries on if only the clock is wrong, offline too", async () => {
+    expect(await isSignedInAfterStart()).toBe(true);
+    api.defaults.adapter = (config) => Promise.reject(new AxiosError("", "ERR_NETWORK", config));
+    expect(await isSignedInAfterStart()).toBe(true);
+  });
 });
 
 test.each([

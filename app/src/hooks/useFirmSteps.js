@@ -1,6 +1,5 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
-import { BackHandler, Keyboard, Platform } from "react-native";
+import { useState } from "react";
+import { Keyboard } from "react-native";
 import { STEPS } from "#rules/partners/form";
 
 const ROUTES = {
@@ -24,29 +23,12 @@ export const useFirmSteps = (purpose, draft) => {
   const { index, detour } = place;
   const canGoBack = Boolean(detour) || index > 0;
 
-  const moveTo = useCallback(
-    (next) => {
-      Keyboard.dismiss();
-      setPlace({ purpose, detour: null, ...next });
-      draft.save({ place: { purpose, detour: null, ...next } });
-    },
-    [purpose, draft],
-  );
-  const back = useCallback(
-    () => moveTo({ index: detour ? index : index - 1 }),
-    [moveTo, index, detour],
-  );
-
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android" || !canGoBack) return;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        back();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [canGoBack, back]),
-  );
+  const moveTo = (next) => {
+    Keyboard.dismiss();
+    setPlace({ purpose, detour: null, ...next });
+    draft.save({ place: { purpose, detour: null, ...next } });
+  };
+  const back = () => moveTo({ index: detour ? index : index - 1 });
 
   return {
     step: detour ?? route[index],

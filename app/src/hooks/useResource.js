@@ -1,13 +1,16 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useContext, useMemo } from "react";
-import { SECOND } from "#rules/time";
+import { MINUTE, SECOND } from "#rules/time";
 import { FocusContext } from "../contexts/screen";
 import { api } from "../services/api";
-import { queryClient } from "../services/queryCache";
+import { FRESH_FOR, queryClient } from "../services/queryCache";
 
 const POLL_EVERY = 30 * SECOND;
-// Refreshing a list refetches each of its pages in turn.
-const MOST_PAGES_POLLED = 3;
+// Refreshing a list refetches each of its pages in turn. So pages after the first are larger, and
+// a list that has grown long is not polled, nor read again on every return to it.
+const LATER_PAGE_SIZE = 60;
+const LONG_LIST_FRESH_FOR = 5 * MINUTE;
+const isLong = ({ state }) => state.data?.pages.length > 3;
 
 const withoutBlanks = (params) =>
   Object.fromEntries(
@@ -43,11 +46,12 @@ export const usePagedResource = (path, params, options = {}) => {
   const filters = withoutBlanks(params);
   const query = useInfiniteQuery({
     queryKey: [path, filters, "pages"],
-    queryFn: ({ pageParam, signal }) => get(path, { ...filters, cursor: pageParam }, signal),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      get(path, { ...filters, ...(cursor && { cursor, limit: LATER_PAGE_SIZE }) }, signal),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    refetchInterval: ({ state }) =>
-      (state.data?.pages.length ?? 0) <= MOST_PAGES_POLLED && POLL_EVERY,
+    refetchInterval: (list) => !isLong(list) && POLL_EVERY,
+    staleTime: (list) => (isLong(list) ? LONG_LIST_FRESH_FOR : FRESH_FOR),
     ...useSharedOptions(path, { persist: !filters.search, ...options }),
   });
   const pages = query.data?.pages;

@@ -1,6 +1,9 @@
 import { useState } from "react";
 import { api } from "../services/api";
+import { queryClient } from "../services/queryCache";
 import { startSession } from "../services/session";
+import { roleIn } from "../utils/tokenClaims";
+import { resourceQuery } from "./useResource";
 
 /** `sent` is `{phone, at, sampleCode}` once a code has been asked for. */
 export const useSignIn = () => {
@@ -12,12 +15,17 @@ export const useSignIn = () => {
   };
 
   const verify = async ({ phone, code }) => {
-    const token = await api.post("/auth/otp/verify", { phone, code }).then(
-      ({ data }) => data.token,
+    const { token, partnerStatus } = await api.post("/auth/otp/verify", { phone, code }).then(
+      ({ data }) => data,
       // The owner of a firm whose registration has expired is let in, but only to renew it.
-      (error) => error.details?.renewalToken ?? Promise.reject(error),
+      (error) =>
+        error.details?.renewalToken ? { token: error.details.renewalToken } : Promise.reject(error),
     );
     await startSession(token);
+    // Home is asked for together with the account, which saves a round trip.
+    if (roleIn(token) === "staff" || partnerStatus === "approved") {
+      queryClient.prefetchQuery(resourceQuery("/home"));
+    }
   };
 
   return { sent, requestCode, verify };

@@ -1,7 +1,8 @@
 import { Portal } from "@gorhom/portal";
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
-import { useContext, useEffect, useEffectEvent } from "react";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { useContext, useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+import { useHardwareBack } from "../hooks/useHardwareBack";
 
 /** What lies between a sheet and the screen. Android's Back button closes the sheet. */
 export const SheetLayer = ({ onRequestClose, children }) => {
@@ -9,16 +10,9 @@ export const SheetLayer = ({ onRequestClose, children }) => {
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
 
-  // Listening once keeps the newest sheet first in line.
-  const handleBack = useEffectEvent(onRequestClose);
-
+  useHardwareBack(onRequestClose);
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
   }, []);
 
   return (

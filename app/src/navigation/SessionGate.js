@@ -43,7 +43,7 @@ const AccountGate = ({ lockout }) => {
   );
 };
 
-export const SessionGate = () => {
+const SignInGate = () => {
   const { signedIn, lockout } = useSelector(selectSession);
   const restoring = useIsRestoring();
   const sentryDsn = useConfig()?.sentryDsn;
@@ -52,7 +52,9 @@ export const SessionGate = () => {
     startCrashReports(sentryDsn);
   }, [sentryDsn]);
 
-  if (SERVER_ADDRESS_PROBLEM) return <NoServerScreen problem={SERVER_ADDRESS_PROBLEM} />;
   if (restoring) return <StartingScreen />;
   return signedIn ? <AccountGate lockout={lockout} /> : <SignInScreen />;
 };
+
+export const SessionGate = () =>
+  SERVER_ADDRESS_PROBLEM ? <NoServerScreen problem={SERVER_ADDRESS_PROBLEM} /> : <SignInGate />;

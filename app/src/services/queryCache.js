@@ -2,10 +2,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
+import { shallowEqual } from "react-redux";
 import { DAY, SECOND } from "#rules/time";
 import { version } from "../../package.json";
 import { boundedSnapshot } from "../utils/boundedSnapshot";
 
+export const FRESH_FOR = 2 * SECOND;
 const KEPT_FOR = 14 * DAY;
 const OF_THE_ACCOUNT = { predicate: ({ queryKey }) => queryKey[0] !== "/config" };
 
@@ -16,7 +18,7 @@ export const queryClient = new QueryClient({
       networkMode: "always",
       refetchOnReconnect: true,
       retry: false,
-      staleTime: 2 * SECOND,
+      staleTime: FRESH_FOR,
       gcTime: KEPT_FOR,
     },
     mutations: { networkMode: "always", gcTime: 0 },
@@ -30,11 +32,23 @@ focusManager.setEventListener((setFocused) => {
   return () => subscription.remove();
 });
 
-const persister = createAsyncStoragePersister({
+const storage = createAsyncStoragePersister({
   storage: AsyncStorage,
   key: "query-cache",
   serialize: boundedSnapshot,
 });
+
+// Most refreshes bring nothing new, and then leave the same objects in the cache.
+let storedData = [];
+const persister = {
+  ...storage,
+  persistClient: async (snapshot) => {
+    const data = snapshot.clientState.queries.map(({ state }) => state.data);
+    if (shallowEqual(data, storedData)) return;
+    storedData = data;
+    await storage.persistClient(snapshot);
+  },
+};
 
 export const persistOptions = {
   persister,
@@ -52,5 +66,6 @@ export const refreshScreens = () => queryClient.invalidateQueries(OF_THE_ACCOUNT
 
 export const clearCache = () => {
   queryClient.removeQueries(OF_THE_ACCOUNT);
+  storedData = [];
   return persister.removeClient();
 };

@@ -7,6 +7,7 @@ import {
   signedOut,
 } from "../redux/slices/session";
 import { store } from "../redux/store";
+import { looksExpired } from "../utils/tokenClaims";
 import { api, setRefusalHandler, setToken } from "./api";
 import { reportError } from "./crashReports";
 import { forgetAddress } from "./device";
@@ -17,6 +18,7 @@ import { tokenVault } from "./tokenVault";
 
 const LOCKOUT_CODES = ["partner_suspended", "member_deactivated"];
 const ME = "/me";
+const BRIEFLY = { timeout: 3000 };
 const session = () => selectSession(store.getState());
 
 export const meQuery = {
@@ -35,26 +37,39 @@ const endSession = async (action) => {
   await Promise.all([tokenVault.erase(), clearCache(), forgetFiles()]).catch(reportError);
 };
 
+const unlessExpected = (error) => {
+  if (!error.isOffline && !error.isRefusal) reportError(error);
+};
+
 export const startSession = async (token) => {
   await Promise.all([tokenVault.write(token), clearCache()]);
   setToken(token);
   store.dispatch(signedIn());
 };
 
+const resume = async () => {
+  const token = await tokenVault.read();
+  if (!token) return endSession(sessionExpired());
+  setToken(token);
+  // The server is asked before the account's stored screens show, and only its 401 ends the
+  // session. So a wrong clock costs one request, and offline it costs nothing.
+  if (looksExpired(token)) await api.get(ME, BRIEFLY).catch(unlessExpected);
+};
+
 export const restoreSession = async () => {
   await loadLeads().catch(reportError);
   // The iOS keychain outlives a reinstall, so a token counts only beside a stored session.
   if (!session().signedIn) return tokenVault.erase().catch(reportError);
-  const token = await tokenVault.read().catch(reportError);
-  return token ? setToken(token) : endSession(sessionExpired());
+  await resume().catch((error) => {
+    reportError(error);
+    return endSession(sessionExpired());
+  });
 };
 
 export const signOut = async () => {
   const action = signedOut({ memberId: session().memberId });
   // Leaving must work offline too: the phone then only forgets the token.
-  await api.post("/auth/sign-out", {}, { timeout: 3000 }).catch((error) => {
-    if (!error.isOffline && !error.isRefusal) reportError(error);
-  });
+  await api.post("/auth/sign-out", {}, BRIEFLY).catch(unlessExpected);
   const ended = endSession(action);
   forgetAddress();
   await Promise.all([ended, dropLeadsOf(action.payload.memberId).catch(reportError)]);

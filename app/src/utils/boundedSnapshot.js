@@ -1,6 +1,6 @@
 // Android reads at most 2 MB from one AsyncStorage row, and a character can take three bytes.
 export const SNAPSHOT_CHARACTERS = 650_000;
-export const PAGES_KEPT = 5;
+export const PAGES_KEPT = 3;
 
 const firstPages = (data) =>
   data?.pageParams

@@ -15,6 +15,7 @@ timeoutManager.setTimeoutProvider({
 afterEach(() => {
   cleanup();
   require("expo-network").setConnected(true);
+  require("../../src/services/connection").noteServerAnswers(true);
   require("../../src/services/queryCache").queryClient.clear();
 });
 

@@ -6,6 +6,7 @@ import { ScrollContext } from "../../contexts/screen";
 import { useRefresh } from "../../hooks/useRefresh";
 import { Button } from "./Button";
 import { EmptyState, ErrorState } from "./EmptyState";
+import { KEYBOARD_DISMISS_MODE } from "./keyboard";
 import { SkeletonList } from "./Skeleton";
 import { Text } from "./Text";
 
@@ -89,6 +90,7 @@ export const PagedList = ({
         onScroll={onScroll}
         maintainVisibleContentPosition={FOLLOW_THE_TOP}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         contentContainerStyle={{
           paddingHorizontal: GUTTER,
           paddingTop: 10,

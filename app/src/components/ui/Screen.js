@@ -3,6 +3,7 @@ import { Animated, RefreshControl, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTHS, GUTTER, colors } from "../../constants/theme";
 import { PlaceContext, ScrollContext } from "../../contexts/screen";
+import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { useRefresh } from "../../hooks/useRefresh";
 import { Bell } from "./Bell";
 import { Header } from "./Header";
@@ -32,6 +33,8 @@ export const Screen = (props) => {
     width = "usual",
     children,
   } = props;
+  // A screen with steps of its own goes back through them first.
+  useHardwareBack(props.onBack);
   const insets = useSafeAreaInsets();
   const refresh = useRefresh(onRefresh);
   const [scrolled] = useState(() => new Animated.Value(0));

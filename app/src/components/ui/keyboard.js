@@ -4,3 +4,6 @@ export {
   KeyboardProvider,
   KeyboardStickyView,
 } from "react-native-keyboard-controller";
+
+/** The keyboard of a search would cover the end of its list. */
+export const KEYBOARD_DISMISS_MODE = "on-drag";

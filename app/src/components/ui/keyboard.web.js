@@ -6,3 +6,4 @@ export { TextInput as SheetTextInput } from "react-native";
 
 export const KeyboardAwareScrollView = ({ bottomOffset, ...props }) => <ScrollView {...props} />;
 export const KeyboardStickyView = ({ offset, ...props }) => <View {...props} />;
+export const KEYBOARD_DISMISS_MODE = "none";
