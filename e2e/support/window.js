@@ -51,6 +51,7 @@ export const openWindow = async ({ browser, origin, faults }, token, path, optio
     clock,
     refusals = [],
     crashes = [],
+    beforeOpening,
     ...more
   } = options;
   const context = await browser.newContext({
@@ -112,6 +113,7 @@ const openPage = async (setting, path) => {
   };
 
   helpers.expectRefusal(...refusals);
+  await beforeOpening?.(page);
   await helpers.visit(path);
   return Object.assign(page, helpers);
 };
