@@ -94,6 +94,7 @@ const openPage = async (setting, path) => {
       expected.add(0);
       return context.setOffline(offline);
     },
+    settle: () => settle(page),
     shot: async (name) => {
       const file = join(SHOTS, `${name}.png`);
       await mkdir(dirname(file), { recursive: true });
