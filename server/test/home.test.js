@@ -72,3 +72,11 @@ test("staff see what waits for them, and an applicant has no Home", async (t) =>
   });
   assertRefused(await (await world.signIn()).get("/home"), 403, "not_approved");
 });
+
+test("visits that ended unmarked do not keep the next ones off Home", async (t) => {
+  const { agent, bookConfirmed, travelTo } = await openSite(await worldFor(t));
+  for (const clock of ["11:00", "12:00", "13:00", "13:30", "17:00"]) await bookConfirmed(at(clock));
+  travelTo(at("14:00"));
+  const times = (await homeOf(agent)).visits.map(({ scheduledAt }) => scheduledAt);
+  assert.deepEqual(times, [at("13:30"), at("17:00")]);
+});

@@ -1,9 +1,12 @@
 // How a visit sits with the other visits of its lead, and of its agent.
-import { HOUR, formatMoment, millisecondsBetween } from "../time.js";
+import { HOUR, formatMoment, millisecondsBetween, shiftInstant } from "../time.js";
 import { isChangeable, isOpen } from "./actions.js";
 
 /** How long a visit is taken to last, in a calendar and when looking for overlaps. */
 export const VISIT_LENGTH = HOUR;
+
+/** A visit that started at or before this instant has ended, whether or not the desk marked it. */
+export const lastEndedStart = (now) => shiftInstant(now, -VISIT_LENGTH);
 
 export const LOST_LEAD = {
   code: "lead_lost",

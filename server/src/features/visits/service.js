@@ -1,4 +1,5 @@
 // What the features above visits use.
+import { lastEndedStart } from "#rules/visits/clashes";
 import { formatMoment } from "#rules/time";
 import { isChangeable } from "#rules/visits/actions";
 import { notify, toStaff } from "../notices/notify.js";
@@ -34,9 +35,11 @@ export const cancelVisitsOfLostLead = async (ctx, lead) => {
   });
 };
 
-/** The caller's next open visits. */
+/** The caller's next open visits. One that has ended unmarked gives way to those still ahead. */
 export const nextOpenVisits = async (ctx, count) => {
-  const open = selectVisits(ctx).where("visits.open", "=", 1);
+  const open = selectVisits(ctx)
+    .where("visits.open", "=", 1)
+    .where("visits.scheduledAt", ">", lastEndedStart(ctx.now));
   return (await soonestFirst(open).limit(count).execute()).map(presentVisit);
 };
 
