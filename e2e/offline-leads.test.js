@@ -127,6 +127,9 @@ test("a refused lead can be discarded, and signing out warns of those unsent", a
   const { page, add, namesOnServer } = await openLeads(t);
   await page.setOffline(true);
   await add("Clash", "9876500000");
+  await page.getByRole("radio", { name: "Lost" }).click();
+  await page.see("Your other leads did not load");
+  await page.getByRole("radio", { name: "All" }).click();
   await page.openTab("Profile");
   await page.button("Sign out").click();
   await page.see("1 lead has not been sent");

@@ -146,11 +146,13 @@ test("a visit is found, shared, added to a calendar, changed, cancelled and book
   const { site, lead, open } = await start(t);
   const visit = await site.bookConfirmed(at("15:00"), { lead });
   await site.book(at("09:00", 1));
-  const page = await open("visits", { permissions: ["clipboard-read", "clipboard-write"] });
-  await page.heading("Today · Mon 7 Jan").waitFor();
+  const page = await open("leads?section=visits", {
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  await page.heading("Today, Mon 7 Jan").waitFor();
   await page.checkAccess();
   await page.getByLabel("Search visits", { exact: true }).fill(formatVisitCode(visit.code));
-  await page.seeNo("Tomorrow · Tue 8 Jan");
+  await page.seeNo("Tomorrow, Tue 8 Jan");
   await page.getByRole("button", { name: /3:00 pm Sneha Reddy/ }).click();
 
   await page.see("Until Mon 7 Jan, 2:00 pm");

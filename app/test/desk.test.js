@@ -137,3 +137,16 @@ test("rules in the wrong order cannot be saved, and saving keeps a colleague's c
     slotCapacity: 9,
   });
 });
+
+test("a buyer who comes early is counted as booked", async () => {
+  const visit = await request("Asha", "11:00");
+  const party = { scheduledAt: visit.scheduledAt, attendees: 5 };
+  await postAs(PHONES.agent, `/visits/${visit.id}/reschedule`, party);
+  await renderInApp(<StaffActions visit={await read(`/visits/${visit.id}`)} />, { me });
+
+  await press("Here now");
+  await screen.findByText("Booked for 5 people");
+  await press("Record walk-in");
+  await screen.findByText("Checked in: Asha");
+  expect(await read(`/visits/${visit.id}`)).toMatchObject({ status: "completed", attendees: 5 });
+});

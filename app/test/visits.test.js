@@ -116,6 +116,15 @@ test("staff cannot move a visit without a reason", async () => {
   });
 });
 
+test("the grid marks the slots close to the agent's other visits, and still offers them", async () => {
+  await addVisit("14:00", PHONES.owner);
+  const { me, lead } = await addLead(PHONES.owner);
+  await renderInApp(VisitFormScreen, { me, params: { leadId: lead.id } });
+  const marked = await screen.findAllByRole("radio", { name: /overlaps/, disabled: false });
+  const times = marked.map(({ props }) => props.accessibilityLabel.split(",")[0]);
+  expect(times).toEqual(["1:30 pm", "2:00 pm", "2:30 pm"]);
+});
+
 test("an owner narrows the firm's visits to one member", async () => {
   const agents = await addVisit("16:00");
   const { me, visit } = await addVisit("16:30", PHONES.owner);
@@ -123,7 +132,10 @@ test("an owner narrows the firm's visits to one member", async () => {
   await screen.findByText(visit.leadName);
 
   await press("Filter by team member");
-  await press(agents.me.member.name, "radio");
+  await screen.findByRole("radio", { name: new RegExp(me.member.name) });
+  fireEvent.changeText(screen.getByLabelText("Search by name or phone"), "sharma");
+  await waitFor(() => expect(screen.queryByText(me.member.name)).toBeNull());
+  await press(new RegExp(agents.me.member.name), "radio");
   await screen.findByText(agents.visit.leadName);
   expect(screen.queryByText(visit.leadName)).toBeNull();
 });

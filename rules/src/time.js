@@ -56,3 +56,13 @@ export const formatMoment = (instant) => `${formatDay(indiaDate(instant))}, ${fo
 const NEAR_DAYS = { "-1": "Yesterday", 0: "Today", 1: "Tomorrow" };
 export const formatNearDay = (date, now) =>
   NEAR_DAYS[daysBetween(indiaDate(now), date)] ?? formatDay(date);
+
+/** `Today, Mon 7 Jan` or `Thu 10 Jan`, and in another year `Thu 20 Dec 2029` */
+export const formatFullDay = (date, now) => {
+  const today = indiaDate(now);
+  const near = NEAR_DAYS[daysBetween(today, date)];
+  if (near) return `${near}, ${formatDay(date)}`;
+  return date.slice(0, 4) === today.slice(0, 4)
+    ? formatDay(date)
+    : formatDate(date, "EEE d MMM yyyy");
+};

@@ -6,6 +6,7 @@ import {
   daysBetween,
   endOfIndiaDay,
   formatDate,
+  formatFullDay,
   formatMoment,
   formatNearDay,
   formatTime,
@@ -62,6 +63,14 @@ for (const zone of ["UTC", "Asia/Kolkata", "America/Los_Angeles", "Pacific/Kirit
       assert.equal(formatNearDay("2030-01-08", "2030-01-07T18:30:00.000Z"), "Today");
       assert.equal(formatNearDay("2030-01-07", "2030-01-07T18:30:00.000Z"), "Yesterday");
       assert.equal(formatNearDay("2030-01-10", "2030-01-07T18:30:00.000Z"), "Thu 10 Jan");
+    });
+
+    test("a day in full is named when near, and has its year when in another", () => {
+      const days = ["2029-12-30", "2029-12-31", "2030-01-01", "2030-01-03"];
+      assert.deepEqual(
+        days.map((date) => formatFullDay(date, "2029-12-31T18:30:00.000Z")),
+        ["Sun 30 Dec 2029", "Yesterday, Mon 31 Dec", "Today, Tue 1 Jan", "Thu 3 Jan"],
+      );
     });
   });
 }

@@ -1,7 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { atIndiaTime, shiftInstant } from "../src/time.js";
-import { actionRefusal, allowedActions, nextReminder } from "../src/visits/actions.js";
+import {
+  actionRefusal,
+  agentNextStep,
+  allowedActions,
+  nextReminder,
+} from "../src/visits/actions.js";
 import { clashRefusal, overlapping } from "../src/visits/clashes.js";
 import { formatVisitCode, visitCodeIn } from "../src/visits/code.js";
 import { describeStatus, detailsForBuyer } from "../src/visits/wording.js";
@@ -97,4 +102,19 @@ test("the buyer's details leave out what the project lacks", () => {
     detailsForBuyer(visit({ projectName: "Lakeview", attendees: 1, code: "K7M43Q" })),
     "Site visit to Lakeview\nWed 9 Jan, 3:00 pm (India time), 1 person\nCode for the gate: K7M-43Q",
   );
+});
+
+test("an agent's next step follows the cut-off and the outcome", () => {
+  const deskPhone = "+919000000100";
+  for (const [changes, now, step] of [
+    [{ deskPhone }, at("14:00"), "reschedule"],
+    [{ deskPhone }, justAfter(at("14:00")), "call-desk"],
+    [{}, justAfter(at("14:00")), null],
+    [{ deskPhone }, MIDNIGHT, null],
+    [{ status: "cancelled" }, EVE, "book-again"],
+    [{ status: "no_show" }, at("16:00"), "book-again"],
+    [{ status: "completed", deskPhone }, at("16:00"), null],
+  ]) {
+    assert.equal(agentNextStep(visit(changes), now), step);
+  }
 });

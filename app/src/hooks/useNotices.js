@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { routeOf } from "../constants/noticeTargets";
 import { AT_WORK } from "../constants/standings";
-import { routeOf } from "../screens/notices/noticeTargets";
 import { reportError } from "../services/crashReports";
 import { useAction } from "./useAction";
 import { useMe } from "./useMe";

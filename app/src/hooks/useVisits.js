@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { queryClient } from "../services/queryCache";
 import { useAction } from "./useAction";
 import { cachedRow, resourceQuery, usePagedResource, useResource } from "./useResource";
@@ -7,17 +8,25 @@ export const useVisitList = (filters) => usePagedResource("/visits", filters);
 
 /** A visit with its `history`, which is missing while only a list's row is known. */
 export const useVisit = (id) => {
-  const query = useResource(`/visits/${id}`);
+  const query = useResource(`/visits/${encodeURIComponent(id)}`);
   return { ...query, data: query.data ?? cachedRow("/visits", id) };
 };
 
 /** Lets a visit's screen open at once from a row, offline too. It fetches the history behind. */
-export const seedVisit = (visit) =>
+const seedVisit = (visit) =>
   queryClient.setQueryData(
     resourceQuery(`/visits/${visit.id}`).queryKey,
     (known) => (known?.version >= visit.version ? undefined : visit),
     { updatedAt: 0 },
   );
+
+export const useOpenVisit = () => {
+  const navigation = useNavigation();
+  return (visit) => {
+    seedVisit(visit);
+    navigation.navigate("VisitDetail", { visitId: visit.id });
+  };
+};
 
 /** What a SlotPicker and its form need, for a `visitId`, or for a `leadId` and `projectId`. */
 export const useVisitPlan = (subject) =>

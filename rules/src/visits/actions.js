@@ -117,5 +117,12 @@ export const actionRefusal = (action, visit, { role, now }) => {
 export const allowedActions = (visit, { role, now }) =>
   Object.keys(actionsOf(role)).filter((action) => !actionRefusal(action, visit, { role, now }));
 
-/** The buyer never came, so the agent is offered a new booking. */
+/** The buyer never came. */
 export const fellThrough = (visit) => visit.status === "cancelled" || visit.status === "no_show";
+
+/** What an agent most likely wants next: `reschedule`, `book-again`, `call-desk` or null. */
+export const agentNextStep = (visit, now) => {
+  if (isChangeable(visit, now)) return "reschedule";
+  if (fellThrough(visit)) return "book-again";
+  return isOpen(visit, now) && visit.deskPhone ? "call-desk" : null;
+};

@@ -1,5 +1,5 @@
 // The slots as one lead's visit form shows them. A `plan` is what GET /visits/planner gives.
-import { visitInSlot } from "./clashes.js";
+import { overlapping, visitInSlot } from "./clashes.js";
 import { listDays, nearestFree, slotRefusal } from "./slots.js";
 
 const LEAD_BUSY = { code: "lead_busy", message: "This lead has another visit at that time." };
@@ -9,6 +9,10 @@ const leadIsBusy = ({ leadVisits, visit }, startsAt) =>
     startsAt,
     leadVisits.filter((other) => other.id !== visit?.id),
   );
+
+/** The agent's other visits that would overlap this one, if it were at this time. */
+export const planOverlaps = ({ agentVisits, visit }, startsAt, now) =>
+  overlapping(startsAt, agentVisits, now).filter(({ id }) => id !== visit?.id);
 
 /** As `listDays`. A visit that is being moved may always stay where it is, as its `current` slot. */
 export const planDays = (plan, asked) => {

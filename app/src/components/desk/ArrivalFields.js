@@ -3,12 +3,13 @@ import { FormControl, FormField } from "../ui";
 import { PartyStepper } from "../visits/PartyStepper";
 
 /** What the desk records of a party that has come. */
-export const ArrivalFields = ({ form, booked }) => (
+export const ArrivalFields = ({ form, booked, onCount }) => (
   <>
     <FormControl
       as={PartyStepper}
       form={form}
       name="attendees"
+      onChange={onCount}
       label="People who came"
       hint={booked ? `Booked for ${partyOf(booked)}` : null}
     />

@@ -1,6 +1,6 @@
 import { ReasonSheet } from "../../modals";
 import { ACTIONS } from "./actions";
-import { summaryOf } from "./VisitFacts";
+import { summaryOf } from "./VisitParts";
 
 const PRESETS = {
   reject: [

@@ -5,7 +5,7 @@ import { useAppForm } from "../../hooks";
 import { Sheet } from "../../modals";
 import { Button, FormError, Text } from "../ui";
 import { ArrivalFields } from "./ArrivalFields";
-import { summaryOf } from "./VisitFacts";
+import { summaryOf } from "./VisitParts";
 import { VisitFlags } from "./VisitFlags";
 
 const CheckInForm = ({ visit, onSubmit, onClose }) => {

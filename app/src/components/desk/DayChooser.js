@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { formatDay, formatNearDay, indiaDate, shiftDate } from "#rules/time";
+import { formatFullDay, indiaDate, shiftDate } from "#rules/time";
 import { lastBookableDate } from "#rules/visits/slots";
 import { Sheet } from "../../modals";
 import { Button, IconButton } from "../ui";
@@ -16,7 +16,7 @@ export const DayChooser = ({ date, onChange }) => {
   const [open, setOpen] = useState(false);
   const today = indiaDate(now);
   const [first, last] = [shiftDate(today, -DAYS_BACK), lastBookableDate(now)];
-  const title = [...new Set([formatNearDay(date, now), formatDay(date)])].join(", ");
+  const title = formatFullDay(date, now);
   const turnTo = (other) => {
     onChange(other === today ? null : other);
     setOpen(false);

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { formatPhone } from "#rules/phone";
 import { actionRefusal } from "#rules/visits/actions";
 import { useNow } from "../../hooks";
 import { toast } from "../../services/toast";
@@ -49,9 +50,11 @@ export const DeskProvider = ({ children }) => {
   };
 
   const openWalkIn = (project, phone = "") => setTask({ action: "walk-in", project, phone });
+  const openEarlyArrival = ({ projectId: id, projectName: name, leadPhone }) =>
+    openWalkIn({ id, name }, formatPhone(leadPhone));
 
   return (
-    <DeskContext value={{ now, start, openWalkIn, ...progress }}>
+    <DeskContext value={{ now, start, openWalkIn, openEarlyArrival, ...progress }}>
       {children}
       {Object.entries(SHEETS).map(([action, ActionSheet]) => (
         <TaskSheet

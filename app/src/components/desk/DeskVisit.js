@@ -6,7 +6,7 @@ import { VisitStatusChip } from "../visits/VisitStatusChip";
 import { FOR_THE_DAY } from "./actions";
 import { useDesk } from "./deskContext";
 import { VisitButtons } from "./VisitButtons";
-import { Buyer, Firm, Remarks } from "./VisitFacts";
+import { Buyer, Firm, Remarks } from "./VisitParts";
 
 const BUTTONS_IN_A_ROW = 2;
 

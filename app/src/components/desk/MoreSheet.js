@@ -6,12 +6,11 @@ import { callPhone } from "../../services/device";
 import { Row } from "../ui";
 import { ACTIONS } from "./actions";
 import { useDesk } from "./deskContext";
-import { summaryOf } from "./VisitFacts";
+import { summaryOf } from "./VisitParts";
 
 /** The `actions` that a visit's row has no room for, and the people to call. */
 export const MoreSheet = ({ open, visit, actions, onClose }) => {
-  const { now, start, openWalkIn } = useDesk();
-  const project = { id: visit.projectId, name: visit.projectName };
+  const { now, start, openEarlyArrival } = useDesk();
   const call = (title, phone) => ({
     title,
     subtitle: formatPhone(phone),
@@ -23,7 +22,7 @@ export const MoreSheet = ({ open, visit, actions, onClose }) => {
     isForLaterDay(visit, now) && {
       title: "Here now: record a walk-in",
       icon: "log-in",
-      act: () => openWalkIn(project, formatPhone(visit.leadPhone)),
+      act: () => openEarlyArrival(visit),
     },
     call("Call the buyer", visit.leadPhone),
     call(`Call ${visit.memberName}`, visit.memberPhone),

@@ -8,7 +8,7 @@ import { FOR_REQUESTS } from "./actions";
 import { useDesk } from "./deskContext";
 import { SlotLoad } from "./SlotLoad";
 import { VisitButtons } from "./VisitButtons";
-import { Buyer, Firm, Remarks } from "./VisitFacts";
+import { Buyer, Firm, Remarks } from "./VisitParts";
 
 export const RequestCard = ({ visit, selected, onSelect }) => {
   const { now } = useDesk();

@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { formatPhone } from "#rules/phone";
 import { arrangeActions, isForLaterDay } from "#rules/visits/desk";
 import { callPhone } from "../../services/device";
 import { Button } from "../ui";
@@ -10,9 +9,8 @@ import { SlotLoad } from "./SlotLoad";
 import { VisitFlags } from "./VisitFlags";
 
 const Buttons = ({ visit }) => {
-  const { now, start, sending, resting, openWalkIn } = useDesk();
+  const { now, start, sending, resting, openEarlyArrival } = useDesk();
   const { first, rest } = arrangeActions(visit, now, FOR_THE_DAY);
-  const project = { id: visit.projectId, name: visit.projectName };
   const underWay = sending[visit.id];
 
   return (
@@ -40,7 +38,7 @@ const Buttons = ({ visit }) => {
           variant="secondary"
           icon="log-in"
           title="Here now"
-          onPress={() => openWalkIn(project, formatPhone(visit.leadPhone))}
+          onPress={() => openEarlyArrival(visit)}
         />
       )}
     </View>

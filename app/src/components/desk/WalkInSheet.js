@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { normalisePhone } from "#rules/phone";
 import { PARTY_SIZE, walkInLookupSchema, walkInSchema } from "#rules/visits/schemas";
@@ -34,6 +34,11 @@ const WalkInForm = ({ project, phone, onClose }) => {
   const leads = lookUp.data?.items;
 
   const booked = leads?.find(({ id }) => id === leadId)?.openVisit?.attendees;
+  // The party is taken to be as booked, until the desk counts it.
+  const counted = useRef(false);
+  useEffect(() => {
+    if (!counted.current) setValue("attendees", booked ?? PARTY_SIZE.usual);
+  }, [booked, setValue]);
 
   // Between two firms the desk must choose, since the commission can rest on it.
   const onlyLeadId = leads?.length === 1 && !leads[0].refusal ? leads[0].id : "";
@@ -54,7 +59,9 @@ const WalkInForm = ({ project, phone, onClose }) => {
           {({ items }) => <FormControl as={WalkInFirms} form={form} name="leadId" leads={items} />}
         </QueryState>
       )}
-      {leads?.length > 0 && <ArrivalFields form={form} booked={booked} />}
+      {leads?.length > 0 && (
+        <ArrivalFields form={form} booked={booked} onCount={() => (counted.current = true)} />
+      )}
       <FormError form={form} />
       {number && !leads?.length ? (
         leads && (

@@ -6,7 +6,7 @@ import { LEAD_STATUS_LABELS } from "#rules/leads";
 import { HOUR } from "#rules/time";
 import { usePagedResource } from "../../hooks";
 import { selectQueuedLeads } from "../../redux/slices/leadQueue";
-import { Chips, PagedList, SearchBox } from "../ui";
+import { Banner, Chips, PagedList, SearchBox } from "../ui";
 import { LeadRow, QueuedLeadRow } from "./LeadRow";
 
 const FILTERS = [
@@ -19,6 +19,16 @@ const NO_MATCH = {
   title: "No leads match",
   message: "Try another name, number or status.",
 };
+
+// Unsent leads alone would pass for the whole list.
+const OthersMissing = ({ query }) => (
+  <Banner
+    tone="neutral"
+    title="Your other leads did not load"
+    message={query.error.message}
+    action={{ title: "Try again", loading: query.isFetching, onPress: query.refetch }}
+  />
+);
 
 export const LeadList = () => {
   const navigation = useNavigation();
@@ -74,6 +84,7 @@ export const LeadList = () => {
         ref={list}
         query={query}
         items={items}
+        header={items.length > 0 && !query.data && query.error && <OthersMissing query={query} />}
         renderItem={renderItem}
         empty={search || status ? NO_MATCH : firstLead}
       />

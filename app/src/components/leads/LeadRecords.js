@@ -4,7 +4,7 @@ import { BOOKING_STATUS_LABELS } from "#rules/bookings";
 import { describeLeadEvent } from "#rules/leads";
 import { formatRupeesShort } from "#rules/money";
 import { formatMoment } from "#rules/time";
-import { Card, Row, Section, Timeline } from "../ui";
+import { Card, IndiaTimeNote, Row, Section, Timeline } from "../ui";
 import { VisitCard } from "../visits/VisitCard";
 import { LEAD_TONES } from "./LeadStatusChip";
 
@@ -60,5 +60,6 @@ export const LeadTimeline = ({ lead }) => (
         tone: event.fromStatus === event.status ? "neutral" : LEAD_TONES[event.status],
       }))}
     />
+    <IndiaTimeNote />
   </Section>
 );

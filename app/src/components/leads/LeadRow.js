@@ -5,13 +5,15 @@ import { useMe } from "../../hooks";
 import { Avatar, Row, Text } from "../ui";
 import { LeadStatusChip, QueuedChip } from "./LeadStatusChip";
 
+const unbroken = (text) => text.replace(" ", "\u00a0");
+
 const BuyerRow = ({ lead, tone, chip, remark, onPress }) => (
   <Row
     testID="lead-row"
     left={<Avatar name={lead.name} tone={tone} />}
     title={lead.name}
     subtitle={
-      [lead.projectName, lead.budget && formatRupeesShort(lead.budget)]
+      [lead.projectName, lead.budget && unbroken(formatRupeesShort(lead.budget))]
         .filter(Boolean)
         .join(" · ") || formatPhone(lead.phone)
     }

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { countOf } from "#rules/text";
 import { useAction } from "../../hooks";
 import { ConfirmSheet, PickerSheet } from "../../modals";
+import { memberChoices } from "./memberChoices";
 
 /** Asks who takes a member's open leads, then asks once more before moving them. */
 export const ReassignSheets = ({ member, open, onClose }) => {
@@ -9,9 +10,7 @@ export const ReassignSheets = ({ member, open, onClose }) => {
   const reassign = useAction(`/members/${member.id}/reassign-leads`, {
     success: ({ reassigned }) => `${countOf(reassigned, "lead")} reassigned`,
   });
-  const toOption = ({ id, name, openLeads }) => ({
-    value: id,
-    label: name,
+  const describe = ({ id, openLeads }) => ({
     description: countOf(openLeads, "open lead"),
     disabled: id === member.id,
   });
@@ -22,8 +21,7 @@ export const ReassignSheets = ({ member, open, onClose }) => {
         open={open}
         onClose={onClose}
         title="Who takes the leads?"
-        source={{ path: "/members", params: { active: true }, toOption }}
-        searchLabel="Search by name or phone"
+        {...memberChoices(describe, { active: true })}
         onPick={({ item }) => setReceiver(item)}
       />
       <ConfirmSheet

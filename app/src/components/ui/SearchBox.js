@@ -44,7 +44,7 @@ export const SearchBox = ({
         maxLength={TEXT_LIMITS.search}
         autoCorrect={false}
         enterKeyHint="search"
-        style={{ paddingVertical: 12 }}
+        style={{ minHeight: 44, paddingVertical: 12 }}
         {...input}
       />
       {text !== "" && (

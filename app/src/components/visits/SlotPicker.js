@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { formatDay, indiaDate } from "#rules/time";
-import { planDays, planRefusal } from "#rules/visits/plan";
+import { planDays, planOverlaps, planRefusal } from "#rules/visits/plan";
 import { dayState } from "#rules/visits/slots";
 import { useMe, useNow } from "../../hooks";
 import { Banner, Button, IndiaTimeNote, Text } from "../ui";
@@ -48,6 +48,10 @@ export const SlotPicker = ({ plan, value, onChange }) => {
   const openDays = days.filter((each) => dayState(each) === "open");
   const wanted = value ? indiaDate(value) : browsed;
   const day = days.find(({ date }) => date === wanted) ?? openDays[0] ?? days[0];
+  const slots = day.slots.map((slot) => ({
+    ...slot,
+    overlaps: slot.bookable && planOverlaps(plan, slot.startsAt, now).length > 0,
+  }));
   const turnTo = (date) => {
     setBrowsed(date);
     if (value && indiaDate(value) !== date) onChange(null);
@@ -74,7 +78,7 @@ export const SlotPicker = ({ plan, value, onChange }) => {
           onChange={turnTo}
         />
       )}
-      <SlotGrid slots={day.slots} value={value} onChange={onChange} />
+      <SlotGrid slots={slots} value={value} onChange={onChange} />
 
       <MonthSheet
         open={sheet === "month"}

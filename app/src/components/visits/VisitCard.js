@@ -1,10 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { formatNearDay, formatTime, indiaDate } from "#rules/time";
 import { isOpen } from "#rules/visits/actions";
+import { lastEndedStart } from "#rules/visits/clashes";
 import { partyOf } from "#rules/visits/wording";
 import { useMe, useNow } from "../../hooks";
-import { seedVisit } from "../../hooks/useVisits";
+import { useOpenVisit } from "../../hooks/useVisits";
 import { Card, Text } from "../ui";
 import { VisitStatusChip } from "./VisitStatusChip";
 
@@ -12,15 +12,15 @@ const line = (...facts) => facts.filter(Boolean).join(" · ");
 
 const TimeTile = ({ visit, now }) => {
   const [clock, half] = formatTime(visit.scheduledAt).split(" ");
-  const open = isOpen(visit, now);
+  const ahead = isOpen(visit, now) && visit.scheduledAt > lastEndedStart(now);
   return (
     <View
-      className={`min-h-16 min-w-16 items-center justify-center self-start rounded-2xl px-2 ${open ? "bg-brand-tint" : "bg-fill"}`}
+      className={`min-h-16 min-w-16 items-center justify-center self-start rounded-2xl px-2 ${ahead ? "bg-brand-tint" : "bg-fill"}`}
     >
-      <Text variant="strong" tone={open ? "brand" : "muted"}>
+      <Text variant="strong" tone={ahead ? "brand" : "muted"}>
         {clock}
       </Text>
-      <Text variant="caption" tone={open ? "brand" : "muted"}>
+      <Text variant="caption" tone={ahead ? "brand" : "muted"}>
         {half}
       </Text>
     </View>
@@ -29,18 +29,14 @@ const TimeTile = ({ visit, now }) => {
 
 /** Opens its visit. Leave out the day with `showDay={false}` under a heading that gives it. */
 export const VisitCard = ({ visit, showDay = true }) => {
-  const navigation = useNavigation();
+  const openVisit = useOpenVisit();
   const { member } = useMe();
   const now = useNow();
   const day = showDay && formatNearDay(indiaDate(visit.scheduledAt), now);
   const teammate = visit.memberId !== member.id && visit.memberName.split(" ")[0];
-  const open = () => {
-    seedVisit(visit);
-    navigation.navigate("VisitDetail", { visitId: visit.id });
-  };
 
   return (
-    <Card onPress={open} className="flex-row gap-3.5">
+    <Card onPress={() => openVisit(visit)} className="flex-row gap-3.5">
       <TimeTile visit={visit} now={now} />
       <View className="flex-1 gap-0.5">
         <Text variant="strong" numberOfLines={2}>

@@ -1,11 +1,9 @@
-import { AT_WORK, PARTNERS } from "../../constants/standings";
+import { AT_WORK } from "../../constants/standings";
 import { VisitDetailScreen } from "../../screens/visits/VisitDetailScreen";
 import { VisitFormScreen } from "../../screens/visits/VisitFormScreen";
-import { VisitsScreen } from "../../screens/visits/VisitsScreen";
 
 export default {
   screens: [
-    { name: "Visits", path: "visits", component: VisitsScreen, standings: PARTNERS },
     { name: "VisitForm", path: "visits/schedule", component: VisitFormScreen, standings: AT_WORK },
     {
       name: "VisitDetail",

@@ -56,7 +56,7 @@ const SiteDesk = ({ navigation }) => {
           <SearchBox
             key={view}
             label="Find a visit"
-            placeholder="Code, phone or name"
+            placeholder={wide ? "Code, phone or name" : undefined}
             onSearch={(text) => setSearched({ view, search: text })}
           />
         </View>

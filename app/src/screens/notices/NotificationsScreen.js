@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import { formatNearDay, formatTime, indiaDate } from "#rules/time";
-import { Avatar, IconButton, PagedList, Row, Screen } from "../../components/ui";
+import { Avatar, IconButton, IndiaTimeNote, PagedList, Row, Screen } from "../../components/ui";
+import { iconOf } from "../../constants/noticeTargets";
 import { useNow } from "../../hooks";
 import { useMarkAllRead, useNotices, useOpenNotice } from "../../hooks/useNotices";
-import { iconOf } from "./noticeTargets";
 
 const EMPTY = {
   icon: "bell",
@@ -46,6 +46,7 @@ const NotificationsScreen = () => {
       <PagedList
         query={notices}
         empty={EMPTY}
+        ListHeaderComponent={IndiaTimeNote}
         headingOf={({ createdAt }) => formatNearDay(indiaDate(createdAt), now)}
         renderItem={(notice) => <NoticeRow notice={notice} onPress={() => openNotice(notice)} />}
       />

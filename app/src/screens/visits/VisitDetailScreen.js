@@ -1,8 +1,10 @@
+import { agentNextStep } from "#rules/visits/actions";
 import { StaffActions } from "../../components/desk/StaffActions";
 import { QueryState, Screen } from "../../components/ui";
 import { useMe, useNow } from "../../hooks";
 import { useVisit } from "../../hooks/useVisits";
-import { AgentChanges, AgentNextStep, TooLateNotice, hasNextStep } from "./detail/AgentActions";
+import { AgentChanges, TooLateNotice } from "./detail/AgentActions";
+import { NextStepButton } from "./detail/NextStepButton";
 import { Shortcuts } from "./detail/Shortcuts";
 import { VisitFacts } from "./detail/VisitFacts";
 import { VisitHistory } from "./detail/VisitHistory";
@@ -14,12 +16,14 @@ export const VisitDetailScreen = ({ route }) => {
   const now = useNow();
   const visit = query.error?.isRefusal ? undefined : query.data;
   const shown = { visit, now };
+  const step = visit && !isStaff && agentNextStep(visit, now);
 
   return (
     <Screen
       title="Site visit"
+      subtitle={visit?.leadName}
       onRefresh={query.refetch}
-      footer={visit && !isStaff && hasNextStep(visit, now) && <AgentNextStep {...shown} />}
+      footer={step && <NextStepButton step={step} visit={visit} />}
     >
       <QueryState query={{ ...query, data: visit }}>
         {() => (

@@ -1,7 +1,8 @@
 import { Pressable, View } from "react-native";
 import { formatTime } from "#rules/time";
 import { partOfDay } from "#rules/visits/slots";
-import { Text } from "../../ui";
+import { colors } from "../../../constants/theme";
+import { Icon, Text } from "../../ui";
 import { choiceLook } from "./looks";
 
 const REASONS = {
@@ -16,6 +17,10 @@ const REASONS = {
 const noteOn = ({ reason, placesLeft }) =>
   REASONS[reason] ?? (placesLeft === 0 ? "Full" : `${placesLeft} left`);
 
+const OverlapMark = ({ selected }) => (
+  <Icon name="calendar" size={12} color={selected ? colors.white : colors.info.DEFAULT} />
+);
+
 const Slot = ({ slot, chosen, onPress }) => {
   const available = slot.bookable || slot.reason === "current";
   const selected = chosen && available;
@@ -26,7 +31,7 @@ const Slot = ({ slot, chosen, onPress }) => {
       <Pressable
         role="radio"
         aria-checked={selected}
-        aria-label={`${formatTime(slot.startsAt)}, ${noteOn(slot)}`}
+        aria-label={`${formatTime(slot.startsAt)}, ${noteOn(slot)}${slot.overlaps ? ", overlaps another visit" : ""}`}
         disabled={!available}
         onPress={onPress}
         className={`min-h-[52px] grow items-center justify-center rounded-xl border px-1 py-1.5 active:opacity-70 ${look.box}`}
@@ -34,9 +39,16 @@ const Slot = ({ slot, chosen, onPress }) => {
         <Text variant="label" tone={look.main} className="text-center">
           {formatTime(slot.startsAt)}
         </Text>
-        <Text variant="caption" tone={scarce ? "warning" : look.minor} className="text-center">
-          {noteOn(slot)}
-        </Text>
+        <View className="flex-row items-center gap-1">
+          {slot.overlaps && <OverlapMark selected={selected} />}
+          <Text
+            variant="caption"
+            tone={scarce ? "warning" : look.minor}
+            className="shrink text-center"
+          >
+            {noteOn(slot)}
+          </Text>
+        </View>
       </Pressable>
     </View>
   );
@@ -46,7 +58,7 @@ const Slot = ({ slot, chosen, onPress }) => {
 export const SlotGrid = ({ slots, value, onChange }) => {
   const ahead = slots.filter((slot) => slot.reason !== "past");
   const parts = [...new Set(ahead.map((slot) => partOfDay(slot.startsAt)))];
-  return parts.map((part) => (
+  const groups = parts.map((part) => (
     <View key={part} className="gap-1">
       <Text variant="small" tone="muted">
         {part}
@@ -65,4 +77,17 @@ export const SlotGrid = ({ slots, value, onChange }) => {
       </View>
     </View>
   ));
+  return (
+    <>
+      {ahead.some((slot) => slot.overlaps) && (
+        <View className="flex-row items-center gap-1.5">
+          <OverlapMark />
+          <Text variant="small" tone="muted" className="flex-1">
+            Overlaps another visit
+          </Text>
+        </View>
+      )}
+      {groups}
+    </>
+  );
 };

@@ -1,17 +1,10 @@
 import { View } from "react-native";
-import { formatDate, formatDay, formatNearDay, formatTime, indiaDate } from "#rules/time";
+import { formatFullDay, formatTime, indiaDate } from "#rules/time";
 import { isOpen } from "#rules/visits/actions";
 import { formatVisitCode } from "#rules/visits/code";
 import { describeStatus } from "#rules/visits/wording";
 import { Card, IndiaTimeNote, Text } from "../../../components/ui";
 import { VisitStatusChip } from "../../../components/visits/VisitStatusChip";
-
-const dayLine = (date, now) => {
-  const near = formatNearDay(date, now);
-  return near === formatDay(date)
-    ? formatDate(date, "EEEE d MMMM yyyy")
-    : `${near}, ${formatDay(date)}`;
-};
 
 /** When the visit is, how it stands, and the code for the gate while it is open. */
 export const VisitPass = ({ visit, now }) => (
@@ -23,7 +16,7 @@ export const VisitPass = ({ visit, now }) => (
           <VisitStatusChip visit={visit} now={now} />
         </View>
       </View>
-      <Text variant="row">{dayLine(indiaDate(visit.scheduledAt), now)}</Text>
+      <Text variant="row">{formatFullDay(indiaDate(visit.scheduledAt), now)}</Text>
       <Text variant="small" tone="muted">
         {describeStatus(visit, now).sentence}
         {visit.cancelReason && !visit.lapsed ? ` Reason: ${visit.cancelReason}` : ""}

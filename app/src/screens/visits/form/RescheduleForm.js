@@ -16,7 +16,7 @@ import { PartyStepper } from "../../../components/visits/PartyStepper";
 import { SlotPicker } from "../../../components/visits/SlotPicker";
 import { useMe, useNow } from "../../../hooks";
 import { useVisitAction, useVisitPlan } from "../../../hooks/useVisits";
-import { CallDeskButton } from "../detail/CallDeskButton";
+import { NextStepButton } from "../detail/NextStepButton";
 import { FormSkeleton } from "./FormSkeleton";
 import { OfflineNote, SlotFooter } from "./SlotFooter";
 import { BuyerLine } from "./Subject";
@@ -55,7 +55,7 @@ const Form = ({ planQuery, plan, plan: { visit } }) => {
     return (
       <Screen
         title={TITLE}
-        footer={!isStaff && visit.deskPhone && <CallDeskButton visit={visit} />}
+        footer={!isStaff && visit.deskPhone && <NextStepButton step="call-desk" visit={visit} />}
       >
         {buyer}
         <Banner tone="warning" message={refusal.message} />

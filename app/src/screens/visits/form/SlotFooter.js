@@ -1,8 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { formatNearDay, formatTime, indiaDate } from "#rules/time";
-import { overlapping } from "#rules/visits/clashes";
-import { planRefusal } from "#rules/visits/plan";
+import { planOverlaps, planRefusal } from "#rules/visits/plan";
 import { partyOf } from "#rules/visits/wording";
 import { Button, Icon, Text } from "../../../components/ui";
 import { NearestSlots } from "../../../components/visits/slots/NearestSlots";
@@ -26,8 +25,7 @@ export const OfflineNote = () => (
 );
 
 const OverlapNote = ({ plan, scheduledAt, now }) => {
-  const others = plan.agentVisits.filter(({ id }) => id !== plan.visit?.id);
-  const [first, ...more] = overlapping(scheduledAt, others, now);
+  const [first, ...more] = planOverlaps(plan, scheduledAt, now);
   if (!first) return null;
   return (
     <FooterNote tone="warning" icon="alert-triangle">

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { formatPhone } from "#rules/phone";
 import { LOST_LEAD } from "#rules/visits/clashes";
@@ -26,31 +27,35 @@ export const BuyerLine = ({ name, detail }) => (
 );
 
 /** Who is coming, and where. A lead that the form was opened for stays fixed. */
-export const Subject = ({ plan, choice, leadIsFixed, onChange }) => (
-  <>
-    {leadIsFixed && plan.lead ? (
-      <BuyerLine name={plan.lead.name} detail={formatPhone(plan.lead.phone)} />
-    ) : (
+export const Subject = ({ plan, choice, leadIsFixed, onChange }) => {
+  const navigation = useNavigation();
+  const addLead = { title: "Add your first lead", onPress: () => navigation.replace("LeadForm") };
+  return (
+    <>
+      {leadIsFixed && plan.lead ? (
+        <BuyerLine name={plan.lead.name} detail={formatPhone(plan.lead.phone)} />
+      ) : (
+        <PickerField
+          label="Lead"
+          source={LEADS}
+          searchLabel="Search by name or phone"
+          empty={{ icon: "users", title: "No leads yet", action: addLead }}
+          value={choice.leadId}
+          valueLabel={plan.lead?.name}
+          onChange={(leadId) => onChange({ ...choice, leadId })}
+        />
+      )}
       <PickerField
-        label="Lead"
-        source={LEADS}
-        searchLabel="Search by name or phone"
-        empty={{ icon: "users", title: "Add a lead first" }}
-        value={choice.leadId}
-        valueLabel={plan.lead?.name}
-        onChange={(leadId) => onChange({ ...choice, leadId })}
+        label="Project"
+        options={plan.projects.map(({ id, name, city }) => ({
+          value: id,
+          label: name,
+          description: city,
+        }))}
+        empty={{ icon: "home", title: "No projects yet" }}
+        value={choice.projectId ?? plan.project?.id}
+        onChange={(projectId) => onChange({ ...choice, projectId })}
       />
-    )}
-    <PickerField
-      label="Project"
-      options={plan.projects.map(({ id, name, city }) => ({
-        value: id,
-        label: name,
-        description: city,
-      }))}
-      empty={{ icon: "home", title: "No projects yet" }}
-      value={choice.projectId ?? plan.project?.id}
-      onChange={(projectId) => onChange({ ...choice, projectId })}
-    />
-  </>
-);
+    </>
+  );
+};

@@ -1,0 +1,9 @@
+/** A PickerSheet's choices from the firm's team. `describe(member)` adds to each option. */
+export const memberChoices = (describe, params) => ({
+  source: {
+    path: "/members",
+    params,
+    toOption: (member) => ({ value: member.id, label: member.name, ...describe(member) }),
+  },
+  searchLabel: "Search by name or phone",
+});
