@@ -66,11 +66,11 @@ export const openWindow = async ({ browser, origin, faults }, token, path, optio
   });
   context.setDefaultTimeout(20_000);
   if (clock) await context.clock.setSystemTime(clock);
-  return openPage({ context, origin, faults, refusals, crashes }, path);
+  return openPage({ context, origin, faults, refusals, crashes, beforeOpening }, path);
 };
 
 const openPage = async (setting, path) => {
-  const { context, origin, faults, refusals, crashes } = setting;
+  const { context, origin, faults, refusals, crashes, beforeOpening } = setting;
   const page = await context.newPage();
   const expected = watchForFaults(page, faults, crashes);
 
