@@ -24,7 +24,7 @@ const Member = ({ member }) => {
         <Banner
           tone="warning"
           title={`${countOf(openLeads, "open lead")} to reassign`}
-          message="Until then, nobody is told of their visits and blocks."
+          message="Until then, news of their visits and blocks comes to you."
         />
       )}
       <Card padded={false} className="px-4 py-1">
