@@ -28,4 +28,4 @@ export { StatusChip } from "./StatusChip";
 export { Stepper } from "./Stepper";
 export { Text } from "./Text";
 export { Timeline } from "./Timeline";
-export { Checkbox, Switch, Tick } from "./Toggles";
+export { Switch, Tick } from "./Toggles";
