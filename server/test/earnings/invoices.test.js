@@ -94,6 +94,19 @@ test("simultaneous invoices for one booking, or under one number, give one", asy
   assert.deepEqual(countStatuses(underNumber), { 201: 1, 422: 5 });
 });
 
+test("an invoice sent as its booking is cancelled is never left waiting", async () => {
+  const { staff, owner, confirmed, invoiceFor } = await openSales(world);
+  for (let round = 0; round < 8; round += 1) {
+    const booking = await confirmed();
+    const invoice = await invoiceFor(booking);
+    await Promise.all([
+      owner.post("/invoices", invoice),
+      staff.ok.post(`/bookings/${booking.id}/reject`, { reason: "Withdrawn" }),
+    ]);
+  }
+  assert.deepEqual((await owner.ok.get("/invoices?status=submitted")).items, []);
+});
+
 test("of two decisions at one moment, one stands", async () => {
   const { staff, owner, submitted } = await openSales(world);
   const invoice = await submitted();

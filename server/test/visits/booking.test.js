@@ -110,6 +110,16 @@ test("a move that fails leaves the old slot held", async () => {
   assert.equal(visit.slot.taken, 1);
 });
 
+test("of eight visits moved into one slot at once, only as many as fit get in", async () => {
+  const site = await openSite(world(), { slotCapacity: 2 });
+  const visits = [];
+  for (let day = 1; day <= 8; day += 1) visits.push(await site.book(at("11:00", day)));
+  const replies = await Promise.all(
+    visits.map((visit) => site.act(site.agent, visit, "reschedule", { scheduledAt: at("16:00") })),
+  );
+  assert.deepEqual(countStatuses(replies), { 200: 2, 409: 6 });
+});
+
 test("visits that race for each other's slots never overfill one", async () => {
   const site = await openSite(world(), { slotCapacity: 3 });
   const clocks = ["15:00", "16:00", "15:00", "16:00"];

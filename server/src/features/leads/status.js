@@ -25,7 +25,7 @@ export const moveLead = async ({ db, now, caller }, lead, status, note = null) =
 export const advanceLead = (ctx, lead, status, note) =>
   isForward(lead.status, status) ? moveLead(ctx, lead, status, note) : null;
 
-/** Puts the lead back to where it was before an event, if nothing has moved it since. Gives it, if so. */
+/** Puts the lead back to before an event and gives it, or null if something has moved it since. */
 export const restoreLead = async (ctx, lead, eventId, note) => {
   if (lead.statusEventId !== eventId) return null;
   const { fromStatus } = await readRow(ctx.db, "leadEvents", eventId);
