@@ -276,3 +276,17 @@ test("the sample data shows each state to the owner, and a member only their own
   await seeLine(agent, "Commission", "₹5,36,000.00");
   assert.equal(await agent.getByText("By member").count(), 0);
 });
+
+test("a link to the Invoices queue keeps its chip in sight when the counts arrive", async (t) => {
+  const journey = await startSampleJourney(t);
+  const page = await journey.open(await journey.as("staff"), "profile", { viewport: SMALL_PHONE });
+  await page.heading("Profile").waitFor();
+  const counts = new Promise((resolve) => page.route("**/home", resolve, { times: 1 }));
+  await page.visit("review?section=invoices");
+  await page.see("SKY/0044");
+  await (await counts).continue();
+  await page.waitForFunction(() => {
+    const box = document.querySelector('[aria-label="Invoices · 1"]')?.getBoundingClientRect();
+    return box && box.left >= 0 && box.right <= window.innerWidth;
+  });
+});

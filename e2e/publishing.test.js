@@ -168,7 +168,7 @@ test("a partner reads the update, and opens the brochure and the video, that sta
 
   const downloaded = phone.waitForResponse("**/uploads/*");
   await named(phone, /^Brochure/).click();
-  await phone.heading("Palm Grove: Brochure").waitFor();
+  await phone.heading("Brochure, Palm Grove").waitFor();
   assert.equal((await downloaded).status(), 200);
 
   await desk.button("Take down Brochure").click();

@@ -117,6 +117,7 @@ test("staff find a firm, suspend it and reinstate it", async (t) => {
   assert.equal((await owner.get("/leads")).status, 403);
   await desk.button("Reinstate firm").click();
   await desk.button("Reinstate").click();
-  await desk.seeNo("Suspended by staff");
+  await desk.see(/^Reinstated by /);
+  await desk.button("Suspend firm").waitFor();
   assert.equal((await owner.get("/leads")).status, 200);
 });

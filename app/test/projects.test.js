@@ -5,6 +5,7 @@ import ProjectDetailScreen from "../src/screens/projects/ProjectDetailScreen";
 import UnitImportScreen from "../src/screens/publish/UnitImportScreen";
 import { api } from "../src/services/api";
 import { cachedFiles, writeToCache } from "./support/files/fileSystem";
+import { columnsFor } from "../src/utils/unitGrid";
 import { renderInApp } from "./support/render";
 import { PHONES, signInAs, withSampleServer } from "./support/server";
 
@@ -65,4 +66,14 @@ test("a CSV is read from the picker's copy, which is then removed", async () => 
   await waitFor(async () =>
     expect((await api.get(`/projects/${id}`)).data.unitCount).toBe(unitCount + 1),
   );
+});
+
+test.each([
+  [4, 4, 4],
+  [4, 9, 4],
+  [4, 3, 2],
+  [6, 4, 3],
+  [12, 4, 4],
+])("a floor of %i units with room for %i is drawn %i to a line", (units, room, columns) => {
+  expect(columnsFor(units, room)).toBe(columns);
 });

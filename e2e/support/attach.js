@@ -7,7 +7,7 @@ export const chooseFile = async (page, label, content, options = {}) => {
   await page.getByRole("button", { name: new RegExp(`^(${label}: Add|Replace ${label})`) }).click();
   const [chooser] = await Promise.all([
     page.waitForEvent("filechooser"),
-    page.button(source).click(),
+    page.sheet().getByRole("button", { name: source }).click(),
   ]);
   await chooser.setFiles({ name, mimeType, buffer: content });
 };

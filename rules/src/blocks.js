@@ -21,6 +21,9 @@ export const BLOCK_LIMIT = {
   message: `Your firm has reached its limit of ${MOST_BLOCKS_PER_FIRM} active blocks. Release one, or wait for one to end.`,
 };
 
+export const blocksInUse = (held) =>
+  `Your firm is using ${held} of its ${MOST_BLOCKS_PER_FIRM} blocks`;
+
 export const blockExpiry = (now) => shiftInstant(now, BLOCK_HOURS * HOUR);
 
 /** Why this unit cannot be blocked for this lead, or null. */

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { amount, choice, listQuery, optional, reference } from "./fields.js";
 import { isOpenLead, statusChangeProblem } from "./leads.js";
-import { formatUnit } from "./units.js";
+import { formatUnitOf } from "./units.js";
 
 export const BOOKING_STATUS_LABELS = {
   submitted: "Awaiting confirmation",
@@ -10,8 +10,7 @@ export const BOOKING_STATUS_LABELS = {
 };
 
 /** `A-101, Tower A at Lakeside Residences`, from a block, a booking or an invoice. */
-export const formatSoldUnit = ({ unitLabel, tower, projectName }) =>
-  `${formatUnit({ label: unitLabel, tower })} at ${projectName}`;
+export const formatSoldUnit = (sale) => `${formatUnitOf(sale)} at ${sale.projectName}`;
 
 /** Why a lead with this status cannot be marked booked, or null. */
 export const bookingProblem = (leadStatus) =>

@@ -77,6 +77,11 @@ export const invoiceSchema = z.object({
   fileUrl: uploadUrl("the signed invoice"),
 });
 
+/** The invoice form holds its file as an AttachField gives it. */
+export const invoiceFormSchema = invoiceSchema.extend({
+  fileUrl: z.preprocess((file) => file?.url, invoiceSchema.shape.fileUrl),
+});
+
 export const disbursementSchema = z.object({
   invoiceId: reference("an invoice"),
   amount: amount("the amount paid"),

@@ -1,6 +1,7 @@
 import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 import { plainCode } from "./text.js";
+import { formatDate } from "./time.js";
 
 const EXAMPLE = "such as 31/12/2029";
 const MONTHS =
@@ -45,6 +46,9 @@ export const parseTypedDate = (typed) => {
   }
   return { error: `Type the day, month and year, ${EXAMPLE}.` };
 };
+
+/** What a date field holds when it opens on this date. */
+export const asTypedDate = (date) => formatDate(date, "dd/MM/yyyy");
 
 /** Every date written in a document's text, earliest first. */
 export const datesIn = (document) => {

@@ -42,6 +42,9 @@ export const formatTower = (tower) =>
 /** `A-101, Tower A` */
 export const formatUnit = ({ label, tower }) => `${label}, ${formatTower(tower)}`;
 
+/** The same, from a block, booking or invoice. */
+export const formatUnitOf = ({ unitLabel, tower }) => formatUnit({ label: unitLabel, tower });
+
 export const formatFloor = (floor) => {
   if (floor === 0) return "Ground floor";
   return floor < 0 ? `Basement ${-floor}` : `Floor ${floor}`;

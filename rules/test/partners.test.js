@@ -3,7 +3,14 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { checkCertificate } from "#rules/partners/certificate";
 import { describeExpiry, expiryProblem, nextReminderAt } from "#rules/partners/expiry";
-import { checkForm, earlierValues, firstStepWith, openingDetails } from "#rules/partners/form";
+import { findingsOn } from "#rules/partners/findings";
+import {
+  checkForm,
+  earlierValues,
+  firstStepWith,
+  hasNothingToSend,
+  openingDetails,
+} from "#rules/partners/form";
 import { gstinCheckCharacter, taxIdProblem } from "#rules/partners/identifiers";
 import { partnerSchema } from "#rules/partners/schemas";
 import { daysBetween, indiaDate, toInstant } from "#rules/time";
@@ -171,4 +178,54 @@ test("a number is found however it is laid out, and a part of it is not", () => 
     const found = checkCertificate(text, { reraNumber, reraExpiry: "2034-12-31" });
     assert.equal(found.reraNumber, expected, `${reraNumber} in ${text}`);
   }
+});
+
+test("the reviewer's findings come gravest first", () => {
+  const firm = {
+    submission: { status: "pending", reraExpiry: "2030-01-06" },
+    checks: {
+      certificate: { reraNumber: "found", reraExpiry: "not_found", latestDate: null },
+      duplicates: [{ field: "bankAccount", firmName: "Apex", status: "suspended" }],
+      changes: { since: "approved", before: { reraExpiry: "2029-01-06", bankAccount: "1" } },
+    },
+  };
+  assert.deepEqual(
+    findingsOn(firm, NOW).map(({ text }) => text),
+    [
+      expiryProblem("2030-01-06", NOW),
+      "Expiry date not found in the certificate",
+      "Account number is also used by Apex",
+      "Payments would go to other bank details",
+      "The registration changed, but the certificate is the old one",
+      "Changed since the approved details",
+      "RERA number found in the certificate",
+    ],
+  );
+});
+
+test("only what was rejected may be sent again unchanged", () => {
+  const isIdle = (purpose, status, email) =>
+    hasNothingToSend(
+      purpose,
+      { details: { status, email: "a@example.com" } },
+      { details: { email }, problems: {} },
+    );
+  assert.equal(isIdle("change", "approved", "a@example.com"), true);
+  assert.equal(isIdle("resubmit", "pending", "a@example.com"), true);
+  assert.equal(isIdle("resubmit", "rejected", "a@example.com"), false);
+  assert.equal(isIdle("change", "approved", "b@example.com"), false);
+});
+
+test("the reviewer is stopped by a certificate that expired while it waited", () => {
+  const gravest = (reraDocUrl) =>
+    findingsOn(
+      {
+        reraExpired: true,
+        reraDocUrl: "/uploads/old",
+        submission: { status: "pending", reraExpiry: "2034-12-31", reraDocUrl },
+        checks: { certificate: { reraNumber: "no_text" }, duplicates: [] },
+      },
+      NOW,
+    )[0].tone;
+  assert.deepEqual([gravest("/uploads/old"), gravest("/uploads/new")], ["danger", "info"]);
 });

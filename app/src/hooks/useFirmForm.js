@@ -1,13 +1,13 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import * as z from "zod";
 import {
   STEP_FIELDS,
   checkForm,
-  earlierValues,
   firstStepWith,
+  hasNothingToSend,
   openingDetails,
 } from "#rules/partners/form";
-import { formatDate } from "#rules/time";
+import { asTypedDate } from "#rules/typed-date";
 import { queryClient } from "../services/queryCache";
 import { serverNow } from "../services/serverClock";
 import { meQuery } from "../services/session";
@@ -15,14 +15,14 @@ import { useAction } from "./useAction";
 import { useAppForm } from "./useAppForm";
 import { useFirmDraft } from "./useFirmDraft";
 import { useFirmSteps } from "./useFirmSteps";
+import { useFirmUploads } from "./useFirmUploads";
 import { useConfig, useMe } from "./useMe";
-import { useUpload, useUploading } from "./useUploads";
 
 const TEXT_FIELDS = ["firmName", "contactName", "email", "reraNumber", "taxId", "bankCode"];
 
 const toValues = ({ details, heldAccount }) => ({
   ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, details[field] ?? ""])),
-  reraExpiry: details.reraExpiry ? formatDate(details.reraExpiry, "dd/MM/yyyy") : "",
+  reraExpiry: details.reraExpiry ? asTypedDate(details.reraExpiry) : "",
   reraDocUrl: details.reraDocUrl ? { url: details.reraDocUrl } : null,
   photoUrl: details.photoUrl ? { url: details.photoUrl, kind: "image" } : null,
   keepsAccount: Boolean(heldAccount),
@@ -40,14 +40,12 @@ const schemaFrom = (check) =>
   });
 
 /** The owner's form, to `apply`, `resubmit`, `renew` or `change`: its values, steps and sending. */
-export const useFirmForm = (purpose, onSent) => {
+export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
   const me = useMe();
   const { partner } = me;
   const draft = useFirmDraft();
   const steps = useFirmSteps(purpose, draft);
   const [opening] = useState(() => openingDetails(purpose, me));
-  const uploads = { photoUrl: useUpload("photoUrl"), reraDocUrl: useUpload("reraDocUrl") };
-  const uploading = useUploading();
   // Until the server's rule is known, the wider one leaves the last word to the server.
   const rule = useConfig()?.reraNumberRule ?? "extended";
   const send = useAction(partner ? `/partners/${partner.id}/submissions` : "/partners", {
@@ -75,7 +73,16 @@ export const useFirmForm = (purpose, onSent) => {
     },
   });
 
-  const { subscribe, trigger, getFieldState } = form;
+  const { subscribe, trigger, getFieldState, setValue } = form;
+  const attach = useCallback(
+    (field, file) => {
+      setValue(field, file, { shouldValidate: true });
+      draft.save({ values: { [field]: file } });
+    },
+    [setValue, draft],
+  );
+  const { uploads, uploading, cancelUploads } = useFirmUploads(draft, attach);
+
   useEffect(
     () =>
       subscribe({
@@ -97,14 +104,11 @@ export const useFirmForm = (purpose, onSent) => {
     return draft.close;
   }, [draft, purpose]);
 
-  // What was rejected may be sent again as it was, since the cause may lie elsewhere.
-  const mustChange =
-    purpose === "change" || (purpose === "resubmit" && opening.details.status !== "rejected");
-  const isUnchanged = () => {
-    const { details, problems } = check(form.getValues());
-    return (
-      mustChange && Object.keys({ ...earlierValues(opening, details), ...problems }).length === 0
-    );
+  const isUnchanged = () => hasNothingToSend(purpose, opening, check(form.getValues()));
+
+  const discard = () => {
+    cancelUploads();
+    draft.drop();
   };
 
   const failedUploads = Object.keys(uploads).filter((field) => uploads[field]?.problem);
@@ -113,6 +117,8 @@ export const useFirmForm = (purpose, onSent) => {
     // A file that is still on its way is checked at the summary.
     const fields = STEP_FIELDS[steps.step].filter((field) => !uploads[field]);
     if (await trigger(fields, { shouldFocus: true })) steps.forward();
+    else if (fields.includes("reraDocUrl") && getFieldState("reraDocUrl").invalid)
+      onNoCertificate();
   };
 
   const submit = async () => {
@@ -126,6 +132,7 @@ export const useFirmForm = (purpose, onSent) => {
     form,
     steps,
     draft,
+    discard,
     opening,
     uploads,
     uploading,

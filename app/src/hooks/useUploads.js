@@ -1,9 +1,16 @@
 import { NavigationRouteContext } from "@react-navigation/native";
-import { useContext, useSyncExternalStore } from "react";
-import { currentUploads, isSending, subscribeToUploads } from "../services/files/uploads";
+import { useCallback, useContext, useSyncExternalStore } from "react";
+import {
+  cancelUpload,
+  currentUploads,
+  isSending,
+  subscribeToUploads,
+} from "../services/files/uploads";
 
-// An upload belongs to one opening of a screen: another invoice's form must not receive it.
-const useScreenPrefix = () => `${useContext(NavigationRouteContext)?.key}/`;
+// By the screen's name, so that a form that is opened again finds the upload that it began.
+const useScreenPrefix = () => `${useContext(NavigationRouteContext)?.name}/`;
+
+const keysUnder = (prefix) => Object.keys(currentUploads()).filter((key) => key.startsWith(prefix));
 
 export const useUploadKey = (name) => useScreenPrefix() + name;
 
@@ -13,11 +20,16 @@ export const useUpload = (name) => {
   return useSyncExternalStore(subscribeToUploads, () => currentUploads()[key]);
 };
 
-/** Whether this screen's AttachField of that name, or with no name any of them, is uploading. */
-export const useUploading = (name) => {
+/** Whether any of this screen's AttachFields is uploading. */
+export const useUploading = () => {
   const prefix = useScreenPrefix();
-  const isWatched = (key) => (name ? key === prefix + name : key.startsWith(prefix));
   return useSyncExternalStore(subscribeToUploads, () =>
-    Object.entries(currentUploads()).some(([key, upload]) => isWatched(key) && isSending(upload)),
+    keysUnder(prefix).some((key) => isSending(currentUploads()[key])),
   );
+};
+
+/** Gives a function that cancels all of this screen's uploads. */
+export const useCancelUploads = () => {
+  const prefix = useScreenPrefix();
+  return useCallback(() => keysUnder(prefix).forEach(cancelUpload), [prefix]);
 };

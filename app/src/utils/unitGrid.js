@@ -17,6 +17,10 @@ export const gridLines = (floors, columns) =>
     return lines;
   });
 
+/** Where a floor needs several lines, they come out even: two and two, not three and one. */
+export const columnsFor = (widestFloor, fitting) =>
+  Math.ceil(widestFloor / Math.ceil(widestFloor / fitting));
+
 export const countByState = (floors) => {
   const counts = Object.fromEntries(UNIT_STATES.map((state) => [state, 0]));
   for (const { state } of floors.flatMap(unpackFloor)) counts[state] += 1;

@@ -74,3 +74,18 @@ export const earlierValues = (opening, details) => {
   const changed = Object.keys(details).filter((field) => wasKnown(field) && isChanged(field));
   return Object.fromEntries(changed.map((field) => [field, opening.details[field]]));
 };
+
+/** `checked` is from checkForm. What was rejected may go again as it was: the cause may lie elsewhere. */
+export const hasNothingToSend = (purpose, opening, { details, problems }) => {
+  const mustChange =
+    purpose === "change" || (purpose === "resubmit" && opening.details.status !== "rejected");
+  return (
+    mustChange && Object.keys({ ...earlierValues(opening, details), ...problems }).length === 0
+  );
+};
+
+/** What the form opens for. Only a firm that was approved may ask to `renew` or `change`. */
+export const purposeOf = (partner, asked) => {
+  if (!partner) return "apply";
+  return wasApproved(partner) && ["renew", "change"].includes(asked) ? asked : "resubmit";
+};

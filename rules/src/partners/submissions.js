@@ -41,3 +41,7 @@ export const documentProblem = (partner, details) =>
 /** What staff may do to a firm, besides deciding its submission. */
 export const canSuspend = (partner) => wasApproved(partner) && !partner.suspensionReason;
 export const canReinstate = (partner) => Boolean(partner.suspensionReason);
+
+/** The firm's latest submission, if it is a renewal that has not been approved. */
+export const openRenewalOf = ({ submission }) =>
+  submission?.kind === "renewal" && submission.status !== "approved" ? submission : null;

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { useOnline } from "../../hooks/useOnline";
 import { useUpload, useUploadKey } from "../../hooks/useUploads";
 import { usePicking } from "../../hooks/usePicking";
 import { openSettings } from "../../services/device";
@@ -13,28 +14,31 @@ import { AttachedCard, EmptyCard, UploadCard } from "./AttachCards";
 import { PictureEditor } from "./PictureEditor";
 import { SourceSheet } from "./SourceSheet";
 
+const BACK_ONLINE = "You're back online. Tap Retry to upload this.";
+
 /**
  * Picks, crops, compresses and uploads one file. `value` is `{url, kind, bytes?}` or null, and
  * changes only when an upload has finished, which may be after the field has left the screen.
  * `name` must be the same after a restart. `purpose` is "document" or "photo" (pictures only).
  */
 export const AttachField = (props) => {
-  const { name, label, hint, optional, purpose = "document", value, error } = props;
-  const { onChange, onBusyChange } = props;
+  const { name, label, hint, optional, purpose = "document", value, error, onChange } = props;
   const [choosing, setChoosing] = useState(false);
   const key = useUploadKey(name);
   const upload = useUpload(name);
+  const isOnline = useOnline();
   const send = (file) => startUpload(key, file);
   const picking = usePicking({ field: name, purpose, onPdf: send });
 
-  useEffect(() => receiveUploads(key, { onChange, onBusyChange }), [key, onChange, onBusyChange]);
+  useEffect(() => receiveUploads(key, onChange), [key, onChange]);
 
   const choose = () => {
     picking.clearProblem();
     setChoosing(true);
   };
   const card = { label, purpose, opening: picking.opening, onChoose: choose };
-  const shownError = picking.problem ?? (upload ? upload.problem : error);
+  const uploadProblem = upload?.wasOffline && isOnline ? BACK_ONLINE : upload?.problem;
+  const shownError = picking.problem ?? (upload ? uploadProblem : error);
 
   return (
     <FieldFrame label={label} optional={optional} hint={hint} error={shownError}>

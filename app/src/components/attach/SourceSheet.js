@@ -27,7 +27,6 @@ export const SourceSheet = ({ purpose, onPick, ...sheet }) => (
           key={source}
           left={<Avatar icon={icon} />}
           title={title}
-          label={title}
           subtitle={advice[purpose]}
           divider={index < SOURCES.length - 1}
           onPress={() => onPick(source)}

@@ -1,7 +1,7 @@
 import { confirmProblem } from "#rules/bookings";
 import { formatRupees } from "#rules/money";
 import { useAction } from "../../hooks";
-import { Decision } from "./Decision";
+import { Decision } from "../review/Decision";
 
 const REASONS = ["The buyer withdrew", "Booking amount not received", "Agreement value is wrong"];
 

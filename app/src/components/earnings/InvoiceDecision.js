@@ -1,6 +1,6 @@
 import { formatRupees } from "#rules/money";
 import { useAction } from "../../hooks";
-import { Decision } from "./Decision";
+import { Decision } from "../review/Decision";
 
 const REASONS = ["The invoice is not signed", "The amounts do not match", "The file is unreadable"];
 

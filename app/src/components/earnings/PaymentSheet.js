@@ -1,10 +1,12 @@
 import { paymentFormSchema } from "#rules/invoices";
 import { formatRupees } from "#rules/money";
-import { formatDate, indiaDate } from "#rules/time";
+import { indiaDate } from "#rules/time";
+import { asTypedDate } from "#rules/typed-date";
 import { useAction, useAppForm } from "../../hooks";
 import { Sheet } from "../../modals";
 import { refreshScreens } from "../../services/queryCache";
 import { serverNow } from "../../services/serverClock";
+import { DateField } from "../DateField";
 import { Button, Details, FormError, FormField } from "../ui";
 
 export const payeeDetails = ({ payee }) => [
@@ -18,7 +20,7 @@ const PaymentForm = ({ invoice, record, onClose }) => {
     defaultValues: {
       invoiceId: invoice.id,
       amount: "",
-      paidOn: formatDate(indiaDate(serverNow()), "dd/MM/yyyy"),
+      paidOn: asTypedDate(indiaDate(serverNow())),
       reference: "",
     },
     onSubmit: async (payment) => {
@@ -40,7 +42,7 @@ const PaymentForm = ({ invoice, record, onClose }) => {
         ]}
       />
       <FormField form={form} name="amount" label="Amount paid" kind="amount" />
-      <FormField form={form} name="paidOn" label="Date paid" placeholder="DD/MM/YYYY" />
+      <DateField form={form} name="paidOn" label="Date paid" />
       <FormField form={form} name="reference" label="UTR or cheque number" kind="code" />
       <FormError form={form} />
       <Button title="Record payment" loading={form.submitting} onPress={form.submit} />

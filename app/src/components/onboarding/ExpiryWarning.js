@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { WARNING_DAYS, daysToExpiry, describeExpiry } from "#rules/partners/expiry";
+import { openRenewalOf } from "#rules/partners/submissions";
 import { formatDate } from "#rules/time";
 import { useMe, useNow } from "../../hooks";
 import { Banner } from "../ui";
-import { openRenewalOf } from "./firmStatus";
 
 /** Warns the owner once the firm's RERA registration is near its end. */
 export const ExpiryWarning = () => {

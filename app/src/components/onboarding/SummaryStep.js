@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { earlierValues } from "#rules/partners/form";
 import { maskAccount } from "#rules/partners/identifiers";
 import { FIELD_LABELS } from "#rules/partners/submissions";
-import { ProgressBar, Text } from "../ui";
+import { Button, ProgressBar, Text } from "../ui";
 import { CertificateMatch } from "./CertificateMatch";
 import { FirmFacts } from "./FirmFacts";
 
@@ -15,7 +15,19 @@ const Missing = ({ children }) => (
 
 const Transfer = ({ label, upload }) =>
   upload.problem ? (
-    <Missing>Not uploaded</Missing>
+    <View className="ml-auto items-end gap-2">
+      <Missing>Not uploaded</Missing>
+      {upload.canRetry && (
+        <Button
+          small
+          variant="soft"
+          icon="refresh-cw"
+          title="Retry"
+          label={`Retry ${label}`}
+          onPress={upload.retry}
+        />
+      )}
+    </View>
   ) : (
     <View className="w-32">
       <ProgressBar value={upload.progress} label={`Uploading ${label}`} />

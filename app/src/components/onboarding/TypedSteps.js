@@ -3,15 +3,14 @@ import { useWatch } from "react-hook-form";
 import { daysToExpiry } from "#rules/partners/expiry";
 import { RERA_NUMBER_RULES } from "#rules/partners/identifiers";
 import { FIELD_LABELS } from "#rules/partners/submissions";
-import { formatDate } from "#rules/time";
-import { parseTypedDate } from "#rules/typed-date";
 import { useNow } from "../../hooks";
 import { AttachField } from "../attach/AttachField";
+import { DateField } from "../DateField";
 import { FormControl, FormField, Switch } from "../ui";
 
 /** A text field whose Enter key moves to the field `then`, or else goes on to the next step. */
-const Entry = ({ firmForm: { form, next }, name, then, ...props }) => (
-  <FormField
+const Entry = ({ firmForm: { form, next }, name, then, as: Input = FormField, ...props }) => (
+  <Input
     form={form}
     name={name}
     label={FIELD_LABELS[name]}
@@ -62,17 +61,10 @@ export const FirmStep = ({ firmForm }) => (
   </>
 );
 
-const useDateInWords = (form) => {
-  const { date } = parseTypedDate(useWatch({ control: form.control, name: "reraExpiry" }));
-  const now = useNow();
-  if (!date) return "Day first, as 31/12/2034 or 31 Dec 2034.";
-  const words = formatDate(date, "d MMMM yyyy");
-  return daysToExpiry(date, now) < 0 ? `${words}, which has passed` : `Valid until ${words}`;
-};
-
 // The certificate comes first, so that it uploads while the rest is typed.
 export const ReraStep = ({ firmForm }) => {
   const { least, most, allows } = RERA_NUMBER_RULES[firmForm.rule];
+  const now = useNow();
   return (
     <>
       <Attachment
@@ -92,10 +84,10 @@ export const ReraStep = ({ firmForm }) => {
       <Entry
         firmForm={firmForm}
         name="reraExpiry"
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        placeholder="DD/MM/YYYY"
-        hint={useDateInWords(firmForm.form)}
+        as={DateField}
+        readBack={(words, date) =>
+          daysToExpiry(date, now) < 0 ? `${words}, which has passed` : `Valid until ${words}`
+        }
       />
     </>
   );

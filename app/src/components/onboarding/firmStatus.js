@@ -24,7 +24,3 @@ export const expiryChipOf = ({ reraExpiry }, now) => {
 
 /** `7 Jan 2030, 9:00 am`. A firm's history runs over years. */
 export const formatStamp = (instant) => `${formatDate(indiaDate(instant))}, ${formatTime(instant)}`;
-
-/** The firm's latest submission, if it is a renewal that has not been approved. */
-export const openRenewalOf = ({ submission }) =>
-  submission?.kind === "renewal" && submission.status !== "approved" ? submission : null;

@@ -2,13 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { formatRupeesShort } from "#rules/money";
 import { formatMoment } from "#rules/time";
-import { formatUnit } from "#rules/units";
+import { formatUnitOf } from "#rules/units";
 import { useMe } from "../../hooks";
 import { Button, Card, StatusChip, Text } from "../ui";
 import { Countdown } from "./Countdown";
 import { blockLook } from "./looks";
-
-export const unitOfBlock = ({ unitLabel, tower }) => formatUnit({ label: unitLabel, tower });
 
 export const BlockCard = ({ block, onRelease }) => {
   const { navigate } = useNavigation();
@@ -25,7 +23,7 @@ export const BlockCard = ({ block, onRelease }) => {
       <View className="gap-0.5">
         <View className="flex-row items-start gap-3">
           <Text variant="strong" className="flex-1">
-            {unitOfBlock(block)}
+            {formatUnitOf(block)}
           </Text>
           <StatusChip {...blockLook(block.status)} />
         </View>
@@ -47,7 +45,7 @@ export const BlockCard = ({ block, onRelease }) => {
             variant="secondary"
             className="flex-1"
             title="Release"
-            label={`Release ${unitOfBlock(block)}`}
+            label={`Release ${formatUnitOf(block)}`}
             onPress={() => onRelease(block)}
           />
           <Button

@@ -1,11 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-  BLOCK_HOURS,
-  BLOCK_LIMIT,
-  MOST_BLOCKS_PER_FIRM,
-  UNIT_TAKEN,
-  blockSchema,
-} from "#rules/blocks";
+import { BLOCK_HOURS, BLOCK_LIMIT, UNIT_TAKEN, blockSchema, blocksInUse } from "#rules/blocks";
 import { formatPhone } from "#rules/phone";
 import { useAction, useAppForm } from "../../hooks";
 import { Banner, Button, FormControl, FormError, PickerField } from "../ui";
@@ -15,9 +9,6 @@ const OPEN_LEADS = {
   params: { status: "open" },
   toOption: ({ id, name, phone }) => ({ value: id, label: name, description: formatPhone(phone) }),
 };
-
-export const blocksInUse = (held) =>
-  `Your firm is using ${held} of its ${MOST_BLOCKS_PER_FIRM} blocks`;
 
 export const BlockForm = ({ unit, lead, heldByFirm, onBlocked, onClose }) => {
   const { navigate } = useNavigation();

@@ -4,6 +4,7 @@ import { formatRupeesShort } from "#rules/money";
 import { formatPhone } from "#rules/phone";
 import { useMe } from "../../hooks";
 import { callPhone } from "../../services/device";
+import { openInMaps } from "../../services/maps";
 import { Details, Row, Section, StatusChip } from "../ui";
 import { projectLook } from "./looks";
 import { OfferCard } from "./OfferCard";
@@ -36,7 +37,14 @@ export const ProjectOverview = ({ project, offers }) => {
       {(address || deskPhone || isStaff) && (
         <Section title="At the site">
           <View>
-            {address && <Row icon="map-pin" title="Address" subtitle={address} />}
+            {address && (
+              <Row
+                icon="map-pin"
+                title="Open in maps"
+                subtitle={address}
+                onPress={() => openInMaps(address)}
+              />
+            )}
             {deskPhone && (
               <Row
                 icon="phone"

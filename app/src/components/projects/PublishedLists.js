@@ -39,7 +39,7 @@ const PublishedList = ({ path, Item, ...list }) => {
 const Collateral = ({ record, children }) => {
   const { navigate } = useNavigation();
   const { kind, url, title, projectName } = record;
-  const fullTitle = `${projectName}: ${title}`;
+  const fullTitle = `${title}, ${projectName}`;
   const isVideo = kind === "video";
   return (
     <View className="flex-row items-center border-b border-line">

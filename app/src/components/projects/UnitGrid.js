@@ -5,7 +5,7 @@ import { UNIT_STATES, formatFloor, formatTower } from "#rules/units";
 import { COLUMN_WIDTHS, GUTTER } from "../../constants/theme";
 import { ScrollContext } from "../../contexts/screen";
 import { useRefresh } from "../../hooks/useRefresh";
-import { countByState, gridLines } from "../../utils/unitGrid";
+import { columnsFor, countByState, gridLines } from "../../utils/unitGrid";
 import { Chips, StatusChip, Text } from "../ui";
 import { unitLook } from "./looks";
 import { UnitCell } from "./UnitCell";
@@ -18,7 +18,7 @@ const useColumns = (floors) => {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, COLUMN_WIDTHS.usual) - 2 * GUTTER - FLOOR_WIDTH;
   const fitting = Math.max(1, Math.floor(room / (CELL_WIDTH * fontScale)));
-  return Math.min(fitting, Math.max(FEWEST_COLUMNS, ...floors.map(({ units }) => units.length)));
+  return columnsFor(Math.max(FEWEST_COLUMNS, ...floors.map(({ units }) => units.length)), fitting);
 };
 
 const Legend = ({ counts }) => (

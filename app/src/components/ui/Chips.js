@@ -4,6 +4,7 @@ import { GUTTER } from "../../constants/theme";
 import { Text } from "./Text";
 
 const SPACE_BEFORE_CHOSEN = 120;
+const GAP = 8;
 
 export const Chip = ({ label, selected = false, onPress, role = "radio", disabled, onLayout }) => (
   <Pressable
@@ -44,27 +45,31 @@ const Underlined = ({ label, selected, onPress, onLayout }) => (
 export const Chips = ({ label, options, value, onChange, wrap = false, underlined = false }) => {
   const Choice = underlined ? Underlined : Chip;
   const scroller = useRef(null);
-  const [starts, setStarts] = useState({});
-  const chosenStart = starts[value];
-  const noteStart = (key, { x }) => setStarts((known) => ({ ...known, [key]: x }));
+  // Added up from widths, since a browser reports no layout for a chip that has only moved.
+  const [widths, setWidths] = useState({});
+  const noteWidth = (key, { width }) => setWidths((known) => ({ ...known, [key]: width }));
+  const place = options.findIndex((option) => option.value === value);
+  const chosenStart = options
+    .slice(0, Math.max(0, place))
+    .reduce((start, option) => start + (widths[option.value] ?? 0) + GAP, 0);
 
   // A choice that was made elsewhere, such as on Home, may lie beyond the edge.
   useEffect(() => {
-    if (chosenStart !== undefined)
-      scroller.current?.scrollTo({ x: Math.max(0, chosenStart - SPACE_BEFORE_CHOSEN) });
+    scroller.current?.scrollTo({ x: Math.max(0, chosenStart - SPACE_BEFORE_CHOSEN) });
   }, [chosenStart]);
 
   const group = (
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row gap-x-2 ${wrap ? "flex-wrap" : ""}`}
+      className={`flex-row ${wrap ? "flex-wrap" : ""}`}
+      style={{ columnGap: GAP }}
     >
       {options.map((option) => (
         <Choice
           key={String(option.value)}
           label={option.count ? `${option.label} · ${option.count}` : option.label}
-          onLayout={(event) => noteStart(option.value, event.nativeEvent.layout)}
+          onLayout={(event) => noteWidth(option.value, event.nativeEvent.layout)}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />

@@ -22,7 +22,7 @@ export const Details = ({ items }) => (
               selectable
               variant={strong ? "heading" : "row"}
               tone={tone}
-              className="max-w-full"
+              className="ml-auto max-w-full"
             >
               {value}
             </Text>

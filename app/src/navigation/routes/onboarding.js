@@ -1,6 +1,5 @@
 import { OWNER, PARTNERS, STAFF, WAITING } from "../../constants/standings";
 import AwaitingApprovalScreen from "../../screens/onboarding/AwaitingApprovalScreen";
-import { DraftReopener } from "../../screens/onboarding/DraftReopener";
 import FirmDetailsScreen from "../../screens/onboarding/FirmDetailsScreen";
 import FirmList from "../../screens/onboarding/FirmList";
 import FirmReviewScreen from "../../screens/onboarding/FirmReviewScreen";
@@ -8,7 +7,6 @@ import OnboardingQueue from "../../screens/onboarding/OnboardingQueue";
 import OnboardingScreen from "../../screens/onboarding/OnboardingScreen";
 import RenewScreen from "../../screens/onboarding/RenewScreen";
 
-const ANY_OWNER = [...OWNER, ...WAITING];
 const hasFirm = ({ partner }) => Boolean(partner);
 
 export default {
@@ -33,7 +31,7 @@ export default {
       name: "EditFirm",
       path: "firm/edit",
       component: OnboardingScreen,
-      standings: ANY_OWNER,
+      standings: [...OWNER, ...WAITING],
       when: hasFirm,
     },
     { name: "FirmReview", path: "firms/:partnerId", component: FirmReviewScreen, standings: STAFF },
@@ -42,5 +40,4 @@ export default {
     { key: "onboardings", label: "Onboardings", component: OnboardingQueue },
     { key: "firms", label: "Firms", component: FirmList },
   ],
-  workers: [{ key: "firm-draft", component: DraftReopener, standings: ANY_OWNER }],
 };

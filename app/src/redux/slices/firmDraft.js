@@ -2,7 +2,7 @@ import { createSlice } from "@reduxjs/toolkit";
 import { signedOut } from "./session";
 
 /**
- * The unsent firm form, by member: `{after, values, place, openFor}`. `after` is the id of the
+ * The unsent firm form, by member: `{after, values, unsent, place, openFor}`. `after` is the id of the
  * submission that it follows, so a draft is void once a newer one exists.
  */
 export const firmDraftSlice = createSlice({
@@ -14,9 +14,15 @@ export const firmDraftSlice = createSlice({
       prepare: ({ values: { bankAccount, bankAccountAgain, ...values } = {}, ...rest }) => ({
         payload: { ...rest, values },
       }),
-      reducer: (drafts, { payload: { memberId, after, values, ...rest } }) => {
+      reducer: (drafts, { payload: { memberId, after, values, unsent, ...rest } }) => {
         const draft = drafts[memberId]?.after === after ? drafts[memberId] : {};
-        drafts[memberId] = { ...draft, ...rest, after, values: { ...draft.values, ...values } };
+        drafts[memberId] = {
+          ...draft,
+          ...rest,
+          after,
+          values: { ...draft.values, ...values },
+          unsent: { ...draft.unsent, ...unsent },
+        };
       },
     },
     firmFormClosed: (drafts, { payload }) => void delete drafts[payload.memberId]?.openFor,

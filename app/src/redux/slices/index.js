@@ -1,6 +1,7 @@
 import { deskSlice } from "./desk";
 import { leadQueueSlice } from "./leadQueue";
 import { firmDraftSlice } from "./firmDraft";
+import { keptFormSlice } from "./keptForm";
 import { sessionSlice } from "./session";
 
 /** Each is kept on the phone between starts; the lead queue by services/storedLeads. */
@@ -10,4 +11,5 @@ export const slices = [
   firmDraftSlice,
   leadQueueSlice,
   deskSlice,
+  keptFormSlice,
 ];

@@ -1,4 +1,5 @@
-import { Screen, Segments } from "../../components/ui";
+import { SectionSwitch } from "../../components/SectionSwitch";
+import { Screen } from "../../components/ui";
 import { useMe } from "../../hooks";
 import { refreshScreens } from "../../services/queryCache";
 import { PerformanceSection } from "./PerformanceSection";
@@ -21,7 +22,7 @@ const EarningsScreen = ({ navigation, route }) => {
       scroll={section.value === "performance"}
       onRefresh={refreshScreens}
       toolbar={
-        <Segments
+        <SectionSwitch
           label="Earnings sections"
           options={sections}
           value={section.value}

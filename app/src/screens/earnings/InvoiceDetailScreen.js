@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { canBeRaisedAgain, decisionProblem, wasApproved } from "#rules/invoices";
 import { formatDate, indiaDate } from "#rules/time";
 import { InvoiceDecision } from "../../components/earnings/InvoiceDecision";
@@ -7,16 +7,17 @@ import { InvoicePayments } from "../../components/earnings/InvoicePayments";
 import { PaymentSheet, payeeDetails } from "../../components/earnings/PaymentSheet";
 import { InvoiceRejection, InvoiceSum, SaleHeading } from "../../components/earnings/SaleParts";
 import { invoiceState } from "../../components/earnings/states";
-import { Button, Details, QueryState, Row, Screen } from "../../components/ui";
-import { DocumentViewer } from "../../components/viewer/DocumentViewer";
-import { useMe, useWide } from "../../hooks";
+import { DocumentScreen, InlineDocument } from "../../components/review/DocumentScreen";
+import { Button, Details, QueryState, Row } from "../../components/ui";
+import { useMe } from "../../hooks";
 import { useInvoice } from "../../hooks/useEarnings";
 
 const titleOf = (invoice) => `Invoice ${invoice.invoiceNumber}`;
+const fileOf = (invoice) => ({ url: invoice.fileUrl, title: titleOf(invoice) });
 
 const Facts = ({ invoice, navigation }) => {
   const { isStaff } = useMe();
-  const { fileUrl: url, bookingId } = invoice;
+  const { bookingId } = invoice;
   const sender = [
     { label: "Firm", value: invoice.firmName },
     { label: "Tax ID", value: invoice.taxId },
@@ -27,6 +28,7 @@ const Facts = ({ invoice, navigation }) => {
       <SaleHeading sale={invoice} state={invoiceState(invoice)} />
       <InvoiceRejection invoice={invoice} />
       <InvoiceSum sale={invoice} />
+      {isStaff && !decisionProblem(invoice) && <InlineDocument document={fileOf(invoice)} />}
       {(wasApproved(invoice) || invoice.disbursements?.length > 0) && (
         <InvoicePayments invoice={invoice} />
       )}
@@ -40,7 +42,7 @@ const Facts = ({ invoice, navigation }) => {
         <Row
           icon="file-text"
           title="Open the signed invoice"
-          onPress={() => navigation.navigate("Viewer", { url, title: titleOf(invoice) })}
+          onPress={() => navigation.navigate("Viewer", fileOf(invoice))}
         />
         <Row
           icon="key"
@@ -52,24 +54,11 @@ const Facts = ({ invoice, navigation }) => {
   );
 };
 
-const BesideFile = ({ invoice, children }) => (
-  <View className="flex-1 flex-row pb-4 pl-5 pt-2.5">
-    <View className="flex-1 overflow-hidden rounded-[20px] border border-line">
-      <DocumentViewer url={invoice.fileUrl} title={titleOf(invoice)} />
-    </View>
-    <View className="w-[440px]">
-      <ScrollView contentContainerClassName="gap-4 px-5">{children}</ScrollView>
-    </View>
-  </View>
-);
-
 const InvoiceDetailScreen = ({ navigation, route }) => {
   const { isStaff } = useMe();
-  const isWide = useWide();
   const query = useInvoice(route.params.invoiceId);
   const [paying, setPaying] = useState(false);
   const invoice = query.data;
-  const showsFile = isWide && Boolean(invoice);
 
   const nextStep = () => {
     if (!isStaff) {
@@ -81,25 +70,20 @@ const InvoiceDetailScreen = ({ navigation, route }) => {
     return <Button title="Record a disbursement" onPress={() => setPaying(true)} />;
   };
 
-  const facts = (
-    <QueryState query={query}>
-      {() => <Facts invoice={invoice} navigation={navigation} />}
-    </QueryState>
-  );
-
   return (
-    <Screen
+    <DocumentScreen
       title={invoice ? titleOf(invoice) : "Invoice"}
-      width={isWide ? "wide" : "usual"}
-      scroll={!showsFile}
+      document={invoice && fileOf(invoice)}
       onRefresh={query.refetch}
       footer={invoice && nextStep()}
     >
-      {showsFile ? <BesideFile invoice={invoice}>{facts}</BesideFile> : facts}
+      <QueryState query={query}>
+        {() => <Facts invoice={invoice} navigation={navigation} />}
+      </QueryState>
       {isStaff && invoice && (
         <PaymentSheet invoice={invoice} open={paying} onClose={() => setPaying(false)} />
       )}
-    </Screen>
+    </DocumentScreen>
   );
 };
 

@@ -1,11 +1,11 @@
-import { useState } from "react";
-import { useController } from "react-hook-form";
-import { invoiceProblem, invoiceSchema } from "#rules/invoices";
+import { useRef } from "react";
+import { invoiceFormSchema, invoiceProblem } from "#rules/invoices";
 import { AttachField } from "../../components/attach/AttachField";
 import { InvoiceRejection, InvoiceSum, SaleHeading } from "../../components/earnings/SaleParts";
 import {
   Banner,
   Button,
+  FormControl,
   FormError,
   FormField,
   LeaveGuard,
@@ -14,46 +14,40 @@ import {
 } from "../../components/ui";
 import { useAction, useAppForm } from "../../hooks";
 import { useBooking } from "../../hooks/useEarnings";
-import { useUploading } from "../../hooks/useUploads";
+import { useKeptForm } from "../../hooks/useKeptForm";
+import { useUpload, useUploading } from "../../hooks/useUploads";
 
 const TITLE = "Raise invoice";
 
-const SignedInvoiceField = ({ form, bookingId }) => {
-  const { field, fieldState } = useController({ control: form.control, name: "fileUrl" });
-  const [file, setFile] = useState(null);
-  return (
-    <AttachField
-      name={`invoice-${bookingId}`}
-      label="Signed invoice"
-      hint="It must show the amounts above."
-      value={file}
-      error={fieldState.error?.message}
-      onChange={(attached) => {
-        setFile(attached);
-        field.onChange(attached?.url ?? "");
-      }}
-    />
-  );
-};
-
 const InvoiceForm = ({ booking, navigation }) => {
   const { id: bookingId, invoice, amounts } = booking;
+  const upload = useUpload("fileUrl");
   const uploading = useUploading();
   const send = useAction("/invoices", { success: "Invoice submitted" });
   const form = useAppForm({
-    schema: invoiceSchema,
-    defaultValues: { bookingId, invoiceNumber: invoice?.invoiceNumber ?? "", fileUrl: "" },
+    schema: invoiceFormSchema,
+    defaultValues: { bookingId, invoiceNumber: invoice?.invoiceNumber ?? "", fileUrl: null },
     onSubmit: async (values) =>
       navigation.popTo("InvoiceDetail", { invoiceId: (await send.run(values)).id }),
   });
-  const hasInput = form.formState.isDirty || uploading;
+  useKeptForm(form);
+  const scrollRef = useRef();
+  const hasInput = form.formState.isDirty || Boolean(upload);
   const problem = !form.submitting && invoiceProblem(booking);
   // What was typed stays in sight, even if the booking can no longer take it.
   const showsFields = !problem || hasInput;
 
+  const submit = async () => {
+    // A file that failed must not be sent as the one that it was to replace.
+    if (!upload) await form.submit();
+    // The file is last and takes no focus, so its error could be out of sight.
+    if (upload || form.getFieldState("fileUrl").invalid) scrollRef.current?.scrollToEnd();
+  };
+
   return (
     <Screen
       title={TITLE}
+      scrollRef={scrollRef}
       footer={
         showsFields && (
           <>
@@ -62,7 +56,7 @@ const InvoiceForm = ({ booking, navigation }) => {
               title={uploading ? "Uploading…" : "Submit invoice"}
               loading={form.submitting}
               disabled={uploading}
-              onPress={form.submit}
+              onPress={submit}
             />
           </>
         )
@@ -77,8 +71,20 @@ const InvoiceForm = ({ booking, navigation }) => {
       {amounts && <InvoiceSum sale={booking} amounts={amounts} />}
       {showsFields && (
         <>
-          <FormField form={form} name="invoiceNumber" label="Invoice number" kind="code" />
-          <SignedInvoiceField form={form} bookingId={bookingId} />
+          <FormField
+            form={form}
+            name="invoiceNumber"
+            label="Invoice number"
+            kind="code"
+            placeholder="As printed on your invoice"
+          />
+          <FormControl
+            as={AttachField}
+            form={form}
+            name="fileUrl"
+            label="Signed invoice"
+            hint="It must show the amounts above."
+          />
         </>
       )}
       <LeaveGuard form={form} when={hasInput} />

@@ -21,7 +21,10 @@ const MemberRow = ({ member }) => (
     ].join(" · ")}
   >
     <Text variant="small" tone="muted">
-      Conversion {formatConversion(member.conversion)} · {formatRupees(member.commission)}
+      Conversion {formatConversion(member.conversion)}
+    </Text>
+    <Text variant="label" tone="brand">
+      Commission {formatRupees(member.commission)}
     </Text>
   </Row>
 );

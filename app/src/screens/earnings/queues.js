@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { BookingCard, InvoiceCard } from "../../components/earnings/SaleCards";
-import { PagedList, Segments } from "../../components/ui";
+import { SectionSwitch } from "../../components/SectionSwitch";
+import { PagedList } from "../../components/ui";
 import { usePagedResource } from "../../hooks";
 
 const BOOKING_VIEWS = [
@@ -23,7 +24,7 @@ const Queue = ({ path, label, views, renderItem, navigation, route }) => {
   return (
     <>
       <View className="px-5 pb-1">
-        <Segments
+        <SectionSwitch
           label={label}
           options={views}
           value={view.value}

@@ -1,14 +1,13 @@
 import { useEffect, useRef, useState } from "react";
-import { View } from "react-native";
-import { wasApproved } from "#rules/partners/submissions";
+import { Keyboard, View } from "react-native";
+import { purposeOf } from "#rules/partners/form";
+import { GiveUpButton } from "../../components/onboarding/GiveUpButton";
 import { RejectionBanner } from "../../components/onboarding/RejectionBanner";
 import { SummaryStep } from "../../components/onboarding/SummaryStep";
 import { BankStep, FirmStep, ReraStep } from "../../components/onboarding/TypedSteps";
-import { Button, FormError, IconButton, ProgressBar, Screen, Text } from "../../components/ui";
+import { Button, FormError, ProgressBar, Screen, Text } from "../../components/ui";
 import { useMe } from "../../hooks";
 import { useFirmForm } from "../../hooks/useFirmForm";
-import { ConfirmSheet } from "../../modals";
-import { signOut } from "../../services/session";
 
 const TITLES = {
   apply: "Become a partner",
@@ -37,51 +36,29 @@ const summaryLead = (partner) =>
     ? "Edit what has changed. Your firm works on under its present details until these are approved."
     : "The developer's team reviews these, and you get a notice when they decide.";
 
-/** Leaves without the draft: by signing out where there is no firm yet, or else by going back. */
-const GiveUp = ({ purpose, onDiscard }) => {
-  const [asking, setAsking] = useState(false);
-  const { icon, label, confirm, onConfirm } =
-    purpose === "apply"
-      ? { icon: "log-out", label: "Sign out", confirm: "Sign out", onConfirm: signOut }
-      : { icon: "trash-2", label: "Discard changes", confirm: "Discard", onConfirm: onDiscard };
-  return (
-    <>
-      <IconButton plain icon={icon} tone="neutral" label={label} onPress={() => setAsking(true)} />
-      <ConfirmSheet
-        open={asking}
-        onClose={() => setAsking(false)}
-        title={`${label}?`}
-        message="What you have entered here will be removed from this phone."
-        confirmLabel={confirm}
-        cancelLabel="Keep editing"
-        danger
-        onConfirm={onConfirm}
-      />
-    </>
-  );
-};
-
-const purposeOf = (partner, asked) => {
-  if (!partner) return "apply";
-  return wasApproved(partner) && ["renew", "change"].includes(asked) ? asked : "resubmit";
-};
-
 const OnboardingScreen = ({ navigation, route }) => {
   const { partner } = useMe();
   const [purpose] = useState(purposeOf(partner, route.params?.purpose));
   const leave = () => navigation.canGoBack() && navigation.goBack();
-  const firmForm = useFirmForm(purpose, purpose === "apply" ? undefined : leave);
-  const { form, steps, draft, uploading } = firmForm;
+  const scrollRef = useRef();
+  const firmForm = useFirmForm(purpose, {
+    onSent: purpose === "apply" ? undefined : leave,
+    // The certificate is at the top and takes no focus, so its error could be out of sight.
+    onNoCertificate: () => {
+      Keyboard.dismiss();
+      scrollRef.current?.scrollTo({ y: 0 });
+    },
+  });
+  const { form, steps, uploading } = firmForm;
   const { step, progress } = steps;
   const { Step, heading, lead = summaryLead(partner) } = STEP_VIEWS[step];
-  const scrollRef = useRef();
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step]);
 
   const discard = () => {
-    draft.drop();
+    firmForm.discard();
     leave();
   };
 
@@ -102,7 +79,7 @@ const OnboardingScreen = ({ navigation, route }) => {
       width="sheet"
       subtitle={progress && `Step ${progress.number} of ${progress.count}`}
       onBack={steps.back}
-      right={<GiveUp purpose={purpose} onDiscard={discard} />}
+      right={<GiveUpButton purpose={purpose} onDiscard={discard} />}
       toolbar={
         progress && <ProgressBar value={progress.number / progress.count} label="Steps done" />
       }

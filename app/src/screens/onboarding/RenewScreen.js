@@ -1,5 +1,6 @@
+import { openRenewalOf } from "#rules/partners/submissions";
 import { formatDate } from "#rules/time";
-import { formatStamp, openRenewalOf } from "../../components/onboarding/firmStatus";
+import { formatStamp } from "../../components/onboarding/firmStatus";
 import { RejectionBanner } from "../../components/onboarding/RejectionBanner";
 import { StatusHero } from "../../components/onboarding/StatusHero";
 import { Banner } from "../../components/ui";

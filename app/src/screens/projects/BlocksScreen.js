@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { BLOCK_HOURS } from "#rules/blocks";
-import { BlockCard, unitOfBlock } from "../../components/projects/BlockCard";
-import { blocksInUse } from "../../components/projects/BlockForm";
+import { BLOCK_HOURS, blocksInUse } from "#rules/blocks";
+import { formatUnitOf } from "#rules/units";
+import { BlockCard } from "../../components/projects/BlockCard";
 import { IndiaTimeNote, PagedList, Screen, Segments } from "../../components/ui";
 import { useAction, useMe, usePagedResource } from "../../hooks";
 import { ConfirmSheet } from "../../modals";
@@ -53,7 +53,7 @@ const BlocksScreen = ({ navigation }) => {
         onClose={() => setReleasing(null)}
         title="Release this block?"
         message={
-          releasing && `${unitOfBlock(releasing)} goes back on sale, and anyone can take it.`
+          releasing && `${formatUnitOf(releasing)} goes back on sale, and anyone can take it.`
         }
         confirmLabel="Release block"
         cancelLabel="Keep it"

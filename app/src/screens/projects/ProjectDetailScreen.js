@@ -1,8 +1,9 @@
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { Inventory } from "../../components/projects/Inventory";
 import { ProjectOverview } from "../../components/projects/ProjectOverview";
 import { CollateralList, UpdateList } from "../../components/projects/PublishedLists";
-import { Button, Chips, IconButton, QueryState, Screen, Segments } from "../../components/ui";
+import { SectionSwitch } from "../../components/SectionSwitch";
+import { Button, IconButton, QueryState, Screen } from "../../components/ui";
 import { useMe } from "../../hooks";
 import { useProjectScreen } from "../../hooks/useProjects";
 import { refreshScreens } from "../../services/queryCache";
@@ -23,15 +24,6 @@ const STAFF_BUTTONS = {
   ],
   collaterals: [["Publish a collateral", "CollateralForm"]],
   updates: [["Publish an update", "UpdateForm"]],
-};
-
-const ROOM_FOR_SEGMENTS = 360;
-
-// With large text the four names no longer fit side by side, and chips can scroll.
-const SectionSwitch = (props) => {
-  const { width, fontScale } = useWindowDimensions();
-  const Control = width / fontScale < ROOM_FOR_SEGMENTS ? Chips : Segments;
-  return <Control label="Project" options={SECTIONS} {...props} />;
 };
 
 const Buttons = ({ buttons }) => (
@@ -75,7 +67,7 @@ const ProjectDetailScreen = ({ navigation, route }) => {
           <IconButton icon="edit-2" label="Edit project" onPress={open("ProjectForm")} />
         )
       }
-      toolbar={<SectionSwitch value={section} onChange={show} />}
+      toolbar={<SectionSwitch label="Project" options={SECTIONS} value={section} onChange={show} />}
       footer={project.data && buttons && <Buttons buttons={buttons} />}
       scroll={section === "overview"}
       onRefresh={refreshScreens}

@@ -1,11 +1,11 @@
-import { useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { collateralSchema } from "#rules/publishing";
 import { AttachField } from "../../components/attach/AttachField";
 import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
 import { Field, FormField, Segments } from "../../components/ui";
 import { useAction, useAppForm } from "../../hooks";
-import { useUploading } from "../../hooks/useUploads";
+import { useKeptForm } from "../../hooks/useKeptForm";
+import { useUpload } from "../../hooks/useUploads";
 
 const SOURCES = [
   { value: "file", label: "PDF or picture" },
@@ -13,11 +13,9 @@ const SOURCES = [
 ];
 
 /** Fills the form's `kind` and `url`. The file and the link each survive a look at the other. */
-const SourceFields = ({ form }) => {
+const SourceFields = ({ form, isVideo }) => {
   const { field: url, fieldState } = useController({ control: form.control, name: "url" });
-  const isVideo = useWatch({ control: form.control, name: "kind" }) === "video";
-  const [file, setFile] = useState(null);
-  const [link, setLink] = useState("");
+  const [file, link] = useWatch({ control: form.control, name: ["file", "link"] });
   const error = fieldState.error?.message;
 
   const fill = (source) => {
@@ -25,11 +23,11 @@ const SourceFields = ({ form }) => {
     url.onChange(source?.url ?? "");
   };
   const attach = (attached) => {
-    setFile(attached);
+    form.setValue("file", attached);
     if (form.getValues("kind") !== "video") fill(attached);
   };
   const type = (text) => {
-    setLink(text);
+    form.setValue("link", text);
     url.onChange(text);
   };
 
@@ -58,23 +56,32 @@ const SourceFields = ({ form }) => {
 };
 
 const CollateralFormScreen = ({ navigation, route }) => {
-  const uploading = useUploading();
+  const upload = useUpload("collateral");
   const publish = useAction("/collaterals", { success: "Collateral published" });
   const form = useAppForm({
     schema: collateralSchema,
-    defaultValues: { projectId: route.params?.projectId ?? null, title: "", kind: "pdf", url: "" },
+    defaultValues: {
+      projectId: route.params?.projectId ?? null,
+      title: "",
+      kind: "pdf",
+      url: "",
+      file: null,
+      link: "",
+    },
     onSubmit: async (values) => {
       const { projectId } = await publish.run(values);
       navigation.popTo("ProjectDetail", { projectId, section: "collaterals" });
     },
   });
+  useKeptForm(form);
+  const isVideo = useWatch({ control: form.control, name: "kind" }) === "video";
 
   return (
     <StaffForm
       form={form}
       title="New collateral"
       subtitle="Every approved partner is told"
-      submit={{ title: "Publish collateral", disabled: uploading }}
+      submit={{ title: "Publish collateral", disabled: Boolean(upload) && !isVideo }}
     >
       <ProjectField form={form} />
       <FormField
@@ -83,7 +90,7 @@ const CollateralFormScreen = ({ navigation, route }) => {
         label="Title"
         hint="Such as Brochure, or 2 BHK floor plan"
       />
-      <SourceFields form={form} />
+      <SourceFields form={form} isVideo={isVideo} />
     </StaffForm>
   );
 };

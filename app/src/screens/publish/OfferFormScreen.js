@@ -1,4 +1,5 @@
 import { offerSchema } from "#rules/publishing";
+import { DateField } from "../../components/DateField";
 import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
 import { FormField } from "../../components/ui";
 import { useAction, useAppForm } from "../../hooks";
@@ -29,13 +30,11 @@ const OfferFormScreen = ({ navigation, route }) => {
       <ProjectField form={form} optional placeholder="All projects" />
       <FormField form={form} name="title" label="Title" />
       <FormField form={form} name="body" label="Details" multiline />
-      <FormField
+      <DateField
         form={form}
         name="validUntil"
         label="Valid until"
-        placeholder="DD/MM/YYYY"
-        hint="The offer holds through the end of this day."
-        keyboardType="numbers-and-punctuation"
+        readBack={(words) => `The offer holds through the end of ${words}.`}
       />
     </StaffForm>
   );

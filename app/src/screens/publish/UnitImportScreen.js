@@ -77,7 +77,7 @@ const UnitImportScreen = ({ navigation, route }) => {
         <Banner
           tone="neutral"
           title="One unit to a row"
-          message={`Name the columns Label, Tower, Floor, Area and Price, in any order. Area is in square feet and Price in rupees. Save up to ${MOST_UNITS_IN_PROJECT} rows as CSV UTF-8. If any row has a fault, no unit is added.`}
+          message={`Name the columns Label, Tower, Floor, Area and Price, in any order. Area is in square feet and Price in rupees. Save up to ${MOST_UNITS_IN_PROJECT.toLocaleString("en-IN")} rows as CSV UTF-8. If any row has a fault, no unit is added.`}
         />
       )}
     </StaffForm>

@@ -5,6 +5,9 @@ import { FILE_HEAD_BYTES } from "#rules/files";
 /** 0 when the file cannot be read. */
 export const sizeOf = async (uri) => new File(uri).size;
 
+/** The system may have emptied the cache meanwhile. */
+export const survivedRestart = (uri) => new File(uri).exists;
+
 export const textOf = (uri) => new File(uri).text();
 
 export const headOf = async (uri) => {

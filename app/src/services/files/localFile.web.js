@@ -5,6 +5,9 @@ export const blobOf = async (uri) => (await fetch(uri)).blob();
 
 export const sizeOf = async (uri) => (await blobOf(uri)).size;
 
+// A blob goes with its page.
+export const survivedRestart = () => false;
+
 export const textOf = async (uri) => (await blobOf(uri)).text();
 
 export const headOf = async (uri) =>

@@ -5,13 +5,13 @@ import { reportError } from "../crashReports";
 import { toast } from "../toast";
 import { messageOf } from "../../utils/messageOf";
 import { keepDocument } from "./documents";
-import { discardFile, formWith } from "./localFile";
+import { discardFile, formWith, survivedRestart } from "./localFile";
 import { withStallGuard } from "./stallGuard";
 
-/** By field: `{file, progress, problem?, canRetry?, controller}`. With no problem, it is sending. */
+/** By field: `{file, progress, problem?, canRetry?, wasOffline?, controller?}`. With no problem, it is sending. */
 let uploads = {};
 const subscribers = new Set();
-/** By field: its latest `{onChange, onBusyChange, onScreen}`. */
+/** By field: its latest `{onChange, onScreen}`. */
 const receivers = new Map();
 
 export const isSending = (upload) => Boolean(upload) && !upload.problem;
@@ -23,8 +23,8 @@ export const subscribeToUploads = (subscriber) => {
 };
 
 /** Gives a function to call when the field leaves the screen. It still gets its result. */
-export const receiveUploads = (key, handlers) => {
-  const receiver = { ...handlers, onScreen: true };
+export const receiveUploads = (key, onChange) => {
+  const receiver = { onChange, onScreen: true };
   receivers.set(key, receiver);
   return () => {
     receiver.onScreen = false;
@@ -32,11 +32,9 @@ export const receiveUploads = (key, handlers) => {
 };
 
 const put = (key, upload) => {
-  const { [key]: before, ...others } = uploads;
+  const { [key]: _replaced, ...others } = uploads;
   uploads = upload ? { ...others, [key]: upload } : others;
   subscribers.forEach((subscriber) => subscriber());
-  if (isSending(before) !== isSending(upload))
-    receivers.get(key)?.onBusyChange?.(isSending(upload));
 };
 
 const post = (uri, cancelled, onProgress) =>
@@ -73,7 +71,7 @@ const send = async (key, file) => {
   } catch (error) {
     if (controller.signal.aborted) return;
     const problem = messageOf(error);
-    update({ problem, canRetry: error.status !== 422 });
+    update({ problem, canRetry: error.status !== 422, wasOffline: error.code === "offline" });
     if (!receivers.get(key).onScreen) toast.error(`Your file wasn't uploaded. ${problem}`);
   }
 };
@@ -81,7 +79,7 @@ const send = async (key, file) => {
 export const cancelUpload = (key) => {
   const upload = uploads[key];
   if (!upload) return;
-  upload.controller.abort();
+  upload.controller?.abort();
   put(key, null);
   discardFile(upload.file.uri);
 };
@@ -90,6 +88,14 @@ export const cancelUpload = (key) => {
 export const startUpload = (key, file) => {
   cancelUpload(key);
   send(key, file);
+};
+
+/** For a form that opens again: it takes over its upload, or gets Retry if the app had closed. */
+export const recoverUpload = (key, file, onChange) => {
+  if (!receivers.get(key)?.onScreen) receivers.set(key, { onChange, onScreen: false });
+  if (uploads[key] || !survivedRestart(file.uri)) return;
+  const problem = "The app closed before this was uploaded. Tap Retry.";
+  put(key, { file, progress: 0, problem, canRetry: true });
 };
 
 export const retryUpload = (key) => {

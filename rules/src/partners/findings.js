@@ -1,6 +1,6 @@
-import { expiryProblem } from "#rules/partners/expiry";
-import { FIELD_LABELS } from "#rules/partners/submissions";
-import { formatDate } from "#rules/time";
+import { expiryProblem } from "./expiry.js";
+import { FIELD_LABELS, documentProblem } from "./submissions.js";
+import { formatDate } from "../time.js";
 
 const finding = (tone, text, more) => ({ tone, text, ...more });
 
@@ -53,14 +53,17 @@ const changeFindings = ({ since, before }) => {
   ].filter(Boolean);
 };
 
+const OLD_CERTIFICATE = "This came with the certificate that has since expired.";
 const GRAVITY = ["danger", "warning", "info", "success"];
 
 /** The server's checks on a firm as `{tone, text, note?, partnerId?}`, gravest first. */
-export const findingsOn = ({ submission, checks }, now) => {
+export const findingsOn = (firm, now) => {
+  const { submission, checks } = firm;
   const waits = submission.status === "pending";
   const expired = waits && expiryProblem(submission.reraExpiry, now);
   return [
     ...(expired ? [finding("danger", expired)] : []),
+    ...(waits && documentProblem(firm, submission) ? [finding("danger", OLD_CERTIFICATE)] : []),
     ...certificateFindings(checks.certificate),
     ...duplicateFindings(checks.duplicates),
     ...(waits && checks.changes ? changeFindings(checks.changes) : []),
