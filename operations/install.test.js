@@ -14,9 +14,14 @@ import { createInstallation, inDays } from "./support/installation.js";
 import { startServer } from "./support/processes.js";
 
 // Without what `npm run` adds, npm behaves as it would in a new terminal.
-const env = Object.fromEntries(
-  Object.entries(process.env).filter(([name]) => !/^(npm_|NODE_TEST_)/.test(name)),
-);
+const env = {
+  ...Object.fromEntries(
+    Object.entries(process.env).filter(([name]) => !/^(npm_|NODE_TEST_)/.test(name)),
+  ),
+  // Where SQLite's driver has to be compiled, this saves minutes.
+  CFLAGS: "-O0",
+  CXXFLAGS: "-O0",
+};
 const npm = async (cwd, ...args) =>
   (await promisify(execFile)("npm", args, { cwd, env, maxBuffer: 64 << 20 })).stdout;
 
@@ -57,7 +62,7 @@ describe("installed outside the checkout", { concurrency: true }, () => {
         attendees: 2,
       });
       await business.staff.ok.post(`/visits/${visit.id}/confirm`);
-      await seeInBrowser(t, server, owner.token, `visits/${visit.id}`, visit.code);
+      await seeInBrowser(t, server, owner.token, `visits/${visit.id}`, visit.leadName);
 
       const demo = await startServer(["demo"], installed);
       t.after(() => demo.stop());
