@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { LEAD_STATUS_LABELS } from "#rules/leads";
@@ -52,15 +52,21 @@ export const LeadList = () => {
     if (newestId) list.current?.scrollToOffset({ offset: 0 });
   }, [newestId]);
 
-  const renderItem = (item) =>
-    item.lead ? (
-      <QueuedLeadRow
-        entry={item}
-        onPress={() => navigation.navigate("QueuedLead", { queuedId: item.id })}
-      />
-    ) : (
-      <LeadRow lead={item} onPress={() => navigation.navigate("LeadDetail", { leadId: item.id })} />
-    );
+  const renderItem = useCallback(
+    (item) =>
+      item.lead ? (
+        <QueuedLeadRow
+          entry={item}
+          onPress={() => navigation.navigate("QueuedLead", { queuedId: item.id })}
+        />
+      ) : (
+        <LeadRow
+          lead={item}
+          onPress={() => navigation.navigate("LeadDetail", { leadId: item.id })}
+        />
+      ),
+    [navigation],
+  );
 
   const firstLead = {
     icon: "user-plus",

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useContext, useEffect, useMemo, useState } from "react";
+import { memo, useContext, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { GUTTER } from "../../constants/theme";
 import { ScrollContext } from "../../contexts/screen";
@@ -25,6 +25,16 @@ const withHeadings = (items, headingOf) =>
       : [{ item, index }];
   });
 
+const ListRow = memo(function ListRow({ heading, item, index, renderItem, cards }) {
+  return heading ? (
+    <Text variant="label" tone="muted" role="heading" aria-level={2} className="pb-2 pt-3">
+      {heading}
+    </Text>
+  ) : (
+    <View className={cards ? "pb-3" : ""}>{renderItem(item, index)}</View>
+  );
+});
+
 const Nothing = ({ query, empty, cards }) => {
   if (query.data !== undefined) return <EmptyState {...empty} />;
   if (!query.error) return <SkeletonList cards={cards} />;
@@ -49,7 +59,10 @@ const useLoadMore = ({ data, hasNextPage, isFetching, isError, fetchNextPage }) 
   return () => setWantedAfter(lastCursor);
 };
 
-/** A query from usePagedResource, with all its states. It fills a Screen with `scroll={false}`. */
+/**
+ * A query from usePagedResource, with all its states. It fills a Screen with `scroll={false}`.
+ * While `renderItem` stays the same function, a row is drawn again only when its item changes.
+ */
 export const PagedList = ({
   query,
   items = query.items,
@@ -66,20 +79,11 @@ export const PagedList = ({
   const loadMore = useLoadMore(query);
   const rows = useMemo(() => withHeadings(items, headingOf), [items, headingOf]);
 
-  const renderRow = ({ item: { heading, item, index } }) =>
-    heading ? (
-      <Text variant="label" tone="muted" role="heading" aria-level={2} className="pb-2 pt-3">
-        {heading}
-      </Text>
-    ) : (
-      <View className={cards ? "pb-3" : ""}>{renderItem(item, index)}</View>
-    );
-
   return (
     <View className="flex-1" style={{ marginBottom: -underlap }}>
       <FlashList
         data={rows}
-        renderItem={renderRow}
+        renderItem={({ item: row }) => <ListRow {...row} renderItem={renderItem} cards={cards} />}
         keyExtractor={({ heading, item }) => `${heading ? "heading-" : ""}${keyOf(item)}`}
         getItemType={({ heading }) => (heading ? "heading" : "item")}
         ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}

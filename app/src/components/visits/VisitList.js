@@ -13,6 +13,8 @@ const SEGMENTS = [
   { value: "past", label: "Past" },
 ];
 
+const renderVisit = (visit) => <VisitCard visit={visit} showDay={false} />;
+
 /** The caller's visits, with their filters. It fills a Screen with `scroll={false}`. */
 export const VisitList = () => {
   const navigation = useNavigation();
@@ -54,7 +56,7 @@ export const VisitList = () => {
         key={segment}
         query={query}
         headingOf={headingOf}
-        renderItem={(visit) => <VisitCard visit={visit} showDay={false} />}
+        renderItem={renderVisit}
         empty={search || member ? noMatch : none}
       />
     </>
