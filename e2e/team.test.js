@@ -40,7 +40,7 @@ test("acceptance check 10: a deactivated member is refused, and their leads move
   await page.getByRole("button", { name: /Omkar/ }).click();
   await page.see("Reassigned from Vikram Rao to Priya Sharma");
 
-  await hisPhone.getByRole("button", { name: /Omkar/ }).click();
+  await hisPhone.reload();
   await hisPhone.see("Your account is deactivated");
   await hisPhone.button("Sign out").click();
   await journey.signInOnScreen(hisPhone, vikram.phone);

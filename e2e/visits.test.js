@@ -134,6 +134,9 @@ test("a lead that has a visit is offered its reschedule, on a day from the month
   assert.equal(await page.button("Wednesday, February 13, Closed").isDisabled(), true);
   await page.checkAccess();
   await page.button("Thursday, February 14").click();
+  // A closing sheet gives the focus back, which can scroll the slots from under a click.
+  await page.getByRole("dialog").waitFor({ state: "detached" });
+  await page.settle();
   await page.choice("3:30 pm").click();
   await page.see(/Overlaps Buyer \d+ at 3:00 pm/);
   await page.button("Save changes").click();
