@@ -43,7 +43,8 @@ const asText = (json) => {
 const spoiledRequests = ([route, describe], request, json) => {
   const [method, path] = route.split(" ");
   const { parameters = [], requestBody } = described[path][method.toLowerCase()];
-  const fields = Object.keys(requestBody?.content["application/json"].schema.properties ?? {});
+  const fields = Object.keys(requestBody?.content["application/json"]?.schema.properties ?? {});
+  const inAddress = parameters.filter((parameter) => parameter.in !== "header");
   const headers = { "content-type": "application/json", "idempotency-key": "key" };
   const withField = (field) =>
     JSON.stringify({ ...request.body, [field]: "<here>" }).replace('"<here>"', () => json);
@@ -52,7 +53,7 @@ const spoiledRequests = ([route, describe], request, json) => {
   return [
     ...(method === "GET" ? [] : [{ ...request, headers, body: json }]),
     ...fields.map((field) => ({ ...request, headers, body: withField(field) })),
-    ...parameters.map(({ name, in: place }) =>
+    ...inAddress.map(({ name, in: place }) =>
       place === "path"
         ? withId(encodeURIComponent(asText(json)))
         : { ...request, query: { ...request.query, [name]: asText(json) } },
