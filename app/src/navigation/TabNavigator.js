@@ -29,6 +29,7 @@ const SIDE_RAIL = {
   tabBarActiveBackgroundColor: colors.brand.tint,
   tabBarStyle: { minWidth: 208, width: 208, paddingTop: 24 },
   tabBarItemStyle: { marginBottom: 4 },
+  tabBarIconStyle: { height: 32 },
   tabBarLabelStyle: { fontSize: 15, ...LABEL },
 };
 
