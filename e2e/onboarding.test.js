@@ -156,7 +156,10 @@ test("the form goes on during an upload, waits for it, and returns to one that f
   const upload = await held;
   await finishStep(page, RERA);
   await finishStep(page, BANK);
-  assert.equal(await page.button("Waiting for the upload…").isDisabled(), true);
+  assert.equal(
+    await page.getByRole("button", { name: /^(Uploading|Finishing)…/ }).isDisabled(),
+    true,
+  );
   await page.shot("onboarding/summary-uploading");
 
   await upload.abort();

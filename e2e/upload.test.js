@@ -51,6 +51,7 @@ test("an oversize PDF is never sent, a locked one is refused, and a dead token k
 
   await chooseFile(page, LABEL, await makeEncryptedPdf({ password: "secret" }));
   await page.see("Send an unlocked copy");
+  await finishStep(page, { "RERA expiry date": "31/12/2034" });
   await page.button(`Cancel upload of ${LABEL}`).click();
 
   // The token dies as the upload starts, so that no other request finds out first.

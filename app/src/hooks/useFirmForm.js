@@ -81,7 +81,7 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
     },
     [setValue, draft],
   );
-  const { uploads, uploading, cancelUploads } = useFirmUploads(draft, attach);
+  const { uploads, sending, cancelUploads } = useFirmUploads(draft, attach);
 
   useEffect(
     () =>
@@ -114,8 +114,9 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
   const failedUploads = Object.keys(uploads).filter((field) => uploads[field]?.problem);
 
   const next = async () => {
-    // A file that is still on its way is checked at the summary.
-    const fields = STEP_FIELDS[steps.step].filter((field) => !uploads[field]);
+    // A file that may still get through is checked at the summary. One that was refused is missing.
+    const mayArrive = (field) => uploads[field] && uploads[field].canRetry !== false;
+    const fields = STEP_FIELDS[steps.step].filter((field) => !mayArrive(field));
     if (await trigger(fields, { shouldFocus: true })) steps.forward();
     else if (fields.includes("reraDocUrl") && getFieldState("reraDocUrl").invalid)
       onNoCertificate();
@@ -135,7 +136,7 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
     discard,
     opening,
     uploads,
-    uploading,
+    sending,
     rule,
     check,
     isUnchanged,

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
-import { recoverUpload, retryUpload } from "../services/files/uploads";
-import { useCancelUploads, useUpload, useUploadKey, useUploading } from "./useUploads";
+import { isSending, recoverUpload, retryUpload } from "../services/files/uploads";
+import { useCancelUploads, useUpload, useUploadKey } from "./useUploads";
 
 const useLastingUpload = (field, draft, onUploaded) => {
   const key = useUploadKey(field);
@@ -21,11 +21,14 @@ const useLastingUpload = (field, draft, onUploaded) => {
 };
 
 /** The firm form's unfinished uploads. On a phone, a restart does not lose their files. */
-export const useFirmUploads = (draft, onUploaded) => ({
-  uploads: {
-    photoUrl: useLastingUpload("photoUrl", draft, onUploaded),
+export const useFirmUploads = (draft, onUploaded) => {
+  const uploads = {
     reraDocUrl: useLastingUpload("reraDocUrl", draft, onUploaded),
-  },
-  uploading: useUploading(),
-  cancelUploads: useCancelUploads(),
-});
+    photoUrl: useLastingUpload("photoUrl", draft, onUploaded),
+  };
+  return {
+    uploads,
+    sending: Object.values(uploads).find(isSending),
+    cancelUploads: useCancelUploads(),
+  };
+};

@@ -49,7 +49,7 @@ export const EmptyCard = ({ label, purpose, opening, invalid, onChoose }) => {
   );
 };
 
-const statusOf = ({ problem, progress }) => {
+export const statusOfUpload = ({ problem, progress }) => {
   if (problem) return "Not uploaded";
   // All of it sent is not yet all of it accepted.
   return progress < 1 ? `Uploading… ${Math.floor(progress * 100)}%` : "Finishing…";
@@ -71,7 +71,7 @@ export const UploadCard = ({ label, upload, opening, onChoose, onRetry, onCancel
         <View className="flex-1 gap-0.5">
           <Text variant="row">{describe(file)}</Text>
           <Text variant="small" tone={problem ? "danger" : "muted"}>
-            {statusOf(upload)}
+            {statusOfUpload(upload)}
           </Text>
         </View>
         <IconButton

@@ -24,7 +24,7 @@ export const SubmissionDecision = ({ submission, findings, onDecided }) => {
   const path = `/partners/${submission.partnerId}`;
   const approve = useAction(`${path}/approve`, { success: "Approved" });
   const reject = useAction(`${path}/reject`, { success: "Rejected" });
-  const warnings = findings.filter(({ tone }) => tone === "warning").map(({ text }) => text);
+  const warnings = findings.filter(({ tone }) => tone === "warning").map(({ text }) => `${text}.`);
 
   return (
     <Decision

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { purposeOf } from "#rules/partners/form";
+import { statusOfUpload } from "../../components/attach/AttachCards";
 import { GiveUpButton } from "../../components/onboarding/GiveUpButton";
 import { RejectionBanner } from "../../components/onboarding/RejectionBanner";
 import { SummaryStep } from "../../components/onboarding/SummaryStep";
@@ -49,7 +50,7 @@ const OnboardingScreen = ({ navigation, route }) => {
       scrollRef.current?.scrollTo({ y: 0 });
     },
   });
-  const { form, steps, uploading } = firmForm;
+  const { form, steps, sending } = firmForm;
   const { step, progress } = steps;
   const { Step, heading, lead = summaryLead(partner) } = STEP_VIEWS[step];
 
@@ -65,8 +66,8 @@ const OnboardingScreen = ({ navigation, route }) => {
   const button =
     step === "summary"
       ? {
-          title: uploading ? "Waiting for the upload…" : "Submit",
-          disabled: uploading || firmForm.isUnchanged(),
+          title: sending ? statusOfUpload(sending) : "Submit",
+          disabled: Boolean(sending) || firmForm.isUnchanged(),
           loading: form.submitting,
           onPress: firmForm.submit,
         }
