@@ -223,6 +223,8 @@ test("a rejected invoice shows its reason, is raised again and approved", async 
   await phone.button("Submit invoice").click();
   await phone.see(/^Submitted$/);
 
+  // Until the reply comes, the stored row names the file that was replaced.
+  desk.expectRefusal(404);
   await desk.reload();
   await desk.button("Approve").click();
   await desk.button("Approve invoice").click();
