@@ -1,5 +1,6 @@
-import { PostgresDialect } from "kysely";
+import { PostgresDialect, PostgresQueryCompiler } from "kysely";
 import pg from "pg";
+import { withLiteralLimits } from "./literal-limits.js";
 
 const MOST_PREPARED = 1000;
 // Longer lists of values vary in length, and would use up the names.
@@ -22,6 +23,14 @@ class PreparingClient extends pg.Client {
   }
 }
 
+const Compiler = withLiteralLimits(PostgresQueryCompiler);
+
+class Dialect extends PostgresDialect {
+  createQueryCompiler() {
+    return new Compiler();
+  }
+}
+
 export const postgresDialect = (connectionString, onLostConnection) => {
   // Counts and sums of paise are far below 2^53, and SQLite gives them as numbers.
   const types = new pg.TypeOverrides();
@@ -37,5 +46,5 @@ export const postgresDialect = (connectionString, onLostConnection) => {
   pool.on("error", onLostConnection);
   pool.on("acquire", (client) => client.on("error", onLostConnection));
   pool.on("release", (_error, client) => client.off("error", onLostConnection));
-  return new PostgresDialect({ pool });
+  return new Dialect({ pool });
 };

@@ -1,6 +1,7 @@
 import Database from "better-sqlite3";
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
 import { LRUCache } from "lru-cache";
+import { withLiteralLimits } from "./literal-limits.js";
 import { createWriter } from "./sqlite-writer.js";
 
 export const IN_MEMORY = ":memory:";
@@ -109,7 +110,7 @@ class Adapter extends SqliteAdapter {
   }
 }
 
-class Compiler extends SqliteQueryCompiler {
+class Compiler extends withLiteralLimits(SqliteQueryCompiler) {
   // Row locks are dropped: a transaction here already excludes all others.
   visitSelectModifier(node) {
     if (node.modifier !== "ForNoKeyUpdate") super.visitSelectModifier(node);
