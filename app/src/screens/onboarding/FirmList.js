@@ -31,11 +31,7 @@ const FirmList = ({ navigation }) => {
   return (
     <>
       <View className="gap-2 px-5 pt-1">
-        <SearchBox
-          label="Search firms"
-          placeholder="Name, RERA number or phone"
-          onSearch={setSearch}
-        />
+        <SearchBox label="Search firms" placeholder="Name, RERA or phone" onSearch={setSearch} />
         <Chips label="Status" options={FILTERS} value={status} onChange={setStatus} />
       </View>
       <PagedList
