@@ -81,7 +81,8 @@ test("a sheet sits on the bottom edge, and asks before its text is lost", async 
 test("a long list loads as it scrolls, and keeps few rows mounted", async (t) => {
   const world = await startJourney(t);
   const owner = await world.firm();
-  for (let number = 1; number <= 150; number += 1) await world.lead(owner, { name: `Row ${number}` });
+  for (let number = 1; number <= 150; number += 1)
+    await world.lead(owner, { name: `Row ${number}` });
   const page = await world.open(owner, "leads");
   await page.see("Row 150");
 

@@ -49,19 +49,19 @@ export const MonthFigures = ({ month }) => {
           onPress={() => navigation.navigate("Earnings", { section: "disbursements" })}
         />
       )}
-      <View className="flex-row flex-wrap gap-3">
+      <View className="flex-row gap-3">
         {COUNTS.map(({ name, label, icon, route }) => (
           <Card
             key={name}
             onPress={() => navigation.navigate(...route)}
             padded={false}
-            className="min-w-24 grow px-3 py-3.5"
+            className="flex-1 py-3.5 pl-3 pr-1"
           >
             <Icon name={icon} size={18} tone="success" />
             <Text variant="title" className="mt-2">
               {month[name]}
             </Text>
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" numberOfLines={1} adjustsFontSizeToFit>
               {label}
             </Text>
           </Card>

@@ -1,4 +1,5 @@
 import { addStaff } from "../../features/members/staff.js";
+import { markAllNoticesRead } from "../../features/notices/service.js";
 import { PEOPLE } from "../cast.js";
 import { earnings } from "./earnings.js";
 import { firms } from "./firms.js";
@@ -12,6 +13,12 @@ import { visits } from "./visits.js";
 export const staff = ({ scene, day }) =>
   scene(day(-120), "staff", (ctx) => addStaff(ctx, PEOPLE.staff));
 
+const olderNoticesRead = ({ scene, day }) => {
+  for (const key of ["staff", "owner", "agent", "teammate"]) {
+    scene(day(-1, "09:00"), key, markAllNoticesRead);
+  }
+};
+
 export const stories = [
   staff,
   projects,
@@ -22,4 +29,5 @@ export const stories = [
   leads,
   visits,
   earnings,
+  olderNoticesRead,
 ];
