@@ -97,7 +97,12 @@ test("a list of 5,000 leads mounts under 60 rows, however far it is scrolled", a
   const page = await journey.open(owner, "leads");
   // The largest pages that the server gives, so that the end is 25 requests away.
   await page.route(/\/leads\?cursor=/, (route) =>
-    route.continue({ url: `${route.request().url()}&limit=200` }),
+    route.continue({
+      url: route
+        .request()
+        .url()
+        .replace(/limit=\d+/, "limit=200"),
+    }),
   );
   const rows = page.getByTestId("lead-row");
   await page.see("Buyer 5000");

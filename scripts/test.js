@@ -65,7 +65,8 @@ const CHROMIUM = {
   find: () => findOrInstall(findChromium, "chromium"),
   advice: "Install Chromium or Chrome, or set CHROMIUM_PATH to it.",
 };
-const halfTheCores = Math.ceil(availableParallelism() / 2);
+// A journey keeps about two cores busy, except while it waits.
+const journeysAtOnce = Math.floor(availableParallelism() / 2) + 1;
 
 const SUITES = {
   rules: { title: "The rules", run: () => nodeTests("rules/test") },
@@ -81,7 +82,7 @@ const SUITES = {
     needs: [CHROMIUM],
     run: async () => {
       await ensureWebBuild();
-      return nodeTests("e2e", { env: { CHROMIUM_PATH: findChromium() }, atOnce: halfTheCores });
+      return nodeTests("e2e", { env: { CHROMIUM_PATH: findChromium() }, atOnce: journeysAtOnce });
     },
   },
   slow: {

@@ -85,3 +85,9 @@ jest.mock("expo/src/environment/ExpoGo", () => ({
   ...jest.requireActual("expo/src/environment/ExpoGo"),
   isRunningInExpoGo: () => false,
 }));
+
+// React Navigation's stack draws a deprecation notice from React Native in every test file.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => ({
+  __esModule: true,
+  default: (key, message) => key === "interaction-manager-deprecated" || console.warn(message),
+}));

@@ -106,7 +106,7 @@ test("a request that holds no whole file gets 422", async (t) => {
 });
 
 test("a full disk is named as the cause, and leaves nothing", async (t) => {
-  const world = await worldFor(t);
+  const world = await worldFor(t, { expectsErrors: true });
   const full = Object.assign(new Error("no space left on device"), { code: "ENOSPC" });
   t.mock.method(world.files, "keep", () => Promise.reject(full));
   assertRefused(await sendFile(world.staff, await makePdf()), 503, "storage_full");
