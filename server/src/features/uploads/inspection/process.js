@@ -4,6 +4,8 @@ import { Worker } from "node:worker_threads";
 import { FILE_PROBLEMS, UPLOAD_FORMATS, recogniseFile, sizeProblem } from "#rules/files";
 
 const watchdog = new Worker(new URL("./watchdog.js", import.meta.url), { execArgv: [] });
+// Only the line to the server keeps this process alive, even if the server dies while it starts.
+watchdog.unref();
 // After the watchdog has started: on Linux a thread takes the priority of the one that made it.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
