@@ -1,5 +1,6 @@
 // Which records each caller may see. A record outside that reach does not exist for them.
 import { sql } from "kysely";
+import { unindexed } from "../db/rows.js";
 import { notFound } from "../refusals.js";
 import { AT_WORK } from "./audiences.js";
 
@@ -75,6 +76,13 @@ export const reachOf = (caller, table) => (REACH[table][caller.role] ?? nothing)
 
 export const selectInReach = ({ db, caller }, table) =>
   db.selectFrom(table).where(reachOf(caller, table));
+
+/** The same for one lead's rows, which are read from the lead's index and not the firm's. */
+export const selectOfLead = ({ db, caller }, table, leadId) =>
+  db
+    .selectFrom(table)
+    .where(`${table}.leadId`, "=", leadId)
+    .where(unindexed(reachOf(caller, table)));
 
 /** The row that a query on `table` has for this id, or a 404. */
 export const oneOrNotFound = async (query, table, id) => {

@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { toRupees } from "#rules/money";
-import { selectInReach } from "../../access/reach.js";
+import { selectInReach, selectOfLead } from "../../access/reach.js";
 
 export const IS_ACTIVE = sql`${sql.ref("blocks.status")} = 'active'`;
 
@@ -49,8 +49,7 @@ export const countHeldByFirm = async ({ db, caller }) => {
 const LATEST_OF_LEAD = 20;
 
 export const readBlocksOfLead = async (ctx, leadId) => {
-  const blocks = await selectBlocks(ctx)
-    .where("blocks.leadId", "=", leadId)
+  const blocks = await withNames(selectOfLead(ctx, "blocks", leadId))
     .orderBy(IS_ACTIVE, "desc")
     .orderBy("blocks.id", "desc")
     .limit(LATEST_OF_LEAD)

@@ -1,6 +1,6 @@
 import { invoiceAmounts } from "#rules/commission";
 import { toRupees } from "#rules/money";
-import { oneOrNotFound, selectInReach } from "../../access/reach.js";
+import { oneOrNotFound, selectInReach, selectOfLead } from "../../access/reach.js";
 
 export const amountsInRupees = ({ baseAmount, taxAmount, total }) => ({
   baseAmount: toRupees(baseAmount),
@@ -30,8 +30,8 @@ export const withSale = (query) =>
       "partners.status as firmStatus",
     ]);
 
-export const selectBookings = (ctx) =>
-  withSale(selectInReach(ctx, "bookings"))
+export const selectBookings = (ctx, bookings = selectInReach(ctx, "bookings")) =>
+  withSale(bookings)
     .innerJoin("members", "members.id", "bookings.memberId")
     .leftJoin("invoices", "invoices.id", "bookings.invoiceId")
     .selectAll("bookings")
@@ -93,8 +93,7 @@ export const getBooking = async (ctx, id) =>
 
 /** Newest first, with the cancelled ones. */
 export const bookingsOfLead = async (ctx, leadId) => {
-  const rows = await selectBookings(ctx)
-    .where("bookings.leadId", "=", leadId)
+  const rows = await selectBookings(ctx, selectOfLead(ctx, "bookings", leadId))
     .orderBy("bookings.id", "desc")
     .execute();
   return rows.map((row) => presentBooking(row, ctx.caller));

@@ -7,8 +7,8 @@ import { visitCodeIn } from "#rules/visits/code";
 import { expectedFirst } from "#rules/visits/desk";
 import { firmFlags } from "#rules/visits/flags";
 import { closureOn, slotHolding, slotStartsOn } from "#rules/visits/slots";
-import { unindexed } from "../../db/rows.js";
-import { leadMatches } from "../leads/search.js";
+import { allOf, isAmong, unindexed } from "../../db/rows.js";
+import { findFewMatches, leadMatches } from "../leads/search.js";
 import { readArrivals, readExpected, withDeskFacts } from "./flags.js";
 import { readVisitPage } from "./lists.js";
 import {
@@ -112,19 +112,23 @@ export const findAtDesk = async (ctx, { search, projectId }) => {
   const { back, ahead } = NAME_SEARCH_DAYS;
   const visits = selectVisits(ctx).limit(MOST_SHOWN);
   const latest = visits.orderBy("visits.scheduledAt", "desc");
-  const nearby = visits
-    .where(atProject(projectId))
-    .where(sql`visits.open in (0, 1)`)
-    .where(leadMatches(search));
+  const few = !phone && (await findFewMatches(ctx.db, search));
+  const matchingOn = (first, last) => {
+    const nearby = allOf([atProject(projectId), sql`visits.open in (0, 1)`, onDates(first, last)]);
+    return visits
+      .where(leadMatches(search))
+      .where(few ? allOf([isAmong("visits.leadId", few), unindexed(nearby)]) : nearby);
+  };
 
   const searches = phone
     ? [latest.where("leads.phone", "=", phone)]
     : [
         ...(code ? [latest.where("visits.code", "=", code)] : []),
-        soonestFirst(nearby.where(onDates(today, shiftDate(today, ahead)))),
-        nearby
-          .where(onDates(shiftDate(today, -back), shiftDate(today, -1)))
-          .orderBy("visits.scheduledAt", "desc"),
+        soonestFirst(matchingOn(today, shiftDate(today, ahead))),
+        matchingOn(shiftDate(today, -back), shiftDate(today, -1)).orderBy(
+          "visits.scheduledAt",
+          "desc",
+        ),
       ];
   const rows = (await Promise.all(searches.map((query) => query.execute()))).flat();
   const found = [...new Map(rows.map((row) => [row.id, presentVisit(row)])).values()];
