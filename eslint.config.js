@@ -8,6 +8,31 @@ const forbidImports = (group, message) => ({
   "no-restricted-imports": ["error", { patterns: [{ group, message }] }],
 });
 
+// The app's folders, lowest first. Each may import only from itself and those before it.
+const APP_LAYERS = [
+  ["constants", "contexts", "utils"],
+  ["services"],
+  ["redux"],
+  ["hooks"],
+  ["components/ui"],
+  ["modals"],
+  ["components"],
+  ["screens"],
+  ["navigation"],
+].map((folders) => folders.map((folder) => `${import.meta.dirname}/app/src/${folder}`));
+
+const upwardImports = APP_LAYERS.flatMap((target, height) =>
+  APP_LAYERS.slice(height + 1)
+    .flat()
+    .map((from) => ({
+      target,
+      from,
+      // The design system lies inside components/, and below the sheets.
+      except: from.endsWith("components") && height >= 4 ? ["./ui"] : [],
+      message: "A folder imports only from those below it; see APP_LAYERS.",
+    })),
+);
+
 export default defineConfig([
   globalIgnores(["data", "app/dist", "app/.expo", "app/android", "app/ios"]),
   js.configs.recommended,
@@ -27,6 +52,7 @@ export default defineConfig([
     settings: { "import/ignore": ["node_modules"] },
     rules: {
       "import/no-unresolved": ["error", { ignore: ["^#rules/"] }],
+      "import/no-restricted-paths": ["error", { zones: upwardImports }],
       ...forbidImports(["**/server/**"], "The app reaches the server only over HTTP."),
     },
   },

@@ -10,7 +10,7 @@ import { ToastHost } from "./src/components/ui/ToastHost";
 import { SessionGate } from "./src/navigation/SessionGate";
 import { persistor, store } from "./src/redux/store";
 import { persistOptions, queryClient } from "./src/services/queryCache";
-import { restoreSession } from "./src/services/session";
+import { restoreSession } from "./src/redux/effects/session";
 
 const App = () => (
   <SafeAreaProvider>

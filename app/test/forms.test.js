@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as z from "zod";
 import { mobile, text } from "#rules/fields";
-import { Button, FormError, FormField, LeaveGuard } from "../src/components/ui";
+import { LeaveGuard } from "../src/components/LeaveGuard";
+import { Button, FormError, FormField } from "../src/components/ui";
 import { useAppForm } from "../src/hooks";
 import { ApiError } from "../src/services/apiError";
 import { renderInApp } from "./support/render";

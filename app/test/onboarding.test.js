@@ -14,7 +14,7 @@ import { ExpiryWarning } from "../src/components/onboarding/ExpiryWarning";
 import { firmDraftChanged } from "../src/redux/slices/firmDraft";
 import { sessionExpired, signedOut } from "../src/redux/slices/session";
 import { persistor, store } from "../src/redux/store";
-import { FormReopener } from "../src/screens/files/FormReopener";
+import { FormReopener } from "../src/components/files/FormReopener";
 import FirmDetailsScreen from "../src/screens/onboarding/FirmDetailsScreen";
 import OnboardingScreen from "../src/screens/onboarding/OnboardingScreen";
 import { api } from "../src/services/api";

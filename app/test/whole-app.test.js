@@ -13,7 +13,7 @@ import { store } from "../src/redux/store";
 import { formKept } from "../src/redux/slices/keptForm";
 import { api, setToken } from "../src/services/api";
 import { queryClient, refreshScreens } from "../src/services/queryCache";
-import { restoreSession, signOut } from "../src/services/session";
+import { restoreSession, signOut } from "../src/redux/effects/session";
 import { setConnected } from "./support/render";
 import { PHONES, overNodeHttp, postAs, signInAs, withSampleServer } from "./support/server";
 

@@ -3,7 +3,7 @@ import { useRef } from "react";
 import { api } from "../services/api";
 import { queryClient, refreshScreens } from "../services/queryCache";
 import { toast } from "../services/toast";
-import { messageOf } from "../utils/messageOf";
+import { messageOf } from "../services/messageOf";
 import { randomId } from "../utils/randomId";
 
 const resolve = (value, ...inputs) => (typeof value === "function" ? value(...inputs) : value);

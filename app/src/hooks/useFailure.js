@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { toast } from "../services/toast";
-import { messageOf } from "../utils/messageOf";
+import { messageOf } from "../services/messageOf";
 
 /** A failed save's message. It becomes a toast if its form or sheet has been closed meanwhile. */
 export const useFailure = () => {

@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { createContext, useContext } from "react";
 import { standingOf } from "#rules/standing";
 import { HOUR } from "#rules/time";
-import { resourceQuery } from "./useResource";
+import { resourceQuery } from "../services/queries";
 
 export const MeContext = createContext(null);
 

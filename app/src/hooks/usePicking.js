@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { AppState } from "react-native";
+import { persistor } from "../redux/store";
 import { reportError } from "../services/crashReports";
 import { discardPicture, openPickedFile } from "../services/files/pickedFile";
 import { askForCamera, mayUseCamera, pickFrom, recoverPhoto } from "../services/files/pickers";
@@ -41,6 +42,8 @@ export const usePicking = ({ field, purpose, onPdf }) => {
 
   const pick = (from) =>
     take(from, async () => {
+      // Android may kill the app behind a picker, so the drafts are stored first.
+      await persistor.flush();
       if (from !== "camera" || (await askForCamera())) return pickFrom(from, { field, purpose });
       setPicture(null);
       setCameraDenied(true);

@@ -2,7 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-qu
 import { useContext, useMemo } from "react";
 import { MINUTE, SECOND } from "#rules/time";
 import { FocusContext } from "../contexts/screen";
-import { api } from "../services/api";
+import { get, resourceQuery, withoutBlanks } from "../services/queries";
 import { FRESH_FOR, queryClient } from "../services/queryCache";
 
 const POLL_EVERY = 30 * SECOND;
@@ -12,25 +12,12 @@ const LATER_PAGE_SIZE = 60;
 const LONG_LIST_FRESH_FOR = 5 * MINUTE;
 const isLong = ({ state }) => state.data?.pages.length > 3;
 
-const withoutBlanks = (params) =>
-  Object.fromEntries(
-    Object.entries(params ?? {}).filter(([, value]) => value != null && value !== ""),
-  );
-
-const get = async (path, params, signal) => (await api.get(path, { params, signal })).data;
-
 const useSharedOptions = (path, { persist = true, keepPrevious = false, ...options }) => ({
   subscribed: useContext(FocusContext),
   meta: { persist },
   ...(keepPrevious && { placeholderData: keepPreviousData }),
   ...options,
   enabled: Boolean(path) && (options.enabled ?? true),
-});
-
-/** For `queryClient.prefetchQuery`, `fetchQuery` and `setQueryData`. */
-export const resourceQuery = (path, params) => ({
-  queryKey: [path, withoutBlanks(params)],
-  queryFn: ({ queryKey, signal }) => get(path, queryKey[1], signal),
 });
 
 /** One GET, kept fresh while its screen is in front. A null path waits. */

@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { signOut } from "../services/session";
+import { signOut } from "../redux/effects/session";
 
 /** `{signOut, pending}`. It asks nothing first. */
 export const useSignOut = () => {

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { resourceQuery } from "../services/queries";
 import { queryClient } from "../services/queryCache";
 import { useAction } from "./useAction";
-import { cachedRow, resourceQuery, usePagedResource, useResource } from "./useResource";
+import { cachedRow, usePagedResource, useResource } from "./useResource";
 
 /** `filters` are `{segment, search?, memberId?}`. */
 export const useVisitList = (filters) => usePagedResource("/visits", filters);

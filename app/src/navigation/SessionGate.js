@@ -10,9 +10,10 @@ import { LockedOutScreen, NoServerScreen, StartingScreen } from "../screens/sign
 import SignInScreen from "../screens/sign-in/SignInScreen";
 import { startCrashReports } from "../services/crashReports";
 import { SERVER_ADDRESS_PROBLEM } from "../services/serverAddress";
-import { meQuery } from "../services/session";
-import { loadSignedInApp } from "./loadSignedInApp";
+import { meQuery } from "../redux/effects/session";
 
+// In a browser, everything behind Sign in is a second download.
+const loadSignedInApp = () => import("./SignedInApp");
 const SignedInApp = lazy(loadSignedInApp);
 
 const AccountGate = ({ lockout }) => {
@@ -53,7 +54,11 @@ const SignInGate = () => {
   }, [sentryDsn]);
 
   if (restoring) return <StartingScreen />;
-  return signedIn ? <AccountGate lockout={lockout} /> : <SignInScreen />;
+  return signedIn ? (
+    <AccountGate lockout={lockout} />
+  ) : (
+    <SignInScreen onCodeSent={loadSignedInApp} />
+  );
 };
 
 export const SessionGate = () =>

@@ -1,5 +1,5 @@
 import { AT_WORK, PARTNERS, STAFF } from "../constants/standings";
-import ReviewScreen from "../screens/review/ReviewScreen";
+import { ReviewTab } from "./ReviewTab";
 import { tabScreensFor } from "./routes";
 
 const TABS = [
@@ -9,7 +9,7 @@ const TABS = [
     path: "review",
     icon: "check-square",
     standings: STAFF,
-    component: ReviewScreen,
+    component: ReviewTab,
   },
   { name: "Leads", path: "leads", icon: "users", standings: PARTNERS },
   { name: "Projects", path: "projects", icon: "grid", standings: AT_WORK },

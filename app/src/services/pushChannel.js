@@ -1,7 +1,7 @@
 import { QueryObserver } from "@tanstack/react-query";
 import { SECOND } from "#rules/time";
-import { resourceQuery } from "../hooks/useResource";
 import { askPermission, readPermission } from "./noticePermission";
+import { resourceQuery } from "./queries";
 import { queryClient } from "./queryCache";
 
 const CHECK_EVERY = 10 * SECOND;

@@ -6,7 +6,7 @@ import { formKept } from "../../src/redux/slices/keptForm";
 import { sessionExpired, signedIn } from "../../src/redux/slices/session";
 import { store } from "../../src/redux/store";
 import InvoiceFormScreen from "../../src/screens/earnings/InvoiceFormScreen";
-import { FormReopener } from "../../src/screens/files/FormReopener";
+import { FormReopener } from "../../src/components/files/FormReopener";
 import CollateralFormScreen from "../../src/screens/publish/CollateralFormScreen";
 import { api } from "../../src/services/api";
 import { renderInApp, setConnected } from "../support/render";

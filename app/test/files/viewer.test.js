@@ -8,7 +8,7 @@ import { api, authHeaders, setToken } from "../../src/services/api";
 import { CACHE_BYTES, cachedUri, copyToCache } from "../../src/services/files/documentCache";
 import { formWith } from "../../src/services/files/localFile";
 import { queryClient } from "../../src/services/queryCache";
-import { signOut } from "../../src/services/session";
+import { signOut } from "../../src/redux/effects/session";
 import {
   File,
   cachedFiles,

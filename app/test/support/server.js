@@ -5,7 +5,7 @@ import { request } from "node:http";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
 import { api } from "../../src/services/api";
-import { startSession } from "../../src/services/session";
+import { startSession } from "../../src/redux/effects/session";
 
 // From the sample data's cast.
 export const PHONES = {

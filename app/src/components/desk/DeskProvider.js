@@ -9,7 +9,7 @@ import { CallOffSheet } from "./CallOffSheet";
 import { CheckInSheet } from "./CheckInSheet";
 import { DeskContext } from "./deskContext";
 import { MoreSheet } from "./MoreSheet";
-import { useDeskActs } from "./useDeskActs";
+import { useDeskActs } from "../../hooks/useDeskActs";
 import { WalkInSheet } from "./WalkInSheet";
 
 const SHEETS = {

@@ -4,7 +4,8 @@ import { WEEKDAYS, formatClock, formatDay, indiaDate, shiftDate } from "#rules/t
 import { MOST_CLOSED_DATES, MOST_PARTIES_IN_SLOT } from "#rules/visits/schemas";
 import { SLOT_CLOCKS } from "#rules/visits/slots";
 import { Sheet } from "../../modals";
-import { Button, Chip, FieldFrame, IconButton, PickerField, Row, Stepper, Text } from "../ui";
+import { PickerField } from "../PickerField";
+import { Button, Chip, FieldFrame, IconButton, Row, Stepper, Text } from "../ui";
 import { MonthGrid } from "../visits/slots/MonthGrid";
 import { DateCell } from "./DateCell";
 import { useDesk } from "./deskContext";

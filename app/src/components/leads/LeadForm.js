@@ -3,7 +3,9 @@ import { leadSchema } from "#rules/leads";
 import { formatPhone } from "#rules/phone";
 import { useAppForm } from "../../hooks";
 import { PROJECT_CHOICES } from "../projects/projectChoices";
-import { Button, FormControl, FormError, FormField, LeaveGuard, PickerField, Screen } from "../ui";
+import { LeaveGuard } from "../LeaveGuard";
+import { PickerField } from "../PickerField";
+import { Button, FormControl, FormError, FormField, Screen } from "../ui";
 import { ContactImport } from "./ContactImport";
 
 const asTyped = ({ name, phone, email, projectId, budget, notes }) => ({

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import { SECOND } from "#rules/time";
 import { useOnline } from "../../hooks";
 import { selectQueuedLeads } from "../../redux/slices/leadQueue";
-import { sendQueuedLeads, stopResting } from "../../services/leadQueue";
+import { sendQueuedLeads, stopResting } from "../../redux/effects/leadQueue";
 
 const TAKE_OVER_AFTER = 15 * SECOND;
 

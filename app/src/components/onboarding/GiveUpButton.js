@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { ConfirmSheet } from "../../modals";
-import { signOut } from "../../services/session";
+import { signOut } from "../../redux/effects/session";
 import { IconButton } from "../ui";
 
 /** Leaves without the draft: by signing out where there is no firm yet, or else by going back. */

@@ -2,7 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { BLOCK_HOURS, BLOCK_LIMIT, UNIT_TAKEN, blockSchema, blocksInUse } from "#rules/blocks";
 import { formatPhone } from "#rules/phone";
 import { useAction, useAppForm } from "../../hooks";
-import { Banner, Button, FormControl, FormError, PickerField } from "../ui";
+import { PickerField } from "../PickerField";
+import { Banner, Button, FormControl, FormError } from "../ui";
 
 const OPEN_LEADS = {
   path: "/leads",

@@ -1,6 +1,8 @@
 import { useResource } from "../../hooks";
 import { useProject } from "../../hooks/useProjects";
-import { Button, FormControl, FormError, LeaveGuard, PickerField, QueryState, Screen } from "../ui";
+import { LeaveGuard } from "../LeaveGuard";
+import { PickerField } from "../PickerField";
+import { Button, FormControl, FormError, QueryState, Screen } from "../ui";
 import { PROJECT_CHOICES } from "./projectChoices";
 
 /** The screen around a form from useAppForm. `submit` is its button's props. */

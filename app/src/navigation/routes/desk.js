@@ -1,6 +1,6 @@
 import { STAFF } from "../../constants/standings";
-import RequestsSection from "../../screens/desk/RequestsSection";
-import SiteDeskSection from "../../screens/desk/SiteDeskSection";
+import RequestsSection from "../../components/desk/RequestsSection";
+import SiteDeskSection from "../../components/desk/SiteDeskSection";
 import VisitRulesScreen from "../../screens/desk/VisitRulesScreen";
 
 export default {

@@ -4,7 +4,7 @@ import BookingFormScreen from "../../screens/earnings/BookingFormScreen";
 import EarningsScreen from "../../screens/earnings/EarningsScreen";
 import InvoiceDetailScreen from "../../screens/earnings/InvoiceDetailScreen";
 import InvoiceFormScreen from "../../screens/earnings/InvoiceFormScreen";
-import { BookingQueue, InvoiceQueue } from "../../screens/earnings/queues";
+import { BookingQueue, InvoiceQueue } from "../../components/earnings/queues";
 
 export default {
   tabs: [{ name: "Earnings", component: EarningsScreen }],

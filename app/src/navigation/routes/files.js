@@ -1,5 +1,5 @@
 import { EVERYONE } from "../../constants/standings";
-import { FormReopener } from "../../screens/files/FormReopener";
+import { FormReopener } from "../../components/files/FormReopener";
 import ViewerScreen from "../../screens/files/ViewerScreen";
 
 export default {

@@ -1,6 +1,6 @@
 import { AT_WORK, EVERYONE } from "../../constants/standings";
 import HomeScreen from "../../screens/home/HomeScreen";
-import { NoticeAlerts } from "../../screens/notices/NoticeAlerts";
+import { NoticeAlerts } from "../../components/notices/NoticeAlerts";
 import NotificationsScreen from "../../screens/notices/NotificationsScreen";
 import NoticeSettingsScreen from "../../screens/profile/NoticeSettingsScreen";
 import ProfileScreen from "../../screens/profile/ProfileScreen";

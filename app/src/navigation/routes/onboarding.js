@@ -1,9 +1,9 @@
 import { OWNER, PARTNERS, STAFF, WAITING } from "../../constants/standings";
 import AwaitingApprovalScreen from "../../screens/onboarding/AwaitingApprovalScreen";
 import FirmDetailsScreen from "../../screens/onboarding/FirmDetailsScreen";
-import FirmList from "../../screens/onboarding/FirmList";
+import FirmList from "../../components/onboarding/FirmList";
 import FirmReviewScreen from "../../screens/onboarding/FirmReviewScreen";
-import OnboardingQueue from "../../screens/onboarding/OnboardingQueue";
+import OnboardingQueue from "../../components/onboarding/OnboardingQueue";
 import OnboardingScreen from "../../screens/onboarding/OnboardingScreen";
 import RenewScreen from "../../screens/onboarding/RenewScreen";
 

@@ -7,7 +7,7 @@ import ProjectsScreen from "../../screens/projects/ProjectsScreen";
 import CollateralFormScreen from "../../screens/publish/CollateralFormScreen";
 import OfferFormScreen from "../../screens/publish/OfferFormScreen";
 import ProjectFormScreen from "../../screens/publish/ProjectFormScreen";
-import { PublishSection } from "../../screens/publish/PublishSection";
+import { PublishSection } from "../../components/publish/PublishSection";
 import UnitFormScreen from "../../screens/publish/UnitFormScreen";
 import UnitImportScreen from "../../screens/publish/UnitImportScreen";
 import UpdateFormScreen from "../../screens/publish/UpdateFormScreen";

@@ -4,7 +4,7 @@ import { firmDraftSlice } from "./firmDraft";
 import { keptFormSlice } from "./keptForm";
 import { sessionSlice } from "./session";
 
-/** Each is kept on the phone between starts; the lead queue by services/storedLeads. */
+/** Each is kept on the phone between starts; the lead queue by effects/storedLeads. */
 export const slices = [
   // The session comes first.
   sessionSlice,

@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 
 /**
- * A copy of what services/storedLeads holds: new leads on their way to the server, oldest first, as
+ * A copy of what effects/storedLeads holds: new leads on their way to the server, oldest first, as
  * `{id, memberId, lead, projectName, state}`. The state is `waiting`, then `refused` (with a
  * `refusal`) or `sent` (with its `leadId`).
  */

@@ -4,11 +4,11 @@ import { countOf } from "#rules/text";
 import { AffectedVisits, WouldBeAffected } from "../../components/desk/AffectedVisits";
 import { DeskProvider } from "../../components/desk/DeskProvider";
 import { RulesFields } from "../../components/desk/RulesFields";
+import { LeaveGuard } from "../../components/LeaveGuard";
 import {
   Banner,
   Button,
   IndiaTimeNote,
-  LeaveGuard,
   QueryState,
   Screen,
   SkeletonList,
@@ -16,8 +16,8 @@ import {
 import { useResource, useWide } from "../../hooks";
 import { useRulesPreview, useSaveRules } from "../../hooks/useDesk";
 import { ConfirmSheet } from "../../modals";
-import { messageOf } from "../../utils/messageOf";
-import { useRulesDraft } from "./useRulesDraft";
+import { messageOf } from "../../services/messageOf";
+import { useRulesDraft } from "../../hooks/useRulesDraft";
 
 const NAMED_IN_QUESTION = 4;
 

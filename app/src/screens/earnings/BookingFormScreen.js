@@ -3,6 +3,8 @@ import { useWatch } from "react-hook-form";
 import { bookingProblem, bookingSchema } from "#rules/bookings";
 import { formatRupees, formatRupeesShort } from "#rules/money";
 import { formatFloor, formatUnit } from "#rules/units";
+import { LeaveGuard } from "../../components/LeaveGuard";
+import { PickerField } from "../../components/PickerField";
 import {
   Banner,
   Button,
@@ -11,8 +13,6 @@ import {
   FormControl,
   FormError,
   FormField,
-  LeaveGuard,
-  PickerField,
   QueryState,
   Screen,
 } from "../../components/ui";

@@ -2,8 +2,8 @@ import { SectionSwitch } from "../../components/SectionSwitch";
 import { Screen } from "../../components/ui";
 import { useMe } from "../../hooks";
 import { refreshScreens } from "../../services/queryCache";
-import { PerformanceSection } from "./PerformanceSection";
-import { BookingsSection, DisbursementsSection } from "./lists";
+import { PerformanceSection } from "../../components/earnings/PerformanceSection";
+import { BookingsSection, DisbursementsSection } from "../../components/earnings/lists";
 
 const SECTIONS = [
   { value: "bookings", label: "Bookings", component: BookingsSection },

@@ -2,13 +2,13 @@ import { useRef } from "react";
 import { invoiceFormSchema, invoiceProblem } from "#rules/invoices";
 import { AttachField } from "../../components/attach/AttachField";
 import { InvoiceRejection, InvoiceSum, SaleHeading } from "../../components/earnings/SaleParts";
+import { LeaveGuard } from "../../components/LeaveGuard";
 import {
   Banner,
   Button,
   FormControl,
   FormError,
   FormField,
-  LeaveGuard,
   QueryState,
   Screen,
 } from "../../components/ui";

@@ -4,7 +4,7 @@ import { DocumentView } from "../../components/viewer/DocumentViewer";
 import { useDocument } from "../../hooks/useDocument";
 import { SHARE_ACTION, shareFile } from "../../services/files/share";
 import { toast } from "../../services/toast";
-import { messageOf } from "../../utils/messageOf";
+import { messageOf } from "../../services/messageOf";
 
 const ViewerScreen = ({ route }) => {
   const { url = "none", title = "Document" } = route.params ?? {};

@@ -5,7 +5,7 @@ import { QueryState, Screen } from "../../components/ui";
 import { useAction } from "../../hooks";
 import { useLead } from "../../hooks/useLead";
 import { selectQueuedLead } from "../../redux/slices/leadQueue";
-import { addLead } from "../../services/leadQueue";
+import { addLead } from "../../redux/effects/leadQueue";
 import { toast } from "../../services/toast";
 
 /** Adds a lead, or corrects a queued one that the server refused. */

@@ -8,7 +8,7 @@ import { PersonHeading } from "../../components/PersonHeading";
 import { Banner, Button, Screen } from "../../components/ui";
 import { ConfirmSheet } from "../../modals";
 import { selectQueuedLead } from "../../redux/slices/leadQueue";
-import { discardQueuedLead } from "../../services/leadQueue";
+import { discardQueuedLead } from "../../redux/effects/leadQueue";
 
 const Refusal = ({ refusal: { message, leadId }, navigation }) => (
   <Banner

@@ -2,7 +2,7 @@ import { formatStamp } from "../../components/onboarding/firmStatus";
 import { RejectionBanner } from "../../components/onboarding/RejectionBanner";
 import { StatusHero } from "../../components/onboarding/StatusHero";
 import { useMe } from "../../hooks";
-import { WaitingRoom } from "./WaitingRoom";
+import { WaitingRoom } from "../../components/onboarding/WaitingRoom";
 
 const AwaitingApprovalScreen = ({ navigation }) => {
   const { submission } = useMe().partner;

@@ -5,7 +5,7 @@ import { RejectionBanner } from "../../components/onboarding/RejectionBanner";
 import { StatusHero } from "../../components/onboarding/StatusHero";
 import { Banner } from "../../components/ui";
 import { useMe } from "../../hooks";
-import { WaitingRoom } from "./WaitingRoom";
+import { WaitingRoom } from "../../components/onboarding/WaitingRoom";
 
 const ACTIONS = {
   none: { title: "Send renewed certificate", purpose: "renew" },

@@ -7,9 +7,9 @@ import { useAction, useMe } from "../../hooks";
 import { openSettings } from "../../services/device";
 import { pushChannel } from "../../services/pushChannel";
 import { queryClient } from "../../services/queryCache";
-import { meQuery } from "../../services/session";
+import { meQuery } from "../../redux/effects/session";
 import { toast } from "../../services/toast";
-import { messageOf } from "../../utils/messageOf";
+import { messageOf } from "../../services/messageOf";
 
 /** A switch moves at once, and goes back if the change is not saved. */
 const useMutedTopics = () => {

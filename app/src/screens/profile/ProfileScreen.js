@@ -4,7 +4,7 @@ import { formatDate } from "#rules/time";
 import { Avatar, Card, Row, Screen, StatusChip, Text } from "../../components/ui";
 import { ProtectedImage } from "../../components/viewer/ProtectedImage";
 import { useMe } from "../../hooks";
-import { SignOutRow } from "./SignOutRow";
+import { SignOutRow } from "../../components/profile/SignOutRow";
 
 const ROLE_NAMES = { owner: "Owner", member: "Team member", staff: "Developer staff" };
 

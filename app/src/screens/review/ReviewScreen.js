@@ -1,10 +1,8 @@
 import { Chips, Screen } from "../../components/ui";
 import { STAFF_QUEUES } from "../../constants/staffQueues";
-import { useMe, useResource } from "../../hooks";
-import { reviewSectionsFor } from "../../navigation/routes";
+import { useResource } from "../../hooks";
 
-const ReviewScreen = ({ navigation, route }) => {
-  const sections = reviewSectionsFor(useMe());
+const ReviewScreen = ({ navigation, route, sections }) => {
   const section = sections.find(({ key }) => key === route.params?.section) ?? sections[0];
   const waiting = useResource("/home").data?.waiting;
   const countIn = (key) => waiting?.[STAFF_QUEUES.find((queue) => queue.section === key)?.name];

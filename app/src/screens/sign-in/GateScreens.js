@@ -5,7 +5,7 @@ import { Button } from "../../components/ui/Button";
 import { EmptyState, ErrorState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
 import { useSignOut } from "../../hooks/useSignOut";
-import { BrandMark } from "./BrandMark";
+import { BrandMark } from "../../components/sign-in/BrandMark";
 
 const WithSignOut = ({ children }) => {
   const { signOut, pending } = useSignOut();

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { useSignIn } from "../../hooks/useSignIn";
-import { CodeStep } from "./CodeStep";
-import { PhoneStep } from "./PhoneStep";
+import { CodeStep } from "../../components/sign-in/CodeStep";
+import { PhoneStep } from "../../components/sign-in/PhoneStep";
 
-const SignInScreen = () => {
+const SignInScreen = ({ onCodeSent }) => {
   const { sent, requestCode, verify } = useSignIn();
   const [changingNumber, setChangingNumber] = useState(false);
 
@@ -11,6 +11,7 @@ const SignInScreen = () => {
     // The code that was just sent to this number still works.
     if (values.phone !== sent?.phone) await requestCode(values);
     setChangingNumber(false);
+    onCodeSent();
   };
 
   return sent && !changingNumber ? (

@@ -3,12 +3,12 @@ import { StaffActions } from "../../components/desk/StaffActions";
 import { QueryState, Screen } from "../../components/ui";
 import { useMe, useNow } from "../../hooks";
 import { useVisit } from "../../hooks/useVisits";
-import { AgentChanges, TooLateNotice } from "./detail/AgentActions";
-import { NextStepButton } from "./detail/NextStepButton";
-import { Shortcuts } from "./detail/Shortcuts";
-import { VisitFacts } from "./detail/VisitFacts";
-import { VisitHistory } from "./detail/VisitHistory";
-import { VisitPass } from "./detail/VisitPass";
+import { AgentChanges, TooLateNotice } from "../../components/visits/detail/AgentActions";
+import { NextStepButton } from "../../components/visits/detail/NextStepButton";
+import { Shortcuts } from "../../components/visits/detail/Shortcuts";
+import { VisitFacts } from "../../components/visits/detail/VisitFacts";
+import { VisitHistory } from "../../components/visits/detail/VisitHistory";
+import { VisitPass } from "../../components/visits/detail/VisitPass";
 
 export const VisitDetailScreen = ({ route }) => {
   const query = useVisit(route.params.visitId);

@@ -1,5 +1,5 @@
-import { RequestForm } from "./form/RequestForm";
-import { RescheduleForm } from "./form/RescheduleForm";
+import { RequestForm } from "../../components/visits/form/RequestForm";
+import { RescheduleForm } from "../../components/visits/form/RescheduleForm";
 
 /** Moves the visit `visitId`, or else requests one, starting from a `leadId` and `projectId`. */
 export const VisitFormScreen = ({ route }) => {

@@ -1,7 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
-import { persistor } from "../../redux/store";
 
 const AWAITING_FIELD = "field-awaiting-photo";
 
@@ -18,9 +17,9 @@ let pickerIsOpen = false;
 // A picker's name, type, size and dimensions cannot be trusted, so only the address is taken.
 const uriOf = (result) => result?.assets?.[0]?.uri ?? null;
 
-// Android may kill the app behind the camera: first save the drafts, and whose photo this is.
+// Android may kill the app behind the camera: first note whose photo this is.
 const recoverably = async (field, launch) => {
-  await Promise.all([persistor.flush(), AsyncStorage.setItem(AWAITING_FIELD, field)]);
+  await AsyncStorage.setItem(AWAITING_FIELD, field);
   try {
     return await launch();
   } finally {

@@ -3,7 +3,7 @@ import { api } from "../api";
 import { ApiError } from "../apiError";
 import { reportError } from "../crashReports";
 import { toast } from "../toast";
-import { messageOf } from "../../utils/messageOf";
+import { messageOf } from "../messageOf";
 import { keepDocument } from "./documents";
 import { discardFile, formWith, survivedRestart } from "./localFile";
 import { withStallGuard } from "./stallGuard";

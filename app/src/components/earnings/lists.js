@@ -1,0 +1,45 @@
+import { formatRupees } from "#rules/money";
+import { DisbursementRow } from "./DisbursementRow";
+import { Figure } from "./Figure";
+import { BookingCard } from "./SaleCards";
+import { PagedList } from "../ui";
+import { usePagedResource } from "../../hooks";
+
+export const BookingsSection = ({ navigation }) => (
+  <PagedList
+    cards
+    query={usePagedResource("/bookings")}
+    renderItem={(booking) => <BookingCard booking={booking} />}
+    empty={{
+      icon: "key",
+      title: "Make your first booking",
+      message: "When a buyer books a unit, open their lead and choose Mark booked.",
+      action: { title: "Go to Leads", onPress: () => navigation.navigate("Leads") },
+    }}
+  />
+);
+
+const Total = ({ total, due }) => (
+  <Figure
+    label="Total disbursed"
+    value={formatRupees(total)}
+    note={due > 0 ? `${formatRupees(due)} more is approved and due` : "No approved invoice is due"}
+  />
+);
+
+export const DisbursementsSection = ({ navigation }) => {
+  const query = usePagedResource("/disbursements");
+  const open = ({ invoiceId }) => navigation.navigate("InvoiceDetail", { invoiceId });
+  return (
+    <PagedList
+      query={query}
+      header={query.firstPage && <Total {...query.firstPage} />}
+      renderItem={(item) => <DisbursementRow disbursement={item} onPress={() => open(item)} />}
+      empty={{
+        icon: "credit-card",
+        title: "No payments yet",
+        message: "Raise an invoice on a confirmed booking. Each payment on it shows here.",
+      }}
+    />
+  );
+};

@@ -1,0 +1,63 @@
+import { View } from "react-native";
+import { BookingCard, InvoiceCard } from "./SaleCards";
+import { SectionSwitch } from "../SectionSwitch";
+import { PagedList } from "../ui";
+import { usePagedResource } from "../../hooks";
+
+const BOOKING_VIEWS = [
+  { value: "submitted", label: "Waiting", empty: "No bookings are waiting" },
+  { value: "confirmed", label: "Confirmed", empty: "No confirmed bookings yet" },
+  { value: "cancelled", label: "Cancelled", empty: "No cancelled bookings" },
+];
+
+const INVOICE_VIEWS = [
+  { value: "submitted", label: "Waiting", empty: "No invoices are waiting" },
+  { value: "approved", label: "To pay", empty: "Nothing is left to pay" },
+  { value: "paid", label: "Paid", empty: "No invoice is fully paid yet" },
+  { value: "rejected", label: "Rejected", empty: "No rejected invoices" },
+];
+
+/** The route's `status` picks the view, so that a link can open one. */
+const Queue = ({ path, label, views, renderItem, navigation, route }) => {
+  const view = views.find(({ value }) => value === route.params?.status) ?? views[0];
+  const query = usePagedResource(path, { status: view.value });
+  return (
+    <>
+      <View className="px-5 pb-1">
+        <SectionSwitch
+          label={label}
+          options={views}
+          value={view.value}
+          onChange={(status) => navigation.setParams({ status })}
+        />
+      </View>
+      <PagedList
+        cards
+        key={view.value}
+        query={query}
+        renderItem={renderItem}
+        empty={{ icon: "check-circle", title: view.empty }}
+      />
+    </>
+  );
+};
+
+export const BookingQueue = (props) => (
+  <Queue
+    path="/bookings"
+    label="Bookings by status"
+    views={BOOKING_VIEWS}
+    renderItem={(booking) => <BookingCard booking={booking} />}
+    {...props}
+  />
+);
+
+export const InvoiceQueue = (props) => (
+  <Queue
+    path="/invoices"
+    label="Invoices by status"
+    views={INVOICE_VIEWS}
+    renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
+    {...props}
+  />
+);

@@ -1,0 +1,55 @@
+import { View } from "react-native";
+import { SUBMISSION_KINDS } from "#rules/partners/submissions";
+import { countOf } from "#rules/text";
+import { daysBetween, formatTime, indiaDate } from "#rules/time";
+import { Avatar, PagedList, Row, StatusChip, Text } from "../ui";
+import { useNow, usePagedResource } from "../../hooks";
+
+const KIND_TONES = { onboarding: "success", renewal: "info", change: "warning" };
+
+const waitedFor = (submittedAt, now) => {
+  const days = daysBetween(indiaDate(submittedAt), indiaDate(now));
+  return days > 0 ? `Waiting ${countOf(days, "day")}` : `Today, ${formatTime(submittedAt)}`;
+};
+
+const OnboardingQueue = ({ navigation }) => {
+  const query = usePagedResource("/submissions");
+  const now = useNow();
+  const total = query.firstPage?.total;
+
+  return (
+    <PagedList
+      query={query}
+      extraData={now}
+      header={
+        total > 0 && (
+          <Text variant="label" tone="muted">
+            {total} waiting, oldest first
+          </Text>
+        )
+      }
+      empty={{
+        icon: "check-circle",
+        title: "No firm is waiting",
+        message: "Applications, renewals and changes of details arrive here.",
+      }}
+      renderItem={({ partnerId, firmName, contactName, reraNumber, kind, submittedAt }) => (
+        <Row
+          left={<Avatar name={firmName} />}
+          title={firmName}
+          subtitle={`${contactName} · ${reraNumber}`}
+          onPress={() => navigation.navigate("FirmReview", { partnerId })}
+        >
+          <View className="mt-1 flex-row flex-wrap items-center gap-2">
+            <StatusChip label={SUBMISSION_KINDS[kind]} tone={KIND_TONES[kind]} />
+            <Text variant="small" tone="muted">
+              {waitedFor(submittedAt, now)}
+            </Text>
+          </View>
+        </Row>
+      )}
+    />
+  );
+};
+
+export default OnboardingQueue;

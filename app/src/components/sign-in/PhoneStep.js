@@ -1,0 +1,61 @@
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import { codeRequestSchema } from "#rules/sign-in";
+import { Banner, FormError } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { FormField } from "../ui/Field";
+import { Screen } from "../ui/Screen";
+import { Text } from "../ui/Text";
+import { useAppForm } from "../../hooks/useAppForm";
+import { selectSession } from "../../redux/slices/session";
+import { BrandMark } from "./BrandMark";
+import { SampleAccounts } from "./SampleAccounts";
+
+const national = (phone = "") => phone.replace("+91", "");
+
+export const PhoneStep = ({ lastPhone, onContinue }) => {
+  const { expired } = useSelector(selectSession);
+  const form = useAppForm({
+    schema: codeRequestSchema,
+    defaultValues: { phone: national(lastPhone) },
+    onSubmit: onContinue,
+  });
+
+  const continueAs = (phone) => {
+    form.setValue("phone", national(phone));
+    form.submit();
+  };
+
+  return (
+    <Screen
+      width="narrow"
+      footer={
+        <>
+          <FormError form={form} />
+          <Button title="Send code" loading={form.submitting} onPress={form.submit} />
+        </>
+      }
+    >
+      <View className="gap-2 pb-3 pt-10">
+        <BrandMark />
+        <Text variant="display" role="heading" aria-level={1} className="mt-4">
+          Channel Partner
+        </Text>
+        <Text tone="muted">Your leads, site visits and commissions, in one place.</Text>
+      </View>
+      {expired && <Banner message="Your session has ended. Sign in again to carry on." />}
+      <FormField
+        form={form}
+        name="phone"
+        label="Mobile number"
+        kind="phone"
+        prefix="+91"
+        placeholder="98765 43210"
+        autoComplete="tel"
+        hint="New here? The same step starts your firm's registration."
+        onSubmitEditing={form.submit}
+      />
+      <SampleAccounts onChoose={continueAs} />
+    </Screen>
+  );
+};

@@ -1,0 +1,99 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { formatMoment } from "#rules/time";
+import { LOST_LEAD, movableVisitTo } from "#rules/visits/clashes";
+import { PARTY_SIZE, visitRequestSchema } from "#rules/visits/schemas";
+import { LeaveGuard } from "../../LeaveGuard";
+import { Banner, Button, FormControl, FormField, QueryState, Screen } from "../../ui";
+import { PartyStepper } from "../PartyStepper";
+import { SlotPicker } from "../SlotPicker";
+import { useNow } from "../../../hooks";
+import { useRequestVisit, useVisitPlan } from "../../../hooks/useVisits";
+import { FormSkeleton } from "./FormSkeleton";
+import { OfflineNote, SlotFooter } from "./SlotFooter";
+import { Subject } from "./Subject";
+import { useSlotForm } from "../../../hooks/useSlotForm";
+
+const schema = visitRequestSchema.omit({ leadId: true, projectId: true });
+
+/** Why this lead cannot have a new visit here, and where to go instead; or null. */
+const obstacleIn = ({ lead, project, leadVisits }, now, navigation) => {
+  if (lead?.status === "lost") {
+    const onPress = () => navigation.popTo("LeadDetail", { leadId: lead.id });
+    return { message: LOST_LEAD.message, action: { title: "Open the lead", onPress } };
+  }
+  const visit = movableVisitTo(project?.id, leadVisits, now);
+  if (!visit) return null;
+  const onPress = () => navigation.setParams({ visitId: visit.id });
+  return {
+    message: `${lead.name} already has a visit to ${project.name} on ${formatMoment(visit.scheduledAt)}.`,
+    action: { title: "Reschedule that visit", onPress },
+  };
+};
+
+const missingFrom = ({ lead, project }) => {
+  if (!lead) return "Choose a lead";
+  return project ? null : "Choose a project";
+};
+
+export const RequestForm = ({ leadId, projectId }) => {
+  const navigation = useNavigation();
+  const now = useNow();
+  const [choice, setChoice] = useState({ leadId, projectId });
+  const planQuery = useVisitPlan(choice);
+  const plan = planQuery.isPlaceholderData ? undefined : planQuery.data;
+  const request = useRequestVisit();
+  const { form, inDoubt } = useSlotForm({
+    planQuery,
+    schema,
+    defaultValues: { scheduledAt: null, attendees: PARTY_SIZE.usual, note: "" },
+    onSubmit: async (values) => {
+      const { id } = await request.run({
+        ...values,
+        leadId: plan.lead.id,
+        projectId: plan.project.id,
+      });
+      navigation.replace("VisitDetail", { visitId: id });
+    },
+  });
+  const obstacle = plan && !inDoubt && obstacleIn(plan, now, navigation);
+
+  const footer = () => {
+    if (!plan) return planQuery.error?.isOffline && <OfflineNote />;
+    if (obstacle) return <Button {...obstacle.action} />;
+    return (
+      <SlotFooter {...{ form, plan, inDoubt }} missing={missingFrom(plan)} title="Request visit" />
+    );
+  };
+
+  return (
+    <Screen title="Schedule a visit" footer={footer()}>
+      <QueryState query={planQuery} skeleton={<FormSkeleton />}>
+        {(shown) => (
+          <>
+            <Subject plan={shown} choice={choice} leadIsFixed={leadId} onChange={setChoice} />
+            {!plan && <FormSkeleton />}
+            {obstacle && <Banner icon="calendar" message={obstacle.message} />}
+            {plan?.project && !obstacle && (
+              <FormControl as={SlotPicker} form={form} name="scheduledAt" plan={plan} />
+            )}
+            {!obstacle && (
+              <>
+                <FormControl as={PartyStepper} form={form} name="attendees" />
+                <FormField
+                  form={form}
+                  name="note"
+                  label="Note for the desk"
+                  hint="Such as a wheelchair, or a flat to see."
+                  optional
+                  multiline
+                />
+              </>
+            )}
+          </>
+        )}
+      </QueryState>
+      <LeaveGuard form={form} when={Boolean(form.formState.dirtyFields.note)} />
+    </Screen>
+  );
+};

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
+import { formatPhone } from "#rules/phone";
+import { LOST_LEAD } from "#rules/visits/clashes";
+import { PickerField } from "../../PickerField";
+import { Avatar, Text } from "../../ui";
+
+const LEADS = {
+  path: "/leads",
+  toOption: ({ id, name, phone, status }) => ({
+    value: id,
+    label: name,
+    description: status === "lost" ? LOST_LEAD.message : formatPhone(phone),
+    disabled: status === "lost",
+  }),
+};
+
+export const BuyerLine = ({ name, detail }) => (
+  <View className="flex-row items-center gap-3">
+    <Avatar name={name} />
+    <View className="flex-1">
+      <Text variant="strong">{name}</Text>
+      <Text variant="small" tone="muted">
+        {detail}
+      </Text>
+    </View>
+  </View>
+);
+
+/** Who is coming, and where. A lead that the form was opened for stays fixed. */
+export const Subject = ({ plan, choice, leadIsFixed, onChange }) => {
+  const navigation = useNavigation();
+  const addLead = { title: "Add your first lead", onPress: () => navigation.replace("LeadForm") };
+  return (
+    <>
+      {leadIsFixed && plan.lead ? (
+        <BuyerLine name={plan.lead.name} detail={formatPhone(plan.lead.phone)} />
+      ) : (
+        <PickerField
+          label="Lead"
+          source={LEADS}
+          searchLabel="Search by name or phone"
+          empty={{ icon: "users", title: "No leads yet", action: addLead }}
+          value={choice.leadId}
+          valueLabel={plan.lead?.name}
+          onChange={(leadId) => onChange({ ...choice, leadId })}
+        />
+      )}
+      <PickerField
+        label="Project"
+        options={plan.projects.map(({ id, name, city }) => ({
+          value: id,
+          label: name,
+          description: city,
+        }))}
+        empty={{ icon: "home", title: "No projects yet" }}
+        value={choice.projectId ?? plan.project?.id}
+        onChange={(projectId) => onChange({ ...choice, projectId })}
+      />
+    </>
+  );
+};

@@ -1,0 +1,129 @@
+// Every new lead is stored on the phone before it is sent, so neither a lost signal nor a closed
+// app loses it.
+import { onlineManager } from "@tanstack/react-query";
+import { SECOND } from "#rules/time";
+import { selectQueuedLead, selectQueuedLeads } from "../slices/leadQueue";
+import { selectSession } from "../slices/session";
+import { store } from "../store";
+import { randomId } from "../../utils/randomId";
+import { api } from "../../services/api";
+import { ApiError } from "../../services/apiError";
+import { reportError } from "../../services/crashReports";
+import { oneTabAtATime } from "../../services/otherTabs";
+import { refreshScreens } from "../../services/queryCache";
+import { dropLeads, loadLeads, storeAnswer, storeLead } from "./storedLeads";
+import { toast } from "../../services/toast";
+
+const REST_AFTER_SILENCE = 2 * SECOND;
+const REST_AFTER_FAILURE = 10 * SECOND;
+// Any other failure is about the account or the server, and says nothing of this lead.
+const ABOUT_THE_LEAD = [400, 404, 409, 413, 422];
+
+let sending = Promise.resolve();
+let resting = null;
+// The lead whose form is waiting for the answer, and will show a refusal itself.
+let watched = null;
+
+const entriesIn = (wanted) =>
+  selectQueuedLeads(store.getState()).filter(({ state }) => state === wanted);
+
+const mayBeSent = () => onlineManager.isOnline() && !selectSession(store.getState()).lockout;
+
+/** The server's definite answer. Rejects when there was none, and the lead must be sent again. */
+const deliver = async ({ id, lead }) => {
+  try {
+    const headers = { "Idempotency-Key": id };
+    const { data } = await api.post("/leads", { ...lead, clientId: id }, { headers });
+    return { state: "sent", leadId: data.id };
+  } catch (error) {
+    const { status, code, message, fields, details } = error;
+    if (code === "already_added") return { state: "sent", leadId: details.leadId };
+    if (!ABOUT_THE_LEAD.includes(status) || code === "server_error") throw error;
+    return { state: "refused", refusal: { status, code, message, fields, ...details } };
+  }
+};
+
+const rest = (error) => {
+  if (!(error instanceof ApiError)) reportError(error);
+  const asked = error.details?.retryAfterSeconds * SECOND;
+  clearTimeout(resting);
+  resting = setTimeout(
+    () => {
+      resting = null;
+      sendQueuedLeads();
+    },
+    asked || (error.isOffline ? REST_AFTER_SILENCE : REST_AFTER_FAILURE),
+  );
+};
+
+// A sent lead keeps its row until the list has its own.
+const clearSent = async () => {
+  const ids = entriesIn("sent").map(({ id }) => id);
+  if (ids.length === 0) return;
+  await refreshScreens();
+  await dropLeads(({ id }) => ids.includes(id));
+};
+
+const record = async ({ id, lead }, answer) => {
+  await storeAnswer(id, answer);
+  if (answer.refusal && !(watched?.id === id && watched.isFormOpen())) {
+    toast.error(`${lead.name} was not added. See why in Leads.`);
+  }
+};
+
+const drain = async () => {
+  // Another tab may have had its turn meanwhile.
+  await loadLeads();
+  while (!resting && mayBeSent()) {
+    const [entry] = entriesIn("waiting");
+    if (!entry) return;
+    await record(entry, await deliver(entry));
+  }
+};
+
+/** Sends the account's waiting leads, oldest first, until one gets no definite answer. */
+export const sendQueuedLeads = () => {
+  sending = sending.then(async () => {
+    await oneTabAtATime("lead-queue", drain).catch(rest);
+    clearSent().catch(reportError);
+  });
+  return sending;
+};
+
+/** Ends a rest, as when another account signs in. */
+export const stopResting = () => {
+  clearTimeout(resting);
+  resting = null;
+};
+
+export const discardQueuedLead = (id) => dropLeads((entry) => entry.id === id);
+
+const refuseQueuedTwin = (id, { phone }) => {
+  const twin = entriesIn("waiting").find((entry) => entry.id !== id && entry.lead.phone === phone);
+  if (!twin) return;
+  const message = `${twin.lead.name} has this number, and is waiting to be sent.`;
+  throw new ApiError(409, { code: "duplicate_lead", message });
+};
+
+/**
+ * Adds a lead, or corrects the refused one with this `id`. Resolves with its id on the server, or
+ * with null if it stays in the queue. A refusal rejects only while `isFormOpen()` to show it.
+ */
+export const addLead = async (lead, { projectName, id: refusedId, isFormOpen }) => {
+  const id = refusedId ?? randomId();
+  refuseQueuedTwin(id, lead);
+  const isFirst = entriesIn("waiting").length === 0;
+  if (isFirst) watched = { id, isFormOpen };
+  const { memberId } = selectSession(store.getState());
+  await storeLead({ id, memberId, lead, projectName });
+
+  const sent = sendQueuedLeads();
+  if (!isFirst) return null;
+  await sent;
+  watched = null;
+  const { leadId = null, refusal } = selectQueuedLead(store.getState(), id) ?? {};
+  if (!refusal || !isFormOpen()) return leadId;
+  if (!refusedId) await discardQueuedLead(id);
+  const { status, ...reply } = refusal;
+  throw new ApiError(status, reply);
+};

@@ -1,0 +1,88 @@
+import {
+  lockedOut,
+  recognised,
+  selectSession,
+  sessionExpired,
+  signedIn,
+  signedOut,
+} from "../slices/session";
+import { store } from "../store";
+import { looksExpired } from "../../utils/tokenClaims";
+import { api, setRefusalHandler, setToken } from "../../services/api";
+import { reportError } from "../../services/crashReports";
+import { forgetAddress } from "../../services/device";
+import { forgetFiles } from "../../services/files/forgetFiles";
+import { clearCache, queryClient } from "../../services/queryCache";
+import { dropLeadsOf, loadLeads } from "./storedLeads";
+import { tokenVault } from "../../services/tokenVault";
+
+const LOCKOUT_CODES = ["partner_suspended", "member_deactivated"];
+const ME = "/me";
+const BRIEFLY = { timeout: 3000 };
+const session = () => selectSession(store.getState());
+
+export const meQuery = {
+  queryKey: [ME, {}],
+  meta: { essential: true },
+  queryFn: async ({ signal }) => {
+    const { data } = await api.get(ME, { signal });
+    store.dispatch(recognised(data.member.id));
+    return data;
+  },
+};
+
+const endSession = async (action) => {
+  setToken(null);
+  store.dispatch(action);
+  await Promise.all([tokenVault.erase(), clearCache(), forgetFiles()]).catch(reportError);
+};
+
+const unlessExpected = (error) => {
+  if (!error.isOffline && !error.isRefusal) reportError(error);
+};
+
+export const startSession = async (token) => {
+  await Promise.all([tokenVault.write(token), clearCache()]);
+  setToken(token);
+  store.dispatch(signedIn());
+};
+
+const resume = async () => {
+  const token = await tokenVault.read();
+  if (!token) return endSession(sessionExpired());
+  setToken(token);
+  // The server is asked before the account's stored screens show, and only its 401 ends the
+  // session. So a wrong clock costs one request, and offline it costs nothing.
+  if (looksExpired(token)) await api.get(ME, BRIEFLY).catch(unlessExpected);
+};
+
+export const restoreSession = async () => {
+  await loadLeads().catch(reportError);
+  // The iOS keychain outlives a reinstall, so a token counts only beside a stored session.
+  if (!session().signedIn) return tokenVault.erase().catch(reportError);
+  await resume().catch((error) => {
+    reportError(error);
+    return endSession(sessionExpired());
+  });
+};
+
+export const signOut = async () => {
+  const action = signedOut({ memberId: session().memberId });
+  // Leaving must work offline too: the phone then only forgets the token.
+  await api.post("/auth/sign-out", {}, BRIEFLY).catch(unlessExpected);
+  const ended = endSession(action);
+  forgetAddress();
+  await Promise.all([ended, dropLeadsOf(action.payload.memberId).catch(reportError)]);
+};
+
+setRefusalHandler(({ status, code, message }, path) => {
+  if (status === 401) return endSession(sessionExpired());
+  if (!LOCKOUT_CODES.includes(code)) return;
+  // Only /me can tell a lockout from an owner who may still renew.
+  if (path !== ME) return queryClient.invalidateQueries(meQuery, { cancelRefetch: false });
+  store.dispatch(lockedOut({ code, message, memberId: session().memberId }));
+  if (code === "member_deactivated") {
+    queryClient.removeQueries({ predicate: ({ meta }) => !meta?.essential });
+    Promise.all([forgetFiles(), dropLeadsOf(session().memberId)]).catch(reportError);
+  }
+});
