@@ -11,9 +11,8 @@ import SignInScreen from "../screens/sign-in/SignInScreen";
 import { startCrashReports } from "../services/crashReports";
 import { SERVER_ADDRESS_PROBLEM } from "../services/serverAddress";
 import { meQuery } from "../redux/effects/session";
+import { loadSignedInApp } from "./loadSignedInApp";
 
-// In a browser, everything behind Sign in is a second download.
-const loadSignedInApp = () => import("./SignedInApp");
 const SignedInApp = lazy(loadSignedInApp);
 
 const AccountGate = ({ lockout }) => {
