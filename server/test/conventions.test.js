@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { Readable } from "node:stream";
 import { test } from "node:test";
 import { sql } from "kysely";
-import { DAY, shiftInstant } from "#rules/time";
+import { SAVE_REMEMBERED_FOR } from "#rules/changes";
+import { shiftInstant } from "#rules/time";
 import { buildApp } from "../src/app.js";
 import { assertRefused, countStatuses } from "./support/client.js";
 import { at, openSite } from "./support/visits.js";
@@ -21,15 +22,15 @@ test("a repeated key gives the first success again, also when the repeats come a
   assertRefused(await owner.post("/leads", { ...BUYER, name: "Other" }, KEY), 422, "key_reused");
 });
 
-test("a key holds for one account and 24 hours, and a refusal does not use it up", async (t) => {
+test("a key holds for one account and a week, and a refusal does not use it up", async (t) => {
   const world = await worldFor(t);
   const [owner, other] = [await world.firm(), await world.firm()];
   assertRefused(await owner.post("/leads", { ...BUYER, projectId: "gone" }, KEY), 404);
   const lead = await owner.ok.post("/leads", BUYER, KEY);
   assert.notEqual((await other.ok.post("/leads", BUYER, KEY)).id, lead.id);
-  world.travelTo(shiftInstant(START, DAY - 1));
+  world.travelTo(shiftInstant(START, SAVE_REMEMBERED_FOR - 1));
   assert.deepEqual(await owner.ok.post("/leads", BUYER, KEY), lead);
-  world.travelTo(shiftInstant(START, DAY));
+  world.travelTo(shiftInstant(START, SAVE_REMEMBERED_FOR));
   assertRefused(await owner.post("/leads", BUYER, KEY), 409, "duplicate_lead");
 });
 

@@ -97,3 +97,15 @@ export const findInReach = (ctx, table, id) =>
 /** As `findInReach`, holding the row until the transaction ends; see `lockRow` for the order. */
 export const lockInReach = (ctx, table, id) =>
   oneOrNotFound(selectInReach(ctx, table).selectAll().forNoKeyUpdate(), table, id);
+
+/** Whether this id is that of a record, of any kind, which the caller may not see. */
+export const isOutOfReach = async (ctx, id) => {
+  const hiddenIn = (table) => {
+    const only = (rows) => rows.select(`${table}.id`).where(`${table}.id`, "=", id);
+    return only(ctx.db.selectFrom(table)).where(({ not, exists }) =>
+      not(exists(only(selectInReach(ctx, table)))),
+    );
+  };
+  const hidden = Object.keys(REACH).map(hiddenIn);
+  return Boolean(await hidden.reduce((all, one) => all.unionAll(one)).executeTakeFirst());
+};

@@ -13,6 +13,7 @@ import partners from "./partners/routes.js";
 import performance from "./performance/routes.js";
 import projects from "./projects/routes.js";
 import publishing from "./publishing/routes.js";
+import saves from "./saves/routes.js";
 import service from "./service/routes.js";
 import signIn from "./sign-in/routes.js";
 import team from "./team/routes.js";
@@ -23,6 +24,7 @@ import visits from "./visits/routes.js";
 import { endVisitDay, remindOfVisit } from "./visits/timed.js";
 
 export const featureRoutes = [
+  saves,
   service,
   signIn,
   account,

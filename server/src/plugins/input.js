@@ -1,6 +1,7 @@
 import fp from "fastify-plugin";
 import { validatorCompiler } from "fastify-type-provider-zod";
 import * as z from "zod";
+import { wasSchema } from "#rules/changes";
 import { reference } from "#rules/fields";
 
 const idParams = z.object({ id: reference("a record") });
@@ -20,6 +21,11 @@ export default fp(async (app) => {
     route.schema = { ...route.schema };
     if (route.url.includes(":id")) route.schema.params ??= idParams;
     if (route.handler.successStatus) route.schema.body ??= noFields;
+    if (route.handler.takesWas) {
+      route.schema.body = route.schema.body.safeExtend({ was: wasSchema });
+    } else if (route.method === "PATCH") {
+      throw new Error(`PATCH ${route.url} does not say what \`was\` is compared with.`);
+    }
   });
 
   app.addHook("preValidation", (request, _reply, done) => {

@@ -52,6 +52,7 @@ export const ROWS = [
   ["POST /auth/otp/request", sending(() => ({ phone: "9700000001" })), { ok: ANYONE }],
   ["POST /auth/otp/verify", sending((s) => ({ phone: s.owner.phone, code: "123456" })), { 401: ANYONE }],
   ["POST /auth/sign-out", null, { ok: SIGNED_IN }],
+  ["POST /saves/check", sending(() => ({ method: "POST", path: "/leads", key: "unsent" })), { ok: SIGNED_IN }],
   ["GET /me", null, { ok: ADMITTED }],
   ["PATCH /me", sending(() => ({ mutedTopics: ["offers"] })), { ok: ADMITTED }],
   ["GET /home", null, atWork],

@@ -1,6 +1,7 @@
 import { noticeSettingsSchema } from "#rules/notices";
 import { ADMITTED } from "../../access/audiences.js";
 import { acts, reads } from "../../handlers.js";
+import { seenSelf } from "../saves/seen.js";
 import { changeNoticeSettings, getAccount } from "./service.js";
 
 export default async (app) => {
@@ -14,8 +15,11 @@ export default async (app) => {
     "/me",
     {
       config: { allow: ADMITTED },
-      schema: { summary: "Choose which notices alert the caller", body: noticeSettingsSchema },
+      schema: {
+        summary: "Choose which notices alert the caller",
+        body: noticeSettingsSchema.partial(),
+      },
     },
-    acts((ctx, { body }) => changeNoticeSettings(ctx, body)),
+    acts((ctx, { body }) => changeNoticeSettings(ctx, body), seenSelf),
   );
 };

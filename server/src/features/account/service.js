@@ -15,6 +15,7 @@ export const getAccount = async (ctx) => {
 };
 
 export const changeNoticeSettings = async (ctx, { mutedTopics }) => {
-  await updateRow(ctx.db, "members", ctx.caller.id, { mutedTopics: JSON.stringify(mutedTopics) });
+  if (mutedTopics)
+    await updateRow(ctx.db, "members", ctx.caller.id, { mutedTopics: JSON.stringify(mutedTopics) });
   return getAccount(ctx);
 };

@@ -1,6 +1,7 @@
 import { blockListQuery, blockSchema } from "#rules/blocks";
 import { AT_WORK, PARTNER } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { seenUnitToBlock } from "../saves/seen.js";
 import { blockUnit, getBlock, listBlocks, releaseBlock } from "./service.js";
 
 export default async (app) => {
@@ -10,7 +11,7 @@ export default async (app) => {
       config: { allow: PARTNER },
       schema: { summary: "Block a unit for a lead", body: blockSchema },
     },
-    creates((ctx, { params, body }) => blockUnit(ctx, params.id, body)),
+    creates((ctx, { params, body }) => blockUnit(ctx, params.id, body), seenUnitToBlock),
   );
 
   app.get(

@@ -40,6 +40,7 @@ export const selectBookings = (ctx, bookings = selectInReach(ctx, "bookings")) =
       "leads.phone as leadPhone",
       "units.price as unitPrice",
       "projects.commissionRate as projectCommissionRate",
+      "projects.taxRate as projectTaxRate",
       "invoices.invoiceNumber",
       "invoices.status as invoiceStatus",
       "invoices.rejectionReason as invoiceRejectionReason",
@@ -78,9 +79,9 @@ export const presentBooking = (row, caller) => ({
   status: row.status,
   rejectionReason: row.rejectionReason,
   decidedAt: row.decidedAt,
-  // Until it is confirmed, a booking shows the rate that confirming would fix.
+  // Until it is confirmed, a booking shows the rates that confirming would fix.
   commissionRate: row.commissionRate ?? row.projectCommissionRate,
-  taxRate: row.taxRate,
+  taxRate: row.taxRate ?? row.projectTaxRate,
   commission: row.status === "confirmed" ? toRupees(row.commission) : null,
   ...(caller.role !== "member" && {
     amounts: row.status === "confirmed" ? amountsInRupees(invoiceAmounts(row)) : null,

@@ -2,6 +2,7 @@ import { bookingListQuery, bookingSchema } from "#rules/bookings";
 import { reasonSchema } from "#rules/fields";
 import { AT_WORK, PARTNER, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { seenBooking } from "../saves/seen.js";
 import { getBooking } from "./queries.js";
 import { cancelBooking, confirmBooking, createBooking, listBookings } from "./service.js";
 
@@ -33,7 +34,7 @@ export default async (app) => {
   app.post(
     "/bookings/:id/confirm",
     { config: { allow: STAFF }, schema: { summary: "Confirm a booking, which fixes its rates" } },
-    acts((ctx, { params }) => confirmBooking(ctx, params.id)),
+    acts((ctx, { params }) => confirmBooking(ctx, params.id), seenBooking),
   );
 
   app.post(
@@ -45,6 +46,6 @@ export default async (app) => {
         body: reasonSchema,
       },
     },
-    acts((ctx, { params, body }) => cancelBooking(ctx, params.id, body.reason)),
+    acts((ctx, { params, body }) => cancelBooking(ctx, params.id, body.reason), seenBooking),
   );
 };

@@ -2,6 +2,7 @@ import { reasonSchema } from "#rules/fields";
 import { disbursementListQuery, disbursementSchema } from "#rules/invoices";
 import { AT_WORK, OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { seenInvoice } from "../saves/seen.js";
 import {
   getDisbursement,
   listDisbursements,
@@ -16,7 +17,7 @@ export default async (app) => {
       config: { allow: STAFF },
       schema: { summary: "Record a payment on an approved invoice", body: disbursementSchema },
     },
-    creates((ctx, { body }) => recordDisbursement(ctx, body)),
+    creates((ctx, { body }) => recordDisbursement(ctx, body), seenInvoice),
   );
 
   app.get(

@@ -2,6 +2,7 @@ import { reasonSchema } from "#rules/fields";
 import { invoiceListQuery, invoiceSchema } from "#rules/invoices";
 import { AT_WORK, OWNER, OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { seenInvoice } from "../saves/seen.js";
 import {
   approveInvoice,
   draftInvoice,
@@ -54,12 +55,12 @@ export default async (app) => {
   app.post(
     "/invoices/:id/approve",
     { config: { allow: STAFF }, schema: { summary: "Approve an invoice" } },
-    acts((ctx, { params }) => approveInvoice(ctx, params.id)),
+    acts((ctx, { params }) => approveInvoice(ctx, params.id), seenInvoice),
   );
 
   app.post(
     "/invoices/:id/reject",
     { config: { allow: STAFF }, schema: { summary: "Reject an invoice", body: reasonSchema } },
-    acts((ctx, { params, body }) => rejectInvoice(ctx, params.id, body.reason)),
+    acts((ctx, { params, body }) => rejectInvoice(ctx, params.id, body.reason), seenInvoice),
   );
 };

@@ -28,7 +28,8 @@ export const listInvoices = (ctx, { status, ...page }) =>
 /** Adds the full bank account for staff who have this invoice to pay. Never reply so to a POST. */
 export const getInvoiceWithPayee = async (ctx, id) => {
   const invoice = await getInvoice(ctx, id);
-  if (ctx.caller.role !== "staff" || !OPEN_STATUSES.includes(invoice.status)) return invoice;
+  if (ctx.caller.role !== "staff") return invoice;
+  if (!OPEN_STATUSES.includes(invoice.status)) return { ...invoice, payee: null };
   const { bankAccount, bankCode } = await readRow(ctx.db, "partners", invoice.partnerId);
   return { ...invoice, payee: { bankAccount, bankCode } };
 };

@@ -1,6 +1,7 @@
 import { leadStatusSchema } from "#rules/leads";
 import { AT_WORK, PARTNER } from "../../access/audiences.js";
 import { acts, reads } from "../../handlers.js";
+import { seenLead } from "../saves/seen.js";
 import { changeLeadStatus, getLeadDetail, reopenLead } from "./service.js";
 
 export default async (app) => {
@@ -16,12 +17,12 @@ export default async (app) => {
       config: { allow: PARTNER },
       schema: { summary: "Move a lead forward, or lose it", body: leadStatusSchema },
     },
-    acts((ctx, { params, body }) => changeLeadStatus(ctx, params.id, body)),
+    acts((ctx, { params, body }) => changeLeadStatus(ctx, params.id, body), seenLead),
   );
 
   app.post(
     "/leads/:id/reopen",
     { config: { allow: PARTNER }, schema: { summary: "Reopen a lost lead" } },
-    acts((ctx, { params }) => reopenLead(ctx, params.id)),
+    acts((ctx, { params }) => reopenLead(ctx, params.id), seenLead),
   );
 };

@@ -1,6 +1,7 @@
 import { leadListQuery, leadSchema, newLeadSchema } from "#rules/leads";
 import { AT_WORK, PARTNER } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { seenLead } from "../saves/seen.js";
 import { createLead, editLead, listLeads } from "./service.js";
 
 export default async (app) => {
@@ -22,6 +23,6 @@ export default async (app) => {
   app.patch(
     "/leads/:id",
     { config: { allow: PARTNER }, schema: { summary: "Edit a lead", body: leadSchema.partial() } },
-    acts((ctx, { params, body }) => editLead(ctx, params.id, body)),
+    acts((ctx, { params, body }) => editLead(ctx, params.id, body), seenLead),
   );
 };

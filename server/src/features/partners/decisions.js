@@ -12,8 +12,10 @@ import { formatDate } from "#rules/time";
 import { lockInReach } from "../../access/reach.js";
 import { updateRow } from "../../db/rows.js";
 import { conflict, invalid } from "../../refusals.js";
+import { stale } from "../../stale.js";
 import { hasOwner } from "../members/accounts.js";
 import { toFirm, toOwnerOf } from "../notices/notify.js";
+import { getPartner } from "./directory.js";
 import { watchExpiry } from "./expiry.js";
 import { notifyOfFirm } from "./notices.js";
 import { presentPartner } from "./present.js";
@@ -21,10 +23,11 @@ import { adoptDetails, findLatestSubmission } from "./queries.js";
 import { recordReinstatement, recordSuspension } from "./suspensions.js";
 
 /** The waiting submission, provided that it is the one that the reviewer saw. */
-const submissionSeen = async ({ db }, partnerId, submissionId) => {
-  const latest = await findLatestSubmission(db, partnerId);
+const submissionSeen = async (ctx, partnerId, submissionId) => {
+  const latest = await findLatestSubmission(ctx.db, partnerId);
   if (submissionId && submissionId !== latest.id) {
-    throw conflict("stale", "The firm has sent newer details. Review those instead.");
+    const message = "The firm has sent newer details. Review those instead.";
+    throw stale(message, await getPartner(ctx, partnerId), ["submission"]);
   }
   if (latest.status !== "pending") {
     throw conflict("already_decided", `${latest.decidedByName} has already ${latest.status} this.`);

@@ -10,6 +10,7 @@ import {
 } from "#rules/partners/schemas";
 import { ADMITTED, ANY_OWNER, ANY_OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { seenFirm } from "../saves/seen.js";
 import { approvePartner, reinstatePartner, rejectPartner, suspendPartner } from "./decisions.js";
 import { getPartner, listPartners, listSubmissionsOf } from "./directory.js";
 import { checkUploadedCertificate, listWaitingSubmissions } from "./review.js";
@@ -96,7 +97,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
     app.post(
       `/partners/:id/${action}`,
       { config: { allow: STAFF }, schema: { summary, body } },
-      acts((ctx, request) => service(ctx, request.params.id, request.body)),
+      acts((ctx, request) => service(ctx, request.params.id, request.body), seenFirm),
     );
   }
 };

@@ -1,6 +1,7 @@
 import { projectListQuery, projectSchema } from "#rules/projects";
 import { AT_WORK, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { seenProject } from "../saves/seen.js";
 import { createProject, editProject, getProject, listProjects } from "./service.js";
 
 export default async (app) => {
@@ -28,6 +29,6 @@ export default async (app) => {
       config: { allow: STAFF },
       schema: { summary: "Edit a project", body: projectSchema.partial() },
     },
-    acts((ctx, { params, body }) => editProject(ctx, params.id, body)),
+    acts((ctx, { params, body }) => editProject(ctx, params.id, body), seenProject),
   );
 };

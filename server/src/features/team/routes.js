@@ -1,6 +1,7 @@
 import { memberListQuery, personSchema, reassignSchema } from "#rules/members";
 import { AT_WORK, OWNER, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { seenMember } from "../saves/seen.js";
 import { getMember, listMembers } from "./queries.js";
 import { reassignLeads } from "./reassign.js";
 import { deactivateMember, inviteMember, reactivateMember, releaseMember } from "./service.js";
@@ -45,7 +46,7 @@ export default async (app) => {
       config: { allow: OWNER },
       schema: { summary: "Give a member's open leads to another", body: reassignSchema },
     },
-    acts((ctx, { params, body }) => reassignLeads(ctx, params.id, body)),
+    acts((ctx, { params, body }) => reassignLeads(ctx, params.id, body), seenMember),
   );
 
   app.post(

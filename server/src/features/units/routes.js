@@ -1,6 +1,7 @@
 import { MOST_CSV_BYTES, unitImportSchema, unitListQuery, unitSchema } from "#rules/units";
 import { AT_WORK, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { seenUnit } from "../saves/seen.js";
 import { importUnits } from "./import.js";
 import { getInventory } from "./inventory.js";
 import { createUnit, editUnit, getUnit, listUnits } from "./service.js";
@@ -50,6 +51,6 @@ export default async (app) => {
   app.patch(
     "/units/:id",
     { config: { allow: STAFF }, schema: { summary: "Edit a unit", body: unitSchema.partial() } },
-    acts((ctx, { params, body }) => editUnit(ctx, params.id, body)),
+    acts((ctx, { params, body }) => editUnit(ctx, params.id, body), seenUnit),
   );
 };

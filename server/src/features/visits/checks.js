@@ -11,6 +11,8 @@ import {
 } from "#rules/visits/slots";
 import { oneOrNotFound, selectInReach } from "../../access/reach.js";
 import { conflict, forbidden, invalid } from "../../refusals.js";
+import { stale } from "../../stale.js";
+import { getVisit } from "./lists.js";
 import { readTaken } from "./places.js";
 import { readLeadVisits } from "./queries.js";
 import { lockVisit } from "./store.js";
@@ -22,7 +24,8 @@ export const beginAction = async (ctx, action, id, version) => {
   await oneOrNotFound(selectInReach(ctx, "visits").select("id"), "visits", id);
   const { lead, visit } = await lockVisit(ctx.db, id);
   if (version !== undefined && version !== visit.version) {
-    throw conflict("stale", "Someone has just changed this visit. Check it, then try again.");
+    const message = "Someone has just changed this visit. Check it, then try again.";
+    throw stale(message, await getVisit(ctx, id), ["version"]);
   }
   const refusal = actionRefusal(action, visit, { role: ctx.caller.role, now: ctx.now });
   if (!refusal) return { lead, visit };

@@ -29,7 +29,7 @@ export const confirmVisits = async (ctx, visits) => {
     } catch (error) {
       // A confirmation is refused before it writes anything.
       if (!(error instanceof Refusal)) throw error;
-      outcome.refused.push({ id, code: error.code, message: error.message });
+      outcome.refused.push({ id, code: error.code, message: error.message, ...error.details });
     }
   }
   return outcome;

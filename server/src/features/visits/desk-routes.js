@@ -9,6 +9,7 @@ import {
 } from "#rules/visits/schemas";
 import { STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { seenVisitRules } from "../saves/seen.js";
 import { confirmVisits } from "./decisions.js";
 import { findAtDesk, listRequests, listWalkInLeads, readDay } from "./desk.js";
 import { getVisit } from "./lists.js";
@@ -66,6 +67,6 @@ export default async (app) => {
   app.patch(
     "/projects/:id/visit-rules",
     forStaff("Change a project's visit rules", { body: visitRulesChangeSchema }),
-    acts((ctx, { params, body }) => saveVisitRules(ctx, params.id, body)),
+    acts((ctx, { params, body }) => saveVisitRules(ctx, params.id, body), seenVisitRules),
   );
 };

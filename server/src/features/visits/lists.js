@@ -5,7 +5,6 @@ import { reachOf } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
 import { allOf, isAmong, unindexed } from "../../db/rows.js";
 import { findFewMatches, leadMatches } from "../leads/search.js";
-import { isStaff } from "./checks.js";
 import { withDeskFacts } from "./flags.js";
 import { presentVisit, readHistory, readVisit, selectAnyVisits } from "./queries.js";
 
@@ -16,7 +15,8 @@ const SEGMENTS = {
   all: { order: { keys: ["visits.open", ...BY_TIME], integerKeys: ["visits.open"] } },
 };
 
-const forCaller = (ctx, visits) => (isStaff(ctx) ? withDeskFacts(ctx, visits) : visits);
+const forCaller = (ctx, visits) =>
+  ctx.caller.role === "staff" ? withDeskFacts(ctx, visits) : visits;
 
 export const readVisitPage = async (ctx, visits, page, segment) => {
   const order = { ...SEGMENTS[segment].order, present: presentVisit };
