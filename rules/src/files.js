@@ -6,10 +6,33 @@ export const FILE_LIMITS = {
   pdfBytes: 10 * MIB,
   imageBytes: 2 * MIB,
   imagePixels: 50_000_000,
-  dailyBeforeApproval: 50,
   daysKeptUnattached: 30,
-  atOnce: 64,
+  atOnce: 128,
+  // The other places are kept for accounts that have no upload under way.
+  atOnceForAnyone: 64,
   atOncePerAccount: 24,
+  // 4 kbit/s, a hundredth of a weak mobile connection.
+  slowestSender: { bytes: 15_000, milliseconds: 30_000 },
+};
+
+const FIRM_DAILY = { files: 2000, bytes: 500 * MIB };
+const UNAPPROVED_DAILY = { files: 50, bytes: 100 * MIB, until: " until your firm is approved" };
+
+/** What one account may upload in a day, by its standing. */
+export const DAILY_UPLOADS = {
+  staff: { files: 2000, bytes: 1000 * MIB },
+  owner: FIRM_DAILY,
+  member: FIRM_DAILY,
+  applicant: UNAPPROVED_DAILY,
+  renewing: UNAPPROVED_DAILY,
+};
+
+/** Why an account may not upload this much in one day, or null. */
+export const dailyUploadProblem = (standing, total) => {
+  const { files, bytes, until = "" } = DAILY_UPLOADS[standing];
+  if (total.files <= files && total.bytes <= bytes) return null;
+  const allowance = total.files > files ? `${files} files` : `${bytes / MIB} MB`;
+  return `You can upload ${allowance} a day${until}. Try again tomorrow.`;
 };
 
 const FILE_TYPES = {
@@ -39,6 +62,9 @@ export const FILE_PROBLEMS = {
   imageTooLarge: `This picture is larger than ${FILE_LIMITS.imageBytes / MIB} MB. Crop or compress it, and send it again.`,
   imageTooManyPixels: `This picture has more than ${FILE_LIMITS.imagePixels / 1e6} megapixels. Send a smaller copy.`,
   imageDamaged: "This picture is damaged or incomplete. Take it again, or send a PDF.",
+  cutOff: "The file did not arrive whole. Send it again.",
+  tooSlow: "The file was arriving too slowly. Send it again when the connection is better.",
+  lost: "This file is missing or damaged on the server. It must be uploaded again, or restored from a backup.",
   tooHeavy: "This file is too complex to open. Send a simpler copy, or a photo of the page.",
 };
 

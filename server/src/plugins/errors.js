@@ -42,7 +42,7 @@ const toRefusal = (error, request) => {
 
 export const sendError = (error, request, reply) => {
   const { status, code, message, details, cause } = toRefusal(error, request);
-  if (status >= 500) {
+  if (cause) {
     request.log.error(
       { err: cause, method: request.method, route: request.routeOptions.url },
       code,

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { createCipheriv, createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { PDFDocument, PDFHexString } from "pdf-lib";
+import { deflateSync } from "node:zlib";
+import { PDFDocument, PDFHexString, PDFName } from "pdf-lib";
 import sharp from "sharp";
 import { samplePdf } from "../../src/demo/sample-files.js";
 
@@ -21,6 +22,15 @@ export const makePdf = async ({ title = "Certificate", lines, bytes } = {}) => {
   };
   const nearly = await padded(bytes - plain.length - 4096);
   return Buffer.concat([nearly, Buffer.alloc(bytes - nearly.length, "\n")]);
+};
+
+/** A small PDF whose one page takes many seconds, and much memory, to read. */
+export const makeHeavyPdf = async () => {
+  const pdf = await PDFDocument.create();
+  const drawing = deflateSync(Buffer.alloc(100_000_000, "0 0 m "));
+  const stream = pdf.context.register(pdf.context.stream(drawing, { Filter: "FlateDecode" }));
+  pdf.addPage().node.set(PDFName.of("Contents"), stream);
+  return Buffer.from(await pdf.save());
 };
 
 // ISO 32000-1, 7.6.3: the standard security handler, revision 2.

@@ -3,13 +3,11 @@ import { mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { after, before, test } from "node:test";
-import { deflateSync } from "node:zlib";
-import { PDFDocument, PDFName } from "pdf-lib";
 import sharp from "sharp";
 import { FILE_LIMITS, FILE_PROBLEMS } from "#rules/files";
 import { loadCaller } from "../../src/access/caller.js";
-import { inspectFile } from "../../src/features/uploads/inspection/inspector.js";
-import { INSPECTION_LIMITS } from "../../src/features/uploads/inspection/limits.js";
+import { createChildInspector } from "../../src/features/uploads/inspection/child.js";
+import { SLOW_LANE } from "../../src/features/uploads/inspection/limits.js";
 import { findUpload } from "../../src/features/uploads/service.js";
 import { assertRefused } from "../support/client.js";
 import {
@@ -17,6 +15,7 @@ import {
   QUADRANTS,
   coloursOf,
   makeEncryptedPdf,
+  makeHeavyPdf,
   makeImage,
   makeNoisyImage,
   makePdf,
@@ -156,17 +155,15 @@ test("a PDF that exhausts the time or memory allowed is refused, and the next on
   const folder = await mkdtemp(join(tmpdir(), "inspection-"));
   t.after(() => rm(folder, { recursive: true }));
   const [heavy, plain] = [join(folder, "heavy"), join(folder, "plain")];
-  const pdf = await PDFDocument.create();
-  const drawing = deflateSync(Buffer.alloc(100_000_000, "0 0 m "));
-  const stream = pdf.context.register(pdf.context.stream(drawing, { Filter: "FlateDecode" }));
-  pdf.addPage().node.set(PDFName.of("Contents"), stream);
-  await Promise.all([writeFile(heavy, await pdf.save()), writeFile(plain, await makePdf())]);
+  await writeFile(heavy, await makeHeavyPdf());
+  await writeFile(plain, await makePdf());
 
+  const inspect = createChildInspector();
   for (const limit of [{ processorMilliseconds: 200 }, { memoryBytes: 200_000_000 }]) {
-    const { problem } = await inspectFile(heavy, { ...INSPECTION_LIMITS, ...limit });
+    const { problem } = await inspect(heavy, { ...SLOW_LANE, ...limit });
     assert.equal(problem, FILE_PROBLEMS.tooHeavy);
   }
-  assert.equal((await inspectFile(plain)).pages, 1);
+  assert.equal((await inspect(plain, SLOW_LANE)).pages, 1);
 });
 
 for (const file of publicFiles) {

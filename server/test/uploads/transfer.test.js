@@ -1,45 +1,18 @@
 import assert from "node:assert/strict";
-import { once } from "node:events";
-import { readdir, utimes } from "node:fs/promises";
-import { request } from "node:http";
+import { readdir, rm, truncate, utimes } from "node:fs/promises";
 import { join } from "node:path";
 import { json } from "node:stream/consumers";
 import { test } from "node:test";
 import { setTimeout as pause } from "node:timers/promises";
-import { FILE_LIMITS, FILE_PROBLEMS, uploadIdOf } from "#rules/files";
+import { FILE_PROBLEMS, uploadIdOf } from "#rules/files";
 import { sweepAbandonedUploads } from "../../src/features/uploads/service.js";
 import { assertRefused } from "../support/client.js";
 import { makePdf, multipartOf, sendFile, uploadPdf } from "../support/files.js";
+import { incomingOf, listening, startSending, untilIncoming } from "../support/sending.js";
 import { worldFor } from "../support/world.js";
 
 const LONG = { timeout: 60_000 };
-const incomingOf = (world) => join(world.files.directory, ".incoming");
 const everythingIn = (world) => readdir(world.files.directory, { recursive: true });
-
-const untilIncoming = async (world, count) => {
-  while ((await readdir(incomingOf(world))).length !== count) await pause(10);
-};
-
-/** Sends the first `bytes` of an upload over a real connection, and holds back the rest. */
-const startSending = (origin, token, { payload, headers }, bytes) => {
-  const outgoing = request(`${origin}/uploads`, {
-    method: "POST",
-    headers: { "content-length": payload.length, ...headers, authorization: `Bearer ${token}` },
-  });
-  const response = once(outgoing, "response").then(([incoming]) => incoming);
-  outgoing.write(payload.subarray(0, bytes));
-  return {
-    response,
-    finish: () => once(outgoing.end(payload.subarray(bytes)), "finish"),
-    cut: () => Promise.all([assert.rejects(response), outgoing.destroy()]),
-    close: () => outgoing.destroy(),
-  };
-};
-
-const listening = async (t) => {
-  const world = await worldFor(t);
-  return { world, origin: await world.app.listen({ host: "127.0.0.1", port: 0 }) };
-};
 
 test("a connection cut halfway leaves nothing, and the next try works", LONG, async (t) => {
   const { world, origin } = await listening(t);
@@ -73,22 +46,6 @@ test("a PDF far over the limit is refused without waiting for the rest", LONG, a
   assert.deepEqual(await everythingIn(world), [".incoming"]);
 });
 
-test("one account cannot take every place for uploads", LONG, async (t) => {
-  const { world, origin } = await listening(t);
-  const [greedy, other, pdf] = [await world.firm(), await world.firm(), await makePdf()];
-  const body = await multipartOf(pdf);
-  const held = Array.from({ length: FILE_LIMITS.atOncePerAccount }, () =>
-    startSending(origin, greedy.token, body, 500),
-  );
-  await untilIncoming(world, held.length);
-  assertRefused(await sendFile(greedy, pdf), 429);
-  assert.equal((await sendFile(other, pdf)).status, 201);
-
-  await Promise.all(held.map((sending) => sending.cut()));
-  await untilIncoming(world, 0);
-  await uploadPdf(greedy);
-});
-
 test("a request that holds no whole file gets 422", async (t) => {
   const { staff, files } = await worldFor(t);
   const pdf = await makePdf();
@@ -111,6 +68,16 @@ test("a full disk is named as the cause, and leaves nothing", async (t) => {
   t.mock.method(world.files, "keep", () => Promise.reject(full));
   assertRefused(await sendFile(world.staff, await makePdf()), 503, "storage_full");
   assert.deepEqual(await everythingIn(world), [".incoming"]);
+});
+
+test("a file that the disk has lost or cut is named as the cause, and logged", async (t) => {
+  const { staff, files, logLines } = await worldFor(t, { expectsErrors: true });
+  for (const damage of [rm, (path) => truncate(path, 100)]) {
+    const url = await uploadPdf(staff);
+    await damage(files.pathOf(uploadIdOf(url)));
+    assert.equal(assertRefused(await staff.get(url), 410, "file_lost").message, FILE_PROBLEMS.lost);
+    assert.ok(logLines.at(-1).includes(uploadIdOf(url)));
+  }
 });
 
 test("what a killed server left is swept, but not a saved file or a live upload", async (t) => {

@@ -17,11 +17,10 @@ const syncToDisk = async (path, flags) => {
 };
 
 // Another server may finish or sweep the same upload at any moment.
-const lastWriteTo = (path) =>
-  stat(path).then(
-    ({ mtimeMs }) => mtimeMs,
-    (error) => (error.code === "ENOENT" ? 0 : Promise.reject(error)),
-  );
+const statIfThere = (path) =>
+  stat(path).catch((error) => (error.code === "ENOENT" ? null : Promise.reject(error)));
+
+const lastWriteTo = async (path) => (await statIfThere(path))?.mtimeMs ?? 0;
 
 /**
  * Finished files lie in `directory` under their upload id, and never change. An upload under way
@@ -39,6 +38,7 @@ export const createFileStore = (directory) => {
   return {
     directory: root,
     pathOf,
+    sizeOf: async (id) => (await statIfThere(pathOf(id)))?.size,
 
     /** Writes the chunks to a temporary file, and gives its path. */
     async receive(id, chunks) {

@@ -1,28 +1,58 @@
 // How the server treats the connections that files arrive on.
 import { FILE_LIMITS } from "#rules/files";
 import { SECOND } from "#rules/time";
+import { AT_WORK } from "../../access/audiences.js";
 import { tooOften } from "../../refusals.js";
 
 const MOST_DRAINED_BYTES = 3 * FILE_LIMITS.pdfBytes;
 const LINGER = 5 * SECOND;
 const RETRY_WHEN_BUSY = 10 * SECOND;
 
-/** Gives a function that runs an account's upload, unless too many are under way. */
+const isAtWork = (caller) => AT_WORK.includes(caller.standing);
+
+/** Anyone with a number can be an applicant, so all who await approval share one turn. */
+export const turnOf = (caller) => (isAtWork(caller) ? caller.id : "unapproved");
+
+/**
+ * Gives a function that runs a caller's upload, unless too many are under way. Those who await
+ * approval have places of their own, and can take none of the others'.
+ */
 export const createUploadGate = () => {
-  const underWay = [];
-  return async (accountId, upload) => {
-    const own = underWay.filter((id) => id === accountId).length;
-    if (underWay.length >= FILE_LIMITS.atOnce || own >= FILE_LIMITS.atOncePerAccount) {
+  const [atWork, unapproved] = [[], []];
+  return async (caller, upload) => {
+    const underWay = isAtWork(caller) ? atWork : unapproved;
+    const own = underWay.filter((id) => id === caller.id).length;
+    const places = own === 0 ? FILE_LIMITS.atOnce : FILE_LIMITS.atOnceForAnyone;
+    if (underWay.length >= places || own >= FILE_LIMITS.atOncePerAccount) {
       throw tooOften("Too many files are being uploaded. Try again in a moment.", RETRY_WHEN_BUSY);
     }
-    underWay.push(accountId);
+    underWay.push(caller.id);
     try {
       return await upload();
     } finally {
-      underWay.splice(underWay.indexOf(accountId), 1);
+      underWay.splice(underWay.indexOf(caller.id), 1);
     }
   };
 };
+
+/**
+ * Resolves if the sender falls under the `slowest` pace, and otherwise never. Its connection is
+ * then closed as soon as it has been answered.
+ */
+export const whenDawdling = (request, response, slowest) =>
+  new Promise((resolve) => {
+    let bytesRead = request.socket.bytesRead;
+    const watch = setInterval(() => {
+      const arrived = request.socket.bytesRead - bytesRead;
+      bytesRead += arrived;
+      if (request.complete || request.destroyed) clearInterval(watch);
+      else if (arrived < slowest.bytes) {
+        response.once("close", () => request.destroy());
+        resolve();
+      }
+    }, slowest.milliseconds).unref();
+    response.once("close", () => clearInterval(watch));
+  });
 
 /**
  * Reads the rest of a request. A phone that is answered while it is still sending reports a

@@ -1,11 +1,11 @@
 import { open } from "node:fs/promises";
 import multipart from "@fastify/multipart";
 import * as z from "zod";
-import { FILE_PROBLEMS, sharedAs, uploadUrlOf } from "#rules/files";
+import { FILE_LIMITS, FILE_PROBLEMS, sharedAs, uploadUrlOf } from "#rules/files";
 import { ADMITTED } from "../../access/audiences.js";
-import { invalid } from "../../refusals.js";
-import { createUploadGate, drain } from "./intake.js";
-import { findUpload, storeUpload } from "./service.js";
+import { Refusal, invalid } from "../../refusals.js";
+import { createUploadGate, drain, whenDawdling } from "./intake.js";
+import { findUpload, pathOfUpload, storeUpload } from "./service.js";
 
 const config = { allow: ADMITTED };
 
@@ -16,14 +16,25 @@ const fileOf = async (request) => {
   return part.file;
 };
 
-export default async (app) => {
+export default async (app, { slowestSender = FILE_LIMITS.slowestSender }) => {
   // storeUpload limits the file's size, once it can tell the sender which limit applies.
   await app.register(multipart, { limits: { fileSize: Infinity, fields: 10, fieldSize: 1024 } });
   const admit = createUploadGate();
 
+  app.decorateRequest("dawdling", null);
+  const dawdling = (request, reply) =>
+    (request.dawdling ??= whenDawdling(request.raw, reply.raw, slowestSender));
+
   const upload = async (request, reply) => {
     const { ctx } = request;
-    const stored = await admit(ctx.caller.id, async () => storeUpload(ctx, await fileOf(request)));
+    // A sender who has left would never learn the file's address.
+    const left = new AbortController();
+    reply.raw.once("close", () => left.abort());
+    const store = async () => storeUpload(ctx, await fileOf(request), left.signal);
+    const refuse = () => Promise.reject(new Refusal(408, "too_slow", FILE_PROBLEMS.tooSlow));
+    const stored = await admit(ctx.caller, () =>
+      Promise.race([store(), dawdling(request, reply).then(refuse)]),
+    );
     reply.code(201);
     return stored;
   };
@@ -41,7 +52,7 @@ export default async (app) => {
       // The file is checked as it streams in, so these schemas only describe it.
       validatorCompiler: () => () => true,
       serializerCompiler: () => JSON.stringify,
-      onSend: async (request) => drain(request.raw),
+      onSend: (request, reply) => Promise.race([drain(request.raw), dawdling(request, reply)]),
     },
     Object.assign(upload, { successStatus: 201 }),
   );
@@ -52,7 +63,7 @@ export default async (app) => {
     async ({ ctx, params }, reply) => {
       const { id, kind, bytes } = await findUpload(ctx, uploadUrlOf(params.id));
       const { name, mimeType } = sharedAs(id, kind === "pdf" ? "pdf" : "jpeg");
-      const file = await open(ctx.files.pathOf(id));
+      const file = await open(await pathOfUpload(ctx, { id, bytes }));
       return reply
         .type(mimeType)
         .header("content-length", bytes)

@@ -1,41 +1,16 @@
-import { FILE_LIMITS, uploadIdOf, uploadUrlOf } from "#rules/files";
-import {
-  DAY,
-  MINUTE,
-  endOfIndiaDay,
-  indiaDate,
-  millisecondsBetween,
-  shiftInstant,
-  startOfIndiaDay,
-} from "#rules/time";
-import { AT_WORK } from "../../access/audiences.js";
+import { FILE_LIMITS, FILE_PROBLEMS, uploadIdOf, uploadUrlOf } from "#rules/files";
+import { DAY, MINUTE, shiftInstant } from "#rules/time";
 import { UPLOAD_AUDIENCES, oneOrNotFound, selectInReach } from "../../access/reach.js";
 import { insertRow, lockRow, newId, readRow, updateRow } from "../../db/rows.js";
 import { inTransaction } from "../../db/transaction.js";
-import { invalid, notFound, tooOften } from "../../refusals.js";
+import { Refusal, invalid, notFound } from "../../refusals.js";
 import { clearTimers, setTimers } from "../timers/service.js";
+import { refuseOverAllowance } from "./allowance.js";
 import { inspectFile } from "./inspection/inspector.js";
 
 // Longer than a silent connection is kept, and than the longest wait for inspection.
 const ABANDONED_AFTER = 15 * MINUTE;
 const KIND_NAMES = { pdf: "a PDF", image: "a picture" };
-
-const refuseOverDailyLimit = async ({ db, caller, now }) => {
-  if (AT_WORK.includes(caller.standing)) return;
-  const today = indiaDate(now);
-  const { count } = await db
-    .selectFrom("uploads")
-    .select((eb) => eb.fn.countAll().as("count"))
-    .where("memberId", "=", caller.id)
-    .where("createdAt", ">=", startOfIndiaDay(today))
-    .where("createdAt", "<", endOfIndiaDay(today))
-    .executeTakeFirstOrThrow();
-  if (count < FILE_LIMITS.dailyBeforeApproval) return;
-  throw tooOften(
-    `You can upload ${FILE_LIMITS.dailyBeforeApproval} files a day until your firm is approved. Try again tomorrow.`,
-    millisecondsBetween(now, endOfIndiaDay(today)),
-  );
-};
 
 /** Stops just past the largest size allowed, which is enough for inspection to refuse it. */
 async function* upToTheLimit(stream) {
@@ -47,7 +22,7 @@ async function* upToTheLimit(stream) {
       if (bytes > FILE_LIMITS.pdfBytes) return;
     }
   } catch {
-    throw invalid({ file: "The file did not arrive whole. Send it again." });
+    throw invalid({ file: FILE_PROBLEMS.cutOff });
   }
 }
 
@@ -58,7 +33,7 @@ const deleteUnlessAttached = (ctx, id) =>
 
 const saveUpload = async (ctx, file) => {
   await lockRow(ctx.db, "members", ctx.caller.id);
-  await refuseOverDailyLimit(ctx);
+  await refuseOverAllowance(ctx, file.bytes);
   await insertRow(ctx.db, "uploads", { ...file, memberId: ctx.caller.id, createdAt: ctx.now });
   await deleteUnlessAttached(ctx, file.id);
 };
@@ -70,14 +45,13 @@ const clearUnfinished = async ({ db, files }, id) => {
 };
 
 /** Receives, checks and keeps a file. Call it outside any transaction: bytes can take minutes. */
-export const storeUpload = async (ctx, stream) => {
-  await refuseOverDailyLimit(ctx);
+export const storeUpload = async (ctx, stream, unwanted) => {
+  await refuseOverAllowance(ctx, 1);
   const id = newId();
   let mayBeKept = false;
   try {
-    const { problem, ...file } = await inspectFile(
-      await ctx.files.receive(id, upToTheLimit(stream)),
-    );
+    const path = await ctx.files.receive(id, upToTheLimit(stream));
+    const { problem, ...file } = await inspectFile(path, ctx.caller, unwanted);
     if (problem) throw invalid({ file: problem });
     mayBeKept = true;
     await ctx.files.keep(id);
@@ -123,6 +97,13 @@ export const findUpload = async (ctx, url) => {
   if (!id) throw notFound("file");
   const query = selectInReach(ctx, "uploads").select(["id", "kind", "bytes", "pages", "text"]);
   return oneOrNotFound(query, "uploads", id);
+};
+
+/** Where the file of an upload from `findUpload` lies, unless the disk has lost all or part of it. */
+export const pathOfUpload = async ({ files }, { id, bytes }) => {
+  if ((await files.sizeOf(id)) === bytes) return files.pathOf(id);
+  const cause = new Error(`uploads/${id} is missing from DATA_DIR, or is not ${bytes} bytes long.`);
+  throw Object.assign(new Refusal(410, "file_lost", FILE_PROBLEMS.lost), { cause });
 };
 
 export const deleteUnattachedUpload = async ({ db, files }, { targetId }) => {

@@ -1,4 +1,4 @@
-import { writeFile } from "node:fs/promises";
+import { rename, writeFile } from "node:fs/promises";
 import sharp from "sharp";
 import { shrinkTo } from "#rules/crop";
 import { FILE_LIMITS, FILE_PROBLEMS } from "#rules/files";
@@ -45,6 +45,8 @@ export const cleanImage = async (content, path) => {
     problem: FILE_PROBLEMS.imageDamaged,
   }));
   if (problem) return { problem };
-  await writeFile(path, jpeg);
+  // A process that is ended here leaves a whole picture for the next to open.
+  await writeFile(`${path}.clean`, jpeg, { mode: 0o600 });
+  await rename(`${path}.clean`, path);
   return { kind: "image", bytes: jpeg.length, pages: null, text: null };
 };

@@ -1,68 +1,36 @@
-// Files from outside are opened in a process of their own, one at a time, so that a heavy or
-// malformed one can neither slow the server's requests nor take its memory.
-import { fork } from "node:child_process";
-import { once } from "node:events";
+// Nearly every file opens in the quick lane. One that proves heavy there starts again in the slow
+// lane, where it holds up only other heavy files.
 import { setTimeout as pause } from "node:timers/promises";
 import { FILE_PROBLEMS } from "#rules/files";
-import { INSPECTION_LIMITS } from "./limits.js";
+import { createTurns } from "../../../turns.js";
+import { turnOf } from "../intake.js";
+import { createChildInspector } from "./child.js";
+import { QUICK_LANE, SLOW_LANE } from "./limits.js";
 
-let running = null;
-let idleTimer;
-let queue = Promise.resolve();
-
-const stop = (child) => {
-  if (running === child) running = null;
-  child.kill("SIGKILL");
+const createLane = (limits) => {
+  const inTurn = createTurns();
+  const inspect = createChildInspector();
+  let rest;
+  return (path, caller, unwanted) =>
+    inTurn(turnOf(caller), async () => {
+      await rest;
+      if (unwanted?.aborted) return { problem: FILE_PROBLEMS.cutOff };
+      const result = await inspect(path, limits, unwanted);
+      rest = pause((result.bytes ?? 0) / limits.bytesPerMillisecond);
+      return result;
+    });
 };
 
-const start = () => {
-  const child = fork(new URL("./process.js", import.meta.url), {
-    execArgv: ["--expose-gc", "--max-semi-space-size=2"],
-    // pdf.js loads a canvas library, which would read every font on the machine. Nothing is drawn.
-    env: { ...process.env, DISABLE_SYSTEM_FONTS_LOAD: "1", MALLOC_ARENA_MAX: "2" },
-    stdio: ["ignore", "ignore", "inherit", "ipc"],
-  });
-  // The inspection under way, if any, hears of these too and reports them.
-  child.on("error", () => stop(child)).on("exit", () => stop(child));
-  child.unref();
-  child.channel.unref();
-  return child;
-};
-
-const inspectNow = async (job) => {
-  clearTimeout(idleTimer);
-  const child = (running ??= start());
-  const finished = new AbortController();
-  const { signal } = finished;
-  const overdue = setTimeout(() => stop(child), INSPECTION_LIMITS.waitMilliseconds);
-  try {
-    child.send(job);
-    const { result, failure, spent } = await Promise.race([
-      once(child, "message", { signal }).then(([message]) => message),
-      once(child, "exit", { signal }).then(([code, killedBy]) =>
-        killedBy
-          ? { result: { problem: FILE_PROBLEMS.tooHeavy } }
-          : { failure: { message: `The file inspector exited with code ${code}.` } },
-      ),
-    ]);
-    if (spent) stop(child);
-    if (failure) throw Object.assign(new Error(failure.message), failure);
-    return result;
-  } finally {
-    finished.abort();
-    clearTimeout(overdue);
-    idleTimer = setTimeout(() => stop(child), INSPECTION_LIMITS.idleMilliseconds).unref();
-  }
-};
+const [quickLane, slowLane] = [QUICK_LANE, SLOW_LANE].map(createLane);
+const afterOwnFiles = createTurns({ places: Infinity });
 
 /**
  * Opens the file at `path`, and replaces a picture with its cleaned copy. Gives
- * `{kind, bytes, pages, text}`, or `{problem}` with a message for the sender.
+ * `{kind, bytes, pages, text}`, or `{problem}` with a message for the caller. It gives up once
+ * `unwanted` aborts.
  */
-export const inspectFile = (path, limits = INSPECTION_LIMITS) => {
-  const inspection = queue.then(() => inspectNow({ path, limits }));
-  queue = Promise.allSettled([inspection]).then(([{ value }]) =>
-    pause((value?.bytes ?? 0) / limits.bytesPerMillisecond),
-  );
-  return inspection;
-};
+export const inspectFile = (path, caller, unwanted) =>
+  afterOwnFiles(caller.id, async () => {
+    const result = await quickLane(path, caller, unwanted);
+    return result.problem === FILE_PROBLEMS.tooHeavy ? slowLane(path, caller, unwanted) : result;
+  });

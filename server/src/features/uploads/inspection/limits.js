@@ -1,6 +1,6 @@
 const MIB = 1024 * 1024;
 
-export const INSPECTION_LIMITS = {
+export const SLOW_LANE = {
   // Processor time, not the clock's, so that a busy server refuses no sound file.
   processorMilliseconds: 10_000,
   memoryBytes: 512 * MIB,
@@ -11,3 +11,5 @@ export const INSPECTION_LIMITS = {
   idleMilliseconds: 15_000,
   restingMemoryBytes: 180 * MIB,
 };
+
+export const QUICK_LANE = { ...SLOW_LANE, processorMilliseconds: 1000, memoryBytes: 320 * MIB };
