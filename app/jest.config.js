@@ -1,3 +1,6 @@
+const { readFileSync, readdirSync } = require("node:fs");
+const { join } = require("node:path");
+
 // These are published as untranspiled source or as ES modules.
 const UNTRANSPILED = [
   "(jest-)?react-native",
@@ -15,10 +18,16 @@ const UNTRANSPILED = [
   "standard-navigation",
 ];
 
-const on = (platform) => ({
+const TESTS = join(__dirname, "test");
+const testFiles = readdirSync(TESTS, { recursive: true }).filter((file) =>
+  file.endsWith(".test.js"),
+);
+const differsByPlatform = (file) => readFileSync(join(TESTS, file), "utf8").includes("Platform.OS");
+
+const on = (platform, files) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ["<rootDir>/test/**/*.test.js"],
+  testMatch: files.map((file) => `<rootDir>/test/${file}`),
   resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup", "./test/support/nativeFakes.js"],
   setupFilesAfterEnv: ["./test/support/eachTest.js", "./test/support/files/fakes.js"],
@@ -30,4 +39,8 @@ const on = (platform) => ({
   },
 });
 
-module.exports = { projects: [on("ios"), on("android")], testTimeout: 60_000 };
+// Every test runs as Android. A file that reads Platform.OS runs as iOS too.
+module.exports = {
+  projects: [on("android", testFiles), on("ios", testFiles.filter(differsByPlatform))],
+  testTimeout: 60_000,
+};

@@ -1,4 +1,4 @@
-import { AxiosError } from "axios";
+import { AxiosError, CanceledError } from "axios";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { request } from "node:http";
@@ -15,23 +15,47 @@ export const PHONES = {
   teammate: "+919000000004",
 };
 
-export const send = async (url, { method, headers, body }) => {
-  const [reply] = await once(request(url, { method, headers, agent: false }).end(body), "response");
+export const send = async (url, { method, headers, body, signal }) => {
+  const outgoing = request(url, { method, headers, agent: false });
+  signal?.addEventListener("abort", () => outgoing.destroy());
+  const [reply] = await once(outgoing.end(body), "response");
   return { status: reply.statusCode, headers: reply.headers, data: await text(reply) };
 };
 
-/** Stands in for the phone's XMLHttpRequest, which is native. */
-export const overNodeHttp = async (config) => {
-  const { method, headers, data: body } = config;
-  const reply = await send(api.getUri(config), { method, headers: headers.toJSON(), body }).catch(
-    () => {
-      throw new AxiosError("Network Error", "ERR_NETWORK", config);
-    },
-  );
+/**
+ * Stands in for the phone's XMLHttpRequest, which is native. `carry(deliver, config)` is the
+ * network between: it may delay `deliver()`, skip it, or throw away its reply. Whatever it does,
+ * the request ends at its `timeout` or its `signal`, and a failure is a network error.
+ */
+export const overNetwork = (carry) => async (config) => {
+  const { method, headers, data: body, timeout } = config;
+  const connection = new AbortController();
+  const { signal } = connection;
+  const deliver = async () => {
+    if (signal.aborted) throw new Error("The request had ended before it was sent.");
+    return send(api.getUri(config), { method, headers: headers.toJSON(), body, signal });
+  };
+
+  let timer;
+  const reply = await new Promise((resolve, reject) => {
+    const fail = (message, code) => reject(new AxiosError(message, code, config));
+    if (timeout) timer = setTimeout(() => fail("Timed out", "ETIMEDOUT"), timeout);
+    config.signal?.addEventListener("abort", () => reject(new CanceledError(null, config)));
+    (async () => carry(deliver, config))().then(resolve, () =>
+      fail("Network Error", "ERR_NETWORK"),
+    );
+  }).finally(() => {
+    clearTimeout(timer);
+    connection.abort();
+  });
+
   const response = { ...reply, config };
   if (reply.status >= 400) throw new AxiosError("Refused", "ERR_BAD_REQUEST", config, {}, response);
   return response;
 };
+
+/** A network that works. */
+export const overNodeHttp = overNetwork((deliver) => deliver());
 
 /** Runs the real server, with its sample data, for the tests of one file. */
 export const withSampleServer = () => {
@@ -55,7 +79,9 @@ export const withSampleServer = () => {
     api.defaults.adapter = overNodeHttp;
   });
 
-  afterAll(() => server.kill());
+  afterAll(async () => {
+    if (server.kill()) await once(server, "exit");
+  });
 };
 
 const post = async (path, body, token) => {
