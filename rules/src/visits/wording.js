@@ -31,11 +31,17 @@ export const describeStatus = (visit, now) => {
   return { label, tone, sentence };
 };
 
+/** Where a visit was moved to, and the size of its party if that changed too. */
+export const describeMove = ({ scheduledAt, attendees, previous }) =>
+  previous && previous.attendees !== attendees
+    ? `${formatMoment(scheduledAt)}, now for ${partyOf(attendees)}`
+    : formatMoment(scheduledAt);
+
 const EVENTS = {
   request: ({ scheduledAt }) => `Requested for ${formatMoment(scheduledAt)}`,
   confirm: () => "Confirmed",
   reject: () => "Declined",
-  reschedule: ({ scheduledAt }) => `Moved to ${formatMoment(scheduledAt)}`,
+  reschedule: (event) => `Moved to ${describeMove(event)}`,
   attendees: ({ attendees }) => `Party changed to ${partyOf(attendees)}`,
   cancel: () => "Cancelled",
   complete: ({ attendees }) => `Checked in, ${partyOf(attendees)}`,

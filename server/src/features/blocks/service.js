@@ -1,12 +1,10 @@
 // A unit's row guards its state and its block: whatever changes either locks the unit first.
 import { UNIT_TAKEN, blockExpiry, blockProblem } from "#rules/blocks";
-import { formatSoldUnit } from "#rules/bookings";
-import { formatMoment } from "#rules/time";
 import { findInReach, lockInReach, oneOrNotFound } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, lockRow, readRow, updateRow } from "../../db/rows.js";
 import { conflict, refuseFor } from "../../refusals.js";
-import { notify, toAgent } from "../notices/notify.js";
+import { record } from "../events/record.js";
 import { clearTimers, setTimers } from "../timers/service.js";
 import {
   IS_ACTIVE,
@@ -29,11 +27,6 @@ export const listBlocks = async (ctx, { status, leadId, ...page }) => {
   ]);
   return { ...listed, heldByFirm };
 };
-
-const describe = (block) => `${formatSoldUnit(block)} for ${block.leadName}`;
-
-const tellHolder = (ctx, block, type, text) =>
-  notify(ctx, toAgent(block.memberId), { type, targetType: "block", targetId: block.id, text });
 
 export const blockUnit = async (ctx, unitId, { leadId }) => {
   const { db, now, caller } = ctx;
@@ -59,8 +52,7 @@ export const blockUnit = async (ctx, unitId, { leadId }) => {
   await updateRow(db, "units", unitId, { state: "blocked" });
   await setTimers(ctx, id, { blockExpiry: expiresAt });
   const block = await getBlock(ctx, id);
-  const text = `${caller.name} blocked ${describe(block)}, until ${formatMoment(expiresAt)}.`;
-  await tellHolder(ctx, block, "block_created", text);
+  await record(ctx, "block.created", block);
   return block;
 };
 
@@ -86,8 +78,7 @@ const endBlock = async (ctx, { id, unitId }, status, endedAt = ctx.now) => {
 export const releaseBlock = async (ctx, id) => {
   const block = await endBlock(ctx, await findInReach(ctx, "blocks", id), "released");
   if (!block) throw conflict("block_ended", "This block has already ended.");
-  const text = `${ctx.caller.name} released the block on ${describe(block)}.`;
-  await tellHolder(ctx, block, "block_released", text);
+  await record(ctx, "block.released", block);
   return getBlock(ctx, id);
 };
 
@@ -95,8 +86,7 @@ export const expireBlock = async (ctx, { targetId }) => {
   const due = await readRow(ctx.db, "blocks", targetId);
   const block = await endBlock(ctx, due, "expired", due.expiresAt);
   if (!block) return;
-  const text = `Your block on ${describe(block)} has expired. The unit is back on sale.`;
-  await tellHolder(ctx, block, "block_expired", text);
+  await record(ctx, "block.expired", block);
 };
 
 /** For a lead that the caller has locked, and is losing. */

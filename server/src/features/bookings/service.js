@@ -1,4 +1,4 @@
-import { bookingProblem, cancelProblem, confirmProblem, formatSoldUnit } from "#rules/bookings";
+import { bookingProblem, cancelProblem, confirmProblem } from "#rules/bookings";
 import { invoiceAmounts } from "#rules/commission";
 import { toPaise } from "#rules/money";
 import { indiaDate } from "#rules/time";
@@ -8,8 +8,8 @@ import { readPage } from "../../db/paging.js";
 import { insertRow, lockRow, readRow, updateRow } from "../../db/rows.js";
 import { refuseFor } from "../../refusals.js";
 import { returnUnitToSale, takeUnitForBooking } from "../blocks/service.js";
+import { record } from "../events/record.js";
 import { moveLead, restoreLead } from "../leads/status.js";
-import { notify, toMembers, toOwnerOf, toStaff } from "../notices/notify.js";
 import { getBooking, presentBooking, selectBookings } from "./queries.js";
 
 export const listBookings = (ctx, { status, ...page }) =>
@@ -24,24 +24,6 @@ export const listBookings = (ctx, { status, ...page }) =>
   );
 
 export const decisionBy = ({ caller, now }) => ({ decidedById: caller.id, decidedAt: now });
-
-const saleIn = (booking) => `${formatSoldUnit(booking)} for ${booking.leadName}`;
-
-const tell = (ctx, audience, booking, text) =>
-  notify(ctx, audience, {
-    type: `booking_${booking.status}`,
-    targetType: "booking",
-    targetId: booking.id,
-    text,
-  });
-
-/** Tells the lead's agent and the firm's owner. Only the owner reads `ofInvoice`. */
-const tellFirm = async (ctx, booking, text, ofInvoice) => {
-  const toTeamMember = (members) =>
-    toMembers(booking.memberId)(members).where("role", "=", "member");
-  await tell(ctx, toTeamMember, booking, text);
-  await tell(ctx, toOwnerOf(booking.partnerId), booking, ofInvoice ? `${ofInvoice} ${text}` : text);
-};
 
 export const createBooking = async (ctx, { leadId, unitId, agreementValue }) => {
   const lead = await lockInReach(ctx, "leads", leadId);
@@ -59,8 +41,7 @@ export const createBooking = async (ctx, { leadId, unitId, agreementValue }) => 
     createdAt: ctx.now,
   });
   const booking = await getBooking(ctx, id);
-  await tell(ctx, toStaff, booking, `${booking.firmName} booked ${saleIn(booking)}.`);
-  await tellFirm(ctx, booking, `${ctx.caller.name} booked ${saleIn(booking)}.`);
+  await record(ctx, "booking.submitted", booking);
   return booking;
 };
 
@@ -77,7 +58,7 @@ export const confirmBooking = async (ctx, id) => {
     ...decisionBy(ctx),
   });
   const booking = await getBooking(ctx, id);
-  await tellFirm(ctx, booking, `The booking of ${saleIn(booking)} is confirmed.`);
+  await record(ctx, "booking.confirmed", booking);
   return booking;
 };
 
@@ -108,11 +89,7 @@ export const cancelBooking = async (ctx, id, reason) => {
   await restoreLead(ctx, lead, leadEventId, `Booking cancelled: ${reason}`);
 
   const booking = await getBooking(ctx, id);
-  await tellFirm(
-    ctx,
-    booking,
-    `The booking of ${saleIn(booking)} was cancelled: ${reason}`,
-    rejectsInvoice && `Invoice ${invoice.invoiceNumber} is rejected.`,
-  );
+  const rejectedInvoiceNumber = rejectsInvoice ? invoice.invoiceNumber : null;
+  await record(ctx, "booking.cancelled", { ...booking, reason, rejectedInvoiceNumber });
   return booking;
 };

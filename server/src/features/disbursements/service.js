@@ -1,11 +1,11 @@
 import { paymentProblem } from "#rules/invoices";
-import { formatRupees, toPaise, toRupees } from "#rules/money";
+import { toPaise, toRupees } from "#rules/money";
 import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, lockRow, readRow, sumOf, updateRow } from "../../db/rows.js";
 import { conflict, refuseFor } from "../../refusals.js";
+import { record } from "../events/record.js";
 import { getInvoice, presentDisbursement } from "../invoices/queries.js";
-import { tellOwner } from "../invoices/service.js";
 
 const selectDisbursements = (ctx) =>
   selectInReach(ctx, "disbursements")
@@ -38,14 +38,13 @@ export const listDisbursements = async (ctx, { invoiceId, ...page }) => {
   return { ...list, ...totals };
 };
 
-/** Changes what is paid on a locked invoice. Its status follows, and the owner is told. */
-const addToPaid = async (ctx, invoice, paise, type, describe) => {
+/** Changes what is paid on a locked invoice. Its status follows. Gives the rupees still due. */
+const addToPaid = async (ctx, invoice, paise) => {
   const paidAmount = invoice.paidAmount + paise;
   const due = toRupees(invoice.total - paidAmount);
   const status = due === 0 ? "paid" : "approved";
   await updateRow(ctx.db, "invoices", invoice.id, { paidAmount, status });
-  const standing = due === 0 ? "It is paid in full." : `${formatRupees(due)} is still due.`;
-  await tellOwner(ctx, invoice, type, describe(standing));
+  return due;
 };
 
 export const recordDisbursement = async (ctx, payment) => {
@@ -58,9 +57,10 @@ export const recordDisbursement = async (ctx, payment) => {
     recordedById: ctx.caller.id,
     createdAt: ctx.now,
   });
-  const news = `${formatRupees(payment.amount)} was paid on invoice ${invoice.invoiceNumber}.`;
-  await addToPaid(ctx, invoice, amount, "disbursement_recorded", (due) => `${news} ${due}`);
-  return getDisbursement(ctx, id);
+  const due = await addToPaid(ctx, invoice, amount);
+  const recorded = await getDisbursement(ctx, id);
+  await record(ctx, "disbursement.recorded", { ...recorded, due });
+  return recorded;
 };
 
 export const voidDisbursement = async (ctx, id, reason) => {
@@ -74,8 +74,8 @@ export const voidDisbursement = async (ctx, id, reason) => {
     voidedById: caller.id,
     voidedAt: now,
   });
-  const news = `A payment of ${formatRupees(toRupees(amount))} on invoice ${invoice.invoiceNumber} was voided.`;
-  const describe = (due) => `${news} ${due} Reason: ${reason}`;
-  await addToPaid(ctx, invoice, -amount, "disbursement_voided", describe);
-  return getDisbursement(ctx, id);
+  const due = await addToPaid(ctx, invoice, -amount);
+  const voided = await getDisbursement(ctx, id);
+  await record(ctx, "disbursement.voided", { ...voided, due, reason });
+  return voided;
 };

@@ -1,6 +1,5 @@
 import { invoiceAmounts } from "#rules/commission";
 import { decisionProblem, invoiceProblem } from "#rules/invoices";
-import { formatRupees } from "#rules/money";
 import { plainCode } from "#rules/text";
 import { lockInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
@@ -8,7 +7,7 @@ import { insertRow, lockRow, readRow, updateRow } from "../../db/rows.js";
 import { invalid, refuseFor } from "../../refusals.js";
 import { getBooking } from "../bookings/queries.js";
 import { decisionBy } from "../bookings/service.js";
-import { notify, toOwnerOf, toStaff } from "../notices/notify.js";
+import { record } from "../events/record.js";
 import { attachUpload, detachUpload } from "../uploads/service.js";
 import { getInvoice, presentInvoice, selectInvoices } from "./queries.js";
 
@@ -40,15 +39,6 @@ export const draftInvoice = async (ctx, bookingId) => {
   const { agreementValue, commissionRate, taxRate, amounts } = booking;
   return { bookingId, status: "draft", agreementValue, commissionRate, taxRate, ...amounts };
 };
-
-/** A member never hears of invoices, so these go to the owner. */
-export const tellOwner = (ctx, invoice, type, text) =>
-  notify(ctx, toOwnerOf(invoice.partnerId), {
-    type,
-    targetType: "invoice",
-    targetId: invoice.id,
-    text,
-  });
 
 const findByNumber = ({ db, caller }, numberKey) =>
   db
@@ -108,25 +98,19 @@ export const submitInvoice = async (ctx, { bookingId, invoiceNumber, fileUrl }) 
   if (earlier) await dropReplacedFile(ctx, earlier.fileUrl);
 
   const invoice = await getInvoice(ctx, id);
-  await notify(ctx, toStaff, {
-    type: "invoice_submitted",
-    targetType: "invoice",
-    targetId: id,
-    text: `${invoice.firmName} sent invoice ${invoiceNumber} for ${formatRupees(invoice.total)}.`,
-  });
+  await record(ctx, "invoice.submitted", invoice);
   return invoice;
 };
 
-const decide = async (ctx, id, decision, outcome) => {
+const decide = async (ctx, id, decision) => {
   refuseFor(decisionProblem(await lockInReach(ctx, "invoices", id)));
   await updateRow(ctx.db, "invoices", id, { ...decision, ...decisionBy(ctx) });
   const invoice = await getInvoice(ctx, id);
-  const text = `Invoice ${invoice.invoiceNumber} for ${formatRupees(invoice.total)} ${outcome}`;
-  await tellOwner(ctx, invoice, `invoice_${invoice.status}`, text);
+  await record(ctx, `invoice.${invoice.status}`, { ...invoice, reason: invoice.rejectionReason });
   return invoice;
 };
 
-export const approveInvoice = (ctx, id) => decide(ctx, id, { status: "approved" }, "is approved.");
+export const approveInvoice = (ctx, id) => decide(ctx, id, { status: "approved" });
 
 export const rejectInvoice = (ctx, id, reason) =>
-  decide(ctx, id, { status: "rejected", rejectionReason: reason }, `was rejected: ${reason}`);
+  decide(ctx, id, { status: "rejected", rejectionReason: reason });

@@ -1,19 +1,14 @@
 // What is done to a lead and reaches the visits, blocks and bookings that hang from it.
-import {
-  LEAD_STATUS_LABELS,
-  REOPENED_STATUS,
-  reopenProblem,
-  statusChangeProblem,
-} from "#rules/leads";
+import { REOPENED_STATUS, reopenProblem, statusChangeProblem } from "#rules/leads";
 import { lockInReach } from "../../access/reach.js";
 import { refuseFor } from "../../refusals.js";
 import { readBlocksOfLead } from "../blocks/queries.js";
 import { releaseBlocksOfLead } from "../blocks/service.js";
 import { bookingsOfLead } from "../bookings/queries.js";
+import { record } from "../events/record.js";
 import { readTimeline } from "../leads/queries.js";
 import { getLead } from "../leads/service.js";
 import { moveLead } from "../leads/status.js";
-import { notify, toMembers } from "../notices/notify.js";
 import { cancelVisitsOfLostLead, visitsOfLead } from "../visits/service.js";
 
 export const getLeadDetail = async (ctx, id) => {
@@ -29,12 +24,7 @@ export const getLeadDetail = async (ctx, id) => {
 
 const moveAndTell = async (ctx, lead, status, note) => {
   await moveLead(ctx, lead, status, note);
-  await notify(ctx, toMembers(lead.ownerMemberId), {
-    type: "lead_status",
-    targetType: "lead",
-    targetId: lead.id,
-    text: `${ctx.caller.name} moved ${lead.name} to ${LEAD_STATUS_LABELS[status]}.`,
-  });
+  await record(ctx, "lead.status_changed", { ...lead, status });
 };
 
 export const changeLeadStatus = async (ctx, id, { status, lostReason }) => {

@@ -1,23 +1,20 @@
 // What staff decide about a firm.
 import { expiryProblem } from "#rules/partners/expiry";
 import {
-  SUBMISSION_KINDS,
   canReinstate,
   canSuspend,
   documentProblem,
   statusOfApproved,
   wasApproved,
 } from "#rules/partners/submissions";
-import { formatDate } from "#rules/time";
 import { lockInReach } from "../../access/reach.js";
 import { updateRow } from "../../db/rows.js";
 import { conflict, invalid } from "../../refusals.js";
 import { stale } from "../../stale.js";
+import { record } from "../events/record.js";
 import { hasOwner } from "../members/accounts.js";
-import { toFirm, toOwnerOf } from "../notices/notify.js";
 import { getPartner } from "./directory.js";
 import { watchExpiry } from "./expiry.js";
-import { notifyOfFirm } from "./notices.js";
 import { presentPartner } from "./present.js";
 import { adoptDetails, findLatestSubmission } from "./queries.js";
 import { recordReinstatement, recordSuspension } from "./suspensions.js";
@@ -47,13 +44,6 @@ const decide = ({ db, now, caller }, submission, outcome) =>
     decidedById: caller.id,
   });
 
-const approvalText = ({ kind, firmName, reraExpiry }) =>
-  ({
-    onboarding: `${firmName} is approved. You can now add leads and book site visits.`,
-    renewal: `The renewed RERA certificate is approved, and holds until ${formatDate(reraExpiry)}.`,
-    change: "The changes to your firm's details are approved.",
-  })[kind];
-
 export const approvePartner = async (ctx, id, { submissionId }) => {
   const before = await lockInReach(ctx, "partners", id);
   const submission = await submissionSeen(ctx, id, submissionId);
@@ -70,8 +60,8 @@ export const approvePartner = async (ctx, id, { submissionId }) => {
   const status = statusOfApproved({ ...before, reraExpired: 0 });
   const partner = await adoptDetails(ctx.db, before, submission, { status, reraExpired: 0 });
   await watchExpiry(ctx, partner);
-  const audience = before.status === status ? toOwnerOf(id) : toFirm(id);
-  await notifyOfFirm(ctx, audience, id, "submission_approved", approvalText(submission));
+  const statusChanged = before.status !== status;
+  await record(ctx, "partner.approved", { ...partner, kind: submission.kind, statusChanged });
   return presentPartner(partner, ctx.caller);
 };
 
@@ -85,8 +75,7 @@ export const rejectPartner = async (ctx, id, { submissionId, reason }) => {
       rejectionReason: reason,
     });
   }
-  const text = `Your ${SUBMISSION_KINDS[submission.kind].toLowerCase()} was not approved: ${reason}`;
-  await notifyOfFirm(ctx, toOwnerOf(id), id, "submission_rejected", text);
+  await record(ctx, "partner.rejected", { ...partner, kind: submission.kind, reason });
   return presentPartner(partner, ctx.caller);
 };
 
@@ -103,13 +92,7 @@ export const suspendPartner = async (ctx, id, { reason }) => {
       ? conflict("already_suspended", "This firm is already suspended.")
       : conflict("not_approved", "Only an approved firm can be suspended.");
   }
-  await notifyOfFirm(
-    ctx,
-    toOwnerOf(id),
-    id,
-    "firm_suspended",
-    `Your firm was suspended: ${reason}`,
-  );
+  await record(ctx, "partner.suspended", { ...partner, reason });
   await recordSuspension(ctx, id, reason);
   return setSuspension(ctx, partner, reason);
 };
@@ -125,10 +108,7 @@ export const reinstatePartner = async (ctx, id) => {
   if (!(await hasOwner(ctx.db, id))) {
     throw conflict("no_owner", "The owner's number was released, so this firm cannot work again.");
   }
-  const text = partner.reraExpired
-    ? "Your firm's suspension is lifted. Work resumes once its RERA registration is renewed."
-    : "Your firm is reinstated, and can work again.";
-  await notifyOfFirm(ctx, toFirm(id), id, "firm_reinstated", text);
+  await record(ctx, "partner.reinstated", partner);
   await recordReinstatement(ctx, id);
   return setSuspension(ctx, partner, null);
 };

@@ -10,22 +10,15 @@ import {
 import { lockInReach } from "../../access/reach.js";
 import { insertRow, lockRow, newId, readRow, updateRow } from "../../db/rows.js";
 import { conflict, invalid } from "../../refusals.js";
+import { record } from "../events/record.js";
 import { nameColumns } from "../members/name.js";
-import { toStaff } from "../notices/notify.js";
 import { attachUpload } from "../uploads/service.js";
-import { notifyOfFirm } from "./notices.js";
 import { presentPartner, presentSubmission } from "./present.js";
 import { adoptDetails, detailsOf, findSubmission, partnerColumns } from "./queries.js";
 
 const FILES = {
   reraDocUrl: { audience: "owner" },
   photoUrl: { audience: "firm", kinds: ["image"] },
-};
-
-const WHAT_WAS_SENT = {
-  onboarding: "applied to be a channel partner",
-  renewal: "sent a renewed RERA certificate",
-  change: "asked to change its details",
 };
 
 const refuseProblems = ({ now }, partner, details) => {
@@ -57,8 +50,7 @@ const recordSubmission = async (ctx, partner, { id, details, comparedWith }) => 
     decidedAt: null,
     reason: null,
   });
-  const text = `${partner.firmName} ${WHAT_WAS_SENT[submission.kind]}.`;
-  await notifyOfFirm(ctx, toStaff, partner.id, "submission_received", text);
+  await record(ctx, "partner.submitted", { ...partner, kind: submission.kind });
   return submission;
 };
 

@@ -1,11 +1,11 @@
 // What staff publish to every approved firm: the tables offers, collaterals and projectUpdates.
 import { isOfferValid } from "#rules/publishing";
-import { formatDate, indiaDate } from "#rules/time";
+import { indiaDate } from "#rules/time";
 import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow } from "../../db/rows.js";
 import { invalid } from "../../refusals.js";
-import { notify, toApprovedFirms } from "../notices/notify.js";
+import { record } from "../events/record.js";
 import { attachUpload, detachUpload } from "../uploads/service.js";
 
 const selectPublished = (ctx, table) =>
@@ -45,39 +45,30 @@ export const publishOffer = async (ctx, input) => {
     throw invalid({ validUntil: "This date has passed. Enter today or a later date." });
   }
   const offer = await publish(ctx, "offers", input);
-  await notify(ctx, toApprovedFirms, {
-    type: "offer",
-    targetType: "offer",
-    targetId: offer.id,
-    text: `New offer until ${formatDate(offer.validUntil)}: ${offer.title}`,
-  });
+  await record(ctx, "offer.published", offer);
   return offer;
 };
-
-const announce = (ctx, type, { projectId }, text) =>
-  notify(ctx, toApprovedFirms, { type, targetType: "project", targetId: projectId, text });
 
 export const publishCollateral = async (ctx, input) => {
   if (input.kind !== "video") {
     await attachUpload(ctx, input.url, { field: "url", audience: "partners", kinds: [input.kind] });
   }
   const collateral = await publish(ctx, "collaterals", input);
-  const text = `New collateral for ${collateral.projectName}: ${collateral.title}`;
-  await announce(ctx, "collateral", collateral, text);
+  await record(ctx, "collateral.published", collateral);
   return collateral;
 };
 
 export const publishUpdate = async (ctx, input) => {
   const update = await publish(ctx, "projectUpdates", input);
-  await announce(ctx, "project_update", update, `${update.projectName}: ${update.title}`);
+  await record(ctx, "project_update.published", update);
   return update;
 };
 
 /** Removes something published by mistake, and gives it for the last time. */
 export const takeDown = async (ctx, table, id) => {
-  const record = await lockInReach(ctx, table, id);
+  const published = await lockInReach(ctx, table, id);
   await ctx.db.deleteFrom(table).where("id", "=", id).execute();
-  return record;
+  return published;
 };
 
 export const takeDownCollateral = async (ctx, id) => {

@@ -1,9 +1,8 @@
-import { countOf } from "#rules/text";
 import { lockInReach } from "../../access/reach.js";
 import { lockRow } from "../../db/rows.js";
 import { invalid } from "../../refusals.js";
+import { record } from "../events/record.js";
 import { handOverOpenLeads } from "../leads/hand-over.js";
-import { notify, toMembers } from "../notices/notify.js";
 import { getMember } from "./queries.js";
 
 // Each keeps a copy of its lead's owner, so that a member's list is read from one index.
@@ -32,14 +31,6 @@ const followLeads = (db, table, from, to) =>
     )
     .execute();
 
-const tell = (ctx, member, text) =>
-  notify(ctx, toMembers(member.id), {
-    type: "leads_reassigned",
-    targetType: "leads",
-    targetId: member.id,
-    text,
-  });
-
 /** Gives a member's open leads, and all that hangs from them, to another. */
 export const reassignLeads = async (ctx, id, { toMemberId }) => {
   await lockRow(ctx.db, "partners", ctx.caller.partnerId);
@@ -49,9 +40,7 @@ export const reassignLeads = async (ctx, id, { toMemberId }) => {
   const reassigned = await handOverOpenLeads(ctx, from, to);
   if (reassigned > 0) {
     for (const table of FOLLOWING_THE_LEAD) await followLeads(ctx.db, table, from, to);
-    const leads = countOf(reassigned, "open lead");
-    await tell(ctx, to, `${ctx.caller.name} gave you ${leads} from ${from.name}.`);
-    await tell(ctx, from, `${ctx.caller.name} gave your ${leads} to ${to.name}.`);
+    await record(ctx, "member.leads_reassigned", { ...from, to, count: reassigned });
   }
   return { ...(await getMember(ctx, id)), reassigned };
 };

@@ -3,9 +3,9 @@ import { formatPhone } from "#rules/phone";
 import { lockInReach } from "../../access/reach.js";
 import { lockRow, updateRow } from "../../db/rows.js";
 import { conflict, refuseFor } from "../../refusals.js";
+import { record } from "../events/record.js";
 import { findOrCreateAccount } from "../members/accounts.js";
 import { nameColumns } from "../members/name.js";
-import { notify, toMembers, toOwnerOf } from "../notices/notify.js";
 import { getMember } from "./queries.js";
 
 const refuseTaken = (caller, account) => {
@@ -24,7 +24,7 @@ const refuseTaken = (caller, account) => {
 };
 
 export const inviteMember = async (ctx, { name, phone }) => {
-  const { partnerId, partner } = ctx.caller;
+  const { partnerId } = ctx.caller;
   const account = await findOrCreateAccount(ctx, phone);
   refuseTaken(ctx.caller, account);
   await updateRow(ctx.db, "members", account.id, {
@@ -32,12 +32,7 @@ export const inviteMember = async (ctx, { name, phone }) => {
     ...nameColumns(name),
     role: "member",
   });
-  await notify(ctx, toMembers(account.id), {
-    type: "member_invited",
-    targetType: "partner",
-    targetId: partnerId,
-    text: `${ctx.caller.name} added you to ${partner.firmName}.`,
-  });
+  await record(ctx, "member.invited", { id: account.id, name, partnerId });
   return getMember(ctx, account.id);
 };
 
@@ -66,12 +61,6 @@ export const releaseMember = async (ctx, id) => {
 
   await updateRow(ctx.db, "members", id, { active: 0, releasedAt: ctx.now });
   const member = await getMember(ctx, id);
-  const nextStep = member.openLeads > 0 ? " Reassign their open leads." : "";
-  await notify(ctx, toOwnerOf(partner.id), {
-    type: "member_released",
-    targetType: "member",
-    targetId: id,
-    text: `The sales office released ${member.name}'s number from your team.${nextStep}`,
-  });
+  await record(ctx, "member.released", member);
   return member;
 };

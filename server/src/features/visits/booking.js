@@ -1,8 +1,8 @@
 // Requesting, moving and cancelling a visit.
 import { lockInReach } from "../../access/reach.js";
 import { readRow } from "../../db/rows.js";
+import { record } from "../events/record.js";
 import { advanceLead } from "../leads/status.js";
-import { announce } from "./announce.js";
 import {
   beginAction,
   isStaff,
@@ -39,14 +39,14 @@ export const requestVisit = async (ctx, { leadId, projectId, scheduledAt, attend
     deskPhone: project.deskPhone,
     memberName: agent.name,
   });
-  await announce(ctx, "requested", visit);
+  await record(ctx, "visit.requested", visit);
   return visit;
 };
 
 const changeAttendees = async (ctx, visit, attendees, reason) => {
   if (attendees === visit.attendees) return;
   const changed = await changeVisit(ctx, visit, { attendees }, { action: "attendees", reason });
-  await announce(ctx, "attendees", changed, reason);
+  await record(ctx, "visit.attendees_changed", { ...changed, reason, previous: visit });
 };
 
 export const rescheduleVisit = async (ctx, id, { scheduledAt, reason, version, ...input }) => {
@@ -66,7 +66,7 @@ export const rescheduleVisit = async (ctx, id, { scheduledAt, reason, version, .
     checkRoom: (others) => refuseSlot(ctx, project, scheduledAt, others),
   });
   if (moved.status === "confirmed") await advanceLead(ctx, lead, "visit_scheduled");
-  await announce(ctx, "rescheduled", moved, reason);
+  await record(ctx, "visit.rescheduled", { ...moved, reason, previous: visit });
 };
 
 export const callOff = (ctx, visit, action, reason = null) =>
@@ -80,5 +80,6 @@ export const callOff = (ctx, visit, action, reason = null) =>
 export const cancelVisit = async (ctx, id, { reason, version }) => {
   const { visit } = await beginAction(ctx, "cancel", id, version);
   requireReasonOfStaff(ctx, reason);
-  await announce(ctx, "cancelled", await callOff(ctx, visit, "cancel", reason), reason);
+  const cancelled = await callOff(ctx, visit, "cancel", reason);
+  await record(ctx, "visit.cancelled", { ...cancelled, reason });
 };

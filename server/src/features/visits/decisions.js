@@ -1,7 +1,7 @@
 // The desk's answer to a request.
 import { Refusal } from "../../refusals.js";
+import { record } from "../events/record.js";
 import { advanceLead } from "../leads/status.js";
-import { announce } from "./announce.js";
 import { callOff } from "./booking.js";
 import { beginAction } from "./checks.js";
 import { changeVisit } from "./store.js";
@@ -10,12 +10,13 @@ export const confirmVisit = async (ctx, id, { version }) => {
   const { lead, visit } = await beginAction(ctx, "confirm", id, version);
   const confirmed = await changeVisit(ctx, visit, { status: "confirmed" }, { action: "confirm" });
   await advanceLead(ctx, lead, "visit_scheduled");
-  await announce(ctx, "confirmed", confirmed);
+  await record(ctx, "visit.confirmed", confirmed);
 };
 
 export const rejectVisit = async (ctx, id, { reason, version }) => {
   const { visit } = await beginAction(ctx, "reject", id, version);
-  await announce(ctx, "rejected", await callOff(ctx, visit, "reject", reason), reason);
+  const rejected = await callOff(ctx, visit, "reject", reason);
+  await record(ctx, "visit.rejected", { ...rejected, reason });
 };
 
 /** Confirms those that can be, and says why not of the rest: `{confirmedIds, refused}`. */

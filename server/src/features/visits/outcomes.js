@@ -6,8 +6,8 @@ import { slotHolding } from "#rules/visits/slots";
 import { lockInReach } from "../../access/reach.js";
 import { insertRow } from "../../db/rows.js";
 import { conflict } from "../../refusals.js";
+import { record } from "../events/record.js";
 import { advanceLead, restoreLead } from "../leads/status.js";
-import { announce } from "./announce.js";
 import { beginAction, refuseClash, refuseLostLead } from "./checks.js";
 import { readLeadVisits, readSite, readVisit } from "./queries.js";
 import { changeVisit, insertVisit, lockVisit } from "./store.js";
@@ -83,7 +83,7 @@ const recordArrival = async (ctx, lead, visit) => {
     phone: lead.phone,
     at: isToday ? ctx.now : visit.scheduledAt,
   });
-  await announce(ctx, "completed", visit);
+  await record(ctx, "visit.completed", visit);
 };
 
 export const completeVisit = async (ctx, id, input) => {
@@ -96,7 +96,7 @@ export const completeVisit = async (ctx, id, input) => {
 export const markNoShow = async (ctx, id, { version }) => {
   const { visit } = await beginAction(ctx, "no-show", id, version);
   const changes = marking(ctx, "no_show", stateOf(visit));
-  await announce(ctx, "no_show", await changeVisit(ctx, visit, changes, { action: "no-show" }));
+  await record(ctx, "visit.no_show", await changeVisit(ctx, visit, changes, { action: "no-show" }));
 };
 
 /** Gives the visit's id. */
@@ -148,5 +148,5 @@ export const undoOutcome = async (ctx, id, { version }) => {
 
   if (leadEventId) await unmarkLeadVisited(ctx, lead, leadEventId);
   const isOverdue = restored.status === "requested" && !isOpen(restored, now);
-  await announce(ctx, "undone", isOverdue ? await lapse(ctx, restored) : restored);
+  await record(ctx, "visit.undone", isOverdue ? await lapse(ctx, restored) : restored);
 };

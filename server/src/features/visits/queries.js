@@ -65,8 +65,9 @@ export const readLeadVisits = (db, leadId) =>
     .orderBy("scheduledAt")
     .execute();
 
-export const readHistory = (db, visitId) =>
-  db
+/** Each row holds the visit's state after the change, and as `previous` its state before. */
+export const readHistory = async (db, visitId) => {
+  const rows = await db
     .selectFrom("visitEvents")
     .leftJoin("members", "members.id", "visitEvents.byMemberId")
     .select(["version", "action", "status", "scheduledAt", "attendees", "reason", "at"])
@@ -74,6 +75,14 @@ export const readHistory = (db, visitId) =>
     .where("visitId", "=", visitId)
     .orderBy("version")
     .execute();
+  return rows.map((row, index) => {
+    const before = rows[index - 1];
+    const previous = before
+      ? { scheduledAt: before.scheduledAt, attendees: before.attendees }
+      : null;
+    return { ...row, previous };
+  });
+};
 
 export const countVisits = async (db, ...conditions) => {
   const { count } = await db

@@ -1,8 +1,7 @@
 // What the features above visits use.
 import { lastEndedStart } from "#rules/visits/clashes";
-import { formatMoment } from "#rules/time";
 import { isChangeable } from "#rules/visits/actions";
-import { notify, toStaff } from "../notices/notify.js";
+import { record } from "../events/record.js";
 import { callOff } from "./booking.js";
 import {
   IS_REQUESTED,
@@ -21,18 +20,10 @@ export const cancelVisitsOfLostLead = async (ctx, lead) => {
     selectAnyVisits(ctx.db).where("leadId", "=", lead.id),
   ).execute();
   const cancellable = visits.filter((visit) => isChangeable(visit, ctx.now));
-  if (cancellable.length === 0) return;
-  for (const visit of cancellable) await callOff(ctx, visit, "cancel", LOST_REASON);
-
-  const cancelled = cancellable.map(
-    (visit) => `${visit.projectName} on ${formatMoment(visit.scheduledAt)}`,
-  );
-  await notify(ctx, toStaff, {
-    type: "visit_cancelled",
-    targetType: "visit",
-    targetId: cancellable[0].id,
-    text: `${lead.name} is no longer coming to ${cancelled.join(" or ")}.`,
-  });
+  for (const visit of cancellable) {
+    const cancelled = await callOff(ctx, visit, "cancel", LOST_REASON);
+    await record(ctx, "visit.cancelled", { ...cancelled, leadLost: true });
+  }
 };
 
 /** The caller's next open visits. One that has ended unmarked gives way to those still ahead. */

@@ -1,0 +1,9 @@
+// Every type of event: `{summary, data, notices(data, timestamp)}`. `data` is the schema of its
+// facts, and a notice is `{to, type, targetType, targetId, text}`.
+import earnings from "./earnings.js";
+import firms from "./firms.js";
+import leads from "./leads.js";
+import publishing from "./publishing.js";
+import visits from "./visits.js";
+
+export const CATALOGUE = { ...visits, ...firms, ...leads, ...earnings, ...publishing };

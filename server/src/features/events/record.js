@@ -1,0 +1,38 @@
+// An act records what happened, in its own transaction. The catalogue says who is told, and how.
+import { insertRows } from "../../db/rows.js";
+import { CATALOGUE } from "./catalogue/index.js";
+import { addressNotices } from "./notices.js";
+
+const actorOf = (caller) =>
+  caller && {
+    id: caller.id,
+    name: caller.name,
+    role: caller.role,
+    firmName: caller.partner?.firmName ?? null,
+  };
+
+// A notice on a topic that its reader has muted arrives already read, so it raises no alert.
+const noticeRow = ({ event, notice, reader, isMuted }) => ({
+  memberId: reader.id,
+  type: notice.type,
+  targetType: notice.targetType,
+  targetId: notice.targetId,
+  itemId: notice.itemId ?? null,
+  text: notice.text,
+  read: Number(isMuted),
+  createdAt: event.timestamp,
+});
+
+/** Records one event for each record, in a few statements however many there are. */
+export const recordAll = async ({ db, now, caller }, type, records) => {
+  const by = actorOf(caller);
+  const events = records.map((facts) => ({
+    type,
+    timestamp: now,
+    data: CATALOGUE[type].data.parse({ by, ...facts }),
+  }));
+  await insertRows(db, "notices", (await addressNotices(db, events)).map(noticeRow));
+};
+
+/** `facts` may be a whole row: only what the catalogue lists for the type is kept. */
+export const record = (ctx, type, facts) => recordAll(ctx, type, [facts]);
