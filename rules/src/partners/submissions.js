@@ -12,6 +12,13 @@ export const FIELD_LABELS = {
 };
 export const SUBMISSION_FIELDS = Object.keys(FIELD_LABELS);
 
+/** A submission's parts. The fields of one are sent, approved and refused together. */
+export const PARTS = {
+  rera: { label: "RERA registration", fields: ["reraNumber", "reraExpiry", "reraDocUrl"] },
+  firm: { label: "Firm", fields: ["firmName", "contactName", "email", "photoUrl"] },
+  bank: { label: "Tax and bank", fields: ["taxId", "bankAccount", "bankCode"] },
+};
+
 export const SUBMISSION_KINDS = {
   onboarding: "Application",
   renewal: "Renewal",
@@ -37,6 +44,22 @@ export const documentProblem = (partner, details) =>
   partner?.reraExpired && details.reraDocUrl === partner.reraDocUrl
     ? "This is the certificate that expired. Attach the renewed one."
     : null;
+
+/**
+ * For a sender who does not say which submission the account comes from. Half a change of bank
+ * details may be meant for the `latest` submission's other half, though that one no longer waits.
+ */
+export const bankPairProblem = (input, base, latest) => {
+  const changes = (field) => input[field] !== undefined && input[field] !== base[field];
+  const isInDoubt = (field) => input[field] === undefined && latest[field] !== base[field];
+  if (changes("bankCode") && isInDoubt("bankAccount")) {
+    return { bankAccount: "Your last account was not approved. Enter the one for this IFSC." };
+  }
+  if (changes("bankAccount") && isInDoubt("bankCode")) {
+    return { bankCode: "Your last IFSC was not approved. Enter the one for this account." };
+  }
+  return null;
+};
 
 /** What staff may do to a firm, besides deciding its submission. */
 export const canSuspend = (partner) => wasApproved(partner) && !partner.suspensionReason;
