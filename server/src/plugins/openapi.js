@@ -1,17 +1,10 @@
 import swagger from "@fastify/swagger";
 import fp from "fastify-plugin";
-import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { jsonSchemaTransform, jsonSchemaTransformObject } from "fastify-type-provider-zod";
 import * as z from "zod";
 import { PUBLIC } from "../access/audiences.js";
+import { refusal } from "../replies/refusal.js";
 import { version } from "../version.js";
-
-const refusal = z
-  .looseObject({
-    code: z.string(),
-    message: z.string(),
-    fields: z.record(z.string(), z.string()).optional(),
-  })
-  .describe("A refusal, whose message is fit to show");
 
 const repeatable = z.object({
   "Idempotency-Key": z.string().optional().describe("A repeat gets the first success again"),
@@ -20,20 +13,33 @@ const repeatable = z.object({
 const describeRoute = (input) => {
   const { config, handler } = input.route;
   const isPublic = config.allow === PUBLIC;
-  const { consumes, response } = input.schema;
-  const success = response ?? { [handler.successStatus ?? 200]: z.unknown().describe("Done") };
+  const { reply, ...declared } = input.schema;
   const schema = {
     description: `Open to: ${isPublic ? "anyone" : config.allow.join(", ")}.`,
     security: isPublic ? [] : [{ token: [] }],
     tags: [input.url.split("/")[1]],
-    ...(handler.successStatus && !consumes && { headers: repeatable }),
-    ...input.schema,
-    response: { ...success, "4xx": refusal },
+    ...(handler.takesKey && { headers: repeatable }),
+    ...declared,
+    response: { [handler.successStatus ?? 200]: reply, "4xx": refusal },
   };
   return jsonSchemaTransform({ ...input, schema });
 };
 
+// The library also lists each named shape as an input, which no request uses.
+const addNamedShapes = (input) => {
+  const document = jsonSchemaTransformObject(input);
+  const replies = Object.entries(document.components.schemas).filter(
+    ([name]) => !name.endsWith("Input"),
+  );
+  document.components.schemas = Object.fromEntries(replies);
+  return document;
+};
+
 export default fp(async (app) => {
+  app.addHook("onRoute", ({ method, url, schema }) => {
+    if (!schema.reply && !schema.hide)
+      throw new Error(`${method} ${url} does not declare its reply.`);
+  });
   await app.register(swagger, {
     openapi: {
       openapi: "3.1.0",
@@ -41,6 +47,7 @@ export default fp(async (app) => {
       components: { securitySchemes: { token: { type: "http", scheme: "bearer" } } },
     },
     transform: describeRoute,
+    transformObject: addNamedShapes,
   });
   app.get("/openapi.json", { config: { allow: PUBLIC }, schema: { hide: true } }, () =>
     app.swagger(),

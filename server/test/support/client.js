@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import "./declared-replies.js";
 
 /** Sends requests straight into an app, with no port. */
 export const injectInto = (app) => async (request) => {

@@ -2,12 +2,16 @@ import { noticeSettingsSchema } from "#rules/notices";
 import { ADMITTED } from "../../access/audiences.js";
 import { acts, reads } from "../../handlers.js";
 import { seenSelf } from "../saves/seen.js";
+import { account } from "./replies.js";
 import { changeNoticeSettings, getAccount } from "./service.js";
 
 export default async (app) => {
   app.get(
     "/me",
-    { config: { allow: ADMITTED }, schema: { summary: "The caller and their firm" } },
+    {
+      config: { allow: ADMITTED },
+      schema: { summary: "The caller and their firm", reply: account },
+    },
     reads(getAccount),
   );
 
@@ -18,6 +22,7 @@ export default async (app) => {
       schema: {
         summary: "Choose which notices alert the caller",
         body: noticeSettingsSchema.partial(),
+        reply: account,
       },
     },
     acts((ctx, { body }) => changeNoticeSettings(ctx, body), seenSelf),

@@ -2,6 +2,7 @@ import { blockListQuery, blockSchema } from "#rules/blocks";
 import { AT_WORK, PARTNER } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenUnitToBlock } from "../saves/seen.js";
+import { block, blockPage } from "./replies.js";
 import { blockUnit, getBlock, listBlocks, releaseBlock } from "./service.js";
 
 export default async (app) => {
@@ -9,7 +10,7 @@ export default async (app) => {
     "/units/:id/block",
     {
       config: { allow: PARTNER },
-      schema: { summary: "Block a unit for a lead", body: blockSchema },
+      schema: { summary: "Block a unit for a lead", body: blockSchema, reply: block },
     },
     creates((ctx, { params, body }) => blockUnit(ctx, params.id, body), seenUnitToBlock),
   );
@@ -18,20 +19,20 @@ export default async (app) => {
     "/blocks",
     {
       config: { allow: AT_WORK },
-      schema: { summary: "Blocks, newest first", querystring: blockListQuery },
+      schema: { summary: "Blocks, newest first", querystring: blockListQuery, reply: blockPage },
     },
     reads((ctx, { query }) => listBlocks(ctx, query)),
   );
 
   app.get(
     "/blocks/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "One block" } },
+    { config: { allow: AT_WORK }, schema: { summary: "One block", reply: block } },
     reads((ctx, { params }) => getBlock(ctx, params.id)),
   );
 
   app.post(
     "/blocks/:id/release",
-    { config: { allow: PARTNER }, schema: { summary: "Release a block" } },
+    { config: { allow: PARTNER }, schema: { summary: "Release a block", reply: block } },
     acts((ctx, { params }) => releaseBlock(ctx, params.id)),
   );
 };

@@ -4,12 +4,16 @@ import { AT_WORK, PARTNER, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenBooking } from "../saves/seen.js";
 import { getBooking } from "./queries.js";
+import { booking, bookingPage } from "./replies.js";
 import { cancelBooking, confirmBooking, createBooking, listBookings } from "./service.js";
 
 export default async (app) => {
   app.post(
     "/bookings",
-    { config: { allow: PARTNER }, schema: { summary: "Mark a lead booked", body: bookingSchema } },
+    {
+      config: { allow: PARTNER },
+      schema: { summary: "Mark a lead booked", body: bookingSchema, reply: booking },
+    },
     creates((ctx, { body }) => createBooking(ctx, body)),
   );
 
@@ -20,6 +24,7 @@ export default async (app) => {
       schema: {
         summary: "Bookings, newest first; the queue of submitted ones, oldest first",
         querystring: bookingListQuery,
+        reply: bookingPage,
       },
     },
     reads((ctx, { query }) => listBookings(ctx, query)),
@@ -27,13 +32,16 @@ export default async (app) => {
 
   app.get(
     "/bookings/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "One booking" } },
+    { config: { allow: AT_WORK }, schema: { summary: "One booking", reply: booking } },
     reads((ctx, { params }) => getBooking(ctx, params.id)),
   );
 
   app.post(
     "/bookings/:id/confirm",
-    { config: { allow: STAFF }, schema: { summary: "Confirm a booking, which fixes its rates" } },
+    {
+      config: { allow: STAFF },
+      schema: { summary: "Confirm a booking, which fixes its rates", reply: booking },
+    },
     acts((ctx, { params }) => confirmBooking(ctx, params.id), seenBooking),
   );
 
@@ -44,6 +52,7 @@ export default async (app) => {
       schema: {
         summary: "Reject a booking, or cancel a confirmed one on which nothing is paid",
         body: reasonSchema,
+        reply: booking,
       },
     },
     acts((ctx, { params, body }) => cancelBooking(ctx, params.id, body.reason), seenBooking),

@@ -3,6 +3,7 @@ import { disbursementListQuery, disbursementSchema } from "#rules/invoices";
 import { AT_WORK, OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenInvoice } from "../saves/seen.js";
+import { disbursement, disbursementPage } from "./replies.js";
 import {
   getDisbursement,
   listDisbursements,
@@ -15,7 +16,11 @@ export default async (app) => {
     "/disbursements",
     {
       config: { allow: STAFF },
-      schema: { summary: "Record a payment on an approved invoice", body: disbursementSchema },
+      schema: {
+        summary: "Record a payment on an approved invoice",
+        body: disbursementSchema,
+        reply: disbursement,
+      },
     },
     creates((ctx, { body }) => recordDisbursement(ctx, body), seenInvoice),
   );
@@ -27,6 +32,7 @@ export default async (app) => {
       schema: {
         summary: "Disbursements, last paid first, with their total and what is still due",
         querystring: disbursementListQuery,
+        reply: disbursementPage,
       },
     },
     reads((ctx, { query }) => listDisbursements(ctx, query)),
@@ -34,7 +40,7 @@ export default async (app) => {
 
   app.get(
     "/disbursements/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "One disbursement" } },
+    { config: { allow: AT_WORK }, schema: { summary: "One disbursement", reply: disbursement } },
     reads((ctx, { params }) => getDisbursement(ctx, params.id)),
   );
 
@@ -42,7 +48,7 @@ export default async (app) => {
     "/disbursements/:id/void",
     {
       config: { allow: STAFF },
-      schema: { summary: "Void a mistaken disbursement", body: reasonSchema },
+      schema: { summary: "Void a mistaken disbursement", body: reasonSchema, reply: disbursement },
     },
     acts((ctx, { params, body }) => voidDisbursement(ctx, params.id, body.reason)),
   );

@@ -1,5 +1,6 @@
 import { AT_WORK } from "../../access/audiences.js";
 import { reads } from "../../handlers.js";
+import { home } from "./replies.js";
 import { getHome } from "./service.js";
 
 export default async (app) => {
@@ -9,6 +10,7 @@ export default async (app) => {
       config: { allow: AT_WORK },
       schema: {
         summary: "A partner's month, next visits and latest offer, or what waits for staff",
+        reply: home,
       },
     },
     reads(getHome),

@@ -3,6 +3,7 @@ import { invoiceListQuery, invoiceSchema } from "#rules/invoices";
 import { AT_WORK, OWNER, OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenInvoice } from "../saves/seen.js";
+import { invoiceDetail, invoiceDraft, invoicePage, invoiceWithPayee } from "./replies.js";
 import {
   approveInvoice,
   draftInvoice,
@@ -17,7 +18,10 @@ export default async (app) => {
     "/bookings/:id/invoice-draft",
     {
       config: { allow: OWNER_OR_STAFF },
-      schema: { summary: "The amounts of the invoice that a booking is ready for" },
+      schema: {
+        summary: "The amounts of the invoice that a booking is ready for",
+        reply: invoiceDraft,
+      },
     },
     reads((ctx, { params }) => draftInvoice(ctx, params.id)),
   );
@@ -26,7 +30,11 @@ export default async (app) => {
     "/invoices",
     {
       config: { allow: OWNER },
-      schema: { summary: "Submit an invoice, or a rejected one again", body: invoiceSchema },
+      schema: {
+        summary: "Submit an invoice, or a rejected one again",
+        body: invoiceSchema,
+        reply: invoiceDetail,
+      },
     },
     creates((ctx, { body }) => submitInvoice(ctx, body)),
   );
@@ -38,6 +46,7 @@ export default async (app) => {
       schema: {
         summary: "Invoices, newest first; the queues of submitted and approved ones, oldest first",
         querystring: invoiceListQuery,
+        reply: invoicePage,
       },
     },
     reads((ctx, { query }) => listInvoices(ctx, query)),
@@ -47,20 +56,26 @@ export default async (app) => {
     "/invoices/:id",
     {
       config: { allow: AT_WORK },
-      schema: { summary: "An invoice with its disbursements and, for staff, the account to pay" },
+      schema: {
+        summary: "An invoice with its disbursements and, for staff, the account to pay",
+        reply: invoiceWithPayee,
+      },
     },
     reads((ctx, { params }) => getInvoiceWithPayee(ctx, params.id)),
   );
 
   app.post(
     "/invoices/:id/approve",
-    { config: { allow: STAFF }, schema: { summary: "Approve an invoice" } },
+    { config: { allow: STAFF }, schema: { summary: "Approve an invoice", reply: invoiceDetail } },
     acts((ctx, { params }) => approveInvoice(ctx, params.id), seenInvoice),
   );
 
   app.post(
     "/invoices/:id/reject",
-    { config: { allow: STAFF }, schema: { summary: "Reject an invoice", body: reasonSchema } },
+    {
+      config: { allow: STAFF },
+      schema: { summary: "Reject an invoice", body: reasonSchema, reply: invoiceDetail },
+    },
     acts((ctx, { params, body }) => rejectInvoice(ctx, params.id, body.reason), seenInvoice),
   );
 };

@@ -2,12 +2,16 @@ import { leadStatusSchema } from "#rules/leads";
 import { AT_WORK, PARTNER } from "../../access/audiences.js";
 import { acts, reads } from "../../handlers.js";
 import { seenLead } from "../saves/seen.js";
+import { leadDetail } from "./replies.js";
 import { changeLeadStatus, getLeadDetail, reopenLead } from "./service.js";
 
 export default async (app) => {
   app.get(
     "/leads/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "A lead, with all that hangs from it" } },
+    {
+      config: { allow: AT_WORK },
+      schema: { summary: "A lead, with all that hangs from it", reply: leadDetail },
+    },
     reads((ctx, { params }) => getLeadDetail(ctx, params.id)),
   );
 
@@ -15,14 +19,18 @@ export default async (app) => {
     "/leads/:id/status",
     {
       config: { allow: PARTNER },
-      schema: { summary: "Move a lead forward, or lose it", body: leadStatusSchema },
+      schema: {
+        summary: "Move a lead forward, or lose it",
+        body: leadStatusSchema,
+        reply: leadDetail,
+      },
     },
     acts((ctx, { params, body }) => changeLeadStatus(ctx, params.id, body), seenLead),
   );
 
   app.post(
     "/leads/:id/reopen",
-    { config: { allow: PARTNER }, schema: { summary: "Reopen a lost lead" } },
+    { config: { allow: PARTNER }, schema: { summary: "Reopen a lost lead", reply: leadDetail } },
     acts((ctx, { params }) => reopenLead(ctx, params.id), seenLead),
   );
 };

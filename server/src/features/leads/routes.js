@@ -2,12 +2,16 @@ import { leadListQuery, leadSchema, newLeadSchema } from "#rules/leads";
 import { AT_WORK, PARTNER } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenLead } from "../saves/seen.js";
+import { lead, leadPage } from "./replies.js";
 import { createLead, editLead, listLeads } from "./service.js";
 
 export default async (app) => {
   app.post(
     "/leads",
-    { config: { allow: PARTNER }, schema: { summary: "Add a lead", body: newLeadSchema } },
+    {
+      config: { allow: PARTNER },
+      schema: { summary: "Add a lead", body: newLeadSchema, reply: lead },
+    },
     creates((ctx, { body }) => createLead(ctx, body)),
   );
 
@@ -15,14 +19,17 @@ export default async (app) => {
     "/leads",
     {
       config: { allow: AT_WORK },
-      schema: { summary: "Leads, last changed first", querystring: leadListQuery },
+      schema: { summary: "Leads, last changed first", querystring: leadListQuery, reply: leadPage },
     },
     reads((ctx, { query }) => listLeads(ctx, query)),
   );
 
   app.patch(
     "/leads/:id",
-    { config: { allow: PARTNER }, schema: { summary: "Edit a lead", body: leadSchema.partial() } },
+    {
+      config: { allow: PARTNER },
+      schema: { summary: "Edit a lead", body: leadSchema.partial(), reply: lead },
+    },
     acts((ctx, { params, body }) => editLead(ctx, params.id, body), seenLead),
   );
 };

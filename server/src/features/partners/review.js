@@ -84,7 +84,8 @@ const checksOf = async (ctx, submission) => {
  */
 export const reviewOf = async (ctx, partner) => {
   const waiting = await findSubmission(ctx.db, partner.id, "pending");
-  const shown = waiting ?? (await readRow(ctx.db, "submissions", partner.submissionId));
+  const held = selectSubmissions(ctx.db).where("submissions.id", "=", partner.submissionId);
+  const shown = waiting ?? (await held.executeTakeFirstOrThrow());
   return {
     bankAccount: partner.bankAccount,
     submission: { ...presentSubmission(shown), bankAccount: shown.bankAccount },

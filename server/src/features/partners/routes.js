@@ -13,6 +13,15 @@ import { acts, creates, reads } from "../../handlers.js";
 import { seenFirm } from "../saves/seen.js";
 import { approvePartner, reinstatePartner, rejectPartner, suspendPartner } from "./decisions.js";
 import { getPartner, listPartners, listSubmissionsOf } from "./directory.js";
+import {
+  certificateCheck,
+  firm,
+  firmDetail,
+  firmPage,
+  submission,
+  submissionPage,
+  submissionQueue,
+} from "./replies.js";
 import { checkUploadedCertificate, listWaitingSubmissions } from "./review.js";
 import { createPartner, sendSubmission } from "./submissions.js";
 
@@ -28,7 +37,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
     "/partners",
     {
       config: { allow: ANY_OWNER },
-      schema: { summary: "Apply as a firm", body: partnerSchema(reraNumberRule) },
+      schema: { summary: "Apply as a firm", body: partnerSchema(reraNumberRule), reply: firm },
     },
     creates((ctx, { body }) => createPartner(ctx, body)),
   );
@@ -40,6 +49,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
       schema: {
         summary: "Firms by name, or those expiring by date",
         querystring: partnerListQuery,
+        reply: firmPage,
       },
     },
     reads((ctx, { query }) => listPartners(ctx, query)),
@@ -47,7 +57,10 @@ export default async (app, { settings: { reraNumberRule } }) => {
 
   app.get(
     "/partners/:id",
-    { config: { allow: ADMITTED }, schema: { summary: "A firm; for staff, with checks on it" } },
+    {
+      config: { allow: ADMITTED },
+      schema: { summary: "A firm; for staff, with checks on it", reply: firmDetail },
+    },
     reads((ctx, { params }) => getPartner(ctx, params.id)),
   );
 
@@ -58,6 +71,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
       schema: {
         summary: "Resubmit, renew or change a firm's details",
         body: submissionSchema(reraNumberRule),
+        reply: submission,
       },
     },
     creates((ctx, { params, body }) => sendSubmission(ctx, params.id, body)),
@@ -67,7 +81,11 @@ export default async (app, { settings: { reraNumberRule } }) => {
     "/partners/:id/submissions",
     {
       config: { allow: ANY_OWNER_OR_STAFF },
-      schema: { summary: "A firm's submissions, newest first", querystring: listQuery() },
+      schema: {
+        summary: "A firm's submissions, newest first",
+        querystring: listQuery(),
+        reply: submissionPage,
+      },
     },
     reads((ctx, { params, query }) => listSubmissionsOf(ctx, params.id, query)),
   );
@@ -76,7 +94,11 @@ export default async (app, { settings: { reraNumberRule } }) => {
     "/submissions",
     {
       config: { allow: STAFF },
-      schema: { summary: "Waiting submissions, oldest first", querystring: listQuery() },
+      schema: {
+        summary: "Waiting submissions, oldest first",
+        querystring: listQuery(),
+        reply: submissionQueue,
+      },
     },
     reads((ctx, { query }) => listWaitingSubmissions(ctx, query)),
   );
@@ -88,6 +110,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
       schema: {
         summary: "Whether a RERA number and expiry date appear in a file's text",
         querystring: certificateCheckQuery(reraNumberRule),
+        reply: certificateCheck,
       },
     },
     reads((ctx, { params, query }) => checkUploadedCertificate(ctx, uploadUrlOf(params.id), query)),
@@ -96,7 +119,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
   for (const [action, summary, body, service] of DECISIONS) {
     app.post(
       `/partners/:id/${action}`,
-      { config: { allow: STAFF }, schema: { summary, body } },
+      { config: { allow: STAFF }, schema: { summary, body, reply: firm } },
       acts((ctx, request) => service(ctx, request.params.id, request.body), seenFirm),
     );
   }

@@ -102,5 +102,6 @@ export const sendSubmission = async (ctx, partnerId, input) => {
   await attachFiles(ctx, partnerId, input);
   if (waiting)
     await updateRow(db, "submissions", waiting.id, { status: "replaced", decidedAt: now });
-  return presentSubmission(await recordSubmission(ctx, partner, { id, details, comparedWith }));
+  const submission = await recordSubmission(ctx, partner, { id, details, comparedWith });
+  return presentSubmission({ ...submission, decidedByName: null });
 };

@@ -1,6 +1,7 @@
 import { performanceQuery } from "#rules/performance";
 import { PARTNER } from "../../access/audiences.js";
 import { reads } from "../../handlers.js";
+import { performance } from "./replies.js";
 import { getPerformance } from "./service.js";
 
 export default async (app) => {
@@ -11,6 +12,7 @@ export default async (app) => {
       schema: {
         summary: "The figures of the month or the year to date, for the firm and each member",
         querystring: performanceQuery,
+        reply: performance,
       },
     },
     reads((ctx, { query }) => getPerformance(ctx, query)),

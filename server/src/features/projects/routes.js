@@ -2,24 +2,31 @@ import { projectListQuery, projectSchema } from "#rules/projects";
 import { AT_WORK, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenProject } from "../saves/seen.js";
+import { project, projectPage } from "./replies.js";
 import { createProject, editProject, getProject, listProjects } from "./service.js";
 
 export default async (app) => {
   app.post(
     "/projects",
-    { config: { allow: STAFF }, schema: { summary: "Create a project", body: projectSchema } },
+    {
+      config: { allow: STAFF },
+      schema: { summary: "Create a project", body: projectSchema, reply: project },
+    },
     creates((ctx, { body }) => createProject(ctx, body)),
   );
 
   app.get(
     "/projects",
-    { config: { allow: AT_WORK }, schema: { summary: "Projects", querystring: projectListQuery } },
+    {
+      config: { allow: AT_WORK },
+      schema: { summary: "Projects", querystring: projectListQuery, reply: projectPage },
+    },
     reads((ctx, { query }) => listProjects(ctx, query)),
   );
 
   app.get(
     "/projects/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "One project" } },
+    { config: { allow: AT_WORK }, schema: { summary: "One project", reply: project } },
     reads((ctx, { params }) => getProject(ctx, params.id)),
   );
 
@@ -27,7 +34,7 @@ export default async (app) => {
     "/projects/:id",
     {
       config: { allow: STAFF },
-      schema: { summary: "Edit a project", body: projectSchema.partial() },
+      schema: { summary: "Edit a project", body: projectSchema.partial(), reply: project },
     },
     acts((ctx, { params, body }) => editProject(ctx, params.id, body), seenProject),
   );

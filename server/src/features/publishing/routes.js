@@ -6,6 +6,8 @@ import {
 } from "#rules/publishing";
 import { AT_WORK, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
+import { pageOf } from "../../replies/shapes.js";
+import { collateral, offer, projectUpdate } from "./replies.js";
 import {
   getPublished,
   listOfProject,
@@ -24,6 +26,7 @@ const addRoutes = (app, resource) => {
     one,
     many,
     schema,
+    record,
     publish,
     list = (ctx, query) => listOfProject(ctx, table, query),
     remove = (ctx, id) => takeDown(ctx, table, id),
@@ -31,7 +34,10 @@ const addRoutes = (app, resource) => {
 
   app.post(
     path,
-    { config: { allow: STAFF }, schema: { summary: `Publish ${one}`, body: schema } },
+    {
+      config: { allow: STAFF },
+      schema: { summary: `Publish ${one}`, body: schema, reply: record },
+    },
     creates((ctx, { body }) => publish(ctx, body)),
   );
 
@@ -39,20 +45,24 @@ const addRoutes = (app, resource) => {
     path,
     {
       config: { allow: AT_WORK },
-      schema: { summary: `${many}, newest first`, querystring: publishedListQuery },
+      schema: {
+        summary: `${many}, newest first`,
+        querystring: publishedListQuery,
+        reply: pageOf(record),
+      },
     },
     reads((ctx, { query }) => list(ctx, query)),
   );
 
   app.get(
     `${path}/:id`,
-    { config: { allow: AT_WORK }, schema: { summary: `Read ${one}` } },
+    { config: { allow: AT_WORK }, schema: { summary: `Read ${one}`, reply: record } },
     reads((ctx, { params }) => getPublished(ctx, table, params.id)),
   );
 
   app.post(
     `${path}/:id/take-down`,
-    { config: { allow: STAFF }, schema: { summary: `Take down ${one}` } },
+    { config: { allow: STAFF }, schema: { summary: `Take down ${one}`, reply: record } },
     acts((ctx, { params }) => remove(ctx, params.id)),
   );
 };
@@ -64,6 +74,7 @@ export default async (app) => {
     one: "an offer",
     many: "Offers that still hold",
     schema: offerSchema,
+    record: offer,
     publish: publishOffer,
     list: listOffers,
   });
@@ -73,6 +84,7 @@ export default async (app) => {
     one: "a collateral",
     many: "Collaterals",
     schema: collateralSchema,
+    record: collateral,
     publish: publishCollateral,
     remove: takeDownCollateral,
   });
@@ -82,6 +94,7 @@ export default async (app) => {
     one: "a project update",
     many: "Project updates",
     schema: projectUpdateSchema,
+    record: projectUpdate,
     publish: publishUpdate,
   });
 };

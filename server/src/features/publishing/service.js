@@ -66,7 +66,8 @@ export const publishUpdate = async (ctx, input) => {
 
 /** Removes something published by mistake, and gives it for the last time. */
 export const takeDown = async (ctx, table, id) => {
-  const published = await lockInReach(ctx, table, id);
+  await lockInReach(ctx, table, id);
+  const published = await getPublished(ctx, table, id);
   await ctx.db.deleteFrom(table).where("id", "=", id).execute();
   return published;
 };

@@ -4,6 +4,7 @@ import { ANY_TOKEN } from "../../access/audiences.js";
 import { inTransaction } from "../../db/transaction.js";
 import { settleKey } from "../../idempotency.js";
 import { invalid } from "../../refusals.js";
+import { saveOutcome } from "./replies.js";
 
 /** Registered before the other features, so that it hears of their routes. */
 export default fp(async (app) => {
@@ -30,6 +31,7 @@ export default fp(async (app) => {
       schema: {
         summary: "What became of a save. One that has not arrived is refused from now on",
         body: saveCheckSchema,
+        reply: saveOutcome,
       },
     },
     ({ ctx, body }) => inTransaction(ctx, (inside) => checkSave(inside, body)),

@@ -1,10 +1,14 @@
 import { PUBLIC } from "../../access/audiences.js";
 import { reads } from "../../handlers.js";
+import { appConfig, health } from "./replies.js";
 
 export default async (app, { publicConfig }) => {
   app.get(
     "/health",
-    { config: { allow: PUBLIC }, schema: { summary: "Whether the server can reach its data" } },
+    {
+      config: { allow: PUBLIC },
+      schema: { summary: "Whether the server can reach its data", reply: health },
+    },
     reads(async ({ db }) => {
       await db.selectFrom("timers").select("dueAt").limit(1).execute();
       return { status: "ready" };
@@ -13,7 +17,10 @@ export default async (app, { publicConfig }) => {
 
   app.get(
     "/config",
-    { config: { allow: PUBLIC }, schema: { summary: "The settings that the app follows" } },
+    {
+      config: { allow: PUBLIC },
+      schema: { summary: "The settings that the app follows", reply: appConfig },
+    },
     reads(({ settings }) => ({
       reraNumberRule: settings.reraNumberRule,
       sentryDsn: settings.sentryDsn,

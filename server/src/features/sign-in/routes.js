@@ -3,6 +3,7 @@ import { ANY_TOKEN, PUBLIC } from "../../access/audiences.js";
 import { acts } from "../../handlers.js";
 import { createCodes } from "./codes.js";
 import { deleteSession } from "./queries.js";
+import { codeSent, session, signedOut } from "./replies.js";
 import { createSessions } from "./sessions.js";
 
 export default async (app, { clock, secret, sendCode }) => {
@@ -13,7 +14,7 @@ export default async (app, { clock, secret, sendCode }) => {
     "/auth/otp/request",
     {
       config: { allow: PUBLIC },
-      schema: { summary: "Send a sign-in code", body: codeRequestSchema },
+      schema: { summary: "Send a sign-in code", body: codeRequestSchema, reply: codeSent },
     },
     ({ ctx, body, ip }) => codes.send(ctx, { phone: body.phone, address: `address ${ip}` }),
   );
@@ -22,7 +23,7 @@ export default async (app, { clock, secret, sendCode }) => {
     "/auth/otp/verify",
     {
       config: { allow: PUBLIC },
-      schema: { summary: "Exchange a code for a token", body: codeCheckSchema },
+      schema: { summary: "Exchange a code for a token", body: codeCheckSchema, reply: session },
     },
     async ({ ctx, body }) => {
       await app.runDueTimers(ctx.now);
@@ -33,7 +34,7 @@ export default async (app, { clock, secret, sendCode }) => {
 
   app.post(
     "/auth/sign-out",
-    { config: { allow: ANY_TOKEN }, schema: { summary: "End this token" } },
+    { config: { allow: ANY_TOKEN }, schema: { summary: "End this token", reply: signedOut } },
     acts(async ({ db }, { sessionId }) => {
       await deleteSession(db, sessionId);
       return {};

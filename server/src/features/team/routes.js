@@ -4,6 +4,7 @@ import { acts, creates, reads } from "../../handlers.js";
 import { seenMember } from "../saves/seen.js";
 import { getMember, listMembers } from "./queries.js";
 import { reassignLeads } from "./reassign.js";
+import { reassignment, teamMember, teamPage } from "./replies.js";
 import { deactivateMember, inviteMember, reactivateMember, releaseMember } from "./service.js";
 
 export default async (app) => {
@@ -11,32 +12,39 @@ export default async (app) => {
     "/members",
     {
       config: { allow: AT_WORK },
-      schema: { summary: "Members, with their open leads counted", querystring: memberListQuery },
+      schema: {
+        summary: "Members, with their open leads counted",
+        querystring: memberListQuery,
+        reply: teamPage,
+      },
     },
     reads((ctx, { query }) => listMembers(ctx, query)),
   );
 
   app.get(
     "/members/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "A member" } },
+    { config: { allow: AT_WORK }, schema: { summary: "A member", reply: teamMember } },
     reads((ctx, { params }) => getMember(ctx, params.id)),
   );
 
   app.post(
     "/members",
-    { config: { allow: OWNER }, schema: { summary: "Invite a member", body: personSchema } },
+    {
+      config: { allow: OWNER },
+      schema: { summary: "Invite a member", body: personSchema, reply: teamMember },
+    },
     creates((ctx, { body }) => inviteMember(ctx, body)),
   );
 
   app.post(
     "/members/:id/deactivate",
-    { config: { allow: OWNER }, schema: { summary: "Shut a member out" } },
+    { config: { allow: OWNER }, schema: { summary: "Shut a member out", reply: teamMember } },
     acts((ctx, { params }) => deactivateMember(ctx, params.id)),
   );
 
   app.post(
     "/members/:id/reactivate",
-    { config: { allow: OWNER }, schema: { summary: "Let a member back in" } },
+    { config: { allow: OWNER }, schema: { summary: "Let a member back in", reply: teamMember } },
     acts((ctx, { params }) => reactivateMember(ctx, params.id)),
   );
 
@@ -44,14 +52,21 @@ export default async (app) => {
     "/members/:id/reassign-leads",
     {
       config: { allow: OWNER },
-      schema: { summary: "Give a member's open leads to another", body: reassignSchema },
+      schema: {
+        summary: "Give a member's open leads to another",
+        body: reassignSchema,
+        reply: reassignment,
+      },
     },
     acts((ctx, { params, body }) => reassignLeads(ctx, params.id, body), seenMember),
   );
 
   app.post(
     "/members/:id/release",
-    { config: { allow: STAFF }, schema: { summary: "Free a member's number for another firm" } },
+    {
+      config: { allow: STAFF },
+      schema: { summary: "Free a member's number for another firm", reply: teamMember },
+    },
     acts((ctx, { params }) => releaseMember(ctx, params.id)),
   );
 };

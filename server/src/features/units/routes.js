@@ -4,12 +4,13 @@ import { acts, creates, reads } from "../../handlers.js";
 import { seenUnit } from "../saves/seen.js";
 import { importUnits } from "./import.js";
 import { getInventory } from "./inventory.js";
+import { inventory, unit, unitImport, unitPage } from "./replies.js";
 import { createUnit, editUnit, getUnit, listUnits } from "./service.js";
 
 export default async (app) => {
   app.post(
     "/projects/:id/units",
-    { config: { allow: STAFF }, schema: { summary: "Add a unit", body: unitSchema } },
+    { config: { allow: STAFF }, schema: { summary: "Add a unit", body: unitSchema, reply: unit } },
     creates((ctx, { params, body }) => createUnit(ctx, params.id, body)),
   );
 
@@ -19,7 +20,11 @@ export default async (app) => {
       config: { allow: STAFF },
       // In JSON a quote or a line break takes two bytes.
       bodyLimit: 2 * MOST_CSV_BYTES,
-      schema: { summary: "Add every unit of a CSV file, or none", body: unitImportSchema },
+      schema: {
+        summary: "Add every unit of a CSV file, or none",
+        body: unitImportSchema,
+        reply: unitImport,
+      },
     },
     creates((ctx, { params, body }) => importUnits(ctx, params.id, body)),
   );
@@ -28,7 +33,10 @@ export default async (app) => {
     "/projects/:id/inventory",
     {
       config: { allow: AT_WORK },
-      schema: { summary: "All units by floor, each as [id, label, areaSqft, price, state]" },
+      schema: {
+        summary: "All units by floor, each as [id, label, areaSqft, price, state]",
+        reply: inventory,
+      },
     },
     reads((ctx, { params }) => getInventory(ctx, params.id)),
   );
@@ -37,20 +45,23 @@ export default async (app) => {
     "/units",
     {
       config: { allow: AT_WORK },
-      schema: { summary: "Units, by tower and floor", querystring: unitListQuery },
+      schema: { summary: "Units, by tower and floor", querystring: unitListQuery, reply: unitPage },
     },
     reads((ctx, { query }) => listUnits(ctx, query)),
   );
 
   app.get(
     "/units/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "One unit" } },
+    { config: { allow: AT_WORK }, schema: { summary: "One unit", reply: unit } },
     reads((ctx, { params }) => getUnit(ctx, params.id)),
   );
 
   app.patch(
     "/units/:id",
-    { config: { allow: STAFF }, schema: { summary: "Edit a unit", body: unitSchema.partial() } },
+    {
+      config: { allow: STAFF },
+      schema: { summary: "Edit a unit", body: unitSchema.partial(), reply: unit },
+    },
     acts((ctx, { params, body }) => editUnit(ctx, params.id, body), seenUnit),
   );
 };

@@ -5,6 +5,7 @@ import { FILE_LIMITS, FILE_PROBLEMS, sharedAs, uploadUrlOf } from "#rules/files"
 import { ADMITTED } from "../../access/audiences.js";
 import { Refusal, invalid } from "../../refusals.js";
 import { createUploadGate, drain, whenDawdling } from "./intake.js";
+import { download, storedUpload } from "./replies.js";
 import { findUpload, pathOfUpload, storeUpload } from "./service.js";
 
 const config = { allow: ADMITTED };
@@ -47,11 +48,10 @@ export default async (app, { slowestSender = FILE_LIMITS.slowestSender }) => {
         summary: "Upload a PDF or a picture",
         consumes: ["multipart/form-data"],
         body: z.object({ file: z.file() }),
-        response: { 201: z.object({ url: z.string() }).describe("Where the file can be fetched") },
+        reply: storedUpload,
       },
-      // The file is checked as it streams in, so these schemas only describe it.
+      // The file is checked as it streams in, so its schema only describes it.
       validatorCompiler: () => () => true,
-      serializerCompiler: () => JSON.stringify,
       onSend: (request, reply) => Promise.race([drain(request.raw), dawdling(request, reply)]),
     },
     Object.assign(upload, { successStatus: 201 }),
@@ -59,7 +59,7 @@ export default async (app, { slowestSender = FILE_LIMITS.slowestSender }) => {
 
   app.get(
     "/uploads/:id",
-    { config, schema: { summary: "Download a file" }, compress: false },
+    { config, schema: { summary: "Download a file", reply: download }, compress: false },
     async ({ ctx, params }, reply) => {
       const { id, kind, bytes } = await findUpload(ctx, uploadUrlOf(params.id));
       const { name, mimeType } = sharedAs(id, kind === "pdf" ? "pdf" : "jpeg");

@@ -18,6 +18,7 @@ import deskRoutes from "./desk-routes.js";
 import { getVisit, listVisits } from "./lists.js";
 import { completeVisit, markNoShow, undoOutcome } from "./outcomes.js";
 import { listSlots, planVisit } from "./planner.js";
+import { calendarFile, plan, slotDays, visit, visitDetail, visitPage } from "./replies.js";
 
 const ACTIONS = {
   reschedule: [rescheduleVisit, AT_WORK, rescheduleSchema, "Move a visit, or change its party"],
@@ -36,7 +37,11 @@ export default async (app) => {
     "/projects/:id/slots",
     {
       config: { allow: AT_WORK },
-      schema: { summary: "A project's slots, day by day", querystring: slotsQuery },
+      schema: {
+        summary: "A project's slots, day by day",
+        querystring: slotsQuery,
+        reply: slotDays,
+      },
     },
     reads((ctx, { params, query }) => listSlots(ctx, params.id, query)),
   );
@@ -45,7 +50,7 @@ export default async (app) => {
     "/visits/planner",
     {
       config: { allow: AT_WORK },
-      schema: { summary: "All that the visit form needs", querystring: plannerQuery },
+      schema: { summary: "All that the visit form needs", querystring: plannerQuery, reply: plan },
     },
     reads((ctx, { query }) => planVisit(ctx, query)),
   );
@@ -54,7 +59,7 @@ export default async (app) => {
     "/visits",
     {
       config: { allow: PARTNER },
-      schema: { summary: "Request a visit", body: visitRequestSchema },
+      schema: { summary: "Request a visit", body: visitRequestSchema, reply: visit },
     },
     creates((ctx, { body }) => requestVisit(ctx, body)),
   );
@@ -66,6 +71,7 @@ export default async (app) => {
       schema: {
         summary: "Visits: upcoming soonest first, past latest first",
         querystring: visitListQuery,
+        reply: visitPage,
       },
     },
     reads((ctx, { query }) => listVisits(ctx, query)),
@@ -73,13 +79,19 @@ export default async (app) => {
 
   app.get(
     "/visits/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "A visit, with its history" } },
+    {
+      config: { allow: AT_WORK },
+      schema: { summary: "A visit, with its history", reply: visitDetail },
+    },
     reads((ctx, { params }) => getVisit(ctx, params.id)),
   );
 
   app.get(
     "/visits/:id/calendar.ics",
-    { config: { allow: AT_WORK }, schema: { summary: "A visit as a calendar file" } },
+    {
+      config: { allow: AT_WORK },
+      schema: { summary: "A visit as a calendar file", reply: calendarFile },
+    },
     async ({ ctx, params }, reply) => {
       const file = await writeCalendarFile(ctx, params.id);
       reply.type("text/calendar; charset=utf-8");
@@ -91,7 +103,7 @@ export default async (app) => {
   for (const [action, [act, allow, body, summary]] of Object.entries(ACTIONS)) {
     app.post(
       `/visits/:id/${action}`,
-      { config: { allow }, schema: { summary, body } },
+      { config: { allow }, schema: { summary, body, reply: visitDetail } },
       acts(async (ctx, { params, body: input }) => {
         await act(ctx, params.id, input);
         return getVisit(ctx, params.id);

@@ -7,7 +7,7 @@ import { BOOKING_HORIZON_DAYS } from "#rules/visits/slots";
 import { lockInReach } from "../../access/reach.js";
 import { updateRow } from "../../db/rows.js";
 import { invalid } from "../../refusals.js";
-import { presentProject } from "../projects/present.js";
+import { getProject } from "../projects/service.js";
 import { readForDesk } from "./desk.js";
 import { readTaken } from "./places.js";
 import { countVisits, readSite, selectVisits, soonestFirst } from "./queries.js";
@@ -48,6 +48,6 @@ export const previewVisitRules = async (ctx, projectId, changes) => {
 export const saveVisitRules = async (ctx, projectId, changes) => {
   await lockInReach(ctx, "projects", projectId);
   const { visitRules, affected } = await previewVisitRules(ctx, projectId, changes);
-  const columns = { visitRules: JSON.stringify(visitRules) };
-  return { ...presentProject(await updateRow(ctx.db, "projects", projectId, columns)), affected };
+  await updateRow(ctx.db, "projects", projectId, { visitRules: JSON.stringify(visitRules) });
+  return { ...(await getProject(ctx, projectId)), affected };
 };

@@ -1,0 +1,32 @@
+import { LEAD_STATUSES } from "#rules/leads";
+import { id, instant, named, oneOf, pageOf, rupees, shape, text } from "../../replies/shapes.js";
+
+const status = oneOf(LEAD_STATUSES);
+
+export const lead = named("Lead", {
+  id,
+  partnerId: id,
+  ownerMemberId: id,
+  ownerName: text,
+  name: text,
+  phone: text,
+  email: text.nullable(),
+  projectId: id.nullable(),
+  projectName: text.nullable(),
+  budget: rupees.nullable(),
+  notes: text,
+  status,
+  lostReason: text.nullable(),
+  createdAt: instant,
+  updatedAt: instant,
+});
+export const leadPage = pageOf(lead);
+
+export const leadEvent = shape({
+  id,
+  fromStatus: status.nullable(),
+  status,
+  note: text.nullable(),
+  at: instant,
+  byName: text.nullable(),
+});

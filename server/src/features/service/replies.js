@@ -1,0 +1,17 @@
+import { listOf, onlyFor, shape, text } from "../../replies/shapes.js";
+
+export const health = shape({ status: text });
+
+const sampleAccount = shape({
+  name: text,
+  phone: text,
+  role: text,
+  note: text,
+  firm: text.optional(),
+});
+
+export const appConfig = shape({
+  reraNumberRule: text,
+  sentryDsn: text.optional().describe("If crash reports are set up"),
+  ...onlyFor("the demo", { sampleAccounts: listOf(sampleAccount) }),
+});

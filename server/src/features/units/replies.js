@@ -1,0 +1,46 @@
+import * as z from "zod";
+import { UNIT_STATES } from "#rules/units";
+import {
+  count,
+  id,
+  listOf,
+  named,
+  number,
+  oneOf,
+  pageOf,
+  rupees,
+  shape,
+  text,
+} from "../../replies/shapes.js";
+
+const state = oneOf(UNIT_STATES);
+
+export const unit = named("Unit", {
+  id,
+  projectId: id,
+  projectName: text,
+  label: text,
+  tower: text,
+  floor: count,
+  areaSqft: number,
+  price: rupees,
+  state,
+});
+export const unitPage = pageOf(unit);
+export const unitImport = shape({ imported: count });
+
+const packedUnit = z.tuple([id, text, number, rupees, state]);
+export const inventory = shape({
+  floors: listOf(shape({ tower: text, floor: count, units: listOf(packedUnit) })),
+});
+
+/** How a block, a booking and an invoice say which unit is for whom. */
+export const sale = {
+  partnerId: id,
+  firmName: text,
+  leadName: text,
+  projectId: id,
+  projectName: text,
+  unitLabel: text,
+  tower: text,
+};

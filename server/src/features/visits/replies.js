@@ -1,0 +1,102 @@
+import * as z from "zod";
+import { VISIT_STATUSES } from "#rules/visits/actions";
+import {
+  count,
+  date,
+  fileOf,
+  flag,
+  id,
+  instant,
+  listOf,
+  named,
+  oneOf,
+  onlyFor,
+  pageOf,
+  partOf,
+  shape,
+  text,
+} from "../../replies/shapes.js";
+import { lead } from "../leads/replies.js";
+import { role } from "../members/replies.js";
+import { project } from "../projects/replies.js";
+
+const status = oneOf(VISIT_STATUSES);
+
+export const deskFlags = listOf(shape({ code: text, tone: text, message: text }));
+export const deskFacts = {
+  firmName: text,
+  memberPhone: text,
+  slot: shape({ taken: count, capacity: count }),
+  flags: deskFlags,
+};
+
+export const visit = named("Visit", {
+  id,
+  leadId: id,
+  leadName: text,
+  leadPhone: text,
+  projectId: id,
+  projectName: text,
+  projectAddress: text.nullable(),
+  deskPhone: text.nullable(),
+  partnerId: id,
+  memberId: id,
+  memberName: text,
+  scheduledAt: instant,
+  attendees: count,
+  status,
+  lapsed: flag,
+  version: count,
+  code: text,
+  note: text.nullable(),
+  cancelReason: text.nullable(),
+  outcomeNote: text.nullable(),
+  markedAt: instant.nullable(),
+  createdAt: instant,
+});
+
+const listedVisit = visit.extend(onlyFor("staff", deskFacts));
+export const visitPage = pageOf(listedVisit);
+
+const visitEvent = shape({
+  version: count,
+  action: text,
+  status,
+  scheduledAt: instant,
+  attendees: count,
+  reason: text.nullable(),
+  at: instant,
+  byName: text.nullable(),
+  byRole: role.nullable(),
+  previous: shape({ scheduledAt: instant, attendees: count }).nullable(),
+});
+export const visitDetail = named("VisitDetail", {
+  ...listedVisit.shape,
+  history: listOf(visitEvent),
+});
+
+const slot = shape({
+  startsAt: instant,
+  placesLeft: count,
+  bookable: flag,
+  reason: text.nullable(),
+});
+export const slotDays = shape({
+  days: listOf(shape({ date, closure: text.nullable(), slots: listOf(slot) })),
+});
+
+export const projectChoices = listOf(partOf(project, ["id", "name", "city"]));
+export const site = partOf(project, ["id", "name", "city", "address", "deskPhone", "visitRules"]);
+
+export const plan = shape({
+  visit: visit.nullable(),
+  lead: partOf(lead, ["id", "name", "phone", "status"]).nullable(),
+  projects: projectChoices,
+  project: site.extend({ taken: z.record(text, count).describe("Parties, by slot") }).nullable(),
+  leadVisits: listOf(partOf(visit, ["id", "projectId", "scheduledAt", "status"])),
+  agentVisits: listOf(
+    partOf(visit, ["id", "leadId", "leadName", "projectName", "scheduledAt", "status"]),
+  ),
+});
+
+export const calendarFile = fileOf("text/calendar");
