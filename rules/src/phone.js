@@ -1,4 +1,4 @@
-import { parseDigits, parsePhoneNumberFromString } from "libphonenumber-js/min";
+import { parsePhoneNumberFromString } from "libphonenumber-js/min";
 import { withPlainDigits } from "./text.js";
 
 const INDIAN_MOBILE = /^\+91[6-9]\d{9}$/;
@@ -24,13 +24,6 @@ export const formatPhone = (phone) =>
   isIndianMobile(phone)
     ? `+91 ${phone.slice(3, 8)} ${phone.slice(8)}`
     : (parsePhoneNumberFromString(phone)?.formatInternational() ?? phone);
-
-/** The digits to look for when a search is part of a phone number, or null when it is not. */
-export const phoneDigitsIn = (search) => {
-  if (/[^\p{Nd}\s()+.\-\u2010-\u2015]/u.test(withPlainDigits(search))) return null;
-  const digits = parseDigits(normalisePhone(search) ?? withPlainDigits(search));
-  return digits === "" ? null : digits;
-};
 
 /** A contact's numbers, each once however it was saved. One that is no number stays as typed. */
 export const distinctPhones = (saved) => {

@@ -2,7 +2,7 @@
 // order, inside a name or a code. Digits may instead be part of a phone number, as it is dialled.
 import { searchTextOf, soughtWords } from "./folding/v1.js";
 
-export { searchTextOf };
+export { searchTextOf, soughtWords };
 
 // Fewer characters would find some code or other at the start of every name.
 const PART_OF_CODE = /^[a-z\d]{3,}$/;
@@ -20,7 +20,7 @@ const phonePartsOf = (digits) => [
  * Spells a search out in the caller's terms, be they booleans, SQL or an index's query. `all` and
  * `any` join a list of conditions. `has(field, part)` says that the record's `names` (as their
  * `searchTextOf`), `phones` (in E.164) or `codes` (in lower case) hold the part. No part holds a
- * space, a quote or a wildcard. A search of punctuation alone is `any([])`, and finds nothing.
+ * space, a quote or a wildcard.
  */
 export const searchCondition = (search, { all, any, has }) => {
   const words = soughtWords(search);
@@ -40,6 +40,13 @@ export const searchCondition = (search, { all, any, has }) => {
     terms.map((term) => (/^[\d ]+$/.test(term) ? hasNumber(term.split(" ")) : hasWord(term))),
   );
   return any([hasEveryTerm, ...(words.length > 1 ? inCode(words.join("")) : [])]);
+};
+
+/** The parts that a search looks for in one field. */
+export const partsSought = (search, wanted) => {
+  const gather = (lists) => [...new Set(lists.flat())];
+  const has = (field, part) => (field === wanted ? [part] : []);
+  return searchCondition(search, { all: gather, any: gather, has });
 };
 
 /** Whether a search finds a record. A blank search finds every one. */

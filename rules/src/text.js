@@ -15,8 +15,8 @@ export const withLatinDigits = (text) =>
 export const withPlainDigits = (text) =>
   withLatinDigits(withoutInvisibleMarks(text).normalize("NFKC"));
 
-/** The form in which text is stored for searching, and in which a search is compared with it. */
-export const foldForSearch = (text) =>
+/** Text without its case, hidden marks and extra spaces, for sorting or reading it. */
+export const plainText = (text) =>
   withoutInvisibleMarks(text).normalize("NFKC").toLowerCase().replace(/\s+/g, " ").trim();
 
 export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;

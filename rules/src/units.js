@@ -10,7 +10,7 @@ import {
   text,
   wholeNumberBetween,
 } from "./fields.js";
-import { foldForSearch } from "./text.js";
+import { soughtWords } from "./search.js";
 
 export const UNIT_STATE_LABELS = { available: "Available", blocked: "Blocked", booked: "Booked" };
 export const UNIT_STATES = Object.keys(UNIT_STATE_LABELS);
@@ -32,8 +32,55 @@ export const unitListQuery = listQuery({
   search,
 });
 
-/** What tells a unit from the others in its project. Two towers may each have a 101. */
-export const unitKey = ({ tower, label }) => foldForSearch(`${tower} ${label}`);
+// "A-01" and "a 1" are one name, but "1-1" is not "11".
+const keyOf = (name, kindOfThing) => {
+  const whole = soughtWords(name).join(" ") || name;
+  const own = whole.replace(kindOfThing, " ").trim() || whole;
+  return own
+    .replace(/\d+/g, (digits) => `${digits.replace(/^0+(?=\d)/, "")}.`)
+    .replace(/ /g, "")
+    .replace(/\.(?!\d)/g, "");
+};
+
+const TOWER_WORDS =
+  /(^| )(tower|twr|wing|block|blk|building|bldg|टॉवर|टावर|विंग|t(?= ?\d))( no| number)?(?=$|[ \d]|.$)/g;
+const UNIT_WORDS = /^(flat|unit|apartment|apt)( no| number)?(?=[ \d])/;
+
+/** What `A`, `a`, `Tower A` and `A Wing` have in common. */
+export const towerKey = (tower) => keyOf(tower, TOWER_WORDS);
+
+/**
+ * What tells a unit from the others in its project. Two towers may each have a 101, and in tower A
+ * that is also `A-101`.
+ */
+export const unitKey = ({ tower, label }) => {
+  const [inTower, own] = [towerKey(tower), keyOf(label, UNIT_WORDS)];
+  const prefix = /\d$/.test(inTower) ? `${inTower}.` : inTower;
+  const repeatsTower = own.startsWith(prefix) && /^\d{3}/.test(own.slice(prefix.length));
+  return `${inTower} ${repeatsTower ? own.slice(prefix.length) : own}`;
+};
+
+/** Gives a function from any spelling of a tower to the first one that it met, these units' first. */
+export const towerSpeller = (units) => {
+  const spellings = new Map();
+  const spell = (tower) => {
+    const key = towerKey(tower);
+    if (!spellings.has(key)) spellings.set(key, tower);
+    return spellings.get(key);
+  };
+  for (const tower of new Set(units.map((unit) => unit.tower))) spell(tower);
+  return spell;
+};
+
+/** The groups of units that are one flat, entered more than once. */
+export const findTwins = (units) => {
+  const groups = new Map();
+  for (const unit of units) {
+    const key = unitKey(unit);
+    groups.set(key, [...(groups.get(key) ?? []), unit]);
+  }
+  return [...groups.values()].filter((group) => group.length > 1);
+};
 
 /** `Tower A` from `A`; a tower with a name of its own keeps it. */
 export const formatTower = (tower) =>

@@ -112,7 +112,9 @@ test("three characters of a code find it", () => {
   for (const search of ["k", "K7N", "joshi 43Q"]) assert.ok(!matchesSearch(search, record), search);
 });
 
-test("a blank search finds everything, and punctuation alone finds nothing", () => {
+test("a blank search finds everything, and punctuation alone is no wildcard", () => {
   for (const search of ["", " ", undefined]) assert.ok(finds(search, "Ramesh"));
-  for (const search of ["%", "_", "\\", '"', "*"]) assert.ok(!finds(search, "Ramesh"), search);
+  for (const search of ["%", "_", "\\", '"', "*"]) {
+    assert.ok(!finds(search, "Ramesh") && finds(search, `Ram${search}esh`), search);
+  }
 });

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import fc from "fast-check";
-import { foldForSearch } from "#rules/text";
+import { matchesSearch } from "#rules/search";
 import { assertRefused, countStatuses } from "./support/client.js";
 import { startWorld } from "./support/world.js";
 
@@ -125,7 +125,7 @@ test("search gives just what holds the text, whether few leads match or many", a
   await owner.ok.patch(`/leads/${leads[0].id}`, { name: (names[0] = "Many renamed") });
 
   for (const search of ["many", "renamed", ...fc.sample(words(3), { seed: 2, numRuns: 60 })]) {
-    const holding = names.filter((name) => foldForSearch(name).includes(foldForSearch(search)));
+    const holding = names.filter((name) => matchesSearch(search, { names: [name] }));
     const found = await namesIn(owner, { search, limit: 200 });
     assert.equal(found.length, Math.min(holding.length, 200), search);
     assert.ok(

@@ -122,7 +122,7 @@ test("one bad row stops them all, and each is listed under its spreadsheet numbe
   await makeUnit(world, project, { label: "b-302", tower: "B" });
   const reply = await send(`Stock\n\n${CLEAN}\n001,a,0,950,8500000\n7,A,top,950,\n`);
   assert.deepEqual(assertRefused(reply, 422, "bad_rows").badRows, [
-    { row: 5, causes: ["This project already has B-302, Tower B."] },
+    { row: 5, causes: ["This project already has b-302, Tower B."] },
     { row: 7, causes: ["This is the same unit as row 4."] },
     { row: 8, causes: ['Floor "top": Enter a floor from -10 to 200.', "Price is empty."] },
   ]);

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { foldForSearch } from "#rules/text";
+import { matchesSearch } from "#rules/search";
 import { EmptyState } from "../components/ui/EmptyState";
 import { Icon } from "../components/ui/Icon";
 import { QueryState } from "../components/ui/QueryState";
@@ -58,7 +58,7 @@ const ServerOptions = ({ source: { path, params, toOption = byName }, search, ..
 const Choices = ({ options, source, searchable, searchLabel = "Search", ...props }) => {
   const [search, setSearch] = useState("");
   const matches = ({ label, description = "" }) =>
-    foldForSearch(`${label} ${description}`).includes(foldForSearch(search));
+    matchesSearch(search, { names: [label, description] });
   return (
     <>
       {searchable && <SearchBox label={searchLabel} onSearch={setSearch} />}

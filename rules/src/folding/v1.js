@@ -3,7 +3,7 @@
 
 const INVISIBLE = /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|[\ufe00-\ufe0f]/g;
 const ACCENTS = /[\u0300-\u036f\u064b-\u065f\u0670]|\u0640/g;
-const PUNCTUATION = /[\p{P}$+<=>^`|~\u02b9-\u02bf\u2212]+/gu;
+const PUNCTUATION = /[\p{P}$+<=>^`|~\u0080-\u00bf\u02b9-\u02bf\u2212]+/gu;
 
 // The nine scripts from Devanagari to Malayalam keep each letter at the same place in their
 // blocks, so what is written here in Devanagari serves them all.
@@ -74,9 +74,20 @@ const foldLetters = (text) =>
 
 const wordsOf = (text) => text.split(/\s+/).filter(Boolean);
 
-/** The words of a search. Punctuation parts them, so `D'Souza` also finds "D Souza". */
-export const soughtWords = (search) =>
-  wordsOf(foldLetters(search).replace(PUNCTUATION, " ")).map(withAnusvara);
+// In their full-width forms, which mean nothing to a database.
+const marksOf = (text) =>
+  (text.match(/[!-/:-@[-`{-~]/g) ?? []).map((mark) =>
+    String.fromCharCode(mark.charCodeAt(0) + 0xfee0),
+  );
+
+/**
+ * The words of a search. Punctuation parts them, so `D'Souza` also finds "D Souza", and is itself
+ * looked for only when there is nothing else.
+ */
+export const soughtWords = (search) => {
+  const words = wordsOf(foldLetters(search).replace(PUNCTUATION, " ")).map(withAnusvara);
+  return words.length > 0 ? words : marksOf(search);
+};
 
 // Punctuation is closed up and an initial joins the next word, so `dsouza` finds "D. Souza".
 const keptWords = (name) =>
@@ -86,11 +97,13 @@ const keptWords = (name) =>
       .join(""),
   );
 
-/** The text in which sought words are looked for. Names that are missing are passed over. */
-export const searchTextOf = (names) => {
-  const all = names.filter(Boolean).join(" ");
-  const words = keptWords(all);
-  // A word is also kept as written, so that it is found while only half of it has been typed.
-  const spellings = [...words, ...words.map(withAnusvara), ...(all.includes("&") ? ["and"] : [])];
-  return [...new Set(spellings)].join(" ");
+// A word is also kept as written, so that it is found while only half of it has been typed.
+const spellingsOf = (name) => {
+  const words = keptWords(name);
+  const spelledOut = name.includes("&") ? ["and"] : [];
+  return [...words, ...words.map(withAnusvara), ...spelledOut, ...marksOf(name)];
 };
+
+/** The text in which sought words are looked for. Names that are missing are passed over. */
+export const searchTextOf = (names) =>
+  [...new Set(names.filter(Boolean).flatMap(spellingsOf))].join(" ");

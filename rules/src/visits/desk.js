@@ -1,9 +1,7 @@
 // How the site desk sees a day: what is still to do, and what can be put out of the way.
-import { phoneDigitsIn } from "../phone.js";
-import { foldForSearch } from "../text.js";
+import { matchesSearch } from "../search.js";
 import { HOUR, MINUTE, indiaDate, millisecondsBetween, shiftInstant } from "../time.js";
 import { AWAITED_STATUSES, allowedActions, isOpen } from "./actions.js";
-import { visitCodeIn } from "./code.js";
 import { slotHolding } from "./slots.js";
 
 const LATE_AFTER = 15 * MINUTE;
@@ -53,15 +51,17 @@ export const countByFilter = (slots) => {
 export const expectedFirst = (a, b) => DAY_FILTERS.expected(b) - DAY_FILTERS.expected(a);
 
 /** Searches a day that is already at hand, for when the server cannot be asked. */
-export const findInDay = ({ slots }, search) => {
-  const [code, digits, name] = [visitCodeIn(search), phoneDigitsIn(search), foldForSearch(search)];
-  const isBuyer = (visit) =>
-    digits ? visit.leadPhone.includes(digits) : foldForSearch(visit.leadName).includes(name);
-  return slots
+export const findInDay = ({ slots }, search) =>
+  slots
     .flatMap((slot) => slot.visits)
-    .filter((visit) => visit.code === code || isBuyer(visit))
+    .filter(({ leadName, memberName, firmName, leadPhone, code }) =>
+      matchesSearch(search, {
+        names: [leadName, memberName, firmName],
+        phones: [leadPhone],
+        codes: [code],
+      }),
+    )
     .sort(expectedFirst);
-};
 
 // What was marked a moment ago stays, so that a mistake can be seen and undone.
 const isBehindUs = (visit, now) =>

@@ -1,4 +1,4 @@
-import { foldForSearch, withLatinDigits } from "../text.js";
+import { plainText, withLatinDigits } from "../text.js";
 import { DEFAULT_VISIT_RULES } from "./slots.js";
 
 const EXAMPLE = "Type a time, such as 4:30 pm or 16:30.";
@@ -14,7 +14,7 @@ const inVisitingHours = (clock) =>
  * Without am or pm, an hour means the one of the two on which sites are open.
  */
 export const parseTypedTime = (typed) => {
-  const text = withLatinDigits(foldForSearch(typed))
+  const text = withLatinDigits(plainText(typed))
     .replace(FILLER, "")
     .replace(/^(12(:00)? ?)?(noon|midday)$/, "12 pm");
   const match = TYPED_TIME.exec(text);

@@ -35,15 +35,14 @@ export const readRow = (db, table, id) =>
 export const lockRow = (db, table, id) =>
   db.selectFrom(table).selectAll().where("id", "=", id).forNoKeyUpdate().executeTakeFirst();
 
-/** A condition on a column that was stored through `foldForSearch`. */
-export const contains = (column, folded) =>
-  sql`${sql.ref(column)} like ${`%${folded.replace(/[!%_]/g, "!$&")}%`} escape '!'`;
-
 /** A condition that also takes an empty list, which PostgreSQL's IN does not. */
 export const isAmong = (column, values) =>
   values.length === 0 ? sql`1 = 0` : sql`${sql.ref(column)} in (${sql.join(values)})`;
 
 export const allOf = (conditions) => sql.join(conditions, sql` and `);
+
+export const anyOf = (conditions) =>
+  conditions.length === 0 ? sql`1 = 0` : sql`(${sql.join(conditions, sql` or `)})`;
 
 /** The same condition, hidden from the planner so that it takes a narrower one's index. */
 export const unindexed = (condition) => sql`coalesce(${condition}, false)`;

@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { OPEN_LEAD_STATUSES } from "#rules/leads";
 import { toPaise } from "#rules/money";
-import { foldForSearch } from "#rules/text";
+import { searchTextOf } from "#rules/search";
 import {
   findInReach,
   lockInReach,
@@ -10,28 +10,25 @@ import {
   selectInReach,
 } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
-import { allOf, insertRow, isAmong, lockRow, newId, unindexed, updateRow } from "../../db/rows.js";
+import { insertRow, isAmong, lockRow, newId, unindexed, updateRow } from "../../db/rows.js";
+import { withSearch } from "../../db/search.js";
 import { conflict } from "../../refusals.js";
 import { findLeadWithClientId, findLeadWithPhone, presentLead, selectAnyLeads } from "./queries.js";
-import { findFewMatches, leadMatches } from "./search.js";
 
 export const getLead = async ({ db, caller }, id) =>
   presentLead(await oneOrNotFound(selectAnyLeads(db).where(reachOf(caller, "leads")), "leads", id));
 
 export const listLeads = async ({ db, caller }, { search, status, memberId, ...page }) => {
-  const wanted = allOf(
-    [
-      reachOf(caller, "leads"),
-      search && leadMatches(search),
-      // Most leads are open, so the index in the list's own order is the one to read.
-      status === "open" && unindexed(isAmong("leads.status", OPEN_LEAD_STATUSES)),
-      status && status !== "open" && sql`leads.status = ${status}`,
-      memberId && sql`leads."ownerMemberId" = ${memberId}`,
-    ].filter(Boolean),
-  );
-  const few = search && (await findFewMatches(db, search));
+  const conditions = [
+    reachOf(caller, "leads"),
+    // Most leads are open, so the index in the list's own order is the one to read.
+    status === "open" && unindexed(isAmong("leads.status", OPEN_LEAD_STATUSES)),
+    status && status !== "open" && sql`leads.status = ${status}`,
+    memberId && sql`leads."ownerMemberId" = ${memberId}`,
+  ];
+  const holders = [caller.partnerId, memberId, caller.role === "member" && caller.id];
   const leads = selectAnyLeads(db).where(
-    few ? allOf([isAmong("leads.id", few), unindexed(wanted)]) : wanted,
+    await withSearch(db, "leads", conditions, { search, holders }),
   );
   return readPage(leads, page, { keys: ["leads.updatedAt", "leads.id"], present: presentLead });
 };
@@ -61,7 +58,7 @@ const toColumns = async (ctx, { name, budget, notes, ...rest }) => {
   if (rest.projectId) await findInReach(ctx, "projects", rest.projectId);
   return {
     ...rest,
-    ...(name !== undefined && { name, searchName: foldForSearch(name) }),
+    ...(name !== undefined && { name, searchName: searchTextOf([name]) }),
     ...(budget !== undefined && { budget: budget === null ? null : toPaise(budget) }),
     ...(notes !== undefined && { notes: notes ?? "" }),
     updatedAt: ctx.now,

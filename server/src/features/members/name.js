@@ -1,4 +1,4 @@
-import { foldForSearch } from "#rules/text";
+import { searchTextOf } from "#rules/search";
 
 /** The columns that hold a member's name. */
-export const nameColumns = (name) => ({ name, searchName: foldForSearch(name) });
+export const nameColumns = (name) => ({ name, searchName: searchTextOf([name]) });

@@ -1,10 +1,10 @@
+import { sql } from "kysely";
 import { REMINDER_DAYS } from "#rules/partners/expiry";
-import { phoneDigitsIn } from "#rules/phone";
-import { foldForSearch } from "#rules/text";
 import { indiaDate, shiftDate } from "#rules/time";
-import { findInReach, selectInReach } from "../../access/reach.js";
+import { findInReach, reachOf } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
-import { contains, readRow } from "../../db/rows.js";
+import { readRow } from "../../db/rows.js";
+import { withSearch } from "../../db/search.js";
 import { presentPartner, presentSubmission } from "./present.js";
 import { findLatestSubmission, selectSubmissionsOf } from "./queries.js";
 import { reviewOf } from "./review.js";
@@ -27,18 +27,16 @@ export const getPartner = async (ctx, id) => {
   return { ...presentPartner(partner, ctx.caller), ...(await reviewOf(ctx, partner)) };
 };
 
-const matches = (search) => (eb) => {
-  const writings = [foldForSearch(search), phoneDigitsIn(search)].filter((one) => one !== null);
-  return eb.or(writings.map((writing) => contains("searchText", writing)));
+const hasStatus = (status, now) => {
+  if (status !== "expiring") return sql`status = ${status}`;
+  const horizon = shiftDate(indiaDate(now), REMINDER_DAYS[0]);
+  return sql`status = 'approved' and "reraExpiry" <= ${horizon}`;
 };
 
-export const listPartners = (ctx, { search, status, ...page }) => {
-  let firms = selectInReach(ctx, "partners").selectAll();
-  if (search) firms = firms.where(matches(search));
-  if (status === "expiring") {
-    const horizon = shiftDate(indiaDate(ctx.now), REMINDER_DAYS[0]);
-    firms = firms.where("status", "=", "approved").where("reraExpiry", "<=", horizon);
-  } else if (status) firms = firms.where("status", "=", status);
+export const listPartners = async (ctx, { search, status, ...page }) => {
+  const conditions = [reachOf(ctx.caller, "partners"), status && hasStatus(status, ctx.now)];
+  const wanted = await withSearch(ctx.db, "partners", conditions, { search, names: "searchText" });
+  const firms = ctx.db.selectFrom("partners").selectAll().where(wanted);
   return readPage(firms, page, {
     keys: [status === "expiring" ? "reraExpiry" : "sortName", "id"],
     direction: "asc",

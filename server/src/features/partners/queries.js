@@ -1,5 +1,6 @@
 import { SUBMISSION_FIELDS } from "#rules/partners/submissions";
-import { foldForSearch } from "#rules/text";
+import { searchTextOf } from "#rules/search";
+import { plainText } from "#rules/text";
 import { updateRow } from "../../db/rows.js";
 import { nameColumns } from "../members/name.js";
 
@@ -36,14 +37,15 @@ export const findLatestSubmission = (db, partnerId) =>
     .executeTakeFirst();
 
 /** The columns of a firm that holds this submission's details. */
-export const partnerColumns = (submission, phone) => {
+export const partnerColumns = (submission) => {
   const { photoUrl, ...details } = detailsOf(submission);
   const { firmName, contactName, reraNumber, email } = details;
   return {
     ...details,
     submissionId: submission.id,
-    sortName: [...foldForSearch(firmName)].slice(0, SORTED_CHARACTERS).join(""),
-    searchText: foldForSearch([firmName, contactName, reraNumber, email, phone].join(" ")),
+    sortName: [...plainText(firmName)].slice(0, SORTED_CHARACTERS).join(""),
+    searchName: searchTextOf([firmName]),
+    searchText: searchTextOf([firmName, contactName, reraNumber, email]),
   };
 };
 
@@ -55,6 +57,6 @@ export const adoptDetails = async (db, partner, submission, changes) => {
     .where("partnerId", "=", partner.id)
     .where("role", "=", "owner")
     .execute();
-  const columns = partnerColumns(submission, partner.phone);
+  const columns = partnerColumns(submission);
   return updateRow(db, "partners", partner.id, { ...columns, ...changes });
 };

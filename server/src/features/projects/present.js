@@ -1,6 +1,6 @@
 import { toRupees } from "#rules/money";
 
-export const presentProject = ({ searchKey, ...row }) => ({
+export const presentProject = ({ searchKey, searchText, ...row }) => ({
   ...row,
   startingPrice: toRupees(row.startingPrice),
   visitRules: JSON.parse(row.visitRules),

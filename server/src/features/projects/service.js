@@ -1,10 +1,12 @@
 import { sql } from "kysely";
 import { toPaise } from "#rules/money";
-import { foldForSearch } from "#rules/text";
+import { searchTextOf } from "#rules/search";
+import { plainText } from "#rules/text";
 import { DEFAULT_VISIT_RULES } from "#rules/visits/slots";
 import { lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
-import { contains, insertRow, updateRow } from "../../db/rows.js";
+import { insertRow, updateRow } from "../../db/rows.js";
+import { matching } from "../../db/search.js";
 import { presentProject } from "./present.js";
 
 const countUnits = (eb) =>
@@ -26,7 +28,7 @@ export const getProject = async (ctx, id) =>
 
 export const listProjects = (ctx, { search, ...page }) => {
   let projects = selectProjects(ctx);
-  if (search) projects = projects.where(contains("searchKey", foldForSearch(search)));
+  if (search) projects = projects.where(matching(search, { names: ["searchText"] }));
   return readPage(projects, page, {
     keys: ["searchKey", "id"],
     direction: "asc",
@@ -37,7 +39,8 @@ export const listProjects = (ctx, { search, ...page }) => {
 const toColumns = ({ startingPrice, ...rest }, { name, city }) => ({
   ...rest,
   ...(startingPrice !== undefined && { startingPrice: toPaise(startingPrice) }),
-  searchKey: foldForSearch(`${name} ${city}`),
+  searchKey: plainText(`${name} ${city}`),
+  searchText: searchTextOf([name, city]),
 });
 
 export const createProject = async (ctx, input) => {

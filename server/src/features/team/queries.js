@@ -1,14 +1,15 @@
+import { sql } from "kysely";
 import { OPEN_LEAD_STATUSES } from "#rules/leads";
-import { phoneDigitsIn } from "#rules/phone";
-import { foldForSearch } from "#rules/text";
-import { oneOrNotFound, selectInReach } from "../../access/reach.js";
+import { oneOrNotFound, reachOf } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
-import { contains } from "../../db/rows.js";
+import { withSearch } from "../../db/search.js";
 import { presentMember } from "../members/present.js";
 
-const selectTeam = (ctx) =>
-  selectInReach(ctx, "members")
-    .where("members.partnerId", "is not", null)
+const inTeamOf = (caller) => sql`${reachOf(caller, "members")} and members."partnerId" is not null`;
+
+const selectTeam = (db) =>
+  db
+    .selectFrom("members")
     .selectAll("members")
     .select(({ selectFrom, fn }) =>
       selectFrom("leads")
@@ -20,20 +21,18 @@ const selectTeam = (ctx) =>
 
 const present = (row) => ({ ...presentMember(row), openLeads: row.openLeads });
 
-export const getMember = async (ctx, id) =>
-  present(await oneOrNotFound(selectTeam(ctx), "members", id));
+export const getMember = async ({ db, caller }, id) =>
+  present(await oneOrNotFound(selectTeam(db).where(inTeamOf(caller)), "members", id));
 
-const matches = (search) => {
-  const digits = phoneDigitsIn(search);
-  return digits
-    ? contains("members.phone", digits)
-    : contains("members.searchName", foldForSearch(search));
-};
-
-export const listMembers = (ctx, { partnerId, active, search, ...page }) => {
-  let members = selectTeam(ctx);
-  if (partnerId) members = members.where("members.partnerId", "=", partnerId);
-  if (active != null) members = members.where("members.active", "=", Number(active));
-  if (search) members = members.where(matches(search));
+export const listMembers = async ({ db, caller }, { partnerId, active, search, ...page }) => {
+  const conditions = [
+    inTeamOf(caller),
+    partnerId && sql`members."partnerId" = ${partnerId}`,
+    active != null && sql`members.active = ${Number(active)}`,
+  ];
+  const holders = [caller.partnerId, partnerId];
+  const members = selectTeam(db).where(
+    await withSearch(db, "members", conditions, { search, holders }),
+  );
   return readPage(members, page, { keys: ["members.id"], direction: "asc", present });
 };

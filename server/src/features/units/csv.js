@@ -1,7 +1,7 @@
 // Reads a list of units as spreadsheets save it.
 import { CsvError, parse } from "csv-parse/sync";
 import { formatRupeesShort, hasAtMostTwoDecimals } from "#rules/money";
-import { foldForSearch } from "#rules/text";
+import { plainText } from "#rules/text";
 import { MOST_UNITS_IN_PROJECT, unitSchema } from "#rules/units";
 import { invalid } from "../../refusals.js";
 
@@ -28,7 +28,7 @@ const REQUIRED = Object.keys(COLUMNS).filter((field) => !COLUMNS[field].optional
 
 const refuse = (message) => invalid({ csv: message });
 const tidy = (cell) => cell.replace(/\s+/g, " ").trim();
-const isFilled = (cell) => foldForSearch(cell) !== "";
+const isFilled = (cell) => plainText(cell) !== "";
 
 const refuseTooWide = (cells) => {
   if (cells.length > MOST_COLUMNS) throw refuse(`A row may have at most ${MOST_COLUMNS} columns.`);
@@ -48,7 +48,7 @@ const readRecords = (text, delimiter, more) =>
   });
 
 const fieldOf = (cell) => {
-  const letters = foldForSearch(cell).replace(/[^a-z]/g, "");
+  const letters = plainText(cell).replace(/[^a-z]/g, "");
   return Object.keys(COLUMNS).find((field) => COLUMNS[field].heading.test(letters));
 };
 

@@ -1,9 +1,10 @@
 import { toPaise } from "#rules/money";
-import { foldForSearch } from "#rules/text";
-import { MOST_UNITS_IN_PROJECT, formatUnit, unitKey } from "#rules/units";
+import { searchTextOf } from "#rules/search";
+import { MOST_UNITS_IN_PROJECT, formatUnit, towerSpeller, unitKey } from "#rules/units";
 import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
-import { contains, insertRow, updateRow } from "../../db/rows.js";
+import { insertRow, updateRow } from "../../db/rows.js";
+import { matching } from "../../db/search.js";
 import { conflict } from "../../refusals.js";
 import { presentUnit } from "./present.js";
 
@@ -20,7 +21,7 @@ export const listUnits = (ctx, { projectId, state, search, ...page }) => {
   let units = selectUnits(ctx);
   if (projectId) units = units.where("units.projectId", "=", projectId);
   if (state) units = units.where("units.state", "=", state);
-  if (search) units = units.where(contains("units.searchKey", foldForSearch(search)));
+  if (search) units = units.where(matching(search, { names: ["units.searchText"] }));
   return readPage(units, page, {
     keys: ["units.projectId", "units.tower", "units.floor", "units.label"],
     integerKeys: ["units.floor"],
@@ -35,18 +36,18 @@ export const unitColumns = ({ label, tower, floor, areaSqft, price }) => ({
   floor,
   areaSqft,
   price: toPaise(price),
-  searchKey: unitKey({ label, tower }),
+  searchText: searchTextOf([`Tower ${tower} ${label}`]),
 });
 
-/** Holds the project, so that its units cannot change in number or name, and gives their keys. */
-export const lockUnitKeys = async (ctx, projectId) => {
+/** Holds the project, so that its units cannot change in number or name, and gives them. */
+export const lockUnitNames = async (ctx, projectId) => {
   await lockInReach(ctx, "projects", projectId);
-  const units = await ctx.db
+  return ctx.db
     .selectFrom("units")
-    .select(["searchKey", "id"])
+    .select(["id", "tower", "label"])
     .where("projectId", "=", projectId)
+    .orderBy("id")
     .execute();
-  return new Map(units.map(({ searchKey, id }) => [searchKey, id]));
 };
 
 export const refuseOverflow = (present, added) => {
@@ -59,25 +60,33 @@ export const refuseOverflow = (present, added) => {
 
 export const duplicateMessage = (unit) => `This project already has ${formatUnit(unit)}.`;
 
-const refuseDuplicate = (keys, unit) => {
-  const holder = keys.get(unitKey(unit));
-  if (!holder || holder === unit.id) return;
-  const message = duplicateMessage(unit);
-  throw conflict("duplicate_unit", message, { fields: { label: message } });
+/** The name that a unit takes among these others: its tower is spelled as they spell it. */
+const nameAmong = (others, { tower, label }) => {
+  const key = unitKey({ tower, label });
+  const twin = others.find((other) => unitKey(other) === key);
+  if (twin) {
+    const message = duplicateMessage(twin);
+    throw conflict("duplicate_unit", message, { fields: { label: message } });
+  }
+  return { tower: towerSpeller(others)(tower), label };
 };
 
 export const createUnit = async (ctx, projectId, input) => {
-  const keys = await lockUnitKeys(ctx, projectId);
-  refuseDuplicate(keys, input);
-  refuseOverflow(keys.size, 1);
-  const columns = { ...unitColumns(input), projectId, state: "available" };
+  const others = await lockUnitNames(ctx, projectId);
+  const name = nameAmong(others, input);
+  refuseOverflow(others.length, 1);
+  const columns = { ...unitColumns({ ...input, ...name }), projectId, state: "available" };
   return getUnit(ctx, (await insertRow(ctx.db, "units", columns)).id);
 };
 
 export const editUnit = async (ctx, id, changes) => {
-  const keys = await lockUnitKeys(ctx, (await findInReach(ctx, "units", id)).projectId);
-  const edited = { ...(await getUnit(ctx, id)), ...changes };
-  refuseDuplicate(keys, edited);
-  await updateRow(ctx.db, "units", id, unitColumns(edited));
+  const units = await lockUnitNames(ctx, (await findInReach(ctx, "units", id)).projectId);
+  const unit = await getUnit(ctx, id);
+  const edited = { ...unit, ...changes };
+  // A stored twin can still be given a new price.
+  const isRenamed = edited.tower !== unit.tower || edited.label !== unit.label;
+  const others = units.filter((other) => other.id !== id);
+  const name = isRenamed && nameAmong(others, edited);
+  await updateRow(ctx.db, "units", id, unitColumns({ ...edited, ...name }));
   return getUnit(ctx, id);
 };

@@ -7,8 +7,7 @@ import { visitCodeIn } from "#rules/visits/code";
 import { expectedFirst } from "#rules/visits/desk";
 import { firmFlags } from "#rules/visits/flags";
 import { closureOn, slotHolding, slotStartsOn } from "#rules/visits/slots";
-import { allOf, isAmong, unindexed } from "../../db/rows.js";
-import { findFewMatches, leadMatches } from "../leads/search.js";
+import { allOf, unindexed } from "../../db/rows.js";
 import { readArrivals, readExpected, withDeskFacts } from "./flags.js";
 import { readVisitPage } from "./lists.js";
 import {
@@ -21,6 +20,7 @@ import {
   selectVisits,
   soonestFirst,
 } from "./queries.js";
+import { searchByAnyone } from "./search.js";
 
 const MOST_SHOWN = 50;
 const NAME_SEARCH_DAYS = { back: 7, ahead: 7 };
@@ -104,7 +104,7 @@ export const readDay = async (ctx, query) => {
 
 /**
  * `{items}`, nearest to today first. A code or a whole phone number finds a visit of any date and
- * project; part of a name or number finds those within a week of today.
+ * project; part of one, or the name of a buyer, agent or firm, finds those within a week of today.
  */
 export const findAtDesk = async (ctx, { search, projectId }) => {
   const today = indiaDate(ctx.now);
@@ -112,12 +112,10 @@ export const findAtDesk = async (ctx, { search, projectId }) => {
   const { back, ahead } = NAME_SEARCH_DAYS;
   const visits = selectVisits(ctx).limit(MOST_SHOWN);
   const latest = visits.orderBy("visits.scheduledAt", "desc");
-  const few = !phone && (await findFewMatches(ctx.db, search));
+  const searched = !phone && (await searchByAnyone(ctx.db, search));
   const matchingOn = (first, last) => {
     const nearby = allOf([atProject(projectId), sql`visits.open in (0, 1)`, onDates(first, last)]);
-    return visits
-      .where(leadMatches(search))
-      .where(few ? allOf([isAmong("visits.leadId", few), unindexed(nearby)]) : nearby);
+    return visits.leftJoin("partners", "partners.id", "visits.partnerId").where(searched(nearby));
   };
 
   const searches = phone

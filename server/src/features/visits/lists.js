@@ -1,12 +1,11 @@
 // Reading visits, as a firm or as staff.
 import { sql } from "kysely";
-import { visitCodeIn } from "#rules/visits/code";
 import { reachOf } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
-import { allOf, isAmong, unindexed } from "../../db/rows.js";
-import { findFewMatches, leadMatches } from "../leads/search.js";
+import { allOf, unindexed } from "../../db/rows.js";
 import { withDeskFacts } from "./flags.js";
 import { presentVisit, readHistory, readVisit, selectAnyVisits } from "./queries.js";
+import { searchByBuyer } from "./search.js";
 
 const BY_TIME = ["visits.scheduledAt", "visits.id"];
 const SEGMENTS = {
@@ -24,21 +23,6 @@ export const readVisitPage = async (ctx, visits, page, segment) => {
   return { items: await forCaller(ctx, items), nextCursor };
 };
 
-/** The visits that meet a condition, and have this gate code or part of the buyer's phone or name. */
-const searchVisits = async (db, condition, search) => {
-  const code = visitCodeIn(search);
-  const visits = selectAnyVisits(db).where(
-    code ? sql`(visits.code = ${code} or ${leadMatches(search)})` : leadMatches(search),
-  );
-  const leadIds = await findFewMatches(db, search);
-  if (!leadIds) return visits.where(condition);
-  const coded = code
-    ? await db.selectFrom("visits").select("leadId").where("code", "=", code).execute()
-    : [];
-  const among = isAmong("visits.leadId", [...leadIds, ...coded.map(({ leadId }) => leadId)]);
-  return visits.where(among).where(unindexed(condition));
-};
-
 export const listVisits = async (ctx, { segment, search, limit, cursor, ...filters }) => {
   const listed = segment ?? "all";
   const conditions = Object.entries({ ...filters, open: SEGMENTS[listed].open })
@@ -48,9 +32,8 @@ export const listVisits = async (ctx, { segment, search, limit, cursor, ...filte
   conditions.push(filters.memberId || filters.leadId ? unindexed(reach) : reach);
 
   const all = allOf(conditions);
-  const visits = search
-    ? await searchVisits(ctx.db, all, search)
-    : selectAnyVisits(ctx.db).where(all);
+  const found = search && (await searchByBuyer(ctx.db, search, ctx.caller.partnerId));
+  const visits = selectAnyVisits(ctx.db).where(found ? found(all) : all);
   return readVisitPage(ctx, visits, { limit, cursor }, listed);
 };
 

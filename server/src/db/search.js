@@ -1,0 +1,92 @@
+// The search rule in SQL. `matching` decides which rows match; an index only tells where to look.
+import { PostgresIntrospector, sql } from "kysely";
+import { searchCondition } from "#rules/search";
+import { allOf, anyOf, isAmong, unindexed } from "./rows.js";
+
+// A search that matches more fills its page soonest by reading a list in its order.
+const FEW = 500;
+const LONGEST_TERM = 3;
+
+/** A condition on the columns that hold a row's `names`, `phones` and `codes`. */
+export const matching = (search, columns) =>
+  searchCondition(search, {
+    all: allOf,
+    any: anyOf,
+    has: (field, part) => {
+      const pattern = `%${field === "codes" ? part.toUpperCase() : part}%`;
+      return anyOf((columns[field] ?? []).map((column) => sql`${sql.ref(column)} like ${pattern}`));
+    },
+  });
+
+const SQLITE = {
+  all: " AND ",
+  any: " OR ",
+  quote: '"',
+  select: (index, query) => sql`select id from ${index}(${query})`,
+};
+
+const POSTGRES = {
+  all: " & ",
+  any: " | ",
+  quote: "'",
+  // Planned apart from its limit, which would tempt the planner to read the whole table.
+  select: (index, query) => sql`
+    with found as materialized (select id from ${index} where terms @@ cast(${query} as tsquery))
+    select id from found`,
+};
+
+/** Builds an index's query. Each piece is text, or true or false where that is known already. */
+const queryBuilder = (syntax) => {
+  const join = (operator, neutral) => (pieces) => {
+    const open = [...new Set(pieces)].filter((piece) => piece !== neutral);
+    if (open.includes(!neutral)) return !neutral;
+    return open.length === 0 ? neutral : `(${open.join(operator)})`;
+  };
+  const [all, any] = [join(syntax.all, true), join(syntax.any, false)];
+  const term = (text) => `${syntax.quote}${text}${syntax.quote}`;
+  const holds = (part) => {
+    const letters = [...part];
+    const starts = letters.slice(0, Math.max(1, letters.length - LONGEST_TERM + 1));
+    return all(starts.map((_, at) => term(letters.slice(at, at + LONGEST_TERM).join(""))));
+  };
+  const heldBy = (ids) =>
+    all(ids.filter(Boolean).map((id) => term(`id${id.replace(/\W|_/g, "")}`)));
+  return { all, any, holds, heldBy };
+};
+
+/**
+ * The ids of the rows of `table` that may meet the query which `build` makes of `all`, `any`,
+ * `holds(part)` and `heldBy(ids)`, or null if there are more than `most`.
+ */
+export const lookUp = async (db, table, build, most = FEW) => {
+  const syntax = db.introspection instanceof PostgresIntrospector ? POSTGRES : SQLITE;
+  const query = build(queryBuilder(syntax));
+  if (query === true) return null;
+  if (query === false) return [];
+  const found = syntax.select(sql.table(`${table}Search`), query);
+  const { rows } = await sql`${found} limit ${sql.lit(most + 1)}`.execute(db);
+  return rows.length > most ? null : rows.map(({ id }) => id);
+};
+
+/**
+ * The ids of the rows whose names and phone may match, or null if they are many. `holders` are
+ * the ids of a firm or member that the rows must have, and `excused` are words that they may lack.
+ */
+export const findFewMatches = (db, table, search, { holders = [], excused = [] } = {}) =>
+  lookUp(db, table, ({ all, any, holds, heldBy }) => {
+    const has = (field, part) => field !== "codes" && (excused.includes(part) || holds(part));
+    return all([searchCondition(search, { all, any, has }), heldBy(holders)]);
+  });
+
+/** The same condition, read from these few ids if there are any, and not from its own index. */
+export const narrowedTo = (column, few, condition) =>
+  few ? allOf([isAmong(column, few), unindexed(condition)]) : condition;
+
+/** The condition of a list of an indexed table: those `conditions` that are set, and its search. */
+export const withSearch = async (db, table, conditions, options) => {
+  const { search, holders, names = "searchName" } = options;
+  const columns = { names: [`${table}.${names}`], phones: [`${table}.phone`] };
+  const wanted = allOf([...conditions, search && matching(search, columns)].filter(Boolean));
+  const few = search && (await findFewMatches(db, table, search, { holders }));
+  return narrowedTo(`${table}.id`, few, wanted);
+};

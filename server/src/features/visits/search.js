@@ -1,0 +1,42 @@
+import { partsSought } from "#rules/search";
+import { couldBeInCode } from "#rules/visits/code";
+import { allOf, isAmong } from "../../db/rows.js";
+import { findFewMatches, lookUp, matching, narrowedTo } from "../../db/search.js";
+
+const BUYER = { names: ["leads.searchName"], phones: ["leads.phone"], codes: ["visits.code"] };
+const BUYER_AGENT_AND_FIRM = {
+  ...BUYER,
+  names: [...BUYER.names, "members.searchName", "partners.searchName"],
+};
+
+const findLeadsByCode = async (db, search) => {
+  const parts = partsSought(search, "codes").filter(couldBeInCode);
+  const ids = await lookUp(db, "visits", ({ any, holds }) => any(parts.map(holds)));
+  if (!ids?.length) return ids;
+  const visits = await db.selectFrom("visits").select("leadId").where(isAmong("id", ids)).execute();
+  return visits.map(({ leadId }) => leadId);
+};
+
+const prepareSearch = async (db, search, columns, options) => {
+  const [named, coded] = await Promise.all([
+    findFewMatches(db, "leads", search, options),
+    findLeadsByCode(db, search),
+  ]);
+  const few = named && coded && [...named, ...coded];
+  return (condition) =>
+    narrowedTo("visits.leadId", few, allOf([condition, matching(search, columns)]));
+};
+
+/** Gives a function that adds a search by buyer or gate code to a condition on visits. */
+export const searchByBuyer = (db, search, partnerId) =>
+  prepareSearch(db, search, BUYER, { holders: [partnerId] });
+
+/** The same, also by agent or firm. The query must join `partners`. */
+export const searchByAnyone = async (db, search) => {
+  const excused = [];
+  for (const word of partsSought(search, "names")) {
+    const isIn = async (table) => (await lookUp(db, table, ({ holds }) => holds(word), 0)) === null;
+    if ((await isIn("members")) || (await isIn("partners"))) excused.push(word);
+  }
+  return prepareSearch(db, search, BUYER_AGENT_AND_FIRM, { excused });
+};
