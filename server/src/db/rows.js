@@ -30,7 +30,8 @@ export const readRow = (db, table, id) =>
 
 /**
  * Reads a row and holds it until the transaction ends. Whatever is counted and then inserted
- * locks its parent first, in this order: partner, member, lead, visit, slot, unit, booking, invoice.
+ * locks its parent first, in this order: partner, member, lead, visit, slot, project, unit,
+ * booking, invoice.
  */
 export const lockRow = (db, table, id) =>
   db.selectFrom(table).selectAll().where("id", "=", id).forNoKeyUpdate().executeTakeFirst();
