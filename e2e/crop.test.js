@@ -11,7 +11,6 @@ import {
 } from "../server/test/support/files.js";
 import { chooseFile, cropAndUpload, dragCrop, makePagePhoto } from "./support/attach.js";
 import { SMALL_PHONE, startJourney } from "./support/journey.js";
-import { FIRM, finishStep } from "./support/onboarding.js";
 
 const LABEL = "RERA certificate";
 
@@ -19,7 +18,6 @@ const atCertificate = async (t, options) => {
   const world = await startJourney(t);
   const owner = await world.signIn();
   const page = await world.open(owner, "", { viewport: SMALL_PHONE, ...options });
-  await finishStep(page, FIRM);
   const sentSizes = [];
   world.app.server.on("request", ({ method, url, headers }) => {
     if (method === "POST" && url === "/uploads") sentSizes.push(Number(headers["content-length"]));

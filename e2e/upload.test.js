@@ -4,7 +4,7 @@ import { FILE_LIMITS } from "#rules/files";
 import { makeEncryptedPdf, makePdf } from "../server/test/support/files.js";
 import { chooseFile, uploadedBy } from "./support/attach.js";
 import { SMALL_PHONE, startJourney } from "./support/journey.js";
-import { FIRM, finishStep } from "./support/onboarding.js";
+import { finishStep } from "./support/onboarding.js";
 import { startWeakSignal } from "./support/weak-signal.js";
 
 const LABEL = "RERA certificate";
@@ -17,7 +17,6 @@ test("a 3 MB PDF is cut halfway at 400 kbit/s, and Retry gets it through", async
   const page = await world.open(null, "", { viewport: SMALL_PHONE, refusals: [0] });
   await page.goto(signal.origin);
   await world.signInOnScreen(page, owner.phone);
-  await finishStep(page, FIRM);
 
   const pdf = await makePdf({ bytes: 3_000_000 });
   signal.cutAfter(1_500_000);
@@ -42,7 +41,6 @@ test("an oversize PDF is never sent, a locked one is refused, and a dead token k
   const page = await world.open(owner, "", { refusals: [401, 422] });
   const sent = [];
   page.on("request", (request) => request.url().endsWith("/uploads") && sent.push(request));
-  await finishStep(page, FIRM);
   await page.field("RERA number").fill("A51800012345");
 
   await chooseFile(page, LABEL, await makePdf({ bytes: FILE_LIMITS.pdfBytes + 1 }));

@@ -2,7 +2,7 @@
 import sharp from "sharp";
 import { sampleImage } from "../../server/src/demo/sample-files.js";
 import { chooseFile, dragCrop, uploadedBy } from "../support/attach.js";
-import { FIRM, fillIn, finishStep } from "../support/onboarding.js";
+import { FIRM, fillIn } from "../support/onboarding.js";
 
 const RERA = { "RERA number": "A59900000123", "RERA expiry date": "31/12/2031" };
 const TABLE = "#8a6f52";
@@ -35,15 +35,12 @@ const photoOnTable = async () => {
 export const PARTNER_SCENES = {
   apply: async ({ open, snap }) => {
     await snap("sign-in", await open(null));
-    const form = await open("newcomer");
-    await fillIn(form, FIRM);
-    await snap("firm", form);
+    await snap("first-step", await open("newcomer"));
     await snap("waiting", await open("pending"));
   },
 
   certificate: async ({ open, snap }) => {
     const page = await open("newcomer");
-    await finishStep(page, FIRM);
     await chooseFile(page, "RERA certificate", await photoOnTable());
     await dragCrop(page, "top-left", { x: 0.08, y: 0.06 });
     await dragCrop(page, "bottom-right", { x: -0.09, y: -0.065 });

@@ -35,9 +35,9 @@ export const finishStep = async (page, fields) => {
 
 /** From the form's first step to its summary. */
 export const fillApplication = async (page) => {
-  await finishStep(page, FIRM);
   await attachCertificate(page);
   await finishStep(page, RERA);
+  await finishStep(page, FIRM);
   await finishStep(page, BANK);
   await page.heading("Check and submit").waitFor();
 };

@@ -13,21 +13,28 @@ import { serverNow } from "../services/serverClock";
 import { meQuery } from "../redux/effects/session";
 import { useAction } from "./useAction";
 import { useAppForm } from "./useAppForm";
-import { useFirmDraft } from "./useFirmDraft";
+import { useDraft } from "./useDraft";
 import { useFirmSteps } from "./useFirmSteps";
 import { useFirmUploads } from "./useFirmUploads";
 import { useConfig, useMe } from "./useMe";
 
 const TEXT_FIELDS = ["firmName", "contactName", "email", "reraNumber", "taxId", "bankCode"];
 
-const toValues = ({ details, heldAccount }) => ({
+const toValues = ({ details }) => ({
   ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, details[field] ?? ""])),
   reraExpiry: details.reraExpiry ? asTypedDate(details.reraExpiry) : "",
   reraDocUrl: details.reraDocUrl ? { url: details.reraDocUrl } : null,
   photoUrl: details.photoUrl ? { url: details.photoUrl, kind: "image" } : null,
-  keepsAccount: Boolean(heldAccount),
+  keepsAccount: Boolean(details.bankAccount),
   bankAccount: "",
   bankAccountAgain: "",
+});
+
+// An IFSC that was typed for one account is not quietly joined to another.
+const withDraft = (opening, { values, ifscFor } = {}) => ({
+  ...toValues(opening),
+  ...values,
+  ...(ifscFor && ifscFor !== opening.details.bankAccount && { keepsAccount: false }),
 });
 
 const schemaFrom = (check) =>
@@ -43,9 +50,10 @@ const schemaFrom = (check) =>
 export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
   const me = useMe();
   const { partner } = me;
-  const draft = useFirmDraft();
+  const draft = useDraft(purpose, { waits: true });
   const steps = useFirmSteps(purpose, draft);
-  const [opening] = useState(() => openingDetails(purpose, me));
+  // It holds still, so that the summary never changes under a finger.
+  const [opening, setOpening] = useState(() => openingDetails(purpose, me));
   // Until the server's rule is known, the wider one leaves the last word to the server.
   const rule = useConfig()?.reraNumberRule ?? "extended";
   const send = useAction(partner ? `/partners/${partner.id}/submissions` : "/partners", {
@@ -55,19 +63,19 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
   const check = (values) =>
     checkForm(
       { ...values, reraDocUrl: values.reraDocUrl?.url, photoUrl: values.photoUrl?.url ?? null },
-      { rule, partner, now: serverNow(), keepsAccount: values.keepsAccount && opening.heldAccount },
+      { rule, partner, now: serverNow(), keepsAccount: values.keepsAccount },
     );
 
   const form = useAppForm({
     schema: schemaFrom(check),
-    defaultValues: { ...toValues(opening), ...draft.found?.values },
+    defaultValues: withDraft(opening, draft.found),
     onSubmit: async (details) => {
-      await send.run(details).catch((error) => {
+      await send.run({ ...details, ...opening.source }).catch((error) => {
         const step = firstStepWith(Object.keys(error.fields ?? {}));
         if (step) steps.open(step);
         throw error;
       });
-      draft.drop();
+      draft.discard();
       await queryClient.refetchQueries(meQuery, { cancelRefetch: false });
       onSent?.();
     },
@@ -81,7 +89,7 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
     },
     [setValue, draft],
   );
-  const { uploads, sending, cancelUploads } = useFirmUploads(draft, attach);
+  const { uploads, sending } = useFirmUploads(draft, attach);
 
   useEffect(
     () =>
@@ -90,25 +98,28 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
         callback: ({ name, values, type }) => {
           if (type !== "change") return;
           draft.save({ values: { [name]: values[name] } });
+          if (["bankCode", "keepsAccount"].includes(name)) {
+            draft.save({ ifscFor: opening.details.bankAccount });
+          }
           // A message goes as soon as its cause does, and none appears while a field is first typed.
           const related = name === "bankAccount" ? [name, "bankAccountAgain"] : [name];
           const shown = related.filter((field) => getFieldState(field).invalid);
           if (shown.length > 0) trigger(shown);
         },
       }),
-    [subscribe, trigger, getFieldState, draft],
+    [subscribe, trigger, getFieldState, draft, opening],
   );
 
-  useEffect(() => {
-    draft.save({ openFor: purpose });
-    return draft.close;
-  }, [draft, purpose]);
+  const isUnchanged = () => hasNothingToSend(opening, check(form.getValues()));
 
-  const isUnchanged = () => hasNothingToSend(purpose, opening, check(form.getValues()));
-
-  const discard = () => {
-    cancelUploads();
-    draft.drop();
+  // Another device has sent a submission since. Its details go beneath what was entered here.
+  const isBehind =
+    partner?.submission.id !== opening.source?.after && !form.submitting && Boolean(draft.read());
+  const catchUp = () => {
+    const newer = openingDetails(purpose, me);
+    const { bankAccount, bankAccountAgain } = form.getValues();
+    form.reset({ ...withDraft(newer, draft.read()), bankAccount, bankAccountAgain });
+    setOpening(newer);
   };
 
   const failedUploads = Object.keys(uploads).filter((field) => uploads[field]?.problem);
@@ -133,7 +144,7 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
     form,
     steps,
     draft,
-    discard,
+    catchUp: isBehind ? catchUp : undefined,
     opening,
     uploads,
     sending,

@@ -10,7 +10,7 @@ const ROUTES = {
 };
 
 const startingPlace = (purpose, saved) => {
-  if (saved?.purpose !== purpose) return { purpose, index: 0, detour: null };
+  if (!saved) return { index: 0, detour: null };
   // A draft has no account number, so an application resumes no later than where it is typed.
   const index = purpose === "apply" ? Math.min(saved.index, STEPS.indexOf("bank")) : saved.index;
   return { ...saved, index };
@@ -25,15 +25,14 @@ export const useFirmSteps = (purpose, draft) => {
 
   const moveTo = (next) => {
     Keyboard.dismiss();
-    setPlace({ purpose, detour: null, ...next });
-    draft.save({ place: { purpose, detour: null, ...next } });
+    setPlace({ detour: null, ...next });
+    draft.save({ place: { detour: null, ...next } });
   };
   const back = () => moveTo({ index: detour ? index : index - 1 });
 
   return {
     step: detour ?? route[index],
     progress: route.length > 1 && !detour ? { number: index + 1, count: route.length } : null,
-    isFirstTime: purpose === "apply",
     isDetour: Boolean(detour),
     back: canGoBack ? back : undefined,
     forward: () => moveTo({ index: detour ? index : index + 1 }),

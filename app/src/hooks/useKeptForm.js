@@ -1,36 +1,22 @@
 import { useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
-import { shallowEqual, useStore } from "react-redux";
-import { formKept, formLeft } from "../redux/slices/keptForm";
-import { selectSession } from "../redux/slices/session";
-import { useMe } from "./useMe";
-import { useCancelUploads } from "./useUploads";
+import { formKeyOf } from "../utils/formKey";
+import { useDraft } from "./useDraft";
 
 /**
  * Android may kill the app behind the camera, and a session may end during an upload. This keeps
- * a form's values through both, until its screen is left. FormReopener brings the screen back.
+ * a form's values through both, until its screen is left by saving or discarding. Gives its draft.
  */
-export const useKeptForm = ({ reset, subscribe }) => {
-  const store = useStore();
-  const memberId = useMe().member.id;
-  const { name: screen, params } = useRoute();
-  const cancelUploads = useCancelUploads();
+export const useKeptForm = ({ getValues, reset, subscribe }) => {
+  const draft = useDraft(formKeyOf(useRoute()));
 
   useEffect(() => {
-    const kept = store.getState().keptForm[memberId];
-    const isOurs = kept?.screen === screen && shallowEqual(kept.params ?? {}, params ?? {});
-    const keep = (values) => store.dispatch(formKept({ memberId, screen, params, values }));
-    if (!isOurs) keep();
-    else if (kept.values) reset(kept.values, { keepDefaultValues: true });
-
-    const unsubscribe = subscribe({
+    reset({ ...getValues(), ...draft.found?.values }, { keepDefaultValues: true });
+    return subscribe({
       formState: { values: true },
-      callback: ({ values }) => keep(values),
+      callback: ({ values }) => draft.save({ values }),
     });
-    return () => {
-      unsubscribe();
-      cancelUploads();
-      if (!selectSession(store.getState()).expired) store.dispatch(formLeft({ memberId }));
-    };
-  }, [store, memberId, screen, params, reset, subscribe, cancelUploads]);
+  }, [draft, getValues, reset, subscribe]);
+
+  return draft;
 };

@@ -6,9 +6,10 @@ import {
   isSending,
   subscribeToUploads,
 } from "../services/files/uploads";
+import { formKeyOf } from "../utils/formKey";
 
-// By the screen's name, so that a form that is opened again finds the upload that it began.
-const useScreenPrefix = () => `${useContext(NavigationRouteContext)?.name}/`;
+// By the screen's name and params, so that a form that is opened again finds the upload that it began.
+const useScreenPrefix = () => `${formKeyOf(useContext(NavigationRouteContext))}/`;
 
 const keysUnder = (prefix) => Object.keys(currentUploads()).filter((key) => key.startsWith(prefix));
 

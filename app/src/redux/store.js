@@ -1,13 +1,28 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
-import { FLUSH, PERSIST, REHYDRATE, persistReducer, persistStore } from "redux-persist";
+import {
+  FLUSH,
+  PERSIST,
+  REHYDRATE,
+  createMigrate,
+  persistReducer,
+  persistStore,
+} from "redux-persist";
+import { MIGRATIONS, STORED_FORM } from "./migrations";
 import { slices } from "./slices";
 import { leadQueueSlice } from "./slices/leadQueue";
 
 export const store = configureStore({
   // With a timeout, a slow start would overwrite what is stored with an empty state.
   reducer: persistReducer(
-    { key: "client", storage: AsyncStorage, timeout: 0, blacklist: [leadQueueSlice.name] },
+    {
+      key: "client",
+      storage: AsyncStorage,
+      timeout: 0,
+      blacklist: [leadQueueSlice.name],
+      version: STORED_FORM,
+      migrate: createMigrate(MIGRATIONS),
+    },
     combineSlices(...slices),
   ),
   middleware: (defaults) =>

@@ -2,12 +2,18 @@
 import { expiryProblem } from "./expiry.js";
 import { withoutGaps } from "./identifiers.js";
 import { partnerSchema } from "./schemas.js";
-import { documentProblem, wasApproved } from "./submissions.js";
+import {
+  FIELD_LABELS,
+  PARTS,
+  SUBMISSION_FIELDS,
+  documentProblem,
+  wasApproved,
+} from "./submissions.js";
 
 export const STEP_FIELDS = {
-  firm: ["firmName", "contactName", "email", "photoUrl"],
-  rera: ["reraNumber", "reraExpiry", "reraDocUrl"],
-  bank: ["taxId", "bankAccount", "bankAccountAgain", "bankCode"],
+  rera: PARTS.rera.fields,
+  firm: PARTS.firm.fields,
+  bank: [...PARTS.bank.fields, "bankAccountAgain"],
   summary: [],
 };
 export const STEPS = Object.keys(STEP_FIELDS);
@@ -15,6 +21,11 @@ export const STEPS = Object.keys(STEP_FIELDS);
 /** The first step that holds one of these fields. */
 export const firstStepWith = (fields) =>
   STEPS.find((step) => STEP_FIELDS[step].some((field) => fields.includes(field)));
+
+const ENTRY_LABELS = { ...FIELD_LABELS, keepsAccount: FIELD_LABELS.bankAccount };
+
+/** `IFSC, E-mail`, for some of the form's values. */
+export const labelsOf = (fields) => fields.map((field) => ENTRY_LABELS[field]).join(", ");
 
 const repeatProblem = ({ bankAccount, bankAccountAgain }) => {
   if (withoutGaps(bankAccountAgain) === "") return "Type the account number again.";
@@ -25,7 +36,7 @@ const repeatProblem = ({ bankAccount, bankAccountAgain }) => {
 
 /**
  * Gives the clean `details` to send, and a message in `problems` for each field that is wrong.
- * With `keepsAccount` the account number is left out, so the server keeps the one that it has.
+ * With `keepsAccount` the account number is left out, so the server takes the one that it has.
  */
 export const checkForm = (values, { rule, now, partner, keepsAccount }) => {
   const details = {};
@@ -46,43 +57,45 @@ export const checkForm = (values, { rule, now, partner, keepsAccount }) => {
 };
 
 /**
- * What the form holds when it opens to `apply`, `resubmit`, `renew` or `change`. `heldAccount`
- * is the masked account that the server keeps if none is typed, where that is the one meant.
+ * What the form holds when it opens to `apply`, `resubmit`, `renew` or `change`:
+ *
+ * - `details`, whose account is masked
+ * - `source`, which is sent with them, so that the server takes the account from the same place
+ * - `current`, which changes are shown against
+ * - `carried`, the fields in which `details` already differ from an approved firm's
  */
 export const openingDetails = (purpose, { member, partner }) => {
-  if (!partner) return { details: {}, heldAccount: null };
+  if (!partner) return { details: {}, current: {}, carried: [] };
   const { submission } = partner;
-  const held =
-    submission.status === "pending" ? submission : { ...partner, photoUrl: member.photoUrl };
-  if (purpose !== "resubmit") {
-    const renewed = purpose === "renew" && { reraExpiry: null, reraDocUrl: null };
-    return { details: { ...held, ...renewed }, heldAccount: held.bankAccount };
-  }
-  const lostItsAccount =
-    submission.status === "rejected" &&
-    wasApproved(partner) &&
-    submission.changedFields.includes("bankAccount");
-  return { details: submission, heldAccount: lostItsAccount ? null : held.bankAccount };
+  const held = { ...partner, photoUrl: member.photoUrl };
+  const continues =
+    submission.status === "pending" || (purpose === "resubmit" && submission.status !== "approved");
+  const base = continues ? submission : held;
+  return {
+    details: { ...base, ...(purpose === "renew" && { reraExpiry: null, reraDocUrl: null }) },
+    source: { after: submission.id, basedOn: continues ? submission.id : null },
+    current: wasApproved(partner) ? held : base,
+    carried: continues && wasApproved(partner) ? submission.changedFields : [],
+  };
 };
 
-/** What the form opened with, for each field that the owner has since changed. */
-export const earlierValues = (opening, details) => {
-  const isChanged = (field) =>
-    field === "bankAccount" ? opening.heldAccount : opening.details[field] !== details[field];
-  const wasKnown = (field) =>
-    field === "photoUrl" ? field in opening.details : opening.details[field];
-  const changed = Object.keys(details).filter((field) => wasKnown(field) && isChanged(field));
-  return Object.fromEntries(changed.map((field) => [field, opening.details[field]]));
+const differing = (before, details) =>
+  SUBMISSION_FIELDS.filter(
+    (field) => field in before && field in details && before[field] !== details[field],
+  );
+
+/** The present value of each field that sending these details would change. */
+export const earlierValues = ({ current, carried }, details) => {
+  // Two accounts may look the same when masked.
+  const account = carried.filter((field) => field === "bankAccount");
+  const fields = [...differing(current, details), ...account];
+  return Object.fromEntries(fields.map((field) => [field, current[field]]));
 };
 
 /** `checked` is from checkForm. What was rejected may go again as it was: the cause may lie elsewhere. */
-export const hasNothingToSend = (purpose, opening, { details, problems }) => {
-  const mustChange =
-    purpose === "change" || (purpose === "resubmit" && opening.details.status !== "rejected");
-  return (
-    mustChange && Object.keys({ ...earlierValues(opening, details), ...problems }).length === 0
-  );
-};
+export const hasNothingToSend = (opening, { details, problems }) =>
+  ["approved", "pending"].includes(opening.details.status) &&
+  differing(opening.details, details).length + Object.keys(problems).length === 0;
 
 /** What the form opens for. Only a firm that was approved may ask to `renew` or `change`. */
 export const purposeOf = (partner, asked) => {

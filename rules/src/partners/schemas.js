@@ -54,7 +54,13 @@ export const partnerSchema = (rule) =>
     bankCode: code("the branch's IFSC", withoutGaps, bankCodeProblem),
   });
 
-export const submissionSchema = (rule) => partnerSchema(rule).partial();
+export const submissionSchema = (rule) =>
+  partnerSchema(rule)
+    .partial()
+    .extend({
+      after: optional(reference("the latest submission that you saw")),
+      basedOn: optional(reference("the submission that supplies what is left out")),
+    });
 
 export const certificateCheckQuery = (rule) =>
   partnerSchema(rule).pick({ reraNumber: true, reraExpiry: true });

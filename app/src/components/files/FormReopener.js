@@ -1,30 +1,25 @@
-import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { NavigationContainerRefContext } from "@react-navigation/native";
+import { useContext, useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { useStore } from "react-redux";
-import { AT_WORK } from "../../constants/standings";
 import { useMe } from "../../hooks";
-import { useFirmDraft } from "../../hooks/useFirmDraft";
-
-// A first application needs no reopening, since it is the start screen.
-const firmFormOf = (purpose) =>
-  purpose && purpose !== "apply" && { screen: "EditFirm", params: { purpose } };
+import { selectDraftsOf } from "../../redux/slices/drafts";
 
 /** Opens the form that was open when the app was killed. A browser comes back to its address. */
 export const FormReopener = () => {
-  const navigation = useNavigation();
+  const navigation = useContext(NavigationContainerRefContext);
   const store = useStore();
-  const { member, standing } = useMe();
-  const draft = useFirmDraft().found;
-  const [form] = useState(
-    () =>
-      firmFormOf(draft?.openFor) ||
-      (AT_WORK.includes(standing) && store.getState().keptForm[member.id]),
-  );
+  const { member } = useMe();
+  const [drafts] = useState(() => selectDraftsOf(store.getState(), member.id));
 
   useEffect(() => {
-    if (Platform.OS !== "web" && form) navigation.navigate(form.screen, form.params);
-  }, [navigation, form]);
+    if (Platform.OS === "web") return;
+    // A form waits while the account's standing has no such screen.
+    const screens = navigation.getRootState().routeNames;
+    for (const { openAt } of Object.values(drafts)) {
+      if (screens.includes(openAt?.screen)) navigation.navigate(openAt.screen, openAt.params);
+    }
+  }, [navigation, drafts]);
 
   return null;
 };

@@ -1,13 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { Pressable, View } from "react-native";
-import { STEP_FIELDS } from "#rules/partners/form";
 import { taxIdKind } from "#rules/partners/identifiers";
-import { FIELD_LABELS } from "#rules/partners/submissions";
+import { FIELD_LABELS, PARTS } from "#rules/partners/submissions";
 import { formatDate } from "#rules/time";
 import { Button, Card, Details, Icon, StatusChip, Text } from "../ui";
 
-const GROUP_TITLES = { firm: "Firm", rera: "RERA registration", bank: "Tax and bank" };
-const RERA_FIRST = ["rera", "firm", "bank"];
 const FILE_FIELDS = ["reraDocUrl", "photoUrl"];
 
 const FileLink = ({ url, title, text = "View" }) => {
@@ -63,41 +60,48 @@ const labelOf = (field, details) =>
   field === "taxId" && details.taxId ? taxIdKind(details.taxId) : FIELD_LABELS[field];
 
 /**
- * A firm's or a submission's details, one card for each of the form's `steps`. `before` has the
- * earlier value of each field that changed, `notes` an element to show in place of a field's value,
- * and `onEdit(step)` gives each card an Edit button.
+ * Some `fields` of a firm's or a submission's `details`. `before` has the earlier value of each that
+ * changed, and `notes` an element to show in place of a value.
  */
-export const FirmFacts = ({ details, steps = RERA_FIRST, before = {}, notes = {}, onEdit }) =>
-  steps.map((step) => {
-    const title = GROUP_TITLES[step];
-    const items = STEP_FIELDS[step]
-      .filter((field) => notes[field] || details[field] || field in before)
-      .map((field) => ({
-        label: labelOf(field, details),
-        value: notes[field] ?? (
-          <Value field={field} value={details[field]} before={before[field]} />
-        ),
-      }));
-    if (items.length === 0) return null;
-    return (
-      <Card key={step} padded={false} className="px-4 pb-1 pt-4">
-        <View className="flex-row items-center justify-between gap-2">
-          <Text variant="strong" role="heading" aria-level={2} className="shrink">
-            {title}
-          </Text>
-          {onEdit && (
-            <Button
-              small
-              variant="ghost"
-              icon="edit-2"
-              title="Edit"
-              label={`Edit ${title}`}
-              className="-my-3 -mr-4"
-              onPress={() => onEdit(step)}
-            />
-          )}
-        </View>
-        <Details items={items} />
-      </Card>
-    );
-  });
+export const FactsCard = ({ title, fields, details, before = {}, notes = {}, onEdit }) => {
+  const items = fields
+    .filter((field) => notes[field] || details[field] || field in before)
+    .map((field) => ({
+      label: labelOf(field, details),
+      value: notes[field] ?? <Value field={field} value={details[field]} before={before[field]} />,
+    }));
+  if (items.length === 0) return null;
+  return (
+    <Card padded={false} className="px-4 pb-1 pt-4">
+      <View className="flex-row items-center justify-between gap-2">
+        <Text variant="strong" role="heading" aria-level={2} className="shrink">
+          {title}
+        </Text>
+        {onEdit && (
+          <Button
+            small
+            variant="ghost"
+            icon="edit-2"
+            title="Edit"
+            label={`Edit ${title}`}
+            className="-my-3 -mr-4"
+            onPress={onEdit}
+          />
+        )}
+      </View>
+      <Details items={items} />
+    </Card>
+  );
+};
+
+/** One FactsCard for each of the form's `steps`. `onEdit(step)` gives each an Edit button. */
+export const FirmFacts = ({ steps = Object.keys(PARTS), onEdit, ...card }) =>
+  steps.map((step) => (
+    <FactsCard
+      key={step}
+      title={PARTS[step].label}
+      fields={PARTS[step].fields}
+      onEdit={onEdit && (() => onEdit(step))}
+      {...card}
+    />
+  ));

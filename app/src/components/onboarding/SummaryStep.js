@@ -5,7 +5,7 @@ import { maskAccount } from "#rules/partners/identifiers";
 import { FIELD_LABELS } from "#rules/partners/submissions";
 import { Button, ProgressBar, Text } from "../ui";
 import { CertificateMatch } from "./CertificateMatch";
-import { FirmFacts } from "./FirmFacts";
+import { FactsCard, FirmFacts } from "./FirmFacts";
 
 const Missing = ({ children }) => (
   <Text variant="row" tone="danger" className="max-w-full">
@@ -41,7 +41,11 @@ const noteOn = (field, problem, upload) => {
 
 export const SummaryStep = ({ firmForm: { form, check, steps, opening, uploads } }) => {
   const { details, problems } = check(useWatch({ control: form.control }));
-  const bankAccount = details.bankAccount ? maskAccount(details.bankAccount) : opening.heldAccount;
+  const bankAccount = details.bankAccount
+    ? maskAccount(details.bankAccount)
+    : opening.details.bankAccount;
+  const shown = { ...details, bankAccount };
+  const before = earlierValues(opening, details);
   const notes = Object.fromEntries(
     Object.keys(FIELD_LABELS).map((field) => [
       field,
@@ -50,16 +54,16 @@ export const SummaryStep = ({ firmForm: { form, check, steps, opening, uploads }
   );
   return (
     <>
+      <FactsCard
+        title="What changes"
+        fields={Object.keys(before)}
+        details={shown}
+        before={before}
+      />
       {!uploads.reraDocUrl && (
         <CertificateMatch details={details} onEdit={() => steps.open("rera")} />
       )}
-      <FirmFacts
-        details={{ ...details, bankAccount }}
-        steps={steps.isFirstTime ? ["firm", "rera", "bank"] : undefined}
-        before={earlierValues(opening, details)}
-        notes={notes}
-        onEdit={steps.open}
-      />
+      <FirmFacts details={shown} notes={notes} onEdit={steps.open} />
     </>
   );
 };

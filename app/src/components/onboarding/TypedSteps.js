@@ -95,7 +95,8 @@ export const ReraStep = ({ firmForm }) => {
 
 export const BankStep = ({ firmForm }) => {
   const { form, opening } = firmForm;
-  const keeps = useWatch({ control: form.control, name: "keepsAccount" }) && opening.heldAccount;
+  const heldAccount = opening.details.bankAccount;
+  const keeps = useWatch({ control: form.control, name: "keepsAccount" });
   // Keeps the number out of the browser's and the phone's saved suggestions.
   const unsaved = { kind: "digits", autoComplete: "off", importantForAutofill: "no" };
   return (
@@ -108,12 +109,12 @@ export const BankStep = ({ firmForm }) => {
         placeholder="e.g. ABCFE1234F"
         hint="Your GSTIN if you have one, or else your PAN."
       />
-      {opening.heldAccount && (
+      {heldAccount && (
         <FormControl
           as={Switch}
           form={form}
           name="keepsAccount"
-          label={`Keep account ${opening.heldAccount}`}
+          label={`Keep account ${heldAccount}`}
           hint="Turn this off to be paid into another account."
         />
       )}

@@ -1,5 +1,6 @@
 import { FirmFacts } from "./FirmFacts";
 import { SubmissionHistory } from "./SubmissionHistory";
+import { UnsentDrafts } from "./UnsentDrafts";
 import { Button, Screen, Section } from "../ui";
 import { useMe } from "../../hooks";
 import { refreshScreens } from "../../services/queryCache";
@@ -19,6 +20,7 @@ export const WaitingRoom = ({ title, sent, action, children }) => {
       footer={<Button {...action} />}
     >
       {children}
+      <UnsentDrafts />
       {sent && (
         <Section title="What you sent">
           <FirmFacts details={sent} />

@@ -4,6 +4,7 @@ import { FirmFacts } from "../../components/onboarding/FirmFacts";
 import { expiryChipOf, statusChipOf } from "../../components/onboarding/firmStatus";
 import { RejectionBanner } from "../../components/onboarding/RejectionBanner";
 import { SubmissionHistory } from "../../components/onboarding/SubmissionHistory";
+import { UnsentDrafts } from "../../components/onboarding/UnsentDrafts";
 import { Banner, Button, Screen, StatusChip, Text } from "../../components/ui";
 import { useMe, useNow } from "../../hooks";
 import { refreshScreens } from "../../services/queryCache";
@@ -58,6 +59,7 @@ const FirmDetailsScreen = ({ navigation }) => {
         submission={submission}
         action={{ title: "Edit and resubmit", onPress: edit("resubmit") }}
       />
+      <UnsentDrafts />
       <FirmFacts details={partner} />
       {isOwner && <SubmissionHistory partnerId={partner.id} />}
     </Screen>

@@ -6,7 +6,7 @@ import { GiveUpButton } from "../../components/onboarding/GiveUpButton";
 import { RejectionBanner } from "../../components/onboarding/RejectionBanner";
 import { SummaryStep } from "../../components/onboarding/SummaryStep";
 import { BankStep, FirmStep, ReraStep } from "../../components/onboarding/TypedSteps";
-import { Button, FormError, ProgressBar, Screen, Text } from "../../components/ui";
+import { Banner, Button, FormError, ProgressBar, Screen, Text } from "../../components/ui";
 import { useMe } from "../../hooks";
 import { useFirmForm } from "../../hooks/useFirmForm";
 
@@ -18,24 +18,24 @@ const TITLES = {
 };
 
 const STEP_VIEWS = {
-  firm: {
-    Step: FirmStep,
-    heading: "Your firm",
-    lead: "Keep your RERA certificate and a cheque at hand. What you enter is saved as you go.",
-  },
   rera: {
     Step: ReraStep,
     heading: "RERA registration",
     lead: "Attach the certificate, then copy its number and expiry date.",
   },
+  firm: { Step: FirmStep, heading: "Your firm", lead: "What you enter is saved as you go." },
   bank: { Step: BankStep, heading: "Tax and bank", lead: "Your commission is paid here." },
   summary: { Step: SummaryStep, heading: "Check and submit" },
 };
 
-const summaryLead = (partner) =>
-  partner?.status === "approved"
+const summaryLead = (partner, { carried, details }) => {
+  if (carried.length > 0 && details.status === "pending") {
+    return "This takes the place of what is waiting, and includes its changes. The developer can approve each part by itself.";
+  }
+  return partner?.status === "approved"
     ? "Edit what has changed. Your firm works on under its present details until these are approved."
     : "The developer's team reviews these, and you get a notice when they decide.";
+};
 
 const OnboardingScreen = ({ navigation, route }) => {
   const { partner } = useMe();
@@ -52,14 +52,14 @@ const OnboardingScreen = ({ navigation, route }) => {
   });
   const { form, steps, sending } = firmForm;
   const { step, progress } = steps;
-  const { Step, heading, lead = summaryLead(partner) } = STEP_VIEWS[step];
+  const { Step, heading, lead = summaryLead(partner, firmForm.opening) } = STEP_VIEWS[step];
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [step]);
 
   const discard = () => {
-    firmForm.discard();
+    firmForm.draft.discard();
     leave();
   };
 
@@ -99,6 +99,14 @@ const OnboardingScreen = ({ navigation, route }) => {
         <Text tone="muted">{lead}</Text>
       </View>
       {purpose === "resubmit" && <RejectionBanner submission={partner.submission} />}
+      {firmForm.catchUp && (
+        <Banner
+          tone="warning"
+          title="Newer details were sent meanwhile"
+          message="Bring them in, and check the summary again. What you entered here stays."
+          action={{ title: "Bring them in", onPress: firmForm.catchUp }}
+        />
+      )}
       <Step firmForm={firmForm} />
     </Screen>
   );

@@ -1,0 +1,48 @@
+import { NavigationContainerRefContext, useRoute } from "@react-navigation/native";
+import { useContext, useEffect, useMemo } from "react";
+import { useStore } from "react-redux";
+import { draftChanged, draftClosed, draftDropped, selectDraftsOf } from "../redux/slices/drafts";
+import { useMe } from "./useMe";
+import { useCancelUploads } from "./useUploads";
+
+/**
+ * The account's draft for one purpose: `{found, read, save, discard}`, where `found` is the draft
+ * as it was when the form opened. Until its screen is left, FormReopener brings the screen back.
+ * After that the draft is discarded, unless it `waits` for its form to be opened again.
+ */
+export const useDraft = (purpose, { waits = false } = {}) => {
+  const store = useStore();
+  const memberId = useMe().member.id;
+  const navigator = useContext(NavigationContainerRefContext);
+  const { key, name: screen, params } = useRoute();
+  const cancelUploads = useCancelUploads();
+
+  const draft = useMemo(() => {
+    const id = { memberId, purpose };
+    const read = () => selectDraftsOf(store.getState(), memberId)[purpose];
+    return {
+      found: read(),
+      read,
+      save: (change) => void store.dispatch(draftChanged({ ...id, ...change })),
+      close: () => void store.dispatch(draftClosed(id)),
+      discard: () => {
+        cancelUploads();
+        store.dispatch(draftDropped(id));
+      },
+    };
+  }, [store, memberId, purpose, cancelUploads]);
+
+  useEffect(() => {
+    draft.save({ openAt: { screen, params } });
+    return () => {
+      // Unmounting is not leaving. Everything unmounts when a session ends, and when Android
+      // destroys the activity behind the camera: the navigator is then gone, or has the screen still.
+      const routes = navigator.getRootState()?.routes;
+      if (!routes || routes.some((route) => route.key === key)) return;
+      if (waits) draft.close();
+      else draft.discard();
+    };
+  }, [draft, navigator, key, screen, params, waits]);
+
+  return draft;
+};
