@@ -14,14 +14,13 @@ const HALF_DONE = {
       and v."scheduledAt" = s."startsAt" and v.status <> 'cancelled')`,
   "a visit that nobody was told of": sql`
     select id from visits except select "targetId" from notices`,
-  "an open visit or active block that will never end": sql`
-    select id from visits where open = 1 union select id from blocks where status = 'active'
-    except select "targetId" from timers`,
+  "a request or block whose end nobody will be told of": sql`
+    select id from visits where status = 'requested'
+    union select id from blocks where status = 'active' except select "targetId" from timers`,
   "a unit whose state is not its blocks' and bookings'": sql`
-    select id from units where state <> case
-      when id in (select "unitId" from bookings where status <> 'cancelled') then 'booked'
-      when id in (select "unitId" from blocks where status = 'active') then 'blocked'
-      else 'available' end`,
+    select id from units
+    where (state = 'booked') <> (id in (select "unitId" from bookings where status <> 'cancelled'))
+    or ("blockedUntil" is not null) <> (id in (select "unitId" from blocks where status = 'active'))`,
   "a booking whose lead is not booked": sql`
     select b.id from bookings b join leads l on l.id = b."leadId"
     where b.status <> 'cancelled' and l.status <> 'booked'`,

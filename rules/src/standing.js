@@ -1,4 +1,13 @@
+import { expiresAt } from "./partners/expiry.js";
+import { wasApproved } from "./partners/submissions.js";
+
 export const PARTNER_STATUSES = ["pending", "approved", "rejected", "suspended"];
+
+/** A stored firm as it stands now. Expiry suspends it, apart from any suspension by staff. */
+export const firmAt = (partner, now) => {
+  const reraExpired = wasApproved(partner) && expiresAt(partner.reraExpiry) <= now;
+  return { ...partner, reraExpired, status: reraExpired ? "suspended" : partner.status };
+};
 
 /**
  * Where an account stands, which decides its routes on the server and its screens in the app.

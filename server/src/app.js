@@ -5,6 +5,7 @@ import errors, { sendError } from "./plugins/errors.js";
 import input from "./plugins/input.js";
 import openapi from "./plugins/openapi.js";
 import outside from "./plugins/outside.js";
+import problems from "./plugins/problems.js";
 import timedWork from "./plugins/timed-work.js";
 import webApp from "./plugins/web-app.js";
 
@@ -49,7 +50,7 @@ export const buildApp = (parts) => {
     files,
   }));
 
-  for (const plugin of [errors, outside, timedWork, access, input, openapi, webApp]) {
+  for (const plugin of [problems, errors, outside, timedWork, access, input, openapi, webApp]) {
     app.register(plugin, parts);
   }
   for (const routes of featureRoutes) app.register(routes, parts);

@@ -146,7 +146,7 @@ test("losing a lead releases its blocks, and it gets no more", async (t) => {
 test("a booking converts its own lead's block, and no other's", async (t) => {
   const { world, agent, lead, unit, stateOf, statusOf } = await setUp(t);
   const block = await makeBlock(agent, unit, lead);
-  const caller = await loadCaller(world.db, agent.id);
+  const caller = await loadCaller(world.app.createContext(), agent.id);
   const take = (buyer) =>
     inTransaction({ ...world.app.createContext(), caller }, (ctx) =>
       takeUnitForBooking(ctx, { unitId: unit.id, lead: buyer }),

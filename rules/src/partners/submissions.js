@@ -27,10 +27,6 @@ export const SUBMISSION_KINDS = {
 
 export const wasApproved = ({ status }) => status === "approved" || status === "suspended";
 
-/** Either cause suspends a firm that was approved, and each is lifted by itself. */
-export const statusOfApproved = ({ reraExpired, suspensionReason }) =>
-  reraExpired || suspensionReason ? "suspended" : "approved";
-
 export const changedFields = (before, after) =>
   SUBMISSION_FIELDS.filter((field) => before[field] !== after[field]);
 

@@ -1,4 +1,4 @@
-import { standingOf } from "#rules/standing";
+import { firmAt, standingOf } from "#rules/standing";
 
 /** Members joined with what decides their standing. */
 export const selectCallers = (db) =>
@@ -14,14 +14,17 @@ export const selectCallers = (db) =>
       "members.active",
       "partners.firmName",
       "partners.status",
-      "partners.reraExpired",
+      "partners.reraExpiry",
     ]);
 
-export const toCaller = (row) => {
-  const { id, partnerId, name, phone, role, firmName, status, reraExpired } = row;
-  const partner = partnerId ? { firmName, status, reraExpired: reraExpired === 1 } : null;
+export const toCaller = (row, now) => {
+  const { id, partnerId, name, phone, role, firmName, status, reraExpiry } = row;
+  const partner = partnerId ? firmAt({ firmName, status, reraExpiry }, now) : null;
   return { id, partnerId, name, phone, role, partner, standing: standingOf(row, partner) };
 };
 
-export const loadCaller = async (db, memberId) =>
-  toCaller(await selectCallers(db).where("members.id", "=", memberId).executeTakeFirstOrThrow());
+export const loadCaller = async ({ db, now }, memberId) =>
+  toCaller(
+    await selectCallers(db).where("members.id", "=", memberId).executeTakeFirstOrThrow(),
+    now,
+  );

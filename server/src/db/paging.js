@@ -4,36 +4,64 @@ import { invalid } from "../refusals.js";
 
 const keyText = z.string().regex(/^[^\0]*$/);
 
+const nameOf = (key) => key.split(".").pop();
+const foreignCursor = () =>
+  invalid({ cursor: "This cursor is not from this list. Start from the first page." });
+
 const readCursor = (cursor, keys, integerKeys) => {
   const shape = z.tuple(keys.map((key) => (integerKeys.includes(key) ? z.int32() : keyText)));
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
   } catch {
-    throw invalid({ cursor: "This cursor is not from this list. Start from the first page." });
+    throw foreignCursor();
   }
 };
 
 const writeCursor = (row, keys) =>
-  Buffer.from(JSON.stringify(keys.map((key) => row[key.split(".").pop()]))).toString("base64url");
+  Buffer.from(JSON.stringify(keys.map((key) => row[nameOf(key)]))).toString("base64url");
+
+const inOrder = (query, after, limit, { keys, direction = "desc" }) => {
+  const sorted = keys.reduce((so, key) => so.orderBy(key, direction), query).limit(limit + 1);
+  if (!after) return sorted;
+  const columns = sql.join(keys.map((key) => sql.ref(key)));
+  return sorted.where(
+    sql`(${columns})`,
+    direction === "asc" ? ">" : "<",
+    sql`(${sql.join(after)})`,
+  );
+};
+
+const toPage = (rows, limit, { keys, present = (row) => row }) => ({
+  items: rows.slice(0, limit).map((row) => present(row)),
+  nextCursor: rows.length > limit ? writeCursor(rows[limit - 1], keys) : null,
+});
 
 /**
- * One page of a query, as `{items, nextCursor}`. `keys` are selected columns that are never
- * null and end in a unique one; an index in that order makes every page cost the same.
+ * One page of a query, as `{items, nextCursor}`. `order` is `{keys, direction, integerKeys,
+ * present}`. `keys` are selected columns that are never null and end in a unique one; an index in
+ * that order makes every page cost the same.
  */
-export const readPage = async (
-  query,
-  { limit, cursor },
-  { keys, direction = "desc", integerKeys = [], present = (row) => row },
-) => {
-  let paged = keys.reduce((sorted, key) => sorted.orderBy(key, direction), query);
-  if (cursor) {
-    const columns = sql.join(keys.map((key) => sql.ref(key)));
-    const values = sql.join(readCursor(cursor, keys, integerKeys));
-    paged = paged.where(sql`(${columns})`, direction === "asc" ? ">" : "<", sql`(${values})`);
-  }
-  const rows = await paged.limit(limit + 1).execute();
-  return {
-    items: rows.slice(0, limit).map((row) => present(row)),
-    nextCursor: rows.length > limit ? writeCursor(rows[limit - 1], keys) : null,
-  };
+export const readPage = async (query, { limit, cursor }, order) => {
+  const after = cursor && readCursor(cursor, order.keys, order.integerKeys ?? []);
+  return toPage(await inOrder(query, after, limit, order).execute(), limit, order);
+};
+
+/**
+ * The same for a list that no one index holds in order, latest first. Its `sections` follow one
+ * another, and each merges several queries.
+ */
+export const readSectionedPage = async (db, sections, { limit, cursor }, order) => {
+  const keys = ["section", ...order.keys];
+  const [first, ...after] = cursor ? readCursor(cursor, keys, ["section"]) : [-1];
+  const parts = sections.flatMap((queries, section) =>
+    (section < first ? [] : queries).map((query) => {
+      const part = inOrder(query, section === first && after, limit, order);
+      return sql`select ${sql.lit(section)} as section, part.* from ${part} as part`;
+    }),
+  );
+  if (parts.length === 0) throw foreignCursor();
+  const latestFirst = sql.join(order.keys.map((key) => sql`${sql.ref(nameOf(key))} desc`));
+  const { rows } = await sql`${sql.join(parts, sql` union all `)}
+    order by section, ${latestFirst} limit ${sql.lit(limit + 1)}`.execute(db);
+  return toPage(rows, limit, { ...order, keys });
 };

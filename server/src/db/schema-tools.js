@@ -33,6 +33,12 @@ export const schemaTools = (db, isPostgres) => {
     return builder.execute();
   };
 
+  const addColumn = (table, name, description) =>
+    db.schema
+      .alterTable(table)
+      .addColumn(...column(name, description))
+      .execute();
+
   /** A query uses an index with `where` only if it states that condition with `sql.lit`. */
   const createIndex = (table, columns, { unique = false, where, name } = {}) => {
     let builder = db.schema
@@ -44,5 +50,5 @@ export const schemaTools = (db, isPostgres) => {
     return builder.execute();
   };
 
-  return { db, isPostgres, createTable, createIndex };
+  return { db, isPostgres, createTable, addColumn, createIndex };
 };

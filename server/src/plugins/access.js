@@ -22,15 +22,10 @@ export default fp(async (app, { db, clock }) => {
 
   const identify = async (request) => {
     const sessionId = sessionIdOf(request);
-    let session = await readSession(sessionId);
+    const session = await readSession(sessionId);
     if (!session || session.expiresAt <= clock.real()) throw signInAgain();
-    // Whatever time has ended must have ended before this request sees it.
-    if (session.nextDueAt !== null && session.nextDueAt <= request.ctx.now) {
-      await app.runDueTimers(request.ctx.now);
-      session = (await readSession(sessionId)) ?? session;
-    }
     request.sessionId = sessionId;
-    return toCaller(session);
+    return toCaller(session, request.ctx.now);
   };
 
   app.decorateRequest("ctx", null);

@@ -1,35 +1,71 @@
-import { Cron } from "croner";
+import { setTimeout as pause } from "node:timers/promises";
 import fp from "fastify-plugin";
+import { DAY, MINUTE, SECOND, shiftInstant } from "#rules/time";
 import { timerHandlers } from "../features/index.js";
-import { createTimerRunner } from "../features/timers/runner.js";
+import { CLOCK_LEAP, createTimerRunner, findTimerProblem } from "../features/timers/runner.js";
 import { sweepAbandonedUploads } from "../features/uploads/service.js";
 
+// So that a clock which was ahead for a while has signed nobody out, and lost no reminder.
+const KEPT_AFTER_END = 400 * DAY;
+
 const deleteExpired = async (db, clock) => {
-  const expired = (table, now) => db.deleteFrom(table).where("expiresAt", "<=", now).execute();
-  await expired("sessions", clock.real());
+  const ended = (table, column, at) => db.deleteFrom(table).where(column, "<=", at);
+  const longAgo = shiftInstant(clock.real(), -KEPT_AFTER_END);
+  await ended("sessions", "expiresAt", longAgo).execute();
+  await ended("timers", "dueAt", longAgo).where("runAt", "is", null).execute();
   for (const table of ["signInCodes", "codeCounts", "rememberedReplies"]) {
-    await expired(table, clock.now());
+    await ended(table, "expiresAt", clock.now()).execute();
   }
 };
 
-/** Runs what falls due while nobody is asking. Requests do not depend on it. */
+/** Gives a check that the date has kept pace with the time that has passed since its last call. */
+const watchClock = (app, clock) => {
+  const read = () => Date.parse(clock.real()) - performance.now();
+  let offset = read();
+  return () => {
+    const leap = read() - offset;
+    offset += leap;
+    if (Math.abs(leap) < CLOCK_LEAP) return;
+    app.log.warn({ minutes: Math.round(leap / MINUTE) }, "the clock leapt");
+    app.noteProblem("The server's clock has leapt. Check that it is right.");
+  };
+};
+
+/**
+ * Background work, on which no request waits. `app.repeat(milliseconds, work)` runs from when the
+ * server listens, and rests for that long between runs, whatever is done to the date.
+ */
 export default fp(async (app, { db, clock }) => {
   const runner = createTimerRunner(timerHandlers, app.createContext, app.log);
   app.decorate("runDueTimers", runner.runDue);
+  app.watchFor(findTimerProblem);
 
+  const closing = new AbortController();
   const jobs = [];
-  const every = (pattern, work) => {
-    const report = (err) => app.log.error({ err }, "timed work failed");
-    jobs.push(new Cron(pattern, { protect: true, unref: true, catch: report }, work));
+  let running = [];
+  const keepRunning = async ({ rest, work }) => {
+    while (!closing.signal.aborted) {
+      try {
+        await work();
+      } catch (err) {
+        app.log.error({ err }, "timed work failed");
+      }
+      // It rejects only to say that the server is closing.
+      await Promise.allSettled([pause(rest, null, { signal: closing.signal, ref: false })]);
+    }
   };
+  app.decorate("repeat", (rest, work) => void jobs.push({ rest, work }));
+
+  app.repeat(5 * SECOND, () => runner.runDue(clock.now()));
+  app.repeat(SECOND, watchClock(app, clock));
+  app.repeat(10 * MINUTE, () => deleteExpired(db, clock));
+  app.repeat(5 * MINUTE, () => sweepAbandonedUploads(app.createContext()));
 
   app.addHook("onListen", async () => {
-    every("*/15 * * * * *", () => runner.runDue(clock.now()));
-    every("*/10 * * * *", () => deleteExpired(db, clock));
-    every("*/5 * * * *", () => sweepAbandonedUploads(app.createContext()));
+    running = jobs.map(keepRunning);
   });
   app.addHook("onClose", async () => {
-    jobs.forEach((job) => job.stop());
-    await runner.whenIdle();
+    closing.abort();
+    await Promise.all([runner.stop(), ...running]);
   });
 });

@@ -17,7 +17,14 @@ export const START = "2030-01-07T03:30:00.000Z";
  * It has a signed-in `staff`, and all that `createBusiness` offers. Close it when done.
  */
 export const startWorld = async (options = {}) => {
-  const { now = START, environment, deliverCode, expectsErrors, ...parts } = options;
+  const {
+    now = START,
+    environment,
+    deliverCode,
+    expectsErrors,
+    runsTimers = true,
+    ...parts
+  } = options;
   const empty = await createEmptyStore();
   const settings = readSettings({ ...empty.environment, ...environment });
   const store = await openStore(settings);
@@ -43,7 +50,16 @@ export const startWorld = async (options = {}) => {
   });
   await app.ready();
 
-  const transport = injectInto(app);
+  let hasTravelled = false;
+  const runDue = () => {
+    hasTravelled = false;
+    return app.runDueTimers(clock.now());
+  };
+  const inject = injectInto(app);
+  const transport = async (request) => {
+    if (hasTravelled) await runDue();
+    return inject(request);
+  };
   const codeFor = (phone) => codes.get(phone);
   const business = await createBusiness({
     transport,
@@ -60,9 +76,12 @@ export const startWorld = async (options = {}) => {
     logLines,
     codeFor,
     client: (token) => createClient(transport, token),
-    /** Stops the clock at another time. No timed work runs until a request or `runDue`. */
-    travelTo: (instant) => clock.stopAt(new Date(instant).toISOString()),
-    runDue: () => app.runDueTimers(clock.now()),
+    /** Stops the clock at another time. What is due runs before the next request, if `runsTimers`. */
+    travelTo: (instant) => {
+      clock.stopAt(new Date(instant).toISOString());
+      hasTravelled = runsTimers;
+    },
+    runDue,
     close: async () => {
       await app.close();
       await empty.remove();

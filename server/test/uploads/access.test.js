@@ -11,7 +11,10 @@ import { makeImage, sendFile, upload, uploadImage, uploadPdf } from "../support/
 import { START, worldFor } from "../support/world.js";
 
 const attach = async (world, author, url, audience, more) => {
-  const outer = { ...world.app.createContext(), caller: await loadCaller(world.db, author.id) };
+  const outer = {
+    ...world.app.createContext(),
+    caller: await loadCaller(world.app.createContext(), author.id),
+  };
   const options = { field: "fileUrl", audience, partnerId: author.partnerId, ...more };
   return inTransaction(outer, (ctx) => attachUpload(ctx, url, options));
 };

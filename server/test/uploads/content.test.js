@@ -43,7 +43,7 @@ const problemWith = async (content, part) => {
 };
 
 const described = async (content) => {
-  const caller = await loadCaller(world.db, world.staff.id);
+  const caller = await loadCaller(world.app.createContext(), world.staff.id);
   return findUpload({ db: world.db, caller }, await upload(world.staff, content));
 };
 

@@ -1,17 +1,20 @@
 import { sql } from "kysely";
 import { toRupees } from "#rules/money";
 import { selectInReach, selectOfLead } from "../../access/reach.js";
+import { blockStatusAt, isActiveBlock } from "../../db/deadlines.js";
 
-export const IS_ACTIVE = sql`${sql.ref("blocks.status")} = 'active'`;
+/** Nobody has ended it, though its time may be up. */
+export const IS_UNENDED = sql`blocks.status = 'active'`;
 
-const withNames = (blocks) =>
+const withNames = ({ now }, blocks) =>
   blocks
     .innerJoin("units", "units.id", "blocks.unitId")
     .innerJoin("projects", "projects.id", "units.projectId")
     .innerJoin("leads", "leads.id", "blocks.leadId")
     .innerJoin("members", "members.id", "blocks.memberId")
     .innerJoin("partners", "partners.id", "blocks.partnerId")
-    .selectAll("blocks")
+    .select(["blocks.id", "unitId", "blocks.leadId", "blocks.memberId", "blocks.partnerId"])
+    .select(["blocks.createdAt", "expiresAt", "endedAt", blockStatusAt(now).as("status")])
     .select([
       "units.label as unitLabel",
       "units.tower",
@@ -23,25 +26,28 @@ const withNames = (blocks) =>
       "partners.firmName",
     ]);
 
-export const selectBlocks = (ctx) => withNames(selectInReach(ctx, "blocks"));
+export const selectBlocks = (ctx) => withNames(ctx, selectInReach(ctx, "blocks"));
 
-export const presentBlock = (row) => ({ ...row, price: toRupees(row.price) });
+export const presentBlock = (row) => ({
+  ...row,
+  price: toRupees(row.price),
+  endedAt: row.status === "expired" ? row.expiresAt : row.endedAt,
+});
 
-/** The block that holds a unit, whoever's it is. */
-export const findActiveBlock = (db, unitId) =>
-  withNames(db.selectFrom("blocks"))
-    .where("blocks.unitId", "=", unitId)
-    .where(IS_ACTIVE)
-    .executeTakeFirst();
+export const selectAnyBlocks = (ctx) => withNames(ctx, ctx.db.selectFrom("blocks"));
+
+/** The unit's active block, or the expired one that nothing has replaced, whoever's it is. */
+export const findLastBlock = (ctx, unitId) =>
+  selectAnyBlocks(ctx).where("blocks.unitId", "=", unitId).where(IS_UNENDED).executeTakeFirst();
 
 /** How many of its three blocks the caller's firm is using. Null for staff. */
-export const countHeldByFirm = async ({ db, caller }) => {
+export const countHeldByFirm = async ({ db, now, caller }) => {
   if (!caller.partnerId) return null;
   const held = await db
     .selectFrom("blocks")
     .select("id")
     .where("partnerId", "=", caller.partnerId)
-    .where(IS_ACTIVE)
+    .where(isActiveBlock(now))
     .execute();
   return held.length;
 };
@@ -49,8 +55,8 @@ export const countHeldByFirm = async ({ db, caller }) => {
 const LATEST_OF_LEAD = 20;
 
 export const readBlocksOfLead = async (ctx, leadId) => {
-  const blocks = await withNames(selectOfLead(ctx, "blocks", leadId))
-    .orderBy(IS_ACTIVE, "desc")
+  const blocks = await withNames(ctx, selectOfLead(ctx, "blocks", leadId))
+    .orderBy(isActiveBlock(ctx.now), "desc")
     .orderBy("blocks.id", "desc")
     .limit(LATEST_OF_LEAD)
     .execute();

@@ -1,25 +1,33 @@
 // A unit's row guards its state and its block: whatever changes either locks the unit first.
 import { UNIT_TAKEN, blockExpiry, blockProblem } from "#rules/blocks";
 import { findInReach, lockInReach, oneOrNotFound } from "../../access/reach.js";
+import { blockStatusAt, isActiveBlock } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
-import { insertRow, lockRow, readRow, updateRow } from "../../db/rows.js";
+import { insertRow, lockRow, updateRow } from "../../db/rows.js";
 import { conflict, refuseFor } from "../../refusals.js";
 import { record } from "../events/record.js";
 import { clearTimers, setTimers } from "../timers/service.js";
 import {
-  IS_ACTIVE,
+  IS_UNENDED,
   countHeldByFirm,
-  findActiveBlock,
+  findLastBlock,
   presentBlock,
+  selectAnyBlocks,
   selectBlocks,
 } from "./queries.js";
 
 export const getBlock = async (ctx, id) =>
   presentBlock(await oneOrNotFound(selectBlocks(ctx), "blocks", id));
 
+// Stated on the stored column where that can be, since the lists' indexes are on it.
+const hasStatus = (status, now) => {
+  if (status === "active") return isActiveBlock(now);
+  return (eb) => eb(status === "expired" ? blockStatusAt(now) : "blocks.status", "=", status);
+};
+
 export const listBlocks = async (ctx, { status, leadId, ...page }) => {
   let blocks = selectBlocks(ctx);
-  if (status) blocks = blocks.where("blocks.status", "=", status);
+  if (status) blocks = blocks.where(hasStatus(status, ctx.now));
   if (leadId) blocks = blocks.where("blocks.leadId", "=", leadId);
   const [listed, heldByFirm] = await Promise.all([
     readPage(blocks, page, { keys: ["blocks.id"], present: presentBlock }),
@@ -28,13 +36,30 @@ export const listBlocks = async (ctx, { status, leadId, ...page }) => {
   return { ...listed, heldByFirm };
 };
 
+const close = async ({ db }, block, status, endedAt) => {
+  await updateRow(db, "blocks", block.id, { status, endedAt });
+  await updateRow(db, "units", block.unitId, { blockedUntil: null });
+};
+
+/**
+ * Locks a unit, and gives it with its active `block`. One whose time is up is ended for good, so
+ * that a clock that is put back cannot revive it over what is done to the unit now.
+ */
+const lockUnit = async (ctx, unitId) => {
+  const unit = await lockInReach(ctx, "units", unitId);
+  const block = unit.blockedUntil && (await findLastBlock(ctx, unitId));
+  if (block?.status !== "expired") return { ...unit, block };
+  await close(ctx, block, "expired", block.expiresAt);
+  return unit;
+};
+
 export const blockUnit = async (ctx, unitId, { leadId }) => {
   const { db, now, caller } = ctx;
   await lockRow(db, "partners", caller.partnerId);
   const lead = await lockInReach(ctx, "leads", leadId);
-  const unit = await lockInReach(ctx, "units", unitId);
+  const unit = await lockUnit(ctx, unitId);
   const problem = blockProblem({
-    unitState: unit.state,
+    unitState: unit.block ? "blocked" : unit.state,
     leadStatus: lead.status,
     heldByFirm: await countHeldByFirm(ctx),
   });
@@ -49,15 +74,15 @@ export const blockUnit = async (ctx, unitId, { leadId }) => {
     createdAt: now,
     expiresAt: blockExpiry(now),
   });
-  await updateRow(db, "units", unitId, { state: "blocked" });
+  await updateRow(db, "units", unitId, { blockedUntil: expiresAt });
   await setTimers(ctx, id, { blockExpiry: expiresAt });
   const block = await getBlock(ctx, id);
   await record(ctx, "block.created", block);
   return block;
 };
 
-const close = async (ctx, block, status, endedAt) => {
-  await updateRow(ctx.db, "blocks", block.id, { status, endedAt });
+const endEarly = async (ctx, block, status) => {
+  await close(ctx, block, status, ctx.now);
   await clearTimers(ctx, block.id);
 };
 
@@ -66,26 +91,22 @@ export const returnUnitToSale = async ({ db }, unitId) => {
 };
 
 /** Ends a block and frees its unit. Gives the block, or null if it had already ended. */
-const endBlock = async (ctx, { id, unitId }, status, endedAt = ctx.now) => {
-  await lockRow(ctx.db, "units", unitId);
-  const block = await findActiveBlock(ctx.db, unitId);
+const release = async (ctx, { id, unitId }) => {
+  const { block } = await lockUnit(ctx, unitId);
   if (block?.id !== id) return null;
-  await close(ctx, block, status, endedAt);
-  await returnUnitToSale(ctx, unitId);
+  await endEarly(ctx, block, "released");
   return block;
 };
 
 export const releaseBlock = async (ctx, id) => {
-  const block = await endBlock(ctx, await findInReach(ctx, "blocks", id), "released");
+  const block = await release(ctx, await findInReach(ctx, "blocks", id));
   if (!block) throw conflict("block_ended", "This block has already ended.");
   await record(ctx, "block.released", block);
   return getBlock(ctx, id);
 };
 
 export const expireBlock = async (ctx, { targetId }) => {
-  const due = await readRow(ctx.db, "blocks", targetId);
-  const block = await endBlock(ctx, due, "expired", due.expiresAt);
-  if (!block) return;
+  const block = await oneOrNotFound(selectAnyBlocks(ctx), "blocks", targetId);
   await record(ctx, "block.expired", block);
 };
 
@@ -95,19 +116,16 @@ export const releaseBlocksOfLead = async (ctx, leadId) => {
     .selectFrom("blocks")
     .select(["id", "unitId"])
     .where("leadId", "=", leadId)
-    .where(IS_ACTIVE)
+    .where(IS_UNENDED)
     .orderBy("unitId")
     .execute();
-  for (const block of blocks) await endBlock(ctx, block, "released");
+  for (const block of blocks) await release(ctx, block);
 };
 
 /** Books a unit that is available, or blocked for this lead, which the caller has locked. */
 export const takeUnitForBooking = async (ctx, { unitId, lead }) => {
-  const unit = await lockInReach(ctx, "units", unitId);
-  if (unit.state !== "available") {
-    const block = await findActiveBlock(ctx.db, unitId);
-    if (block?.leadId !== lead.id) refuseFor(UNIT_TAKEN);
-    await close(ctx, block, "converted", ctx.now);
-  }
+  const { state, block } = await lockUnit(ctx, unitId);
+  if (state !== "available" || (block && block.leadId !== lead.id)) refuseFor(UNIT_TAKEN);
+  if (block) await endEarly(ctx, block, "converted");
   return updateRow(ctx.db, "units", unitId, { state: "booked" });
 };

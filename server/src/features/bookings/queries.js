@@ -1,6 +1,7 @@
 import { invoiceAmounts } from "#rules/commission";
 import { toRupees } from "#rules/money";
 import { oneOrNotFound, selectInReach, selectOfLead } from "../../access/reach.js";
+import { firmStatusAt } from "../../db/deadlines.js";
 
 export const amountsInRupees = ({ baseAmount, taxAmount, total }) => ({
   baseAmount: toRupees(baseAmount),
@@ -14,7 +15,7 @@ export const paidAndDue = ({ total, paidAmount }) => ({
 });
 
 /** Adds what was sold, to whom and by which firm, to a query that has `bookings`. */
-export const withSale = (query) =>
+export const withSale = ({ now }, query) =>
   query
     .innerJoin("leads", "leads.id", "bookings.leadId")
     .innerJoin("units", "units.id", "bookings.unitId")
@@ -27,11 +28,11 @@ export const withSale = (query) =>
       "units.projectId",
       "projects.name as projectName",
       "partners.firmName",
-      "partners.status as firmStatus",
+      firmStatusAt(now).as("firmStatus"),
     ]);
 
 export const selectBookings = (ctx, bookings = selectInReach(ctx, "bookings")) =>
-  withSale(bookings)
+  withSale(ctx, bookings)
     .innerJoin("members", "members.id", "bookings.memberId")
     .leftJoin("invoices", "invoices.id", "bookings.invoiceId")
     .selectAll("bookings")

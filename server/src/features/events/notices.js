@@ -13,10 +13,10 @@ const noticesOf = (event) =>
  * Who reads what of these events: `[{event, notice, reader, isMuted}]`. Nobody is told of their
  * own act, and whoever is in several audiences of one event reads only the first's notice.
  */
-export const addressNotices = async (db, events) => {
+export const addressNotices = async (ctx, events) => {
   const notices = events.flatMap(noticesOf);
   const readersOf = await findReaders(
-    db,
+    ctx,
     notices.map(({ notice }) => notice.to),
   );
   const told = new Map(events.map((event) => [event, new Set([event.data.by?.id])]));

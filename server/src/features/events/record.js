@@ -31,7 +31,7 @@ export const recordAll = async ({ db, now, caller }, type, records) => {
     timestamp: now,
     data: CATALOGUE[type].data.parse({ by, ...facts }),
   }));
-  await insertRows(db, "notices", (await addressNotices(db, events)).map(noticeRow));
+  await insertRows(db, "notices", (await addressNotices({ db, now }, events)).map(noticeRow));
 };
 
 /** `facts` may be a whole row: only what the catalogue lists for the type is kept. */

@@ -4,6 +4,7 @@ import { amountsInRupees, paidAndDue, withSale } from "../bookings/queries.js";
 
 export const selectInvoices = (ctx) =>
   withSale(
+    ctx,
     selectInReach(ctx, "invoices").innerJoin("bookings", "bookings.id", "invoices.bookingId"),
   )
     .selectAll("invoices")

@@ -1,6 +1,7 @@
 // Who an event is told to. An audience is `{kind, key}`, so that those of many events are read
 // together, in one query for each kind.
 import { sql } from "kysely";
+import { firmStatusAt } from "../../db/deadlines.js";
 
 export const toMember = (memberId) => ({ kind: "member", key: memberId });
 /** The member who works a lead or, once they are deactivated, the owner, who has to step in. */
@@ -28,21 +29,21 @@ const KINDS = {
     ),
   firm: (members, keys) => keyedBy("members.partnerId", members, keys),
   owner: (members, keys) => KINDS.firm(members, keys).where("members.role", "=", "owner"),
-  approvedFirms: (members) =>
+  approvedFirms: (members, _keys, now) =>
     members
       .innerJoin("partners", "partners.id", "members.partnerId")
-      .where("partners.status", "=", "approved"),
+      .where(firmStatusAt(now), "=", "approved"),
   staff: (members) => members.where("members.role", "=", "staff"),
 };
 
 const nameOf = ({ kind, key = null }) => `${kind} ${key}`;
 
 /** Gives a function from each of these audiences to its active members. */
-export const findReaders = async (db, audiences) => {
+export const findReaders = async ({ db, now }, audiences) => {
   const found = new Map(audiences.map((audience) => [nameOf(audience), []]));
   for (const kind of new Set(audiences.map((audience) => audience.kind))) {
     const keys = new Set(audiences.filter((one) => one.kind === kind).map(({ key }) => key));
-    const members = await KINDS[kind](db.selectFrom("members"), [...keys])
+    const members = await KINDS[kind](db.selectFrom("members"), [...keys], now)
       .select(["members.id", "members.role", "members.phone", "members.mutedTopics"])
       .where("members.active", "=", 1)
       .execute();

@@ -4,10 +4,8 @@ import {
   canReinstate,
   canSuspend,
   documentProblem,
-  statusOfApproved,
   wasApproved,
 } from "#rules/partners/submissions";
-import { lockInReach } from "../../access/reach.js";
 import { updateRow } from "../../db/rows.js";
 import { conflict, invalid } from "../../refusals.js";
 import { stale } from "../../stale.js";
@@ -16,7 +14,7 @@ import { hasOwner } from "../members/accounts.js";
 import { getPartner } from "./directory.js";
 import { watchExpiry } from "./expiry.js";
 import { presentPartner } from "./present.js";
-import { adoptDetails, findLatestSubmission } from "./queries.js";
+import { adoptDetails, findLatestSubmission, lockFirm } from "./queries.js";
 import { recordReinstatement, recordSuspension } from "./suspensions.js";
 
 /** The waiting submission, provided that it is the one that the reviewer saw. */
@@ -37,6 +35,9 @@ const submissionSeen = async (ctx, partnerId, submissionId) => {
   return latest;
 };
 
+// What is stored of an approved firm. Expiry is not, since it follows from the date.
+const statusUnder = (suspensionReason) => (suspensionReason ? "suspended" : "approved");
+
 const decide = ({ db, now, caller }, submission, outcome) =>
   updateRow(db, "submissions", submission.id, {
     ...outcome,
@@ -45,7 +46,7 @@ const decide = ({ db, now, caller }, submission, outcome) =>
   });
 
 export const approvePartner = async (ctx, id, { submissionId }) => {
-  const before = await lockInReach(ctx, "partners", id);
+  const before = await lockFirm(ctx, id);
   const submission = await submissionSeen(ctx, id, submissionId);
   const problem = expiryProblem(submission.reraExpiry, ctx.now);
   if (problem) throw conflict("rera_expired", `${problem} Reject it, so the firm sends a new one.`);
@@ -57,16 +58,16 @@ export const approvePartner = async (ctx, id, { submissionId }) => {
   }
 
   await decide(ctx, submission, { status: "approved" });
-  const status = statusOfApproved({ ...before, reraExpired: 0 });
-  const partner = await adoptDetails(ctx.db, before, submission, { status, reraExpired: 0 });
+  const status = statusUnder(before.suspensionReason);
+  const partner = await adoptDetails(ctx.db, before, submission, { status });
   await watchExpiry(ctx, partner);
   const statusChanged = before.status !== status;
   await record(ctx, "partner.approved", { ...partner, kind: submission.kind, statusChanged });
-  return presentPartner(partner, ctx.caller);
+  return presentPartner(partner, ctx);
 };
 
 export const rejectPartner = async (ctx, id, { submissionId, reason }) => {
-  let partner = await lockInReach(ctx, "partners", id);
+  let partner = await lockFirm(ctx, id);
   const submission = await submissionSeen(ctx, id, submissionId);
   await decide(ctx, submission, { status: "rejected", reason });
   if (!wasApproved(partner)) {
@@ -76,17 +77,17 @@ export const rejectPartner = async (ctx, id, { submissionId, reason }) => {
     });
   }
   await record(ctx, "partner.rejected", { ...partner, kind: submission.kind, reason });
-  return presentPartner(partner, ctx.caller);
+  return presentPartner(partner, ctx);
 };
 
-const setSuspension = async ({ db, caller }, partner, suspensionReason) => {
-  const status = statusOfApproved({ ...partner, suspensionReason });
-  const row = await updateRow(db, "partners", partner.id, { status, suspensionReason });
-  return presentPartner(row, caller);
+const setSuspension = async (ctx, partner, suspensionReason) => {
+  const status = statusUnder(suspensionReason);
+  const row = await updateRow(ctx.db, "partners", partner.id, { status, suspensionReason });
+  return presentPartner(row, ctx);
 };
 
 export const suspendPartner = async (ctx, id, { reason }) => {
-  const partner = await lockInReach(ctx, "partners", id);
+  const partner = await lockFirm(ctx, id);
   if (!canSuspend(partner)) {
     throw wasApproved(partner)
       ? conflict("already_suspended", "This firm is already suspended.")
@@ -98,7 +99,7 @@ export const suspendPartner = async (ctx, id, { reason }) => {
 };
 
 export const reinstatePartner = async (ctx, id) => {
-  const partner = await lockInReach(ctx, "partners", id);
+  const partner = await lockFirm(ctx, id);
   if (!canReinstate(partner)) {
     const message = partner.reraExpired
       ? "This firm's RERA registration has expired. Only an approved renewal lifts that."

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 import { REMINDER_DAYS } from "#rules/partners/expiry";
 import { indiaDate, shiftDate } from "#rules/time";
 import { findInReach, reachOf } from "../../access/reach.js";
+import { firmStatusAt } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { readRow } from "../../db/rows.js";
 import { withSearch } from "../../db/search.js";
@@ -10,13 +11,14 @@ import { findLatestSubmission, selectSubmissionsOf } from "./queries.js";
 import { reviewOf } from "./review.js";
 
 /** The caller's firm. Its owner also gets the latest `submission`, however that ended. */
-export const getOwnFirm = async ({ db, caller }) => {
+export const getOwnFirm = async (ctx) => {
+  const { db, caller } = ctx;
   const [partner, latest] = await Promise.all([
     readRow(db, "partners", caller.partnerId),
     caller.role === "owner" && findLatestSubmission(db, caller.partnerId),
   ]);
   return {
-    ...presentPartner(partner, caller),
+    ...presentPartner(partner, ctx),
     ...(latest && { submission: presentSubmission(latest) }),
   };
 };
@@ -24,13 +26,13 @@ export const getOwnFirm = async ({ db, caller }) => {
 export const getPartner = async (ctx, id) => {
   const partner = await findInReach(ctx, "partners", id);
   if (ctx.caller.role !== "staff") return getOwnFirm(ctx);
-  return { ...presentPartner(partner, ctx.caller), ...(await reviewOf(ctx, partner)) };
+  return { ...presentPartner(partner, ctx), ...(await reviewOf(ctx, partner)) };
 };
 
 const hasStatus = (status, now) => {
-  if (status !== "expiring") return sql`status = ${status}`;
+  if (status !== "expiring") return sql`${firmStatusAt(now)} = ${status}`;
   const horizon = shiftDate(indiaDate(now), REMINDER_DAYS[0]);
-  return sql`status = 'approved' and "reraExpiry" <= ${horizon}`;
+  return sql`status = 'approved' and "reraExpiry" between ${indiaDate(now)} and ${horizon}`;
 };
 
 export const listPartners = async (ctx, { search, status, ...page }) => {
@@ -40,7 +42,7 @@ export const listPartners = async (ctx, { search, status, ...page }) => {
   return readPage(firms, page, {
     keys: [status === "expiring" ? "reraExpiry" : "sortName", "id"],
     direction: "asc",
-    present: (row) => presentPartner(row, ctx.caller),
+    present: (row) => presentPartner(row, ctx),
   });
 };
 

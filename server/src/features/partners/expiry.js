@@ -1,5 +1,6 @@
 import { expiresAt, nextReminderAt } from "#rules/partners/expiry";
-import { lockRow, updateRow } from "../../db/rows.js";
+import { firmAt } from "#rules/standing";
+import { readRow } from "../../db/rows.js";
 import { record } from "../events/record.js";
 import { clearTimers, setTimers } from "../timers/service.js";
 
@@ -16,15 +17,11 @@ export const watchExpiry = async (ctx, partner) => {
 };
 
 export const remindOfExpiry = async (ctx, { targetId }) => {
-  const partner = await lockRow(ctx.db, "partners", targetId);
+  const partner = await readRow(ctx.db, "partners", targetId);
   if (expiresAt(partner.reraExpiry) <= ctx.now) return;
   await record(ctx, "partner.expiring", partner);
   await setNextReminder(ctx, partner);
 };
 
-export const expireRegistration = async (ctx, { targetId }) => {
-  const { id, reraExpiry } = await lockRow(ctx.db, "partners", targetId);
-  if (expiresAt(reraExpiry) > ctx.now) return;
-  const partner = await updateRow(ctx.db, "partners", id, { status: "suspended", reraExpired: 1 });
-  await record(ctx, "partner.expired", partner);
-};
+export const expireRegistration = async (ctx, { targetId }) =>
+  record(ctx, "partner.expired", firmAt(await readRow(ctx.db, "partners", targetId), ctx.now));

@@ -1,8 +1,9 @@
 // Account numbers leave here masked. Only the reviewer's view in review.js has them whole.
 import { maskAccount } from "#rules/partners/identifiers";
+import { firmAt } from "#rules/standing";
 
-/** A member gets no bank details and no document. */
-export const presentPartner = (row, caller) => ({
+// A member gets no bank details and no document.
+const partnerSeenBy = (caller, row) => ({
   id: row.id,
   firmName: row.firmName,
   contactName: row.contactName,
@@ -11,7 +12,7 @@ export const presentPartner = (row, caller) => ({
   reraNumber: row.reraNumber,
   reraExpiry: row.reraExpiry,
   status: row.status,
-  reraExpired: row.reraExpired === 1,
+  reraExpired: row.reraExpired,
   createdAt: row.createdAt,
   ...(caller.role !== "member" && {
     reraDocUrl: row.reraDocUrl,
@@ -22,6 +23,8 @@ export const presentPartner = (row, caller) => ({
     suspensionReason: row.suspensionReason,
   }),
 });
+
+export const presentPartner = (row, { caller, now }) => partnerSeenBy(caller, firmAt(row, now));
 
 export const presentSubmission = ({ reraKey, pan, comparedWithId, decidedById, ...row }) => ({
   ...row,

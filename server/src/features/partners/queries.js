@@ -1,6 +1,8 @@
 import { SUBMISSION_FIELDS } from "#rules/partners/submissions";
 import { searchTextOf } from "#rules/search";
+import { firmAt } from "#rules/standing";
 import { plainText } from "#rules/text";
+import { lockInReach } from "../../access/reach.js";
 import { updateRow } from "../../db/rows.js";
 import { nameColumns } from "../members/name.js";
 
@@ -9,6 +11,9 @@ const SORTED_CHARACTERS = 40;
 
 export const detailsOf = (submission) =>
   Object.fromEntries(SUBMISSION_FIELDS.map((field) => [field, submission[field] ?? null]));
+
+/** Holds a firm in the caller's reach, and gives it as it stands now. */
+export const lockFirm = async (ctx, id) => firmAt(await lockInReach(ctx, "partners", id), ctx.now);
 
 export const selectSubmissions = (db) =>
   db

@@ -1,5 +1,6 @@
 // The queue, and the checks that are done for whoever reviews it.
 import { checkCertificate } from "#rules/partners/certificate";
+import { firmStatusAt } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { readRow } from "../../db/rows.js";
 import { findUpload } from "../uploads/service.js";
@@ -36,12 +37,12 @@ export const checkUploadedCertificate = async (ctx, url, typed) =>
   checkCertificate((await findUpload(ctx, url)).text, typed);
 
 /** Other firms that hold, or have asked for, this submission's value of a field. */
-const findDuplicates = async (db, submission, field) => {
+const findDuplicates = async ({ db, now }, submission, field) => {
   const key = DUPLICATE_KEYS[field];
   const firms = await db
     .selectFrom("submissions")
     .innerJoin("partners", "partners.id", "submissions.partnerId")
-    .select(["partners.id as partnerId", "partners.firmName", "partners.status"])
+    .select(["partners.id as partnerId", "partners.firmName", firmStatusAt(now).as("status")])
     .distinct()
     .where(`submissions.${key}`, "=", submission[key])
     .where("partners.id", "<>", submission.partnerId)
@@ -72,7 +73,7 @@ const checksOf = async (ctx, submission) => {
   const [certificate, changes, ...duplicates] = await Promise.all([
     checkUploadedCertificate(ctx, submission.reraDocUrl, submission),
     findChanges(ctx.db, submission),
-    ...Object.keys(DUPLICATE_KEYS).map((field) => findDuplicates(ctx.db, submission, field)),
+    ...Object.keys(DUPLICATE_KEYS).map((field) => findDuplicates(ctx, submission, field)),
   ]);
   return { certificate, changes, duplicates: duplicates.flat() };
 };

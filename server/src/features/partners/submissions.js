@@ -7,14 +7,13 @@ import {
   kindOfSubmission,
   wasApproved,
 } from "#rules/partners/submissions";
-import { lockInReach } from "../../access/reach.js";
 import { insertRow, lockRow, newId, readRow, updateRow } from "../../db/rows.js";
 import { conflict, invalid } from "../../refusals.js";
 import { record } from "../events/record.js";
 import { nameColumns } from "../members/name.js";
 import { attachUpload } from "../uploads/service.js";
 import { presentPartner, presentSubmission } from "./present.js";
-import { adoptDetails, detailsOf, findSubmission, partnerColumns } from "./queries.js";
+import { adoptDetails, detailsOf, findSubmission, lockFirm, partnerColumns } from "./queries.js";
 
 const FILES = {
   reraDocUrl: { audience: "owner" },
@@ -69,7 +68,6 @@ export const createPartner = async (ctx, input) => {
     phone: caller.phone,
     status: "pending",
     rejectionReason: null,
-    reraExpired: 0,
     suspensionReason: null,
     createdAt: now,
   });
@@ -80,12 +78,12 @@ export const createPartner = async (ctx, input) => {
   });
   await attachFiles(ctx, partner.id, details);
   await recordSubmission(ctx, partner, { id, details });
-  return presentPartner(partner, caller);
+  return presentPartner(partner, ctx);
 };
 
 export const sendSubmission = async (ctx, partnerId, input) => {
   const { db, now } = ctx;
-  let partner = await lockInReach(ctx, "partners", partnerId);
+  let partner = await lockFirm(ctx, partnerId);
   const held = await readRow(db, "submissions", partner.submissionId);
   const waiting = await findSubmission(db, partnerId, "pending");
   const details = detailsOf({ ...(waiting ?? held), ...input });

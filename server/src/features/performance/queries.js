@@ -2,6 +2,7 @@
 import { sql } from "kysely";
 import { endOfIndiaDay, startOfIndiaDay } from "#rules/time";
 import { selectInReach } from "../../access/reach.js";
+import { visitStatusAt } from "../../db/deadlines.js";
 import { sumOf } from "../../db/rows.js";
 
 const COUNT = sql`count(*)`;
@@ -14,14 +15,14 @@ const atInstants = (column, { from, to }) =>
 const confirmedCommission = sql`case when status = 'confirmed' then commission end`;
 
 // `rowsOf(table, memberColumn)` starts each query. The rows of all three come back as one list.
-const count = async (period, rowsOf) => {
+const count = async ({ now }, period, rowsOf) => {
   const counting = (table, memberColumn) => rowsOf(table, memberColumn).select(COUNT.as(table));
   const counts = await Promise.all([
     counting("leads", "ownerMemberId").where(atInstants("createdAt", period)).execute(),
     counting("visits", "memberId")
-      .where(sql`${sql.ref("open")} in (0, 1)`)
+      .where(sql`${sql.ref("awaited")} in (0, 1)`)
       .where(atInstants("scheduledAt", period))
-      .where("status", "<>", "cancelled")
+      .where(visitStatusAt(now), "<>", "cancelled")
       .execute(),
     counting("bookings", "memberId")
       .select(sumOf(confirmedCommission).as("commission"))
@@ -33,11 +34,12 @@ const count = async (period, rowsOf) => {
 };
 
 /** Leads, visits and bookings in the caller's reach, as rows of counts. */
-export const countInReach = (ctx, period) => count(period, (table) => selectInReach(ctx, table));
+export const countInReach = (ctx, period) =>
+  count(ctx, period, (table) => selectInReach(ctx, table));
 
 /** The same, with a `memberId` on each row. */
 export const countByMember = (ctx, period) =>
-  count(period, (table, memberColumn) =>
+  count(ctx, period, (table, memberColumn) =>
     ctx.db
       .selectFrom(table)
       .select(`${memberColumn} as memberId`)

@@ -4,6 +4,7 @@ import { searchTextOf } from "#rules/search";
 import { plainText } from "#rules/text";
 import { DEFAULT_VISIT_RULES } from "#rules/visits/slots";
 import { lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
+import { unitStateAt } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, updateRow } from "../../db/rows.js";
 import { matching } from "../../db/search.js";
@@ -20,7 +21,7 @@ const selectProjects = (ctx) =>
     .selectAll()
     .select((eb) => [
       countUnits(eb).as("unitCount"),
-      countUnits(eb).where("units.state", "=", "available").as("availableCount"),
+      countUnits(eb).where(unitStateAt(ctx.now), "=", "available").as("availableCount"),
     ]);
 
 export const getProject = async (ctx, id) =>

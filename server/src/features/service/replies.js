@@ -1,6 +1,9 @@
 import { listOf, onlyFor, shape, text } from "../../replies/shapes.js";
 
-export const health = shape({ status: text });
+export const health = shape({
+  status: text,
+  problems: listOf(text).describe("What needs an operator, in plain words"),
+});
 
 const sampleAccount = shape({
   name: text,

@@ -7,12 +7,12 @@ export default async (app, { publicConfig }) => {
     "/health",
     {
       config: { allow: PUBLIC },
-      schema: { summary: "Whether the server can reach its data", reply: health },
+      schema: {
+        summary: "Whether the server can reach its data, and what is amiss",
+        reply: health,
+      },
     },
-    reads(async ({ db }) => {
-      await db.selectFrom("timers").select("dueAt").limit(1).execute();
-      return { status: "ready" };
-    }),
+    reads(async (ctx) => ({ status: "ready", problems: await app.listProblems(ctx) })),
   );
 
   app.get(

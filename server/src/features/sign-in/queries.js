@@ -1,16 +1,10 @@
 import { selectCallers } from "../../access/caller.js";
 
-/** Every signed-in request runs this, so it is compiled once and also tells what is next due. */
+/** Every signed-in request runs this, so it is compiled once. */
 export const createSessionReader = (db) => {
   const compiled = selectCallers(db)
     .innerJoin("sessions", "sessions.memberId", "members.id")
-    .select((eb) => [
-      "sessions.expiresAt",
-      eb
-        .selectFrom("timers")
-        .select((timers) => timers.fn.min("dueAt").as("dueAt"))
-        .as("nextDueAt"),
-    ])
+    .select("sessions.expiresAt")
     .where("sessions.id", "=", "")
     .compile();
   return async (sessionId) =>

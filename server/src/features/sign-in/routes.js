@@ -26,7 +26,6 @@ export default async (app, { clock, secret, sendCode }) => {
       schema: { summary: "Exchange a code for a token", body: codeCheckSchema, reply: session },
     },
     async ({ ctx, body }) => {
-      await app.runDueTimers(ctx.now);
       await codes.redeem(ctx, body);
       return sessions.start(ctx, body.phone);
     },

@@ -14,7 +14,7 @@ export const createSessions = ({ jwt, clock }) => {
 
   /** Signs in a number whose code was right. */
   const start = async (ctx, phone) => {
-    const caller = await loadCaller(ctx.db, (await findOrCreateAccount(ctx, phone)).id);
+    const caller = await loadCaller(ctx, (await findOrCreateAccount(ctx, phone)).id);
     if (caller.standing === "deactivated" || caller.standing === "suspended") {
       throw refusalFor(caller);
     }

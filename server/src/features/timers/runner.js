@@ -1,52 +1,89 @@
-import { MINUTE, shiftInstant } from "#rules/time";
+import { sql } from "kysely";
+import { HOUR, MINUTE, shiftInstant } from "#rules/time";
 import { inTransaction } from "../../db/transaction.js";
 
-const RETRY_AFTER = MINUTE;
+// Together they share one sync on SQLite, and on PostgreSQL leave most of the pool to requests.
+const AT_ONCE = 4;
+const FIRST_RETRY = MINUTE;
+const LONGEST_RETRY = HOUR;
+const BEHIND_AFTER = MINUTE;
+// Less than this is two servers' clocks disagreeing, or one being trimmed.
+export const CLOCK_LEAP = 10 * MINUTE;
 
-const nextDue = ({ db, now }) =>
-  db
-    .selectFrom("timers")
-    .selectAll()
-    .where("dueAt", "<=", now)
-    .orderBy("dueAt")
-    .limit(1)
-    .executeTakeFirst();
+const selectDue = (db, now) => db.selectFrom("timers").selectAll().where("runAt", "<=", now);
 
-const isTimer =
-  ({ targetId, kind, dueAt }) =>
-  (eb) =>
-    eb.and({ targetId, kind, dueAt });
-
-// Deleting the row claims it, so of several servers one does the work and the others wait for it.
-const claim = ({ db }, timer) =>
-  db.deleteFrom("timers").where(isTimer(timer)).returning("kind").executeTakeFirst();
-
-// One that has meanwhile been moved, cleared or done is left as it is.
-const postpone = ({ db, now }, timer) =>
+// Finds nothing if the timer has meanwhile been moved, cleared or run.
+const updateTimer = (db, { targetId, kind, runAt }, changes) =>
   db
     .updateTable("timers")
-    .set({ dueAt: shiftInstant(now, RETRY_AFTER) })
-    .where(isTimer(timer))
-    .execute();
+    .set(changes)
+    .where((eb) => eb.and({ targetId, kind, runAt }))
+    .returning("kind")
+    .executeTakeFirst();
+
+const postpone = ({ db, now }, timer) => {
+  const failures = timer.failures ?? 0;
+  const wait = Math.min(FIRST_RETRY * 2 ** failures, LONGEST_RETRY);
+  return updateTimer(db, timer, { runAt: shiftInstant(now, wait), failures: failures + 1 });
+};
+
+/** Timers that ran while the clock was ahead will run again at their real time. */
+const rewind = async ({ db, now }, log) => {
+  const ranEarly = sql`"runAt" is null and "dueAt" > ${shiftInstant(now, CLOCK_LEAP)}`;
+  // Read first, so that a server can start on a full disk.
+  if (!(await db.selectFrom("timers").select("kind").where(ranEarly).limit(1).executeTakeFirst())) {
+    return;
+  }
+  const { numUpdatedRows } = await db
+    .updateTable("timers")
+    .set((eb) => ({ runAt: eb.ref("dueAt") }))
+    .where(ranEarly)
+    .executeTakeFirst();
+  log.warn({ timers: Number(numUpdatedRows) }, "the clock was put back, so timers are set again");
+};
+
+export const findTimerProblem = async ({ db, now }) => {
+  const [failing, late] = await Promise.all(
+    [
+      db.selectFrom("timers").select("kind").where("failures", "is not", null),
+      selectDue(db, shiftInstant(now, -BEHIND_AFTER)),
+    ].map((timers) => timers.limit(1).executeTakeFirst()),
+  );
+  if (failing) return "Some reminders or notices keep failing. The log has the cause.";
+  return late ? "Reminders and notices are running late." : null;
+};
 
 export const createTimerRunner = (handlers, createContext, log) => {
+  let isStopped = false;
+  let lastRunAt = null;
+  let idle = Promise.resolve();
+
   const fire = async (outer, timer) => {
     try {
       await inTransaction(outer, async (ctx) => {
-        if (await claim(ctx, timer)) await handlers[timer.kind](ctx, timer);
+        // Marking it done claims it, so of several servers one does the work.
+        const claimed = await updateTimer(ctx.db, timer, { runAt: null, failures: null });
+        if (claimed) await handlers[timer.kind](ctx, timer);
       });
     } catch (err) {
-      // One faulty timer must not hold up every request. If storage is at fault, this throws too.
       log.error({ err, kind: timer.kind, targetId: timer.targetId }, "a timer failed");
+      // If storage is at fault this throws too, which ends the run.
       await postpone(outer, timer);
     }
   };
 
   const fireAllDue = async (ctx) => {
-    for (let timer = await nextDue(ctx); timer; timer = await nextDue(ctx)) await fire(ctx, timer);
+    if (!lastRunAt || ctx.now < lastRunAt) await rewind(ctx, log);
+    lastRunAt = ctx.now;
+    while (!isStopped) {
+      const due = await selectDue(ctx.db, ctx.now).orderBy("runAt").limit(AT_ONCE).execute();
+      if (due.length === 0) return;
+      const outcomes = await Promise.allSettled(due.map((timer) => fire(ctx, timer)));
+      const failure = outcomes.find(({ status }) => status === "rejected");
+      if (failure) throw failure.reason;
+    }
   };
 
-  let idle = Promise.resolve();
   return {
     /** Does all that is due at `now`, oldest first. */
     runDue: (now) => {
@@ -54,6 +91,10 @@ export const createTimerRunner = (handlers, createContext, log) => {
       idle = Promise.allSettled([run]).then(() => undefined);
       return run;
     },
-    whenIdle: () => idle,
+    /** Ends after the timers in hand. The rest wait for the next start. */
+    stop: () => {
+      isStopped = true;
+      return idle;
+    },
   };
 };

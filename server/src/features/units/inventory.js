@@ -1,5 +1,6 @@
 import { packUnit } from "#rules/units";
 import { findInReach } from "../../access/reach.js";
+import { unitStateAt } from "../../db/deadlines.js";
 import { presentUnit } from "./present.js";
 
 // Tower 2 before Tower 10, and 902 before 1001.
@@ -12,7 +13,8 @@ export const getInventory = async (ctx, projectId) => {
   await findInReach(ctx, "projects", projectId);
   const units = await ctx.db
     .selectFrom("units")
-    .select(["id", "label", "tower", "floor", "areaSqft", "price", "state"])
+    .select(["id", "label", "tower", "floor", "areaSqft", "price"])
+    .select(unitStateAt(ctx.now).as("state"))
     .where("projectId", "=", projectId)
     .execute();
 

@@ -1,3 +1,3 @@
 import { toRupees } from "#rules/money";
 
-export const presentUnit = ({ searchText, ...unit }) => ({ ...unit, price: toRupees(unit.price) });
+export const presentUnit = (unit) => ({ ...unit, price: toRupees(unit.price) });

@@ -2,6 +2,7 @@ import { toPaise } from "#rules/money";
 import { searchTextOf } from "#rules/search";
 import { MOST_UNITS_IN_PROJECT, formatUnit, towerSpeller, unitKey } from "#rules/units";
 import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
+import { unitStateAt } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, updateRow } from "../../db/rows.js";
 import { matching } from "../../db/search.js";
@@ -11,8 +12,8 @@ import { presentUnit } from "./present.js";
 const selectUnits = (ctx) =>
   selectInReach(ctx, "units")
     .innerJoin("projects", "projects.id", "units.projectId")
-    .selectAll("units")
-    .select("projects.name as projectName");
+    .select(["units.id", "projectId", "label", "tower", "floor", "areaSqft", "price"])
+    .select([unitStateAt(ctx.now).as("state"), "projects.name as projectName"]);
 
 export const getUnit = async (ctx, id) =>
   presentUnit(await oneOrNotFound(selectUnits(ctx), "units", id));
@@ -20,7 +21,7 @@ export const getUnit = async (ctx, id) =>
 export const listUnits = (ctx, { projectId, state, search, ...page }) => {
   let units = selectUnits(ctx);
   if (projectId) units = units.where("units.projectId", "=", projectId);
-  if (state) units = units.where("units.state", "=", state);
+  if (state) units = units.where(unitStateAt(ctx.now), "=", state);
   if (search) units = units.where(matching(search, { names: ["units.searchText"] }));
   return readPage(units, page, {
     keys: ["units.projectId", "units.tower", "units.floor", "units.label"],

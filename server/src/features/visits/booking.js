@@ -70,12 +70,7 @@ export const rescheduleVisit = async (ctx, id, { scheduledAt, reason, version, .
 };
 
 export const callOff = (ctx, visit, action, reason = null) =>
-  changeVisit(
-    ctx,
-    visit,
-    { status: "cancelled", cancelReason: reason, lapsed: Number(action === "lapse") },
-    { action, reason },
-  );
+  changeVisit(ctx, visit, { status: "cancelled", cancelReason: reason }, { action, reason });
 
 export const cancelVisit = async (ctx, id, { reason, version }) => {
   const { visit } = await beginAction(ctx, "cancel", id, version);

@@ -22,7 +22,7 @@ export const isStaff = (ctx) => ctx.caller.role === "staff";
 /** Locks a visit for an action that the caller may take now. Gives `{lead, visit}`. */
 export const beginAction = async (ctx, action, id, version) => {
   await oneOrNotFound(selectInReach(ctx, "visits").select("id"), "visits", id);
-  const { lead, visit } = await lockVisit(ctx.db, id);
+  const { lead, visit } = await lockVisit(ctx, id);
   if (version !== undefined && version !== visit.version) {
     const message = "Someone has just changed this visit. Check it, then try again.";
     throw stale(message, await getVisit(ctx, id), ["version"]);
@@ -44,8 +44,8 @@ export const refuseLostLead = (lead) => {
   if (lead.status === "lost") throw conflict(LOST_LEAD.code, LOST_LEAD.message);
 };
 
-export const refuseClash = async ({ db, now }, leadId, wanted) => {
-  const clash = clashRefusal(wanted, await readLeadVisits(db, leadId), now);
+export const refuseClash = async (ctx, leadId, wanted) => {
+  const clash = clashRefusal(wanted, await readLeadVisits(ctx, leadId), ctx.now);
   if (clash) throw conflict(clash.code, clash.message, { visitId: clash.visitId });
 };
 
@@ -56,7 +56,7 @@ export const refuseSlot = async (ctx, project, startsAt, others = 0) => {
   const refusal = slotRefusal({ visitRules, taken: { [startsAt]: others } }, startsAt, asked);
   if (!refusal) return;
 
-  const taken = await readTaken(ctx.db, id, indiaDate(ctx.now), BOOKING_HORIZON_DAYS + 1);
+  const taken = await readTaken(ctx, id, indiaDate(ctx.now), BOOKING_HORIZON_DAYS + 1);
   const nearest = nearestFree(listDays({ visitRules, taken }, asked), startsAt);
   const message = withWayForward(refusal.message, nearest);
   if (refusal.code === "full") throw conflict("slot_full", message, { nearest });

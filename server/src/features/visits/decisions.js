@@ -4,7 +4,7 @@ import { record } from "../events/record.js";
 import { advanceLead } from "../leads/status.js";
 import { callOff } from "./booking.js";
 import { beginAction } from "./checks.js";
-import { changeVisit } from "./store.js";
+import { changeVisit, lockLeadsOfVisits } from "./store.js";
 
 export const confirmVisit = async (ctx, id, { version }) => {
   const { lead, visit } = await beginAction(ctx, "confirm", id, version);
@@ -22,7 +22,10 @@ export const rejectVisit = async (ctx, id, { reason, version }) => {
 /** Confirms those that can be, and says why not of the rest: `{confirmedIds, refused}`. */
 export const confirmVisits = async (ctx, visits) => {
   const outcome = { confirmedIds: [], refused: [] };
-  // In one order for everyone, so that two desks do not wait on each other.
+  await lockLeadsOfVisits(
+    ctx.db,
+    visits.map(({ id }) => id),
+  );
   for (const { id, version } of visits.toSorted((a, b) => a.id.localeCompare(b.id))) {
     try {
       await confirmVisit(ctx, id, { version });

@@ -7,12 +7,11 @@ import { visitCodeIn } from "#rules/visits/code";
 import { expectedFirst } from "#rules/visits/desk";
 import { firmFlags } from "#rules/visits/flags";
 import { closureOn, slotHolding, slotStartsOn } from "#rules/visits/slots";
+import { firmStatusAt, isOutcomeDue, isWaitingRequest } from "../../db/deadlines.js";
 import { allOf, unindexed } from "../../db/rows.js";
 import { readArrivals, readExpected, withDeskFacts } from "./flags.js";
 import { readVisitPage } from "./lists.js";
 import {
-  IS_OUTCOME_DUE,
-  IS_REQUESTED,
   countVisits,
   presentVisit,
   readProjectChoices,
@@ -32,12 +31,12 @@ const onDates = (first, last) =>
 export const readForDesk = async (ctx, visits) =>
   withDeskFacts(ctx, (await visits.execute()).map(presentVisit));
 
-const countRequestsByProject = (db) =>
-  db
+const countRequestsByProject = (ctx) =>
+  ctx.db
     .selectFrom("visits")
     .leftJoin("projects", "projects.id", "visits.projectId")
     .select(["projects.id", "projects.name", (eb) => eb.fn.countAll().as("waiting")])
-    .where(IS_REQUESTED)
+    .where(isWaitingRequest(ctx.now))
     .groupBy(["projects.id", "projects.name"])
     .orderBy("projects.name")
     .execute();
@@ -45,11 +44,11 @@ const countRequestsByProject = (db) =>
 /** `{items, nextCursor, total, projects}`, soonest first. `projects` says how many wait at each. */
 export const listRequests = async (ctx, { projectId, ...page }) => {
   const here = unindexed(atProject(projectId));
-  const requests = selectVisits(ctx).where(IS_REQUESTED).where(here);
+  const requests = selectVisits(ctx).where(isWaitingRequest(ctx.now)).where(here);
   return {
-    ...(await readVisitPage(ctx, requests, page, "upcoming")),
-    total: await countVisits(ctx.db, IS_REQUESTED, here),
-    projects: await countRequestsByProject(ctx.db),
+    ...(await readVisitPage(ctx, requests, page)),
+    total: await countVisits(ctx.db, isWaitingRequest(ctx.now), here),
+    projects: await countRequestsByProject(ctx),
   };
 };
 
@@ -88,9 +87,9 @@ export const readDay = async (ctx, query) => {
     readForDesk(ctx, soonestFirst(here.where(onDates(date, date)))),
     readForDesk(
       ctx,
-      here.where(IS_OUTCOME_DUE).orderBy("visits.scheduledAt", "desc").limit(MOST_SHOWN),
+      here.where(isOutcomeDue(ctx.now)).orderBy("visits.scheduledAt", "desc").limit(MOST_SHOWN),
     ),
-    countVisits(ctx.db, IS_OUTCOME_DUE, atProject(projectId)),
+    countVisits(ctx.db, isOutcomeDue(ctx.now), atProject(projectId)),
   ]);
   return {
     projects,
@@ -114,7 +113,11 @@ export const findAtDesk = async (ctx, { search, projectId }) => {
   const latest = visits.orderBy("visits.scheduledAt", "desc");
   const searched = !phone && (await searchByAnyone(ctx.db, search));
   const matchingOn = (first, last) => {
-    const nearby = allOf([atProject(projectId), sql`visits.open in (0, 1)`, onDates(first, last)]);
+    const nearby = allOf([
+      atProject(projectId),
+      sql`visits.awaited in (0, 1)`,
+      onDates(first, last),
+    ]);
     return visits.leftJoin("partners", "partners.id", "visits.partnerId").where(searched(nearby));
   };
 
@@ -145,13 +148,13 @@ export const listWalkInLeads = async (ctx, { projectId, phone }) => {
   await readSite(ctx, projectId);
   const here = (rows) => rows.filter((row) => row.projectId === projectId);
   const arrivals = here(await readArrivals(db, [phone]));
-  const expected = here(await readExpected(db, [phone]));
+  const expected = here(await readExpected(ctx, [phone]));
   const leads = await db
     .selectFrom("leads")
     .innerJoin("partners", "partners.id", "leads.partnerId")
     .innerJoin("members", "members.id", "leads.ownerMemberId")
     .select(["leads.id", "leads.name", "leads.phone", "leads.status", "leads.createdAt"])
-    .select(["leads.partnerId", "firmName", "partners.status as firmStatus"])
+    .select(["leads.partnerId", "firmName", firmStatusAt(ctx.now).as("firmStatus")])
     .select("members.name as memberName")
     .where("leads.phone", "=", phone)
     .orderBy("leads.id")

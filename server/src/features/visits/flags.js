@@ -1,8 +1,9 @@
 // What only the desk sees of a visit: its firm, its slot's load, and its flags.
-import { sql } from "kysely";
 import { visitFlags } from "#rules/visits/flags";
 import { slotHolding } from "#rules/visits/slots";
+import { firmStatusAt, isOpenVisit } from "../../db/deadlines.js";
 import { unindexed } from "../../db/rows.js";
+import { selectSlots } from "./places.js";
 
 const distinct = (rows, key) => [...new Set(rows.map((row) => row[key]))];
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
@@ -17,7 +18,7 @@ export const readArrivals = (db, phones) =>
     .orderBy("arrivals.id")
     .execute();
 
-export const readExpected = (db, phones) =>
+export const readExpected = ({ db, now }, phones) =>
   db
     .selectFrom("leads")
     .innerJoin("visits", "visits.leadId", "leads.id")
@@ -25,17 +26,17 @@ export const readExpected = (db, phones) =>
     .select(["visits.id", "leadId", "visits.projectId", "visits.partnerId", "leads.phone"])
     .select(["scheduledAt", "attendees", "firmName"])
     .where("leads.phone", "in", phones)
-    .where(unindexed(sql`visits.open = 1`))
+    .where(unindexed(isOpenVisit(now)))
     .orderBy("scheduledAt")
     .execute();
 
-const readFacts = (db, visits) =>
+const readFacts = ({ db, now }, visits) =>
   db
     .selectFrom("visits")
     .innerJoin("partners", "partners.id", "visits.partnerId")
     .innerJoin("members", "members.id", "visits.memberId")
     .leftJoin("arrivals", "arrivals.visitId", "visits.id")
-    .select(["visits.id", "firmName", "partners.status as firmStatus"])
+    .select(["visits.id", "firmName", firmStatusAt(now).as("firmStatus")])
     .select(["members.phone as memberPhone", "arrivals.phone as arrivalPhone"])
     .where("visits.id", "in", distinct(visits, "id"))
     .execute();
@@ -47,25 +48,24 @@ const readRules = (db, visits) =>
     .where("id", "in", distinct(visits, "projectId"))
     .execute();
 
-const readLoads = (db, visits) =>
-  db
-    .selectFrom("visitSlots")
-    .selectAll()
+const readLoads = (ctx, visits) =>
+  selectSlots(ctx)
     .where("projectId", "in", distinct(visits, "projectId"))
     .where("startsAt", "in", distinct(visits, "scheduledAt").map(slotHolding))
     .execute();
 
 /** Adds `firmName`, `memberPhone`, `slot: {taken, capacity}` and `flags: [{code, tone, message}]`. */
-export const withDeskFacts = async ({ db, now }, visits) => {
+export const withDeskFacts = async (ctx, visits) => {
+  const { db, now } = ctx;
   if (visits.length === 0) return [];
-  const facts = byId(await readFacts(db, visits));
+  const facts = byId(await readFacts(ctx, visits));
   const phoneOf = (visit) => facts.get(visit.id).arrivalPhone ?? visit.leadPhone;
   const phones = [...new Set(visits.map(phoneOf))];
   const [projects, loads, arrivals, expected] = await Promise.all([
     readRules(db, visits),
-    readLoads(db, visits),
+    readLoads(ctx, visits),
     readArrivals(db, phones),
-    readExpected(db, phones),
+    readExpected(ctx, phones),
   ]);
   const rules = new Map(projects.map(({ id, visitRules }) => [id, JSON.parse(visitRules)]));
   const taken = new Map(loads.map((slot) => [slot.projectId + slot.startsAt, slot.taken]));

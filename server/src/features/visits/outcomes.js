@@ -11,7 +11,6 @@ import { advanceLead, restoreLead } from "../leads/status.js";
 import { beginAction, refuseClash, refuseLostLead } from "./checks.js";
 import { readLeadVisits, readSite, readVisit } from "./queries.js";
 import { changeVisit, insertVisit, lockVisit } from "./store.js";
-import { lapse } from "./timed.js";
 
 const RESTORED_BY_UNDO = [
   "status",
@@ -61,7 +60,7 @@ const unmarkLeadVisited = async (ctx, lead, leadEventId) => {
   if (await restsOnCheckIn(ctx.db, lead)) return;
   const restored = await restoreLead(ctx, lead, leadEventId, "Check-in undone");
   if (!restored) return;
-  const visits = await readLeadVisits(ctx.db, lead.id);
+  const visits = await readLeadVisits(ctx, lead.id);
   if (visits.some((visit) => visit.status === "confirmed" && isOpen(visit, ctx.now))) {
     await advanceLead(ctx, restored, "visit_scheduled");
   }
@@ -101,12 +100,12 @@ export const markNoShow = async (ctx, id, { version }) => {
 
 /** Gives the visit's id. */
 export const recordWalkIn = async (ctx, { leadId, projectId, ...input }) => {
-  const { db, now } = ctx;
+  const { now } = ctx;
   const lead = await lockInReach(ctx, "leads", leadId);
   await readSite(ctx, projectId);
   refuseLostLead(lead);
 
-  const here = (await readLeadVisits(db, leadId)).filter((visit) => visit.projectId === projectId);
+  const here = (await readLeadVisits(ctx, leadId)).filter((visit) => visit.projectId === projectId);
   const repeat = here.find(
     (visit) => visit.status === "completed" && slotHolding(visit.scheduledAt) === slotHolding(now),
   );
@@ -116,7 +115,7 @@ export const recordWalkIn = async (ctx, { leadId, projectId, ...input }) => {
   }
 
   const expected = here.find((visit) => isOpen(visit, now));
-  const before = expected && (await lockVisit(db, expected.id)).visit;
+  const before = expected && (await lockVisit(ctx, expected.id)).visit;
   const changes = await checkingIn(ctx, lead, before ? stateOf(before) : UNDONE_WALK_IN, input);
   const event = { action: "walk-in", reason: input.outcomeNote };
   const { id } = before
@@ -143,10 +142,9 @@ export const undoOutcome = async (ctx, id, { version }) => {
     if (before.scheduledAt <= now || others < visitRules.slotCapacity) return;
     throw conflict("slot_full", "This cannot be undone: the visit's old slot has since filled.");
   };
-  const restored = await changeVisit(ctx, visit, before, { action: "undo", checkRoom });
+  await changeVisit(ctx, visit, before, { action: "undo", checkRoom });
   await db.deleteFrom("arrivals").where("visitId", "=", id).execute();
 
   if (leadEventId) await unmarkLeadVisited(ctx, lead, leadEventId);
-  const isOverdue = restored.status === "requested" && !isOpen(restored, now);
-  await record(ctx, "visit.undone", isOverdue ? await lapse(ctx, restored) : restored);
+  await record(ctx, "visit.undone", await readVisit(ctx, id));
 };

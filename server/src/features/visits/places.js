@@ -2,12 +2,19 @@
 import { sql } from "kysely";
 import { shiftDate, startOfIndiaDay } from "#rules/time";
 import { slotHolding } from "#rules/visits/slots";
+import { isLapsedRequest, startOfToday } from "../../db/deadlines.js";
+
+/** A request that has lapsed is still in the stored count, and holds no place. */
+export const selectSlots = ({ db, now }) => {
+  const lapsed = sql`select count(*) from visits where ${isLapsedRequest(now)}
+    and visits."scheduledAt" = "startsAt" and visits."projectId" = "visitSlots"."projectId"`;
+  const taken = sql`taken - case when "startsAt" < ${startOfToday(now)} then (${lapsed}) else 0 end`;
+  return db.selectFrom("visitSlots").select(["projectId", "startsAt", taken.as("taken")]);
+};
 
 /** `{startsAt: parties}` for a run of days. */
-export const readTaken = async (db, projectId, from, days) => {
-  const slots = await db
-    .selectFrom("visitSlots")
-    .select(["startsAt", "taken"])
+export const readTaken = async (ctx, projectId, from, days) => {
+  const slots = await selectSlots(ctx)
     .where("projectId", "=", projectId)
     .where("startsAt", ">=", startOfIndiaDay(from))
     .where("startsAt", "<", startOfIndiaDay(shiftDate(from, days)))

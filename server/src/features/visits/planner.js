@@ -2,6 +2,7 @@
 import { indiaDate } from "#rules/time";
 import { BOOKING_HORIZON_DAYS, listDays } from "#rules/visits/slots";
 import { findInReach } from "../../access/reach.js";
+import { isOpenVisit } from "../../db/deadlines.js";
 import { isStaff } from "./checks.js";
 import { readTaken } from "./places.js";
 import {
@@ -15,13 +16,13 @@ import {
 export const listSlots = async (ctx, projectId, query) => {
   const { visitRules } = await readSite(ctx, projectId);
   const run = { from: query.from ?? indiaDate(ctx.now), days: query.days };
-  const taken = await readTaken(ctx.db, projectId, run.from, run.days);
+  const taken = await readTaken(ctx, projectId, run.from, run.days);
   return {
     days: listDays({ visitRules, taken }, { ...run, now: ctx.now, overbook: isStaff(ctx) }),
   };
 };
 
-const readAgentVisits = (db, memberId) =>
+const readAgentVisits = ({ db, now }, memberId) =>
   db
     .selectFrom("visits")
     .leftJoin("leads", "leads.id", "visits.leadId")
@@ -29,7 +30,7 @@ const readAgentVisits = (db, memberId) =>
     .select(["visits.id", "leadId", "scheduledAt", "visits.status"])
     .select(["leads.name as leadName", "projects.name as projectName"])
     .where("visits.memberId", "=", memberId)
-    .where("visits.open", "=", 1)
+    .where(isOpenVisit(now))
     .execute();
 
 /**
@@ -51,9 +52,9 @@ export const planVisit = async (ctx, query) => {
     projects,
     project: projectId && {
       ...(await readSite(ctx, projectId)),
-      taken: await readTaken(db, projectId, indiaDate(now), BOOKING_HORIZON_DAYS + 1),
+      taken: await readTaken(ctx, projectId, indiaDate(now), BOOKING_HORIZON_DAYS + 1),
     },
-    leadVisits: lead ? await readLeadVisits(db, lead.id) : [],
-    agentVisits: await readAgentVisits(db, lead?.ownerMemberId ?? caller.id),
+    leadVisits: lead ? await readLeadVisits(ctx, lead.id) : [],
+    agentVisits: await readAgentVisits(ctx, lead?.ownerMemberId ?? caller.id),
   };
 };

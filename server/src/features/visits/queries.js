@@ -1,26 +1,35 @@
 import { sql } from "kysely";
+import { LAPSE_REASON, dayEndOf } from "#rules/visits/actions";
 import { oneOrNotFound, reachOf } from "../../access/reach.js";
+import { isLapsedRequest, visitStatusAt } from "../../db/deadlines.js";
 
 // One fragment, since building these columns one by one costs more than reading them.
-const COLUMNS = sql.raw(`
+const STORED = sql.raw(`
   visits.id, visits."leadId", visits."projectId", visits."partnerId", visits."memberId",
-  visits."scheduledAt", visits.attendees, visits.status, visits.open, visits.lapsed,
-  visits.version, visits.code, visits.note, visits."cancelReason", visits."outcomeNote",
+  visits."scheduledAt", visits.attendees, visits.code, visits.note, visits."outcomeNote",
   visits."markedAt", visits."createdAt", leads.name as "leadName", leads.phone as "leadPhone",
   projects.name as "projectName", projects.address as "projectAddress", projects."deskPhone",
   members.name as "memberName"`);
 
+// A request whose day is over reads just as if its lapse had been written.
+const columnsAt = (now) => {
+  const hasLapsed = isLapsedRequest(now);
+  return sql`${STORED}, ${visitStatusAt(now)} as status,
+    case when ${hasLapsed} then 1 else visits.lapsed end as lapsed,
+    case when ${hasLapsed} then visits.version + 1 else visits.version end as version,
+    case when ${hasLapsed} then ${sql.lit(LAPSE_REASON)} else visits."cancelReason" end as "cancelReason"`;
+};
+
 // Left joins keep both databases reading visits first, in the order of their index.
-export const selectAnyVisits = (db) =>
+export const selectAnyVisits = ({ db, now }) =>
   db
     .selectFrom("visits")
     .leftJoin("leads", "leads.id", "visits.leadId")
     .leftJoin("projects", "projects.id", "visits.projectId")
     .leftJoin("members", "members.id", "visits.memberId")
-    .select(COLUMNS);
+    .select(columnsAt(now));
 
-export const selectVisits = ({ db, caller }) =>
-  selectAnyVisits(db).where(reachOf(caller, "visits"));
+export const selectVisits = (ctx) => selectAnyVisits(ctx).where(reachOf(ctx.caller, "visits"));
 
 export const readVisit = (ctx, id) => oneOrNotFound(selectVisits(ctx), "visits", id);
 
@@ -52,29 +61,32 @@ export const presentVisit = (row) => ({
 
 export const soonestFirst = (visits) => visits.orderBy("visits.scheduledAt").orderBy("visits.id");
 
-// Written as literals, so that the partial indexes are used.
-export const IS_REQUESTED = sql`visits.status = 'requested'`;
-export const IS_OUTCOME_DUE = sql`visits.status = 'confirmed' and visits.open = 0`;
-
 /** What the rules on clashes need to know of a lead's visits. */
-export const readLeadVisits = (db, leadId) =>
+export const readLeadVisits = ({ db, now }, leadId) =>
   db
     .selectFrom("visits")
-    .select(["id", "projectId", "scheduledAt", "status"])
+    .select(["id", "projectId", "scheduledAt", visitStatusAt(now).as("status")])
     .where("leadId", "=", leadId)
     .orderBy("scheduledAt")
     .execute();
 
+const lapseOf = (visit) => {
+  const { version, status, scheduledAt, attendees, cancelReason: reason } = visit;
+  const byTheClock = { action: "lapse", at: dayEndOf(visit), byName: null, byRole: null };
+  return { version, status, scheduledAt, attendees, reason, ...byTheClock };
+};
+
 /** Each row holds the visit's state after the change, and as `previous` its state before. */
-export const readHistory = async (db, visitId) => {
+export const readHistory = async (db, visit) => {
   const rows = await db
     .selectFrom("visitEvents")
     .leftJoin("members", "members.id", "visitEvents.byMemberId")
     .select(["version", "action", "status", "scheduledAt", "attendees", "reason", "at"])
     .select(["members.name as byName", "members.role as byRole"])
-    .where("visitId", "=", visitId)
+    .where("visitId", "=", visit.id)
     .orderBy("version")
     .execute();
+  if (visit.lapsed && rows.at(-1).version < visit.version) rows.push(lapseOf(visit));
   return rows.map((row, index) => {
     const before = rows[index - 1];
     const previous = before

@@ -1,7 +1,13 @@
 // The only writes to a visit. Each keeps its place, history and timers in step with it, and is
 // made while holding the lock on its lead.
 import { randomInt } from "node:crypto";
-import { dayEndOf, isOpen, nextReminder } from "#rules/visits/actions";
+import {
+  AWAITED_STATUSES,
+  LAPSE_REASON,
+  dayEndOf,
+  isOpen,
+  nextReminder,
+} from "#rules/visits/actions";
 import { CODE_ALPHABET, CODE_LENGTH } from "#rules/visits/code";
 import { insertRow } from "../../db/rows.js";
 import { clearTimers, setTimers } from "../timers/service.js";
@@ -12,6 +18,8 @@ const newCode = () =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
     "",
   );
+
+const isAwaited = ({ status }) => Number(AWAITED_STATUSES.includes(status));
 
 const recordEvent = ({ db, now, caller }, visit, { action, reason = null }) => {
   const { id: visitId, version, status, scheduledAt, attendees } = visit;
@@ -37,21 +45,26 @@ export const startTimers = async (ctx, visit) => {
   if (!isOpen(visit, ctx.now)) return;
   const visitReminder = visit.status === "confirmed" && nextReminder(visit, ctx.now);
   await setTimers(ctx, visit.id, {
-    visitDayEnd: dayEndOf(visit),
+    ...(visit.status === "requested" && { visitDayEnd: dayEndOf(visit) }),
     ...(visitReminder && { visitReminder }),
   });
 };
 
-/** Locks a visit's lead, then reads both. The caller has checked its reach. */
-export const lockVisit = async (db, id) => {
-  const lead = await db
+/** Locks these visits' leads in the order that every act takes them, so none waits on another. */
+export const lockLeadsOfVisits = (db, visitIds) =>
+  db
     .selectFrom("leads")
     .selectAll()
-    .where("id", "=", db.selectFrom("visits").select("leadId").where("visits.id", "=", id))
+    .where("id", "in", db.selectFrom("visits").select("leadId").where("visits.id", "in", visitIds))
+    .orderBy("id")
     .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  const visit = await selectAnyVisits(db)
-    .select(["visits.undo"])
+    .execute();
+
+/** Locks a visit's lead, then reads both. The caller has checked its reach. */
+export const lockVisit = async (ctx, id) => {
+  const [lead] = await lockLeadsOfVisits(ctx.db, [id]);
+  const visit = await selectAnyVisits(ctx)
+    .select(["visits.undo", "visits.awaited"])
     .where("visits.id", "=", id)
     .executeTakeFirstOrThrow();
   return { lead, visit };
@@ -65,7 +78,7 @@ export const insertVisit = async (ctx, lead, fields, { checkRoom, ...event }) =>
     leadId: lead.id,
     partnerId: lead.partnerId,
     memberId: lead.ownerMemberId,
-    open: Number(isOpen(fields, ctx.now)),
+    awaited: isAwaited(fields),
     lapsed: 0,
     version: 1,
     code: newCode(),
@@ -81,11 +94,18 @@ export const insertVisit = async (ctx, lead, fields, { checkRoom, ...event }) =>
   return visit;
 };
 
+// A lapse is written only when someone acts on it, since a clock that is put back undoes it.
+const writeLapse = async (ctx, visit) => {
+  await movePlace(ctx.db, { ...visit, status: "requested" }, visit);
+  await recordEvent(ctx, visit, { action: "lapse", reason: LAPSE_REASON });
+};
+
 /** Gives the visit as changed. `checkRoom` is as for `insertVisit`. */
 export const changeVisit = async (ctx, before, changes, { checkRoom, ...event }) => {
+  if (before.lapsed && before.awaited) await writeLapse(ctx, before);
   const columns = {
     ...changes,
-    open: Number(isOpen({ ...before, ...changes }, ctx.now)),
+    awaited: isAwaited({ ...before, ...changes }),
     version: before.version + 1,
   };
   const visit = { ...before, ...columns };

@@ -5,6 +5,7 @@ import { misfitUnder } from "#rules/visits/flags";
 import { visitRulesSchema } from "#rules/visits/schemas";
 import { BOOKING_HORIZON_DAYS } from "#rules/visits/slots";
 import { lockInReach } from "../../access/reach.js";
+import { isOpenVisit } from "../../db/deadlines.js";
 import { updateRow } from "../../db/rows.js";
 import { invalid } from "../../refusals.js";
 import { getProject } from "../projects/service.js";
@@ -23,12 +24,12 @@ const layOver = (visitRules, changes) => {
 /** The open visits that the rules do not fit: `{items, total}`, each item with its `misfit`. */
 const readAffected = async (ctx, projectId, visitRules) => {
   const today = indiaDate(ctx.now);
-  const taken = await readTaken(ctx.db, projectId, today, BOOKING_HORIZON_DAYS + 1);
+  const taken = await readTaken(ctx, projectId, today, BOOKING_HORIZON_DAYS + 1);
   const misfitOf = (startsAt) => misfitUnder(visitRules, startsAt, taken[startsAt]);
   const slots = Object.keys(taken).filter(misfitOf);
   if (slots.length === 0) return { items: [], total: 0 };
 
-  const isAffected = sql`visits."projectId" = ${projectId} and visits.open = 1
+  const isAffected = sql`visits."projectId" = ${projectId} and ${isOpenVisit(ctx.now)}
     and visits."scheduledAt" in (${sql.join(slots)})`;
   const shown = soonestFirst(selectVisits(ctx).where(isAffected)).limit(MOST_AFFECTED_SHOWN);
   const visits = await readForDesk(ctx, shown);

@@ -1,0 +1,36 @@
+// A row stores what people did, and the clock never changes it. These say in SQL how a row stands
+// at `now`, so every read, filter and count of a status goes through one of them.
+import { sql } from "kysely";
+import { indiaDate, startOfIndiaDay } from "#rules/time";
+
+/** As `firmAt` in the rules, which does the same for a row at hand. */
+export const firmStatusAt = (now) => sql`(case
+  when partners.status = 'approved' and partners."reraExpiry" < ${indiaDate(now)} then 'suspended'
+  else partners.status end)`;
+
+export const unitStateAt = (now) =>
+  sql`(case when units."blockedUntil" > ${now} then 'blocked' else units.state end)`;
+
+export const isActiveBlock = (now) =>
+  sql`(blocks.status = 'active' and blocks."expiresAt" > ${now})`;
+
+export const blockStatusAt = (now) => sql`(case
+  when blocks.status = 'active' and blocks."expiresAt" <= ${now} then 'expired'
+  else blocks.status end)`;
+
+// Statuses are written as literals, so that the partial indexes are used.
+export const startOfToday = (now) => startOfIndiaDay(indiaDate(now));
+const isDayOver = (now) => sql`visits."scheduledAt" < ${startOfToday(now)}`;
+const isDayToCome = (now) => sql`visits."scheduledAt" >= ${startOfToday(now)}`;
+
+/** Upcoming. Every other visit is settled or left open, and is Past. */
+export const isOpenVisit = (now) => sql`(visits.awaited = 1 and ${isDayToCome(now)})`;
+export const isLeftOpen = (now) => sql`(visits.awaited = 1 and ${isDayOver(now)})`;
+export const IS_SETTLED = sql`visits.awaited = 0`;
+
+export const isWaitingRequest = (now) => sql`(visits.status = 'requested' and ${isDayToCome(now)})`;
+export const isLapsedRequest = (now) => sql`(visits.status = 'requested' and ${isDayOver(now)})`;
+export const isOutcomeDue = (now) => sql`(visits.status = 'confirmed' and ${isDayOver(now)})`;
+
+export const visitStatusAt = (now) =>
+  sql`(case when ${isLapsedRequest(now)} then 'cancelled' else visits.status end)`;
