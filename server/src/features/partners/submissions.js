@@ -12,6 +12,7 @@ import { conflict, invalid } from "../../refusals.js";
 import { record } from "../events/record.js";
 import { nameColumns } from "../members/name.js";
 import { attachUpload } from "../uploads/service.js";
+import { completeDetails } from "./completion.js";
 import { presentPartner, presentSubmission } from "./present.js";
 import { adoptDetails, detailsOf, findSubmission, lockFirm, partnerColumns } from "./queries.js";
 
@@ -86,7 +87,7 @@ export const sendSubmission = async (ctx, partnerId, input) => {
   let partner = await lockFirm(ctx, partnerId);
   const held = await readRow(db, "submissions", partner.submissionId);
   const waiting = await findSubmission(db, partnerId, "pending");
-  const details = detailsOf({ ...(waiting ?? held), ...input });
+  const details = await completeDetails(ctx, partner, input);
   refuseProblems(ctx, partner, details);
 
   const id = newId();
