@@ -63,11 +63,12 @@ test("a request cannot set a status, role, owner or amount that is the server's 
     ...{ baseAmount: 1, taxAmount: 1, total: 1, paidAmount: 1, commissionRate: 99, commission: 1 },
     ...{ expiresAt: "2039-01-01T00:00:00Z", createdAt: "2001-01-01T00:00:00Z", read: true },
   };
-  // New ids and gate codes differ each time; the rival's ids stay, so that they would show.
+  // New ids, gate codes and links differ each time; the rival's ids stay, so that they would show.
   const comparable = ({ body }) =>
-    JSON.stringify(body, (key, value) => (key === "code" ? undefined : value)).replace(
-      /[0-9a-f]{8}-[0-9a-f-]{27}/g,
-      (id) => ([rival.id, rival.partnerId].includes(id) ? id : "id"),
+    JSON.stringify(body, (key, value) =>
+      ["code", "passUrl"].includes(key) ? undefined : value,
+    ).replace(/[0-9a-f]{8}-[0-9a-f-]{27}/g, (id) =>
+      [rival.id, rival.partnerId].includes(id) ? id : "id",
     );
 
   for (const row of ROWS) {

@@ -2,11 +2,13 @@ import { sql } from "kysely";
 import { LAPSE_REASON, dayEndOf } from "#rules/visits/actions";
 import { oneOrNotFound, reachOf } from "../../access/reach.js";
 import { isLapsedRequest, visitStatusAt } from "../../db/deadlines.js";
+import { passUrlOf } from "./pass-link.js";
 
 // One fragment, since building these columns one by one costs more than reading them.
 const STORED = sql.raw(`
   visits.id, visits."leadId", visits."projectId", visits."partnerId", visits."memberId",
-  visits."scheduledAt", visits.attendees, visits.code, visits.note, visits."outcomeNote",
+  visits."scheduledAt", visits.attendees, visits.code, visits."passKey", visits."headsUp",
+  visits.note, visits."outcomeNote",
   visits."markedAt", visits."createdAt", leads.name as "leadName", leads.phone as "leadPhone",
   projects.name as "projectName", projects.address as "projectAddress", projects."deskPhone",
   members.name as "memberName"`);
@@ -46,6 +48,8 @@ export const presentVisit = (row) => ({
   lapsed: row.lapsed === 1,
   version: row.version,
   code: row.code,
+  passUrl: passUrlOf(row),
+  headsUp: JSON.parse(row.headsUp),
   note: row.note,
   cancelReason: row.cancelReason,
   outcomeNote: row.outcomeNote,

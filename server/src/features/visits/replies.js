@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { VISIT_STATUSES } from "#rules/visits/actions";
+import { ANSWERS } from "#rules/visits/pass";
 import {
   count,
   date,
@@ -48,6 +49,13 @@ export const visit = named("Visit", {
   lapsed: flag,
   version: count,
   code: text,
+  passUrl: text.describe("The path of the buyer's page, which needs no token"),
+  headsUp: shape({
+    answer: oneOf(Object.keys(ANSWERS)),
+    minutes: count.nullable(),
+    from: oneOf(["buyer", "agent"]),
+    at: instant,
+  }).nullable(),
   note: text.nullable(),
   cancelReason: text.nullable(),
   outcomeNote: text.nullable(),

@@ -11,6 +11,7 @@ import {
 import { CODE_ALPHABET, CODE_LENGTH } from "#rules/visits/code";
 import { insertRow } from "../../db/rows.js";
 import { clearTimers, setTimers } from "../timers/service.js";
+import { newPassKey } from "./pass-link.js";
 import { movePlace } from "./places.js";
 import { selectAnyVisits } from "./queries.js";
 
@@ -82,6 +83,8 @@ export const insertVisit = async (ctx, lead, fields, { checkRoom, ...event }) =>
     lapsed: 0,
     version: 1,
     code: newCode(),
+    passKey: newPassKey(),
+    headsUp: null,
     note: null,
     cancelReason: null,
     outcomeNote: null,
@@ -107,6 +110,8 @@ export const changeVisit = async (ctx, before, changes, { checkRoom, ...event })
     ...changes,
     awaited: isAwaited({ ...before, ...changes }),
     version: before.version + 1,
+    // An answer was given for one time, and does not hold for another.
+    ...(changes.scheduledAt && changes.scheduledAt !== before.scheduledAt && { headsUp: null }),
   };
   const visit = { ...before, ...columns };
   const others = await movePlace(ctx.db, before, visit);
