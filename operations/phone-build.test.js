@@ -56,14 +56,15 @@ test("Android asks only for what the app uses, its libraries' manifests included
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
 });
 
-test("iOS asks for the camera, photos and contacts in the app's own words, and has no push", () => {
+test("iOS asks for the calendar, camera, contacts and photos in the app's own words, and has no push", () => {
   const folder = join(project, "ios/ChannelPartner");
   const texts = [
     ...read(folder, "Info.plist").matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*(.*)/g),
   ];
   assert.deepEqual(
     texts.map(([, name]) => name),
-    ["Camera", "Contacts", "PhotoLibrary"],
+    // iOS 16 alone asks for the calendar. Later versions open its dialog without access.
+    ["Calendars", "Camera", "Contacts", "PhotoLibrary"],
   );
   for (const [, , text] of texts) assert.doesNotMatch(text, /PRODUCT_NAME/);
   assert.doesNotMatch(read(folder, "ChannelPartner.entitlements"), /aps-environment/);

@@ -5,7 +5,8 @@ import ProjectDetailScreen from "../src/screens/projects/ProjectDetailScreen";
 import UnitImportScreen from "../src/screens/publish/UnitImportScreen";
 import { api } from "../src/services/api";
 import { expectConsoleError } from "./support/consoleErrors";
-import { cachedFiles, writeToCache } from "./support/files/fileSystem";
+import { cachedFiles } from "./support/files/fileSystem";
+import { willChoose } from "./support/files/pickers";
 import { columnsFor } from "../src/utils/unitGrid";
 import { renderInApp } from "./support/render";
 import { PHONES, signInAs, withSampleServer } from "./support/server";
@@ -56,8 +57,8 @@ test("a CSV is read from the picker's copy, which is then removed", async () => 
   await press("Choose a file");
   await screen.findByText(/could not be read/);
 
-  const uri = writeToCache("a.csv", "Label;Tower;Floor;Area;Price\nD-1;D;1;950;₹85,00,000");
-  getDocumentAsync.mockResolvedValueOnce({ assets: [{ uri, name: "Tower D.csv" }] });
+  const content = "Label;Tower;Floor;Area;Price\nD-1;D;1;950;₹85,00,000";
+  willChoose({ content, name: "Tower D.csv" });
   await press("Choose a file");
   await screen.findByText("Tower D.csv");
   expect(cachedFiles()).toEqual([]);

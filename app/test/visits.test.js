@@ -1,13 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { createEventInCalendarAsync } from "expo-calendar/legacy";
 import * as Linking from "expo-linking";
-import { shareAsync } from "expo-sharing";
 import { Platform, Share } from "react-native";
 import { atIndiaTime, indiaDate, shiftDate } from "#rules/time";
 import { VisitList } from "../src/components/visits/VisitList";
 import { VisitDetailScreen } from "../src/screens/visits/VisitDetailScreen";
 import { VisitFormScreen } from "../src/screens/visits/VisitFormScreen";
 import { api } from "../src/services/api";
-import { contentOf } from "./support/files/fileSystem";
 import { renderInApp } from "./support/render";
 import { PHONES, signInAs, withSampleServer } from "./support/server";
 
@@ -79,13 +78,9 @@ test("a visit reaches the phone's maps, share sheet and calendar", async () => {
   await press("Share the details");
   expect(share.mock.lastCall[0].message).toContain("3:00 pm (India time), 2 people");
 
-  for (const times of [1, 2]) {
-    await press("Add to calendar");
-    await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(times));
-  }
-  const [uri, { mimeType }] = shareAsync.mock.lastCall;
-  expect(mimeType).toBe("text/calendar");
-  expect(String(contentOf(uri))).toContain(`UID:${visit.id}`);
+  await press("Add to calendar");
+  await waitFor(() => expect(createEventInCalendarAsync).toHaveBeenCalled());
+  expect(createEventInCalendarAsync.mock.lastCall[0].title).toContain(visit.leadName);
 });
 
 test("inside the last hour, a visit says why it is fixed and calls the desk", async () => {

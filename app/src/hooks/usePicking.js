@@ -1,15 +1,18 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { persistor } from "../redux/store";
 import { reportError } from "../services/crashReports";
+import { leavePick, pickFrom, resumePick } from "../services/files/openPick";
 import { discardPicture, openPickedFile } from "../services/files/pickedFile";
-import { askForCamera, mayUseCamera, pickFrom, recoverPhoto } from "../services/files/pickers";
+import { askForCamera, isPermissionRefusal, mayUseCamera } from "../services/files/pickers";
 
 const DID_NOT_OPEN = {
   camera: "The camera didn't open. Try again, or choose a file.",
   library: "That photo couldn't be opened. Try again, or choose a file.",
   file: "That file couldn't be opened. Save it to this device, and try again.",
 };
+const CUT_OFF =
+  "The app was closed while you chose a file, and none came back. What you typed is kept. Try again, or take the photo first and choose it from the library.";
 
 /**
  * Gets a file from the user. A PDF goes to `onPdf`; a picture waits as `picture` to be cropped.
@@ -21,7 +24,14 @@ export const usePicking = ({ field, purpose, onPdf }) => {
   const [problem, setProblem] = useState(null);
   const [cameraDenied, setCameraDenied] = useState(false);
 
+  const noteCameraDenied = () => {
+    setPicture(null);
+    setCameraDenied(true);
+  };
+
   const take = async (from, getUri) => {
+    // A phone fetches a file from the cloud after its picker has closed.
+    setOpening(Platform.OS !== "web");
     try {
       const uri = await getUri();
       if (!uri) return;
@@ -32,6 +42,7 @@ export const usePicking = ({ field, purpose, onPdf }) => {
       setPicture(opened.picture ? { ...opened.picture, from } : null);
       if (opened.pdf) onPdf(opened.pdf);
     } catch (error) {
+      if (isPermissionRefusal(error)) return noteCameraDenied();
       reportError(error);
       setPicture(null);
       setProblem(DID_NOT_OPEN[from]);
@@ -44,15 +55,20 @@ export const usePicking = ({ field, purpose, onPdf }) => {
     take(from, async () => {
       // Android may kill the app behind a picker, so the drafts are stored first.
       await persistor.flush();
-      if (from !== "camera" || (await askForCamera())) return pickFrom(from, { field, purpose });
-      setPicture(null);
-      setCameraDenied(true);
-      return null;
+      if (from === "camera" && !(await askForCamera())) return noteCameraDenied();
+      return pickFrom(from, { field, purpose });
     });
 
-  const recover = useEffectEvent((uri) => take("camera", () => uri));
+  const resume = useEffectEvent(({ source, answer, wasCutOff }) =>
+    take(source, async () => {
+      const uri = await answer();
+      if (!uri && wasCutOff) setProblem(CUT_OFF);
+      return uri;
+    }),
+  );
   useEffect(() => {
-    recoverPhoto(field).then((uri) => recover(uri), reportError);
+    resumePick(field).then((begun) => begun && resume(begun), reportError);
+    return () => leavePick(field);
   }, [field]);
 
   useEffect(() => (picture ? () => discardPicture(picture) : undefined), [picture]);

@@ -1,14 +1,24 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { isRunningInExpoGo } from "expo";
 
-const UNAVAILABLE = { status: "unavailable", canAskAgain: false };
+const ASKED = "asked-to-notify";
 
 // Merely importing expo-notifications crashes Expo Go on Android.
 const withModule = async (ask) =>
-  isRunningInExpoGo() ? UNAVAILABLE : ask(require("expo-notifications"));
+  isRunningInExpoGo() ? "unavailable" : ask(require("expo-notifications"));
 
 /** Both give `granted`, `denied`, `undetermined` or `unavailable`. */
-export const readPermission = async () =>
-  (await withModule((module) => module.getPermissionsAsync())).status;
+export const readPermission = () =>
+  withModule(async (notifications) => {
+    const { status, canAskAgain } = await notifications.getPermissionsAsync();
+    // Android 13 gives the same answer before it has asked as after one refusal.
+    const mayBeUnasked = status === "denied" && canAskAgain;
+    return mayBeUnasked && !(await AsyncStorage.getItem(ASKED)) ? "undetermined" : status;
+  });
 
-export const askPermission = async () =>
-  (await withModule((module) => module.requestPermissionsAsync())).status;
+export const askPermission = () =>
+  withModule(async (notifications) => {
+    const { status } = await notifications.requestPermissionsAsync();
+    await AsyncStorage.setItem(ASKED, "yes");
+    return status;
+  });

@@ -67,10 +67,8 @@ jest.mock("expo-network", () => {
   };
 });
 
-jest.mock("expo-notifications", () => ({
-  getPermissionsAsync: jest.fn(async () => ({ status: "undetermined", canAskAgain: true })),
-  requestPermissionsAsync: jest.fn(async () => ({ status: "denied", canAskAgain: false })),
-}));
+jest.mock("expo-notifications", () => require("./notifications"));
+jest.mock("expo-calendar/legacy", () => require("./calendar"));
 
 // Jest cannot run import(), which on a phone only defers a module that is in the bundle.
 jest.mock("../../src/navigation/loadSignedInApp", () => ({

@@ -49,14 +49,15 @@ export const EmptyCard = ({ label, purpose, opening, invalid, onChoose }) => {
   );
 };
 
-export const statusOfUpload = ({ problem, progress }) => {
+export const statusOfUpload = ({ problem, isSlow, progress }) => {
   if (problem) return "Not uploaded";
+  if (isSlow) return "Slow or stalled";
   // All of it sent is not yet all of it accepted.
   return progress < 1 ? `Uploading… ${Math.floor(progress * 100)}%` : "Finishing…";
 };
 
 export const UploadCard = ({ label, upload, opening, onChoose, onRetry, onCancel }) => {
-  const { file, progress, problem, canRetry } = upload;
+  const { file, progress, problem, isSlow, canRetry } = upload;
   return (
     <View className={`${CARD} ${problem ? "border-danger" : "border-outline"}`}>
       <View className="flex-row items-center gap-3">
@@ -82,7 +83,13 @@ export const UploadCard = ({ label, upload, opening, onChoose, onRetry, onCancel
           onPress={onCancel}
         />
       </View>
-      {problem ? (
+      {!problem && <ProgressBar value={progress} label={`Uploading ${label}`} />}
+      {isSlow && (
+        <Text variant="small" tone="muted" role="alert">
+          Still trying. Wait, or tap Retry to send it from the start.
+        </Text>
+      )}
+      {(problem || isSlow) && (
         <View className="flex-row flex-wrap gap-2">
           {canRetry && (
             <Button
@@ -103,8 +110,6 @@ export const UploadCard = ({ label, upload, opening, onChoose, onRetry, onCancel
             onPress={onChoose}
           />
         </View>
-      ) : (
-        <ProgressBar value={progress} label={`Uploading ${label}`} />
       )}
     </View>
   );

@@ -28,7 +28,7 @@ export const AttachField = (props) => {
   const upload = useUpload(name);
   const isOnline = useOnline();
   const send = (file) => startUpload(key, file);
-  const picking = usePicking({ field: name, purpose, onPdf: send });
+  const picking = usePicking({ field: key, purpose, onPdf: send });
 
   useEffect(() => receiveUploads(key, onChange), [key, onChange]);
 

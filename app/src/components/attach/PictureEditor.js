@@ -1,8 +1,9 @@
-import { useEffect, useImperativeHandle, useRef, useState } from "react";
-import { Modal, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { UNCROPPED } from "#rules/crop";
+import { FocusContext } from "../../contexts/screen";
+import { SheetLayer } from "../../modals/SheetLayer";
 import { reportError } from "../../services/crashReports";
 import { discardFile } from "../../services/files/localFile";
 import { cropAndCompress } from "../../services/files/pictures";
@@ -73,26 +74,22 @@ const Steps = ({ ref, picture, label, purpose, onDone, onClose, ...retake }) => 
   );
 };
 
-/** Crop, then check the result. It covers the form, which stays as it was beneath. */
+/**
+ * Crop, then check the result. It covers the form, which stays as it was beneath. It is no native
+ * Modal: iOS hands over a photo while its picker is still closing, and shows none opened then.
+ */
 export const PictureEditor = (props) => {
   const insets = useSafeAreaInsets();
   const steps = useRef(null);
+  if (!useContext(FocusContext)) return null;
   return (
-    <Modal
-      aria-label={`Crop ${props.label}`}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => steps.current.back()}
-    >
-      {/* On Android a modal is a window of its own, which needs its own gesture root. */}
-      <GestureHandlerRootView>
-        <View
-          className="flex-1 bg-white"
-          style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
-        >
-          <Steps ref={steps} key={props.picture.source.uri} {...props} />
-        </View>
-      </GestureHandlerRootView>
-    </Modal>
+    <SheetLayer title={`Crop ${props.label}`} onRequestClose={() => steps.current.back()}>
+      <View
+        className="flex-1 bg-white"
+        style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+      >
+        <Steps ref={steps} key={props.picture.source.uri} {...props} />
+      </View>
+    </SheetLayer>
   );
 };

@@ -14,6 +14,8 @@ export const ProtectedImage = ({ url, label = "", style = StyleSheet.absoluteFil
     <Image
       source={{ uri: file.uri }}
       accessibilityLabel={label}
+      // In a recycled row, the last person's picture would stay until this one had loaded.
+      recyclingKey={url}
       cachePolicy="memory"
       style={style}
       {...props}

@@ -7,7 +7,7 @@ import { withStallGuard } from "./stallGuard";
 
 const download = (id, url, { signal: cancelled, onProgress }) => {
   if (!isConnected()) throw ApiError.unanswered("offline");
-  return withStallGuard(cancelled, ({ signal, noteProgress }) =>
+  return withStallGuard({ cancelled }, ({ signal, noteProgress }) =>
     downloadToCache(id, url, {
       signal,
       onProgress: (fraction) => {

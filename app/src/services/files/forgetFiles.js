@@ -1,10 +1,10 @@
 import { clearDocumentCache } from "./documentCache";
-import { forgetAwaitedPhoto } from "./pickers";
+import { forgetPick } from "./openPick";
 import { cancelAllUploads } from "./uploads";
 
 /** Leaves nothing of an account's files for the next one. */
 export const forgetFiles = async () => {
   cancelAllUploads();
   clearDocumentCache();
-  await forgetAwaitedPhoto();
+  await forgetPick();
 };

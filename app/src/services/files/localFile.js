@@ -1,6 +1,7 @@
 // Files on the device, known by their URI.
-import { File, FileMode } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { FILE_HEAD_BYTES } from "#rules/files";
+import { randomId } from "../../utils/randomId";
 
 /** 0 when the file cannot be read. */
 export const sizeOf = async (uri) => new File(uri).size;
@@ -23,6 +24,22 @@ export const headOf = async (uri) => {
 export const discardFile = (uri) => {
   const file = new File(uri);
   if (file.exists) file.delete();
+};
+
+/** Copies one of Android's content:// addresses into the cache, and gives the copy's. */
+export const copyFromProvider = async (uri) => {
+  const [original, copy] = [new File(uri), new File(Paths.cache, randomId())];
+  await original.copy(copy);
+  // A provider that streams its file gives it no length, and the copy above then comes out empty.
+  if (copy.size === 0) copy.write(await original.bytes());
+  return copy.uri;
+};
+
+/** Android's image picker hands the camera an empty file in this folder. */
+export const photoTakenSince = (time) => {
+  const folder = new Directory(Paths.cache, "ImagePicker");
+  const files = folder.exists ? folder.list() : [];
+  return files.find((file) => file.size > 0 && file.lastModified >= time)?.uri ?? null;
 };
 
 // Android fails on a part with no type, or with a name outside ASCII. The server reads neither.

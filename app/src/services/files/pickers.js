@@ -1,8 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+// The system's pickers. A picker's name, type, size and dimensions cannot be trusted.
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
-
-const AWAITING_FIELD = "field-awaiting-photo";
+import { Platform } from "react-native";
+import { copyFromProvider, photoTakenSince } from "./localFile";
 
 // The picker's own editor crops only squares on iOS.
 const PHOTO_OPTIONS = {
@@ -11,75 +11,75 @@ const PHOTO_OPTIONS = {
   allowsEditing: false,
   preferredAssetRepresentationMode: "compatible",
 };
+// Systems give a CSV file any of these types.
+const CSV_TYPES = ["text/*", "text/csv", "application/csv", "application/vnd.ms-excel"];
 
-let pickerIsOpen = false;
-
-// A picker's name, type, size and dimensions cannot be trusted, so only the address is taken.
 const uriOf = (result) => result?.assets?.[0]?.uri ?? null;
 
-// Android may kill the app behind the camera: first note whose photo this is.
-const recoverably = async (field, launch) => {
-  await AsyncStorage.setItem(AWAITING_FIELD, field);
+let photoUnanswered = false;
+
+// After a launch that it never answered, Android's picker calls the next one cancelled, unopened.
+const choosePhoto = async (launch) => {
+  const isJammed = photoUnanswered;
+  photoUnanswered = true;
   try {
-    return await launch();
+    const result = await launch();
+    return uriOf(isJammed && result.canceled ? await launch() : result);
   } finally {
-    await forgetAwaitedPhoto();
+    photoUnanswered = false;
   }
 };
 
-const LAUNCHERS = {
-  camera: ({ field, purpose }) =>
-    recoverably(field, () =>
-      ImagePicker.launchCameraAsync({
-        ...PHOTO_OPTIONS,
-        cameraType: purpose === "photo" ? "front" : "back",
-      }),
-    ),
-  library: ({ field }) =>
-    recoverably(field, () => ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS)),
-  file: ({ purpose }) =>
-    getDocumentAsync({
-      type: purpose === "photo" ? ["image/*"] : ["application/pdf", "image/*"],
-      copyToCacheDirectory: true,
-    }),
+let choosingDocument = false;
+
+const chooseDocument = async (type) => {
+  // A second launch would throw.
+  if (choosingDocument) return null;
+  choosingDocument = true;
+  try {
+    // In Expo Go, Android's picker would copy the file to a folder that the app may not read.
+    const copyToCacheDirectory = Platform.OS !== "android";
+    const [chosen] = (await getDocumentAsync({ type, copyToCacheDirectory })).assets ?? [];
+    if (!chosen) return null;
+    const uri = copyToCacheDirectory ? chosen.uri : await copyFromProvider(chosen.uri);
+    return { uri, name: chosen.name };
+  } finally {
+    choosingDocument = false;
+  }
 };
+
+/** Each gives the address of the app's own copy of what was chosen, or null. */
+export const PICKERS = {
+  camera: (purpose) => {
+    const cameraType = purpose === "photo" ? "front" : "back";
+    return choosePhoto(() => ImagePicker.launchCameraAsync({ ...PHOTO_OPTIONS, cameraType }));
+  },
+  library: () => choosePhoto(() => ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS)),
+  file: async (purpose) => {
+    const type = purpose === "photo" ? ["image/*"] : ["application/pdf", "image/*"];
+    return (await chooseDocument(type))?.uri ?? null;
+  },
+};
+
+/** The `{uri, name}` of the CSV file that the user chose, or null. */
+export const pickCsvFile = () => chooseDocument(CSV_TYPES);
+
+/** Android drops a photo's launch, though not a document's, with the activity that began it. */
+export const outlivesActivity = (source) => Platform.OS !== "android" || source === "file";
+
+/**
+ * The photo of a launch that was never answered, or null. The picker keeps it when the whole app
+ * was killed. When only the activity was, just the file that the camera wrote is left.
+ */
+export const unansweredPhoto = async (launchedAt) =>
+  Platform.OS === "android"
+    ? (uriOf(await ImagePicker.getPendingResultAsync()) ?? photoTakenSince(launchedAt))
+    : null;
 
 /** Only the camera needs permission. This asks for it, where the system still lets an app ask. */
 export const askForCamera = async () => (await ImagePicker.requestCameraPermissionsAsync()).granted;
 
 export const mayUseCamera = async () => (await ImagePicker.getCameraPermissionsAsync()).granted;
 
-// A second picker throws while one is open.
-const alone = async (launch) => {
-  if (pickerIsOpen) return null;
-  pickerIsOpen = true;
-  try {
-    return await launch();
-  } finally {
-    pickerIsOpen = false;
-  }
-};
-
-/** The address of what the user chose from `camera`, `library` or `file`, or null. */
-export const pickFrom = async (source, target) =>
-  uriOf(await alone(() => LAUNCHERS[source](target)));
-
-// Systems give a CSV file any of these types.
-const CSV_TYPES = ["text/*", "text/csv", "application/csv", "application/vnd.ms-excel"];
-
-/** The `{uri, name}` of the CSV file that the user chose, or null. */
-export const pickCsvFile = async () => {
-  const result = await alone(() =>
-    getDocumentAsync({ type: CSV_TYPES, copyToCacheDirectory: true }),
-  );
-  return result?.assets?.[0] ?? null;
-};
-
-/** The photo that was being taken for this field when the app was killed, or null. */
-export const recoverPhoto = async (field) => {
-  if ((await AsyncStorage.getItem(AWAITING_FIELD)) !== field || pickerIsOpen) return null;
-  await forgetAwaitedPhoto();
-  return uriOf(await ImagePicker.getPendingResultAsync());
-};
-
-export const forgetAwaitedPhoto = () => AsyncStorage.removeItem(AWAITING_FIELD);
+/** On Android 9 and older, the camera asks for storage too as it opens. */
+export const isPermissionRefusal = (error) => error.code === "ERR_USER_REJECTED_PERMISSIONS";

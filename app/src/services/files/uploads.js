@@ -1,4 +1,6 @@
 // Uploads live here and not in their fields, so one goes on when the user moves to the next step.
+import { Platform } from "react-native";
+import { SECOND } from "#rules/time";
 import { api } from "../api";
 import { ApiError } from "../apiError";
 import { reportError } from "../crashReports";
@@ -8,7 +10,16 @@ import { keepDocument } from "./documents";
 import { discardFile, formWith, survivedRestart } from "./localFile";
 import { withStallGuard } from "./stallGuard";
 
-/** By field: `{file, progress, problem?, canRetry?, wasOffline?, controller?}`. With no problem, it is sending. */
+// Progress counts the bytes that the system has taken. It buffers up to 3 MB, which a weak signal
+// (320 kbit/s) sends in 75 seconds of silence.
+const GIVE_UP_AFTER = 90 * SECOND;
+// React Native's ProgressRequestBody.kt counts each byte in both of its `write` methods.
+const TIMES_COUNTED = Platform.OS === "android" ? 2 : 1;
+
+/**
+ * By field: `{file, progress, isSlow?, problem?, canRetry?, wasOffline?, controller?}`.
+ * With no problem, it is sending.
+ */
 let uploads = {};
 const subscribers = new Set();
 /** By field: its latest `{onChange, onScreen}`. */
@@ -37,31 +48,39 @@ const put = (key, upload) => {
   subscribers.forEach((subscriber) => subscriber());
 };
 
-const post = (uri, cancelled, onProgress) =>
-  withStallGuard(cancelled, async ({ signal, noteProgress }) => {
-    const { data } = await api.post("/uploads", await formWith(uri), {
-      signal,
-      // On Android a timeout covers the whole transfer.
-      timeout: 0,
-      onUploadProgress: ({ bytes, progress = 0 }) => {
-        noteProgress(bytes);
-        onProgress(progress);
-      },
-    });
-    // A Wi-Fi network's sign-in page answers 200 too.
-    if (!data?.url) throw ApiError.unanswered("unreachable");
-    return data.url;
-  });
+const post = (uri, cancelled, { onProgress, onSlow }) =>
+  withStallGuard(
+    { cancelled, onSlow, giveUpAfter: GIVE_UP_AFTER },
+    async ({ signal, noteProgress }) => {
+      const { data } = await api.post("/uploads", await formWith(uri), {
+        signal,
+        // On Android a timeout covers the whole transfer.
+        timeout: 0,
+        // axios's own figure stops at the total, so this reads the event.
+        onUploadProgress: ({ event: { loaded, total } }) => {
+          noteProgress();
+          onProgress(Math.min(1, loaded / TIMES_COUNTED / total));
+        },
+      });
+      // A Wi-Fi network's sign-in page answers 200 too.
+      if (!data?.url) throw ApiError.unanswered("unreachable");
+      return data.url;
+    },
+  );
 
 const send = async (key, file) => {
   const controller = new AbortController();
   const update = (change) => {
     if (!controller.signal.aborted) put(key, { file, controller, progress: 0, ...change });
   };
+  const updateSending = (change) => {
+    if (isSending(uploads[key])) update({ progress: uploads[key].progress, ...change });
+  };
   update();
   try {
-    const url = await post(file.uri, controller.signal, (progress) => {
-      if (isSending(uploads[key])) update({ progress });
+    const url = await post(file.uri, controller.signal, {
+      onProgress: (progress) => updateSending({ progress }),
+      onSlow: () => updateSending({ isSlow: true, canRetry: true }),
     });
     await keepDocument(url, file.uri).catch(reportError);
     if (controller.signal.aborted) return;
@@ -98,8 +117,12 @@ export const recoverUpload = (key, file, onChange) => {
   put(key, { file, progress: 0, problem, canRetry: true });
 };
 
+/** Starts again an upload that has failed, or is slow. */
 export const retryUpload = (key) => {
-  if (!isSending(uploads[key])) send(key, uploads[key].file);
+  const upload = uploads[key];
+  if (!upload?.canRetry) return;
+  upload.controller?.abort();
+  send(key, upload.file);
 };
 
 export const cancelAllUploads = () => {

@@ -1,13 +1,12 @@
 import "./phoneRequests";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { getDocumentAsync } from "expo-document-picker";
-import { launchCameraAsync, launchImageLibraryAsync } from "expo-image-picker";
 import { api } from "../../../src/services/api";
 import { forgetFiles } from "../../../src/services/files/forgetFiles";
 import { PHONES, signInAs, withSampleServer } from "../server";
-import { emptyCache, writeToCache } from "./fileSystem";
+import { emptyCache } from "./fileSystem";
 import { exchange } from "./network";
 import { requireInNode } from "./node";
+import { willChoose } from "./pickers";
 
 export const fixtures = requireInNode("../../../../server/test/support/files.js");
 export const sizeOfImage = async (image) => {
@@ -32,31 +31,14 @@ export const press = async (name) => {
   await act(async () => fireEvent.press(button));
 };
 
-/** What a picker gives. Everything it says of the file is wrong, as it can be on a phone. */
-export const pickerResult = (content) => ({
-  canceled: false,
-  assets: [
-    {
-      uri: writeToCache("प्रमाणपत्र 1.jpeg", content),
-      mimeType: null,
-      size: null,
-      fileSize: 1_000_000,
-      width: 1800,
-      height: 1200,
-    },
-  ],
-});
-
-const PICKERS = {
-  "Take a photo": launchCameraAsync,
-  "Choose from library": launchImageLibraryAsync,
-  "Choose a file": getDocumentAsync,
+export const openPicker = async (source) => {
+  await press(/: Add a photo|^Replace|^Choose another/);
+  await press(source);
 };
 
 export const choose = async (content, source = "Choose a file") => {
-  PICKERS[source].mockResolvedValueOnce(pickerResult(content));
-  await press(/: Add a photo|^Replace|^Choose another/);
-  await press(source);
+  willChoose({ content });
+  await openPicker(source);
 };
 
 const pass = exchange.getMockImplementation();

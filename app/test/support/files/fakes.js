@@ -2,17 +2,8 @@
 jest.mock("expo-file-system", () => require("./fileSystem"));
 jest.mock("expo-image-manipulator", () => require("./imageManipulator"));
 
-jest.mock("expo-image-picker", () => ({
-  getCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
-  launchCameraAsync: jest.fn(async () => ({ canceled: true, assets: null })),
-  launchImageLibraryAsync: jest.fn(async () => ({ canceled: true, assets: null })),
-  getPendingResultAsync: jest.fn(async () => null),
-}));
-
-jest.mock("expo-document-picker", () => ({
-  getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
-}));
+jest.mock("expo-image-picker", () => require("./pickers").imagePicker);
+jest.mock("expo-document-picker", () => require("./pickers").documentPicker);
 
 jest.mock("expo-sharing", () => ({
   shareAsync: jest.fn(async (uri, { mimeType } = {}) => {

@@ -6,11 +6,22 @@ import { fileURLToPath, pathToFileURL } from "node:url";
 import { exchange } from "./network";
 
 export const CACHE = join(tmpdir(), `phone-cache-${crypto.randomUUID()}`);
+// Another app's files, which Android lends by a content:// address.
+const PROVIDED = `${CACHE}-provided`;
+// Where Expo Go's document picker puts its copies, out of the app's reach.
+const EXPO_GOS = `${CACHE}-expo-go`;
 export const FileMode = { ReadOnly: "r" };
 
 class Entry {
   constructor(first, ...names) {
-    this.path = join(fileURLToPath(first.uri ?? first), ...names);
+    const url = new URL(first.uri ?? first);
+    this.provider = url.protocol === "content:" ? url.host : null;
+    const start = this.provider ? join(PROVIDED, url.pathname) : fileURLToPath(url);
+    this.at = join(start, ...names);
+  }
+  get path() {
+    if (this.at.startsWith(EXPO_GOS)) throw new Error("Missing 'READ' permission for the file.");
+    return this.at;
   }
   get uri() {
     return pathToFileURL(this.path).href;
@@ -23,6 +34,7 @@ class Entry {
   }
   /** Throws when there is nothing to delete. */
   delete() {
+    if (this.provider) throw new Error("This would delete the user's own file.");
     fs.rmSync(this.path, { recursive: true });
   }
 }
@@ -51,6 +63,7 @@ export class File extends Entry {
     return fs.statSync(this.path).mtimeMs;
   }
   text = async () => fs.readFileSync(this.path, "utf8");
+  bytes = async () => new Uint8Array(fs.readFileSync(this.path));
   base64 = async () => fs.readFileSync(this.path, "base64");
   create(options) {
     requireVacant(this, options);
@@ -66,12 +79,14 @@ export class File extends Entry {
   }
   async copy(destination, options) {
     requireVacant(destination, options);
-    fs.copyFileSync(this.path, destination.path);
+    // Android copies as many bytes as the descriptor says it has, and a pipe says none.
+    if (this.provider === "streaming") destination.write("");
+    else fs.copyFileSync(this.path, destination.path);
   }
   async move(destination, options) {
     requireVacant(destination, options);
     fs.renameSync(this.path, destination.path);
-    this.path = destination.path;
+    this.at = destination.path;
   }
 
   static async downloadFileAsync(url, destination, { headers, signal, onProgress }) {
@@ -89,12 +104,25 @@ export class File extends Entry {
 
 export const Paths = { cache: new Directory(pathToFileURL(CACHE).href) };
 
+const writeTo = (path, content) => {
+  fs.mkdirSync(dirname(path), { recursive: true });
+  fs.writeFileSync(path, content);
+  return pathToFileURL(path).href;
+};
+
 /** Writes into the app's cache, as a picker or an encoder does, and gives the address. */
-export const writeToCache = (name, content) => {
-  const file = new File(Paths.cache, crypto.randomUUID(), name);
-  fs.mkdirSync(dirname(file.path), { recursive: true });
-  fs.writeFileSync(file.path, content);
-  return file.uri;
+export const writeToCache = (name, content, folder = crypto.randomUUID()) =>
+  writeTo(join(CACHE, folder, name), content);
+
+export const writeToExpoGosCache = (content) =>
+  writeTo(join(EXPO_GOS, crypto.randomUUID()), content);
+
+/** A file of the provider `downloads`, or of `streaming`, which sends it through a pipe. */
+export const provide = (content, provider) => {
+  const id = crypto.randomUUID();
+  writeTo(join(PROVIDED, id), content);
+  fs.mkdirSync(CACHE, { recursive: true });
+  return `content://${provider}/${id}`;
 };
 
 export const contentOf = (uri) => fs.readFileSync(fileURLToPath(uri));
@@ -105,4 +133,5 @@ export const cachedFiles = () =>
     .filter((entry) => entry.isFile())
     .map(({ name }) => name);
 
-export const emptyCache = () => fs.rmSync(CACHE, { recursive: true, force: true });
+export const emptyCache = () =>
+  [CACHE, PROVIDED, EXPO_GOS].forEach((path) => fs.rmSync(path, { recursive: true, force: true }));

@@ -1,4 +1,5 @@
 // The phone's FormData and XMLHttpRequest, so that uploads go through axios's own adapter.
+import { Platform } from "react-native";
 import PhoneFormData from "react-native/Libraries/Network/FormData";
 import { contentOf } from "./fileSystem";
 import { exchange } from "./network";
@@ -47,7 +48,9 @@ export class PhoneRequest {
       .map((header) => header.join(": "))
       .join("\r\n");
   }
-  reportProgress(loaded, total) {
+  /** Android counts each byte twice, and so runs past the total. */
+  reportProgress(sent, total) {
+    const loaded = Platform.OS === "android" ? 2 * sent : sent;
     this.listeners.progress({ loaded, total, lengthComputable: true });
   }
   abort() {
@@ -57,6 +60,8 @@ export class PhoneRequest {
   async send(body) {
     if (body instanceof PhoneFormData) PhoneRequest.latest = this;
     const { method, url, aborter } = this;
+    const timer =
+      this.timeout && setTimeout(() => [aborter.abort(), this.ontimeout()], this.timeout);
     try {
       this.reply = await exchange(url, {
         method,
@@ -67,6 +72,8 @@ export class PhoneRequest {
     } catch (error) {
       if (!aborter.signal.aborted) this.onerror(error);
       return;
+    } finally {
+      clearTimeout(timer);
     }
     this.onloadend();
   }

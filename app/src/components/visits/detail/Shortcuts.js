@@ -2,18 +2,9 @@ import { Pressable, View } from "react-native";
 import { isOpen } from "#rules/visits/actions";
 import { detailsForBuyer } from "#rules/visits/wording";
 import { Avatar, Text } from "../../ui";
-import { api } from "../../../services/api";
+import { addToCalendar } from "../../../services/calendar";
 import { callPhone, shareText } from "../../../services/device";
-import { shareTextAsFile } from "../../../services/files/share";
 import { openInMaps } from "../../../services/maps";
-import { toast } from "../../../services/toast";
-import { messageOf } from "../../../services/messageOf";
-
-const addToCalendar = (visit) =>
-  api
-    .get(`/visits/${visit.id}/calendar.ics`, { responseType: "text" })
-    .then(({ data }) => shareTextAsFile({ text: data, format: "calendar" }, "Site visit"))
-    .catch((error) => toast.error(messageOf(error)));
 
 const SHORTCUTS = [
   ["phone", "Call", "Call the buyer", (visit) => callPhone(visit.leadPhone)],
