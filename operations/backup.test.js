@@ -1,14 +1,16 @@
 import assert from "node:assert/strict";
-import { readdirSync, rmSync } from "node:fs";
+import { existsSync, readdirSync, rmSync, truncateSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { makeEverything } from "../server/test/support/everything.js";
 import { uploadPdf } from "../server/test/support/files.js";
 import { assertNothingHalfDone } from "./support/consistency.js";
 import { createInstallation, inDays, sharedPostgres } from "./support/installation.js";
+import { assertRefusal } from "./support/processes.js";
 import { readEverything } from "./support/reading.js";
 
 const postgres = sharedPostgres();
+const SERVE = ["serve", "--port", "0"];
 const DATABASES = ["SQLite", "PostgreSQL"];
 
 const installationOn = (t, database) =>
@@ -19,12 +21,6 @@ const inBusiness = async (t, database) => {
   const business = await installation.businessOn(await installation.serve());
   const folder = join(installation.environment.DATA_DIR, "../backups/first");
   return { installation, business, folder };
-};
-
-const assertRefusal = async (running, message) => {
-  const { status, stderr } = await running;
-  assert.equal(status, 1);
-  assert.match(stderr, message);
 };
 
 for (const from of DATABASES) {
@@ -76,19 +72,38 @@ for (const from of DATABASES) {
   });
 }
 
-test("an installation moves up to PostgreSQL and keeps its DATA_DIR", async (t) => {
+test("after the move to PostgreSQL, no command falls back on the old SQLite file", async (t) => {
   const { installation, business, folder } = await inBusiness(t, "SQLite");
   const owner = await business.firm();
   await installation.insist(["backup", folder]);
   const { DATABASE_URL } = (await installationOn(t, "PostgreSQL")).environment;
-  await installation.insist(["restore", folder], { environment: { DATABASE_URL } });
-  const moved = await installation.serve({ environment: { DATABASE_URL } });
+  const onPostgres = { environment: { DATABASE_URL } };
+  await assertRefusal(installation.run(SERVE, onPostgres), /names an empty database/);
+  await assertRefusal(installation.run(["backup", `${folder}-0`], onPostgres), /an empty database/);
+  await installation.insist(["staff", "list"]);
+
+  await installation.insist(["restore", folder], onPostgres);
+  for (const args of [SERVE, ["backup", `${folder}-2`], ["staff", "list"]]) {
+    await assertRefusal(installation.run(args), /^DATABASE_URL is not set, but .* PostgreSQL/);
+  }
+  const moved = await installation.serve(onPostgres);
   assert.equal((await moved.as(owner).get(owner.sent.reraDocUrl)).status, 200);
+});
+
+test("a store that began on PostgreSQL is not begun again on SQLite, but can move there", async (t) => {
+  const { installation, business, folder } = await inBusiness(t, "PostgreSQL");
+  const onSqlite = { environment: { DATABASE_URL: "" } };
+  await assertRefusal(installation.run(SERVE, onSqlite), /^DATABASE_URL is not set/);
+  assert.ok(!existsSync(installation.layout.database));
+
+  await installation.insist(["backup", folder]);
+  await installation.insist(["restore", folder], onSqlite);
+  await (await installation.serve(onSqlite)).as(business.staff).ok.get("/me");
 });
 
 test("neither command overwrites anything, or passes off a part as the whole", async (t) => {
   const { installation, business, folder } = await inBusiness(t, "SQLite");
-  await business.firm();
+  await Promise.all([business.firm(), business.firm(), business.firm()]);
   const empty = await installationOn(t, "SQLite");
   await assertRefusal(empty.run(["backup", folder]), /There is no store in/);
   await assertRefusal(empty.run(["restore", folder]), /not a finished backup/);
@@ -97,11 +112,12 @@ test("neither command overwrites anything, or passes off a part as the whole", a
   await assertRefusal(installation.run(["backup", folder]), /is not empty/);
   await assertRefusal(installation.run(["restore", folder]), /The store is not empty/);
 
-  const [file] = readdirSync(join(folder, "uploads"));
-  rmSync(join(folder, "uploads", file));
-  await assertRefusal(empty.run(["restore", folder]), /lacks 1 of its files/);
-  assert.equal(await empty.insist(["staff", "list"]), "No staff yet.\n");
-
-  rmSync(join(installation.layout.uploads, file));
-  await assertRefusal(installation.run(["backup", `${folder}-2`]), new RegExp(`missing.*${file}`));
+  const [gone, cut] = readdirSync(join(folder, "uploads")).sort();
+  rmSync(join(installation.layout.uploads, gone));
+  truncateSync(join(installation.layout.uploads, cut), 100);
+  const both = new RegExp(`${gone}, ${cut}\n`);
+  await assertRefusal(installation.run(["backup", `${folder}-2`]), both);
+  const { status, stderr } = await empty.run(["restore", `${folder}-2`]);
+  assert.equal(status, 0);
+  assert.match(stderr, both);
 });

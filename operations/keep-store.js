@@ -1,6 +1,6 @@
 // Run at a release that adds a migration: keeps a small store written by this version, with
 // what its people could read, for upgrades.test.js to open in every later one.
-import { writeFile } from "node:fs/promises";
+import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { gzipSync } from "node:zlib";
@@ -14,6 +14,11 @@ const folder = fileURLToPath(new URL(`./released-stores/${version}`, import.meta
 let cleanUp;
 const installation = await createInstallation({ after: (work) => (cleanUp = work) });
 try {
+  await mkdir(installation.environment.DATA_DIR);
+  await writeFile(
+    installation.layout.secret,
+    "sample-secret-of-a-store-that-holds-only-sample-data",
+  );
   const business = await installation.businessOn(await installation.serve(stoppedAt(START)));
   const { owner } = await makeEverything(business, START);
   const people = { owner, staff: business.staff };
@@ -24,7 +29,6 @@ try {
   };
   await installation.insist(["backup", folder]);
   await writeFile(join(folder, "expected.json.gz"), gzipSync(JSON.stringify(expected)));
-  await writeFile(join(folder, "secret"), "sample-secret-of-a-store-that-holds-only-sample-data");
 } finally {
   await cleanUp();
 }

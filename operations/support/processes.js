@@ -1,3 +1,4 @@
+import assert from "node:assert/strict";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
@@ -25,6 +26,13 @@ const launch = (args, { environment, program = PROGRAM, cwd }) => {
 
 /** Runs `channel-partner` to its end, and gives `{status, stdout, stderr}`. */
 export const runCommand = (args, options = {}) => launch(args, options).ended;
+
+/** Asserts that a command that is running fails, and says this. */
+export const assertRefusal = async (running, message) => {
+  const { status, stderr } = await running;
+  assert.equal(status, 1);
+  assert.match(stderr, message);
+};
 
 /** Runs `channel-partner serve` or `demo` on a free port, and waits until it is ready. */
 export const startServer = async (args, options) => {

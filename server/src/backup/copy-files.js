@@ -1,30 +1,23 @@
-import { copyFile, open } from "node:fs/promises";
-import { join } from "node:path";
+import { chmod, copyFile, rename, rm } from "node:fs/promises";
+import { basename, dirname, join } from "node:path";
+import { syncFile } from "../disk.js";
 import { batchesOf } from "./copy-rows.js";
 
+/** A file that is already at `to` stays whole until its copy is. */
 export const copyDurably = async (from, to) => {
-  await copyFile(from, to);
-  const copy = await open(to, "r+");
+  const draft = join(dirname(to), `.${basename(to)}.copying`);
   try {
-    await copy.chmod(0o600);
-    await copy.sync();
-  } finally {
-    await copy.close();
+    await copyFile(from, draft);
+    await chmod(draft, 0o600);
+    await syncFile(draft);
+    await rename(draft, to);
+  } catch (error) {
+    await rm(draft, { force: true });
+    throw error;
   }
 };
 
-/** Copies the file of every upload in `db`, and gives the ids of those that were not there. */
-export const copyUploads = async (db, fromFolder, toFolder) => {
-  const missing = [];
-  for await (const uploads of batchesOf(db, { name: "uploads", key: ["id"] })) {
-    for (const { id } of uploads) {
-      try {
-        await copyDurably(join(fromFolder, id), join(toFolder, id));
-      } catch (error) {
-        if (error.code !== "ENOENT") throw error;
-        missing.push(id);
-      }
-    }
-  }
-  return missing;
-};
+/** The row of every upload in `db`. */
+export async function* uploadsIn(db) {
+  for await (const uploads of batchesOf(db, { name: "uploads", key: ["id"] })) yield* uploads;
+}

@@ -55,11 +55,12 @@ staff
 program
   .command("backup <folder>")
   .description("copy the database, files and secret to a new folder; safe while the server runs")
+  .option("--verify", "check a backup that is already in the folder, and change nothing")
   .action(run("./backup.js", "backup"));
 
 program
   .command("restore <folder>")
-  .description("fill an empty store from a backup")
+  .description("check a backup, and fill an empty store from it")
   .action(run("./backup.js", "restore"));
 
 try {

@@ -6,7 +6,8 @@ import { listen } from "./listen.js";
 import { seeToFirstStaff } from "./staff.js";
 
 export const serve = async (settings, address) => {
-  const store = await openStore(settings);
+  const { warnings, ...store } = await openStore(settings);
+  warnings.forEach((warning) => console.error(warning));
   await seeToFirstStaff(store.db);
   const sendCode = settings.otpWebhookUrl ? postCodeTo(settings.otpWebhookUrl) : printCode;
   const app = buildApp({ ...store, clock: systemClock, settings, sendCode });

@@ -9,7 +9,8 @@ import { openStore } from "../store.js";
 const transact = (db, work) => inTransaction({ db, now: systemClock.now() }, work);
 
 const withStore = async (settings, work) => {
-  const { db } = await openStore(settings);
+  const { db, warnings } = await openStore(settings);
+  warnings.forEach((warning) => console.error(warning));
   try {
     return await transact(db, work);
   } finally {

@@ -1,25 +1,14 @@
 import { createWriteStream, mkdirSync } from "node:fs";
-import { mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
+import { mkdir, readdir, rename, rm } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import { pipeline } from "node:stream/promises";
+import { statIfThere, syncFile, syncFolder } from "../../disk.js";
 
 const PRIVATE_FOLDER = 0o700;
 const PRIVATE_FILE = 0o600;
 const WRITE_BUFFER_BYTES = 256 * 1024;
 
-const syncToDisk = async (path, flags) => {
-  const handle = await open(path, flags);
-  try {
-    await handle.sync();
-  } finally {
-    await handle.close();
-  }
-};
-
 // Another server may finish or sweep the same upload at any moment.
-const statIfThere = (path) =>
-  stat(path).catch((error) => (error.code === "ENOENT" ? null : Promise.reject(error)));
-
 const lastWriteTo = async (path) => (await statIfThere(path))?.mtimeMs ?? 0;
 
 /**
@@ -51,10 +40,9 @@ export const createFileStore = (directory) => {
 
     /** Moves the received file into place, where it survives a power cut. */
     async keep(id) {
-      await syncToDisk(receivedPath(id), "r+");
+      await syncFile(receivedPath(id));
       await rename(receivedPath(id), pathOf(id));
-      // Windows cannot open a folder to sync it.
-      if (process.platform !== "win32") await syncToDisk(root, "r");
+      await syncFolder(root);
     },
 
     clearIncoming: (id) => rm(join(incoming, id), { recursive: true, force: true }),
