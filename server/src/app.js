@@ -1,4 +1,5 @@
 import Fastify from "fastify";
+import { isOwnProxy } from "./addresses.js";
 import { featureRoutes } from "./features/index.js";
 import access from "./plugins/access.js";
 import errors, { sendError } from "./plugins/errors.js";
@@ -33,7 +34,7 @@ export const buildApp = (parts) => {
     bodyLimit: BODY_LIMIT,
     connectionTimeout: IDLE_CONNECTION_LIMIT,
     requestTimeout: REQUEST_TIME_LIMIT,
-    trustProxy: settings.trustedProxies ?? false,
+    trustProxy: settings.trustedProxies ?? ((_address, hop) => isOwnProxy(app, hop)),
     frameworkErrors: sendError,
     // Requests that arrive on an open connection during shutdown are still answered properly.
     return503OnClosing: false,

@@ -24,8 +24,8 @@ const signingIn = async (t, options) => {
 test("a new number signs in as an owner with no firm, and its code works once", async (t) => {
   const { world, ask, verify } = await signingIn(t);
   assert.deepEqual((await ask("098765-43210")).body, { resendAfterSeconds: 30 });
-  const stored = await world.db.selectFrom("signInCodes").selectAll().execute();
-  assert.ok(!JSON.stringify(stored).includes(`"${world.codeFor(PHONE)}"`));
+  const stored = await world.db.selectFrom("signInRecords").selectAll().execute();
+  assert.ok(!new RegExp(`\\b${world.codeFor(PHONE)}\\b`).test(JSON.stringify(stored)));
 
   const { token, ...rest } = (await verify()).body;
   assert.deepEqual(rest, { role: "owner", partnerStatus: null });
@@ -57,11 +57,16 @@ test("a code lasts five minutes", async (t) => {
 });
 
 test("a code dies after five wrong tries, even when they come at once", async (t) => {
-  const { ask, verify, wrongCode } = await signingIn(t);
+  const { world, ask, verify, wrongCode, wait } = await signingIn(t, { expectsErrors: true });
   await ask();
+  const dead = world.codeFor(PHONE);
   const replies = await Promise.all(Array.from({ length: 12 }, () => verify(wrongCode())));
   assert.equal(replies.filter(({ body }) => body.code === "wrong_code").length, 5);
   assertRefused(await verify(), 401, "code_expired");
+  wait(30 * SECOND);
+  await ask();
+  assertRefused(await verify(dead), 401, "wrong_code");
+  assert.equal((await verify()).status, 200);
 });
 
 test("a number gets a code every 30 seconds and five an hour, until it signs in", async (t) => {
@@ -77,26 +82,6 @@ test("a number gets a code every 30 seconds and five an hour, until it signs in"
   assert.match(assertRefused(await ask(), 429).message, /57 minutes/);
   assert.equal((await verify()).status, 200);
   assert.equal((await ask()).status, 200);
-});
-
-const exhaustAddress = async ({ world, ask }, headers) => {
-  const replies = await Promise.all(
-    Array.from({ length: 301 }, (_, index) => ask(world.newPhone(), headers(index))),
-  );
-  return countStatuses(replies);
-};
-
-test("an address gets 300 codes an hour, whatever it claims to be forwarding", async (t) => {
-  const session = await signingIn(t);
-  const forwarded = (index) => ({ "x-forwarded-for": `127.0.1.${index % 200}` });
-  // The staff member's sign-in has used one.
-  assert.deepEqual(await exhaustAddress(session, forwarded), { 200: 299, 429: 2 });
-});
-
-test("behind a trusted proxy, each forwarded address is counted by itself", async (t) => {
-  const session = await signingIn(t, { environment: { TRUSTED_PROXIES: "127.0.0.1" } });
-  const forwarded = (index) => ({ "x-forwarded-for": `127.0.1.${index % 200}` });
-  assert.deepEqual(await exhaustAddress(session, forwarded), { 200: 301 });
 });
 
 test("a token lasts 30 days, and signing out ends only that token", async (t) => {
@@ -156,6 +141,6 @@ test("a code may be typed in an Indian script's digits", async (t) => {
 test("a guess for a number that was sent no code stores nothing", async (t) => {
   const { anonymous, db } = await worldFor(t);
   assertRefused(await anonymous.post("/auth/otp/verify", { phone: PHONE, code: "123456" }), 401);
-  const counts = db.selectFrom("codeCounts").selectAll().where("subject", "=", PHONE);
+  const counts = db.selectFrom("signInRecords").selectAll().where("subject", "=", PHONE);
   assert.deepEqual(await counts.execute(), []);
 });

@@ -13,7 +13,7 @@ const deleteExpired = async (db, clock) => {
   const longAgo = shiftInstant(clock.real(), -KEPT_AFTER_END);
   await ended("sessions", "expiresAt", longAgo).execute();
   await ended("timers", "dueAt", longAgo).where("runAt", "is", null).execute();
-  for (const table of ["signInCodes", "codeCounts", "rememberedReplies"]) {
+  for (const table of ["signInRecords", "rememberedReplies"]) {
     await ended(table, "expiresAt", clock.now()).execute();
   }
 };

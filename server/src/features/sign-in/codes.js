@@ -1,90 +1,112 @@
-import { createHmac, randomInt } from "node:crypto";
-import {
-  CODE_DIGITS,
-  CODE_LIFETIME,
-  CODE_RESEND_GAP,
-  CODE_WRONG_TRIES,
-  waitForAddress,
-  waitForNumber,
-} from "#rules/sign-in";
+import { createHmac, randomUUID, timingSafeEqual } from "node:crypto";
+import { CODE_DIGITS, CODE_RESEND_GAP } from "#rules/sign-in";
+import * as limits from "#rules/sign-in-limits";
 import { countOf } from "#rules/text";
-import { HOUR, MINUTE, SECOND, shiftInstant } from "#rules/time";
+import { HOUR, MINUTE, SECOND } from "#rules/time";
 import { inTransaction } from "../../db/transaction.js";
 import { tooOften, unauthorised, unavailable } from "../../refusals.js";
-import {
-  deleteCode,
-  holdSendings,
-  lockCode,
-  lockSendings,
-  saveCode,
-  saveSendings,
-} from "./queries.js";
+import { lockOrAddRecord, lockRecord, saveRecord } from "./records.js";
 
-const describeWait = (wait) =>
-  wait > MINUTE
-    ? countOf(Math.ceil(wait / MINUTE), "minute")
-    : countOf(Math.ceil(wait / SECOND), "second");
-
-const lockLastHour = async ({ db, now }, subject) => {
-  const sentAt = await lockSendings(db, subject, shiftInstant(now, HOUR));
-  return sentAt.filter((instant) => instant > shiftInstant(now, -HOUR));
+const describeWait = (wait) => {
+  if (wait > HOUR) return countOf(Math.ceil(wait / HOUR), "hour");
+  if (wait > MINUTE) return countOf(Math.ceil(wait / MINUTE), "minute");
+  return countOf(Math.ceil(wait / SECOND), "second");
 };
 
-const countSending = async (ctx, subject, waitFor) => {
-  const sentAt = await lockLastHour(ctx, subject);
-  const wait = waitFor(sentAt, ctx.now);
+const refuseEarlyRequest = (wait) => {
   if (wait > 0) throw tooOften(`You can ask for a new code in ${describeWait(wait)}.`, wait);
-  await saveSendings(ctx.db, subject, [...sentAt, ctx.now].sort());
 };
 
-const uncountSending = async (ctx, subject) => {
-  const others = (await lockLastHour(ctx, subject)).filter((instant) => instant !== ctx.now);
-  await saveSendings(ctx.db, subject, others);
+const refuseGuesser = (number, source, now) => {
+  const wait = limits.waitToGuess(number, source, now);
+  if (wait === 0) return;
+  const otherwise = source.isKnown ? "" : ", or use a phone that has signed in with it before";
+  throw tooOften(
+    `Too many wrong codes were tried for this number. Try again in ${describeWait(wait)}${otherwise}.`,
+    wait,
+  );
 };
 
-export const createCodes = ({ secret, sendCode }) => {
-  const hash = (phone, code) =>
-    createHmac("sha256", secret).update(`${phone}:${code}`).digest("base64url");
+const sourceOf = ({ address, deviceId }) => ({ id: deviceId ?? address, isKnown: !!deviceId });
 
-  const send = async (outer, { phone, address }) => {
-    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, "0");
-    await inTransaction(outer, async (ctx) => {
-      await countSending(ctx, address, waitForAddress);
-      await countSending(ctx, phone, waitForNumber);
-      const expiresAt = shiftInstant(ctx.now, CODE_LIFETIME);
-      await saveCode(ctx.db, { phone, codeHash: hash(phone, code), wrongTries: 0, expiresAt });
-    });
+// Known devices are counted apart from the strangers who share their address.
+const addressSubject = ({ address, deviceId }) =>
+  `${deviceId ? "devices at" : "address"} ${address}`;
+
+const uncount = async (ctx, subject, sending) => {
+  const record = await lockRecord(ctx, subject);
+  if (record) await saveRecord(ctx, subject, limits.withoutSending(record, sending));
+};
+
+/** An `attempt` is `{phone, address, deviceId?}`, with the `code` when it is redeemed. */
+export const createCodes = ({ secret, sendCode, log }) => {
+  // The database holds only the seed, which is no use without the secret.
+  const codeFrom = (seed) => {
+    const value = createHmac("sha256", secret).update(`code:${seed}`).digest().readUIntBE(0, 6);
+    return String(value % 10 ** CODE_DIGITS).padStart(CODE_DIGITS, "0");
+  };
+
+  const countSending = async (ctx, attempt) => {
+    const [source, subject, { now }] = [sourceOf(attempt), addressSubject(attempt), ctx];
+    const number = await lockOrAddRecord(ctx, attempt.phone, limits.NEW_NUMBER);
+    refuseGuesser(number, source, now);
+    refuseEarlyRequest(limits.waitToAsk(number, source, now));
+    const address = await lockOrAddRecord(ctx, subject, limits.NEW_ADDRESS);
+    refuseEarlyRequest(limits.waitForAddress(address, now));
+
+    const sending = { ...source, subject, at: now };
+    const withCode = limits.withCodeFor(number, source, randomUUID(), now);
+    await saveRecord(ctx, attempt.phone, limits.withSending(withCode, sending));
+    await saveRecord(ctx, subject, limits.withSending(address, { id: source.id, at: now }));
+    return { sending, code: codeFrom(withCode.code.seed) };
+  };
+
+  const send = async (outer, attempt) => {
+    const { phone } = attempt;
+    const { sending, code } = await inTransaction(outer, (ctx) => countSending(ctx, attempt));
     try {
       return { resendAfterSeconds: CODE_RESEND_GAP / SECOND, ...(await sendCode({ phone, code })) };
     } catch (error) {
-      // A code that was never sent costs the number none of its allowance, and cannot be guessed.
+      // The code itself stays: a gateway that fails to answer may still deliver it.
       await inTransaction(outer, async (ctx) => {
-        await uncountSending(ctx, phone);
-        await deleteCode(ctx.db, phone);
+        for (const subject of [phone, sending.subject]) await uncount(ctx, subject, sending);
       });
       throw unavailable("code_not_sent", "The code could not be sent. Try again shortly.", error);
     }
   };
 
-  // The refusal is returned and not thrown, so that a wrong try is committed.
-  const spend = async (ctx, { phone, code }) => {
-    await holdSendings(ctx.db, phone);
-    const stored = await lockCode(ctx.db, phone);
-    if (!stored || stored.expiresAt <= ctx.now || stored.wrongTries >= CODE_WRONG_TRIES) {
-      return unauthorised("code_expired", "That code no longer works. Ask for a new one.");
+  /** Gives the number's record after a wrong guess, which must be committed, and else null. */
+  const spend = async (ctx, attempt) => {
+    const [source, { phone, code }, { now }] = [sourceOf(attempt), attempt, ctx];
+    const number = (await lockRecord(ctx, phone)) ?? limits.NEW_NUMBER;
+    refuseGuesser(number, source, now);
+    const seed = limits.seedOpenTo(number, source, now);
+    if (!seed) throw unauthorised("code_expired", "That code no longer works. Ask for a new one.");
+
+    if (!timingSafeEqual(Buffer.from(codeFrom(seed)), Buffer.from(code))) {
+      const missed = limits.withWrongGuess(number, source, now);
+      await saveRecord(ctx, phone, missed);
+      return missed;
     }
-    if (stored.codeHash !== hash(phone, code)) {
-      await saveCode(ctx.db, { ...stored, wrongTries: stored.wrongTries + 1 });
-      return unauthorised("wrong_code", "That code is not right. Check it and try again.");
-    }
-    await deleteCode(ctx.db, phone);
-    await saveSendings(ctx.db, phone, []);
+    await saveRecord(ctx, phone, limits.withSignIn(number, now));
+    const forgiven = limits.sendingForgiven(number, now);
+    if (forgiven) await uncount(ctx, forgiven.subject, forgiven);
     return null;
   };
 
   const redeem = async (outer, attempt) => {
-    const refusal = await inTransaction(outer, (ctx) => spend(ctx, attempt));
-    if (refusal) throw refusal;
+    const missed = await inTransaction(outer, (ctx) => spend(ctx, attempt));
+    if (!missed) return;
+    log.warn(
+      {
+        numberEndsIn: attempt.phone.slice(-4),
+        address: attempt.address,
+        knownDevice: !!attempt.deviceId,
+        wrongInLastDay: missed.wrong.length,
+      },
+      "wrong sign-in code",
+    );
+    throw unauthorised("wrong_code", "That code is not right. Check it and try again.");
   };
 
   return { send, redeem };
