@@ -97,6 +97,7 @@ test("a lost secret is told of, a cut one is refused, and putting it back undoes
   DAMAGE.gone(secret);
   const server = await installation.serve();
   assertRefused(await server.as(owner).get("/me"), 401);
+  assert.match((await server.as(owner).ok.get("/health")).problems.join(), /secret was missing/);
   assert.match((await server.stop()).stderr, /secret was missing.*sign in again/);
 
   fs.copyFileSync(join(folder, "secret"), secret);

@@ -12,6 +12,7 @@ export const serve = async (settings, address) => {
   const sendCode = settings.otpWebhookUrl ? postCodeTo(settings.otpWebhookUrl) : printCode;
   const app = buildApp({ ...store, clock: systemClock, settings, sendCode });
   await listen(app, address);
+  warnings.forEach(app.noteProblem);
   if (!settings.otpWebhookUrl) {
     console.log("OTP_WEBHOOK_URL is not set, so sign-in codes are printed here.");
   }
