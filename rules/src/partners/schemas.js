@@ -1,5 +1,6 @@
 import * as z from "zod";
 import {
+  TEXT_LIMITS,
   choice,
   email,
   listQuery,
@@ -20,8 +21,10 @@ import {
   taxIdProblem,
   withoutGaps,
 } from "./identifiers.js";
+import { MOST_SUPPORTING_FILES, PARTS, REVIEW_CHECKS } from "./submissions.js";
 
 const LONGEST_TYPED_CODE = 200;
+const LONGEST_FILE_NAME = 60;
 
 const code = (what, clean, problemOf) =>
   text(what, LONGEST_TYPED_CODE)
@@ -54,8 +57,21 @@ export const partnerSchema = (rule) =>
     bankCode: code("the branch's IFSC", withoutGaps, bankCodeProblem),
   });
 
+export const supportingFileSchema = z.object({
+  name: text("a name for this file", LONGEST_FILE_NAME),
+  url: uploadUrl("the file"),
+});
+
+export const applicationSchema = (rule) =>
+  partnerSchema(rule).extend({
+    supportingFiles: z
+      .array(supportingFileSchema, { error: "Give a list of files, each with a name and a url." })
+      .max(MOST_SUPPORTING_FILES, `Attach at most ${MOST_SUPPORTING_FILES} supporting files.`)
+      .optional(),
+  });
+
 export const submissionSchema = (rule) =>
-  partnerSchema(rule)
+  applicationSchema(rule)
     .partial()
     .extend({
       after: optional(reference("the latest submission that you saw")),
@@ -66,7 +82,21 @@ export const certificateCheckQuery = (rule) =>
   partnerSchema(rule).pick({ reraNumber: true, reraExpiry: true });
 
 const submissionId = optional(reference("the submission that you saw"));
-export const approvalSchema = z.object({ submissionId });
+const someOf = (options, what) => {
+  const keys = Object.keys(options);
+  const error = `Give a list of at most these: ${keys.join(", ")}.`;
+  return z.array(choice(keys, what), { error }).max(keys.length, error).optional();
+};
+
+export const approvalSchema = z.object({
+  submissionId,
+  checked: someOf(REVIEW_CHECKS, "what you checked"),
+  note: optional(text("a note", TEXT_LIMITS.note)),
+  attachmentUrl: optional(uploadUrl("a file")),
+  refusedParts: someOf(PARTS, "a part"),
+  reason: optional(reason),
+});
+export const withdrawalSchema = z.object({ parts: someOf(PARTS, "a part") });
 export const rejectionSchema = z.object({ submissionId, reason });
 
 export const partnerListQuery = listQuery({

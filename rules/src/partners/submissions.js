@@ -19,6 +19,15 @@ export const PARTS = {
   bank: { label: "Tax and bank", fields: ["taxId", "bankAccount", "bankCode"] },
 };
 
+export const MOST_SUPPORTING_FILES = 4;
+
+/** What a reviewer may say that they checked. */
+export const REVIEW_CHECKS = {
+  certificate: "The certificate",
+  register: "The RERA authority's own register",
+  bank: "The bank account",
+};
+
 export const SUBMISSION_KINDS = {
   onboarding: "Application",
   renewal: "Renewal",
@@ -29,6 +38,32 @@ export const wasApproved = ({ status }) => status === "approved" || status === "
 
 export const changedFields = (before, after) =>
   SUBMISSION_FIELDS.filter((field) => before[field] !== after[field]);
+
+export const fieldsOfParts = (parts) => parts.flatMap((part) => PARTS[part].fields);
+
+/** The parts that can be decided or withdrawn one by one. An application stands or falls whole. */
+export const separableParts = ({ kind, changedFields: fields }) => {
+  const isChanged = (part) => PARTS[part].fields.some((field) => fields.includes(field));
+  const parts = Object.keys(PARTS).filter(isChanged);
+  return kind !== "onboarding" && parts.length > 1 ? parts : [];
+};
+
+/** Why these parts cannot be taken out of a submission, or null. */
+export const partsProblem = (submission, parts) => {
+  if (parts.length === 0) return null;
+  const separable = separableParts(submission);
+  if (separable.length === 0) return "This submission has no separate parts.";
+  const stray = parts.find((part) => !separable.includes(part));
+  if (stray) return `Nothing has changed under ${PARTS[stray].label}.`;
+  return separable.every((part) => parts.includes(part)) ? "Leave at least one part." : null;
+};
+
+/** What is wrong with an approval that refuses some parts, by field, or null. */
+export const refusalProblems = (submission, { refusedParts = [], reason }) => {
+  const problem = partsProblem(submission, refusedParts);
+  if (problem) return { refusedParts: problem };
+  return refusedParts.length > 0 && !reason ? { reason: "Say why that part is refused." } : null;
+};
 
 export const kindOfSubmission = (partner, details) => {
   if (!wasApproved(partner)) return "onboarding";
@@ -61,6 +96,11 @@ export const bankPairProblem = (input, base, latest) => {
 export const canSuspend = (partner) => wasApproved(partner) && !partner.suspensionReason;
 export const canReinstate = (partner) => Boolean(partner.suspensionReason);
 
-/** The firm's latest submission, if it is a renewal that has not been approved. */
-export const openRenewalOf = ({ submission }) =>
-  submission?.kind === "renewal" && submission.status !== "approved" ? submission : null;
+/** The firm's latest submission, if it waits, or was rejected and that has not been dismissed. */
+export const openSubmissionOf = ({ submission }) =>
+  ["pending", "rejected"].includes(submission?.status) && !submission.dismissedAt
+    ? submission
+    : null;
+
+export const openRenewalOf = (partner) =>
+  partner.submission?.kind === "renewal" ? openSubmissionOf(partner) : null;

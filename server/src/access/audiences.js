@@ -16,14 +16,15 @@ export const ADMITTED = [...AT_WORK, ...WAITING];
 export const ANY_TOKEN = [...ADMITTED, "suspended", "deactivated"];
 
 /** Why a caller is kept out of a route, or out of signing in. */
-export const refusalFor = ({ standing, partner }, details) => {
+export const refusalFor = ({ standing, role, partner }, details) => {
   if (standing === "deactivated") {
     return forbidden("member_deactivated", "Your account was deactivated. Ask your firm's owner.");
   }
   if (standing === "suspended" || standing === "renewing") {
+    const reason = role === "owner" ? `\nThe reason given: ${partner.suspensionReason}` : "";
     const message = partner.reraExpired
       ? "Your firm's RERA registration has expired. Work resumes once the owner's new certificate is approved."
-      : "Your firm has been suspended. Contact the developer's sales office.";
+      : `Your firm has been suspended. Contact the developer's sales office.${reason}`;
     return forbidden("partner_suspended", message, details);
   }
   if (standing === "applicant") {

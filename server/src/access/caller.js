@@ -15,11 +15,14 @@ export const selectCallers = (db) =>
       "partners.firmName",
       "partners.status",
       "partners.reraExpiry",
+      "partners.suspensionReason",
     ]);
 
 export const toCaller = (row, now) => {
-  const { id, partnerId, name, phone, role, firmName, status, reraExpiry } = row;
-  const partner = partnerId ? firmAt({ firmName, status, reraExpiry }, now) : null;
+  const { id, partnerId, name, phone, role, firmName, status, reraExpiry, suspensionReason } = row;
+  const partner = partnerId
+    ? firmAt({ firmName, status, reraExpiry, suspensionReason }, now)
+    : null;
   return { id, partnerId, name, phone, role, partner, standing: standingOf(row, partner) };
 };
 

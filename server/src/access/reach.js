@@ -26,7 +26,7 @@ const ownersOnly = (what, table) => ({
 });
 
 /** Who may open an upload that a record points at, narrowest first. Staff open them all. */
-export const UPLOAD_AUDIENCES = ["owner", "firm", "partners"];
+export const UPLOAD_AUDIENCES = ["staff", "owner", "firm", "partners"];
 
 const ownOrSharedWith = (firmAudiences) => (caller) => (eb) =>
   eb.or([

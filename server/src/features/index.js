@@ -9,6 +9,7 @@ import leadActs from "./lead-acts/routes.js";
 import leads from "./leads/routes.js";
 import notices from "./notices/routes.js";
 import { expireRegistration, remindOfExpiry } from "./partners/expiry.js";
+import { warnOfExpiredSubmission } from "./partners/lifecycle.js";
 import partners from "./partners/routes.js";
 import performance from "./performance/routes.js";
 import projects from "./projects/routes.js";
@@ -51,6 +52,7 @@ export const timerHandlers = {
   unattachedUpload: deleteUnattachedUpload,
   reraReminder: remindOfExpiry,
   reraExpiry: expireRegistration,
+  submissionExpiry: warnOfExpiredSubmission,
   visitReminder: remindOfVisit,
   visitDayEnd: endVisitDay,
   blockExpiry: expireBlock,

@@ -20,6 +20,10 @@ const ownersList = { ok: ["owner", "rival", "staff"] };
 const ownersFile = { ok: ["owner", "staff"], 404: ["member", "teammate", "rival", ...WAITING] };
 const firmsRecord = { ok: ["member", "teammate", "owner", "staff"], 404: ["rival", ...WAITING] };
 const application = { ok: ["owner", "staff"], 404: ["rival", ...WAITING] };
+const submissionOf = (sender) => ({
+  ok: [sender],
+  404: ["owner", "rival", ...WAITING.filter((name) => name !== sender)],
+});
 const ownNotice = { ok: ["member"], 404: ADMITTED.filter((name) => name !== "member") };
 
 const on = (name, body) => (scene) => ({ id: scene[name].id, body });
@@ -73,10 +77,12 @@ export const ROWS = [
   ["POST /partners", sending((s) => ({ ...s.application, reraDocUrl: s.owner.sent.reraDocUrl })), { 422: ["newNumber"], 409: ["pending", "rejected", "renewing", "owner", "rival"] }],
   ["GET /partners", asking(() => ({ search: "firm", status: "approved" })), { ok: ADMITTED }],
   ["GET /partners/{id}", onFirm("owner"), firmsRecord],
-  ["POST /partners/{id}/submissions", (s) => ({ id: s.owner.partnerId, body: { ...s.application, reraDocUrl: s.ownersFile } }), { ...application, ok: ["owner"] }],
+  ["POST /partners/{id}/submissions", (s) => ({ id: s.owner.partnerId, body: { ...s.application, reraDocUrl: s.ownersFile, supportingFiles: [{ name: "Cheque", url: s.ownersFile }] } }), { ...application, ok: ["owner"] }],
   ["GET /partners/{id}/submissions", onFirm("owner"), application],
   ["GET /submissions", null, staffOnly],
-  ["POST /partners/{id}/approve", onFirm("pending"), staffOnly],
+  ["POST /submissions/{id}/withdraw", on("waitingSubmission", { parts: [] }), submissionOf("pending")],
+  ["POST /submissions/{id}/dismiss", on("rejectedSubmission"), submissionOf("rejected")],
+  ["POST /partners/{id}/approve", (s) => ({ id: s.pending.partnerId, body: { checked: ["bank"], note: "Rang them", attachmentUrl: s.staffFile, refusedParts: [], ...reason } }), staffOnly],
   ["POST /partners/{id}/reject", onFirm("pending", reason), staffOnly],
   ["POST /partners/{id}/suspend", onFirm("owner", reason), staffOnly],
   ["POST /partners/{id}/reinstate", onFirm("suspended"), staffOnly],

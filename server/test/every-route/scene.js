@@ -1,5 +1,6 @@
 import { makeEverything } from "../support/everything.js";
 import { makePdf, multipartOf, uploadPdf } from "../support/files.js";
+import { firmOf } from "../support/partners.js";
 import { at } from "../support/visits.js";
 import { startWorld } from "../support/world.js";
 
@@ -64,6 +65,8 @@ export const setScene = async () => {
     ...callers,
     ...{ world, callers, freshLead, lostLead, missedVisit },
     notice: (await member.ok.get("/notices")).items[0],
+    waitingSubmission: (await firmOf(outsiders.pending)).submission,
+    rejectedSubmission: (await firmOf(outsiders.rejected)).submission,
     application: await world.application(outsiders.newNumber),
     ownersFile: await uploadPdf(owner),
     staffFile: await uploadPdf(staff),

@@ -50,15 +50,16 @@ const findByNumber = ({ db, caller }, numberKey) =>
 
 /** Lets go of the file that a resubmitted invoice had, unless the firm uses it elsewhere too. */
 const dropReplacedFile = async (ctx, url) => {
-  const uses = (table, column) =>
+  const uses = (table, column, is = "=", value = url) =>
     ctx.db
       .selectFrom(table)
       .select("id")
       .where("partnerId", "=", ctx.caller.partnerId)
-      .where(column, "=", url);
+      .where(column, is, value);
   const stillUsed = await uses("invoices", "fileUrl")
     .unionAll(uses("submissions", "reraDocUrl"))
     .unionAll(uses("submissions", "photoUrl"))
+    .unionAll(uses("submissions", "supportingFiles", "like", `%"${url}"%`))
     .executeTakeFirst();
   if (!stillUsed) await detachUpload(ctx, url);
 };

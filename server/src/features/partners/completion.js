@@ -23,5 +23,8 @@ export const completeDetails = async (ctx, partner, { after, basedOn, ...input }
   }
   const doubt = !after && !basedOn && bankPairProblem(input, base, latest);
   if (doubt) throw invalid(doubt);
-  return detailsOf({ ...base, ...input });
+  // Supporting files spoke for the submission that they came with, and stay there once it is approved.
+  const carried = base.status === "approved" ? null : base.supportingFiles;
+  const supportingFiles = input.supportingFiles ? JSON.stringify(input.supportingFiles) : carried;
+  return { ...detailsOf({ ...base, ...input }), supportingFiles };
 };

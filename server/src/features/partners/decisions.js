@@ -4,6 +4,8 @@ import {
   canReinstate,
   canSuspend,
   documentProblem,
+  fieldsOfParts,
+  refusalProblems,
   wasApproved,
 } from "#rules/partners/submissions";
 import { updateRow } from "../../db/rows.js";
@@ -11,9 +13,11 @@ import { conflict, invalid } from "../../refusals.js";
 import { stale } from "../../stale.js";
 import { record } from "../events/record.js";
 import { hasOwner } from "../members/accounts.js";
+import { recordApproval } from "./approvals.js";
 import { getPartner } from "./directory.js";
 import { watchExpiry } from "./expiry.js";
-import { presentPartner } from "./present.js";
+import { alreadyDecided, endSubmission, startRemainder, startSubmission } from "./lifecycle.js";
+import { presentPartner, presentSubmission } from "./present.js";
 import { adoptDetails, findLatestSubmission, lockFirm } from "./queries.js";
 import { recordReinstatement, recordSuspension } from "./suspensions.js";
 
@@ -21,12 +25,13 @@ import { recordReinstatement, recordSuspension } from "./suspensions.js";
 const submissionSeen = async (ctx, partnerId, submissionId) => {
   const latest = await findLatestSubmission(ctx.db, partnerId);
   if (submissionId && submissionId !== latest.id) {
+    if (latest.partOfId === submissionId && latest.status === "rejected") {
+      throw alreadyDecided({ ...latest, status: "split" });
+    }
     const message = "The firm has sent newer details. Review those instead.";
     throw stale(message, await getPartner(ctx, partnerId), ["submission"]);
   }
-  if (latest.status !== "pending") {
-    throw conflict("already_decided", `${latest.decidedByName} has already ${latest.status} this.`);
-  }
+  if (latest.status !== "pending") throw alreadyDecided(latest);
   if (!submissionId && latest.comparedWithId) {
     throw invalid({
       submissionId: "This firm has sent several submissions. Name the one you saw.",
@@ -38,16 +43,7 @@ const submissionSeen = async (ctx, partnerId, submissionId) => {
 // What is stored of an approved firm. Expiry is not, since it follows from the date.
 const statusUnder = (suspensionReason) => (suspensionReason ? "suspended" : "approved");
 
-const decide = ({ db, now, caller }, submission, outcome) =>
-  updateRow(db, "submissions", submission.id, {
-    ...outcome,
-    decidedAt: now,
-    decidedById: caller.id,
-  });
-
-export const approvePartner = async (ctx, id, { submissionId }) => {
-  const before = await lockFirm(ctx, id);
-  const submission = await submissionSeen(ctx, id, submissionId);
+const approve = async (ctx, before, submission, review) => {
   const problem = expiryProblem(submission.reraExpiry, ctx.now);
   if (problem) throw conflict("rera_expired", `${problem} Reject it, so the firm sends a new one.`);
   if (documentProblem(before, submission)) {
@@ -57,27 +53,48 @@ export const approvePartner = async (ctx, id, { submissionId }) => {
     );
   }
 
-  await decide(ctx, submission, { status: "approved" });
+  await recordApproval(ctx, before, submission, review);
+  await endSubmission(ctx, submission, { status: "approved" });
   const status = statusUnder(before.suspensionReason);
   const partner = await adoptDetails(ctx.db, before, submission, { status });
   await watchExpiry(ctx, partner);
   const statusChanged = before.status !== status;
   await record(ctx, "partner.approved", { ...partner, kind: submission.kind, statusChanged });
-  return presentPartner(partner, ctx);
+  return partner;
+};
+
+const reject = async (ctx, partner, submission, reason) => {
+  await endSubmission(ctx, submission, { status: "rejected", reason });
+  await record(ctx, "partner.rejected", { ...partner, kind: submission.kind, reason });
+  if (wasApproved(partner)) return partner;
+  return updateRow(ctx.db, "partners", partner.id, { status: "rejected", rejectionReason: reason });
+};
+
+/** What was sent stays on record as it was, and two submissions follow it, each with its decision. */
+const approveInPart = async (ctx, before, whole, review) => {
+  await endSubmission(ctx, whole, { status: "split" });
+  const taken = await startRemainder(ctx, before, whole, fieldsOfParts(review.refusedParts));
+  const partner = await approve(ctx, before, taken, review);
+  const refused = await startSubmission(ctx, partner, whole, {
+    comparedWith: taken,
+    partOf: whole,
+  });
+  return reject(ctx, partner, refused, review.reason);
+};
+
+export const approvePartner = async (ctx, id, { submissionId, ...review }) => {
+  const partner = await lockFirm(ctx, id);
+  const submission = await submissionSeen(ctx, id, submissionId);
+  const problems = refusalProblems(presentSubmission(submission), review);
+  if (problems) throw invalid(problems);
+  const decide = review.refusedParts?.length > 0 ? approveInPart : approve;
+  return presentPartner(await decide(ctx, partner, submission, review), ctx);
 };
 
 export const rejectPartner = async (ctx, id, { submissionId, reason }) => {
-  let partner = await lockFirm(ctx, id);
+  const partner = await lockFirm(ctx, id);
   const submission = await submissionSeen(ctx, id, submissionId);
-  await decide(ctx, submission, { status: "rejected", reason });
-  if (!wasApproved(partner)) {
-    partner = await updateRow(ctx.db, "partners", id, {
-      status: "rejected",
-      rejectionReason: reason,
-    });
-  }
-  await record(ctx, "partner.rejected", { ...partner, kind: submission.kind, reason });
-  return presentPartner(partner, ctx);
+  return presentPartner(await reject(ctx, partner, submission, reason), ctx);
 };
 
 const setSuspension = async (ctx, partner, suspensionReason) => {

@@ -6,6 +6,7 @@ import { firmStatusAt } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { readRow } from "../../db/rows.js";
 import { withSearch } from "../../db/search.js";
+import { withApprovals } from "./approvals.js";
 import { presentPartner, presentSubmission } from "./present.js";
 import { findLatestSubmission, selectSubmissionsOf } from "./queries.js";
 import { reviewOf } from "./review.js";
@@ -48,8 +49,10 @@ export const listPartners = async (ctx, { search, status, ...page }) => {
 
 export const listSubmissionsOf = async (ctx, partnerId, page) => {
   await findInReach(ctx, "partners", partnerId);
-  return readPage(selectSubmissionsOf(ctx.db, partnerId), page, {
+  const { items, nextCursor } = await readPage(selectSubmissionsOf(ctx.db, partnerId), page, {
     keys: ["submissions.id"],
     present: presentSubmission,
   });
+  const isStaff = ctx.caller.role === "staff";
+  return { items: isStaff ? await withApprovals(ctx.db, items) : items, nextCursor };
 };

@@ -30,4 +30,5 @@ export const presentSubmission = ({ reraKey, pan, comparedWithId, decidedById, .
   ...row,
   bankAccount: maskAccount(row.bankAccount),
   changedFields: JSON.parse(row.changedFields),
+  supportingFiles: JSON.parse(row.supportingFiles ?? "[]"),
 });

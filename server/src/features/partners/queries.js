@@ -25,6 +25,9 @@ export const selectSubmissions = (db) =>
 export const selectSubmissionsOf = (db, partnerId) =>
   selectSubmissions(db).where("submissions.partnerId", "=", partnerId);
 
+export const readSubmission = (db, id) =>
+  selectSubmissions(db).where("submissions.id", "=", id).executeTakeFirstOrThrow();
+
 /** The firm's newest submission with this status. */
 export const findSubmission = (db, partnerId, status) =>
   selectSubmissionsOf(db, partnerId)

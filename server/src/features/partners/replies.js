@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { SUBMISSION_FIELDS, SUBMISSION_KINDS } from "#rules/partners/submissions";
+import { REVIEW_CHECKS, SUBMISSION_FIELDS, SUBMISSION_KINDS } from "#rules/partners/submissions";
 import {
   count,
   date,
@@ -16,7 +16,14 @@ import {
 } from "../../replies/shapes.js";
 
 export const firmStatus = oneOf(["pending", "approved", "rejected", "suspended"]);
-const submissionStatus = oneOf(["pending", "approved", "rejected", "replaced"]);
+const submissionStatus = oneOf([
+  "pending",
+  "approved",
+  "rejected",
+  "replaced",
+  "withdrawn",
+  "split",
+]);
 const submissionField = oneOf(SUBMISSION_FIELDS);
 
 const registration = {
@@ -61,8 +68,20 @@ export const submission = named("Submission", {
   decidedAt: instant.nullable(),
   decidedByName: text.nullable(),
   reason: text.nullable(),
+  supportingFiles: listOf(shape({ name: text, url: text })),
+  partOfId: id.nullable().describe("The submission that this one was cut from"),
+  dismissedAt: instant.nullable(),
 });
-export const submissionPage = pageOf(submission);
+
+const approval = shape({
+  checked: listOf(oneOf(REVIEW_CHECKS)),
+  warnings: listOf(text).describe("What the server's own checks warned of at the time"),
+  note: text.nullable(),
+  attachmentUrl: text.nullable(),
+});
+export const submissionPage = pageOf(
+  submission.extend(onlyFor("staff", { approval: approval.nullable() })),
+);
 export const submissionQueue = pageOf(submission, { total: count });
 
 const finding = oneOf(["found", "not_found", "no_text"]);
@@ -95,5 +114,5 @@ const suspension = shape({
 export const ownFirm = firm.extend(onlyFor("the owner and staff", { submission }));
 export const firmDetail = named("FirmDetail", {
   ...ownFirm.shape,
-  ...onlyFor("staff", { checks, suspensions: listOf(suspension) }),
+  ...onlyFor("staff", { checks, suspensions: listOf(suspension), nextPartnerId: id.nullable() }),
 });

@@ -5,7 +5,7 @@ import { readPage } from "../../db/paging.js";
 import { readRow } from "../../db/rows.js";
 import { findUpload } from "../uploads/service.js";
 import { presentSubmission } from "./present.js";
-import { findSubmission, selectSubmissions } from "./queries.js";
+import { findSubmission, readSubmission, selectSubmissions } from "./queries.js";
 import { readSuspensions } from "./suspensions.js";
 
 const DUPLICATE_KEYS = { reraNumber: "reraKey", taxId: "pan", bankAccount: "bankAccount" };
@@ -69,13 +69,27 @@ const findChanges = async (db, submission) => {
   };
 };
 
-const checksOf = async (ctx, submission) => {
+export const checksOf = async (ctx, submission) => {
   const [certificate, changes, ...duplicates] = await Promise.all([
     checkUploadedCertificate(ctx, submission.reraDocUrl, submission),
     findChanges(ctx.db, submission),
     ...Object.keys(DUPLICATE_KEYS).map((field) => findDuplicates(ctx, submission, field)),
   ]);
   return { certificate, changes, duplicates: duplicates.flat() };
+};
+
+/** The firm that waits behind this submission, or after the last the first. */
+const findNextWaiting = async (db, { id }) => {
+  const first = (side) =>
+    db
+      .selectFrom("submissions")
+      .select("partnerId")
+      .where("status", "=", "pending")
+      .where("id", side, id)
+      .orderBy("id")
+      .limit(1)
+      .executeTakeFirst();
+  return ((await first(">")) ?? (await first("<")))?.partnerId ?? null;
 };
 
 /**
@@ -85,12 +99,12 @@ const checksOf = async (ctx, submission) => {
  */
 export const reviewOf = async (ctx, partner) => {
   const waiting = await findSubmission(ctx.db, partner.id, "pending");
-  const held = selectSubmissions(ctx.db).where("submissions.id", "=", partner.submissionId);
-  const shown = waiting ?? (await held.executeTakeFirstOrThrow());
+  const shown = waiting ?? (await readSubmission(ctx.db, partner.submissionId));
   return {
     bankAccount: partner.bankAccount,
     submission: { ...presentSubmission(shown), bankAccount: shown.bankAccount },
     checks: await checksOf(ctx, shown),
     suspensions: await readSuspensions(ctx.db, partner.id),
+    nextPartnerId: waiting ? await findNextWaiting(ctx.db, waiting) : null,
   };
 };

@@ -1,12 +1,13 @@
 import { listQuery, reasonSchema } from "#rules/fields";
 import { uploadUrlOf } from "#rules/files";
 import {
+  applicationSchema,
   approvalSchema,
   certificateCheckQuery,
   partnerListQuery,
-  partnerSchema,
   rejectionSchema,
   submissionSchema,
+  withdrawalSchema,
 } from "#rules/partners/schemas";
 import { ADMITTED, ANY_OWNER, ANY_OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
@@ -18,12 +19,14 @@ import {
   firm,
   firmDetail,
   firmPage,
+  ownFirm,
   submission,
   submissionPage,
   submissionQueue,
 } from "./replies.js";
 import { checkUploadedCertificate, listWaitingSubmissions } from "./review.js";
 import { createPartner, sendSubmission } from "./submissions.js";
+import { dismissRejection, withdrawSubmission } from "./withdrawal.js";
 
 const DECISIONS = [
   ["approve", "Approve a firm's waiting submission", approvalSchema, approvePartner],
@@ -32,12 +35,22 @@ const DECISIONS = [
   ["reinstate", "Lift a suspension by staff", undefined, reinstatePartner],
 ];
 
+const OWNERS_ACTS = [
+  [
+    "withdraw",
+    "Withdraw a waiting submission, or parts of it",
+    withdrawalSchema,
+    withdrawSubmission,
+  ],
+  ["dismiss", "Stop showing a submission's rejection", undefined, dismissRejection],
+];
+
 export default async (app, { settings: { reraNumberRule } }) => {
   app.post(
     "/partners",
     {
       config: { allow: ANY_OWNER },
-      schema: { summary: "Apply as a firm", body: partnerSchema(reraNumberRule), reply: firm },
+      schema: { summary: "Apply as a firm", body: applicationSchema(reraNumberRule), reply: firm },
     },
     creates((ctx, { body }) => createPartner(ctx, body)),
   );
@@ -115,6 +128,14 @@ export default async (app, { settings: { reraNumberRule } }) => {
     },
     reads((ctx, { params, query }) => checkUploadedCertificate(ctx, uploadUrlOf(params.id), query)),
   );
+
+  for (const [action, summary, body, service] of OWNERS_ACTS) {
+    app.post(
+      `/submissions/:id/${action}`,
+      { config: { allow: ANY_OWNER }, schema: { summary, body, reply: ownFirm } },
+      acts((ctx, request) => service(ctx, request.params.id, request.body)),
+    );
+  }
 
   for (const [action, summary, body, service] of DECISIONS) {
     app.post(

@@ -1,18 +1,13 @@
 // Onboarding, resubmitting, renewing and changing details are all one thing: a submission.
 import { expiryProblem } from "#rules/partners/expiry";
-import { panOf, reraKeyOf } from "#rules/partners/identifiers";
-import {
-  changedFields,
-  documentProblem,
-  kindOfSubmission,
-  wasApproved,
-} from "#rules/partners/submissions";
+import { documentProblem, wasApproved } from "#rules/partners/submissions";
 import { insertRow, lockRow, newId, readRow, updateRow } from "../../db/rows.js";
 import { conflict, invalid } from "../../refusals.js";
 import { record } from "../events/record.js";
 import { nameColumns } from "../members/name.js";
 import { attachUpload } from "../uploads/service.js";
 import { completeDetails } from "./completion.js";
+import { endSubmission, startSubmission } from "./lifecycle.js";
 import { presentPartner, presentSubmission } from "./present.js";
 import { adoptDetails, detailsOf, findSubmission, lockFirm, partnerColumns } from "./queries.js";
 
@@ -33,23 +28,13 @@ const attachFiles = async (ctx, partnerId, details) => {
   for (const [field, options] of Object.entries(FILES)) {
     if (details[field]) await attachUpload(ctx, details[field], { field, partnerId, ...options });
   }
+  for (const { url } of details.supportingFiles ?? []) {
+    await attachUpload(ctx, url, { field: "supportingFiles", partnerId, audience: "owner" });
+  }
 };
 
-const recordSubmission = async (ctx, partner, { id, details, comparedWith }) => {
-  const submission = await insertRow(ctx.db, "submissions", {
-    id,
-    partnerId: partner.id,
-    kind: kindOfSubmission(partner, details),
-    status: "pending",
-    ...details,
-    reraKey: reraKeyOf(details.reraNumber),
-    pan: panOf(details.taxId),
-    comparedWithId: comparedWith?.id ?? null,
-    changedFields: JSON.stringify(comparedWith ? changedFields(comparedWith, details) : []),
-    submittedAt: ctx.now,
-    decidedAt: null,
-    reason: null,
-  });
+const recordSubmission = async (ctx, partner, sent, options) => {
+  const submission = await startSubmission(ctx, partner, sent, options);
   await record(ctx, "partner.submitted", { ...partner, kind: submission.kind });
   return submission;
 };
@@ -77,13 +62,14 @@ export const createPartner = async (ctx, input) => {
     ...nameColumns(details.contactName),
     photoUrl: details.photoUrl,
   });
-  await attachFiles(ctx, partner.id, details);
-  await recordSubmission(ctx, partner, { id, details });
+  await attachFiles(ctx, partner.id, input);
+  const supportingFiles = JSON.stringify(input.supportingFiles ?? []);
+  await recordSubmission(ctx, partner, { ...details, supportingFiles }, { id });
   return presentPartner(partner, ctx);
 };
 
 export const sendSubmission = async (ctx, partnerId, input) => {
-  const { db, now } = ctx;
+  const { db } = ctx;
   let partner = await lockFirm(ctx, partnerId);
   const held = await readRow(db, "submissions", partner.submissionId);
   const waiting = await findSubmission(db, partnerId, "pending");
@@ -99,8 +85,7 @@ export const sendSubmission = async (ctx, partnerId, input) => {
     partner = await adoptDetails(db, partner, { id, ...details }, pending);
   }
   await attachFiles(ctx, partnerId, input);
-  if (waiting)
-    await updateRow(db, "submissions", waiting.id, { status: "replaced", decidedAt: now });
-  const submission = await recordSubmission(ctx, partner, { id, details, comparedWith });
+  if (waiting) await endSubmission(ctx, waiting, { status: "replaced", decidedById: null });
+  const submission = await recordSubmission(ctx, partner, details, { id, comparedWith });
   return presentSubmission({ ...submission, decidedByName: null });
 };

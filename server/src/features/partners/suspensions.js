@@ -1,8 +1,6 @@
 // The record of who suspended a firm and who reinstated it. The caller has locked the firm.
 import { insertRow } from "../../db/rows.js";
 
-const LATEST_SHOWN = 20;
-
 export const recordSuspension = ({ db, now, caller }, partnerId, reason) =>
   insertRow(db, "suspensions", { partnerId, reason, suspendedById: caller.id, suspendedAt: now });
 
@@ -24,5 +22,4 @@ export const readSuspensions = (db, partnerId) =>
     .select(["suspender.name as suspendedByName", "reinstater.name as reinstatedByName"])
     .where("suspensions.partnerId", "=", partnerId)
     .orderBy("suspensions.id", "desc")
-    .limit(LATEST_SHOWN)
     .execute();

@@ -1,7 +1,7 @@
 // A firm's standing, and its team.
 import * as z from "zod";
 import { describeExpiry } from "#rules/partners/expiry";
-import { SUBMISSION_KINDS } from "#rules/partners/submissions";
+import { PARTS, SUBMISSION_KINDS } from "#rules/partners/submissions";
 import { formatDate } from "#rules/time";
 import { toFirm, toMember, toOwnerOf, toStaff } from "../../notices/readers.js";
 import { factsOf, noticeAbout, text } from "./facts.js";
@@ -49,6 +49,17 @@ export default {
     facts: { kind, reason: text },
     says: (firm) =>
       `Your ${SUBMISSION_KINDS[firm.kind].toLowerCase()} was not approved: ${firm.reason}`,
+  }),
+  "partner.withdrew": {
+    summary: "An owner withdrew a waiting submission, or the parts named",
+    data: factsOf({ ...FIRM, kind, parts: z.array(z.enum(Object.keys(PARTS))) }),
+    notices: () => [],
+  },
+  "partner.submission_expired": firmEvent("submission_expired", {
+    summary: "A waiting submission reached its expiry date, and cannot be approved",
+    facts: { kind },
+    says: (firm) =>
+      `Your ${SUBMISSION_KINDS[firm.kind].toLowerCase()} can no longer be approved, as its RERA registration ends on ${formatDate(firm.reraExpiry)}. Send a renewed certificate.`,
   }),
   "partner.suspended": firmEvent("firm_suspended", {
     summary: "Staff suspended a firm",
