@@ -19,9 +19,13 @@ const withKeysOf = (expected, actual) => {
   );
 };
 
+// What the changelog says is now answered differently. The kept store's project has 18% tax.
+const asAnsweredNow = (key, value) => (key === "taxRate" && value === null ? 18 : value);
+
 const assertOpensWhole = async (installation, folder) => {
   const { now, phones, replies } = JSON.parse(
     gunzipSync(readFileSync(join(folder, "expected.json.gz"))),
+    asAnsweredNow,
   );
   const server = await installation.serve(stoppedAt(now));
   const business = await installation.businessOn(server, { addStaff: () => undefined });

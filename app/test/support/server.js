@@ -63,7 +63,8 @@ export const withSampleServer = () => {
 
   beforeAll(async () => {
     const main = join(__dirname, "../../../server/src/cli/main.js");
-    server = spawn(process.execPath, [main, "demo", "--port", "0"], {
+    const checkingReplies = join(__dirname, "../../../server/test/support/declared-replies.js");
+    server = spawn(process.execPath, ["--import", checkingReplies, main, "demo", "--port", "0"], {
       stdio: ["ignore", "pipe", "inherit"],
     });
     api.defaults.baseURL = await new Promise((resolve, reject) => {
