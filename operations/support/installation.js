@@ -87,10 +87,10 @@ export const createInstallation = async (t, { postgres, ...usual } = {}) => {
   };
 };
 
-/** Options for `serve` that stop the server's clock at an instant. */
-export const stoppedAt = (instant) => ({
-  environment: {
-    NODE_OPTIONS: `--import=${new URL("./stopped-clock.js", import.meta.url)}`,
-    STOPPED_AT: instant,
-  },
+/** Options for `serve` that load a module of this folder first. */
+export const preloading = (file, environment) => ({
+  environment: { NODE_OPTIONS: `--import=${new URL(file, import.meta.url)}`, ...environment },
 });
+
+/** Options for `serve` that stop the server's clock at an instant. */
+export const stoppedAt = (instant) => preloading("stopped-clock.js", { STOPPED_AT: instant });

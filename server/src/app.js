@@ -17,7 +17,7 @@ const REQUEST_TIME_LIMIT = 30 * 60_000;
 
 // Addresses hold searched phone numbers, and a database error's details hold the row.
 const serializers = {
-  req: ({ method }) => ({ method }),
+  req: ({ method, routeOptions }) => ({ method, route: routeOptions?.url }),
   err: (error) => ({ type: error?.name, code: error?.code, stack: error?.stack }),
 };
 
@@ -30,7 +30,7 @@ const serializers = {
 export const buildApp = (parts) => {
   const { db, clock, files, settings, secret, logStream = process.stderr } = parts;
   const app = Fastify({
-    logger: { level: "warn", stream: logStream, serializers },
+    logger: { level: settings.logLevel, stream: logStream, serializers },
     bodyLimit: BODY_LIMIT,
     connectionTimeout: IDLE_CONNECTION_LIMIT,
     requestTimeout: REQUEST_TIME_LIMIT,

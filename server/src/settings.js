@@ -1,6 +1,8 @@
 import { resolve } from "node:path";
 import * as z from "zod";
 
+const LOG_LEVELS = ["silent", "fatal", "error", "warn", "info", "debug", "trace"];
+
 const settingsSchema = z.object({
   DATA_DIR: z.string().default("./data"),
   DATABASE_URL: z
@@ -28,6 +30,11 @@ const settingsSchema = z.object({
       ),
     )
     .optional(),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`))
+    .default("warn"),
   REQUESTS_PER_MINUTE: z
     .string()
     .regex(/^[1-9]\d{0,8}$/, "must be a whole number above zero")
@@ -49,6 +56,7 @@ export const readSettings = (environment) => {
     reraNumberRule: data.RERA_NUMBER_RULE,
     sentryDsn: data.SENTRY_DSN,
     trustedProxies: data.TRUSTED_PROXIES,
+    logLevel: data.LOG_LEVEL,
     requestsPerMinute: data.REQUESTS_PER_MINUTE,
   };
 };

@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { mkdir, readdir, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { openDatabase } from "./db/open.js";
+import { withRoomToOpen } from "./disk-room.js";
 import { createFileStore } from "./features/uploads/file-store.js";
 import { createSecret, readSecret } from "./secret.js";
 
@@ -55,9 +56,9 @@ export const refuseWrongDatabase = async (db, { dataDir, databaseUrl }) => {
 /** Opens the database that the settings name, whatever it holds. */
 export const openDatabaseOf = async ({ dataDir, databaseUrl }) => {
   await makePrivateFolder(dataDir).catch(naming("DATA_DIR"));
-  return openDatabase({ url: databaseUrl, path: layoutOf(dataDir).database }).catch(
-    naming(databaseUrl ? "DATABASE_URL" : "DATA_DIR"),
-  );
+  const open = () => openDatabase({ url: databaseUrl, path: layoutOf(dataDir).database });
+  if (databaseUrl) return open().catch(naming("DATABASE_URL"));
+  return withRoomToOpen(dataDir, open).catch(naming("DATA_DIR"));
 };
 
 const openSecret = async (db, path) => {

@@ -1,16 +1,23 @@
 import { hasWebBuild } from "../plugins/web-app.js";
 
-// Less than the 30 seconds that process managers commonly wait before they kill.
-const SHUTDOWN_LIMIT = 25_000;
+// Both are less than the 30 seconds that process managers commonly wait before they kill.
+const REQUESTS_LIMIT = 25_000;
+const SHUTDOWN_LIMIT = 28_000;
 
 const stopOnSignal = (app) => {
   let isStopping = false;
+  const giveUp = () => {
+    app.log.error("work was still in hand at the end of shutdown");
+    process.exit(1);
+  };
   const stop = async () => {
+    // npm passes on a signal that the terminal has already sent.
     if (isStopping) return;
     isStopping = true;
     // A connection whose request is in hand turns idle only later.
     setInterval(() => app.server.closeIdleConnections(), 100).unref();
-    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_LIMIT).unref();
+    setTimeout(() => app.server.closeAllConnections(), REQUESTS_LIMIT).unref();
+    setTimeout(giveUp, SHUTDOWN_LIMIT).unref();
     await app.close();
   };
   process.on("SIGTERM", stop).on("SIGINT", stop);
@@ -18,6 +25,9 @@ const stopOnSignal = (app) => {
 
 /** Listens until a signal, then finishes the requests in hand. */
 export const listen = async (app, { port, host }) => {
+  // A log that cannot be written, as on a full disk, must not end the server.
+  for (const stream of [process.stdout, process.stderr]) stream.on("error", () => undefined);
+  process.on("uncaughtExceptionMonitor", (err) => app.log.fatal({ err }, "the server crashed"));
   try {
     await app.listen({ port, host });
   } catch (cause) {

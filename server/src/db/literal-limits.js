@@ -4,8 +4,8 @@
  */
 export const withLiteralLimits = (Compiler) =>
   class extends Compiler {
-    visitLimit({ limit }) {
-      this.append("limit ");
-      this.appendImmediateValue(Number(limit.value));
+    visitLimit(node) {
+      if (!Number.isInteger(node.limit.value)) return super.visitLimit(node);
+      this.append(`limit ${node.limit.value}`);
     }
   };

@@ -2,26 +2,35 @@ import { readdir } from "node:fs/promises";
 import { DEFAULT_MIGRATION_TABLE, Kysely, Migrator } from "kysely";
 import { postgresDialect } from "./postgres.js";
 import { schemaTools } from "./schema-tools.js";
-import { sqliteDialect } from "./sqlite.js";
+import { IN_MEMORY, sqliteDialect } from "./sqlite.js";
 
 const MIGRATIONS = new URL("./migrations/", import.meta.url);
+// Anything else there was left by an editor or a file manager.
+const MIGRATION_FILE = /^(\d{3}-[a-z0-9-]+)\.js$/;
+
+// Milliseconds that a request waits for a lock. PostgreSQL's other deadlines are multiples of it.
+const WAIT_LIMIT = 5000;
+const LONGEST_MIGRATION = 60 * 60_000;
+
+const migrationNames = async () =>
+  (await readdir(MIGRATIONS)).flatMap((file) => MIGRATION_FILE.exec(file)?.[1] ?? []);
 
 const loadMigrations = async (isPostgres) => {
   const migrations = {};
-  for (const file of await readdir(MIGRATIONS)) {
-    const { up } = await import(new URL(file, MIGRATIONS));
-    migrations[file.replace(/\.js$/, "")] = { up: (db) => up(schemaTools(db, isPostgres)) };
+  for (const name of await migrationNames()) {
+    const { up } = await import(new URL(`${name}.js`, MIGRATIONS));
+    migrations[name] = { up: (db) => up(schemaTools(db, isPostgres)) };
   }
   return migrations;
 };
-
-const migratorFor = (db, isPostgres) =>
-  new Migrator({ db, provider: { getMigrations: () => loadMigrations(isPostgres) } });
 
 const newerStore = () =>
   new Error(
     "Its data was written by a newer version of Channel Partner, and was left as it is. Upgrade the program.",
   );
+
+const migratorFor = (db, url) =>
+  new Migrator({ db, provider: { getMigrations: () => loadMigrations(Boolean(url)) } });
 
 const migrate = async (migrator, upTo) => {
   const { error } = await (upTo ? migrator.migrateTo(upTo) : migrator.migrateToLatest());
@@ -29,18 +38,29 @@ const migrate = async (migrator, upTo) => {
   if (error) throw error;
 };
 
-const warnOfLostConnection = (error) =>
-  process.emitWarning(`Lost a connection to PostgreSQL: ${error.message}`);
-
-/** Connects to PostgreSQL at `url`, or else to SQLite at `path`, and changes nothing. */
-export const connectDatabase = ({ url, path }) =>
-  new Kysely({ dialect: url ? postgresDialect(url, warnOfLostConnection) : sqliteDialect(path) });
+/**
+ * Connects to PostgreSQL at `url`, or else to SQLite at `path`, and changes nothing. Without a
+ * `waitLimit` it is as patient as a backup or a migration needs.
+ */
+export const connectDatabase = ({ url, path, waitLimit }) =>
+  new Kysely({
+    dialect: url
+      ? postgresDialect(url, waitLimit)
+      : sqliteDialect(path, waitLimit ?? LONGEST_MIGRATION),
+  });
 
 /** Connects, and runs the migrations that are due: all of them, or those `upTo` a name. */
-export const openDatabase = async ({ url, path, upTo }) => {
-  const db = connectDatabase({ url, path });
+export const openDatabase = async ({ url, path, upTo, waitLimit = WAIT_LIMIT }) => {
+  const db = connectDatabase({ url, path, waitLimit });
   try {
-    await migrate(migratorFor(db, Boolean(url)), upTo);
+    // Migrating takes the write lock even when nothing is due, and needs room on the disk.
+    const known = await migratorFor(db, url).getMigrations();
+    if (known.every(({ executedAt }) => executedAt)) await lastMigrationOf(db);
+    else if (path === IN_MEMORY) await migrate(migratorFor(db), upTo);
+    else {
+      const patient = connectDatabase({ url, path });
+      await migrate(migratorFor(patient, url), upTo).finally(() => patient.destroy());
+    }
   } catch (error) {
     await db.destroy();
     throw error;
@@ -55,6 +75,6 @@ export const lastMigrationOf = async (db) => {
     .select("name")
     .orderBy("name", "desc")
     .executeTakeFirstOrThrow();
-  if (!(name in (await loadMigrations()))) throw newerStore();
+  if (!(await migrationNames()).includes(name)) throw newerStore();
   return name;
 };

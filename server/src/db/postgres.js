@@ -31,7 +31,25 @@ class Dialect extends PostgresDialect {
   }
 }
 
-export const postgresDialect = (connectionString, onLostConnection) => {
+// PostgreSQL frees the locks of a server that has gone silent, so that the others can go on. These
+// are set once connected, since a pooler may refuse them as parameters of the connection.
+const setDeadlines = (waitLimit) => async (client) => {
+  const { stream } = client.connection;
+  // pg's own query_timeout would hand the dead connection to the next request.
+  stream.setTimeout(waitLimit * 2.4, () =>
+    stream.destroy(Object.assign(new Error("PostgreSQL has gone silent."), { code: "ETIMEDOUT" })),
+  );
+  await client.query(`
+    set lock_timeout = ${waitLimit};
+    set statement_timeout = ${waitLimit * 2};
+    set idle_in_transaction_session_timeout = ${waitLimit * 2};
+    set tcp_keepalives_idle = 10;
+    set tcp_keepalives_interval = 3;
+    set tcp_keepalives_count = 3`);
+};
+
+/** `waitLimit` is the milliseconds that a lock is waited for. With none, no query has a deadline. */
+export const postgresDialect = (connectionString, waitLimit) => {
   // Counts and sums of paise are far below 2^53, and SQLite gives them as numbers.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -41,10 +59,13 @@ export const postgresDialect = (connectionString, onLostConnection) => {
     types,
     Client: PreparingClient,
     connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A connection that lay idle while the network failed is dropped before it is needed again.
+    ...(waitLimit && { onConnect: setDeadlines(waitLimit), idleTimeoutMillis: waitLimit * 2 }),
   });
-  // Unheard, either event would end the process when PostgreSQL restarts.
-  pool.on("error", onLostConnection);
-  pool.on("acquire", (client) => client.on("error", onLostConnection));
-  pool.on("release", (_error, client) => client.off("error", onLostConnection));
+  // Unheard, these would end the process. Whoever uses a lost connection gets the error too.
+  pool.on("error", () => undefined);
+  pool.on("connect", (client) => client.on("error", () => undefined));
   return new Dialect({ pool });
 };

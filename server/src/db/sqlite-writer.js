@@ -1,3 +1,10 @@
+import { setTimeout as pause } from "node:timers/promises";
+
+const RETRY_EVERY = 5;
+
+const waitedTooLong = () =>
+  Object.assign(new Error("The database is locked by another write."), { code: "SQLITE_BUSY" });
+
 const signal = () => {
   const handle = {};
   handle.promise = new Promise((resolve) => (handle.resolve = resolve));
@@ -9,7 +16,8 @@ const signal = () => {
  * run as savepoints of one transaction, so they share one sync to disk, and none is
  * acknowledged before that sync.
  */
-export const createWriter = (connection) => {
+export const createWriter = (connection, waitLimit) => {
+  const run = (sql) => connection.execute({ sql });
   let lastInLine = Promise.resolve();
   let batch = null;
 
@@ -24,32 +32,59 @@ export const createWriter = (connection) => {
   const closeBatch = (error) => {
     batch.resolve(error);
     batch = null;
-    if (connection.inTransaction()) connection.run("rollback");
+    if (connection.database.inTransaction) run("rollback");
+  };
+
+  const commit = () => {
+    try {
+      run("commit");
+      closeBatch();
+    } catch (error) {
+      closeBatch(error);
+    }
   };
 
   const commitBatch = async (due) => {
     const endTurn = await takeTurn();
-    try {
-      if (batch !== due) return;
-      connection.run("commit");
-      closeBatch();
-    } catch (error) {
-      closeBatch(error);
-    } finally {
-      endTurn();
+    if (batch === due) commit();
+    endTurn();
+  };
+
+  const takeTurnInTime = () =>
+    new Promise((resolve, reject) => {
+      const turn = takeTurn();
+      const timer = setTimeout(() => {
+        reject(waitedTooLong());
+        turn.then((endTurn) => endTurn());
+      }, waitLimit);
+      turn.then((endTurn) => {
+        clearTimeout(timer);
+        resolve(endTurn);
+      });
+    });
+
+  // Another process may hold the file.
+  const lockFile = async (deadline) => {
+    for (;;) {
+      try {
+        return run("begin immediate");
+      } catch (error) {
+        if (!error.code?.startsWith("SQLITE_BUSY") || performance.now() > deadline) throw error;
+      }
+      await pause(RETRY_EVERY);
     }
   };
 
   const begin = async () => {
-    const endTurn = await takeTurn();
+    const deadline = performance.now() + waitLimit;
+    const endTurn = await takeTurnInTime();
     try {
       if (!batch) {
-        // A plain BEGIN fails under contention instead of waiting.
-        connection.run("begin immediate");
+        await lockFile(deadline);
         batch = signal();
         setImmediate(commitBatch, batch);
       }
-      connection.run("savepoint work");
+      run("savepoint work");
     } catch (error) {
       endTurn();
       throw error;
@@ -57,11 +92,11 @@ export const createWriter = (connection) => {
 
     const joined = batch;
     let isOpen = true;
-    const finish = (...statements) => {
+    const end = (...statements) => {
       if (!isOpen) return;
       isOpen = false;
       try {
-        if (batch === joined) statements.forEach((statement) => connection.run(statement));
+        if (batch === joined) statements.forEach((statement) => run(statement));
       } catch (error) {
         closeBatch(error);
       } finally {
@@ -76,18 +111,24 @@ export const createWriter = (connection) => {
           return connection.execute(query);
         } catch (error) {
           // A full disk makes SQLite roll back the whole batch.
-          if (!connection.inTransaction()) closeBatch(error);
+          if (!connection.database.inTransaction) closeBatch(error);
           throw error;
         }
       },
       commit: async () => {
-        finish("release work");
+        end("release work");
         const error = await joined.promise;
         if (error) throw error;
       },
-      rollback: () => finish("rollback to work", "release work"),
+      rollback: () => end("rollback to work", "release work"),
     };
   };
 
-  return { begin, takeTurn };
+  /** Waits for the transactions in line, commits them, and lets no more begin. */
+  const finish = async () => {
+    await takeTurn();
+    if (batch) commit();
+  };
+
+  return { begin, finish };
 };

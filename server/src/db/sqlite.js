@@ -1,74 +1,41 @@
-import Database from "better-sqlite3";
+// Kysely's own driver has one connection, prepares each statement afresh and syncs each commit.
 import { SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from "kysely";
-import { LRUCache } from "lru-cache";
+import { storageFailureOf } from "./failures.js";
 import { withLiteralLimits } from "./literal-limits.js";
+import { openConnections } from "./sqlite-connections.js";
 import { createWriter } from "./sqlite-writer.js";
 
-export const IN_MEMORY = ":memory:";
+export { IN_MEMORY } from "./sqlite-connections.js";
 
-// Rows are read as arrays and shaped here, which takes half the time of the library's own objects.
-const prepare = (database, sql) => {
-  const statement = database.prepare(sql);
-  if (!statement.reader) {
-    const execute = (parameters) => ({
-      rows: [],
-      numAffectedRows: BigInt(statement.run(parameters).changes),
-    });
-    return { onlyReads: false, execute };
+// The log could not be emptied while the snapshot was open. The first step does the slow part
+// without holding up writers. If there is no room for it, a later commit does the same.
+const emptyLog = (database) => {
+  try {
+    database.exec("pragma wal_checkpoint(passive); pragma busy_timeout = 0");
+    database.exec("pragma wal_checkpoint(truncate)");
+  } catch (error) {
+    if (!storageFailureOf(error)) throw error;
   }
+};
 
-  let names = [];
-  let blank;
-  const toRow = (values) => {
-    // Also true when another process has added a column.
-    if (values.length !== names.length) {
-      names = statement.columns().map(({ name }) => name);
-      blank = Object.fromEntries(names.map((name) => [name, null]));
+const beginSnapshot = ({ database, execute }) => {
+  database.exec("pragma query_only = on; begin");
+  const end = () => {
+    try {
+      emptyLog(database.exec("rollback; pragma query_only = off"));
+    } finally {
+      database.close();
     }
-    const row = { ...blank };
-    for (let column = 0; column < names.length; column += 1) row[names[column]] = values[column];
-    return row;
   };
-  statement.raw();
-  return {
-    onlyReads: statement.readonly,
-    execute: (parameters) => ({ rows: statement.all(parameters).map(toRow) }),
-  };
+  return { execute, commit: end, rollback: end };
 };
 
-const connect = (path) => {
-  const database = new Database(path);
-  database.pragma("journal_mode = WAL");
-  // Neither of these is remembered by the file.
-  database.pragma("synchronous = FULL");
-  database.pragma("foreign_keys = ON");
-  database.pragma("temp_store = MEMORY");
-  const statements = new LRUCache({ max: 1000 });
-  const prepared = (sql) =>
-    statements.get(sql) ?? statements.set(sql, prepare(database, sql)).get(sql);
-  return {
-    inTransaction: () => database.inTransaction,
-    onlyReads: ({ sql }) => prepared(sql).onlyReads,
-    run: (sql) => prepared(sql).execute([]),
-    execute: ({ sql, parameters }) => prepared(sql).execute(parameters),
-    close: () => database.close(),
-  };
-};
-
-const beginSnapshot = (path) => {
-  const connection = connect(path);
-  connection.run("begin");
-  return { execute: connection.execute, commit: connection.close, rollback: connection.close };
-};
-
-const createDriver = (path) => {
-  const writing = connect(path);
-  const writer = createWriter(writing);
-  // Reads have a connection of their own, which sees only what is committed and never waits.
-  const reading = path === IN_MEMORY ? null : connect(path);
+const createDriver = (path, waitLimit) => {
+  const { writing, reading, connectAnother } = openConnections(path);
+  const writer = createWriter(writing, waitLimit);
 
   const executeAlone = async (query) => {
-    if (reading?.onlyReads(query)) return reading.execute(query);
+    if (reading.onlyReads(query)) return reading.execute(query);
     const transaction = await writer.begin();
     try {
       const result = await transaction.execute(query);
@@ -80,6 +47,12 @@ const createDriver = (path) => {
     }
   };
 
+  const endTransaction = (how) => async (connection) => {
+    const { transaction } = connection;
+    connection.transaction = null;
+    await transaction?.[how]();
+  };
+
   return {
     init: async () => undefined,
     acquireConnection: async () => ({
@@ -87,18 +60,32 @@ const createDriver = (path) => {
       async executeQuery(query) {
         return this.transaction ? this.transaction.execute(query) : executeAlone(query);
       },
+      // A connection that is part way through its rows cannot write, or see what others commit.
+      // So a stream has one of its own. In a transaction, it takes all of its rows at once.
+      async *streamQuery(query) {
+        if (this.transaction || !reading.onlyReads(query)) {
+          yield await this.executeQuery(query);
+          return;
+        }
+        const own = connectAnother();
+        try {
+          for (const row of own.iterate(query)) yield { rows: [row] };
+        } finally {
+          own.database.close();
+        }
+      },
     }),
     beginTransaction: async (connection, { accessMode }) => {
       connection.transaction =
-        accessMode === "read only" ? beginSnapshot(path) : await writer.begin();
+        accessMode === "read only" ? beginSnapshot(connectAnother()) : await writer.begin();
     },
-    commitTransaction: async (connection) => connection.transaction.commit(),
-    rollbackTransaction: async (connection) => connection.transaction?.rollback(),
+    commitTransaction: endTransaction("commit"),
+    rollbackTransaction: endTransaction("rollback"),
     releaseConnection: async () => undefined,
     destroy: async () => {
-      await writer.takeTurn();
-      reading?.close();
-      writing.close();
+      await writer.finish();
+      reading.database.close();
+      writing.database.close();
     },
   };
 };
@@ -117,8 +104,9 @@ class Compiler extends withLiteralLimits(SqliteQueryCompiler) {
   }
 }
 
-export const sqliteDialect = (path) => ({
-  createDriver: () => createDriver(path),
+/** `waitLimit` is how many milliseconds a write waits for its turn. */
+export const sqliteDialect = (path, waitLimit) => ({
+  createDriver: () => createDriver(path, waitLimit),
   createAdapter: () => new Adapter(),
   createQueryCompiler: () => new Compiler(),
   createIntrospector: (db) => new SqliteIntrospector(db),

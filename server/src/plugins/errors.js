@@ -1,11 +1,24 @@
 import fp from "fastify-plugin";
+import { storageFailureOf } from "../db/failures.js";
 import { Refusal, invalid, notFound, unavailable } from "../refusals.js";
 
-const STORAGE_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
-const STORAGE_AWAY =
-  /^(ECONN(REFUSED|RESET)|EPIPE|ETIMEDOUT|SQLITE_(BUSY|IOERR).*|08...|53300|57P0[123])$/;
-// The PostgreSQL client gives these no code.
-const CONNECTION_LOST = /Connection terminated|not queryable|timeout exceeded when trying/;
+const STORAGE_FAILURES = {
+  full: {
+    code: "storage_full",
+    message: "The server's disk is full, so nothing was saved.",
+    problem: "A save failed just now for lack of disk space.",
+  },
+  locked: {
+    code: "storage_away",
+    message: "Something else is holding this record, so nothing was saved. Try again.",
+    problem: "A save gave up just now, because something else held a lock in the database.",
+  },
+  away: {
+    code: "storage_away",
+    message: "The server cannot reach its data. Try again.",
+    problem: "A request failed just now, because the database did not answer.",
+  },
+};
 
 const fromValidation = ({ validation, validationContext }) => {
   if (validationContext === "params") return notFound("record");
@@ -30,11 +43,10 @@ const toRefusal = (error, request) => {
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new Refusal(error.statusCode, "bad_request", error.message);
   }
-  if (STORAGE_FULL.test(error.code)) {
-    return unavailable("storage_full", "The server's disk is full, so nothing was saved.", error);
-  }
-  if (STORAGE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message)) {
-    return unavailable("storage_away", "The server cannot reach its data. Try again.", error);
+  const failure = STORAGE_FAILURES[storageFailureOf(error)];
+  if (failure) {
+    request.server.noteProblem(failure.problem);
+    return unavailable(failure.code, failure.message, error);
   }
   const fault = new Refusal(500, "server_error", "Something went wrong on the server. Try again.");
   return Object.assign(fault, { cause: error });

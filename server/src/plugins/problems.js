@@ -1,5 +1,6 @@
 import fp from "fastify-plugin";
 import { MINUTE } from "#rules/time";
+import { findDiskProblem } from "../disk-room.js";
 
 const LISTED_FOR = 5 * MINUTE;
 
@@ -9,8 +10,8 @@ const LISTED_FOR = 5 * MINUTE;
  * - `app.watchFor(async (ctx) => text or null)`: a state, looked up cheaply at each request
  * - `app.noteProblem(text)`: something that has just happened, listed for five minutes
  */
-export default fp(async (app) => {
-  const checks = [];
+export default fp(async (app, { files }) => {
+  const checks = [() => findDiskProblem(files.directory)];
   const notedAt = new Map();
 
   app.decorate("watchFor", (check) => void checks.push(check));

@@ -1,5 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises";
 import fp from "fastify-plugin";
+import { sql } from "kysely";
 import { DAY, MINUTE, SECOND, shiftInstant } from "#rules/time";
 import { timerHandlers } from "../features/index.js";
 import { CLOCK_LEAP, createTimerRunner, findTimerProblem } from "../features/timers/runner.js";
@@ -7,15 +8,22 @@ import { sweepAbandonedUploads } from "../features/uploads/service.js";
 
 // So that a clock which was ahead for a while has signed nobody out, and lost no reminder.
 const KEPT_AFTER_END = 400 * DAY;
+const ROWS_AT_ONCE = 1000;
+
+// In batches, so that a long outage's leavings hold no lock for long and meet no deadline.
+const deleteEnded = async (db, table, column, hasEnded) => {
+  const batch = db.selectFrom(table).select(column).where(hasEnded).limit(ROWS_AT_ONCE);
+  while (await batch.executeTakeFirst()) {
+    await db.deleteFrom(table).where(hasEnded).where(column, "in", batch).execute();
+  }
+};
 
 const deleteExpired = async (db, clock) => {
-  const ended = (table, column, at) => db.deleteFrom(table).where(column, "<=", at);
+  const expiredBy = (table, at) => deleteEnded(db, table, "expiresAt", sql`"expiresAt" <= ${at}`);
   const longAgo = shiftInstant(clock.real(), -KEPT_AFTER_END);
-  await ended("sessions", "expiresAt", longAgo).execute();
-  await ended("timers", "dueAt", longAgo).where("runAt", "is", null).execute();
-  for (const table of ["signInRecords", "rememberedReplies"]) {
-    await ended(table, "expiresAt", clock.now()).execute();
-  }
+  await expiredBy("sessions", longAgo);
+  await deleteEnded(db, "timers", "dueAt", sql`"runAt" is null and "dueAt" <= ${longAgo}`);
+  for (const table of ["signInRecords", "rememberedReplies"]) await expiredBy(table, clock.now());
 };
 
 /** Gives a check that the date has kept pace with the time that has passed since its last call. */
