@@ -22,10 +22,8 @@ const CODES_PER_ADDRESS = { window: HOUR, limit: 300 };
 export const NEW_NUMBER = { code: null, sent: [], wrong: [], signedInAt: null };
 export const NEW_ADDRESS = { sent: [] };
 
-const isWithin = (window, at, now) => {
-  const age = millisecondsBetween(at, now);
-  return age >= 0 && age < window;
-};
+// Either side of now: a request that began later, or on a faster clock, may have been saved first.
+const isWithin = (window, at, now) => Math.abs(millisecondsBetween(at, now)) < window;
 
 const recent = (events, { window }, now) => events.filter(({ at }) => isWithin(window, at, now));
 

@@ -64,3 +64,12 @@ test("four addresses can neither keep a fifth from asking, nor end its code", ()
     }
   });
 });
+
+test("guesses count in whatever order they are saved, but not from a clock that was far ahead", () => {
+  let number = ask(limits.NEW_NUMBER, address(0), START);
+  for (let serial = 50; serial > 0; serial -= 1) {
+    number = limits.withWrongGuess(number, address(serial), shiftInstant(START, serial));
+  }
+  assert.ok(limits.waitToGuess(number, address(0), START) > 0);
+  assert.equal(limits.waitToGuess(number, address(0), shiftInstant(START, -29 * DAY)), 0);
+});
