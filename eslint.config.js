@@ -8,6 +8,14 @@ const forbidImports = (group, message) => ({
   "no-restricted-imports": ["error", { patterns: [{ group, message }] }],
 });
 
+const NO_SERVER_CODE = {
+  group: ["**/server/**"],
+  message: "The app reaches the server only over HTTP.",
+};
+
+const API_PLUMBING = ["useAction", "useDecision", "useEdit", "useList", "useResource"];
+const ONLY_API_HOOKS = "Call the API from its resource's file in hooks/api.";
+
 // The app's folders, lowest first. Each may import only from itself and those before it.
 const APP_LAYERS = [
   ["constants", "contexts", "utils"],
@@ -51,9 +59,31 @@ export default defineConfig([
     extends: [expo],
     settings: { "import/ignore": ["node_modules"] },
     rules: {
+      "import/named": "error",
       "import/no-unresolved": ["error", { ignore: ["^#rules/"] }],
       "import/no-restricted-paths": ["error", { zones: upwardImports }],
-      ...forbidImports(["**/server/**"], "The app reaches the server only over HTTP."),
+      "no-restricted-imports": ["error", { patterns: [NO_SERVER_CODE] }],
+    },
+  },
+  {
+    files: ["app/src/{components,modals,navigation,screens}/**", "app/src/hooks/*.js"],
+    ignores: API_PLUMBING.map((hook) => `app/src/hooks/${hook}.js`),
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          patterns: [
+            NO_SERVER_CODE,
+            {
+              group: ["axios", "**/services/queries", ...API_PLUMBING.map((hook) => `**/${hook}`)],
+              message: ONLY_API_HOOKS,
+            },
+            { group: ["**/services/api"], importNames: ["api"], message: ONLY_API_HOOKS },
+            { group: ["**/effects/saves"], importNames: ["save"], message: ONLY_API_HOOKS },
+          ],
+        },
+      ],
+      "no-restricted-globals": ["error", "fetch", "XMLHttpRequest"],
     },
   },
   {

@@ -1,9 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
-import { AxiosError } from "axios";
-import { useAction } from "../src/hooks";
+import { useAction } from "../src/hooks/useAction";
 import { api } from "../src/services/api";
 import { renderInApp, setConnected } from "./support/render";
-import { PHONES, overNodeHttp, signInAs, withSampleServer } from "./support/server";
+import { PHONES, overNetwork, overNodeHttp, signInAs, withSampleServer } from "./support/server";
 
 withSampleServer();
 beforeEach(() => signInAs(PHONES.owner));
@@ -11,7 +10,10 @@ beforeEach(() => signInAs(PHONES.owner));
 const renderAction = async () => {
   const latest = {};
   await renderInApp(function Subject() {
-    Object.assign(latest, useAction("/leads", { success: "Lead added" }));
+    Object.assign(
+      latest,
+      useAction("/leads", { changes: ["leads"], what: "Adding the lead", success: "Lead added" }),
+    );
     return null;
   });
   return latest;
@@ -29,17 +31,30 @@ const failureOf = (action, input) =>
     ),
   );
 
-test("a retry after a lost reply gets the first result, and makes no second record", async () => {
+test("a lost reply is found out by its key, and the save is not sent again", async () => {
   const lead = { name: "Lost Reply", phone: "9811100001" };
   const action = await renderAction();
-  watchRequests().mockImplementationOnce(async (config) => {
-    await overNodeHttp(config);
-    throw new AxiosError("timeout", "ETIMEDOUT", config);
-  });
+  const requests = watchRequests().mockImplementationOnce(
+    overNetwork((deliver) => deliver().then(() => Promise.reject(new Error("Lost")))),
+  );
 
-  expect(await failureOf(action, lead)).toMatchObject({ code: "timeout", isOffline: true });
-  expect(await failureOf(action, lead)).toBeNull();
+  expect(await act(() => action.run(lead))).toMatchObject({ name: "Lost Reply" });
+  expect(requests.mock.calls.map(([{ url }]) => url)).toEqual(["/leads", "/saves/check"]);
   expect(await leadsWith(lead)).toHaveLength(1);
+});
+
+test("a request that was cut is found not to have arrived, and cannot arrive later", async () => {
+  const lead = { name: "Held Up", phone: "9811100005" };
+  const action = await renderAction();
+  const requests = watchRequests().mockImplementationOnce(
+    overNetwork(() => Promise.reject(new Error("Cut"))),
+  );
+
+  expect(await failureOf(action, lead)).toMatchObject({ code: "not_arrived" });
+  await expect(overNodeHttp(requests.mock.calls[0][0])).rejects.toMatchObject({
+    response: { status: 409 },
+  });
+  expect(await leadsWith(lead)).toEqual([]);
 });
 
 test("once the server has answered, the same input is a new attempt", async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { phone } from "expo-contacts";
 import * as Linking from "expo-linking";
-import { LeadForm } from "../src/components/leads/LeadForm";
+import LeadFormScreen from "../src/screens/leads/LeadFormScreen";
 import { reportError } from "../src/services/crashReports";
 import { renderInApp } from "./support/render";
 
@@ -47,7 +47,8 @@ const filled = () => ["Name", "Phone"].map((label) => screen.getByLabelText(labe
 
 const importFrom = async (setup) => {
   Object.assign(phone, { permission: GRANTED, picked: null, unreadable: false, opened: 0 }, setup);
-  await renderInApp(<LeadForm title="Lead" lead={{ name: "Typed" }} />);
+  await renderInApp(LeadFormScreen);
+  fireEvent.changeText(screen.getByLabelText("Name"), "Typed");
   fireEvent.press(importButton());
   // A second tap while the picker opens does nothing.
   fireEvent.press(importButton());

@@ -3,6 +3,7 @@ import { atIndiaTime, indiaDate, shiftDate, toInstant } from "#rules/time";
 import { StaffActions } from "../src/components/desk/StaffActions";
 import RequestsSection from "../src/components/desk/RequestsSection";
 import VisitRulesScreen from "../src/screens/desk/VisitRulesScreen";
+import { Screen } from "../src/components/ui";
 import { api } from "../src/services/api";
 import { refreshScreens } from "../src/services/queryCache";
 import { renderInApp } from "./support/render";
@@ -50,7 +51,14 @@ const moveTo = (visit, clock) =>
 const statusOf = async (visit) => (await read(`/visits/${visit.id}`)).status;
 
 const openRequests = async (count) => {
-  await renderInApp(RequestsSection, { me });
+  await renderInApp(
+    (props) => (
+      <Screen scroll={false}>
+        <RequestsSection {...props} />
+      </Screen>
+    ),
+    { me },
+  );
   fireEvent.press(await screen.findByRole("radio", { name: `${project.name} · ${count}` }));
   await screen.findByText(new RegExp(`^${count} requests? waiting`));
 };
@@ -90,7 +98,7 @@ test("a ticked request that changes loses its tick, and one changed unseen is na
   await moveTo(unseen, "16:00");
 
   await press("Confirm 2");
-  await screen.findByText(/Confirmed 1 visit, but not Chitra\./);
+  await screen.findByText(/Confirmed 1 visit, but not Chitra/);
   const statuses = await Promise.all([kept, seen, unseen].map(statusOf));
   expect(statuses).toEqual(["confirmed", "requested", "requested"]);
 });

@@ -8,7 +8,7 @@ import { api } from "../src/services/api";
 import { addLead, sendQueuedLeads, stopResting } from "../src/redux/effects/leadQueue";
 import { queryClient } from "../src/services/queryCache";
 import { meQuery, signOut } from "../src/redux/effects/session";
-import { toast } from "../src/services/toast";
+import { refusalDismissed, selectRefusals } from "../src/redux/slices/saves";
 import { setConnected } from "./support/render";
 import { PHONES, overNodeHttp, signInAs, withSampleServer } from "./support/server";
 
@@ -58,7 +58,7 @@ const replyWith =
   };
 
 beforeEach(async () => {
-  toast.error.mockClear();
+  for (const { id } of store.getState().saves.refusals) store.dispatch(refusalDismissed(id));
   queryClient.mount();
   await setConnected(true);
   await enter(PHONES.agent);
@@ -144,7 +144,7 @@ test("a refused lead stays with its reason, holds nothing up, and can be correct
   await addOffline({ ...lead, projectId: "gone" }, newLead("Refused 2"));
   await sendQueuedLeads();
   await waitFor(() => expect(states()).toEqual(["refused"]));
-  expect(toast.error).toHaveBeenCalledWith("Refused 1 was not added. See why in Leads.");
+  expect(selectRefusals(store.getState())).toMatchObject([{ title: "Refused 1 was not added" }]);
   expect(queued()[0].refusal.message).toBe("This project was not found.");
 
   await add(lead, { id: queued()[0].id });
@@ -158,7 +158,7 @@ test("a refusal goes back to an open form, and stays in the queue if the form ha
   await emptied();
   await expect(add(lead)).rejects.toMatchObject({ code: "duplicate_lead", details: { leadId } });
   expect(queued()).toEqual([]);
-  expect(toast.error).not.toHaveBeenCalled();
+  expect(selectRefusals(store.getState())).toEqual([]);
   expect(await add(lead, { isFormOpen: () => false })).toBeNull();
   expect(states()).toEqual(["refused"]);
 });
@@ -195,7 +195,7 @@ test("signing out deletes the account's queue", async () => {
   expect(store.getState().leadQueue).toEqual([]);
 });
 
-test("deactivation deletes the member's queue", async () => {
+test("a deactivated member's leads wait, and are sent once the account is reactivated", async () => {
   await enter(PHONES.owner);
   const ownersHeaders = { Authorization: (await api.get("/me")).config.headers.Authorization };
   const { data: member } = await api.post("/members", { name: "Leaver", phone: "9123456789" });
@@ -206,5 +206,14 @@ test("deactivation deletes the member's queue", async () => {
   const deactivation = { method: "post", url: `/members/${member.id}/deactivate` };
   await overNodeHttp({ ...deactivation, headers: { toJSON: () => ownersHeaders } });
   await expect(queryClient.fetchQuery(meQuery)).rejects.toThrow("deactivated");
-  await waitFor(() => expect(store.getState().leadQueue).toEqual([]));
+  await sendQueuedLeads();
+  expect(states()).toEqual(["waiting"]);
+
+  const reactivation = { method: "post", url: `/members/${member.id}/reactivate` };
+  await overNodeHttp({ ...reactivation, headers: { toJSON: () => ownersHeaders } });
+  await queryClient.fetchQuery(meQuery);
+  await sendQueuedLeads();
+  expect((await api.get("/leads")).data.items).toMatchObject([
+    { name: expect.stringContaining("Deactivated") },
+  ]);
 });

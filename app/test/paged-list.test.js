@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { PagedList, Text } from "../src/components/ui";
-import { usePagedResource } from "../src/hooks";
+import { usePagedResource } from "../src/hooks/useResource";
 import { api } from "../src/services/api";
 import { refreshScreens } from "../src/services/queryCache";
 import { renderInApp } from "./support/render";

@@ -6,7 +6,13 @@ export const FocusContext = createContext(true);
 /** What a Screen tells the list inside it: `{onScroll, underlap, bottomSpace}`. */
 export const ScrollContext = createContext({ onScroll: undefined, underlap: 0, bottomSpace: 0 });
 
-/** Inside a sheet, `{noteTyping}`, which makes the sheet ask before it closes. */
+/** Refs to the scrolling `view` of a screen or sheet, and to its `content`. */
+export const ScrollerContext = createContext(null);
+
+/**
+ * Inside a sheet: its `title`; `noteTyping(label, text)`, which makes it ask before it closes;
+ * `typedText()`; and `isDismissed()`, once the user has closed it.
+ */
 export const InSheetContext = createContext(null);
 
 /** Where a screen sits in the navigators. */

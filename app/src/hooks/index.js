@@ -1,9 +1,9 @@
-export { useAction } from "./useAction";
+export { useConfig } from "./api/config";
 export { useAppForm } from "./useAppForm";
-export { useConfig, useMe } from "./useMe";
+export { useMe } from "./useMe";
 export { useNow } from "./useNow";
 export { useOnline } from "./useOnline";
-export { cachedRow, usePagedResource, useResource } from "./useResource";
+export { useQuestion } from "./useQuestion";
 export { useSignOut } from "./useSignOut";
 export { useUpload, useUploading } from "./useUploads";
 export { useWide } from "./useWide";

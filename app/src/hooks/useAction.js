@@ -1,73 +1,81 @@
-import { useMutation } from "@tanstack/react-query";
-import { useRef } from "react";
-import { api } from "../services/api";
-import { queryClient, refreshScreens } from "../services/queryCache";
-import { toast } from "../services/toast";
+import { useRef, useState } from "react";
+import { save, showRefusal } from "../redux/effects/saves";
 import { messageOf } from "../services/messageOf";
-import { randomId } from "../utils/randomId";
+import { toast } from "../services/toast";
+import { useIsMounted } from "./useIsMounted";
 
 const resolve = (value, ...inputs) => (typeof value === "function" ? value(...inputs) : value);
 
-// An open detail shows the reply at once, so its buttons never act on the old version.
-const showInDetail = (record) =>
-  queryClient.setQueriesData(
-    { predicate: ({ queryKey: [path] }) => String(path).endsWith(`/${record.id}`) },
-    (shown) => (shown?.id === record.id ? { ...shown, ...record } : undefined),
-  );
+const explained = (error, describeStale) =>
+  error.code === "stale" && describeStale
+    ? Object.assign(error, { message: describeStale(error.details.current) })
+    : error;
 
 /**
- * A change on the server. `path`, `body` and `success` (a toast) may be functions: the first two
- * of the input, the last of the reply.
+ * A change on the server. `path`, `body` and `what`, which names it ("Cancelling Asha's visit"),
+ * may be functions of the input; `success`, a toast, of the reply and the input. `changes` are the
+ * kinds of record to read again, and `resource` is the kind that the reply is. `onDone` runs even
+ * if the caller has gone, and `describeStale(current)` says what someone else made of the record.
  */
-export const useAction = (path, { method = "post", body = (input) => input, success } = {}) => {
-  // An attempt keeps its key until the server answers it, so a retry cannot act twice.
-  const attempts = useRef(new Map());
+export const useAction = (path, options) => {
+  const { method = "POST", body = (input) => input, what, success, changes, resource } = options;
+  const isMounted = useIsMounted();
+  const underWay = useRef(new Map());
+  const [{ pending, error }, setProgress] = useState({ pending: false, error: null });
 
-  const mutation = useMutation({
-    mutationFn: async ({ url, data, key }) =>
-      (await api.request({ method, url, data, headers: { "Idempotency-Key": key } })).data,
-    onSuccess: (reply) => {
-      if (reply?.id) showInDetail(reply);
-      refreshScreens();
-      if (success) toast.success(resolve(success, reply));
-    },
-    onError: (error) => {
-      // Someone else got there first: show what they did.
-      if (error.status === 409) refreshScreens();
-    },
-  });
-
-  const attemptFor = (input) => {
-    const request = { url: resolve(path, input), data: resolve(body, input) ?? {} };
-    const id = JSON.stringify(request);
-    if (!attempts.current.has(id)) attempts.current.set(id, { ...request, id, key: randomId() });
-    return attempts.current.get(id);
-  };
-
-  const send = async (attempt) => {
-    try {
-      const reply = await mutation.mutateAsync(attempt);
-      attempts.current.clear();
-      return reply;
-    } catch (error) {
-      attempt.sending = null;
-      if (error.isRefusal) attempts.current.delete(attempt.id);
-      throw error;
+  const send = async (id, request, input) => {
+    setProgress({ pending: true, error: null });
+    const outcome = await save({ ...request, method, changes, resource }).then(
+      (reply) => ({ reply }),
+      (failure) => ({ error: explained(failure, options.describeStale) }),
+    );
+    underWay.current.delete(id);
+    setProgress({ pending: underWay.current.size > 0, error: outcome.error ?? null });
+    if (!outcome.error) {
+      options.onDone?.(outcome.reply, input);
+      // One that is found out about has no reply, if the account has since lost sight of it.
+      const said = outcome.reply ? success : `${request.what} went through`;
+      if (said) toast.success(resolve(said, outcome.reply, input));
     }
+    return outcome;
   };
 
-  /** Resolves with the reply or rejects with an ApiError: for forms and sheets, which show it. */
-  const run = (input) => {
-    const attempt = attemptFor(input);
-    attempt.sending ??= send(attempt);
-    return attempt.sending;
+  /** A second tap joins the first. */
+  const start = (input) => {
+    const request = {
+      path: resolve(path, input),
+      data: resolve(body, input) ?? {},
+      what: resolve(what, input),
+    };
+    const id = JSON.stringify(request);
+    const isRepeat = underWay.current.has(id);
+    if (!isRepeat) underWay.current.set(id, send(id, request, input));
+    const refuse = (failure) => showRefusal({ title: request.what, message: messageOf(failure) });
+    return { outcome: underWay.current.get(id), isRepeat, refuse };
   };
 
-  /** For a plain button: a failure becomes a toast, and `onDone` gets the reply. */
-  const fire = (input, onDone) => {
-    if (!attemptFor(input).sending)
-      run(input).then(onDone, (error) => toast.error(messageOf(error)));
+  /**
+   * For forms and sheets, which show a failure. It waits through any doubt. If the caller has gone
+   * by then, it never settles: what would follow, such as going back, belongs to a closed screen.
+   */
+  const run = (input) =>
+    new Promise((done, fail) => {
+      const { outcome, refuse } = start(input);
+      outcome.then(({ reply, error: failure }) => {
+        if (failure) (isMounted() ? fail : refuse)(failure);
+        else if (isMounted()) done(reply);
+      }, fail);
+    });
+
+  /** For a plain button: a refusal shows until it is dismissed, and `onDone` gets the reply. */
+  const fire = async (input, onDone) => {
+    const { outcome, isRepeat, refuse } = start(input);
+    if (isRepeat) return;
+    const { reply, error: failure } = await outcome;
+    if (failure) refuse(failure);
+    else if (isMounted()) onDone?.(reply);
   };
 
-  return { run, fire, pending: mutation.isPending, error: mutation.error, reset: mutation.reset };
+  const reset = () => setProgress((progress) => ({ ...progress, error: null }));
+  return { run, fire, pending, error, reset };
 };

@@ -35,6 +35,7 @@ export const useAppForm = ({ schema, onSubmit, ...options }) => {
     submit,
     submitting: form.formState.isSubmitting,
     failure,
+    clearFailure,
     isSaving: () => saving.current,
   };
 };

@@ -1,24 +1,12 @@
 import { useEffect, useState } from "react";
-import { formatMoment } from "#rules/time";
-import { describeStatus } from "#rules/visits/wording";
-import { describeDone, useDeskAction } from "./useDesk";
-import { api } from "../services/api";
-import { serverNow } from "../services/serverClock";
-import { toast } from "../services/toast";
-import { messageOf } from "../services/messageOf";
+import { useDeskAction } from "./api/desk";
 
-// A one-tap action changes what is under the finger, so the second tap of a double tap must miss.
+// A one-tap action moves the next row under the finger, so the second tap of a double tap must miss.
 const DOUBLE_TAP = 400;
 
-const describeChange = (visit) => {
-  const status = describeStatus(visit, serverNow()).label;
-  return `Someone has just changed ${visit.leadName}'s visit. It is now: ${status}, ${formatMoment(visit.scheduledAt)}.`;
-};
-
-/** Sends the desk's actions, and keeps each reply to show until the lists have caught up. */
+/** The desk's actions. `sending` has, by visit, the one-tap action that is under way. */
 export const useDeskActs = () => {
   const request = useDeskAction();
-  const [replies, setReplies] = useState({});
   const [sending, setSending] = useState({});
   const [resting, setResting] = useState(false);
 
@@ -28,32 +16,16 @@ export const useDeskActs = () => {
     return () => clearTimeout(timer);
   }, [resting]);
 
-  const keep = (visit) => setReplies((kept) => ({ ...kept, [visit.id]: visit }));
   const mark = (visit, action) => setSending((sent) => ({ ...sent, [visit.id]: action }));
-
-  /** If the visit has changed meanwhile, it rejects with what changed, and the `current` visit. */
-  const act = async (action, visit, details) => {
-    try {
-      const reply = await request.run({ action, visit, ...details });
-      keep(reply);
-      toast.success(describeDone(action, reply));
-    } catch (error) {
-      if (error.code !== "stale") throw error;
-      const { data: current } = await api.get(`/visits/${visit.id}`);
-      keep(current);
-      throw Object.assign(error, { message: describeChange(current), current });
-    }
-  };
 
   const actAtOnce = async (action, visit) => {
     setResting(true);
     mark(visit, action);
-    await act(action, visit).catch((error) => toast.error(messageOf(error)));
+    await request.fire({ action, seen: visit });
     mark(visit, null);
   };
 
-  const latest = (visit) =>
-    replies[visit.id]?.version > visit.version ? { ...visit, ...replies[visit.id] } : visit;
+  const act = (action, visit, details) => request.run({ action, seen: visit, ...details });
 
-  return { act, actAtOnce, latest, sending, resting };
+  return { act, actAtOnce, sending, resting };
 };

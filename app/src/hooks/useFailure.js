@@ -1,19 +1,26 @@
-import { useEffect, useRef, useState } from "react";
-import { toast } from "../services/toast";
+import { useContext, useEffect, useEffectEvent, useState } from "react";
+import { InSheetContext } from "../contexts/screen";
+import { showRefusal } from "../redux/effects/saves";
 import { messageOf } from "../services/messageOf";
+import { useIsMounted } from "./useIsMounted";
 
-/** A failed save's message. It becomes a toast if its form or sheet has been closed meanwhile. */
+/**
+ * A failed save's message, for its form or sheet to show. If that has gone, or is taken away
+ * before the user dismisses it, the message shows on the screen, with what was typed in the sheet.
+ */
 export const useFailure = () => {
   const [failure, setFailure] = useState(null);
-  const showing = useRef(false);
+  const sheet = useContext(InSheetContext);
+  const isMounted = useIsMounted();
 
-  useEffect(() => {
-    showing.current = true;
-    return () => {
-      showing.current = false;
-    };
-  }, []);
+  const showOnScreen = (message) =>
+    showRefusal({ title: sheet?.title ?? "Not saved", message, typed: sheet?.typedText() });
 
-  const fail = (error) => (showing.current ? setFailure : toast.error)(messageOf(error));
+  const leave = useEffectEvent(() => {
+    if (failure && sheet && !sheet.isDismissed()) showOnScreen(failure);
+  });
+  useEffect(() => () => leave(), []);
+
+  const fail = (error) => (isMounted() ? setFailure : showOnScreen)(messageOf(error));
   return { failure, fail, clearFailure: () => setFailure(null) };
 };

@@ -11,12 +11,13 @@ import { asTypedDate } from "#rules/typed-date";
 import { queryClient } from "../services/queryCache";
 import { serverNow } from "../services/serverClock";
 import { meQuery } from "../redux/effects/session";
-import { useAction } from "./useAction";
+import { useConfig } from "./api/config";
+import { useSendSubmission } from "./api/firms";
 import { useAppForm } from "./useAppForm";
 import { useDraft } from "./useDraft";
 import { useFirmSteps } from "./useFirmSteps";
 import { useFirmUploads } from "./useFirmUploads";
-import { useConfig, useMe } from "./useMe";
+import { useMe } from "./useMe";
 
 const TEXT_FIELDS = ["firmName", "contactName", "email", "reraNumber", "taxId", "bankCode"];
 
@@ -56,9 +57,7 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
   const [opening, setOpening] = useState(() => openingDetails(purpose, me));
   // Until the server's rule is known, the wider one leaves the last word to the server.
   const rule = useConfig()?.reraNumberRule ?? "extended";
-  const send = useAction(partner ? `/partners/${partner.id}/submissions` : "/partners", {
-    success: "Sent for approval",
-  });
+  const send = useSendSubmission(partner, { onDone: () => draft.discard() });
 
   const check = (values) =>
     checkForm(
@@ -75,7 +74,6 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
         if (step) steps.open(step);
         throw error;
       });
-      draft.discard();
       await queryClient.refetchQueries(meQuery, { cancelRefetch: false });
       onSent?.();
     },

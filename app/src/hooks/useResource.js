@@ -3,7 +3,8 @@ import { useContext, useMemo } from "react";
 import { MINUTE, SECOND } from "#rules/time";
 import { FocusContext } from "../contexts/screen";
 import { get, resourceQuery, withoutBlanks } from "../services/queries";
-import { FRESH_FOR, queryClient } from "../services/queryCache";
+import { FRESH_FOR } from "../services/queryCache";
+import { recordPath, savedRecord } from "../services/savedRecords";
 
 const POLL_EVERY = 30 * SECOND;
 // Refreshing a list refetches each of its pages in turn. So pages after the first are larger, and
@@ -12,9 +13,16 @@ const LATER_PAGE_SIZE = 60;
 const LONG_LIST_FRESH_FOR = 5 * MINUTE;
 const isLong = ({ state }) => state.data?.pages.length > 3;
 
-const useSharedOptions = (path, { persist = true, keepPrevious = false, ...options }) => ({
+/**
+ * React Query's options, and: `shows`, other kinds of record than its path's whose changes it must
+ * follow; `persist: false`, never stored on the phone; `essential`, stored before all others.
+ */
+const useSharedOptions = (
+  path,
+  { persist = true, shows, essential, keepPrevious, ...options },
+) => ({
   subscribed: useContext(FocusContext),
-  meta: { persist },
+  meta: { persist, shows, essential },
   ...(keepPrevious && { placeholderData: keepPreviousData }),
   ...options,
   enabled: Boolean(path) && (options.enabled ?? true),
@@ -23,16 +31,28 @@ const useSharedOptions = (path, { persist = true, keepPrevious = false, ...optio
 /** One GET, kept fresh while its screen is in front. A null path waits. */
 export const useResource = (path, params, options = {}) =>
   useQuery({
-    ...resourceQuery(path, params),
+    ...resourceQuery(path ?? "", params),
     refetchInterval: POLL_EVERY,
     ...useSharedOptions(path, options),
+  });
+
+/**
+ * One record, which waits while there is no id. Until its detail has loaded, offline too, it is
+ * the row that some other reply brought.
+ */
+export const useRecord = (resource, id, options) =>
+  useResource(id ? recordPath(resource, id) : null, null, {
+    initialData: () => savedRecord(resource, id),
+    initialDataUpdatedAt: 0,
+    ...options,
   });
 
 /** A list of `{items, nextCursor}` pages. Adds `items`, and `firstPage` for its totals. */
 export const usePagedResource = (path, params, options = {}) => {
   const filters = withoutBlanks(params);
+  const queryKey = [path ?? "", filters, "pages"];
   const query = useInfiniteQuery({
-    queryKey: [path, filters, "pages"],
+    queryKey,
     queryFn: ({ pageParam: cursor, signal }) =>
       get(path, { ...filters, ...(cursor && { cursor, limit: LATER_PAGE_SIZE }) }, signal),
     initialPageParam: null,
@@ -43,15 +63,5 @@ export const usePagedResource = (path, params, options = {}) => {
   });
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  return { ...query, items, firstPage: pages?.[0] };
+  return { ...query, queryKey, items, firstPage: pages?.[0] };
 };
-
-/** A record as the newest cached list at `listPath` has it, to show while its detail loads. */
-export const cachedRow = (listPath, id) =>
-  queryClient
-    .getQueryCache()
-    .findAll({ queryKey: [listPath] })
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ state: { data } }) => data?.pages ?? data ?? [])
-    .flatMap((page) => page.items ?? [])
-    .find((row) => row.id === id);

@@ -28,6 +28,11 @@ const Choice = ({
     }
   };
 
+  const dismiss = () => {
+    clearFailure();
+    onClose();
+  };
+
   return (
     <View className="gap-2.5">
       {failure && <Banner tone="danger" message={failure} />}
@@ -38,7 +43,7 @@ const Choice = ({
         disabled={disabled}
         onPress={confirm}
       />
-      <Button title={cancelLabel} variant="secondary" onPress={onClose} />
+      <Button title={cancelLabel} variant="secondary" onPress={dismiss} />
     </View>
   );
 };

@@ -8,7 +8,7 @@ import { Row } from "../components/ui/Row";
 import { SearchBox } from "../components/ui/SearchBox";
 import { ShowMore } from "../components/ui/ShowMore";
 import { SkeletonList } from "../components/ui/Skeleton";
-import { usePagedResource } from "../hooks/useResource";
+import { useChoices } from "../hooks/api/choices";
 import { Sheet } from "./Sheet";
 
 const FEW_OPTIONS = 8;
@@ -40,11 +40,14 @@ const Options = ({ options, search, value, clearable, empty, onPick }) => {
   );
 };
 
-const ServerOptions = ({ source: { path, params, toOption = byName }, search, ...props }) => {
-  const query = usePagedResource(path, { ...params, search }, { keepPrevious: true });
+const ServerOptions = ({ source: { resource, params, toOption = byName }, search, ...props }) => {
+  const query = useChoices(resource, { ...params, search });
   const options = query.items.map((item) => ({ item, ...toOption(item) }));
   return (
-    <QueryState query={query} skeleton={<SkeletonList count={4} />}>
+    <QueryState
+      query={options.length > 0 ? { data: options } : query}
+      skeleton={<SkeletonList count={4} />}
+    >
       {() => (
         <>
           <Options options={options} search={search} {...props} />
@@ -71,7 +74,7 @@ const Choices = ({ options, source, searchable, searchLabel = "Search", ...props
   );
 };
 
-/** One choice from `options`, or from a `source`: a paged list on the server that takes `search`. */
+/** One choice from `options`, or from a `source`: a `resource` of hooks/api whose list takes `search`. */
 export const PickerSheet = ({
   open,
   onClose,

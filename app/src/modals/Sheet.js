@@ -1,12 +1,16 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
-import { Platform, View, useWindowDimensions } from "react-native";
+import { Platform, StyleSheet, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSelector } from "react-redux";
 import { Banner } from "../components/ui/Banner";
 import { IconButton } from "../components/ui/IconButton";
+import { SavesInDoubt } from "../components/ui/SaveNotes";
 import { Text } from "../components/ui/Text";
 import { COLUMN_WIDTHS, colors } from "../constants/theme";
-import { FocusContext, InSheetContext } from "../contexts/screen";
+import { FocusContext, InSheetContext, ScrollerContext } from "../contexts/screen";
+import { NOTING_TAPS, useTapGuard } from "../hooks/useTapGuard";
+import { selectSavesInDoubt } from "../redux/slices/saves";
 import { SheetLayer } from "./SheetLayer";
 
 const SLIDE = { duration: 220 };
@@ -36,15 +40,41 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const scroller = useRef(null);
-  const [typed, setTyped] = useState(false);
+  const content = useRef(null);
+  const scrolling = useMemo(() => ({ view: scroller, content }), []);
+  const [hasTyped, setHasTyped] = useState(false);
   const [asking, setAsking] = useState(false);
-  const inSheet = useMemo(() => ({ noteTyping: () => setTyped(true) }), []);
+  // Nobody can say that what was typed is unsaved while a save is in doubt.
+  const typed = useSelector(selectSavesInDoubt).length === 0 && hasTyped;
+  const texts = useRef({});
+  const dismissed = useRef(false);
+  const inSheet = useMemo(
+    () => ({
+      title,
+      noteTyping: (label, text) => {
+        texts.current[label] = text;
+        setHasTyped(true);
+      },
+      typedText: () => Object.values(texts.current).filter(Boolean).join(" · "),
+      isDismissed: () => dismissed.current,
+    }),
+    [title],
+  );
+  const isGuarded = useTapGuard();
 
-  const close = () => sheet.current?.close();
+  const close = () => {
+    dismissed.current = true;
+    sheet.current?.close();
+  };
   const closeOrAsk = () => {
     if (!typed) return close();
     setAsking(true);
     scroller.current?.scrollTo({ y: 0 });
+  };
+  // One that goes without being asked to was pulled down, or its backdrop was tapped.
+  const handleClose = () => {
+    if (!leaving) dismissed.current = true;
+    onGone();
   };
   const finish = useEffectEvent(onGone);
 
@@ -60,7 +90,7 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
     <SheetLayer title={title} onRequestClose={closeOrAsk}>
       <BottomSheet
         ref={sheet}
-        onClose={onGone}
+        onClose={handleClose}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
@@ -83,7 +113,13 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
         }}
       >
         <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-          <View className="gap-4 px-5" style={{ paddingBottom: insets.bottom + 20 }}>
+          <View
+            ref={content}
+            collapsable={false}
+            className="gap-4 px-5"
+            style={{ paddingBottom: insets.bottom + 20 }}
+            {...NOTING_TAPS}
+          >
             <View className="-mr-2.5 flex-row items-start gap-2">
               <View className="flex-1 gap-1 pt-2">
                 <Text variant="heading" role="heading" aria-level={2}>
@@ -100,10 +136,14 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
                 action={{ title: "Discard and close", onPress: close }}
               />
             )}
-            <InSheetContext value={inSheet}>{children}</InSheetContext>
+            <SavesInDoubt />
+            <InSheetContext value={inSheet}>
+              <ScrollerContext value={scrolling}>{children}</ScrollerContext>
+            </InSheetContext>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {isGuarded && <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />}
     </SheetLayer>
   );
 };

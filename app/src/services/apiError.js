@@ -5,6 +5,13 @@ const UNANSWERED = {
   cancelled: "Cancelled.",
 };
 
+const UNSAVED = {
+  not_arrived: "That didn't go through, and nothing was changed. Try again.",
+  still_unknown: "We're still finding out whether your last try went through.",
+  undecided: "Not saved, since someone else changed the same thing. Save again to choose.",
+  never_known: "We couldn't find out whether it went through. Look before you try again.",
+};
+
 /**
  * Every failed request. `status` is 0 when nothing answered, `fields` holds a 422's messages, and
  * `details` the rest of the reply (`leadId`, `visitId`, `renewalToken`).
@@ -18,6 +25,11 @@ export class ApiError extends Error {
 
   static unanswered(code) {
     return new ApiError(0, { code, message: UNANSWERED[code] });
+  }
+
+  /** What the app itself has to say of a save that was not done. */
+  static unsaved(code) {
+    return new ApiError(409, { code, message: UNSAVED[code] });
   }
 
   static from({ code, response }) {
@@ -40,5 +52,10 @@ export class ApiError extends Error {
   /** The server read the request and said no, so nothing happened. */
   get isRefusal() {
     return this.status >= 400 && this.status < 500;
+  }
+
+  /** The request left the phone, and no answer says that it was not carried out. */
+  get mayHaveActed() {
+    return !this.isRefusal && !["offline", "storage_full"].includes(this.code);
   }
 }

@@ -1,13 +1,35 @@
 import { QueryObserver } from "@tanstack/react-query";
 import { SECOND } from "#rules/time";
 import { askPermission, readPermission } from "./noticePermission";
-import { resourceQuery } from "./queries";
+import { get } from "./queries";
 import { queryClient } from "./queryCache";
 
 const CHECK_EVERY = 10 * SECOND;
 
-/** The newest notices and the unread count, which the bell shows too. */
-export const latestNotices = resourceQuery("/notices", { limit: 5 });
+const LATEST = { limit: 5 };
+const CATCHING_UP = { limit: 200 };
+
+// The ids of the notices last looked at, newest first. Null until there has been a first look.
+let known = null;
+
+const isNews = ({ id }) => known !== null && !known.has(id);
+
+/** The newest notices, back to the last that was known, and the unread count for the bell. */
+export const latestNotices = {
+  queryKey: ["/notices", LATEST],
+  queryFn: async ({ signal }) => {
+    const [after] = known ?? [];
+    const { unreadCount, ...newest } = await get("/notices", LATEST, signal);
+    const items = [...newest.items];
+    let cursor = items.every(isNews) && newest.nextCursor;
+    while (cursor) {
+      const page = await get("/notices", { ...CATCHING_UP, after, cursor }, signal);
+      items.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    return { items, unreadCount };
+  },
+};
 
 /**
  * @typedef {object} PushChannel
@@ -31,7 +53,7 @@ export const pushChannel = {
 
   onMessage: (handler) => {
     // What was there at the first look is not news.
-    let known = null;
+    known = null;
     const observer = new QueryObserver(queryClient, {
       ...latestNotices,
       refetchInterval: CHECK_EVERY,
@@ -39,7 +61,7 @@ export const pushChannel = {
     });
     return observer.subscribe(({ data, isFetchedAfterMount, isSuccess }) => {
       if (!isFetchedAfterMount || !isSuccess) return;
-      const fresh = known ? data.items.filter(({ id }) => !known.has(id)) : [];
+      const fresh = data.items.filter(isNews);
       known = new Set(data.items.map(({ id }) => id));
       fresh.reverse().forEach(handler);
     });

@@ -61,7 +61,31 @@ export const persistOptions = {
   },
 };
 
-/** Refetches what is on screen. Everything else is refetched when it is next shown. */
+// A query shows the kind of record that its path starts with, and those in its `meta.shows`.
+const kindsShownBy = ({ queryKey: [path], meta }) => [path.split("/")[1], ...(meta?.shows ?? [])];
+
+let gathering = null;
+
+/**
+ * Refetches what shows these kinds of record: now if it is on screen, else when it next is.
+ * Calls that come together, as for a hundred notices, make one refetch.
+ */
+export const refresh = (kinds) => {
+  gathering ??= {
+    kinds: new Set(),
+    done: Promise.resolve().then(() => {
+      const changed = gathering.kinds;
+      gathering = null;
+      return queryClient.invalidateQueries({
+        predicate: (query) => kindsShownBy(query).some((kind) => changed.has(kind)),
+      });
+    }),
+  };
+  for (const kind of kinds) gathering.kinds.add(kind);
+  return gathering.done;
+};
+
+/** For a pull to refresh. */
 export const refreshScreens = () => queryClient.invalidateQueries(OF_THE_ACCOUNT);
 
 export const clearCache = () => {

@@ -31,6 +31,13 @@ export const describeStatus = (visit, now) => {
   return { label, tone, sentence };
 };
 
+/** For someone who is acting on a visit that another person has changed meanwhile. */
+export const describeChange = (visit, now) => {
+  const { leadName, scheduledAt, attendees } = visit;
+  const facts = [describeStatus(visit, now).label, formatMoment(scheduledAt), partyOf(attendees)];
+  return `Someone has just changed ${leadName}'s visit. It is now: ${facts.join(", ")}.`;
+};
+
 /** Where a visit was moved to, and the size of its party if that changed too. */
 export const describeMove = ({ scheduledAt, attendees, previous }) =>
   previous && previous.attendees !== attendees

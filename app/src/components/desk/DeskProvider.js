@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { formatPhone } from "#rules/phone";
-import { actionRefusal } from "#rules/visits/actions";
 import { useNow } from "../../hooks";
-import { toast } from "../../services/toast";
 import { ACTIONS } from "./actions";
 import { CallOffSheet } from "./CallOffSheet";
 import { CheckInSheet } from "./CheckInSheet";
@@ -39,10 +37,7 @@ export const DeskProvider = ({ children }) => {
     try {
       await act(action, visit, details);
     } catch (error) {
-      const { current } = error;
-      if (current && actionRefusal(action, current, { role: "staff", now })) {
-        return toast.error(error.message);
-      }
+      const { current } = error.details ?? {};
       // The sheet keeps what was typed, and a second try acts on the visit as it now shows.
       if (current) setTask((open) => (open === task ? { ...task, visit: current } : open));
       throw error;

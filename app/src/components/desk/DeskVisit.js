@@ -21,9 +21,8 @@ const Status = ({ visit, now }) =>
  * A visit in one of the desk's lists: a table's row where it is `wide`. Outside its own slot it is
  * `dated`, and among those of other projects also `placed`.
  */
-export const DeskVisit = ({ visit: listed, wide, dated, placed, preferred = FOR_THE_DAY }) => {
-  const { now, latest } = useDesk();
-  const visit = latest(listed);
+export const DeskVisit = ({ visit, wide, dated, placed, preferred = FOR_THE_DAY }) => {
+  const { now } = useDesk();
   const buttons = { visit, preferred, room: BUTTONS_IN_A_ROW };
   const when = dated && (
     <Text variant="label" tone="brand">

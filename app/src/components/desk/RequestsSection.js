@@ -9,7 +9,7 @@ import { RequestCard } from "./RequestCard";
 import { SelectionBar } from "./SelectionBar";
 import { Button, Chips, IndiaTimeNote, PagedList, Text } from "../ui";
 import { ScrollContext } from "../../contexts/screen";
-import { useRequests } from "../../hooks/useDesk";
+import { useRequests } from "../../hooks/api/desk";
 
 // A tick belongs to the version that was seen, so a request that changes loses it.
 const tickOf = (visit) => `${visit.id} ${visit.version}`;
@@ -32,13 +32,13 @@ const ProjectFilter = ({ projects = [], chosen, onChoose }) => {
 };
 
 const Requests = ({ navigation }) => {
-  const { now, latest } = useDesk();
+  const { now } = useDesk();
   const scrolling = useContext(ScrollContext);
   const [project, setProject] = useState();
   const [ticks, setTicks] = useState([]);
   const query = useRequests(project?.id);
 
-  const requests = query.items.map(latest);
+  const requests = query.items;
   const selectable = requests.filter((visit) => visit.status === "requested");
   const selected = selectable.filter((visit) => ticks.includes(tickOf(visit)));
   const select = (visits) => setTicks(visits.slice(0, MOST_CONFIRMED_AT_ONCE).map(tickOf));

@@ -39,7 +39,7 @@ const ClosedDates = ({ value, error, onChange }) => {
   const [open, setOpen] = useState(false);
   const last = shiftDate(today, MOST_CLOSED_DATES - 1);
   // Dates that have passed close nothing, so they go with the next change.
-  const coming = value.filter((date) => date >= today);
+  const coming = value.filter((date) => date >= today).sort();
   const toggle = (date) => onChange(toggled(coming, date).sort());
 
   return (

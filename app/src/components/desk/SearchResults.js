@@ -1,6 +1,6 @@
 import { formatDay } from "#rules/time";
 import { findInDay } from "#rules/visits/desk";
-import { useDeskSearch } from "../../hooks/useDesk";
+import { useDeskSearch } from "../../hooks/api/desk";
 import { Banner, Card, PagedList } from "../ui";
 import { DeskVisit } from "./DeskVisit";
 

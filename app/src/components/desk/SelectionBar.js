@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { countOf } from "#rules/text";
-import { useConfirmMany } from "../../hooks/useDesk";
+import { useConfirmMany } from "../../hooks/api/desk";
+import { showRefusal } from "../../redux/effects/saves";
 import { toast } from "../../services/toast";
 import { Button, IconButton, Text } from "../ui";
 
@@ -10,17 +11,13 @@ const report = ({ confirmedIds, refused }, visits) => {
   const [{ id, message }, ...others] = refused;
   const { leadName } = visits.find((visit) => visit.id === id);
   const who = others.length > 0 ? `${leadName} and ${countOf(others.length, "other")}` : leadName;
-  toast.error(`${done}, but not ${who}. ${message}`);
+  showRefusal({ title: `${done}, but not ${who}`, message });
 };
 
 /** Confirms the ticked requests together. */
 export const SelectionBar = ({ visits, onClear }) => {
-  const confirm = useConfirmMany();
+  const confirm = useConfirmMany({ onDone: report });
   const flagged = visits.filter((visit) => visit.flags.length > 0).length;
-  const finish = (outcome) => {
-    report(outcome, visits);
-    onClear();
-  };
 
   return (
     <View className="flex-row items-center gap-2 border-t border-line bg-white py-2.5 pl-2.5 pr-5">
@@ -37,7 +34,7 @@ export const SelectionBar = ({ visits, onClear }) => {
         small
         title={`Confirm ${visits.length}`}
         loading={confirm.pending}
-        onPress={() => confirm.fire(visits, finish)}
+        onPress={() => confirm.fire(visits, onClear)}
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
+import { PROJECTS } from "../../hooks/api/projects";
 import { PickerSheet } from "../../modals";
 import { Button, Icon, Text } from "../ui";
 
@@ -13,7 +14,7 @@ export const SiteChooser = ({ project, projects, onChange }) => {
   // A day that did not load brings no projects, and another can still be chosen.
   const choices = projects
     ? { options: projects.map(toOption) }
-    : { source: { path: "/projects", toOption } };
+    : { source: { resource: PROJECTS, toOption } };
 
   return (
     <View className="flex-row items-center justify-between">

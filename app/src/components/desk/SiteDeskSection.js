@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { normalisePhone } from "#rules/phone";
 import { indiaDate } from "#rules/time";
+import { useDeskProject } from "../../hooks/useDeskProject";
 import { DayChooser } from "./DayChooser";
 import { DayList } from "./DayList";
 import { useDesk } from "./deskContext";
@@ -11,7 +12,7 @@ import { SiteChooser } from "./SiteChooser";
 import { Button, EmptyState, SearchBox } from "../ui";
 import { TABLE_WINDOW } from "../../constants/theme";
 import { useWide } from "../../hooks";
-import { useDeskDay, useDeskProject } from "../../hooks/useDesk";
+import { useDeskDay } from "../../hooks/api/desk";
 
 const SiteDesk = ({ navigation }) => {
   const { now, openWalkIn } = useDesk();

@@ -1,8 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { Pressable, View } from "react-native";
 import { formatMoment } from "#rules/time";
 import { formatVisitCode } from "#rules/visits/code";
 import { partyOf } from "#rules/visits/wording";
-import { useOpenVisit } from "../../hooks/useVisits";
 import { Icon, Text } from "../ui";
 import { VisitFlags } from "./VisitFlags";
 
@@ -12,11 +12,11 @@ export const summaryOf = (visit) =>
 
 /** The buyer and their party. It opens the visit. */
 export const Buyer = ({ visit, className = "", children }) => {
-  const openVisit = useOpenVisit();
+  const navigation = useNavigation();
   return (
     <Pressable
       role="button"
-      onPress={() => openVisit(visit)}
+      onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}
       className={`min-h-11 justify-center active:opacity-60 ${className}`}
     >
       <Text variant="strong">{visit.leadName}</Text>

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 import { normalisePhone } from "#rules/phone";
 import { PARTY_SIZE, walkInLookupSchema, walkInSchema } from "#rules/visits/schemas";
 import { useAppForm } from "../../hooks";
-import { useWalkIn, useWalkInLeads } from "../../hooks/useDesk";
+import { useWalkIn, useWalkInLeads } from "../../hooks/api/desk";
 import { Sheet } from "../../modals";
 import { Button, FormControl, FormError, FormField, QueryState, SkeletonList } from "../ui";
 import { ArrivalFields } from "./ArrivalFields";

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { formatRupees } from "#rules/money";
-import { useAction, useMe } from "../../hooks";
+import { useMe } from "../../hooks";
+import { useVoidPayment } from "../../hooks/api/invoices";
 import { ReasonSheet } from "../../modals";
 import { Button, Details, Section } from "../ui";
 import { DisbursementRow } from "./DisbursementRow";
@@ -10,11 +11,7 @@ import { DisbursementRow } from "./DisbursementRow";
 export const InvoicePayments = ({ invoice }) => {
   const { isStaff } = useMe();
   const [voiding, setVoiding] = useState(null);
-  const voidPayment = useAction(({ id }) => `/disbursements/${id}/void`, {
-    body: ({ reason }) => ({ reason }),
-    success: "Disbursement voided",
-  });
-
+  const voidPayment = useVoidPayment();
   const voidButton = (disbursement) => (
     <Button
       small
@@ -54,7 +51,7 @@ export const InvoicePayments = ({ invoice }) => {
         presets={["Wrong amount", "Wrong invoice", "The bank returned it"]}
         confirmLabel="Void payment"
         danger
-        onConfirm={(reason) => voidPayment.run({ id: voiding.id, reason })}
+        onConfirm={(reason) => voidPayment.run({ seen: voiding, reason })}
       />
     </Section>
   );

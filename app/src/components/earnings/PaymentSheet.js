@@ -2,9 +2,9 @@ import { paymentFormSchema } from "#rules/invoices";
 import { formatRupees } from "#rules/money";
 import { indiaDate } from "#rules/time";
 import { asTypedDate } from "#rules/typed-date";
-import { useAction, useAppForm } from "../../hooks";
+import { useAppForm } from "../../hooks";
+import { useRecordPayment } from "../../hooks/api/invoices";
 import { Sheet } from "../../modals";
-import { refreshScreens } from "../../services/queryCache";
 import { serverNow } from "../../services/serverClock";
 import { DateField } from "../DateField";
 import { Button, Details, FormError, FormField } from "../ui";
@@ -14,7 +14,8 @@ export const payeeDetails = ({ payee }) => [
   { label: "IFSC", value: payee?.bankCode },
 ];
 
-const PaymentForm = ({ invoice, record, onClose }) => {
+const PaymentForm = ({ question: { seen: invoice, answer, close } }) => {
+  const record = useRecordPayment();
   const form = useAppForm({
     schema: paymentFormSchema,
     defaultValues: {
@@ -23,14 +24,7 @@ const PaymentForm = ({ invoice, record, onClose }) => {
       paidOn: asTypedDate(indiaDate(serverNow())),
       reference: "",
     },
-    onSubmit: async (payment) => {
-      await record(payment).catch((error) => {
-        // A colleague may have paid meanwhile: show the balance that the refusal speaks of.
-        if (error.code === "over_total") refreshScreens();
-        throw error;
-      });
-      onClose();
-    },
+    onSubmit: (payment) => answer(record, payment).then(close),
   });
 
   return (
@@ -50,14 +44,14 @@ const PaymentForm = ({ invoice, record, onClose }) => {
   );
 };
 
-export const PaymentSheet = ({ invoice, open, onClose }) => {
-  // Out here, an unanswered attempt keeps its key even if the sheet is closed and filled again.
-  const record = useAction("/disbursements", {
-    success: ({ amount }) => `${formatRupees(amount)} recorded`,
-  });
-  return (
-    <Sheet open={open} onClose={onClose} title="Record a disbursement" subtitle={invoice.firmName}>
-      <PaymentForm invoice={invoice} record={record.run} onClose={onClose} />
-    </Sheet>
-  );
-};
+/** `question` is the invoice's, from useQuestion. */
+export const PaymentSheet = ({ question }) => (
+  <Sheet
+    open={question.asking === "payment"}
+    onClose={question.close}
+    title="Record a disbursement"
+    subtitle={question.seen.firmName}
+  >
+    <PaymentForm question={question} />
+  </Sheet>
+);

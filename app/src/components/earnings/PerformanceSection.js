@@ -3,10 +3,10 @@ import { View } from "react-native";
 import { formatRupees } from "#rules/money";
 import { FIGURE_NOTES, PERIOD_LABELS, formatConversion } from "#rules/performance";
 import { countOf } from "#rules/text";
+import { usePerformance } from "../../hooks/api/home";
 import { Figure } from "./Figure";
 import { FunnelChart } from "./FunnelChart";
 import { Chips, QueryState, Row, Section, Text } from "../ui";
-import { useResource } from "../../hooks";
 
 const PERIODS = Object.entries(PERIOD_LABELS).map(([value, label]) => ({ value, label }));
 const STEP_LABELS = { leads: "Leads", visits: "Visits", bookings: "Bookings" };
@@ -64,7 +64,7 @@ const Figures = ({ figures }) => (
 
 export const PerformanceSection = () => {
   const [period, setPeriod] = useState("month");
-  const query = useResource("/performance", { period });
+  const query = usePerformance(period);
   return (
     <View className="gap-2">
       <Chips wrap label="Period" options={PERIODS} value={period} onChange={setPeriod} />

@@ -1,14 +1,15 @@
 import { formatRupees } from "#rules/money";
+import { useBookingList } from "../../hooks/api/bookings";
+import { useDisbursementList } from "../../hooks/api/invoices";
 import { DisbursementRow } from "./DisbursementRow";
 import { Figure } from "./Figure";
 import { BookingCard } from "./SaleCards";
 import { PagedList } from "../ui";
-import { usePagedResource } from "../../hooks";
 
 export const BookingsSection = ({ navigation }) => (
   <PagedList
     cards
-    query={usePagedResource("/bookings")}
+    query={useBookingList()}
     renderItem={(booking) => <BookingCard booking={booking} />}
     empty={{
       icon: "key",
@@ -28,7 +29,7 @@ const Total = ({ total, due }) => (
 );
 
 export const DisbursementsSection = ({ navigation }) => {
-  const query = usePagedResource("/disbursements");
+  const query = useDisbursementList();
   const open = ({ invoiceId }) => navigation.navigate("InvoiceDetail", { invoiceId });
   return (
     <PagedList

@@ -1,8 +1,9 @@
 import { View } from "react-native";
+import { useBookingList } from "../../hooks/api/bookings";
+import { useInvoiceList } from "../../hooks/api/invoices";
 import { BookingCard, InvoiceCard } from "./SaleCards";
 import { SectionSwitch } from "../SectionSwitch";
 import { PagedList } from "../ui";
-import { usePagedResource } from "../../hooks";
 
 const BOOKING_VIEWS = [
   { value: "submitted", label: "Waiting", empty: "No bookings are waiting" },
@@ -18,9 +19,11 @@ const INVOICE_VIEWS = [
 ];
 
 /** The route's `status` picks the view, so that a link can open one. */
-const Queue = ({ path, label, views, renderItem, navigation, route }) => {
-  const view = views.find(({ value }) => value === route.params?.status) ?? views[0];
-  const query = usePagedResource(path, { status: view.value });
+const viewIn = (views, route) =>
+  views.find(({ value }) => value === route.params?.status) ?? views[0];
+
+const Queue = ({ query, label, views, renderItem, navigation, route }) => {
+  const view = viewIn(views, route);
   return (
     <>
       <View className="px-5 pb-1">
@@ -44,7 +47,7 @@ const Queue = ({ path, label, views, renderItem, navigation, route }) => {
 
 export const BookingQueue = (props) => (
   <Queue
-    path="/bookings"
+    query={useBookingList({ status: viewIn(BOOKING_VIEWS, props.route).value })}
     label="Bookings by status"
     views={BOOKING_VIEWS}
     renderItem={(booking) => <BookingCard booking={booking} />}
@@ -54,7 +57,7 @@ export const BookingQueue = (props) => (
 
 export const InvoiceQueue = (props) => (
   <Queue
-    path="/invoices"
+    query={useInvoiceList({ status: viewIn(INVOICE_VIEWS, props.route).value })}
     label="Invoices by status"
     views={INVOICE_VIEWS}
     renderItem={(invoice) => <InvoiceCard invoice={invoice} />}

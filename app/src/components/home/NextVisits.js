@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMe } from "../../hooks";
+import { useNextVisits } from "../../hooks/api/home";
 import { Button, Card, IndiaTimeNote, Section, Text } from "../ui";
 import { VisitCard } from "../visits/VisitCard";
 
-export const NextVisits = ({ visits }) => {
+export const NextVisits = ({ visits: listed }) => {
+  const visits = useNextVisits(listed);
   const navigation = useNavigation();
   const { isStaff } = useMe();
   const list = isStaff ? ["Review", { section: "site-desk" }] : ["Leads", { section: "visits" }];

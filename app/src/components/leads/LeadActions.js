@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { View } from "react-native";
 import { isOpenLead } from "#rules/leads";
-import { useAction } from "../../hooks";
+import { useQuestion } from "../../hooks";
+import { useReopenLead } from "../../hooks/api/leads";
 import { PickerSheet } from "../../modals";
 import { PROJECT_CHOICES } from "../projects/projectChoices";
 import { Button } from "../ui";
@@ -29,8 +29,8 @@ export const ActionButtons = ({ onChangeStatus, onBlock, onBook }) => (
 
 export const LeadActions = ({ lead }) => {
   const navigation = useNavigation();
-  const [sheet, setSheet] = useState(null);
-  const close = () => setSheet(null);
+  const question = useQuestion(lead);
+  const { asking, ask, close } = question;
   const isOpen = isOpenLead(lead.status);
   const chooseUnit = (projectId) =>
     navigation.navigate("ProjectDetail", { projectId, leadId: lead.id, section: "units" });
@@ -39,14 +39,14 @@ export const LeadActions = ({ lead }) => {
     <>
       {isOpen && (
         <ActionButtons
-          onChangeStatus={() => setSheet("status")}
-          onBlock={() => (lead.projectId ? chooseUnit(lead.projectId) : setSheet("project"))}
+          onChangeStatus={() => ask("status")}
+          onBlock={() => (lead.projectId ? chooseUnit(lead.projectId) : ask("project"))}
           onBook={() => navigation.navigate("BookingForm", { leadId: lead.id })}
         />
       )}
-      <StatusSheet lead={lead} open={isOpen && sheet === "status"} onClose={close} />
+      <StatusSheet question={question} />
       <PickerSheet
-        open={sheet === "project"}
+        open={asking === "project"}
         onClose={close}
         title="Block a unit in"
         onPick={({ value }) => chooseUnit(value)}
@@ -58,9 +58,15 @@ export const LeadActions = ({ lead }) => {
 
 export const MainLeadAction = ({ lead }) => {
   const navigation = useNavigation();
-  const reopen = useAction(`/leads/${lead.id}/reopen`, { success: "Lead reopened" });
+  const reopen = useReopenLead();
   if (lead.status === "lost") {
-    return <Button title="Reopen lead" loading={reopen.pending} onPress={reopen.fire} />;
+    return (
+      <Button
+        title="Reopen lead"
+        loading={reopen.pending}
+        onPress={() => reopen.fire({ seen: lead })}
+      />
+    );
   }
   const params = { leadId: lead.id, ...(lead.projectId && { projectId: lead.projectId }) };
   return (

@@ -1,14 +1,11 @@
-import { useState } from "react";
-import { leadSchema } from "#rules/leads";
 import { formatPhone } from "#rules/phone";
-import { useAppForm } from "../../hooks";
 import { PROJECT_CHOICES } from "../projects/projectChoices";
 import { LeaveGuard } from "../LeaveGuard";
 import { PickerField } from "../PickerField";
 import { Button, FormControl, FormError, FormField, Screen } from "../ui";
 import { ContactImport } from "./ContactImport";
 
-const asTyped = ({ name, phone, email, projectId, budget, notes }) => ({
+export const leadAsTyped = ({ name, phone, email, projectId, budget, notes }) => ({
   name: name ?? "",
   phone: phone ? formatPhone(phone) : "",
   email: email ?? "",
@@ -17,24 +14,15 @@ const asTyped = ({ name, phone, email, projectId, budget, notes }) => ({
   notes: notes ?? "",
 });
 
-/**
- * A whole screen, filled from `lead`. `onSave(values, {projectName})` may reject; a duplicate then
- * shows under the phone, and `onDuplicate` gets the existing lead's id where it can be opened.
- */
-export const LeadForm = ({ title, lead = {}, onSave, onDuplicate }) => {
-  const [projectName, setProjectName] = useState(lead.projectName);
+/** Shows a duplicate under the phone. `onDuplicate` gets the other lead's id, if it can be opened. */
+export const showingDuplicate = (onDuplicate) => (error) => {
+  if (error.code !== "duplicate_lead") throw error;
+  if (error.details.leadId) onDuplicate?.(error.details.leadId);
+  throw Object.assign(error, { fields: { phone: error.message } });
+};
 
-  const form = useAppForm({
-    schema: leadSchema,
-    defaultValues: asTyped(lead),
-    onSubmit: (values) =>
-      onSave(values, { projectName }).catch((error) => {
-        if (error.code !== "duplicate_lead") throw error;
-        if (error.details.leadId) onDuplicate?.(error.details.leadId);
-        throw Object.assign(error, { fields: { phone: error.message } });
-      }),
-  });
-
+/** A whole screen around a lead's `form`. */
+export const LeadForm = ({ title, form, projectName, onProject, children }) => {
   const fill = (contact) =>
     Object.entries(contact)
       .filter(([, value]) => value)
@@ -64,11 +52,12 @@ export const LeadForm = ({ title, lead = {}, onSave, onDuplicate }) => {
         label="Project"
         optional
         valueLabel={projectName}
-        onChange={(_id, project) => setProjectName(project?.name)}
+        onChange={(_id, project) => onProject?.(project)}
         {...PROJECT_CHOICES}
       />
       <FormField form={form} name="budget" label="Budget" kind="amount" optional />
       <FormField form={form} name="notes" label="Notes" multiline optional />
+      {children}
       <LeaveGuard form={form} />
     </Screen>
   );

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { LEAD_STATUS_LABELS } from "#rules/leads";
-import { HOUR } from "#rules/time";
-import { usePagedResource } from "../../hooks";
+import { useLeadList } from "../../hooks/api/leads";
+import { useKeepProjects } from "../../hooks/api/projects";
 import { selectQueuedLeads } from "../../redux/slices/leadQueue";
-import { Banner, Chips, PagedList, SearchBox } from "../ui";
+import { Chips, PagedList, SearchBox } from "../ui";
 import { LeadRow, QueuedLeadRow } from "./LeadRow";
 
 const FILTERS = [
@@ -20,23 +20,12 @@ const NO_MATCH = {
   message: "Try another name, number or status.",
 };
 
-// Unsent leads alone would pass for the whole list.
-const OthersMissing = ({ query }) => (
-  <Banner
-    tone="neutral"
-    title="Your other leads did not load"
-    message={query.error.message}
-    action={{ title: "Try again", loading: query.isFetching, onPress: query.refetch }}
-  />
-);
-
 export const LeadList = () => {
   const navigation = useNavigation();
   const [search, setSearch] = useState("");
   const [status, setStatus] = useState(null);
-  const query = usePagedResource("/leads", { search, status }, { keepPrevious: true });
-  // Kept on the phone, so that a lead added offline can be given its project.
-  usePagedResource("/projects", {}, { refetchInterval: false, staleTime: HOUR });
+  const query = useLeadList({ search, status });
+  useKeepProjects();
 
   // Unsent leads head the list whatever the filter, so that none is forgotten.
   const queued = useSelector(selectQueuedLeads);
@@ -45,12 +34,10 @@ export const LeadList = () => {
     return [...queued.filter((entry) => !isListed(entry)).reverse(), ...query.items];
   }, [queued, query.items]);
 
-  // A new lead goes on top, which may have been scrolled out of sight.
-  const list = useRef(null);
-  const newestId = queued.at(-1)?.id;
-  useEffect(() => {
-    if (newestId) list.current?.scrollToOffset({ offset: 0 });
-  }, [newestId]);
+  // A new lead goes on top, so the list then starts from there again.
+  const [added, setAdded] = useState([]);
+  const justAdded = queued.find(({ id }) => !added.includes(id));
+  if (justAdded) setAdded([...added, justAdded.id]);
 
   const renderItem = useCallback(
     (item) =>
@@ -86,11 +73,9 @@ export const LeadList = () => {
         <Chips label="Status" options={FILTERS} value={status} onChange={setStatus} />
       </View>
       <PagedList
-        key={`${status} ${search}`}
-        ref={list}
+        key={`${status} ${search} ${added.length}`}
         query={query}
         items={items}
-        header={items.length > 0 && !query.data && query.error && <OthersMissing query={query} />}
         renderItem={renderItem}
         empty={search || status ? NO_MATCH : firstLead}
       />

@@ -1,19 +1,18 @@
 import { useWatch } from "react-hook-form";
 import { LEAD_STATUS_LABELS, leadStatusSchema, nextLeadStatuses } from "#rules/leads";
-import { useAction, useAppForm } from "../../hooks";
+import { useAppForm } from "../../hooks";
+import { useChangeLeadStatus } from "../../hooks/api/leads";
 import { Sheet } from "../../modals";
 import { Button, Chips, FormControl, FormError, FormField } from "../ui";
 
-const StatusForm = ({ lead, onClose }) => {
+const StatusForm = ({ question: { seen: lead, answer, close } }) => {
   const statuses = nextLeadStatuses(lead.status);
-  const change = useAction(`/leads/${lead.id}/status`, {
-    success: ({ status }) => `Moved to ${LEAD_STATUS_LABELS[status]}`,
-  });
+  const change = useChangeLeadStatus();
   const form = useAppForm({
     schema: leadStatusSchema,
     defaultValues: { status: statuses[0], lostReason: "" },
     onSubmit: (values) =>
-      change.run(values).then(onClose, (error) => {
+      answer(change, values).then(close, (error) => {
         // Chips have no place for a message, so a refused status shows as the form's failure.
         throw Object.assign(error, error.fields?.status && { fields: {} });
       }),
@@ -44,19 +43,21 @@ const StatusForm = ({ lead, onClose }) => {
         title={`Move to ${LEAD_STATUS_LABELS[status]}`}
         variant={status === "lost" ? "danger" : "primary"}
         loading={form.submitting}
+        disabled={statuses.length === 0}
         onPress={form.submit}
       />
     </>
   );
 };
 
-export const StatusSheet = ({ lead, open, onClose }) => (
+/** `question` is the lead's, from useQuestion. */
+export const StatusSheet = ({ question }) => (
   <Sheet
-    open={open}
-    onClose={onClose}
+    open={question.asking === "status"}
+    onClose={question.close}
     title="Change status"
-    subtitle={`Now at ${LEAD_STATUS_LABELS[lead.status]}. A lead only moves forward.`}
+    subtitle={`Now at ${LEAD_STATUS_LABELS[question.seen.status]}. A lead only moves forward.`}
   >
-    <StatusForm lead={lead} onClose={onClose} />
+    <StatusForm question={question} />
   </Sheet>
 );

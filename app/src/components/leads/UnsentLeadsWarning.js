@@ -11,7 +11,7 @@ export const UnsentLeadsWarning = () => {
     <Banner
       tone="warning"
       title={`${countOf(count, "lead has", "leads have")} not been sent`}
-      message={`Signing out deletes ${count === 1 ? "it" : "them"} from this phone for good.`}
+      message={`${count === 1 ? "It waits" : "They wait"} on this phone until this account can send again. Signing out deletes ${count === 1 ? "it" : "them"} for good.`}
     />
   );
 };

@@ -1,15 +1,16 @@
 import { useEffect, useEffectEvent } from "react";
-import { useOpenNotice } from "../../hooks/useNotices";
+import { changesIn } from "../../constants/noticeTargets";
+import { useOpenNotice } from "../../hooks/useOpenNotice";
 import { reportError } from "../../services/crashReports";
 import { pushChannel } from "../../services/pushChannel";
-import { refreshScreens } from "../../services/queryCache";
+import { refresh } from "../../services/queryCache";
 import { toast } from "../../services/toast";
 
-/** Each new notice brings the open screen up to date, and shows a toast unless it is muted. */
+/** Each new notice refreshes what it is about, and shows a toast unless it is muted. */
 export const NoticeAlerts = () => {
   const openNotice = useOpenNotice();
   const announce = useEffectEvent((notice) => {
-    refreshScreens();
+    refresh(["notices", ...changesIn(notice)]);
     if (!notice.read) toast.info(notice.text, { onPress: () => openNotice(notice) });
   });
 

@@ -1,18 +1,15 @@
 import { daysToExpiry } from "#rules/partners/expiry";
 import { formatDate } from "#rules/time";
-import { useNow, useResource } from "../../hooks";
+import { useNow } from "../../hooks";
+import { useCertificateCheck } from "../../hooks/api/firms";
 import { Banner } from "../ui";
 
 const NAMES = { reraNumber: "RERA number", reraExpiry: "expiry date" };
 
 /** Tells the owner, before sending, whether what they typed is in their certificate's text. */
-export const CertificateMatch = ({ details: { reraDocUrl, reraNumber, reraExpiry }, onEdit }) => {
+export const CertificateMatch = ({ details, onEdit }) => {
   const now = useNow();
-  const { data: found } = useResource(
-    reraDocUrl && reraNumber && reraExpiry ? `${reraDocUrl}/certificate-check` : null,
-    { reraNumber, reraExpiry },
-    { persist: false, refetchInterval: false },
-  );
+  const { data: found } = useCertificateCheck(details);
   // This is only advice, and the reviewer gets the same check: without an answer it says nothing.
   if (!found || found.reraNumber === "no_text") return null;
 

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { PARTNER_STATUSES } from "#rules/standing";
+import { useFirmList } from "../../hooks/api/firms";
 import { expiryChipOf, statusChipOf } from "./firmStatus";
 import { Avatar, Chips, PagedList, Row, SearchBox, StatusChip } from "../ui";
-import { useNow, usePagedResource } from "../../hooks";
+import { useNow } from "../../hooks";
 
 const FILTERS = [
   { value: "", label: "All" },
@@ -25,7 +26,7 @@ const NO_MATCH = {
 const FirmList = ({ navigation }) => {
   const [search, setSearch] = useState("");
   const [status, setStatus] = useState("");
-  const query = usePagedResource("/partners", { search, status }, { keepPrevious: true });
+  const query = useFirmList({ search, status });
   const now = useNow();
 
   return (

@@ -2,8 +2,9 @@ import { View } from "react-native";
 import { SUBMISSION_KINDS } from "#rules/partners/submissions";
 import { countOf } from "#rules/text";
 import { daysBetween, formatTime, indiaDate } from "#rules/time";
+import { useWaitingSubmissions } from "../../hooks/api/firms";
 import { Avatar, PagedList, Row, StatusChip, Text } from "../ui";
-import { useNow, usePagedResource } from "../../hooks";
+import { useNow } from "../../hooks";
 
 const KIND_TONES = { onboarding: "success", renewal: "info", change: "warning" };
 
@@ -13,7 +14,7 @@ const waitedFor = (submittedAt, now) => {
 };
 
 const OnboardingQueue = ({ navigation }) => {
-  const query = usePagedResource("/submissions");
+  const query = useWaitingSubmissions();
   const now = useNow();
   const total = query.firstPage?.total;
 

@@ -1,6 +1,5 @@
-import { useState } from "react";
-import { useAction } from "../../hooks";
-import { Decision } from "../review/Decision";
+import { useApproveSubmission, useRejectSubmission } from "../../hooks/api/firms";
+import { DecisionSheets } from "../review/Decision";
 import { Banner } from "../ui";
 
 const REJECTION_REASONS = [
@@ -18,33 +17,29 @@ const ON_APPROVAL = {
 };
 
 /** Approve and Reject, for a firm's waiting submission. */
-export const SubmissionDecision = ({ submission, findings, onDecided }) => {
+export const SubmissionSheets = ({ question, findings, onDecided }) => {
   // A sheet keeps the submission that it opened on, so one that arrives meanwhile is not decided.
-  const [seen, setSeen] = useState(submission);
-  const path = `/partners/${submission.partnerId}`;
-  const approve = useAction(`${path}/approve`, { success: "Approved" });
-  const reject = useAction(`${path}/reject`, { success: "Rejected" });
+  const { seen } = question;
+  const approve = useApproveSubmission();
+  const reject = useRejectSubmission();
   const warnings = findings.filter(({ tone }) => tone === "warning").map(({ text }) => `${text}.`);
 
   return (
-    <Decision
-      canAccept={!findings.some(({ tone }) => tone === "danger")}
-      onAsk={() => setSeen(submission)}
+    <DecisionSheets
+      question={question}
       accept={{
-        button: "Approve",
         title: `Approve ${seen.firmName}?`,
         message: ON_APPROVAL[seen.kind],
         confirmLabel: warnings.length > 0 ? "Approve anyway" : "Approve",
         children: warnings.length > 0 && <Banner tone="warning" message={warnings.join("\n")} />,
-        onConfirm: () => approve.run({ submissionId: seen.id }).then(onDecided),
+        onConfirm: () => approve.run({ seen }).then(onDecided),
       }}
       refuse={{
-        button: "Reject",
         title: `Reject ${seen.firmName}?`,
         message: "The owner sees your reason, and can send it again.",
         presets: REJECTION_REASONS,
         confirmLabel: "Reject",
-        onConfirm: (reason) => reject.run({ submissionId: seen.id, reason }).then(onDecided),
+        onConfirm: (reason) => reject.run({ seen, reason }).then(onDecided),
       }}
     />
   );

@@ -1,5 +1,5 @@
 import { FIELD_LABELS, SUBMISSION_KINDS } from "#rules/partners/submissions";
-import { usePagedResource } from "../../hooks";
+import { useSubmissionHistory } from "../../hooks/api/firms";
 import { QueryState, Section, ShowMore, SkeletonList, Timeline } from "../ui";
 import { formatStamp, statusChipOf } from "./firmStatus";
 
@@ -21,7 +21,7 @@ const toEntry = (submission) => {
 };
 
 export const SubmissionHistory = ({ partnerId }) => {
-  const query = usePagedResource(`/partners/${partnerId}/submissions`);
+  const query = useSubmissionHistory(partnerId);
   return (
     <Section title="History">
       <QueryState query={query} skeleton={<SkeletonList count={2} />}>

@@ -1,6 +1,6 @@
-import { useState } from "react";
 import { canReinstate, canSuspend } from "#rules/partners/submissions";
-import { useAction } from "../../hooks";
+import { useQuestion } from "../../hooks";
+import { useReinstateFirm, useSuspendFirm } from "../../hooks/api/firms";
 import { ConfirmSheet, ReasonSheet } from "../../modals";
 import { Button } from "../ui";
 
@@ -12,10 +12,9 @@ const SUSPENSION_REASONS = [
 
 /** Suspend or Reinstate, whichever this firm allows. */
 export const SuspensionButton = ({ firm }) => {
-  const [asking, setAsking] = useState(null);
-  const suspend = useAction(`/partners/${firm.id}/suspend`, { success: "Firm suspended" });
-  const reinstate = useAction(`/partners/${firm.id}/reinstate`, { success: "Suspension lifted" });
-  const close = () => setAsking(null);
+  const { asking, ask, answer, close } = useQuestion(firm);
+  const suspend = useSuspendFirm();
+  const reinstate = useReinstateFirm();
 
   return (
     <>
@@ -24,7 +23,7 @@ export const SuspensionButton = ({ firm }) => {
           variant="secondary"
           icon="slash"
           title="Suspend firm"
-          onPress={() => setAsking("suspend")}
+          onPress={() => ask("suspend")}
         />
       )}
       {canReinstate(firm) && (
@@ -32,7 +31,7 @@ export const SuspensionButton = ({ firm }) => {
           variant="soft"
           icon="rotate-ccw"
           title="Reinstate firm"
-          onPress={() => setAsking("reinstate")}
+          onPress={() => ask("reinstate")}
         />
       )}
       <ReasonSheet
@@ -43,7 +42,7 @@ export const SuspensionButton = ({ firm }) => {
         presets={SUSPENSION_REASONS}
         confirmLabel="Suspend"
         danger
-        onConfirm={(reason) => suspend.run({ reason })}
+        onConfirm={(reason) => answer(suspend, { reason })}
       />
       <ConfirmSheet
         open={asking === "reinstate"}
@@ -55,7 +54,7 @@ export const SuspensionButton = ({ firm }) => {
             : "Its owner and team can work again at once."
         }
         confirmLabel="Reinstate"
-        onConfirm={() => reinstate.run()}
+        onConfirm={() => answer(reinstate)}
       />
     </>
   );

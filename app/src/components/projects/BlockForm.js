@@ -1,36 +1,43 @@
 import { useNavigation } from "@react-navigation/native";
 import { BLOCK_HOURS, BLOCK_LIMIT, UNIT_TAKEN, blockSchema, blocksInUse } from "#rules/blocks";
 import { formatPhone } from "#rules/phone";
-import { useAction, useAppForm } from "../../hooks";
+import { useAppForm } from "../../hooks";
+import { useBlockUnit } from "../../hooks/api/blocks";
+import { LEADS } from "../../hooks/api/leads";
 import { PickerField } from "../PickerField";
 import { Banner, Button, FormControl, FormError } from "../ui";
 
 const OPEN_LEADS = {
-  path: "/leads",
+  resource: LEADS,
   params: { status: "open" },
   toOption: ({ id, name, phone }) => ({ value: id, label: name, description: formatPhone(phone) }),
 };
 
-export const BlockForm = ({ unit, lead, heldByFirm, onBlocked, onClose }) => {
+export const BlockForm = ({ answer, lead, heldByFirm, onClose }) => {
   const { navigate } = useNavigation();
-  const block = useAction(`/units/${unit.id}/block`, { success: "Unit blocked" });
+  const block = useBlockUnit();
   const form = useAppForm({
     schema: blockSchema,
     defaultValues: { leadId: lead?.id ?? null },
-    onSubmit: async (values) => onBlocked(await block.run(values)),
+    onSubmit: (values) => answer(block, values),
   });
+
+  const leave = () => {
+    form.clearFailure();
+    onClose();
+  };
 
   if (block.error?.code === UNIT_TAKEN.code) {
     return (
       <>
         <Banner tone="danger" title={UNIT_TAKEN.message} message="Someone else got there first." />
-        <Button title="Choose another unit" onPress={onClose} />
+        <Button title="Choose another unit" onPress={leave} />
       </>
     );
   }
 
   const leaveFor = (screen) => () => {
-    onClose();
+    leave();
     navigate(screen);
   };
   return (

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { formatCountdown } from "#rules/blocks";
 import { SECOND, formatMoment } from "#rules/time";
 import { useNow } from "../../hooks";
-import { refreshScreens } from "../../services/queryCache";
+import { refresh } from "../../services/queryCache";
 import { Icon, Text } from "../ui";
 
 /** The time that a block has left, by the server's clock. */
@@ -12,7 +12,7 @@ export const Countdown = ({ expiresAt }) => {
   const isOver = now >= expiresAt;
 
   useEffect(() => {
-    if (isOver) refreshScreens();
+    if (isOver) refresh(["blocks"]);
   }, [isOver]);
 
   return (

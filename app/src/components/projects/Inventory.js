@@ -1,6 +1,5 @@
-import { useState } from "react";
 import { View } from "react-native";
-import { useMe } from "../../hooks";
+import { useMe, useQuestion } from "../../hooks";
 import { refreshScreens } from "../../services/queryCache";
 import { EmptyState, QueryState, SkeletonList } from "../ui";
 import { UnitGrid } from "./UnitGrid";
@@ -14,7 +13,7 @@ const SKELETON = (
 
 export const Inventory = ({ query, blocks, lead }) => {
   const { isStaff } = useMe();
-  const [unit, setUnit] = useState(null);
+  const question = useQuestion();
   const yours = blocks.items.map(({ unitId }) => unitId);
   const prompt = isStaff
     ? "Import them from a spreadsheet, or add them one by one."
@@ -27,11 +26,15 @@ export const Inventory = ({ query, blocks, lead }) => {
           floors.length === 0 ? (
             <EmptyState icon="grid" title="No units yet" message={prompt} />
           ) : (
-            <UnitGrid {...{ floors, yours }} onPick={setUnit} onRefresh={refreshScreens} />
+            <UnitGrid
+              {...{ floors, yours }}
+              onPick={(unit) => question.ask("unit", unit)}
+              onRefresh={refreshScreens}
+            />
           )
         }
       </QueryState>
-      <UnitSheet {...{ unit, blocks, lead }} onClose={() => setUnit(null)} />
+      <UnitSheet {...{ question, blocks, lead }} />
     </>
   );
 };

@@ -12,7 +12,7 @@ const KIND_ICONS = { pdf: "file-text", image: "image", video: "play-circle" };
 const publishedOn = ({ publishedAt }) => formatDate(indiaDate(publishedAt));
 
 /** A list whose `Item` gets, as its child, the button with which staff take it down. */
-const PublishedList = ({ path, Item, ...list }) => {
+const PublishedList = ({ kind, Item, ...list }) => {
   const { isStaff } = useMe();
   const [doomed, setDoomed] = useState(null);
   const renderItem = (record) => (
@@ -31,15 +31,20 @@ const PublishedList = ({ path, Item, ...list }) => {
   return (
     <>
       <PagedList {...list} renderItem={renderItem} />
-      <TakeDownSheet path={path} record={doomed} onClose={() => setDoomed(null)} />
+      <TakeDownSheet kind={kind} record={doomed} onClose={() => setDoomed(null)} />
     </>
   );
 };
 
-const Collateral = ({ record, children }) => {
+export const viewerParamsOf = ({ url, title, projectName }) => ({
+  url,
+  title: `${title}, ${projectName}`,
+});
+
+export const Collateral = ({ record, children }) => {
   const { navigate } = useNavigation();
-  const { kind, url, title, projectName } = record;
-  const fullTitle = `${title}, ${projectName}`;
+  const { kind, url, title } = record;
+  const viewed = viewerParamsOf(record);
   const isVideo = kind === "video";
   return (
     <View className="flex-row items-center border-b border-line">
@@ -50,7 +55,7 @@ const Collateral = ({ record, children }) => {
           left={<Avatar icon={KIND_ICONS[kind]} tone="success" />}
           title={title}
           subtitle={`${COLLATERAL_KIND_LABELS[kind]} · ${publishedOn(record)}`}
-          onPress={() => (isVideo ? openLink(url) : navigate("Viewer", { url, title: fullTitle }))}
+          onPress={() => (isVideo ? openLink(url) : navigate("Viewer", viewed))}
         />
       </View>
       {isVideo && (
@@ -58,7 +63,7 @@ const Collateral = ({ record, children }) => {
           plain
           icon="share-2"
           label={`Share ${title}`}
-          onPress={() => shareText(`${fullTitle}\n${url}`)}
+          onPress={() => shareText(`${viewed.title}\n${url}`)}
         />
       )}
       {children}
@@ -66,7 +71,7 @@ const Collateral = ({ record, children }) => {
   );
 };
 
-const Update = ({ record, children }) => (
+export const Update = ({ record, children }) => (
   <Card className="flex-row items-start gap-2">
     <View className="flex-1 gap-1">
       <Text variant="caption" tone="muted">
@@ -81,7 +86,7 @@ const Update = ({ record, children }) => (
 
 export const CollateralList = ({ query }) => (
   <PublishedList
-    path="/collaterals"
+    kind="collaterals"
     query={query}
     Item={Collateral}
     empty={{
@@ -95,7 +100,7 @@ export const CollateralList = ({ query }) => (
 export const UpdateList = ({ query }) => (
   <PublishedList
     cards
-    path="/project-updates"
+    kind="project-updates"
     query={query}
     Item={Update}
     empty={{

@@ -1,12 +1,9 @@
-import { useAction } from "../../hooks";
+import { useTakeDown } from "../../hooks/api/publishing";
 import { ConfirmSheet } from "../../modals";
 
-/** Asks before staff remove `record`, one of the list at `path`. It is open while there is one. */
-export const TakeDownSheet = ({ path, record, onClose, onDone }) => {
-  const takeDown = useAction(({ id }) => `${path}/${id}/take-down`, {
-    body: () => ({}),
-    success: "Taken down",
-  });
+/** Asks before staff remove `record`, one of a published `kind`. It is open while there is one. */
+export const TakeDownSheet = ({ kind, record, onClose, onDone }) => {
+  const takeDown = useTakeDown(kind);
   return (
     <ConfirmSheet
       open={Boolean(record)}
@@ -15,7 +12,7 @@ export const TakeDownSheet = ({ path, record, onClose, onDone }) => {
       message={`Partners will no longer see “${record?.title}”. This cannot be undone.`}
       confirmLabel="Take down"
       danger
-      onConfirm={() => takeDown.run(record).then(onDone)}
+      onConfirm={() => takeDown.run({ seen: record }).then(onDone)}
     />
   );
 };

@@ -1,19 +1,26 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { formatRupees } from "#rules/money";
+import { formatMoment } from "#rules/time";
 import { formatFloor, formatUnit } from "#rules/units";
 import { useMe } from "../../hooks";
+import { useBlock } from "../../hooks/api/blocks";
 import { Sheet } from "../../modals";
-import { Button, Details, StatusChip } from "../ui";
+import { Banner, Button, Details, StatusChip } from "../ui";
 import { BlockForm } from "./BlockForm";
 import { Countdown } from "./Countdown";
-import { unitLook } from "./looks";
+import { blockLook, unitLook } from "./looks";
 
-const UnitPanel = ({ unit, blocks, lead, onClose }) => {
+const UnitPanel = ({ question, blocks, lead }) => {
+  const { seen: unit, answer, close: onClose } = question;
   const { navigate } = useNavigation();
   const { isStaff } = useMe();
-  const [made, setMade] = useState(null);
-  const block = made ?? blocks.items.find(({ unitId }) => unitId === unit.id);
+  // Once it has shown a block, the sheet follows that block to its end.
+  const listed = blocks.items.find(({ unitId }) => unitId === unit.id);
+  const [blockId, setBlockId] = useState(null);
+  if (listed && listed.id !== blockId) setBlockId(listed.id);
+  const followed = useBlock(blockId).data;
+  const block = listed ?? followed;
   const canBlock = !isStaff && !block && unit.state === "available";
   const leaveFor = (screen, params) => () => {
     onClose();
@@ -31,15 +38,20 @@ const UnitPanel = ({ unit, blocks, lead, onClose }) => {
         ]}
       />
       {canBlock && (
-        <BlockForm
-          {...{ unit, lead, onClose }}
-          heldByFirm={blocks.firstPage?.heldByFirm}
-          onBlocked={setMade}
-        />
+        <BlockForm {...{ answer, lead, onClose }} heldByFirm={blocks.firstPage?.heldByFirm} />
       )}
       {block && (
         <>
-          <Countdown expiresAt={block.expiresAt} />
+          {block.status === "active" ? (
+            <Countdown expiresAt={block.expiresAt} />
+          ) : (
+            <Banner
+              role="alert"
+              tone="neutral"
+              title={blockLook(block.status).label}
+              message={`This block ended ${formatMoment(block.endedAt)}.`}
+            />
+          )}
           <Button variant="secondary" title="See your blocks" onPress={leaveFor("Blocks")} />
         </>
       )}
@@ -54,13 +66,13 @@ const UnitPanel = ({ unit, blocks, lead, onClose }) => {
   );
 };
 
-/** Open while there is a `unit`, which is as it was when tapped: the server judges a race. */
+/** `question`, from useQuestion, has the unit as it was when tapped: the server judges a race. */
 export const UnitSheet = (props) => {
-  const { unit, onClose } = props;
+  const { seen: unit, asking, close } = props.question;
   return (
     <Sheet
-      open={Boolean(unit)}
-      onClose={onClose}
+      open={Boolean(asking)}
+      onClose={close}
       title={unit && formatUnit(unit)}
       subtitle={unit && `${formatFloor(unit.floor)} · ${unit.areaSqft} sq ft`}
     >

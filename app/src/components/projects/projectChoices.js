@@ -1,7 +1,9 @@
+import { PROJECTS } from "../../hooks/api/projects";
+
 /** The props with which a PickerField or PickerSheet offers the projects. */
 export const PROJECT_CHOICES = {
   source: {
-    path: "/projects",
+    resource: PROJECTS,
     toOption: ({ id, name, city }) => ({ value: id, label: name, description: city }),
   },
   searchable: false,

@@ -4,7 +4,7 @@ import { Avatar } from "../ui/Avatar";
 import { Row } from "../ui/Row";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
-import { useConfig } from "../../hooks/useMe";
+import { useConfig } from "../../hooks/api/config";
 
 const GROUPS = { owner: "Partner owners", member: "Team members", staff: "Developer staff" };
 

@@ -1,20 +1,16 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { formatPhone } from "#rules/phone";
-import { useAction, usePagedResource } from "../../hooks";
+import { useMemberList, useReleaseNumber } from "../../hooks/api/team";
 import { ConfirmSheet } from "../../modals";
 import { Button, QueryState, Section, ShowMore, SkeletonList } from "../ui";
 import { MemberRow } from "./MemberRow";
 
 /** A firm's members, for staff, who can release a number so that it may join another firm. */
 export const FirmMembers = ({ partnerId }) => {
-  const query = usePagedResource("/members", { partnerId });
+  const query = useMemberList({ partnerId });
   const [releasing, setReleasing] = useState(null);
-  const release = useAction(({ id }) => `/members/${id}/release`, {
-    body: {},
-    success: "Number released",
-  });
-
+  const release = useReleaseNumber();
   const releaseButton = (member) => (
     <Button
       small
@@ -48,7 +44,7 @@ export const FirmMembers = ({ partnerId }) => {
         message={`${releasing?.name} is shut out of this firm at once, and the firm keeps their records. ${releasing?.role === "owner" ? "Without its owner, the firm can never work again." : "This cannot be undone."}`}
         confirmLabel="Release number"
         danger
-        onConfirm={() => release.run(releasing)}
+        onConfirm={() => release.run({ seen: releasing })}
       />
     </Section>
   );

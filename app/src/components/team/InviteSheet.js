@@ -1,10 +1,11 @@
 import { personSchema } from "#rules/members";
-import { useAction, useAppForm } from "../../hooks";
+import { useAppForm } from "../../hooks";
+import { useInviteMember } from "../../hooks/api/team";
 import { Sheet } from "../../modals";
 import { Button, FormError, FormField } from "../ui";
 
 const InviteForm = ({ onClose }) => {
-  const invite = useAction("/members", { success: ({ name }) => `${name} can now sign in` });
+  const invite = useInviteMember();
   const form = useAppForm({
     schema: personSchema,
     defaultValues: { name: "", phone: "" },

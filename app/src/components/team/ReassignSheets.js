@@ -1,15 +1,13 @@
 import { useState } from "react";
 import { countOf } from "#rules/text";
-import { useAction } from "../../hooks";
+import { useReassignLeads } from "../../hooks/api/team";
 import { ConfirmSheet, PickerSheet } from "../../modals";
 import { memberChoices } from "./memberChoices";
 
 /** Asks who takes a member's open leads, then asks once more before moving them. */
 export const ReassignSheets = ({ member, open, onClose }) => {
   const [receiver, setReceiver] = useState(null);
-  const reassign = useAction(`/members/${member.id}/reassign-leads`, {
-    success: ({ reassigned }) => `${countOf(reassigned, "lead")} reassigned`,
-  });
+  const reassign = useReassignLeads();
   const describe = ({ id, openLeads }) => ({
     description: countOf(openLeads, "open lead"),
     disabled: id === member.id,
@@ -30,7 +28,7 @@ export const ReassignSheets = ({ member, open, onClose }) => {
         title={`Give ${countOf(member.openLeads, "open lead")} to ${receiver?.name}?`}
         message={`Their visits and blocks go too. Booked and lost leads stay with ${member.name}.`}
         confirmLabel="Reassign"
-        onConfirm={() => reassign.run({ toMemberId: receiver.id })}
+        onConfirm={() => reassign.run({ seen: member, toMemberId: receiver.id })}
       />
     </>
   );

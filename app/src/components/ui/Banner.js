@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { tones } from "../../constants/theme";
 import { Button } from "./Button";
 import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
 export const Banner = ({
@@ -10,11 +11,13 @@ export const Banner = ({
   title,
   message,
   action,
+  onDismiss,
+  role = tone === "danger" ? "alert" : undefined,
   className = "",
   children,
 }) => (
   <View
-    role={tone === "danger" ? "alert" : undefined}
+    role={role}
     className={`flex-row gap-3 rounded-2xl p-4 ${className}`}
     style={{ backgroundColor: tones[tone].tint }}
   >
@@ -29,6 +32,11 @@ export const Banner = ({
       {children}
       {action && <Button small variant="secondary" className="mt-2 self-start" {...action} />}
     </View>
+    {onDismiss && (
+      <View className="-m-3 ml-0">
+        <IconButton plain icon="x" tone={tone} label="Dismiss" onPress={onDismiss} />
+      </View>
+    )}
   </View>
 );
 

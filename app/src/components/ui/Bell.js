@@ -1,12 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useQuery } from "@tanstack/react-query";
-import { latestNotices } from "../../services/pushChannel";
+import { useUnreadCount } from "../../hooks/api/notices";
 import { IconButton, badgeText } from "./IconButton";
 
 export const Bell = () => {
   const navigation = useNavigation();
-  // The push channel keeps this query fresh.
-  const unread = useQuery({ ...latestNotices, enabled: false }).data?.unreadCount ?? 0;
+  const unread = useUnreadCount();
   return (
     <IconButton
       icon="bell"

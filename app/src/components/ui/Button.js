@@ -1,6 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { ActivityIndicator, Pressable, StyleSheet } from "react-native";
 import { brandGradient, colors } from "../../constants/theme";
+import { useTapGuard } from "../../hooks/useTapGuard";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -28,13 +29,15 @@ export const Button = ({
   const look = disabled && variant !== "ghost" ? "disabled" : variant;
   const { color } = VARIANTS[disabled ? "disabled" : variant];
   const size = small ? "min-h-11 px-4 py-2" : "min-h-[52px] px-5 py-3.5";
+  const isGuarded = useTapGuard(label);
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => onPress()}
+      onPress={() => isGuarded || onPress()}
+      style={{ pointerEvents: isGuarded ? "none" : "auto" }}
       className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-xl active:opacity-70 ${size} ${VARIANTS[look].box} ${className}`}
       {...props}
     >

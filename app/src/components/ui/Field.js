@@ -1,7 +1,8 @@
-import { useContext, useState } from "react";
+import { useContext, useImperativeHandle, useRef, useState } from "react";
 import { useController } from "react-hook-form";
 import { View } from "react-native";
 import { InSheetContext } from "../../contexts/screen";
+import { useReveal } from "../../hooks/useReveal";
 import { BareInput } from "./BareInput";
 import { FieldFrame, OUTLINED, outlineStyle } from "./FieldFrame";
 import { Text } from "./Text";
@@ -27,6 +28,7 @@ export const Field = ({
   right,
   disposable = false,
   className,
+  frameRef,
   onFocus,
   onBlur,
   onChangeText,
@@ -40,7 +42,7 @@ export const Field = ({
     handler?.(event);
   };
   return (
-    <FieldFrame {...{ label, optional, hint, error, className }}>
+    <FieldFrame ref={frameRef} {...{ label, optional, hint, error, className }}>
       <View
         className={OUTLINED}
         style={outlineStyle({ error, focused, disabled: input.editable === false })}
@@ -50,7 +52,7 @@ export const Field = ({
           aria-label={label}
           aria-invalid={Boolean(error)}
           onChangeText={(text) => {
-            if (!disposable) sheet?.noteTyping();
+            if (!disposable) sheet?.noteTyping(label, text);
             onChangeText?.(text);
           }}
           onFocus={following(onFocus, true)}
@@ -73,9 +75,19 @@ export const Field = ({
 export const FormField = ({ form, name, onChangeText, ...props }) => {
   const { field, fieldState } = useController({ control: form.control, name });
   const { ref, value, onChange, onBlur } = field;
+  const input = useRef(null);
+  const [frame, reveal] = useReveal();
+  // The form focuses its first field that has an error.
+  useImperativeHandle(ref, () => ({
+    focus: () => {
+      input.current.focus();
+      reveal();
+    },
+  }));
   return (
     <Field
-      ref={ref}
+      ref={input}
+      frameRef={frame}
       value={String(value ?? "")}
       onChangeText={(text) => {
         onChange(text);

@@ -15,8 +15,8 @@ export const outlineStyle = ({ error, focused, disabled }) => {
 };
 
 /** A label above any control, and its error or hint below. */
-export const FieldFrame = ({ label, optional, hint, error, className = "", children }) => (
-  <View className={`gap-1.5 ${className}`}>
+export const FieldFrame = ({ label, optional, hint, error, className = "", ref, children }) => (
+  <View ref={ref} collapsable={false} className={`gap-1.5 ${className}`}>
     {label ? (
       <Text variant="label">
         {label}

@@ -4,9 +4,11 @@ import { View } from "react-native";
 import { GUTTER } from "../../constants/theme";
 import { ScrollContext } from "../../contexts/screen";
 import { useRefresh } from "../../hooks/useRefresh";
+import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { EmptyState, ErrorState } from "./EmptyState";
 import { KEYBOARD_DISMISS_MODE } from "./keyboard";
+import { ListCell } from "./ListCell";
 import { SkeletonList } from "./Skeleton";
 import { Text } from "./Text";
 
@@ -35,13 +37,44 @@ const ListRow = memo(function ListRow({ heading, item, index, renderItem, cards 
   );
 });
 
+const NOTHING_SAVED = {
+  icon: "wifi-off",
+  tone: "neutral",
+  title: "No connection",
+  message: "Nothing that is saved on this phone belongs here. Connect to see the rest.",
+};
+
+const retry = (query) => ({
+  title: "Try again",
+  loading: query.isFetching,
+  onPress: query.refetch,
+});
+
 const Nothing = ({ query, empty, cards }) => {
   if (query.data !== undefined) return <EmptyState {...empty} />;
   if (!query.error) return <SkeletonList cards={cards} />;
+  if (query.isFromPhone && query.error.isOffline) {
+    return <EmptyState {...NOTHING_SAVED} action={retry(query)} />;
+  }
   return <ErrorState error={query.error} onRetry={query.refetch} retrying={query.isFetching} />;
 };
 
-const NextPage = ({ query, cards }) => {
+/** Rows from the phone alone would pass for the whole list. */
+const Rest = ({ query, cards }) =>
+  query.error ? (
+    <Banner
+      tone="neutral"
+      className="mt-3"
+      title="Only what is saved on this phone"
+      message={query.error.message}
+      action={retry(query)}
+    />
+  ) : (
+    <SkeletonList cards={cards} count={1} />
+  );
+
+const NextPage = ({ query, cards, hasRows }) => {
+  if (query.data === undefined) return hasRows && <Rest query={query} cards={cards} />;
   if (query.isFetchingNextPage) return <SkeletonList cards={cards} count={1} />;
   if (!query.hasNextPage) return null;
   const title = query.isFetchNextPageError ? "More didn't load. Try again" : "Show more";
@@ -60,7 +93,7 @@ const useLoadMore = ({ data, hasNextPage, isFetching, isError, fetchNextPage }) 
 };
 
 /**
- * A query from usePagedResource, with all its states. It fills a Screen with `scroll={false}`.
+ * A paged query, with all its states. It fills a Screen with `scroll={false}`.
  * While `renderItem` stays the same function, a row is drawn again only when its item changes.
  */
 export const PagedList = ({
@@ -84,11 +117,12 @@ export const PagedList = ({
       <FlashList
         data={rows}
         renderItem={({ item: row }) => <ListRow {...row} renderItem={renderItem} cards={cards} />}
+        CellRendererComponent={ListCell}
         keyExtractor={({ heading, item }) => `${heading ? "heading-" : ""}${keyOf(item)}`}
         getItemType={({ heading }) => (heading ? "heading" : "item")}
         ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
         ListEmptyComponent={<Nothing query={query} empty={empty} cards={cards} />}
-        ListFooterComponent={<NextPage query={query} cards={cards} />}
+        ListFooterComponent={<NextPage query={query} cards={cards} hasRows={items.length > 0} />}
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         onScroll={onScroll}

@@ -1,13 +1,15 @@
-import { useContext, useMemo, useState } from "react";
+import { useContext, useMemo, useRef, useState } from "react";
 import { Animated, RefreshControl, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTHS, GUTTER, colors } from "../../constants/theme";
-import { PlaceContext, ScrollContext } from "../../contexts/screen";
+import { FocusContext, PlaceContext, ScrollContext, ScrollerContext } from "../../contexts/screen";
 import { useHardwareBack } from "../../hooks/useHardwareBack";
 import { useRefresh } from "../../hooks/useRefresh";
+import { NOTING_TAPS } from "../../hooks/useTapGuard";
 import { Bell } from "./Bell";
 import { Header } from "./Header";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
+import { SaveNotes } from "./SaveNotes";
 import { StatusStrips } from "./StatusStrips";
 
 const FLOATING_SPACE = 72;
@@ -28,7 +30,6 @@ export const Screen = (props) => {
     footer,
     floating,
     scroll = true,
-    scrollRef,
     onRefresh,
     width = "usual",
     children,
@@ -38,6 +39,11 @@ export const Screen = (props) => {
   const insets = useSafeAreaInsets();
   const refresh = useRefresh(onRefresh);
   const [scrolled] = useState(() => new Animated.Value(0));
+  const focused = useContext(FocusContext);
+  const ownRef = useRef(null);
+  const content = useRef(null);
+  const view = props.scrollRef ?? ownRef;
+  const scroller = useMemo(() => ({ view, content }), [view]);
   const [footerHeight, setFooterHeight] = useState(0);
 
   // Content scrolls on under the tab bar or the home bar, unless a footer is in the way.
@@ -55,7 +61,12 @@ export const Screen = (props) => {
   const column = { width: "100%", maxWidth: COLUMN_WIDTHS[width], alignSelf: "center" };
 
   return (
-    <View role="main" className="flex-1 bg-white" style={{ paddingTop: insets.top }}>
+    <View
+      role="main"
+      className="flex-1 bg-white"
+      style={{ paddingTop: insets.top }}
+      {...NOTING_TAPS}
+    >
       <StatusStrips />
       <View style={column}>
         {title !== undefined && (
@@ -69,6 +80,7 @@ export const Screen = (props) => {
             }
           />
         )}
+        {focused && <SaveNotes />}
         {toolbar ? <View className="gap-2 px-5 pb-2 pt-1">{toolbar}</View> : null}
       </View>
       <Animated.View
@@ -79,7 +91,7 @@ export const Screen = (props) => {
         <ScrollContext value={scrolling}>
           {scroll ? (
             <KeyboardAwareScrollView
-              ref={scrollRef}
+              ref={view}
               bottomOffset={(footer ? footerHeight : 0) + 40}
               keyboardShouldPersistTaps="handled"
               onScroll={scrolling.onScroll}
@@ -88,8 +100,13 @@ export const Screen = (props) => {
               style={{ flex: 1 }}
               contentContainerStyle={{ flexGrow: 1, paddingBottom: underlap + bottomSpace }}
             >
-              <View className="grow gap-4 px-5 pt-2.5" style={column}>
-                {children}
+              <View
+                className="grow gap-4 px-5 pt-2.5"
+                style={column}
+                ref={content}
+                collapsable={false}
+              >
+                <ScrollerContext value={scroller}>{children}</ScrollerContext>
               </View>
             </KeyboardAwareScrollView>
           ) : (

@@ -1,6 +1,6 @@
 import { Button } from "./Button";
 
-/** Loads the next page of a query from usePagedResource, for rows that are not in a PagedList. */
+/** Loads the next page of a query from hooks/api, for rows that are not in a PagedList. */
 export const ShowMore = ({ query }) =>
   query.hasNextPage ? (
     <Button

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { colors } from "../../constants/theme";
-import { useConfig } from "../../hooks/useMe";
+import { useConfig } from "../../hooks/api/config";
 import { useOnline } from "../../hooks/useOnline";
 import { Icon } from "./Icon";
 import { Text } from "./Text";

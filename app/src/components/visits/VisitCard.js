@@ -1,10 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { formatNearDay, formatTime, indiaDate } from "#rules/time";
 import { isOpen } from "#rules/visits/actions";
 import { lastEndedStart } from "#rules/visits/clashes";
 import { partyOf } from "#rules/visits/wording";
 import { useMe, useNow } from "../../hooks";
-import { useOpenVisit } from "../../hooks/useVisits";
 import { Card, Text } from "../ui";
 import { VisitStatusChip } from "./VisitStatusChip";
 
@@ -29,14 +29,17 @@ const TimeTile = ({ visit, now }) => {
 
 /** Opens its visit. Leave out the day with `showDay={false}` under a heading that gives it. */
 export const VisitCard = ({ visit, showDay = true }) => {
-  const openVisit = useOpenVisit();
+  const navigation = useNavigation();
   const { member } = useMe();
   const now = useNow();
   const day = showDay && formatNearDay(indiaDate(visit.scheduledAt), now);
   const teammate = visit.memberId !== member.id && visit.memberName.split(" ")[0];
 
   return (
-    <Card onPress={() => openVisit(visit)} className="flex-row gap-3.5">
+    <Card
+      onPress={() => navigation.navigate("VisitDetail", { visitId: visit.id })}
+      className="flex-row gap-3.5"
+    >
       <TimeTile visit={visit} now={now} />
       <View className="flex-1 gap-0.5">
         <Text variant="strong" numberOfLines={2}>

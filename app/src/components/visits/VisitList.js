@@ -3,7 +3,7 @@ import { useCallback, useState } from "react";
 import { View } from "react-native";
 import { formatFullDay, indiaDate } from "#rules/time";
 import { useMe, useNow } from "../../hooks";
-import { useVisitList } from "../../hooks/useVisits";
+import { useVisitList } from "../../hooks/api/visits";
 import { Chips, IndiaTimeNote, PagedList, SearchBox } from "../ui";
 import { MemberFilter } from "./MemberFilter";
 import { VisitCard } from "./VisitCard";

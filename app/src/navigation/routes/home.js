@@ -1,3 +1,4 @@
+import { SaveFinder } from "../../components/saves/SaveFinder";
 import { AT_WORK, EVERYONE } from "../../constants/standings";
 import HomeScreen from "../../screens/home/HomeScreen";
 import { NoticeAlerts } from "../../components/notices/NoticeAlerts";
@@ -24,5 +25,8 @@ export default {
       standings: AT_WORK,
     },
   ],
-  workers: [{ key: "notice-alerts", component: NoticeAlerts, standings: EVERYONE }],
+  workers: [
+    { key: "notice-alerts", component: NoticeAlerts, standings: EVERYONE },
+    { key: "save-finder", component: SaveFinder, standings: EVERYONE },
+  ],
 };

@@ -4,6 +4,7 @@ import OfferDetailScreen from "../../screens/projects/OfferDetailScreen";
 import OffersScreen from "../../screens/projects/OffersScreen";
 import ProjectDetailScreen from "../../screens/projects/ProjectDetailScreen";
 import ProjectsScreen from "../../screens/projects/ProjectsScreen";
+import PublishedItemScreen from "../../screens/projects/PublishedItemScreen";
 import CollateralFormScreen from "../../screens/publish/CollateralFormScreen";
 import OfferFormScreen from "../../screens/publish/OfferFormScreen";
 import ProjectFormScreen from "../../screens/publish/ProjectFormScreen";
@@ -17,6 +18,12 @@ const openTo = (standings, screens) => screens.map((screen) => ({ ...screen, sta
 export default {
   tabs: [{ name: "Projects", component: ProjectsScreen }],
   screens: [
+    {
+      name: "PublishedItem",
+      path: "published/:kind/:itemId",
+      component: PublishedItemScreen,
+      standings: AT_WORK,
+    },
     ...openTo(AT_WORK, [
       { name: "ProjectDetail", path: "projects/:projectId", component: ProjectDetailScreen },
       { name: "Blocks", path: "blocks", component: BlocksScreen },

@@ -1,4 +1,5 @@
-import { AT_WORK } from "../../constants/standings";
+import { UpcomingKeeper } from "../../components/visits/UpcomingKeeper";
+import { AT_WORK, PARTNERS } from "../../constants/standings";
 import { VisitDetailScreen } from "../../screens/visits/VisitDetailScreen";
 import { VisitFormScreen } from "../../screens/visits/VisitFormScreen";
 
@@ -12,4 +13,5 @@ export default {
       standings: AT_WORK,
     },
   ],
+  workers: [{ key: "upcoming-visits", component: UpcomingKeeper, standings: PARTNERS }],
 };

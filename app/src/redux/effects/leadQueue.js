@@ -2,6 +2,7 @@
 // app loses it.
 import { onlineManager } from "@tanstack/react-query";
 import { SECOND } from "#rules/time";
+import { keepReply } from "../../services/savedRecords";
 import { selectQueuedLead, selectQueuedLeads } from "../slices/leadQueue";
 import { selectSession } from "../slices/session";
 import { store } from "../store";
@@ -10,9 +11,9 @@ import { api } from "../../services/api";
 import { ApiError } from "../../services/apiError";
 import { reportError } from "../../services/crashReports";
 import { oneTabAtATime } from "../../services/otherTabs";
-import { refreshScreens } from "../../services/queryCache";
+import { refresh } from "../../services/queryCache";
+import { showRefusal } from "./saves";
 import { dropLeads, loadLeads, storeAnswer, storeLead } from "./storedLeads";
-import { toast } from "../../services/toast";
 
 const REST_AFTER_SILENCE = 2 * SECOND;
 const REST_AFTER_FAILURE = 10 * SECOND;
@@ -34,6 +35,7 @@ const deliver = async ({ id, lead }) => {
   try {
     const headers = { "Idempotency-Key": id };
     const { data } = await api.post("/leads", { ...lead, clientId: id }, { headers });
+    if (selectQueuedLead(store.getState(), id)) keepReply(`/leads/${data.id}`, data);
     return { state: "sent", leadId: data.id };
   } catch (error) {
     const { status, code, message, fields, details } = error;
@@ -60,14 +62,14 @@ const rest = (error) => {
 const clearSent = async () => {
   const ids = entriesIn("sent").map(({ id }) => id);
   if (ids.length === 0) return;
-  await refreshScreens();
+  await refresh(["leads"]);
   await dropLeads(({ id }) => ids.includes(id));
 };
 
 const record = async ({ id, lead }, answer) => {
   await storeAnswer(id, answer);
   if (answer.refusal && !(watched?.id === id && watched.isFormOpen())) {
-    toast.error(`${lead.name} was not added. See why in Leads.`);
+    showRefusal({ title: `${lead.name} was not added`, message: answer.refusal.message });
   }
 };
 

@@ -1,3 +1,4 @@
+import { get } from "../../services/queries";
 import {
   lockedOut,
   recognised,
@@ -18,6 +19,7 @@ import { tokenVault } from "../../services/tokenVault";
 
 const LOCKOUT_CODES = ["partner_suspended", "member_deactivated"];
 const ME = "/me";
+const KEPT_WHEN_SHUT_OUT = [ME, "/config"];
 const BRIEFLY = { timeout: 3000 };
 const session = () => selectSession(store.getState());
 
@@ -25,9 +27,9 @@ export const meQuery = {
   queryKey: [ME, {}],
   meta: { essential: true },
   queryFn: async ({ signal }) => {
-    const { data } = await api.get(ME, { signal });
-    store.dispatch(recognised(data.member.id));
-    return data;
+    const account = await get(ME, {}, signal);
+    store.dispatch(recognised(account.member.id));
+    return account;
   },
 };
 
@@ -82,7 +84,10 @@ setRefusalHandler(({ status, code, message }, path) => {
   if (path !== ME) return queryClient.invalidateQueries(meQuery, { cancelRefetch: false });
   store.dispatch(lockedOut({ code, message, memberId: session().memberId }));
   if (code === "member_deactivated") {
-    queryClient.removeQueries({ predicate: ({ meta }) => !meta?.essential });
-    Promise.all([forgetFiles(), dropLeadsOf(session().memberId)]).catch(reportError);
+    // Unsent leads stay: they are on no server, and the account may be reactivated.
+    queryClient.removeQueries({
+      predicate: ({ queryKey: [key] }) => !KEPT_WHEN_SHUT_OUT.includes(key),
+    });
+    forgetFiles().catch(reportError);
   }
 });

@@ -1,6 +1,7 @@
 import { deskSlice } from "./desk";
 import { draftsSlice } from "./drafts";
 import { leadQueueSlice } from "./leadQueue";
+import { savesSlice } from "./saves";
 import { sessionSlice } from "./session";
 
 /** Each is kept on the phone between starts; the lead queue by effects/storedLeads. */
@@ -10,4 +11,5 @@ export const slices = [
   draftsSlice,
   leadQueueSlice,
   deskSlice,
+  savesSlice,
 ];

@@ -1,10 +1,12 @@
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import { countOf } from "#rules/text";
+import { formatClock } from "#rules/time";
 import { AffectedVisits, WouldBeAffected } from "../../components/desk/AffectedVisits";
 import { DeskProvider } from "../../components/desk/DeskProvider";
 import { RulesFields } from "../../components/desk/RulesFields";
 import { LeaveGuard } from "../../components/LeaveGuard";
+import { ConflictSheet } from "../../components/saves/ConflictSheet";
 import {
   Banner,
   Button,
@@ -13,28 +15,36 @@ import {
   Screen,
   SkeletonList,
 } from "../../components/ui";
-import { useResource, useWide } from "../../hooks";
-import { useRulesPreview, useSaveRules } from "../../hooks/useDesk";
+import { useWide } from "../../hooks";
+import { useEditVisitRules, useRulesPreview } from "../../hooks/api/desk";
+import { useProject } from "../../hooks/api/projects";
 import { ConfirmSheet } from "../../modals";
 import { messageOf } from "../../services/messageOf";
 import { useRulesDraft } from "../../hooks/useRulesDraft";
 
 const NAMED_IN_QUESTION = 4;
 
+// The lists of days merge by themselves.
+const FIELDS = {
+  firstSlot: { label: "First slot", format: formatClock },
+  lastSlot: { label: "Last slot", format: formatClock },
+  slotCapacity: { label: "Parties per slot" },
+};
+
 const VisitRules = ({ projectId }) => {
   const wide = useWide();
-  const project = useResource(`/projects/${projectId}`);
+  const project = useProject(projectId);
   const draft = useRulesDraft(project.data?.visitRules);
   const preview = useRulesPreview(projectId, draft.isValid ? draft.changes : null);
-  const saveRules = useSaveRules(projectId);
+  const saveRules = useEditVisitRules(projectId);
   const [{ checking, asking, failure }, setAttempt] = useState({});
   const scroller = useRef(null);
   const affectedTop = useRef(0);
 
   const save = async () => {
-    const { affected } = await saveRules.run(draft.changes);
+    const saved = await saveRules.run(draft.edits);
     draft.reset();
-    if (affected.total > 0) scroller.current?.scrollTo({ y: affectedTop.current });
+    if (saved?.affected.total > 0) scroller.current?.scrollTo({ y: affectedTop.current });
   };
 
   // Visits may have been booked since the list was drawn, so it is read again.
@@ -110,7 +120,8 @@ const VisitRules = ({ projectId }) => {
       >
         {asking && <WouldBeAffected {...asking} most={NAMED_IN_QUESTION} />}
       </ConfirmSheet>
-      <LeaveGuard when={draft.isDirty} />
+      <ConflictSheet edit={saveRules} fields={FIELDS} />
+      <LeaveGuard when={draft.isDirty && !saveRules.pending} />
     </Screen>
   );
 };

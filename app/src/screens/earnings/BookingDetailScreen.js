@@ -4,12 +4,12 @@ import { invoiceProblem } from "#rules/invoices";
 import { formatRupees } from "#rules/money";
 import { formatPhone } from "#rules/phone";
 import { formatDate } from "#rules/time";
-import { BookingDecision } from "../../components/earnings/BookingDecision";
+import { BookingButtons, BookingSheets } from "../../components/earnings/BookingDecision";
 import { InvoiceRejection, SaleHeading } from "../../components/earnings/SaleParts";
 import { bookingState, invoiceState } from "../../components/earnings/states";
 import { Banner, Button, Details, QueryState, Row, Screen, StatusChip } from "../../components/ui";
-import { useMe } from "../../hooks";
-import { useBooking } from "../../hooks/useEarnings";
+import { useMe, useQuestion } from "../../hooks";
+import { useBooking } from "../../hooks/api/bookings";
 
 const factsOf = (booking, isStaff) => [
   { label: "Agreement value", value: formatRupees(booking.agreementValue), strong: true },
@@ -65,9 +65,10 @@ const BookingDetailScreen = ({ navigation, route }) => {
   const { isStaff, isOwner } = useMe();
   const query = useBooking(bookingId);
   const booking = query.data;
+  const question = useQuestion(booking);
 
   const footer = isStaff
-    ? booking && !cancelProblem(booking) && <BookingDecision booking={booking} />
+    ? booking && !cancelProblem(booking) && <BookingButtons booking={booking} question={question} />
     : booking &&
       isOwner &&
       !invoiceProblem(booking) && (
@@ -82,6 +83,7 @@ const BookingDetailScreen = ({ navigation, route }) => {
       <QueryState query={query}>
         {() => <Booking booking={booking} navigation={navigation} />}
       </QueryState>
+      {isStaff && booking && <BookingSheets question={question} />}
     </Screen>
   );
 };

@@ -13,10 +13,14 @@ import {
   FormControl,
   FormError,
   FormField,
-  QueryState,
   Screen,
 } from "../../components/ui";
-import { useAction, useAppForm, useResource } from "../../hooks";
+import { WhenLoaded } from "../../components/WhenLoaded";
+import { useAppForm } from "../../hooks";
+import { useSubmitBooking } from "../../hooks/api/bookings";
+import { useLead } from "../../hooks/api/leads";
+import { PROJECTS } from "../../hooks/api/projects";
+import { UNITS } from "../../hooks/api/units";
 
 const TITLE = "Mark booked";
 
@@ -47,7 +51,7 @@ const BookingForm = ({ lead, navigation }) => {
   const blocked = lead.blocks.filter(({ status }) => status === "active").map(unitOfBlock);
   const [unit, setUnit] = useState(blocked[0]);
   const [project, setProject] = useState(projectOf(unit ?? lead));
-  const book = useAction("/bookings", { success: "Booking sent for confirmation" });
+  const book = useSubmitBooking(lead);
   const form = useAppForm({
     schema: bookingSchema,
     defaultValues: { leadId: lead.id, unitId: unit?.id ?? "", agreementValue: "" },
@@ -97,7 +101,7 @@ const BookingForm = ({ lead, navigation }) => {
       )}
       <PickerField
         label="Project"
-        source={{ path: "/projects" }}
+        source={{ resource: PROJECTS }}
         value={project.id}
         valueLabel={project.name}
         onChange={(id, picked) => id !== project.id && choose(picked)}
@@ -110,7 +114,7 @@ const BookingForm = ({ lead, navigation }) => {
         placeholder={project.id ? "Choose" : "Choose a project first"}
         disabled={!project.id}
         source={{
-          path: "/units",
+          resource: UNITS,
           params: { projectId: project.id, state: "available" },
           toOption: unitOption,
         }}
@@ -131,12 +135,13 @@ const BookingForm = ({ lead, navigation }) => {
 };
 
 const BookingFormScreen = ({ navigation, route }) => {
-  const query = useResource(`/leads/${route.params.leadId}`);
-  if (query.data) return <BookingForm lead={query.data} navigation={navigation} />;
+  const query = useLead(route.params.leadId);
+  // A list's row does not say which units are blocked for the lead.
+  const detail = query.data?.blocks && query.data;
   return (
-    <Screen title={TITLE}>
-      <QueryState query={query} />
-    </Screen>
+    <WhenLoaded title={TITLE} query={{ ...query, data: detail }}>
+      {(lead) => <BookingForm lead={lead} navigation={navigation} />}
+    </WhenLoaded>
   );
 };
 

@@ -1,16 +1,16 @@
-import { useState } from "react";
 import { View } from "react-native";
 import { canBeRaisedAgain, decisionProblem, wasApproved } from "#rules/invoices";
 import { formatDate, indiaDate } from "#rules/time";
-import { InvoiceDecision } from "../../components/earnings/InvoiceDecision";
+import { InvoiceSheets } from "../../components/earnings/InvoiceDecision";
 import { InvoicePayments } from "../../components/earnings/InvoicePayments";
 import { PaymentSheet, payeeDetails } from "../../components/earnings/PaymentSheet";
 import { InvoiceRejection, InvoiceSum, SaleHeading } from "../../components/earnings/SaleParts";
 import { invoiceState } from "../../components/earnings/states";
+import { DecisionButtons } from "../../components/review/Decision";
 import { DocumentScreen, InlineDocument } from "../../components/review/DocumentScreen";
 import { Button, Details, QueryState, Row } from "../../components/ui";
-import { useMe } from "../../hooks";
-import { useInvoice } from "../../hooks/useEarnings";
+import { useMe, useQuestion } from "../../hooks";
+import { useInvoice } from "../../hooks/api/invoices";
 
 const titleOf = (invoice) => `Invoice ${invoice.invoiceNumber}`;
 const fileOf = (invoice) => ({ url: invoice.fileUrl, title: titleOf(invoice) });
@@ -57,17 +57,18 @@ const Facts = ({ invoice, navigation }) => {
 const InvoiceDetailScreen = ({ navigation, route }) => {
   const { isStaff } = useMe();
   const query = useInvoice(route.params.invoiceId);
-  const [paying, setPaying] = useState(false);
   const invoice = query.data;
+  const question = useQuestion(invoice);
 
   const nextStep = () => {
     if (!isStaff) {
       const raise = () => navigation.navigate("InvoiceForm", { bookingId: invoice.bookingId });
       return canBeRaisedAgain(invoice) && <Button title="Raise invoice again" onPress={raise} />;
     }
-    if (!decisionProblem(invoice)) return <InvoiceDecision invoice={invoice} />;
+    if (!decisionProblem(invoice))
+      return <DecisionButtons question={question} accept="Approve" refuse="Reject" />;
     if (invoice.status !== "approved") return null;
-    return <Button title="Record a disbursement" onPress={() => setPaying(true)} />;
+    return <Button title="Record a disbursement" onPress={() => question.ask("payment")} />;
   };
 
   return (
@@ -81,7 +82,10 @@ const InvoiceDetailScreen = ({ navigation, route }) => {
         {() => <Facts invoice={invoice} navigation={navigation} />}
       </QueryState>
       {isStaff && invoice && (
-        <PaymentSheet invoice={invoice} open={paying} onClose={() => setPaying(false)} />
+        <>
+          <InvoiceSheets question={question} />
+          <PaymentSheet question={question} />
+        </>
       )}
     </DocumentScreen>
   );

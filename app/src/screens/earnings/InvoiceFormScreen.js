@@ -3,17 +3,11 @@ import { invoiceFormSchema, invoiceProblem } from "#rules/invoices";
 import { AttachField } from "../../components/attach/AttachField";
 import { InvoiceRejection, InvoiceSum, SaleHeading } from "../../components/earnings/SaleParts";
 import { LeaveGuard } from "../../components/LeaveGuard";
-import {
-  Banner,
-  Button,
-  FormControl,
-  FormError,
-  FormField,
-  QueryState,
-  Screen,
-} from "../../components/ui";
-import { useAction, useAppForm } from "../../hooks";
-import { useBooking } from "../../hooks/useEarnings";
+import { Banner, Button, FormControl, FormError, FormField, Screen } from "../../components/ui";
+import { WhenLoaded } from "../../components/WhenLoaded";
+import { useAppForm } from "../../hooks";
+import { useBooking } from "../../hooks/api/bookings";
+import { useRaiseInvoice } from "../../hooks/api/invoices";
 import { useKeptForm } from "../../hooks/useKeptForm";
 import { useUpload, useUploading } from "../../hooks/useUploads";
 
@@ -23,7 +17,7 @@ const InvoiceForm = ({ booking, navigation }) => {
   const { id: bookingId, invoice, amounts } = booking;
   const upload = useUpload("fileUrl");
   const uploading = useUploading();
-  const send = useAction("/invoices", { success: "Invoice submitted" });
+  const send = useRaiseInvoice();
   const form = useAppForm({
     schema: invoiceFormSchema,
     defaultValues: { bookingId, invoiceNumber: invoice?.invoiceNumber ?? "", fileUrl: null },
@@ -92,14 +86,10 @@ const InvoiceForm = ({ booking, navigation }) => {
   );
 };
 
-const InvoiceFormScreen = ({ navigation, route }) => {
-  const query = useBooking(route.params.bookingId);
-  if (query.data) return <InvoiceForm booking={query.data} navigation={navigation} />;
-  return (
-    <Screen title={TITLE}>
-      <QueryState query={query} />
-    </Screen>
-  );
-};
+const InvoiceFormScreen = ({ navigation, route }) => (
+  <WhenLoaded title={TITLE} query={useBooking(route.params.bookingId)}>
+    {(booking) => <InvoiceForm booking={booking} navigation={navigation} />}
+  </WhenLoaded>
+);
 
 export default InvoiceFormScreen;

@@ -4,11 +4,12 @@ import { WaitingQueues } from "../../components/home/WaitingQueues";
 import { ExpiryWarning } from "../../components/onboarding/ExpiryWarning";
 import { OfferCard } from "../../components/projects/OfferCard";
 import { QueryState, Screen, Section } from "../../components/ui";
-import { useMe, useResource } from "../../hooks";
+import { useMe } from "../../hooks";
+import { useHome } from "../../hooks/api/home";
 
 const HomeScreen = ({ navigation }) => {
   const { member, partner } = useMe();
-  const home = useResource("/home");
+  const home = useHome();
   const allOffers = {
     title: "See all",
     label: "See all offers",

@@ -5,7 +5,7 @@ import { LeadStatusChip } from "../../components/leads/LeadStatusChip";
 import { PersonHeading } from "../../components/PersonHeading";
 import { Banner, IconButton, QueryState, Screen, SkeletonList } from "../../components/ui";
 import { useMe } from "../../hooks";
-import { useLead } from "../../hooks/useLead";
+import { useLead } from "../../hooks/api/leads";
 
 const Records = ({ lead, query }) => {
   if (lead.timeline) {

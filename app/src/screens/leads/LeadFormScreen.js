@@ -1,9 +1,15 @@
 import { useState } from "react";
 import { useStore } from "react-redux";
-import { LeadForm } from "../../components/leads/LeadForm";
-import { QueryState, Screen } from "../../components/ui";
-import { useAction } from "../../hooks";
-import { useLead } from "../../hooks/useLead";
+import { leadSchema } from "#rules/leads";
+import { formatRupees } from "#rules/money";
+import { formatPhone } from "#rules/phone";
+import { LeadForm, leadAsTyped, showingDuplicate } from "../../components/leads/LeadForm";
+import { ConflictSheet } from "../../components/saves/ConflictSheet";
+import { WhenLoaded } from "../../components/WhenLoaded";
+import { useAppForm } from "../../hooks";
+import { useEditLead, useLead } from "../../hooks/api/leads";
+import { savedProjectName, useKeepProjects } from "../../hooks/api/projects";
+import { useEditForm } from "../../hooks/useEditForm";
 import { selectQueuedLead } from "../../redux/slices/leadQueue";
 import { addLead } from "../../redux/effects/leadQueue";
 import { toast } from "../../services/toast";
@@ -16,7 +22,9 @@ const AddLead = ({ navigation, queuedId }) => {
     return entry?.refusal && entry;
   });
 
-  const save = async (values, { projectName }) => {
+  const [projectName, setProjectName] = useState(refused?.projectName);
+
+  const save = async (values) => {
     // The user may leave while a slow request is out.
     const isFormOpen = () => navigation.isFocused();
     const leadId = await addLead(values, { projectName, id: refused?.id, isFormOpen });
@@ -30,31 +38,54 @@ const AddLead = ({ navigation, queuedId }) => {
     else navigation.navigate("Leads", { section: "leads" });
   };
 
+  // The form stays beneath, in case the number was mistyped.
+  const openDuplicate = (leadId) => navigation.navigate("LeadDetail", { leadId, duplicate: "yes" });
+  const form = useAppForm({
+    schema: leadSchema,
+    defaultValues: leadAsTyped(refused?.lead ?? {}),
+    onSubmit: (values) => save(values).catch(showingDuplicate(openDuplicate)),
+  });
+
   return (
     <LeadForm
       title={refused ? "Fix lead" : "New lead"}
-      lead={refused && { ...refused.lead, projectName: refused.projectName }}
-      onSave={save}
-      // The form stays beneath, in case the number was mistyped.
-      onDuplicate={(leadId) => navigation.navigate("LeadDetail", { leadId, duplicate: "yes" })}
+      form={form}
+      projectName={projectName}
+      onProject={(project) => setProjectName(project?.name)}
     />
   );
 };
 
-const EditLead = ({ navigation, leadId }) => {
-  const query = useLead(leadId);
-  const edit = useAction(`/leads/${leadId}`, { method: "patch", success: "Lead saved" });
+const FIELDS = {
+  name: { label: "Name" },
+  phone: { label: "Phone", format: formatPhone },
+  email: { label: "E-mail" },
+  projectId: { label: "Project", format: savedProjectName },
+  budget: { label: "Budget", format: formatRupees },
+  notes: { label: "Notes" },
+};
 
-  const save = async (values) => {
-    await edit.run(values);
-    if (navigation.isFocused()) navigation.goBack();
-  };
-
-  if (query.data) return <LeadForm title="Edit lead" lead={query.data} onSave={save} />;
+const EditForm = ({ lead, navigation }) => {
+  const edit = useEditLead(lead);
+  const form = useEditForm({
+    record: lead,
+    toValues: leadAsTyped,
+    schema: leadSchema,
+    onSave: (changes) => edit.run(changes).then(navigation.goBack, showingDuplicate()),
+  });
   return (
-    <Screen title="Edit lead" width="narrow">
-      <QueryState query={query} />
-    </Screen>
+    <LeadForm title="Edit lead" form={form} projectName={lead.projectName}>
+      <ConflictSheet edit={edit} fields={FIELDS} />
+    </LeadForm>
+  );
+};
+
+const EditLead = ({ navigation, leadId }) => {
+  useKeepProjects();
+  return (
+    <WhenLoaded title="Edit lead" width="narrow" query={useLead(leadId)}>
+      {(lead) => <EditForm lead={lead} navigation={navigation} />}
+    </WhenLoaded>
   );
 };
 

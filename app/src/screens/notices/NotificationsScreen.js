@@ -3,7 +3,8 @@ import { formatNearDay, formatTime, indiaDate } from "#rules/time";
 import { Avatar, IconButton, IndiaTimeNote, PagedList, Row, Screen } from "../../components/ui";
 import { iconOf } from "../../constants/noticeTargets";
 import { useNow } from "../../hooks";
-import { useMarkAllRead, useNotices, useOpenNotice } from "../../hooks/useNotices";
+import { useMarkAllRead, useNotices } from "../../hooks/api/notices";
+import { useOpenNotice } from "../../hooks/useOpenNotice";
 
 const EMPTY = {
   icon: "bell",

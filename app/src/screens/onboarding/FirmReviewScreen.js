@@ -3,20 +3,22 @@ import { FIELD_LABELS } from "#rules/partners/submissions";
 import { FirmFacts } from "../../components/onboarding/FirmFacts";
 import { FirmStanding } from "../../components/onboarding/FirmStanding";
 import { ReviewChecks } from "../../components/onboarding/ReviewChecks";
-import { SubmissionDecision } from "../../components/onboarding/SubmissionDecision";
+import { SubmissionSheets } from "../../components/onboarding/SubmissionDecision";
 import { SubmissionHistory } from "../../components/onboarding/SubmissionHistory";
 import { SuspensionButton } from "../../components/onboarding/SuspensionButton";
 import { SuspensionHistory } from "../../components/onboarding/SuspensionHistory";
+import { DecisionButtons } from "../../components/review/Decision";
 import { DocumentScreen, InlineDocument } from "../../components/review/DocumentScreen";
 import { FirmMembers } from "../../components/team/FirmMembers";
 import { QueryState } from "../../components/ui";
-import { cachedRow, useNow, useResource } from "../../hooks";
+import { useNow, useQuestion } from "../../hooks";
+import { useFirmReview } from "../../hooks/api/firms";
 
 const FirmReviewScreen = ({ navigation, route }) => {
   const { partnerId } = route.params;
-  // This reply has whole account numbers, so it is never stored on the device.
-  const query = useResource(`/partners/${partnerId}`, {}, { persist: false });
+  const query = useFirmReview(partnerId);
   const firm = query.data;
+  const question = useQuestion(firm?.submission);
   const now = useNow();
   const findings = firm ? findingsOn(firm, now) : [];
   const waits = firm?.submission.status === "pending";
@@ -25,15 +27,16 @@ const FirmReviewScreen = ({ navigation, route }) => {
 
   return (
     <DocumentScreen
-      title={(firm ?? cachedRow("/partners", partnerId))?.firmName ?? "Firm"}
+      title={query.firmName ?? "Firm"}
       document={certificate}
       onRefresh={query.refetch}
       footer={
         waits && (
-          <SubmissionDecision
-            submission={firm.submission}
-            findings={findings}
-            onDecided={() => navigation.goBack()}
+          <DecisionButtons
+            question={question}
+            accept="Approve"
+            refuse="Reject"
+            canAccept={!findings.some(({ tone }) => tone === "danger")}
           />
         )
       }
@@ -56,6 +59,7 @@ const FirmReviewScreen = ({ navigation, route }) => {
           <FirmMembers partnerId={partnerId} />
         </>
       )}
+      {firm && <SubmissionSheets {...{ question, findings }} onDecided={navigation.goBack} />}
       {firm && <SuspensionButton firm={firm} />}
     </DocumentScreen>
   );

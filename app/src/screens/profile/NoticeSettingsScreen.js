@@ -3,26 +3,24 @@ import { useState } from "react";
 import { View } from "react-native";
 import { NOTICE_TOPICS } from "#rules/notices";
 import { Banner, Screen, Switch, Text } from "../../components/ui";
-import { useAction, useMe } from "../../hooks";
+import { useMe } from "../../hooks";
+import { useEditNoticeSettings } from "../../hooks/api/notices";
+import { showRefusal } from "../../redux/effects/saves";
 import { openSettings } from "../../services/device";
 import { pushChannel } from "../../services/pushChannel";
-import { queryClient } from "../../services/queryCache";
-import { meQuery } from "../../redux/effects/session";
-import { toast } from "../../services/toast";
 import { messageOf } from "../../services/messageOf";
 
 /** A switch moves at once, and goes back if the change is not saved. */
 const useMutedTopics = () => {
   const saved = useMe().member.mutedTopics;
   const [unsaved, setUnsaved] = useState(null);
-  const save = useAction("/me", { method: "patch" });
+  const save = useEditNoticeSettings();
 
   const change = async (mutedTopics) => {
     setUnsaved(mutedTopics);
-    await save.run({ mutedTopics }).then(
-      (account) => queryClient.setQueryData(meQuery.queryKey, account),
-      (error) => toast.error(messageOf(error)),
-    );
+    await save
+      .run({ seen: { mutedTopics: unsaved ?? saved }, values: { mutedTopics } })
+      .catch((error) => showRefusal({ title: "Setting not saved", message: messageOf(error) }));
     setUnsaved((latest) => (latest === mutedTopics ? null : latest));
   };
   return [unsaved ?? saved, change];

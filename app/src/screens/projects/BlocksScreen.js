@@ -3,7 +3,8 @@ import { BLOCK_HOURS, blocksInUse } from "#rules/blocks";
 import { formatUnitOf } from "#rules/units";
 import { BlockCard } from "../../components/projects/BlockCard";
 import { IndiaTimeNote, PagedList, Screen, Segments } from "../../components/ui";
-import { useAction, useMe, usePagedResource } from "../../hooks";
+import { useMe } from "../../hooks";
+import { useBlockList, useReleaseBlock } from "../../hooks/api/blocks";
 import { ConfirmSheet } from "../../modals";
 
 const VIEWS = [
@@ -15,11 +16,8 @@ const BlocksScreen = ({ navigation }) => {
   const { isStaff } = useMe();
   const [status, setStatus] = useState("active");
   const [releasing, setReleasing] = useState(null);
-  const blocks = usePagedResource("/blocks", { status });
-  const release = useAction(({ id }) => `/blocks/${id}/release`, {
-    body: () => ({}),
-    success: "Block released",
-  });
+  const blocks = useBlockList({ status });
+  const release = useReleaseBlock();
   const held = blocks.firstPage?.heldByFirm;
 
   return (
@@ -58,7 +56,7 @@ const BlocksScreen = ({ navigation }) => {
         confirmLabel="Release block"
         cancelLabel="Keep it"
         danger
-        onConfirm={() => release.run(releasing)}
+        onConfirm={() => release.run({ seen: releasing })}
       />
     </Screen>
   );

@@ -12,7 +12,8 @@ import {
   StatusChip,
   Text,
 } from "../../components/ui";
-import { cachedRow, useMe, useNow, useResource } from "../../hooks";
+import { useMe, useNow } from "../../hooks";
+import { useOffer } from "../../hooks/api/publishing";
 
 const Offer = ({ offer, navigate }) => {
   const { projectId, projectName, validUntil } = offer;
@@ -44,9 +45,7 @@ const OfferDetailScreen = ({ navigation, route }) => {
   const { offerId } = route.params;
   const { isStaff } = useMe();
   const [doomed, setDoomed] = useState(null);
-  const offer = useResource(`/offers/${offerId}`, null, {
-    placeholderData: () => cachedRow("/offers", offerId),
-  });
+  const offer = useOffer(offerId);
   const isGone = offer.error?.status === 404;
   const canTakeDown = isStaff && offer.data && !isGone;
 
@@ -72,7 +71,7 @@ const OfferDetailScreen = ({ navigation, route }) => {
         </QueryState>
       )}
       <TakeDownSheet
-        path="/offers"
+        kind="offers"
         record={doomed}
         onClose={() => setDoomed(null)}
         onDone={() => navigation.goBack()}

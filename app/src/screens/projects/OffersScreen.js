@@ -1,11 +1,12 @@
 import { OfferCard } from "../../components/projects/OfferCard";
 import { AddButton, PagedList, Screen } from "../../components/ui";
-import { useMe, usePagedResource } from "../../hooks";
+import { useMe } from "../../hooks";
+import { usePublishedList } from "../../hooks/api/publishing";
 
 const OffersScreen = ({ navigation, route }) => {
   const { isStaff } = useMe();
   const projectId = route.params?.projectId;
-  const offers = usePagedResource("/offers", { projectId });
+  const offers = usePublishedList("offers", projectId);
   const create = () => navigation.navigate("OfferForm", route.params);
 
   return (

@@ -5,7 +5,7 @@ import { CollateralList, UpdateList } from "../../components/projects/PublishedL
 import { SectionSwitch } from "../../components/SectionSwitch";
 import { Button, IconButton, QueryState, Screen } from "../../components/ui";
 import { useMe } from "../../hooks";
-import { useProjectScreen } from "../../hooks/useProjects";
+import { useProjectScreen } from "../../hooks/useProjectScreen";
 import { refreshScreens } from "../../services/queryCache";
 
 const SECTIONS = [

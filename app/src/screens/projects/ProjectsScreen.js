@@ -1,11 +1,12 @@
 import { View } from "react-native";
 import { ProjectCard } from "../../components/projects/ProjectCard";
 import { AddButton, Button, PagedList, Screen } from "../../components/ui";
-import { useMe, usePagedResource } from "../../hooks";
+import { useMe } from "../../hooks";
+import { useProjectList } from "../../hooks/api/projects";
 
 const ProjectsScreen = ({ navigation: { navigate } }) => {
   const { isStaff } = useMe();
-  const projects = usePagedResource("/projects");
+  const projects = useProjectList();
   const create = () => navigate("ProjectForm");
   const shortcut = { small: true, variant: "soft", className: "flex-1" };
   const empty = isStaff

@@ -3,7 +3,8 @@ import { collateralSchema } from "#rules/publishing";
 import { AttachField } from "../../components/attach/AttachField";
 import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
 import { Field, FormField, Segments } from "../../components/ui";
-import { useAction, useAppForm } from "../../hooks";
+import { useAppForm } from "../../hooks";
+import { usePublish } from "../../hooks/api/publishing";
 import { useKeptForm } from "../../hooks/useKeptForm";
 import { useUpload } from "../../hooks/useUploads";
 
@@ -57,7 +58,7 @@ const SourceFields = ({ form, isVideo }) => {
 
 const CollateralFormScreen = ({ navigation, route }) => {
   const upload = useUpload("collateral");
-  const publish = useAction("/collaterals", { success: "Collateral published" });
+  const publish = usePublish("collaterals");
   const form = useAppForm({
     schema: collateralSchema,
     defaultValues: {

@@ -2,10 +2,11 @@ import { offerSchema } from "#rules/publishing";
 import { DateField } from "../../components/DateField";
 import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
 import { FormField } from "../../components/ui";
-import { useAction, useAppForm } from "../../hooks";
+import { useAppForm } from "../../hooks";
+import { usePublish } from "../../hooks/api/publishing";
 
 const OfferFormScreen = ({ navigation, route }) => {
-  const publish = useAction("/offers", { success: "Offer published" });
+  const publish = usePublish("offers");
   const form = useAppForm({
     schema: offerSchema,
     defaultValues: {

@@ -1,8 +1,14 @@
 import { View } from "react-native";
+import { formatRupees } from "#rules/money";
+import { formatPhone } from "#rules/phone";
 import { PROJECT_STATUS_LABELS, projectSchema } from "#rules/projects";
-import { EditedRecord, StaffForm } from "../../components/projects/StaffForm";
+import { StaffForm } from "../../components/projects/StaffForm";
+import { ConflictSheet } from "../../components/saves/ConflictSheet";
 import { Chips, FieldFrame, FormControl, FormField } from "../../components/ui";
-import { useAction, useAppForm } from "../../hooks";
+import { WhenLoaded } from "../../components/WhenLoaded";
+import { useAppForm } from "../../hooks";
+import { useCreateProject, useEditProject, useProject } from "../../hooks/api/projects";
+import { asTyped, useEditForm } from "../../hooks/useEditForm";
 
 const STATUSES = Object.entries(PROJECT_STATUS_LABELS).map(([value, label]) => ({ value, label }));
 
@@ -17,20 +23,20 @@ const NEW_PROJECT = {
   deskPhone: "",
 };
 
-const ProjectForm = ({ project, navigation }) => {
-  const save = useAction(project ? `/projects/${project.id}` : "/projects", {
-    method: project ? "patch" : "post",
-    success: project ? "Project saved" : "Project created",
-  });
-  const form = useAppForm({
-    schema: projectSchema,
-    defaultValues: project ?? NEW_PROJECT,
-    onSubmit: async (values) => {
-      const { id } = await save.run(values);
-      if (project) navigation.goBack();
-      else navigation.replace("ProjectDetail", { projectId: id });
-    },
-  });
+const percent = (rate) => `${rate}%`;
+
+const FIELDS = {
+  name: { label: "Project name" },
+  city: { label: "City" },
+  status: { label: "Status", format: (status) => PROJECT_STATUS_LABELS[status] },
+  startingPrice: { label: "Starting price", format: formatRupees },
+  commissionRate: { label: "Commission", format: percent },
+  taxRate: { label: "Tax", format: percent },
+  address: { label: "Site address" },
+  deskPhone: { label: "Site desk phone", format: formatPhone },
+};
+
+const ProjectForm = ({ form, project, children }) => {
   const rate = { form, kind: "decimal", className: "flex-1" };
 
   return (
@@ -53,14 +59,45 @@ const ProjectForm = ({ project, navigation }) => {
       </FieldFrame>
       <FormField form={form} name="address" label="Site address" optional multiline />
       <FormField form={form} name="deskPhone" label="Site desk phone" kind="phone" optional />
+      {children}
     </StaffForm>
   );
 };
 
-const ProjectFormScreen = ({ navigation, route }) => (
-  <EditedRecord title="Edit project" list="/projects" id={route.params?.projectId}>
-    {(project) => <ProjectForm project={project} navigation={navigation} />}
-  </EditedRecord>
-);
+const NewProject = ({ navigation }) => {
+  const create = useCreateProject();
+  const form = useAppForm({
+    schema: projectSchema,
+    defaultValues: NEW_PROJECT,
+    onSubmit: async (values) =>
+      navigation.replace("ProjectDetail", { projectId: (await create.run(values)).id }),
+  });
+  return <ProjectForm form={form} />;
+};
+
+const EditProject = ({ project, navigation }) => {
+  const edit = useEditProject(project);
+  const form = useEditForm({
+    record: project,
+    toValues: (record) => asTyped(record, Object.keys(FIELDS)),
+    schema: projectSchema,
+    onSave: (changes) => edit.run(changes).then(navigation.goBack),
+  });
+  return (
+    <ProjectForm form={form} project={project}>
+      <ConflictSheet edit={edit} fields={FIELDS} />
+    </ProjectForm>
+  );
+};
+
+const ProjectFormScreen = ({ navigation, route: { params } }) => {
+  const query = useProject(params?.projectId);
+  if (!params?.projectId) return <NewProject navigation={navigation} />;
+  return (
+    <WhenLoaded title="Edit project" query={query}>
+      {(project) => <EditProject project={project} navigation={navigation} />}
+    </WhenLoaded>
+  );
+};
 
 export default ProjectFormScreen;

@@ -1,27 +1,27 @@
 import { View } from "react-native";
 import { reference } from "#rules/fields";
-import { unitSchema } from "#rules/units";
-import { EditedRecord, ProjectField, StaffForm } from "../../components/projects/StaffForm";
+import { formatRupees } from "#rules/money";
+import { formatFloor, unitSchema } from "#rules/units";
+import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
+import { ConflictSheet } from "../../components/saves/ConflictSheet";
 import { FormField } from "../../components/ui";
-import { useAction, useAppForm } from "../../hooks";
+import { WhenLoaded } from "../../components/WhenLoaded";
+import { useAppForm } from "../../hooks";
+import { useAddUnit, useEditUnit, useUnit } from "../../hooks/api/units";
+import { asTyped, useEditForm } from "../../hooks/useEditForm";
 
 const schema = unitSchema.extend({ projectId: reference("a project") });
 const NEW_UNIT = { label: "", tower: "", floor: "", areaSqft: "", price: "" };
 
-const UnitForm = ({ unit, projectId = null, navigation }) => {
-  const save = useAction(
-    (values) => (unit ? `/units/${unit.id}` : `/projects/${values.projectId}/units`),
-    { method: unit ? "patch" : "post", success: unit ? "Unit saved" : "Unit added" },
-  );
-  const form = useAppForm({
-    schema,
-    defaultValues: unit ?? { ...NEW_UNIT, projectId },
-    onSubmit: async (values) => {
-      const saved = await save.run(values);
-      navigation.popTo("ProjectDetail", { projectId: saved.projectId, section: "units" });
-    },
-  });
+const FIELDS = {
+  label: { label: "Label" },
+  tower: { label: "Tower" },
+  floor: { label: "Floor", format: formatFloor },
+  areaSqft: { label: "Area", format: (area) => `${area} sq ft` },
+  price: { label: "Price", format: formatRupees },
+};
 
+const UnitForm = ({ form, unit, children }) => {
   return (
     <StaffForm
       form={form}
@@ -44,14 +44,47 @@ const UnitForm = ({ unit, projectId = null, navigation }) => {
       </View>
       <FormField form={form} name="areaSqft" label="Area (sq ft)" kind="decimal" />
       <FormField form={form} name="price" label="Price" kind="amount" />
+      {children}
     </StaffForm>
   );
 };
 
-const UnitFormScreen = ({ navigation, route: { params } }) => (
-  <EditedRecord title="Edit unit" list="/units" id={params?.unitId}>
-    {(unit) => <UnitForm unit={unit} projectId={params?.projectId} navigation={navigation} />}
-  </EditedRecord>
-);
+const showUnits = (navigation, { projectId }) =>
+  navigation.popTo("ProjectDetail", { projectId, section: "units" });
+
+const NewUnit = ({ projectId = null, navigation }) => {
+  const add = useAddUnit();
+  const form = useAppForm({
+    schema,
+    defaultValues: { ...NEW_UNIT, projectId },
+    onSubmit: async (values) => showUnits(navigation, await add.run(values)),
+  });
+  return <UnitForm form={form} />;
+};
+
+const EditUnit = ({ unit, navigation }) => {
+  const edit = useEditUnit(unit);
+  const form = useEditForm({
+    record: unit,
+    toValues: (record) => asTyped(record, ["projectId", ...Object.keys(FIELDS)]),
+    schema,
+    onSave: (changes) => edit.run(changes).then(() => showUnits(navigation, unit)),
+  });
+  return (
+    <UnitForm form={form} unit={unit}>
+      <ConflictSheet edit={edit} fields={FIELDS} />
+    </UnitForm>
+  );
+};
+
+const UnitFormScreen = ({ navigation, route: { params } }) => {
+  const query = useUnit(params?.unitId);
+  if (!params?.unitId) return <NewUnit projectId={params?.projectId} navigation={navigation} />;
+  return (
+    <WhenLoaded title="Edit unit" query={query}>
+      {(unit) => <EditUnit unit={unit} navigation={navigation} />}
+    </WhenLoaded>
+  );
+};
 
 export default UnitFormScreen;

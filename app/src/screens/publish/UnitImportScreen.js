@@ -5,7 +5,8 @@ import { countOf } from "#rules/text";
 import { MOST_UNITS_IN_PROJECT, unitImportSchema } from "#rules/units";
 import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
 import { Banner, Button, FieldFrame, FormControl, Row, Section } from "../../components/ui";
-import { useAction, useAppForm } from "../../hooks";
+import { useAppForm } from "../../hooks";
+import { useImportUnits } from "../../hooks/api/units";
 import { pickCsv } from "../../services/files/csv";
 
 const schema = unitImportSchema.extend({ projectId: reference("a project") });
@@ -53,10 +54,7 @@ const BadRows = ({ rows }) => {
 };
 
 const UnitImportScreen = ({ navigation, route }) => {
-  const send = useAction(({ projectId }) => `/projects/${projectId}/units/import`, {
-    body: ({ csv }) => ({ csv }),
-    success: ({ imported }) => `${countOf(imported, "unit")} added`,
-  });
+  const send = useImportUnits();
   const form = useAppForm({
     schema,
     defaultValues: { projectId: route.params?.projectId ?? null, csv: null },

@@ -1,10 +1,11 @@
 import { projectUpdateSchema } from "#rules/publishing";
 import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
 import { FormField } from "../../components/ui";
-import { useAction, useAppForm } from "../../hooks";
+import { useAppForm } from "../../hooks";
+import { usePublish } from "../../hooks/api/publishing";
 
 const UpdateFormScreen = ({ navigation, route }) => {
-  const publish = useAction("/project-updates", { success: "Update published" });
+  const publish = usePublish("project-updates");
   const form = useAppForm({
     schema: projectUpdateSchema,
     defaultValues: { projectId: route.params?.projectId ?? null, title: "", body: "" },

@@ -1,10 +1,10 @@
 import { Chips, Screen } from "../../components/ui";
 import { STAFF_QUEUES } from "../../constants/staffQueues";
-import { useResource } from "../../hooks";
+import { useHome } from "../../hooks/api/home";
 
 const ReviewScreen = ({ navigation, route, sections }) => {
   const section = sections.find(({ key }) => key === route.params?.section) ?? sections[0];
-  const waiting = useResource("/home").data?.waiting;
+  const waiting = useHome().data?.waiting;
   const countIn = (key) => waiting?.[STAFF_QUEUES.find((queue) => queue.section === key)?.name];
 
   return (

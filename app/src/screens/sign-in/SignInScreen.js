@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useSignIn } from "../../hooks/useSignIn";
+import { useSignIn } from "../../hooks/api/signIn";
 import { CodeStep } from "../../components/sign-in/CodeStep";
 import { PhoneStep } from "../../components/sign-in/PhoneStep";
 

@@ -5,17 +5,15 @@ import { PersonHeading } from "../../components/PersonHeading";
 import { MemberChip } from "../../components/team/MemberRow";
 import { ReassignSheets } from "../../components/team/ReassignSheets";
 import { Banner, Button, Card, Details, QueryState, Screen } from "../../components/ui";
-import { cachedRow, useAction, useResource } from "../../hooks";
+import { useDeactivateMember, useMember, useReactivateMember } from "../../hooks/api/team";
 import { ConfirmSheet } from "../../modals";
 
 const Member = ({ member }) => {
-  const { id, name, active, openLeads } = member;
+  const { name, active, openLeads } = member;
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
-  const deactivate = useAction(`/members/${id}/deactivate`, { success: `${name} is deactivated` });
-  const reactivate = useAction(`/members/${id}/reactivate`, {
-    success: `${name} can sign in again`,
-  });
+  const deactivate = useDeactivateMember();
+  const reactivate = useReactivateMember();
 
   return (
     <>
@@ -50,7 +48,7 @@ const Member = ({ member }) => {
           variant="secondary"
           title="Reactivate member"
           loading={reactivate.pending}
-          onPress={reactivate.fire}
+          onPress={() => reactivate.fire({ seen: member })}
         />
       )}
       <ReassignSheets member={member} open={sheet === "reassign"} onClose={close} />
@@ -61,18 +59,14 @@ const Member = ({ member }) => {
         message="They are shut out at once. Their leads stay with your firm, and you can reactivate them later."
         confirmLabel="Deactivate"
         danger
-        onConfirm={deactivate.run}
+        onConfirm={() => deactivate.run({ seen: member })}
       />
     </>
   );
 };
 
 const TeamMemberScreen = ({ route }) => {
-  const { memberId } = route.params;
-  const query = useResource(`/members/${encodeURIComponent(memberId)}`, undefined, {
-    initialData: () => cachedRow("/members", memberId),
-    initialDataUpdatedAt: 0,
-  });
+  const query = useMember(route.params.memberId);
   return (
     <Screen title="Team member" width="narrow" onRefresh={query.refetch}>
       <QueryState query={query}>{(member) => <Member member={member} />}</QueryState>

@@ -2,14 +2,14 @@ import { useState } from "react";
 import { InviteSheet } from "../../components/team/InviteSheet";
 import { MemberRow } from "../../components/team/MemberRow";
 import { Banner, Button, PagedList, Screen, SearchBox } from "../../components/ui";
-import { usePagedResource } from "../../hooks";
+import { useMemberList } from "../../hooks/api/team";
 
 const NO_MATCH = { icon: "search", title: "No member matches", message: "Try fewer letters." };
 
 const TeamScreen = ({ navigation }) => {
   const [search, setSearch] = useState("");
-  const query = usePagedResource("/members", { search }, { keepPrevious: true });
-  const isAlone = !search && !query.isPlaceholderData && query.items.length === 1;
+  const query = useMemberList({ search });
+  const isAlone = !search && query.data !== undefined && query.items.length === 1;
   const [inviting, setInviting] = useState(false);
 
   return (

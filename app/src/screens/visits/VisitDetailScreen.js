@@ -2,7 +2,7 @@ import { agentNextStep } from "#rules/visits/actions";
 import { StaffActions } from "../../components/desk/StaffActions";
 import { QueryState, Screen } from "../../components/ui";
 import { useMe, useNow } from "../../hooks";
-import { useVisit } from "../../hooks/useVisits";
+import { useVisit } from "../../hooks/api/visits";
 import { AgentChanges, TooLateNotice } from "../../components/visits/detail/AgentActions";
 import { NextStepButton } from "../../components/visits/detail/NextStepButton";
 import { Shortcuts } from "../../components/visits/detail/Shortcuts";

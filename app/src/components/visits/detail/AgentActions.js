@@ -4,8 +4,8 @@ import { formatMoment } from "#rules/time";
 import { actionRefusal, changeDeadline, isChangeable } from "#rules/visits/actions";
 import { Banner, Row, Section } from "../../ui";
 import { PartyStepper } from "../PartyStepper";
-import { useMe } from "../../../hooks";
-import { useVisitAction } from "../../../hooks/useVisits";
+import { useMe, useQuestion } from "../../../hooks";
+import { useVisitAction } from "../../../hooks/api/visits";
 import { ConfirmSheet, ReasonSheet } from "../../../modals";
 
 const CANCEL_REASONS = ["Buyer can't come", "Buyer lost interest", "Booked by mistake"];
@@ -19,11 +19,10 @@ export const TooLateNotice = ({ visit, now }) => {
 
 /** The changes that an agent can make besides the time, until the cut-off. */
 export const AgentChanges = ({ visit, now }) => {
-  const [sheet, setSheet] = useState(null);
-  const close = () => setSheet(null);
+  const { asking, seen, ask, answer, close } = useQuestion(visit);
   const [attendees, setAttendees] = useState(visit.attendees);
-  const cancel = useVisitAction("cancel", "Visit cancelled");
-  const resize = useVisitAction("reschedule", "Attendees changed");
+  const cancel = useVisitAction("Visit cancelled");
+  const resize = useVisitAction("Attendees changed");
 
   return (
     <>
@@ -35,7 +34,7 @@ export const AgentChanges = ({ visit, now }) => {
               title="Change attendees"
               onPress={() => {
                 setAttendees(visit.attendees);
-                setSheet("attendees");
+                ask("attendees");
               }}
             />
             <Row
@@ -43,24 +42,26 @@ export const AgentChanges = ({ visit, now }) => {
               tone="danger"
               title="Cancel visit"
               divider={false}
-              onPress={() => setSheet("cancel")}
+              onPress={() => ask("cancel")}
             />
           </View>
         </Section>
       )}
       <ConfirmSheet
-        open={sheet === "attendees"}
+        open={asking === "attendees"}
         onClose={close}
         title="Change attendees"
         message="The time stays as it is."
         confirmLabel="Save"
-        disabled={attendees === visit.attendees}
-        onConfirm={() => resize.run({ visit, scheduledAt: visit.scheduledAt, attendees })}
+        disabled={attendees === seen.attendees}
+        onConfirm={() =>
+          answer(resize, { action: "reschedule", scheduledAt: seen.scheduledAt, attendees })
+        }
       >
         <PartyStepper value={attendees} onChange={setAttendees} />
       </ConfirmSheet>
       <ReasonSheet
-        open={sheet === "cancel"}
+        open={asking === "cancel"}
         onClose={close}
         title="Cancel this visit?"
         message="Its place is freed, and the site desk is told."
@@ -68,7 +69,7 @@ export const AgentChanges = ({ visit, now }) => {
         confirmLabel="Cancel visit"
         optional
         danger
-        onConfirm={(reason) => cancel.run({ visit, reason })}
+        onConfirm={(reason) => answer(cancel, { action: "cancel", reason })}
       />
     </>
   );

@@ -8,7 +8,7 @@ import { Banner, Button, FormControl, FormField, QueryState, Screen } from "../.
 import { PartyStepper } from "../PartyStepper";
 import { SlotPicker } from "../SlotPicker";
 import { useNow } from "../../../hooks";
-import { useRequestVisit, useVisitPlan } from "../../../hooks/useVisits";
+import { useRequestVisit, useVisitPlan } from "../../../hooks/api/visits";
 import { FormSkeleton } from "./FormSkeleton";
 import { OfflineNote, SlotFooter } from "./SlotFooter";
 import { Subject } from "./Subject";
@@ -42,9 +42,8 @@ export const RequestForm = ({ leadId, projectId }) => {
   const [choice, setChoice] = useState({ leadId, projectId });
   const planQuery = useVisitPlan(choice);
   const plan = planQuery.isPlaceholderData ? undefined : planQuery.data;
-  const request = useRequestVisit();
-  const { form, inDoubt } = useSlotForm({
-    planQuery,
+  const request = useRequestVisit(plan?.lead);
+  const form = useSlotForm({
     schema,
     defaultValues: { scheduledAt: null, attendees: PARTY_SIZE.usual, note: "" },
     onSubmit: async (values) => {
@@ -56,14 +55,13 @@ export const RequestForm = ({ leadId, projectId }) => {
       navigation.replace("VisitDetail", { visitId: id });
     },
   });
-  const obstacle = plan && !inDoubt && obstacleIn(plan, now, navigation);
+  // While it is being sent, the visit in the way may be this very one.
+  const obstacle = plan && !form.submitting && obstacleIn(plan, now, navigation);
 
   const footer = () => {
     if (!plan) return planQuery.error?.isOffline && <OfflineNote />;
     if (obstacle) return <Button {...obstacle.action} />;
-    return (
-      <SlotFooter {...{ form, plan, inDoubt }} missing={missingFrom(plan)} title="Request visit" />
-    );
+    return <SlotFooter {...{ form, plan }} missing={missingFrom(plan)} title="Request visit" />;
   };
 
   return (

@@ -1,14 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { formatMoment } from "#rules/time";
 import { actionRefusal } from "#rules/visits/actions";
 import { rescheduleSchema } from "#rules/visits/schemas";
+import { describeChange } from "#rules/visits/wording";
 import { LeaveGuard } from "../../LeaveGuard";
 import { Banner, Chips, FormControl, FormField, QueryState, Screen } from "../../ui";
 import { PartyStepper } from "../PartyStepper";
 import { SlotPicker } from "../SlotPicker";
 import { useMe, useNow } from "../../../hooks";
-import { useVisitAction, useVisitPlan } from "../../../hooks/useVisits";
+import { useVisitAction, useVisitPlan } from "../../../hooks/api/visits";
 import { NextStepButton } from "../detail/NextStepButton";
 import { FormSkeleton } from "./FormSkeleton";
 import { OfflineNote, SlotFooter } from "./SlotFooter";
@@ -18,25 +20,26 @@ import { useSlotForm } from "../../../hooks/useSlotForm";
 const TITLE = "Reschedule";
 const STAFF_REASONS = ["As the buyer asked", "That slot is crowded", "The site is closed then"];
 
-const Form = ({ planQuery, plan, plan: { visit } }) => {
+const Form = ({ plan, plan: { visit } }) => {
   const navigation = useNavigation();
   const { member, isStaff } = useMe();
   const now = useNow();
-  const reschedule = useVisitAction("reschedule", "Visit updated");
-  const { form, inDoubt } = useSlotForm({
-    planQuery,
+  const reschedule = useVisitAction("Visit updated");
+  const [opened] = useState(visit);
+  const form = useSlotForm({
     schema: rescheduleSchema,
     // What the user has not touched follows the visit, if someone else changes it meanwhile.
     values: { scheduledAt: visit.scheduledAt, attendees: visit.attendees, reason: "" },
     resetOptions: { keepDirtyValues: true },
     onSubmit: async (values) => {
-      await reschedule.run({ visit, ...values });
+      await reschedule.run({ action: "reschedule", seen: visit, ...values });
       navigation.goBack();
     },
   });
   const { scheduledAt, attendees, reason } = useWatch({ control: form.control });
   const unchanged = scheduledAt === visit.scheduledAt && attendees === visit.attendees;
-  const refusal = !inDoubt && actionRefusal("reschedule", visit, { role: member.role, now });
+  const refusal =
+    !form.submitting && actionRefusal("reschedule", visit, { role: member.role, now });
   const buyer = (
     <BuyerLine
       name={visit.leadName}
@@ -56,13 +59,13 @@ const Form = ({ planQuery, plan, plan: { visit } }) => {
     );
   }
 
-  const missing = unchanged && !inDoubt ? "Choose a new time" : null;
+  const missing = unchanged && !form.submitting ? "Choose a new time" : null;
   return (
-    <Screen
-      title={TITLE}
-      footer={<SlotFooter {...{ form, plan, inDoubt, missing }} title="Save changes" />}
-    >
+    <Screen title={TITLE} footer={<SlotFooter {...{ form, plan, missing }} title="Save changes" />}>
       {buyer}
+      {visit.version !== opened.version && !form.submitting && !form.failure && (
+        <Banner role="alert" tone="warning" message={describeChange(visit, now)} />
+      )}
       {!isStaff && visit.status === "confirmed" && (
         <Banner message="The site desk will need to confirm a new time." />
       )}
@@ -93,7 +96,7 @@ const Form = ({ planQuery, plan, plan: { visit } }) => {
 
 export const RescheduleForm = ({ visitId }) => {
   const planQuery = useVisitPlan({ visitId });
-  if (planQuery.data) return <Form planQuery={planQuery} plan={planQuery.data} />;
+  if (planQuery.data) return <Form plan={planQuery.data} />;
   return (
     <Screen title={TITLE} footer={planQuery.error?.isOffline && <OfflineNote />}>
       <QueryState query={planQuery} skeleton={<FormSkeleton />} />

@@ -7,7 +7,7 @@ import { Button, Icon, Text } from "../../ui";
 import { NearestSlots } from "../slots/NearestSlots";
 import { useMe, useNow, useOnline } from "../../../hooks";
 
-const NEEDS_CONNECTION = "A visit needs a connection. Nothing is sent until you try again.";
+const NEEDS_CONNECTION = "A visit needs a connection. It is never sent later by itself.";
 
 const FooterNote = ({ tone, icon = "alert-circle", children }) => (
   <View role="alert" className="flex-row gap-2">
@@ -37,9 +37,9 @@ const OverlapNote = ({ plan, scheduledAt, now }) => {
 
 /**
  * What will be asked for, anything in its way, and the button. `missing` names a choice still to
- * make. While `inDoubt`, the slot may be full of this very visit, so it is not questioned.
+ * make. While it is being sent, the slot may be full of this very visit, so it is not questioned.
  */
-export const SlotFooter = ({ form, plan, missing, inDoubt, title }) => {
+export const SlotFooter = ({ form, plan, missing, title }) => {
   const now = useNow();
   const online = useOnline();
   const { isStaff } = useMe();
@@ -50,10 +50,18 @@ export const SlotFooter = ({ form, plan, missing, inDoubt, title }) => {
   const pick = (startsAt) =>
     form.setValue("scheduledAt", startsAt, { shouldValidate: true, shouldDirty: true });
 
+  const failure = form.failure ?? form.formState.errors.scheduledAt?.message;
+  const notes = !form.submitting && (
+    <>
+      {!online && <OfflineNote />}
+      {failure ? <FooterNote tone="danger">{failure}</FooterNote> : null}
+    </>
+  );
+
   if (missing || !scheduledAt) {
     return (
       <>
-        {!online && <OfflineNote />}
+        {notes}
         <Button disabled title={missing ?? "Choose a time"} />
       </>
     );
@@ -61,7 +69,7 @@ export const SlotFooter = ({ form, plan, missing, inDoubt, title }) => {
 
   const date = indiaDate(scheduledAt);
   const when = `${formatNearDay(date, now)}, ${formatTime(scheduledAt)}`;
-  const refusal = !inDoubt && planRefusal(plan, scheduledAt, { now, overbook: isStaff });
+  const refusal = !form.submitting && planRefusal(plan, scheduledAt, { now, overbook: isStaff });
   if (refusal) {
     return (
       <>
@@ -71,20 +79,14 @@ export const SlotFooter = ({ form, plan, missing, inDoubt, title }) => {
     );
   }
 
-  const failure = form.failure ?? form.formState.errors.scheduledAt?.message;
   return (
     <>
-      {!online && <OfflineNote />}
-      {online && failure ? <FooterNote tone="danger">{failure}</FooterNote> : null}
-      {!inDoubt && <OverlapNote plan={plan} scheduledAt={scheduledAt} now={now} />}
+      {notes}
+      {!form.submitting && <OverlapNote plan={plan} scheduledAt={scheduledAt} now={now} />}
       <Text variant="label" aria-live="polite" className="text-center">
         {when} · {partyOf(attendees)}
       </Text>
-      <Button
-        title={inDoubt && !form.submitting ? "Try again" : title}
-        loading={form.submitting}
-        onPress={form.submit}
-      />
+      <Button title={title} loading={form.submitting} onPress={form.submit} />
     </>
   );
 };

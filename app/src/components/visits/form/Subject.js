@@ -2,11 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { formatPhone } from "#rules/phone";
 import { LOST_LEAD } from "#rules/visits/clashes";
+import { LEADS } from "../../../hooks/api/leads";
 import { PickerField } from "../../PickerField";
 import { Avatar, Text } from "../../ui";
 
-const LEADS = {
-  path: "/leads",
+const LEAD_CHOICES = {
+  resource: LEADS,
   toOption: ({ id, name, phone, status }) => ({
     value: id,
     label: name,
@@ -38,7 +39,7 @@ export const Subject = ({ plan, choice, leadIsFixed, onChange }) => {
       ) : (
         <PickerField
           label="Lead"
-          source={LEADS}
+          source={LEAD_CHOICES}
           searchLabel="Search by name or phone"
           empty={{ icon: "users", title: "No leads yet", action: addLead }}
           value={choice.leadId}

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import { api } from "../services/api";
-import { queryClient } from "../services/queryCache";
-import { startSession } from "../redux/effects/session";
-import { roleIn } from "../utils/tokenClaims";
-import { resourceQuery } from "../services/queries";
+import { api } from "../../services/api";
+import { queryClient } from "../../services/queryCache";
+import { startSession } from "../../redux/effects/session";
+import { roleIn } from "../../utils/tokenClaims";
+import { resourceQuery } from "../../services/queries";
 
 /** `sent` is `{phone, at, sampleCode}` once a code has been asked for. */
 export const useSignIn = () => {

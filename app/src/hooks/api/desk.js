@@ -1,21 +1,17 @@
-import { useDispatch, useSelector } from "react-redux";
+import { countOf } from "#rules/text";
 import { formatMoment } from "#rules/time";
-import { deskProjectChosen, selectDeskProject } from "../redux/slices/desk";
-import { api } from "../services/api";
-import { useAction } from "./useAction";
-import { usePagedResource, useResource } from "./useResource";
-
-/** `[project, choose]`: the `{id, name}` of the site that this desk serves, once one is chosen. */
-export const useDeskProject = () => {
-  const dispatch = useDispatch();
-  return [useSelector(selectDeskProject), (project) => dispatch(deskProjectChosen(project))];
-};
+import { api } from "../../services/api";
+import { shareRead } from "../../services/recordSharing";
+import { useAction } from "../useAction";
+import { useEdit } from "../useEdit";
+import { usePagedResource, useResource } from "../useResource";
+import { VISIT_ACTION, useVisitAction } from "./visits";
 
 export const useRequests = (projectId) =>
   usePagedResource("/visits/requests", { projectId }, { keepPrevious: true });
 
 export const useDeskDay = (projectId, date) =>
-  useResource("/visits/day", { projectId, date }, { keepPrevious: true });
+  useResource("/visits/day", { projectId, date }, { keepPrevious: true, shows: ["projects"] });
 
 export const useDeskSearch = (projectId, search) =>
   useResource(search ? "/visits/search" : null, { projectId, search }, { persist: false });
@@ -31,34 +27,39 @@ const DONE = {
   "no-show": (visit) => `No-show: ${visit.leadName}`,
   undo: (visit) => `Undone: ${visit.leadName}`,
 };
-export const describeDone = (action, visit) => DONE[action](visit);
 
-/** Takes `{action, visit, ...details}`, and acts on the version of the visit that was seen. */
-export const useDeskAction = () =>
-  useAction(({ action, visit }) => `/visits/${visit.id}/${action}`, {
-    body: ({ action, visit, ...details }) => ({ ...details, version: visit.version }),
-  });
+export const useDeskAction = () => useVisitAction((visit, { action }) => DONE[action](visit));
 
-export const useConfirmMany = () =>
+export const useConfirmMany = ({ onDone }) =>
   useAction("/visits/confirm", {
+    onDone,
+    changes: VISIT_ACTION.changes,
     body: (visits) => ({ visits: visits.map(({ id, version }) => ({ id, version })) }),
+    what: (visits) => `Confirming ${countOf(visits.length, "visit")}`,
   });
 
 export const useWalkIn = () =>
-  useAction("/visits/walk-in", { success: (visit) => describeDone("complete", visit) });
+  useAction("/visits/walk-in", {
+    ...VISIT_ACTION,
+    what: "Recording the walk-in",
+    success: DONE.complete,
+  });
 
 /** `{visitRules, affected}` with these changes laid over the saved rules. Null changes wait. */
 export const useRulesPreview = (projectId, changes) => {
   const path = `/projects/${projectId}/visit-rules/preview`;
   return useResource(path, changes, {
-    queryFn: async ({ signal }) => (await api.post(path, changes, { signal })).data,
+    queryFn: ({ signal }) =>
+      shareRead(async () => (await api.post(path, changes, { signal })).data),
     enabled: changes !== null,
     persist: false,
+    shows: ["visits"],
   });
 };
 
-export const useSaveRules = (projectId) =>
-  useAction(`/projects/${projectId}/visit-rules`, {
-    method: "patch",
+export const useEditVisitRules = (projectId) =>
+  useEdit(`/projects/${projectId}/visit-rules`, {
+    changes: ["projects", "visits"],
+    what: "Saving the visit rules",
     success: "Visit rules saved",
   });

@@ -1,0 +1,52 @@
+import { View } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+import { refusalDismissed, selectRefusals, selectSavesInDoubt } from "../../redux/slices/saves";
+import { Banner } from "./Banner";
+import { Text } from "./Text";
+
+export const SavesInDoubt = ({ className }) => {
+  const saves = useSelector(selectSavesInDoubt);
+  if (saves.length === 0) return null;
+  return (
+    <Banner
+      role="alert"
+      tone="warning"
+      icon="help-circle"
+      className={className}
+      title="We couldn't tell whether this went through"
+      message={`${saves.map(({ what }) => what).join(". ")}. We'll find out as soon as the server answers, and send nothing again.`}
+    />
+  );
+};
+
+/** Saves whose outcome is not known, and the refusals that nothing else is showing, one by one. */
+export const SaveNotes = () => {
+  const dispatch = useDispatch();
+  const refusals = useSelector(selectRefusals);
+  const refusal = refusals.at(-1);
+  return (
+    <View className="px-5">
+      <SavesInDoubt className="mt-2" />
+      {refusal && (
+        <Banner
+          tone="danger"
+          className="mt-2"
+          title={refusal.title}
+          message={refusal.message}
+          onDismiss={() => dispatch(refusalDismissed(refusal.id))}
+        >
+          {refusal.typed ? (
+            <Text selectable variant="small" tone="muted" numberOfLines={4}>
+              You typed: {refusal.typed}
+            </Text>
+          ) : null}
+          {refusals.length > 1 && (
+            <Text variant="caption" tone="danger">
+              And {refusals.length - 1} more
+            </Text>
+          )}
+        </Banner>
+      )}
+    </View>
+  );
+};

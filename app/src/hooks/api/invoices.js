@@ -1,0 +1,57 @@
+import { formatRupees } from "#rules/money";
+import { useAction } from "../useAction";
+import { useDecision } from "../useDecision";
+import { useMe } from "../useMe";
+import { usePagedResource, useRecord } from "../useResource";
+
+const INVOICES = {
+  path: "/invoices",
+  isWhole: (invoice) => "fileUrl" in invoice && "baseAmount" in invoice && "leadName" in invoice,
+};
+
+const INVOICE_ACTION = { changes: ["invoices", "disbursements"] };
+
+export const useInvoiceList = (filters) => usePagedResource(INVOICES.path, filters);
+
+/** Staff's copy holds the firm's full bank account, so it is never stored on the phone. */
+export const useInvoice = (id) => useRecord(INVOICES, id, { persist: !useMe().isStaff });
+
+export const useDisbursementList = () => usePagedResource("/disbursements");
+
+export const useRaiseInvoice = () =>
+  useAction(INVOICES.path, {
+    ...INVOICE_ACTION,
+    resource: INVOICES,
+    what: ({ invoiceNumber }) => `Submitting invoice ${invoiceNumber}`,
+    success: "Invoice submitted",
+  });
+
+const useInvoiceDecision = (action, doing, success) =>
+  useDecision(({ id }) => `/invoices/${id}/${action}`, {
+    ...INVOICE_ACTION,
+    facts: ["fileUrl", "total"],
+    describeStale: () => "This invoice has just changed. Close this, and read it again first.",
+    what: ({ invoiceNumber }) => `${doing} invoice ${invoiceNumber}`,
+    success,
+  });
+
+export const useApproveInvoice = () =>
+  useInvoiceDecision("approve", "Approving", "Invoice approved");
+
+export const useRejectInvoice = () => useInvoiceDecision("reject", "Rejecting", "Invoice rejected");
+
+export const useRecordPayment = () =>
+  useDecision(() => "/disbursements", {
+    ...INVOICE_ACTION,
+    facts: ["balance", "payee"],
+    describeStale: () => "The account or the amount due has just changed. Check them above.",
+    what: ({ invoiceNumber }) => `Recording a payment on invoice ${invoiceNumber}`,
+    success: ({ amount }) => `${formatRupees(amount)} recorded`,
+  });
+
+export const useVoidPayment = () =>
+  useDecision(({ id }) => `/disbursements/${id}/void`, {
+    ...INVOICE_ACTION,
+    what: ({ reference }) => `Voiding payment ${reference}`,
+    success: "Disbursement voided",
+  });

@@ -1,0 +1,47 @@
+import { LEAD_STATUS_LABELS, isOpenLead } from "#rules/leads";
+import { matchesSearch } from "#rules/search";
+import { orderBy } from "../../utils/orderBy";
+import { useDecision } from "../useDecision";
+import { useEdit } from "../useEdit";
+import { useList } from "../useList";
+import { useRecord } from "../useResource";
+
+export const LEADS = {
+  path: "/leads",
+  isWhole: (lead) => "ownerName" in lead && "notes" in lead,
+  matches: (lead, { search, status }) =>
+    (!status || (status === "open" ? isOpenLead(lead.status) : lead.status === status)) &&
+    matchesSearch(search, { names: [lead.name], phones: [lead.phone] }),
+  order: () => orderBy(["updatedAt", "id"], -1),
+};
+
+/** `filters` are `{search?, status?}`. */
+export const useLeadList = (filters) => useList(LEADS, filters);
+
+/** Until its detail has loaded, a lead has no `timeline`, `visits`, `blocks` or `bookings`. */
+export const useLead = (id, options) =>
+  useRecord(LEADS, id, { shows: ["visits", "blocks", "bookings"], ...options });
+
+export const useEditLead = (lead) =>
+  useEdit(`/leads/${lead.id}`, {
+    // Its name and phone show on all that hangs from it.
+    changes: ["leads", "visits", "blocks", "bookings"],
+    resource: LEADS,
+    what: `Saving ${lead.name}`,
+    success: "Lead saved",
+  });
+
+export const useChangeLeadStatus = () =>
+  useDecision(({ id }) => `/leads/${id}/status`, {
+    facts: ["status"],
+    changes: ["leads", "visits", "blocks"],
+    what: ({ name }) => `Changing ${name}'s status`,
+    success: ({ status }) => `Moved to ${LEAD_STATUS_LABELS[status]}`,
+  });
+
+export const useReopenLead = () =>
+  useDecision(({ id }) => `/leads/${id}/reopen`, {
+    changes: ["leads"],
+    what: ({ name }) => `Reopening ${name}`,
+    success: "Lead reopened",
+  });

@@ -1,0 +1,40 @@
+import { useEffect, useEffectEvent, useRef } from "react";
+import { changedFields } from "#rules/changes";
+import { useAppForm } from "./useAppForm";
+
+/** These fields of a record, as text fields hold them. */
+export const asTyped = (record, fields) =>
+  Object.fromEntries(fields.map((field) => [field, String(record[field] ?? "")]));
+
+/**
+ * A form on a `record`, which `toValues` turns into what the fields hold. `onSave` gets what was
+ * changed, as an edit's `run` takes it. A field that is untouched follows the record meanwhile.
+ */
+export const useEditForm = ({ record, toValues, schema, onSave }) => {
+  // Each field as it was when this person last saw it untouched.
+  const seen = useRef(record);
+  const touchedIn = (typed) => Object.keys(changedFields(toValues(seen.current), typed));
+
+  const form = useAppForm({
+    schema,
+    defaultValues: toValues(record),
+    onSubmit: (parsed) => {
+      const touched = touchedIn(form.getValues());
+      const values = Object.fromEntries(touched.map((field) => [field, parsed[field] ?? null]));
+      return onSave({ seen: seen.current, values });
+    },
+  });
+
+  const follow = useEffectEvent(() => {
+    const touched = touchedIn(form.getValues());
+    const newer = changedFields(toValues(seen.current), toValues(record));
+    for (const [field, defaultValue] of Object.entries(newer)) {
+      if (touched.includes(field)) continue;
+      seen.current = { ...seen.current, [field]: record[field] };
+      form.resetField(field, { defaultValue });
+    }
+  });
+  useEffect(() => follow(), [record]);
+
+  return form;
+};
