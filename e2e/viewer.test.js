@@ -11,6 +11,7 @@ import {
   uploadImage,
   uploadPdf,
 } from "../server/test/support/files.js";
+import { makePdfNeedingMap, makePdfWithUndrawnField } from "../server/test/support/odd-pdfs.js";
 import { inkIn } from "./support/attach.js";
 import { DESK, SMALL_PHONE, startJourney } from "./support/journey.js";
 
@@ -58,11 +59,16 @@ test("a PDF is drawn page by page, zooms, and downloads unchanged", async (t) =>
   assert.ok(pdf.equals(await readFile(await download.path())));
 });
 
-test("a scan is drawn by the bundled decoder", async (t) => {
+test("a scan, a font that needs a character map and an undrawn field are all shown", async (t) => {
   const world = await startJourney(t);
   const url = await upload(world.staff, await makeScannedPdf());
   const page = await world.open(world.staff, addressOf(url));
   assert.ok(Math.abs((await inkIn(await pixelsOfPage(page, 1))) - 0.5) < 0.02);
+
+  for (const make of [makePdfNeedingMap, makePdfWithUndrawnField]) {
+    await page.visit(addressOf(await upload(world.staff, await make("A51800012345"))));
+    assert.ok((await inkIn(await pixelsOfPage(page, 1))) > 0.003, make.name);
+  }
 });
 
 test("a picture shows whole without pdf.js, pinches, and its page cannot reach the token", async (t) => {

@@ -1,7 +1,8 @@
 // Writes the viewer's two pages into generated/: a small one for pictures, and one that carries
 // pdf.js. Each is a single file that needs no network, and Metro ships it as an asset.
+// The character maps are a third asset, since they are large and few documents need one.
 const { createHash } = require("node:crypto");
-const { mkdirSync, readFileSync, renameSync, writeFileSync } = require("node:fs");
+const { mkdirSync, readFileSync, readdirSync, renameSync, writeFileSync } = require("node:fs");
 const path = require("node:path");
 
 // Decoders for scanned pages, and the two standard fonts that no device has a stand-in for.
@@ -46,6 +47,12 @@ ${scripts.map((script) => `<script type="module">${script}</script>`).join("\n")
 </html>`;
 };
 
+const characterMaps = () => {
+  const folder = path.join(require.resolve("pdfjs-dist/package.json"), "../cmaps");
+  const names = readdirSync(folder).filter((name) => name.endsWith(".bcmap"));
+  return Object.fromEntries(names.map((name) => [name, ofPdfJs(`cmaps/${name}`, "base64")]));
+};
+
 // Through a temporary name, since Metro's workers and Jest may build at the same moment.
 const write = (name, html) => {
   const file = path.join(__dirname, "generated", name);
@@ -55,6 +62,8 @@ const write = (name, html) => {
 };
 
 module.exports = () => {
+  // Metro would bundle a .json file as code.
+  write("character-maps.html", JSON.stringify(characterMaps()));
   write("picture-viewer.html", page({ scripts: [own("page.js")] }));
   write(
     "pdf-viewer.html",

@@ -88,11 +88,21 @@ const fromBase64 = (text) => {
   return bytes;
 };
 
+const awaitedMaps = [];
+const askForMap = (name) =>
+  new Promise((resolve) => {
+    awaitedMaps.push({ name, resolve });
+    tell({ type: "needsMap", name });
+  });
+
 const COMMANDS = {
+  map: ({ name, base64 }) =>
+    awaitedMaps.filter((map) => map.name === name).forEach(({ resolve }) => resolve(base64)),
   part: ({ blob, base64 }) => parts.push(blob ?? fromBase64(base64)),
   open: async ({ kind, label }) => {
     const blob = new Blob(parts.splice(0));
-    if (kind === "pdf") await window.showPdf(blob, { scroller, sheets, fromBase64, fail });
+    if (kind === "pdf")
+      await window.showPdf(blob, { scroller, sheets, fromBase64, askForMap, fail });
     else await showPicture(blob, label);
     tellView();
   },

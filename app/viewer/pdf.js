@@ -5,14 +5,14 @@ const REDRAW_AFTER_MILLISECONDS = 150;
 
 const embedded = (name) => document.getElementById(name).textContent;
 
-const openPdf = async (blob, { fromBase64, fail }) => {
+const openPdf = async (blob, { fromBase64, askForMap, fail }) => {
   const { PDFWorker, getDocument } = window.pdfjsLib;
   const port = new Worker(URL.createObjectURL(new Blob([embedded("pdf.worker")])));
   port.addEventListener("error", fail);
 
   class EmbeddedData {
-    async fetch({ filename }) {
-      return fromBase64(embedded(filename));
+    async fetch({ kind, filename }) {
+      return fromBase64(kind === "cMapUrl" ? await askForMap(filename) : embedded(filename));
     }
   }
   return getDocument({
@@ -23,7 +23,19 @@ const openPdf = async (blob, { fromBase64, fail }) => {
   }).promise;
 };
 
-const drawPage = async (page, sheet) => {
+// A program that fills in a form often stores a value without drawing it. pdf.js cannot shape
+// Indian scripts, so for those a drawing in the file is trusted.
+const drawFieldsAfresh = async (pdf, page) => {
+  for (const { id, fieldType, fieldValue, hasAppearance } of await page.getAnnotations()) {
+    if (fieldType !== "Tx" || !fieldValue) continue;
+    if (hasAppearance && /[^\s -~]/.test(fieldValue)) continue;
+    pdf.annotationStorage.setValue(id, { value: fieldValue });
+  }
+};
+
+const drawPage = async (pdf, page, sheet) => {
+  await drawFieldsAfresh(pdf, page);
+  const annotationMode = window.pdfjsLib.AnnotationMode.ENABLE_STORAGE;
   const natural = page.getViewport({ scale: 1 });
   const shownScale = sheet.clientWidth / natural.width;
   const mostScale = Math.sqrt(MOST_CANVAS_PIXELS / (natural.width * natural.height));
@@ -37,7 +49,7 @@ const drawPage = async (page, sheet) => {
   const words = Object.assign(document.createElement("div"), { className: "words" });
   const textContentSource = page.streamTextContent();
   await Promise.all([
-    page.render({ canvas, viewport }).promise,
+    page.render({ canvas, viewport, annotationMode }).promise,
     new window.pdfjsLib.TextLayer({ textContentSource, container: words, viewport }).render(),
   ]);
   sheet.replaceChildren(canvas, words);
@@ -56,7 +68,7 @@ window.showPdf = async (blob, host) => {
     if (wanted === (drawnAtWidth.get(sheet) ?? 0)) return;
     drawnAtWidth.set(sheet, wanted);
     const page = await pdf.getPage(Number(sheet.dataset.number));
-    if (wanted > 0) return drawPage(page, sheet);
+    if (wanted > 0) return drawPage(pdf, page, sheet);
     sheet.replaceChildren();
     page.cleanup();
   };

@@ -59,6 +59,10 @@ export const FILE_PROBLEMS = {
   pdfTooLarge: `This PDF is larger than ${FILE_LIMITS.pdfBytes / MIB} MB. Send a smaller copy, or a photo of the page.`,
   pdfLocked: "This PDF is locked with a password. Send an unlocked copy, or a photo of the page.",
   pdfDamaged: "This PDF is damaged or incomplete. Download it again, or send a photo of the page.",
+  pdfDynamicForm:
+    "This PDF is a form that only Adobe Reader can show. Open it there, print it to PDF, and send that copy.",
+  pdfPortfolio:
+    "This PDF is a portfolio of other files. Open the one that you mean, print it to PDF, and send that copy.",
   imageTooLarge: `This picture is larger than ${FILE_LIMITS.imageBytes / MIB} MB. Crop or compress it, and send it again.`,
   imageTooManyPixels: `This picture has more than ${FILE_LIMITS.imagePixels / 1e6} megapixels. Send a smaller copy.`,
   imageDamaged: "This picture is damaged or incomplete. Take it again, or send a PDF.",
@@ -77,6 +81,9 @@ export const sizeProblem = (kind, bytes) => {
 
 /** How many of a file's first bytes `recogniseFile` needs. */
 export const FILE_HEAD_BYTES = 4096;
+
+// ZIP, RAR, tar and old Office files, which may hold a PDF as it is.
+const ARCHIVE = /^(PK[^ -~]{2}|Rar!|[^]{257}ustar|\xd0\xcf)/;
 
 const PNG_ALPHA = 0b100;
 const WEBP_ALPHA = 0b10000;
@@ -98,8 +105,6 @@ export const recogniseFile = (head) => {
   const text = String.fromCharCode(...head.subarray(0, FILE_HEAD_BYTES));
   const image = (format, mayBeTransparent) => ({ kind: "image", format, mayBeTransparent });
 
-  // Web portals often write a byte-order mark or blank lines ahead of a PDF.
-  if (/^(\xef\xbb\xbf)?\s{0,512}%PDF-/.test(text)) return { kind: "pdf", format: "pdf" };
   if (text.startsWith("\xff\xd8\xff")) return image("jpeg", false);
   if (text.startsWith("\x89PNG")) return image("png", pngMayBeTransparent(head, text));
   if (/^RIFF[^]{4}WEBP/.test(text)) return image("webp", webpMayBeTransparent(head, text));
@@ -107,6 +112,8 @@ export const recogniseFile = (head) => {
   if (/^[^]{4}ftypavi[fs]/.test(text)) return image("avif", true);
   if (/^GIF8[79]a/.test(text)) return image("gif", true);
   if (/^BM[^]{4}\0{4}/.test(text)) return image("bmp", false);
+  // Portals write blank lines, headers and even warnings ahead of a PDF, and readers skip them.
+  if (/%PDF-\d/.test(text) && !ARCHIVE.test(text)) return { kind: "pdf", format: "pdf" };
   return null;
 };
 

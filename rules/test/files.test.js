@@ -22,9 +22,11 @@ test("each size limit includes its last byte", () => {
   assert.equal(sizeProblem("pdf", 0), FILE_PROBLEMS.empty);
 });
 
-test("a PDF may follow a byte-order mark and blank lines, but not markup", () => {
+test("a PDF may follow anything that a portal writes, but is not sought in an archive", () => {
   assert.equal(recognise("\xef\xbb\xbf\r\n%PDF-1.7").kind, "pdf");
-  assert.equal(recognise("<html>%PDF-1.7"), null);
+  assert.equal(recognise("Content-type: application/pdf\n<br>%PDF-1.7").kind, "pdf");
+  assert.equal(recognise("\xff\xd8\xff %PDF-1.7").kind, "image");
+  assert.equal(recognise("PK\x03\x04 a.pdf %PDF-1.7"), null);
   assert.equal(recognise(""), null);
 });
 

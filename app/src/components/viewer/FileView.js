@@ -4,7 +4,8 @@ import { colors } from "../../constants/theme";
 import { REQUEST_TIMEOUT } from "../../services/api";
 import { reportError } from "../../services/crashReports";
 import { EmptyState, IconButton, Text } from "../ui";
-import { ViewerPage } from "./ViewerPage";
+import { ViewerPage, readAsset } from "./ViewerPage";
+import { characterMaps } from "./viewerPages";
 
 const ZOOM_STEP = 1.6;
 // A browser first downloads pdf.js, and says nothing if that fails.
@@ -34,15 +35,27 @@ const Controls = ({ view: { page, pages, zoom, mostZoom }, send }) => {
   );
 };
 
+const readMap = async (name) => ({
+  name,
+  base64: JSON.parse(await readAsset(characterMaps()))[name],
+});
+
 const Attempt = ({ file, label, onRetry }) => {
   const page = useRef(null);
   const [view, setView] = useState(null);
   const [failed, setFailed] = useState(false);
 
   const onEvent = useCallback((event) => {
+    const fail = (cause) => {
+      reportError(new Error(`The viewer failed: ${cause}`));
+      setFailed(true);
+    };
     if (event.type === "view") return setView(event);
-    reportError(new Error(`The viewer failed: ${event.cause}`));
-    setFailed(true);
+    if (event.type !== "needsMap") return fail(event.cause);
+    readMap(event.name).then(
+      (map) => page.current?.send({ type: "map", ...map }),
+      (error) => fail(error.message),
+    );
   }, []);
 
   useEffect(() => {

@@ -9,10 +9,10 @@ const ORIGIN = "https://viewer.invalid/";
 // A multiple of four, so that each part decodes by itself.
 const PART_LENGTH = 512 * 1024;
 
-const readPage = async (kind) => {
-  const { localUri } = await Asset.fromModule(viewerPageFor(kind)).downloadAsync();
-  return { html: await new File(localUri).text(), baseUrl: ORIGIN };
-};
+export const readAsset = async (asset) =>
+  new File((await Asset.fromModule(asset).downloadAsync()).localUri).text();
+
+const readPage = async (kind) => ({ html: await readAsset(viewerPageFor(kind)), baseUrl: ORIGIN });
 
 /** Android's WebView cannot show a PDF, and must never see the token: it is handed the bytes. */
 export const ViewerPage = ({ ref, file, label, onEvent }) => {

@@ -5,6 +5,8 @@ import { viewerPageFor } from "./viewerPages";
 
 const FILL = { position: "absolute", width: "100%", height: "100%", border: 0 };
 
+export const readAsset = async (asset) => (await fetch(Asset.fromModule(asset).uri)).text();
+
 /** The sandbox gives the page an origin of its own, out of reach of the app's token. */
 export const ViewerPage = ({ ref, file, label, onEvent }) => {
   const frame = useRef(null);

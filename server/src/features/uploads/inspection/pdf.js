@@ -2,6 +2,7 @@ import { fileURLToPath } from "node:url";
 import { VerbosityLevel, getDocument } from "pdfjs-dist/legacy/build/pdf.min.mjs";
 import "pdfjs-dist/legacy/build/pdf.worker.min.mjs";
 import { FILE_PROBLEMS } from "#rules/files";
+import { hasLostContent, isCutShort } from "./pdf-damage.js";
 
 // A certificate has one or two pages; the rest of a brochure is not worth reading.
 const TEXT_PAGES = 5;
@@ -10,13 +11,6 @@ const CHARACTER_MAPS = fileURLToPath(
   new URL("cmaps", import.meta.resolve("pdfjs-dist/package.json")),
 );
 
-// pdf.js opens a file that has lost its end. Portals pad theirs, even with HTML, so the end
-// mark need not be last; but no PDF object may follow it.
-const isCutShort = (content) => {
-  const end = content.lastIndexOf("%%EOF");
-  return end === -1 || /\d \d{1,5} obj\b/.test(content.toString("latin1", end));
-};
-
 const textOf = async (page) => {
   const [{ items }, annotations] = await Promise.all([
     page.getTextContent(),
@@ -24,7 +18,7 @@ const textOf = async (page) => {
   ]);
   const printed = items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join("");
   const filledIn = annotations
-    .filter(({ fieldType, fieldValue }) => fieldType === "Tx" && fieldValue)
+    .filter(({ fieldType, fieldValue, hidden }) => fieldType === "Tx" && fieldValue && !hidden)
     .map(({ fieldValue }) => fieldValue);
   return [printed, ...filledIn].join("\n");
 };
@@ -36,25 +30,40 @@ const storable = (text) =>
     .replace(/[^\P{Cc}\n]|\p{Cs}/gu, "")
     .trim();
 
+// Both kinds keep their content where only Adobe's reader looks, behind a page that says so.
+const STAND_IN_PAGE = /please wait|adobe|acrobat/i;
+const placeholderProblem = async (pdf, text) => {
+  const { info } = await pdf.getMetadata();
+  const isStandIn = pdf.numPages === 1 && STAND_IN_PAGE.test(text);
+  if (info.IsXFAPresent && isStandIn) return FILE_PROBLEMS.pdfDynamicForm;
+  return info.IsCollectionPresent ? FILE_PROBLEMS.pdfPortfolio : null;
+};
+
 export const readPdf = async (content) => {
   if (isCutShort(content)) return { problem: FILE_PROBLEMS.pdfDamaged };
 
+  // Both are read first, since pdf.js takes the bytes for itself.
   const bytes = content.length;
+  const isIncomplete = await hasLostContent(content);
   const loading = getDocument({
     data: new Uint8Array(content.buffer, content.byteOffset, bytes),
     cMapUrl: `${CHARACTER_MAPS}/`,
+    enableXfa: true,
     isEvalSupported: false,
     verbosity: VerbosityLevel.ERRORS,
   });
   try {
     const pdf = await loading.promise;
-    if (pdf.numPages === 0) return { problem: FILE_PROBLEMS.pdfDamaged };
+    if (pdf.isPureXfa) return { problem: FILE_PROBLEMS.pdfDynamicForm };
+    if (pdf.numPages === 0 || isIncomplete) return { problem: FILE_PROBLEMS.pdfDamaged };
     await pdf.getPage(pdf.numPages);
     const texts = [];
     for (let number = 1; number <= Math.min(pdf.numPages, TEXT_PAGES); number += 1) {
       texts.push(await textOf(await pdf.getPage(number)));
     }
-    return { kind: "pdf", bytes, pages: pdf.numPages, text: storable(texts.join("\n")) };
+    const text = storable(texts.join("\n"));
+    const problem = await placeholderProblem(pdf, text);
+    return problem ? { problem } : { kind: "pdf", bytes, pages: pdf.numPages, text };
   } catch (error) {
     const locked = error.name === "PasswordException";
     return { problem: locked ? FILE_PROBLEMS.pdfLocked : FILE_PROBLEMS.pdfDamaged };

@@ -9,6 +9,9 @@ watchdog.unref();
 // After the watchdog has started: on Linux a thread takes the priority of the one that made it.
 setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
+// pdf-lib warns of every odd object in a file, and this process shares the server's log.
+console.warn = () => {};
+
 const nameOfKind = async (content) => {
   const { fileTypeFromBuffer } = await import("file-type");
   return (await fileTypeFromBuffer(content))?.ext.toUpperCase();
