@@ -63,9 +63,13 @@ export const anyPhone = phoneWhere(
   "Enter a 10-digit number, such as 98765 43210. Start a number abroad with + and its country code.",
 );
 
+// The browsers' own rule. They also take a domain in any script.
+const isEmail = (address) =>
+  z.regexes.html5Email.test(address.replace(/@.*/, (domain) => domain.replace(/[^\s -~]/g, "x")));
+
 export const email = text("an e-mail address", 254)
   .transform((typed) => withoutInvisibleMarks(typed).trim().toLowerCase())
-  .pipe(z.email("Enter an e-mail address, such as name@example.com."));
+  .refine(isEmail, "Enter an e-mail address, such as name@example.com.");
 
 const typedNumber = (parse, message) =>
   z.preprocess(
@@ -75,7 +79,7 @@ const typedNumber = (parse, message) =>
 
 /** Rupees above zero, as a number or as typed. */
 export const amount = (what) =>
-  typedNumber(parseTypedAmount, `Enter ${what} in rupees, such as 85,00,000.`)
+  typedNumber(parseTypedAmount, `Enter ${what} in rupees, such as 85,00,000 or 85 L.`)
     .refine((rupees) => rupees > 0, "Enter an amount above zero.")
     .refine((rupees) => rupees <= MAX_RUPEES, `Enter at most ${formatRupeesShort(MAX_RUPEES)}.`)
     .refine(hasAtMostTwoDecimals, "Use at most two decimals.");

@@ -1,8 +1,8 @@
 // Amounts travel as rupees with at most two decimals, and are stored and computed as whole paise.
 import { withPlainDigits } from "./text.js";
 
-const LAKH = 100_000;
-const CRORE = 100 * LAKH;
+export const LAKH = 100_000;
+export const CRORE = 100 * LAKH;
 export const MAX_RUPEES = 1000 * CRORE;
 
 export const toPaise = (rupees) => Math.round(rupees * 100);
@@ -38,11 +38,34 @@ export const parseTypedNumber = (text) => {
   return TYPED_NUMBER.test(digits) ? Number(digits.replace(/,/g, "")) : NaN;
 };
 
-/** Reads `₹85,00,000`, `Rs. 8500000/-` and the like. Gives NaN for anything unclear. */
-export const parseTypedAmount = (text) =>
-  parseTypedNumber(
-    withPlainDigits(text)
-      .trim()
-      .replace(/^(₹|rs\.?|inr)/i, "")
-      .replace(/(\/-|₹|rs\.?|inr)$/i, ""),
+// Largest first. The Devanagari words are Hindi's and Marathi's.
+const MULTIPLES = [
+  [CRORE, "cr|crs|crores?|karod|करोड\u093c?|कोटी"],
+  [LAKH, "l|lks?|lakhs?|lacs?|लाख"],
+  [1000, "k|thousand|हज\u093c?ार"],
+];
+const IN_MULTIPLES = new RegExp(
+  `^${MULTIPLES.map(([, words]) => `(?:([\\d.,]+) ?(?:${words})\\.? ?)?`).join("")}$`,
+  "i",
+);
+
+const parseMultiples = (text) => {
+  const counts = IN_MULTIPLES.exec(text.replace(/\s+/g, " "))?.slice(1);
+  if (!counts?.some(Boolean)) return NaN;
+  const rupees = counts.reduce(
+    (sum, count, at) => sum + (count ? parseTypedNumber(count) * MULTIPLES[at][0] : 0),
+    0,
   );
+  // Multiplying leaves dust in the last places.
+  return Number(rupees.toPrecision(15));
+};
+
+/** Reads `₹85,00,000`, `Rs. 8500000/-`, `85.5 L` and `1 Cr 5 L`. Gives NaN for anything unclear. */
+export const parseTypedAmount = (text) => {
+  const amount = withPlainDigits(text)
+    .trim()
+    .replace(/^(₹|rs\.?|inr)/i, "")
+    .replace(/(\/-|₹|([\d .])rs\.?|inr| rupees)?( only)?$/i, "$2")
+    .trim();
+  return /\d\.?$/.test(amount) ? parseTypedNumber(amount) : parseMultiples(amount);
+};

@@ -43,11 +43,11 @@ const keyOf = (name, kindOfThing) => {
 };
 
 const TOWER_WORDS =
-  /(^| )(tower|twr|wing|block|blk|building|bldg|टॉवर|टावर|विंग|t(?= ?\d))( no| number)?(?=$|[ \d]|.$)/g;
+  /(^| )(tower|twr|wing|block|blk|building|bldg|टॉवर|टावर|विंग|t(?= ?\d))( no| number)?(?=$|[ \d]|[^s]$)/g;
 const UNIT_WORDS = /^(flat|unit|apartment|apt)( no| number)?(?=[ \d])/;
 
 /** What `A`, `a`, `Tower A` and `A Wing` have in common. */
-export const towerKey = (tower) => keyOf(tower, TOWER_WORDS);
+const towerKey = (tower) => keyOf(tower, TOWER_WORDS);
 
 /**
  * What tells a unit from the others in its project. Two towers may each have a 101, and in tower A
@@ -62,13 +62,16 @@ export const unitKey = ({ tower, label }) => {
 
 /** Gives a function from any spelling of a tower to the first one that it met, these units' first. */
 export const towerSpeller = (units) => {
-  const spellings = new Map();
+  const [firstOfKey, known] = [new Map(), new Map()];
   const spell = (tower) => {
-    const key = towerKey(tower);
-    if (!spellings.has(key)) spellings.set(key, tower);
-    return spellings.get(key);
+    if (!known.has(tower)) {
+      const key = towerKey(tower);
+      if (!firstOfKey.has(key)) firstOfKey.set(key, tower);
+      known.set(tower, firstOfKey.get(key));
+    }
+    return known.get(tower);
   };
-  for (const tower of new Set(units.map((unit) => unit.tower))) spell(tower);
+  for (const { tower } of units) spell(tower);
   return spell;
 };
 

@@ -50,7 +50,7 @@ test("an amount is above zero, within the limit and in whole paise", () => {
   assertRefused(price, [0, -1, "0.00"], /above zero/);
   assertRefused(price, [1e10 + 0.01, 1e300], /at most ₹1,000 Cr/);
   assertRefused(price, [0.001, "10.005"], /two decimals/);
-  assertRefused(price, ["", "12,50", "85 L", "9".repeat(41), null, NaN, Infinity, [5]], /such as/);
+  assertRefused(price, ["", "12,50", "85 M", "9".repeat(41), null, NaN, Infinity, [5]], /such as/);
 });
 
 test("a number in a range takes its sign and its ends", () => {
@@ -73,6 +73,17 @@ test("sign-in takes an Indian mobile, and a lead any phone", () => {
 test("an e-mail address is cleaned and lower-cased", () => {
   assert.equal(email.parse(" \u200eAsha.Rao@Example.COM "), "asha.rao@example.com");
   assertRefused(email, ["asha", "asha@", "a b@example.com"], /such as name@example.com/);
+});
+
+test("any address that a browser's e-mail field takes is taken", () => {
+  const locals = ["shah&sons", "d'souza", "a+b=c/d", "#1!$%*?^`{|}~", ".a..b.", "_"];
+  const domains = ["localhost", "x.y", "1.2.3.4", "a.xn--h2brj9c", "उदाहरण.भारत"];
+  const addresses = [
+    ...locals.map((one) => `${one}@example.com`),
+    ...domains.map((one) => `a@${one}`),
+  ];
+  for (const address of addresses) assert.equal(email.parse(address), address);
+  assertRefused(email, ["a@b@c.in", "a@-b.in", "a@b..in", "a,b@c.in", "<a>@c.in"], /such as/);
 });
 
 test("an instant needs its offset, and a date must exist", () => {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
+import { LEAST_USUAL, doubtAboutAmount } from "../src/amount-doubts.js";
 import {
   MAX_RUPEES,
   formatRupees,
@@ -66,10 +67,65 @@ test("an amount is read however people write it", () => {
   assert.equal(parseTypedAmount("Rs.50"), 50);
 });
 
+test("lakh and crore are understood, to the paisa", () => {
+  const meanings = [
+    [8_550_000, "85.5 L", "85.5l", "₹85.50 Lakhs", "Rs. 85.5 lac/-", "85 L 50 K", "८५.५ लाख"],
+    [
+      10_500_000,
+      "1.05 Cr",
+      "1.05cr.",
+      "1.05 Crs",
+      "1 crore 5 lakh only",
+      "105 L",
+      "1.05 करो\u095c",
+    ],
+    [75_000, "75k", ".75 L", "75 thousand rupees"],
+  ];
+  for (const [rupees, ...writings] of meanings) {
+    for (const typed of writings) assert.equal(parseTypedAmount(typed), rupees, typed);
+  }
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 1e12 }), (exact) => {
+      const crores = (exact / 1e9).toFixed(9);
+      assert.equal(parseTypedAmount(`${crores} Cr`), exact / 100);
+    }),
+    SEEDED,
+  );
+});
+
+test("a small amount, or one far from the unit's price, is asked about", () => {
+  assert.deepEqual(doubtAboutAmount("85.5"), {
+    rupees: 85.5,
+    likely: [8_550_000],
+    question: "This is only ₹85.50. Is that right?",
+  });
+  assert.deepEqual(doubtAboutAmount("1.05").likely, [105_000, 10_500_000]);
+  const price = 10_000_000;
+  assert.deepEqual(doubtAboutAmount("1.05", { price }).likely, [10_500_000]);
+  assert.match(doubtAboutAmount("10.5 L", { price }).question, /^₹10.5 L is 90% below .* ₹1 Cr/);
+  assert.match(doubtAboutAmount("10.5 Cr", { price }).question, /10.5 times the unit's price/);
+  for (const typed of ["1.05 Cr", "75 L", "", "abc"]) {
+    assert.equal(doubtAboutAmount(typed, { price }), null, typed);
+  }
+  assert.equal(doubtAboutAmount("5,000", { leastUsual: LEAST_USUAL.payment }), null);
+});
+
 test("an unclear amount is not guessed at", () => {
   for (const typed of [
     ...["", "₹", ".", "12,50", "1,2,3", "85,00,00", "1.000,50", "1.2.3", "12 50", "85 00 00"],
-    ...["85 L", "1.2 Cr", "1e6", "0x10", "-500", "$500", "Infinity"],
+    ...[
+      "L",
+      "85 M",
+      "85,5 L",
+      "1 Cr 5",
+      "5 L 1 Cr",
+      "80-85 L",
+      "1e6",
+      "0x10",
+      "-500",
+      "$500",
+      "Infinity",
+    ],
   ]) {
     assert.ok(Number.isNaN(parseTypedAmount(typed)), typed);
   }

@@ -26,6 +26,8 @@ const AS_SAVED = {
   "the API's names": CLEAN.replace("Area", "areaSqft"),
   "title rows": `"Price list; phase 2, ""draft"""\nTower,A and B\n,,,,\n${CLEAN}`,
   "empty rows": CLEAN.replaceAll("\n", "\n\n , ,,,\n"),
+  "labels guarded as text": CLEAN.replace("001", '="001"'),
+  "prices in lakh and crore": CLEAN.replace("8500000", "85 L").replace("12500000", "1.25 Cr"),
   "spaces and quotes": CLEAN.replace(/[^,\n]+/g, ' "$&" '),
   "a sales office's own sheet": [
     "Sr,Wing,Flat No.,Price (₹),Carpet Area (sq. ft.),Floor,Status,",
@@ -51,7 +53,7 @@ test("a name in an Indian script keeps its joiners", () => {
 test("a doubtful value is refused with its cause, never guessed at", () => {
   const causes = {
     "1,A,1,950,85.5": /^Price "85.5": This is under ₹1 L/,
-    "1,A,1,950,8.5E+06": /^Price "8.5E\+06": A spreadsheet drops digits/,
+    "1,A,1,950,8.5E+06": /^Price "8.5E\+06": A spreadsheet has shortened/,
     "1,A,1,950,8.500.000": /^Price "8.500.000"/,
     "1,A,1,950,85,00,000": /more values than columns/,
     '1,A,1,"950,5",8500000': /^Area "950,5": The last comma/,
@@ -65,6 +67,54 @@ test("a doubtful value is refused with its cause, never guessed at", () => {
   }
   const [sold] = readUnitRows(`${HEADER},Status\n1,A,1,950,8500000,Sold`);
   assert.match(sold.causes[0], /^Status "Sold"/);
+});
+
+test("a spreadsheet's damage is named, in any column", () => {
+  const damaged = [
+    [/a date/, "01-Jan", "Jan-01", "1-Sept", "2 March 2027", "Oct 1, 2027", "1/2/27", "01-02-2027"],
+    [/a date/, "2027-01-02", "2027-01-02 00:00:00", "07-Aug-02", "Dec-2027", "02.01.2027"],
+    [/a time/, "1:01", "12:05:00 AM"],
+    [/power of ten/, "1.20E+03", "1E+02"],
+    [/error/, "#REF!", "#N/A", "#NAME?", "#DIV/0!", "Err:502", "NaN"],
+    [/too narrow/, "########"],
+    [/formula/, "=B2&C2"],
+    [/true or false/, "TRUE"],
+    [/UTF-8/, "????", "CafÃ©", "à¤…"],
+  ];
+  const causesWith = (column, cell) => {
+    const cells = ["101", "A", "1", "950", "8500000"].with(column, `"${cell}"`);
+    return String(readUnitRows(`${HEADER}\n${cells}`)[0].causes);
+  };
+  for (const [cause, ...cells] of damaged) {
+    for (const cell of cells) {
+      for (const column of [0, 1, 2, 3, 4]) assert.match(causesWith(column, cell), cause, cell);
+    }
+  }
+  for (const cell of ["101.0", "1,201", "46023", "0.333333333", "12%"]) {
+    for (const column of [0, 1]) assert.match(causesWith(column, cell), /spreadsheet/, cell);
+  }
+});
+
+test("names that only look like damage are loaded", () => {
+  const labels = [
+    "1-1",
+    "1-2-3",
+    "12/3",
+    "12E2",
+    "1E-101",
+    "#101",
+    "Mar-101",
+    "May",
+    "1.1",
+    "46023",
+  ];
+  const rows = readUnitRows(
+    [HEADER, ...labels.map((one) => `${one},Juniper 2,46,950,85 L`)].join("\n"),
+  );
+  assert.deepEqual(
+    rows.map(({ unit, causes }) => unit?.label ?? causes),
+    labels,
+  );
 });
 
 test("a file that cannot be read says why", () => {

@@ -1,6 +1,8 @@
 // Reads a list of units as spreadsheets save it.
 import { CsvError, parse } from "csv-parse/sync";
+import { LEAST_USUAL } from "#rules/amount-doubts";
 import { formatRupeesShort, hasAtMostTwoDecimals } from "#rules/money";
+import { DAY_COUNT, damageTo, damageToName, isDayCount, unguardCell } from "#rules/spreadsheet";
 import { plainText } from "#rules/text";
 import { MOST_UNITS_IN_PROJECT, unitSchema } from "#rules/units";
 import { invalid } from "../../refusals.js";
@@ -11,8 +13,6 @@ const HEADER_WITHIN = 30;
 const MOST_LINES = 4 * MOST_UNITS_IN_PROJECT;
 // As many as a spreadsheet has, since one can save them all, empty.
 const MOST_COLUMNS = 16_384;
-// Price sheets often count in lakhs or crores, and 85.5 must not become ₹85.50.
-const LOWEST_PRICE = 100_000;
 
 // Headings are matched on their letters alone. One in another unit, like "Price (lakh)", fits none.
 const COLUMNS = {
@@ -96,19 +96,21 @@ const asTyped = ({ floor, areaSqft, ...rest }) => ({
 });
 
 /** Why a cell may not say what was meant. `value` is what it reads as, if anything. */
-const doubtAbout = (field, cell, value) => {
-  if (cell.includes("\ufffd")) return "A letter was lost in saving. Save the sheet as CSV UTF-8.";
+const doubtAbout = (field, cell, value, floor) => {
+  const isName = !NUMBERS.includes(field);
+  const damage = isName ? damageToName(cell) : damageTo(cell);
+  if (damage) return damage;
+  // On the 46th floor, 46023 is a flat.
+  if (isName && isDayCount(cell) && floor !== cell.slice(0, 2)) return DAY_COUNT;
   if (field === "state" && !/^(available|unsold|)$/i.test(cell)) {
     return "Every unit is loaded as available. Remove this row.";
   }
   if (NUMBERS.includes(field) && /\d,\d\d?$/.test(cell)) {
     return "The last comma could mark thousands or decimals. Write decimals after a dot.";
   }
-  if (NUMBERS.includes(field) && /\de[+-]?\d/i.test(cell)) {
-    return "A spreadsheet drops digits when it shortens a number like this. Format the column as Number, and save again.";
-  }
-  if (field === "price" && value < LOWEST_PRICE) {
-    return `This is under ${formatRupeesShort(LOWEST_PRICE)}. Write the whole price in rupees, such as 8550000.`;
+  // Price sheets often count in lakhs or crores, and 85.5 must not become ₹85.50.
+  if (field === "price" && value < LEAST_USUAL.property) {
+    return `This is under ${formatRupeesShort(LEAST_USUAL.property)}. Write the whole price in rupees, such as 8550000, or as 85.5 L.`;
   }
   if (field === "areaSqft" && (/\.\d{3}\b/.test(cell) || (value && !hasAtMostTwoDecimals(value)))) {
     return "The dot could mark thousands or decimals. Use at most two decimals.";
@@ -122,14 +124,14 @@ const readUnit = (cells, header) => {
       causes: ["There are more values than columns. Put quotes around one that has commas."],
     };
   }
-  const cellOf = (field) => cells[header.places[field]] ?? "";
+  const cellOf = (field) => unguardCell(cells[header.places[field]] ?? "");
   const typed = asTyped(Object.fromEntries(REQUIRED.map((field) => [field, cellOf(field)])));
   const unit = {};
   const causes = [];
   for (const [field, { name }] of Object.entries(COLUMNS)) {
     const cell = cellOf(field);
     const { data, error } = unitSchema.shape[field]?.safeParse(typed[field]) ?? {};
-    const cause = doubtAbout(field, cell, data) ?? error?.issues[0].message;
+    const cause = doubtAbout(field, cell, data, typed.floor) ?? error?.issues[0].message;
     if (cause) causes.push(cell ? `${name} "${cell.slice(0, 40)}": ${cause}` : `${name} is empty.`);
     else if (data !== undefined) unit[field] = data;
   }

@@ -7,6 +7,7 @@ import {
   named,
   number,
   oneOf,
+  onlyFor,
   pageOf,
   rupees,
   shape,
@@ -30,8 +31,18 @@ export const unitPage = pageOf(unit);
 export const unitImport = shape({ imported: count });
 
 const packedUnit = z.tuple([id, text, number, rupees, state]);
+const twin = shape({
+  id,
+  label: text,
+  tower: text,
+  floor: count,
+  areaSqft: number,
+  price: rupees,
+  state,
+});
 export const inventory = shape({
   floors: listOf(shape({ tower: text, floor: count, units: listOf(packedUnit) })),
+  ...onlyFor("staff", { twins: listOf(listOf(twin)) }),
 });
 
 /** How a block, a booking and an invoice say which unit is for whom. */
