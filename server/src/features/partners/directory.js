@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { REMINDER_DAYS } from "#rules/partners/expiry";
+import { wasApproved } from "#rules/partners/submissions";
 import { indiaDate, shiftDate } from "#rules/time";
 import { findInReach, reachOf } from "../../access/reach.js";
 import { firmStatusAt } from "../../db/deadlines.js";
@@ -31,7 +32,8 @@ export const getPartner = async (ctx, id) => {
 };
 
 const hasStatus = (status, now) => {
-  if (status !== "expiring") return sql`${firmStatusAt(now)} = ${status}`;
+  if (wasApproved({ status })) return sql`${firmStatusAt(now)} = ${status}`;
+  if (status !== "expiring") return sql`status = ${status}`;
   const horizon = shiftDate(indiaDate(now), REMINDER_DAYS[0]);
   return sql`status = 'approved' and "reraExpiry" between ${indiaDate(now)} and ${horizon}`;
 };

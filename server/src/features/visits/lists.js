@@ -33,7 +33,7 @@ export const listVisits = async (ctx, { segment, status, search, limit, cursor, 
 
   const found = search && (await searchByBuyer(db, search, ctx.caller.partnerId));
   const part = (condition) => {
-    const all = allOf([...conditions, condition]);
+    const all = allOf([...conditions, filters.leadId ? unindexed(condition) : condition]);
     return selectAnyVisits(ctx).where(found ? found(all) : all);
   };
   const page = { limit, cursor };

@@ -1,0 +1,87 @@
+// SQLite has no statistics here, so it plans a few rows just as it would a million.
+import assert from "node:assert/strict";
+import { after, before, test } from "node:test";
+import { CompiledQuery, DefaultQueryCompiler } from "kysely";
+import { makeEverything } from "./support/everything.js";
+import { START, startWorld } from "./support/world.js";
+
+const skip = Boolean(process.env.TEST_DATABASE_URL) && "PostgreSQL plans by its statistics";
+let world;
+let scene;
+
+before(async () => {
+  if (skip) return;
+  world = await startWorld();
+  scene = { ...(await makeEverything(world, START)), staff: world.staff };
+});
+after(() => world?.close());
+
+/** The steps of the plan of each query that this work runs. */
+const plansOf = async (t, work) => {
+  const compiling = t.mock.method(DefaultQueryCompiler.prototype, "compileQuery");
+  await work();
+  const queries = compiling.mock.calls.map(({ result }) => result);
+  compiling.mock.restore();
+  const explain = async ({ sql, parameters }) => {
+    const query = CompiledQuery.raw(`explain query plan ${sql}`, parameters);
+    return (await world.db.executeQuery(query)).rows.map(({ detail }) => detail);
+  };
+  return Promise.all(queries.map(explain));
+};
+
+const addressOf = (pattern) =>
+  pattern.replace(/\{(\w+)\.(\w+)\}/g, (_, record, field) =>
+    encodeURIComponent(scene[record][field]),
+  );
+
+const BY_ID = /\(id=\?\)/;
+const OF_LEAD = /^visits_leadId \(leadId=\?\)/;
+
+// Who asks, for what, a table, and how each of its reads must go.
+const PLANS = [
+  ["owner", "/visits?segment=upcoming", "visits", /\(partnerId=\? AND awaited=\? AND scheduledAt>/],
+  ["member", "/visits?segment=past", "visits", /\(memberId=\? AND awaited=\?/],
+  ["staff", "/visits", "visits", /\(awaited=\?/],
+  ["owner", "/visits?segment=past&memberId={member.id}", "visits", /\(memberId=\? AND awaited=\?/],
+  ["owner", "/visits?leadId={lead.id}", "visits", OF_LEAD],
+  ["staff", "/visits?segment=past&leadId={lead.id}", "visits", OF_LEAD],
+  ["owner", "/visits?segment=past&search=345678", "visits", OF_LEAD],
+  ["staff", "/visits/walk-in?projectId={project.id}&phone={lead.phone}", "visits", OF_LEAD],
+  [
+    "staff",
+    "/visits/requests?projectId={project.id}",
+    "visits",
+    /^visits_requested|scheduledAt=|Id=\?\)/,
+  ],
+  [
+    "staff",
+    "/visits/day?projectId={project.id}",
+    "visits",
+    /projectId=\? AND scheduledAt|leadId=/,
+  ],
+  ["owner", "/performance?period=year", "visits", /awaited=\? AND scheduledAt>\? AND scheduledAt</],
+  ["owner", "/leads?status=open", "leads", /^leads_partnerId_updatedAt_id/],
+  ["owner", "/leads/{lead.id}", "blocks", /\(leadId=\?/],
+  ["owner", "/leads/{lead.id}", "bookings", /\(leadId=\?/],
+  ["owner", "/blocks?status=active", "blocks", /status=\? AND expiresAt>/],
+  ["member", "/notices", "notices", /^notices_(memberId_id|unread)/],
+  ["staff", "/partners?status=pending", "partners", /\(status=\?/],
+  ["staff", "/health", "timers", /^timers_(failing|runAt)/],
+];
+
+for (const [who, address, table, expected] of PLANS) {
+  test(`${address} reads ${table} from a narrow index, for ${who}`, { skip }, async (t) => {
+    const steps = (await plansOf(t, () => scene[who].ok.get(addressOf(address)))).flat();
+    const read = new RegExp(`^(?:SEARCH|SCAN) ${table}\\b(?: USING (?:COVERING )?INDEX )?(.*)`);
+    const ways = steps.flatMap((step) => read.exec(step)?.[1] ?? []).filter((way) => !BY_ID.test(way));
+    assert.ok(ways.length > 0, steps.join("\n"));
+    for (const way of ways) assert.match(way, expected);
+  });
+}
+
+test("the busiest lists are read in their index's order, with no sorting", { skip }, async (t) => {
+  for (const address of ["/visits?segment=upcoming", "/leads?status=open", "/notices"]) {
+    const steps = (await plansOf(t, () => scene.owner.ok.get(address))).flat();
+    assert.doesNotMatch(steps.join("\n"), /TEMP B-TREE/, address);
+  }
+});
