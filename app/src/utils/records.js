@@ -6,6 +6,10 @@ const BANK_FIELDS = ["bankAccount", "bankCode"];
 
 const isNested = (value) => typeof value === "object" && value !== null;
 
+// A refusal in a bulk action's reply has its visit's id, beside a `code` that is not the visit's.
+const isRecord = (value) =>
+  typeof value.id === "string" && !("code" in value && "message" in value);
+
 const holdsBankDetails = ([field, value]) =>
   BANK_FIELDS.includes(field) || (isNested(value) && Object.entries(value).some(holdsBankDetails));
 
@@ -14,7 +18,7 @@ const shareable = (record) =>
 
 const collect = (value, records) => {
   if (!isNested(value)) return records;
-  if (typeof value.id === "string") {
+  if (isRecord(value)) {
     records.set(value.id, { ...records.get(value.id), ...shareable(value) });
   }
   for (const inner of Object.values(value)) collect(inner, records);

@@ -54,7 +54,7 @@ const Figures = ({ figures }) => (
       <Section title="By member" caption="Together they make the firm's figures above">
         <View>
           {figures.members.map((member) => (
-            <MemberRow key={member.id} member={member} />
+            <MemberRow key={member.memberId} member={member} />
           ))}
         </View>
       </Section>

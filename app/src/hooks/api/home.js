@@ -1,4 +1,5 @@
 import { lastEndedStart } from "#rules/visits/clashes";
+import { api } from "../../services/api";
 import { resourceQuery } from "../../services/queries";
 import { useIsBehind, useSavedRows } from "../useList";
 import { useNow } from "../useNow";
@@ -20,5 +21,15 @@ export const useNextVisits = (visits) => {
   return ahead?.slice(0, VISITS_SHOWN) ?? visits;
 };
 
+// A member's figures are of one period, so they must not pass for the member's own record.
+const readPerformance = async ({ queryKey: [path, params], signal }) => {
+  const { data } = await api.get(path, { params, signal });
+  return { ...data, members: data.members.map(({ id, ...row }) => ({ memberId: id, ...row })) };
+};
+
 export const usePerformance = (period) =>
-  useResource("/performance", { period }, { shows: [...COUNTED, "members"] });
+  useResource(
+    "/performance",
+    { period },
+    { queryFn: readPerformance, shows: [...COUNTED, "members"] },
+  );

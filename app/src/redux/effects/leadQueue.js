@@ -19,6 +19,7 @@ const REST_AFTER_SILENCE = 2 * SECOND;
 const REST_AFTER_FAILURE = 10 * SECOND;
 // Any other failure is about the account or the server, and says nothing of this lead.
 const ABOUT_THE_LEAD = [400, 404, 409, 413, 422];
+const ALREADY_SAVED = ["already_added", "already_done"];
 
 let sending = Promise.resolve();
 let resting = null;
@@ -39,7 +40,7 @@ const deliver = async ({ id, lead }) => {
     return { state: "sent", leadId: data.id };
   } catch (error) {
     const { status, code, message, fields, details } = error;
-    if (code === "already_added") return { state: "sent", leadId: details.leadId };
+    if (ALREADY_SAVED.includes(code)) return { state: "sent", leadId: details.leadId };
     if (!ABOUT_THE_LEAD.includes(status) || code === "server_error") throw error;
     return { state: "refused", refusal: { status, code, message, fields, ...details } };
   }
