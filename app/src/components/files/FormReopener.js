@@ -14,11 +14,14 @@ export const FormReopener = () => {
 
   useEffect(() => {
     if (Platform.OS === "web") return;
-    // A form waits while the account's standing has no such screen.
-    const screens = navigation.getRootState().routeNames;
-    for (const { openAt } of Object.values(drafts)) {
-      if (screens.includes(openAt?.screen)) navigation.navigate(openAt.screen, openAt.params);
-    }
+    const reopen = () => {
+      // A form waits while the account's standing has no such screen.
+      const screens = navigation.getRootState().routeNames;
+      for (const { openAt } of Object.values(drafts)) {
+        if (screens.includes(openAt?.screen)) navigation.navigate(openAt.screen, openAt.params);
+      }
+    };
+    return navigation.isReady() ? reopen() : navigation.addListener("ready", reopen);
   }, [navigation, drafts]);
 
   return null;
