@@ -1,10 +1,13 @@
 import { ScrollView, View } from "react-native";
 import { useWide } from "../../hooks";
-import { Screen } from "../ui";
+import { Screen, Segments } from "../ui";
 import { DocumentViewer } from "../viewer/DocumentViewer";
 
 const Framed = ({ document, className }) => (
   <View className={`overflow-hidden rounded-[20px] border border-line bg-fill ${className}`}>
+    {document?.views && (
+      <Segments label={document.title} value={document.url} {...document.views} />
+    )}
     {document && <DocumentViewer {...document} />}
   </View>
 );
@@ -13,7 +16,10 @@ const Framed = ({ document, className }) => (
 export const InlineDocument = ({ document }) =>
   useWide() ? null : <Framed document={document} className="h-[360px]" />;
 
-/** A Screen that, on a laptop, has a `document` (`{url, title}`) beside its details. */
+/**
+ * A Screen that, on a laptop, has a `document` beside its details: `{url, title, views?}`, where
+ * `views` are the `options` and `onChange` of a choice between urls.
+ */
 export const DocumentScreen = ({ document, footer, children, ...screen }) => {
   if (!useWide())
     return (

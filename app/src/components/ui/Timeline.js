@@ -2,10 +2,10 @@ import { View } from "react-native";
 import { tones } from "../../constants/theme";
 import { Text } from "./Text";
 
-/** `items` are `{title, caption?, note?, tone?}`, in the order shown. */
+/** `items` are `{title, caption?, note?, tone?, extra?}`, in the order shown. */
 export const Timeline = ({ items }) => (
   <View role="list">
-    {items.map(({ title, caption, note, tone = "success" }, index) => {
+    {items.map(({ title, caption, note, tone = "success", extra }, index) => {
       const last = index === items.length - 1;
       return (
         <View key={index} role="listitem" className="flex-row gap-3">
@@ -24,6 +24,7 @@ export const Timeline = ({ items }) => (
                 {caption}
               </Text>
             ) : null}
+            {extra}
           </View>
         </View>
       );

@@ -5,6 +5,13 @@ import { cachedUri, copyToCache, downloadToCache, forgetCached } from "./documen
 import { headOf } from "./localFile";
 import { withStallGuard } from "./stallGuard";
 
+// An upload, or a picture that was made as it was read. Neither ever changes.
+const cacheNameOf = (url) => {
+  const [, upload, picture] = /^(.*?)(?:\/reading\/([\w-]+))?$/s.exec(url);
+  const id = uploadIdOf(upload);
+  return id && picture ? `${id}.${picture}` : id;
+};
+
 const download = (id, url, { signal: cancelled, onProgress }) => {
   if (!isConnected()) throw ApiError.unanswered("offline");
   return withStallGuard({ cancelled }, ({ signal, noteProgress }) =>
@@ -21,7 +28,7 @@ const download = (id, url, { signal: cancelled, onProgress }) => {
 /** An upload as a file on this device, `{uri, kind, format}`. One opened before needs no network. */
 export const openDocument = async (url, transfer) => {
   // The token goes to our own uploads and nowhere else.
-  const id = uploadIdOf(url);
+  const id = cacheNameOf(url);
   if (!id) throw new ApiError(404, { code: "not_found", message: "This file was not found." });
   const uri = cachedUri(id) ?? (await download(id, url, transfer));
   const recognised = recogniseFile(await headOf(uri));
