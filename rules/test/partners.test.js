@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { checkCertificate } from "#rules/partners/certificate";
+import { checkReading } from "#rules/certificates/check";
+import { NOTHING_READ } from "#rules/certificates/reading";
 import { describeExpiry, expiryProblem, nextReminderAt } from "#rules/partners/expiry";
 import { findingsOn } from "#rules/partners/findings";
 import {
@@ -182,7 +183,7 @@ test("a number is found however it is laid out, and a part of it is not", () => 
     ["A51800012345", null, "no_text"],
   ];
   for (const [reraNumber, text, expected] of cases) {
-    const found = checkCertificate(text, { reraNumber, reraExpiry: "2034-12-31" });
+    const found = checkReading(NOTHING_READ, { reraNumber, reraExpiry: "2034-12-31" }, text);
     assert.equal(found.reraNumber, expected, `${reraNumber} in ${text}`);
   }
 });

@@ -78,9 +78,6 @@ export const submissionSchema = (rule) =>
       basedOn: optional(reference("the submission that supplies what is left out")),
     });
 
-export const certificateCheckQuery = (rule) =>
-  partnerSchema(rule).pick({ reraNumber: true, reraExpiry: true });
-
 const submissionId = optional(reference("the submission that you saw"));
 const someOf = (options, what) => {
   const keys = Object.keys(options);

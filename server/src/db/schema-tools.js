@@ -2,7 +2,8 @@ import { sql } from "kysely";
 
 /**
  * What a migration is written with. A column is `"type"` or `"type?"` (may be null), followed
- * by `primary` or by `-> table`. Flags are 0 or 1 and times are ISO text on both databases.
+ * by `primary` and by `-> table`, with `cascade` for a row that is deleted with that one.
+ * Flags are 0 or 1 and times are ISO text on both databases.
  */
 export const schemaTools = (db, isPostgres) => {
   const types = {
@@ -15,13 +16,14 @@ export const schemaTools = (db, isPostgres) => {
   };
 
   const column = (name, description) => {
-    const [, type, nullable, primary, parent] = description.match(
-      /^(\w+)(\?)?( primary)?(?: -> (\w+))?$/,
+    const [, type, nullable, primary, parent, cascade] = description.match(
+      /^(\w+)(\?)?( primary)?(?: -> (\w+)( cascade)?)?$/,
     );
     const build = (start) => {
       let built = nullable ? start : start.notNull();
       if (primary) built = built.primaryKey();
-      return parent ? built.references(`${parent}.id`) : built;
+      if (parent) built = built.references(`${parent}.id`);
+      return cascade ? built.onDelete("cascade") : built;
     };
     return [name, types[type], build];
   };

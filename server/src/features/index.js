@@ -2,6 +2,7 @@ import account from "./account/routes.js";
 import blocks from "./blocks/routes.js";
 import { expireBlock } from "./blocks/service.js";
 import bookings from "./bookings/routes.js";
+import certificates from "./certificates/routes.js";
 import disbursements from "./disbursements/routes.js";
 import home from "./home/routes.js";
 import invoices from "./invoices/routes.js";
@@ -31,6 +32,7 @@ export const featureRoutes = [
   account,
   notices,
   uploads,
+  certificates,
   partners,
   projects,
   units,

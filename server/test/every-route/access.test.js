@@ -9,7 +9,7 @@ import { requestOf, send, setScene } from "./scene.js";
 const routes = new Set();
 subscribe("fastify.initialization", ({ fastify }) =>
   fastify.addHook("onRoute", ({ method, url }) => {
-    if (method !== "HEAD") routes.add(`${method} ${url.replace(":id", "{id}")}`);
+    if (method !== "HEAD") routes.add(`${method} ${url.replace(/:(\w+)/g, "{$1}")}`);
   }),
 );
 const PUBLIC_PAGES = ["GET /", "GET /app", "GET /app/*", "GET /openapi.json"];

@@ -71,6 +71,8 @@ export const ROWS = [
   ["GET /uploads/{id}", onFile((s) => s.approvedInvoice.fileUrl), ownersFile],
   ["GET /uploads/{id}", onFile((s) => s.photoUrl), firmsRecord],
   ["GET /uploads/{id}", onFile((s) => s.collateral.url), { ok: AT_WORK, 404: WAITING }],
+  ["GET /uploads/{id}/reading", onFile((s) => s.owner.sent.reraDocUrl), application],
+  ["GET /uploads/{id}/reading/{picture}", (s) => ({ ...onFile(() => s.owner.sent.reraDocUrl)(s), picture: "reraNumber" }), application],
   ["GET /uploads/{id}/certificate-check", (s) => ({ ...onFile(() => s.owner.sent.reraDocUrl)(s), query: { reraNumber: "A51800000001", reraExpiry: "2039-12-31" } }), application],
 
   ["POST /partners", sending((s) => s.application), { ok: ["newNumber"], 409: ["pending", "rejected", "renewing", "owner", "rival"] }],

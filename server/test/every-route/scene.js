@@ -1,5 +1,6 @@
 import { makeEverything } from "../support/everything.js";
 import { makePdf, multipartOf, uploadPdf } from "../support/files.js";
+import { storeReading } from "../support/readings.js";
 import { firmOf } from "../support/partners.js";
 import { at } from "../support/visits.js";
 import { startWorld } from "../support/world.js";
@@ -72,6 +73,7 @@ export const setScene = async () => {
     staffFile: await uploadPdf(staff),
     form: await multipartOf(await makePdf()),
   };
+  await storeReading(world, owner.sent.reraDocUrl);
   await world.runDue();
   undoEveryChange(world.db);
   return scene;
@@ -80,8 +82,14 @@ export const setScene = async () => {
 /** The parts of a row's request, with the route's `{id}` filled in. */
 export const requestOf = ([route, describe], scene) => {
   const [method, path] = route.split(" ");
-  const { id, query, body, headers } = describe?.(scene) ?? {};
-  return { method, path: path.replace("{id}", id), query, body, headers };
+  const { id, picture, query, body, headers } = describe?.(scene) ?? {};
+  return {
+    method,
+    path: path.replace("{id}", id).replace("{picture}", picture),
+    query,
+    body,
+    headers,
+  };
 };
 
 export const send = (caller, { method, path, query, body, headers }) =>

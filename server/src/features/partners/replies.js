@@ -14,6 +14,7 @@ import {
   shape,
   text,
 } from "../../replies/shapes.js";
+import { certificateCheck } from "../certificates/replies.js";
 
 export const firmStatus = oneOf(["pending", "approved", "rejected", "suspended"]);
 const submissionStatus = oneOf([
@@ -83,13 +84,6 @@ export const submissionPage = pageOf(
   submission.extend(onlyFor("staff", { approval: approval.nullable() })),
 );
 export const submissionQueue = pageOf(submission, { total: count });
-
-const finding = oneOf(["found", "not_found", "no_text"]);
-export const certificateCheck = named("CertificateCheck", {
-  reraNumber: finding,
-  reraExpiry: finding,
-  latestDate: date.nullable(),
-});
 
 const checks = shape({
   certificate: certificateCheck,

@@ -1,9 +1,8 @@
 // The queue, and the checks that are done for whoever reviews it.
-import { checkCertificate } from "#rules/partners/certificate";
 import { firmStatusAt } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { readRow } from "../../db/rows.js";
-import { findUpload } from "../uploads/service.js";
+import { checkCertificate } from "../certificates/service.js";
 import { presentSubmission } from "./present.js";
 import { findSubmission, readSubmission, selectSubmissions } from "./queries.js";
 import { readSuspensions } from "./suspensions.js";
@@ -32,9 +31,6 @@ export const listWaitingSubmissions = async (ctx, query) => {
   ]);
   return { ...page, total };
 };
-
-export const checkUploadedCertificate = async (ctx, url, typed) =>
-  checkCertificate((await findUpload(ctx, url)).text, typed);
 
 /** Other firms that hold, or have asked for, this submission's value of a field. */
 const findDuplicates = async ({ db, now }, submission, field) => {
@@ -71,7 +67,7 @@ const findChanges = async (db, submission) => {
 
 export const checksOf = async (ctx, submission) => {
   const [certificate, changes, ...duplicates] = await Promise.all([
-    checkUploadedCertificate(ctx, submission.reraDocUrl, submission),
+    checkCertificate(ctx, submission.reraDocUrl, submission),
     findChanges(ctx.db, submission),
     ...Object.keys(DUPLICATE_KEYS).map((field) => findDuplicates(ctx, submission, field)),
   ]);

@@ -1,9 +1,7 @@
 import { listQuery, reasonSchema } from "#rules/fields";
-import { uploadUrlOf } from "#rules/files";
 import {
   applicationSchema,
   approvalSchema,
-  certificateCheckQuery,
   partnerListQuery,
   rejectionSchema,
   submissionSchema,
@@ -15,7 +13,6 @@ import { seenFirm } from "../saves/seen.js";
 import { approvePartner, reinstatePartner, rejectPartner, suspendPartner } from "./decisions.js";
 import { getPartner, listPartners, listSubmissionsOf } from "./directory.js";
 import {
-  certificateCheck,
   firm,
   firmDetail,
   firmPage,
@@ -24,7 +21,7 @@ import {
   submissionPage,
   submissionQueue,
 } from "./replies.js";
-import { checkUploadedCertificate, listWaitingSubmissions } from "./review.js";
+import { listWaitingSubmissions } from "./review.js";
 import { createPartner, sendSubmission } from "./submissions.js";
 import { dismissRejection, withdrawSubmission } from "./withdrawal.js";
 
@@ -114,19 +111,6 @@ export default async (app, { settings: { reraNumberRule } }) => {
       },
     },
     reads((ctx, { query }) => listWaitingSubmissions(ctx, query)),
-  );
-
-  app.get(
-    "/uploads/:id/certificate-check",
-    {
-      config: { allow: ANY_OWNER_OR_STAFF },
-      schema: {
-        summary: "Whether a RERA number and expiry date appear in a file's text",
-        querystring: certificateCheckQuery(reraNumberRule),
-        reply: certificateCheck,
-      },
-    },
-    reads((ctx, { params, query }) => checkUploadedCertificate(ctx, uploadUrlOf(params.id), query)),
   );
 
   for (const [action, summary, body, service] of OWNERS_ACTS) {

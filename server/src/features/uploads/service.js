@@ -95,7 +95,8 @@ export const detachUpload = async (ctx, url) => {
 export const findUpload = async (ctx, url) => {
   const id = uploadIdOf(url);
   if (!id) throw notFound("file");
-  const query = selectInReach(ctx, "uploads").select(["id", "kind", "bytes", "pages", "text"]);
+  const columns = ["id", "memberId", "audience", "kind", "bytes", "pages", "text"];
+  const query = selectInReach(ctx, "uploads").select(columns);
   return oneOrNotFound(query, "uploads", id);
 };
 

@@ -4,8 +4,11 @@ import { fork } from "node:child_process";
 import { once } from "node:events";
 import { FILE_PROBLEMS } from "#rules/files";
 
-/** Gives a function that opens one file at a time, in a process that it starts when needed. */
-export const createChildInspector = () => {
+/**
+ * Gives a function that opens one file at a time, in a process that it starts when needed.
+ * `program` calls `serveFiles`.
+ */
+export const createChildInspector = (program = new URL("./process.js", import.meta.url)) => {
   let running = null;
   let idleTimer;
 
@@ -15,9 +18,9 @@ export const createChildInspector = () => {
   };
 
   const start = () => {
-    const child = fork(new URL("./process.js", import.meta.url), {
+    const child = fork(program, {
       execArgv: ["--expose-gc", "--max-semi-space-size=2"],
-      // pdf.js loads a canvas library, which would read every font on the machine. Nothing is drawn.
+      // pdf.js loads a canvas library, which would read every font on the machine.
       env: { ...process.env, DISABLE_SYSTEM_FONTS_LOAD: "1", MALLOC_ARENA_MAX: "2" },
       stdio: ["ignore", "ignore", "inherit", "ipc"],
     });

@@ -1,0 +1,96 @@
+import { parseTypedDate } from "../typed-date.js";
+import { textOf } from "./sheet.js";
+
+const MOST_WORDS = 6;
+
+const UNTIL = "(?:up ?-?to|till|until|through|thru)";
+const ENDS = new RegExp(
+  `\\b(?:${[
+    `${UNTIL}(?: and (?:including|inclusive of)| date| the (?:end|close) of)?`,
+    "(?:valid|extended|renewed) to(?: date)?",
+    "(?:ending|ends?|expir[a-z]+|laps[a-z]+|ceas[a-z]+|terminat[a-z]+)(?: date| dt\\.?)?(?: with| on| at| after)?",
+    "(?:expiry|end|last (?:day|date)) of (?:the )?(?:registration|validity|certificate|licen[cs]e|term)",
+    "validity(?: period| date| of (?:the )?(?:registration|certificate|licen[cs]e))?",
+    "(?:renewal due|due for renewal)(?: date| on| by)?",
+    "to date",
+  ].join("|")})(?![a-z])(?: \\(?dd.mm.y+\\)?)?`,
+);
+const OF_ANOTHER_THING =
+  /\b(?:previous(?:ly)?|old|earlier|original(?:ly)?|was|competency|training|signature|insurance)\b[^.,;\d]{0,35}$/i;
+
+/** The date that a text is, apart from the punctuation around it. */
+export const dateFrom = (text) => {
+  const bare = text.replace(/^the |^[^a-z\d]+|[^a-z\d]+$/gi, "");
+  return /^\d+$/.test(bare) ? null : (parseTypedDate(bare).date ?? null);
+};
+
+const dateAt = (sheet, word) => {
+  const { words } = word.cell;
+  const onward = [
+    ...words.slice(words.indexOf(word)),
+    ...(sheet.nextLineOf(word.cell)?.words ?? []),
+  ];
+  for (let count = 1; count <= Math.min(MOST_WORDS, onward.length); count += 1) {
+    const value = dateFrom(textOf(onward.slice(0, count)));
+    // A year cut short reads as two digits.
+    const isCut =
+      /^[-/.]?\d{1,2}\W*$/.test(onward[count]?.text) &&
+      !/\d{4}/.test(textOf(onward.slice(0, count)));
+    if (value && !isCut) return { value, words: onward.slice(0, count) };
+  }
+  return null;
+};
+
+const MAY_START_A_DATE = /^\W*(?:\d|(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec))/i;
+
+const datesOn = (sheet) => {
+  const dates = new Map();
+  let taken = [];
+  for (const word of sheet.words) {
+    if (taken.includes(word) || !MAY_START_A_DATE.test(word.text)) continue;
+    const date = dateAt(sheet, word);
+    if (date) dates.set(word, date);
+    taken = date?.words ?? taken;
+  }
+  return dates;
+};
+
+/**
+ * The last day of the term. A renewal may name the old one too, so the latest is taken, and none
+ * is where a later one may have been misread.
+ */
+export const findExpiry = (sheet) => {
+  const dates = datesOn(sheet);
+  const placesAfter = (word) =>
+    sheet
+      .placesAfter(word)
+      .map(([first, second]) => (/^the$/i.test(first.text) && second) || first);
+  const dateAfter = (word) => dates.get(placesAfter(word).find((start) => dates.has(start)));
+
+  // In "X to Y" and "X - Y", only Y ends anything.
+  const ranges = [...dates.values()].flatMap((start) => {
+    const link = sheet.words[sheet.words.indexOf(start.words.at(-1)) + 1];
+    return /^(?:to|till|until|up-?to|-)\W*$/i.test(link?.text) ? [{ start, last: link }] : [];
+  });
+  const cues = [
+    ...sheet.find(ENDS).filter(({ before }) => !OF_ANOTHER_THING.test(before)),
+    ...sheet.find(/\bto\b/).filter(({ first }) => /^to\W*$/i.test(first.cell.text)),
+    ...ranges,
+  ];
+  const ends = cues
+    .map(({ last }) => dateAfter(last))
+    .filter((date) => date && !ranges.some(({ start }) => start === date))
+    .sort((a, b) => a.value.localeCompare(b.value));
+  const latest = ends.at(-1);
+  if (!latest) return null;
+
+  const isGarbled = ({ last }) =>
+    !dateAfter(last) && /\d.*\d.*\d.*\d/.test(placesAfter(last)[0]?.text ?? "");
+  const isDisowned = ({ words: [{ start, cell }] }) =>
+    OF_ANOTHER_THING.test(sheet.text.slice(cell.words[0].start, start));
+  const outlasts = (date) => !ends.includes(date) && date.value > latest.value && !isDisowned(date);
+  const startsATerm = sheet
+    .find(/\b(?:from|w\.e\.f)\b/)
+    .some(({ last }) => dateAfter(last)?.value >= latest.value);
+  return cues.some(isGarbled) || [...dates.values()].some(outlasts) || startsATerm ? null : latest;
+};

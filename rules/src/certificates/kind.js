@@ -1,0 +1,91 @@
+// Which paper a page is. Each kind mentions the others in passing, so its heading counts for most.
+import { textOf } from "./sheet.js";
+
+const AGENT = "(?:real ?estate |property )?(?:agents?|brokers?)";
+
+const SIGNS = {
+  agent: {
+    heading: `\\b${AGENT}\\b|form\\W*[hk]\\b`,
+    body: [
+      "section 9\\b",
+      `\\b(?:as|is) an? (?:registered )?${AGENT}`,
+      `${AGENT}(?:'?s)? (?:registration|reg\\b|licen[cs]e|name|id\\b|shall)`,
+      `(?:name|registration|certificate|register) of (?:the )?${AGENT}`,
+    ],
+  },
+  project: {
+    heading:
+      "(?:certificate|registration) (?:of|for) (?:a |the )?(?:real estate )?project|project (?:registration|certificate)|form\\W*[cf]\\b",
+    body: [
+      "section [56]\\b",
+      "project registration n",
+      "promoter(?: shall|\\W*:|'?s? name)|name of (?:the )?promoter",
+      "project(?: name|\\W*:)|name of (?:the )?project",
+      "seventy per|separate (?:bank )?account",
+    ],
+  },
+  gst: {
+    heading: "goods (?:and|&) services? tax|gst reg|\\bgst\\b.*certificate",
+    body: [
+      "goods (?:and|&) services? tax",
+      "constitution of business",
+      "date of liability",
+      "legal name.{0,200}trade name",
+    ],
+  },
+  competency: {
+    heading: "competenc[ey]|training|participation|completion|examination",
+    body: [
+      "certificate of competenc",
+      "(?:passed|cleared|completed|attended).{0,80}(?:exam|training|course|test)",
+      "(?:roll|seat) n|marks obtained",
+    ],
+  },
+  application: {
+    heading: "application (?:for|form)|acknowledge?ment|receipt|challan|form\\W*[gj]\\b",
+    body: [
+      "(?:i|we) (?:hereby |beg to )?apply",
+      "application.{0,60}(?:received|submitted|under (?:scrutiny|process))",
+      "received (?:from|with thanks)",
+    ],
+  },
+  other: {
+    heading:
+      "invoice|agreement|rejection|revocation|cancellation|show cause|notice|incorporation|income tax|udyam|establishments?\\b|insurance|trade licen|affidavit|membership|empanel|appointment",
+    body: ["(?:is|stands) (?:hereby )?(?:rejected|revoked|cancelled)\\.", "amount (?:due|payable)"],
+  },
+};
+
+const HEADING = { rows: 7, words: 11 };
+
+// The short lines at the top, as far as the first sentence. A label with its value is none of them.
+const headingOf = ({ grid }) => {
+  const top = grid.slice(0, HEADING.rows).map((row) => row.flatMap(({ words }) => words));
+  const end = top.findIndex(
+    (words) => words.length > HEADING.words && /[a-z]{3} [a-z]{2,} [a-z]/.test(textOf(words)),
+  );
+  return top
+    .slice(0, end === -1 ? undefined : end)
+    .map(textOf)
+    .filter((line) => !/\b(?:no|number|date|name)\b|\d{5}/i.test(line))
+    .join(" ");
+};
+
+/** `agent`, one of `OTHER_DOCUMENTS`, `other` for a paper of some third kind, or null. */
+export const kindOf = (sheet) => {
+  const heading = headingOf(sheet);
+  const has = (text, pattern) => new RegExp(pattern, "i").test(text);
+  const scores = Object.entries(SIGNS).map(([kind, signs]) => {
+    // "Application for registration of real estate agent" is no certificate.
+    const weight = kind === "agent" ? 3 : 8;
+    const inBody = signs.body.filter((sign) => has(sheet.text, sign)).length;
+    return { kind, score: (has(heading, signs.heading) ? weight : 0) + inBody };
+  });
+  const [first, second] = scores.sort((a, b) => b.score - a.score);
+  if (first.score === second.score) return null;
+  if (first.kind !== "agent") return first.score > 1 ? first.kind : null;
+  const isOfTheAct =
+    has(sheet.text, "rera|real ?estate|regulatory|section 9\\b") &&
+    has(sheet.text, "regist|regn|licen[cs]e");
+  return isOfTheAct ? "agent" : null;
+};

@@ -1,0 +1,145 @@
+// A document's words, arranged so that a value can be followed from its label: along a line, into
+// the next cell of a table, or down to the line below.
+//
+// It is made from `rows`, top first, of words `{text, page, left, right, top, bottom}`. A word's
+// top and bottom are those of its line.
+
+const MOST_MATCHES = 200;
+
+const heightOf = ({ top, bottom }) => bottom - top;
+
+// Justified prose has wide gaps too, but all of them are.
+const cellsOf = (row) => {
+  const gaps = row.slice(1).map((word, index) => word.left - row[index].right);
+  const usual = gaps.length < 4 ? 0 : [...gaps].sort((a, b) => a - b)[Math.floor(gaps.length / 6)];
+  const cells = [];
+  row.forEach((word, index) => {
+    const isApart = index === 0 || gaps[index - 1] > Math.max(1.3 * heightOf(word), 2 * usual);
+    if (isApart) cells.push([]);
+    cells.at(-1).push(word);
+  });
+  return cells;
+};
+
+const describeCell = (words, row, column) => ({
+  words,
+  row,
+  column,
+  text: words.map(({ text }) => text).join(" "),
+  ...{ page: words[0].page, top: words[0].top, bottom: words[0].bottom },
+  ...{ left: words[0].left, right: words.at(-1).right },
+});
+
+const overlap = (a, b) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
+
+/** How far `lower` lies below `upper`, in lines of print. Consecutive lines are 1 to 2 apart. */
+export const linesBetween = (upper, lower) =>
+  (lower.bottom - upper.bottom) / Math.max(heightOf(upper), heightOf(lower));
+
+const isPunctuation = (word) => !/[\p{L}\d]/u.test(word.text);
+
+// "No.A518…" and "Name:Asha" are each a label and a value. "K.Rao" and "12:51" are not.
+const GLUED = /(?<=^no[.:]-?|[a-z.]:-?|^M\/s\.|^M[rs]s?\.)(?=[a-z\d])/i;
+
+const unglued = (word) => {
+  const parts = word.text.split(GLUED);
+  const step = (word.right - word.left) / word.text.length;
+  let right = word.left;
+  return parts.map((text) => ({
+    ...word,
+    text,
+    left: right,
+    right: (right += step * text.length),
+  }));
+};
+
+const plain = (word) => ({
+  ...word,
+  text: word.text.normalize("NFKC").replace(/[\u2010-\u2015\u2212]/g, "-"),
+});
+
+export const createSheet = (rows) => {
+  const grid = rows
+    .map((row) => row.map(plain).flatMap(unglued))
+    .filter((row) => !row.every(isPunctuation))
+    .map((row, index) =>
+      cellsOf(row)
+        .filter((words) => !words.every(isPunctuation))
+        .map((words, column) => describeCell(words, index, column)),
+    );
+  const cells = grid.flat();
+  let text = "";
+  for (const cell of cells) {
+    cell.words = cell.words.map((word) => {
+      const start = text.length;
+      text += `${word.text} `;
+      return { ...word, start, cell };
+    });
+  }
+  const words = cells.flatMap((cell) => cell.words);
+
+  // A label can stand midway between the two lines of its value.
+  const rightOf = (cell) =>
+    grid[cell.row][cell.column + 1] ??
+    grid[cell.row - 1]?.find((other) => other.left > cell.right && linesBetween(other, cell) < 1);
+
+  const below = (cell) =>
+    grid
+      .slice(cell.row + 1, cell.row + 4)
+      .flat()
+      .find((other) => other.page === cell.page && overlap(cell, other) > 0);
+
+  /** The line on which a cell's text would run on. */
+  const nextLineOf = (cell) => {
+    const next = below(cell);
+    return next && linesBetween(cell, next) < 2.3 ? next : undefined;
+  };
+
+  const fromItsValue = (list) => {
+    const first = list.findIndex((word) => !isPunctuation(word));
+    return first === -1 ? [] : list.slice(first);
+  };
+
+  const wordAt = (offset) => words.findLast(({ start }) => start <= offset);
+
+  /** Each place where a value may start after this word, likeliest first, to its cell's end. */
+  const placesAfter = (word) => {
+    const { cell } = word;
+    const rest = fromItsValue(cell.words.slice(cell.words.indexOf(word) + 1));
+    if (rest.length > 0) return [rest];
+    const right = rightOf(cell);
+    const onward = right ? undefined : grid[cell.row + 1]?.[0];
+    return [...new Set([right, below(cell), onward])]
+      .filter(Boolean)
+      .map((next) => fromItsValue(next.words));
+  };
+
+  /** Wherever a pattern matches: its `first` and `last` words, and the text just `before` it. */
+  const find = (pattern) =>
+    [...text.matchAll(new RegExp(pattern, "gi"))].slice(0, MOST_MATCHES).map((match) => {
+      const first = wordAt(match.index);
+      const last = wordAt(match.index + match[0].trimEnd().length - 1);
+      const from = Math.max(match.index - 60, first.cell.words[0].start);
+      return { first, last, before: text.slice(from, match.index) };
+    });
+
+  return { text, grid, cells, words, find, placesAfter, nextLineOf, below };
+};
+
+export const textOf = (words) => words.map(({ text }) => text).join(" ");
+
+/** Plain text as rows of words, as a typewriter would set it. */
+export const rowsOfText = (text) =>
+  text.split("\n").map((line, index) =>
+    [...line.matchAll(/\S+/g)].map((match) => ({
+      ...{ text: match[0], page: 1, top: 3 * index, bottom: 3 * index + 2 },
+      ...{ left: match.index, right: match.index + match[0].length },
+    })),
+  );
+
+/** The one finding of the best rank, or null if those of that rank disagree. */
+export const soleBest = (findings, keyOf) => {
+  const best = Math.min(...findings.map(({ rank }) => rank));
+  const leading = findings.filter(({ rank }) => rank === best);
+  return new Set(leading.map(({ value }) => keyOf(value))).size === 1 ? leading[0] : null;
+};

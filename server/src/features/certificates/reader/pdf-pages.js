@@ -1,0 +1,152 @@
+// A PDF's first pages, as words and as pictures.
+import { fileURLToPath } from "node:url";
+import { OPS, Util, VerbosityLevel, getDocument } from "pdfjs-dist/legacy/build/pdf.min.mjs";
+import "pdfjs-dist/legacy/build/pdf.worker.min.mjs";
+import { toPicture, toSharp } from "./pixels.js";
+
+const MOST_PAGES = 3;
+const MOST_WORDS = 3000;
+const INVISIBLE = 3;
+const PAINTS_A_PICTURE = [
+  OPS.paintImageXObject,
+  OPS.paintImageMaskXObject,
+  OPS.paintInlineImageXObject,
+];
+
+const folder = (name) =>
+  `${fileURLToPath(new URL(name, import.meta.resolve("pdfjs-dist/package.json")))}/`;
+
+// A PDF gives the width of a whole phrase, which is shared out by the usual widths of letters.
+const WIDTHS = [
+  [/[ijlftrI .,:;/()'-]/, 0.3],
+  [/[mwMW]/, 0.85],
+  [/[A-Z&]/, 0.68],
+];
+const widthOf = (text) =>
+  [...text].reduce(
+    (sum, letter) => sum + (WIDTHS.find(([some]) => some.test(letter))?.[1] ?? 0.52),
+    0,
+  );
+
+const wordsOf = ({ text, x, y, width, size }) => {
+  const step = width / widthOf(text);
+  let left = x;
+  return text.split(/(\s+)/).flatMap((part) => {
+    const word = {
+      text: part,
+      left,
+      right: (left += step * widthOf(part)),
+      top: y - 0.8 * size,
+      bottom: y + 0.2 * size,
+    };
+    return part.trim() ? [word] : [];
+  });
+};
+
+const quarterTurnsOf = ([a, b]) => (Math.atan2(b, a) / (Math.PI / 2) + 4) % 4;
+
+const phrasesOf = (items, fields, viewport) => [
+  ...items.flatMap(({ str, transform, width }) => {
+    const [a, b, c, d, x, y] = Util.transform(viewport.transform, transform);
+    // Watermarks run aslant.
+    const isLevel = a > 20 * Math.abs(b);
+    return isLevel
+      ? [{ text: str, x, y, width: width * viewport.scale, size: Math.hypot(c, d) }]
+      : [];
+  }),
+  ...fields.map(({ fieldValue, rect }) => {
+    const [left, top, right, bottom] = Util.normalizeRect(
+      viewport.convertToViewportRectangle(rect),
+    );
+    const size = Math.min(bottom - top, 11 * viewport.scale);
+    const width = Math.min(right - left, size * widthOf(fieldValue));
+    return { text: fieldValue, x: left, y: (top + bottom) / 2 + 0.3 * size, width, size };
+  }),
+];
+
+// A PDF may set a word in several pieces, or twice over to make it bold.
+const joinPieces = (row) =>
+  row
+    .sort((a, b) => a.left - b.left)
+    .reduce((words, word) => {
+      const last = words.at(-1);
+      const size = word.bottom - word.top;
+      if (!last || word.left - last.right > 0.1 * size) return [...words, word];
+      if (last.text === word.text && word.left - last.left < 0.1 * size) return words;
+      return [...words.slice(0, -1), { ...last, text: last.text + word.text, right: word.right }];
+    }, []);
+
+const inRows = (words) => {
+  const rows = [];
+  for (const word of words.sort((a, b) => a.bottom - b.bottom)) {
+    const first = rows.at(-1)?.[0];
+    if (first && word.bottom - first.bottom < 0.45 * (first.bottom - first.top))
+      rows.at(-1).push(word);
+    else rows.push([word]);
+  }
+  return rows.map(joinPieces);
+};
+
+const describePage = async (pdf, number, longSide) => {
+  const page = await pdf.getPage(number);
+  const [content, annotations, { fnArray, argsArray }] = await Promise.all([
+    page.getTextContent(),
+    page.getAnnotations(),
+    page.getOperatorList(),
+  ]);
+  // A scanning app hides its own guess at the text behind the picture.
+  const hidesText = fnArray.some(
+    (op, index) => op === OPS.setTextRenderingMode && argsArray[index][0] === INVISIBLE,
+  );
+  const hasPicture = fnArray.some((op) => PAINTS_A_PICTURE.includes(op));
+  const items = hidesText && hasPicture ? [] : content.items.filter(({ str }) => str?.trim());
+  const fields = annotations.filter(
+    ({ fieldType, fieldValue }) => fieldType === "Tx" && fieldValue,
+  );
+
+  const [longest] = [...items].sort((a, b) => b.str.length - a.str.length);
+  const rotation = longest ? 90 * Math.round(quarterTurnsOf(longest.transform)) : page.rotate;
+  const { width, height } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: longSide / Math.max(width, height), rotation });
+  const words = phrasesOf(items, fields, viewport).flatMap(wordsOf).slice(0, MOST_WORDS);
+
+  const draw = async () => {
+    const size = { width: Math.ceil(viewport.width), height: Math.ceil(viewport.height) };
+    const sheet = pdf.canvasFactory.create(size.width, size.height);
+    await page.render({ canvas: sheet.canvas, viewport }).promise;
+    const picture = await toPicture(
+      toSharp({ ...size, data: sheet.canvas.data(), channels: 4 }).removeAlpha(),
+    );
+    pdf.canvasFactory.destroy(sheet);
+    page.cleanup();
+    return picture;
+  };
+  return {
+    number,
+    hasPicture,
+    draw,
+    rows: inRows(words.map((word) => ({ ...word, page: number }))),
+  };
+};
+
+/** Gives `use` the pages, each `{number, rows, hasPicture, draw}`, in pixels of `draw`'s picture. */
+export const withPdfPages = async (content, longSide, use) => {
+  const loading = getDocument({
+    data: new Uint8Array(content),
+    cMapUrl: folder("cmaps"),
+    standardFontDataUrl: folder("standard_fonts"),
+    wasmUrl: folder("wasm"),
+    isEvalSupported: false,
+    verbosity: VerbosityLevel.ERRORS,
+  });
+  try {
+    const pdf = await loading.promise;
+    const pages = [];
+    for (let number = 1; number <= Math.min(pdf.numPages, MOST_PAGES); number += 1) {
+      pages.push(await describePage(pdf, number, longSide));
+    }
+    return await use(pages);
+  } finally {
+    await loading.destroy();
+  }
+};

@@ -1,0 +1,69 @@
+import { checkReading } from "#rules/certificates/check";
+import { interpret } from "#rules/certificates/interpret";
+import { NOTHING_READ, forEachValue, readingOf } from "#rules/certificates/reading";
+import { rowsOfText } from "#rules/certificates/sheet";
+import { uploadUrlOf } from "#rules/files";
+import { SECOND } from "#rules/time";
+import { notFound } from "../../refusals.js";
+import { findUpload } from "../uploads/service.js";
+import { findPicture, findResult } from "./queries.js";
+
+// Another server may be the one that reads it.
+const LOOK_AGAIN_AFTER = SECOND;
+
+// Profile photos and collaterals have wider audiences.
+const mayBeACertificate = ({ audience }) => audience === null || audience === "owner";
+
+const present = (id, result) => {
+  if (!result) return { state: "reading", ...NOTHING_READ };
+  const withUrl = (name, picture) => ({ ...picture, url: `${uploadUrlOf(id)}/reading/${name}` });
+  const placeOf = (name) =>
+    result.places[name] && {
+      ...result.places[name],
+      strip: withUrl(name, result.places[name].strip),
+    };
+  return {
+    state: "done",
+    ...result,
+    places: forEachValue(placeOf),
+    pages: result.pages.map((page) => withUrl(`page-${page.page}`, page)),
+  };
+};
+
+/** Starts the reading if it is not done, and waits for it for up to `wait` seconds. */
+export const getReading = async (ctx, reader, url, { wait }) => {
+  const upload = await findUpload(ctx, url);
+  if (!mayBeACertificate(upload)) throw notFound("certificate");
+  const giveUpAt = performance.now() + wait * SECOND;
+  for (;;) {
+    const result = await findResult(ctx.db, upload.id);
+    if (!result) reader.start(upload);
+    const left = Math.min(giveUpAt - performance.now(), LOOK_AGAIN_AFTER);
+    if (result || left <= 0 || !(await reader.waitFor(upload.id, left)))
+      return present(upload.id, result);
+  }
+};
+
+export const getReadingPicture = async (ctx, url, name) => {
+  const picture = await findPicture(ctx.db, (await findUpload(ctx, url)).id, name);
+  if (!picture) throw notFound("picture");
+  return Buffer.from(picture.jpeg, "base64");
+};
+
+/** Until its reading is done, a PDF's stored text answers, if it makes the kind of paper plain. */
+const glanceAt = (text) => {
+  const meaning = interpret([rowsOfText(text ?? "")]);
+  return { state: "reading", ...(meaning.paper ? readingOf(meaning) : NOTHING_READ) };
+};
+
+/** Compares what was typed with the certificate, and never waits. A `reader` starts its reading. */
+export const checkCertificate = async (ctx, url, typed, reader) => {
+  const upload = await findUpload(ctx, url);
+  const result = await findResult(ctx.db, upload.id);
+  if (!result && mayBeACertificate(upload)) reader?.start(upload);
+  return checkReading(
+    result ? { state: "done", ...result } : glanceAt(upload.text),
+    typed,
+    upload.text,
+  );
+};

@@ -1,0 +1,65 @@
+// Synthetic certificates, and the other papers that people send by mistake.
+import { createRandom } from "../../../../bench/book/random.js";
+import { drawPage, inventStyle } from "./draw.js";
+import { inventFacts } from "./facts.js";
+import { FORMS } from "./forms.js";
+import { AGENT_WORDINGS, OTHER_WORDINGS } from "./wordings.js";
+
+const PLAIN = { font: "SampleSans", size: 11, leading: 1.5, watermark: 0.07 };
+
+/** Gives the file's `content`, and the reading that is `expected` of it. */
+export const inventDocument = async ({ seed, form, wording, isAgents, fonts, style, given }) => {
+  const random = createRandom(seed);
+  // The generator's first numbers differ little between seeds.
+  for (let skipped = 0; skipped < 8; skipped += 1) random.fraction();
+  const facts = inventFacts(random, given);
+  const look = { ...inventStyle(random, fonts), ...style };
+  const content = await FORMS[form](
+    (context) => drawPage(context, wording(facts), look, random),
+    random,
+  );
+  if (form === "blurred") return { content, expected: { kind: "unreadable" } };
+  if (!isAgents) return { content, expected: { kind: "other_document" } };
+  const values = {
+    reraNumber: facts.number.toUpperCase(),
+    reraExpiry: facts.expiry,
+    holderName: facts.name,
+  };
+  return { content, expected: { kind: "agent_certificate", ...values } };
+};
+
+/**
+ * A clearly printed document that bears the given `reraNumber`, `reraExpiry` and `holderName`.
+ * `form` is a key of FORMS, and `document` is `agent` or a key of either list of wordings.
+ */
+export const sampleCertificate = async ({ form = "photo", document = "agent", ...given } = {}) => {
+  const wording = { agent: AGENT_WORDINGS.prose, ...AGENT_WORDINGS, ...OTHER_WORDINGS }[document];
+  return (await inventDocument({ seed: 1, form, wording, style: PLAIN, given })).content;
+};
+
+const READABLE = ["pdf", "scan", "photo", "sideways", "forwarded"];
+
+/** Each agent's wording in each readable form and once blurred, and each other paper twice. */
+export async function* inventSet({
+  seed,
+  agents = AGENT_WORDINGS,
+  others = OTHER_WORDINGS,
+  fonts,
+}) {
+  const plans = [
+    ...Object.entries(agents).flatMap((entry) =>
+      [...READABLE, "blurred"].map((form) => [...entry, form, true]),
+    ),
+    ...Object.entries(others).flatMap((entry, index) =>
+      ["photo", READABLE[index % 2]].map((form) => [...entry, form, false]),
+    ),
+  ];
+  for (const [index, [name, wording, form, isAgents]] of plans.entries()) {
+    const file = `${name}-${form}.${["pdf", "scan"].includes(form) ? "pdf" : "jpg"}`;
+    yield {
+      file,
+      form,
+      ...(await inventDocument({ seed: seed * 1000 + index, form, wording, isAgents, fonts })),
+    };
+  }
+}
