@@ -91,6 +91,18 @@ for (const database of ["SQLite", "PostgreSQL"]) {
       await logs(/timers are set again/);
       await expiring.ok.get("/leads");
       assert.equal((await owner.ok.get("/visits?segment=upcoming")).items[0].id, visit.id);
+
+      // What was written meanwhile does not stay ahead of later news, even after a restart.
+      await eventually(t, async () => {
+        assert.ok((await expiring.ok.get("/notices")).items[0].createdAt < inDays(1, "23:00"));
+      });
+      await site.restart();
+      await business.staff.ok.post("/offers", {
+        title: "New",
+        body: "Offer",
+        validUntil: "2099-01-01",
+      });
+      assert.equal((await expiring.ok.get("/notices")).items[0].type, "offer");
     });
   });
 }

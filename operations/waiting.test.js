@@ -101,6 +101,28 @@ describe("waiting", { concurrency: true, timeout: 240_000 }, () => {
     await owner.ok.post(`/visits/${visit.id}/cancel`);
   });
 
+  test("more saves of a locked lead than there are connections hold up neither its firm nor others", async (t) => {
+    const installation = await createInstallation(t, { postgres: postgres() });
+    const { owner, business } = await startSite(installation);
+    const lead = await business.lead(owner);
+    await installation.withDatabase((db) =>
+      db.transaction().execute(async (holder) => {
+        await holder.selectFrom("leads").select("id").forUpdate().execute();
+        const edits = Array.from({ length: 12 }, () =>
+          owner.patch(`/leads/${lead.id}`, { name: "Asha" }),
+        );
+        await eventually(t, async () => {
+          const { rows } = await sql`select 1 from pg_stat_activity
+            where datname = current_database() and wait_event_type = 'Lock'`.execute(db);
+          assert.ok(rows.length >= 9);
+        });
+        const others = business.staff.ok.get("/me").then(() => business.lead(owner));
+        assert.equal(await Promise.race([...edits, others.then(() => "others")]), "others");
+        assert.deepEqual(countStatuses(await Promise.all(edits)), { 503: 12 });
+      }),
+    );
+  });
+
   test("a backup and a start outwait the deadlines of requests, or need no lock", async (t) => {
     const installation = await createInstallation(t, { postgres: postgres() });
     const { owner } = await startSite(installation);

@@ -1,3 +1,8 @@
+import { MINUTE } from "#rules/time";
+
+/** Less than this is two servers' clocks disagreeing, or one being trimmed. */
+export const CLOCK_LEAP = 10 * MINUTE;
+
 const real = () => new Date().toISOString();
 
 /** `now` is the business's time. `real` dates tokens, which outlive a jump of the stand-in's clock. */

@@ -70,3 +70,29 @@ test("a timer that is moved or cleared just after it fails is not brought back",
     { targetId: "moved", runAt: after(60) },
   ]);
 });
+
+test("a timer that ran or failed while the clock was ahead runs at its real time", async (t) => {
+  const world = await worldFor(t, { expectsErrors: true });
+  const fired = [];
+  const ring = async ({ now }, { targetId }) => {
+    if (targetId === "faulty" && now === after(9000)) throw new Error("out of order");
+    fired.push(`${targetId} ${now}`);
+  };
+  for (const id of ["faulty", "sound"]) await setTimers(world, id, { ring: after(60) });
+  const { runDue } = createTimerRunner({ ring }, world.app.createContext, world.app.log);
+  for (const minutes of [9000, 0, 60, 59, 61]) await runDue(after(minutes));
+  assert.deepEqual(fired.sort(), [
+    `faulty ${after(60)}`,
+    `sound ${after(60)}`,
+    `sound ${after(9000)}`,
+  ]);
+});
+
+test("requests counted while the clock was ahead are not held against an account", async (t) => {
+  const world = await worldFor(t, { environment: { REQUESTS_PER_MINUTE: "3" } });
+  world.travelTo(after(9000));
+  for (const status of [200, 200, 200, 429])
+    assert.equal((await world.staff.get("/me")).status, status);
+  world.travelTo(START);
+  await world.staff.ok.get("/me");
+});

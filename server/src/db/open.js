@@ -3,13 +3,12 @@ import { DEFAULT_MIGRATION_TABLE, Kysely, Migrator } from "kysely";
 import { postgresDialect } from "./postgres.js";
 import { schemaTools } from "./schema-tools.js";
 import { IN_MEMORY, sqliteDialect } from "./sqlite.js";
+import { WAIT_LIMIT } from "./transaction.js";
 
 const MIGRATIONS = new URL("./migrations/", import.meta.url);
 // Anything else there was left by an editor or a file manager.
 const MIGRATION_FILE = /^(\d{3}-[a-z0-9-]+)\.js$/;
 
-// Milliseconds that a request waits for a lock. PostgreSQL's other deadlines are multiples of it.
-const WAIT_LIMIT = 5000;
 const LONGEST_MIGRATION = 60 * 60_000;
 
 const migrationNames = async () =>
@@ -50,8 +49,8 @@ export const connectDatabase = ({ url, path, waitLimit }) =>
   });
 
 /** Connects, and runs the migrations that are due: all of them, or those `upTo` a name. */
-export const openDatabase = async ({ url, path, upTo, waitLimit = WAIT_LIMIT }) => {
-  const db = connectDatabase({ url, path, waitLimit });
+export const openDatabase = async ({ url, path, upTo }) => {
+  const db = connectDatabase({ url, path, waitLimit: WAIT_LIMIT });
   try {
     // Migrating takes the write lock even when nothing is due, and needs room on the disk.
     const known = await migratorFor(db, url).getMigrations();

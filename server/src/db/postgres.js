@@ -1,4 +1,4 @@
-import { PostgresDialect, PostgresQueryCompiler } from "kysely";
+import { CompiledQuery, PostgresDialect, PostgresDriver, PostgresQueryCompiler } from "kysely";
 import pg from "pg";
 import { withLiteralLimits } from "./literal-limits.js";
 
@@ -25,11 +25,22 @@ class PreparingClient extends pg.Client {
 
 const Compiler = withLiteralLimits(PostgresQueryCompiler);
 
-class Dialect extends PostgresDialect {
-  createQueryCompiler() {
-    return new Compiler();
+// One try at a lock. `inTransaction` makes more.
+const BEGIN = CompiledQuery.raw("begin; set local lock_timeout = 250");
+
+class ImpatientDriver extends PostgresDriver {
+  async beginTransaction(connection, settings) {
+    if (settings.isolationLevel || settings.accessMode) {
+      await super.beginTransaction(connection, settings);
+    } else await connection.executeQuery(BEGIN);
   }
 }
+
+const dialectOf = (pool, Driver) =>
+  Object.assign(new PostgresDialect({ pool }), {
+    createDriver: () => new Driver({ pool }),
+    createQueryCompiler: () => new Compiler(),
+  });
 
 // PostgreSQL frees the locks of a server that has gone silent, so that the others can go on. These
 // are set once connected, since a pooler may refuse them as parameters of the connection.
@@ -67,5 +78,5 @@ export const postgresDialect = (connectionString, waitLimit) => {
   // Unheard, these would end the process. Whoever uses a lost connection gets the error too.
   pool.on("error", () => undefined);
   pool.on("connect", (client) => client.on("error", () => undefined));
-  return new Dialect({ pool });
+  return dialectOf(pool, waitLimit ? ImpatientDriver : PostgresDriver);
 };

@@ -1,8 +1,20 @@
+import { randomInt } from "node:crypto";
 import { sql } from "kysely";
 import { v7 } from "uuid";
+import { CLOCK_LEAP } from "../clock.js";
 
-/** Ids rise with time, so ordering by id is the order of writing even when the clock is stopped. */
-export const newId = () => v7();
+let last = { msecs: 0, seq: 0 };
+
+/**
+ * Ids rise with time, so ordering by id is the order of writing even when the clock is stopped.
+ * The library's own count would stay in the future after a wrong clock was put back.
+ */
+export const newId = () => {
+  const msecs = Date.now();
+  const hasMoved = msecs > last.msecs || msecs < last.msecs - CLOCK_LEAP;
+  last = hasMoved ? { msecs, seq: randomInt(2 ** 30) } : { ...last, seq: last.seq + 1 };
+  return v7(last);
+};
 
 export const insertRow = async (db, table, values) => {
   const row = { id: newId(), ...values };
@@ -31,7 +43,7 @@ export const readRow = (db, table, id) =>
 /**
  * Reads a row and holds it until the transaction ends. Whatever is counted and then inserted
  * locks its parent first, in this order: partner, member, lead, visit, slot, project, unit,
- * booking, invoice.
+ * booking, invoice. Several rows of one table are locked in the order of their ids.
  */
 export const lockRow = (db, table, id) =>
   db.selectFrom(table).selectAll().where("id", "=", id).forNoKeyUpdate().executeTakeFirst();

@@ -28,6 +28,7 @@ export default fp(async (app, { secret, settings }) => {
     global: false,
     max: settings.requestsPerMinute,
     timeWindow: "1 minute",
-    keyGenerator: (request) => request.ctx.caller.id,
+    // With the hour in it, since a count begun while the clock was ahead would never be reset.
+    keyGenerator: ({ ctx }) => `${ctx.caller.id} ${ctx.now.slice(0, 13)}`,
   });
 });

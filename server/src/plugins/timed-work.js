@@ -2,8 +2,10 @@ import { setTimeout as pause } from "node:timers/promises";
 import fp from "fastify-plugin";
 import { sql } from "kysely";
 import { DAY, MINUTE, SECOND, shiftInstant } from "#rules/time";
+import { CLOCK_LEAP } from "../clock.js";
 import { timerHandlers } from "../features/index.js";
-import { CLOCK_LEAP, createTimerRunner, findTimerProblem } from "../features/timers/runner.js";
+import { redateFutureNotices } from "../features/notices/redate.js";
+import { createTimerRunner, findTimerProblem } from "../features/timers/runner.js";
 import { sweepAbandonedUploads } from "../features/uploads/service.js";
 
 // So that a clock which was ahead for a while has signed nobody out, and lost no reminder.
@@ -66,6 +68,7 @@ export default fp(async (app, { db, clock }) => {
 
   app.repeat(5 * SECOND, () => runner.runDue(clock.now()));
   app.repeat(SECOND, watchClock(app, clock));
+  app.repeat(5 * SECOND, () => redateFutureNotices(app.createContext()));
   app.repeat(10 * MINUTE, () => deleteExpired(db, clock));
   app.repeat(5 * MINUTE, () => sweepAbandonedUploads(app.createContext()));
 

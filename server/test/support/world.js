@@ -9,6 +9,8 @@ import { createBusiness } from "./business.js";
 import { createClient, injectInto } from "./client.js";
 import { createEmptyStore } from "./database.js";
 
+const ERROR_LEVEL = 50;
+
 /** Monday 7 January 2030, 09:00 in India. */
 export const START = "2030-01-07T03:30:00.000Z";
 
@@ -42,7 +44,7 @@ export const startWorld = async (options = {}) => {
     logStream: new Writable({
       write: (line, _encoding, done) => {
         logLines.push(String(line));
-        if (!expectsErrors) process.stderr.write(line);
+        if (!expectsErrors && JSON.parse(line).level >= ERROR_LEVEL) process.stderr.write(line);
         done();
       },
     }),

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { HOUR, MINUTE, shiftInstant } from "#rules/time";
+import { CLOCK_LEAP } from "../../clock.js";
 import { inTransaction } from "../../db/transaction.js";
 
 // Together they share one sync on SQLite, and on PostgreSQL leave most of the pool to requests.
@@ -7,8 +8,6 @@ const AT_ONCE = 4;
 const FIRST_RETRY = MINUTE;
 const LONGEST_RETRY = HOUR;
 const BEHIND_AFTER = MINUTE;
-// Less than this is two servers' clocks disagreeing, or one being trimmed.
-export const CLOCK_LEAP = 10 * MINUTE;
 
 const selectDue = (db, now) => db.selectFrom("timers").selectAll().where("runAt", "<=", now);
 
@@ -27,16 +26,17 @@ const postpone = ({ db, now }, timer) => {
   return updateTimer(db, timer, { runAt: shiftInstant(now, wait), failures: failures + 1 });
 };
 
-/** Timers that ran while the clock was ahead will run again at their real time. */
+/** Timers that ran or failed while the clock was ahead will run again at their real time. */
 const rewind = async ({ db, now }, log) => {
-  const ranEarly = sql`"runAt" is null and "dueAt" > ${shiftInstant(now, CLOCK_LEAP)}`;
+  const ranEarly = sql`("runAt" is null and "dueAt" > ${shiftInstant(now, CLOCK_LEAP)}
+    or failures is not null and "runAt" > ${shiftInstant(now, LONGEST_RETRY)})`;
   // Read first, so that a server can start on a full disk.
   if (!(await db.selectFrom("timers").select("kind").where(ranEarly).limit(1).executeTakeFirst())) {
     return;
   }
   const { numUpdatedRows } = await db
     .updateTable("timers")
-    .set((eb) => ({ runAt: eb.ref("dueAt") }))
+    .set((eb) => ({ runAt: eb.ref("dueAt"), failures: null }))
     .where(ranEarly)
     .executeTakeFirst();
   log.warn({ timers: Number(numUpdatedRows) }, "the clock was put back, so timers are set again");
