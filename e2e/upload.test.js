@@ -67,5 +67,30 @@ test("an oversize PDF is never sent, a locked one is refused, and a dead token k
   );
   await world.signInOnScreen(page, owner.phone);
   assert.equal(await page.field("RERA number").inputValue(), "A51800012345");
-  await page.button(`${LABEL}: Add a photo or PDF`).waitFor();
+  await page.see("This new file did not arrive");
+});
+
+test("a replacement that stalls offers Retry, and after a reload says that it did not arrive", async (t) => {
+  const world = await startJourney(t);
+  const owner = await world.signIn();
+  const page = await world.open(owner, "", { viewport: SMALL_PHONE, refusals: [0] });
+  const first = await makePdf({ bytes: 20 * 1024 });
+  await uploadedBy(page, () => chooseFile(page, LABEL, first));
+  await page.see("Uploaded");
+
+  await page.clock.install();
+  await page.route("**/uploads", () => {});
+  const second = await makePdf({ bytes: 9_000_000 });
+  await Promise.all([page.waitForRequest("**/uploads"), chooseFile(page, LABEL, second)]);
+  await page.clock.fastForward(15_000);
+  await page.see("Slow or stalled");
+  await page.button("Retry").waitFor();
+  await page.shot("upload-slow");
+
+  await page.reload();
+  await page.see("This new file did not arrive");
+  await page.shot("upload-lost");
+  await page.checkAccess();
+  await page.button(`Cancel upload of ${LABEL}`).click();
+  await page.see("PDF · 20 KB");
 });

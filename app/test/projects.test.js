@@ -35,6 +35,7 @@ test("an agent who comes from a lead blocks a unit in two taps", async () => {
   await press(/^A-101, .*Available/);
   await press("Block for 24 hours");
   await screen.findByText(/^(24:00:00|23:59:\d\d) left$/);
+  await press("Close");
   await screen.findByRole("button", { name: "A-101, Yours, Blocked, Tower A" });
   expect(await firstOf("/blocks")).toMatchObject({ unitLabel: "A-101", leadName: "Zoya Merchant" });
 });

@@ -1,34 +1,33 @@
-import { useEffect } from "react";
-import { isSending, recoverUpload, retryUpload } from "../services/files/uploads";
-import { useCancelUploads, useUpload, useUploadKey } from "./useUploads";
+import { useEffect, useSyncExternalStore } from "react";
+import {
+  currentUploads,
+  isSending,
+  receiveForAbsentField,
+  retryUpload,
+  subscribeToUploads,
+} from "../services/files/uploads";
+import { useKeptUploads, useScreenPrefix } from "./useUploads";
 
-const useLastingUpload = (field, draft, onUploaded) => {
-  const key = useUploadKey(field);
-  const upload = useUpload(field);
-  const file = upload?.file;
-
-  useEffect(() => {
-    const unsent = draft.found?.unsent?.[field];
-    if (unsent) recoverUpload(key, unsent, (uploaded) => onUploaded(field, uploaded));
-  }, [draft, field, key, onUploaded]);
-
-  // The note is never cleared: a file that was sent or cancelled is gone, and is not recovered.
-  useEffect(() => {
-    if (file) draft.save({ unsent: { [field]: file } });
-  }, [draft, field, file]);
-
-  return upload && { ...upload, retry: () => retryUpload(key) };
-};
-
-/** The firm form's unfinished uploads. On a phone, a restart does not lose their files. */
+/** The firm form's unfinished uploads by field, whichever step it is on. */
 export const useFirmUploads = (draft, onUploaded) => {
-  const uploads = {
-    reraDocUrl: useLastingUpload("reraDocUrl", draft, onUploaded),
-    photoUrl: useLastingUpload("photoUrl", draft, onUploaded),
-  };
+  const prefix = useScreenPrefix();
+  const all = useSyncExternalStore(subscribeToUploads, currentUploads);
+  const own = Object.entries(all)
+    .filter(([key]) => key.startsWith(prefix))
+    .map(([key, upload]) => ({
+      ...upload,
+      key,
+      field: key.slice(prefix.length),
+      retry: () => retryUpload(key),
+    }));
+
+  useKeptUploads(draft);
+  useEffect(() => {
+    for (const { key, field } of own) receiveForAbsentField(key, (file) => onUploaded(field, file));
+  });
+
   return {
-    uploads,
-    sending: Object.values(uploads).find(isSending),
-    cancelUploads: useCancelUploads(),
+    uploads: Object.fromEntries(own.map((upload) => [upload.field, upload])),
+    sending: own.find(isSending),
   };
 };

@@ -2,6 +2,7 @@ import { useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
 import { formKeyOf } from "../utils/formKey";
 import { useDraft } from "./useDraft";
+import { useKeptUploads, useWaitingResults } from "./useUploads";
 
 /**
  * Android may kill the app behind the camera, and a session may end during an upload. This keeps
@@ -9,6 +10,8 @@ import { useDraft } from "./useDraft";
  */
 export const useKeptForm = ({ getValues, reset, subscribe }) => {
   const draft = useDraft(formKeyOf(useRoute()));
+  useKeptUploads(draft);
+  useWaitingResults();
 
   useEffect(() => {
     reset({ ...getValues(), ...draft.found?.values }, { keepDefaultValues: true });

@@ -12,7 +12,7 @@ const DID_NOT_OPEN = {
   file: "That file couldn't be opened. Save it to this device, and try again.",
 };
 const CUT_OFF =
-  "The app was closed while you chose a file, and none came back. What you typed is kept. Try again, or take the photo first and choose it from the library.";
+  "The app was closed while you chose a file, and none came back. Try again, or take the photo first and choose it from the library.";
 
 /**
  * Gets a file from the user. A PDF goes to `onPdf`; a picture waits as `picture` to be cropped.

@@ -1,15 +1,17 @@
 import { NavigationRouteContext } from "@react-navigation/native";
-import { useCallback, useContext, useSyncExternalStore } from "react";
+import { useCallback, useContext, useEffect, useSyncExternalStore } from "react";
 import {
   cancelUpload,
   currentUploads,
   isSending,
+  keepUploads,
+  stopReceiving,
   subscribeToUploads,
 } from "../services/files/uploads";
 import { formKeyOf } from "../utils/formKey";
 
 // By the screen's name and params, so that a form that is opened again finds the upload that it began.
-const useScreenPrefix = () => `${formKeyOf(useContext(NavigationRouteContext))}/`;
+export const useScreenPrefix = () => `${formKeyOf(useContext(NavigationRouteContext))}/`;
 
 const keysUnder = (prefix) => Object.keys(currentUploads()).filter((key) => key.startsWith(prefix));
 
@@ -33,4 +35,19 @@ export const useUploading = () => {
 export const useCancelUploads = () => {
   const prefix = useScreenPrefix();
   return useCallback(() => keysUnder(prefix).forEach(cancelUpload), [prefix]);
+};
+
+/** Notes this screen's unfinished uploads in its draft, so that a restart does not hide them. */
+export const useKeptUploads = (draft) => {
+  const prefix = useScreenPrefix();
+  useEffect(() => {
+    const note = (name, file) => draft.save({ unsent: { [name]: file } });
+    keepUploads(prefix, draft.read()?.unsent ?? {}, note);
+  }, [prefix, draft]);
+};
+
+/** For a form that takes results only while it is mounted. They wait for it in between. */
+export const useWaitingResults = () => {
+  const prefix = useScreenPrefix();
+  useEffect(() => () => keysUnder(prefix).forEach(stopReceiving), [prefix]);
 };

@@ -1,5 +1,10 @@
 // Each turns what an earlier version stored into the next form. Version 0.1.0 stored form -1.
+import { survivedRestart } from "../services/files/localFile";
 import { formKeyOf } from "../utils/formKey";
+
+// A file stayed noted after its upload had ended, which deleted it.
+const stillUnsent = (files = {}) =>
+  Object.fromEntries(Object.entries(files).filter(([, { uri }]) => survivedRestart(uri)));
 
 // There was one firm draft for all purposes. Only a renewal was typed in before its first move.
 const fromFirmDraft = ({ after, values, unsent, place, openFor }) => {
@@ -7,7 +12,11 @@ const fromFirmDraft = ({ after, values, unsent, place, openFor }) => {
   // An application's first two steps have since changed places.
   const index = purpose === "apply" && place?.index === 1 ? 0 : place?.index;
   const drafts = {
-    [purpose]: { values, unsent, place: place && { index, detour: place.detour } },
+    [purpose]: {
+      values,
+      unsent: stillUnsent(unsent),
+      place: place && { index, detour: place.detour },
+    },
   };
   if (openFor && openFor !== "apply") {
     const openAt = { screen: "EditFirm", params: { purpose: openFor } };

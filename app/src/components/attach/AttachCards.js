@@ -57,17 +57,19 @@ export const statusOfUpload = ({ problem, isSlow, progress }) => {
 };
 
 export const UploadCard = ({ label, upload, opening, onChoose, onRetry, onCancel }) => {
-  const { file, progress, problem, isSlow, canRetry } = upload;
+  const { file, progress, problem, isSlow, isLost, canRetry } = upload;
   return (
     <View className={`${CARD} ${problem ? "border-danger" : "border-outline"}`}>
       <View className="flex-row items-center gap-3">
         <Thumbnail kind={file.kind}>
-          <Image
-            source={{ uri: file.uri }}
-            accessibilityLabel=""
-            cachePolicy="none"
-            style={StyleSheet.absoluteFill}
-          />
+          {!isLost && (
+            <Image
+              source={{ uri: file.uri }}
+              accessibilityLabel=""
+              cachePolicy="none"
+              style={StyleSheet.absoluteFill}
+            />
+          )}
         </Thumbnail>
         <View className="flex-1 gap-0.5">
           <Text variant="row">{describe(file)}</Text>

@@ -10,6 +10,9 @@ const storable = (change) =>
     JSON.stringify(change, (key, value) => (NEVER_STORED.includes(key) ? undefined : value)),
   );
 
+const withoutEnded = (files) =>
+  Object.fromEntries(Object.entries(files).filter(([, file]) => file));
+
 /** Whether anything was typed or chosen in a draft. */
 export const hasInput = (draft) => Object.keys({ ...draft?.values, ...draft?.unsent }).length > 0;
 
@@ -29,7 +32,7 @@ export const draftsSlice = createSlice({
           ...own[purpose],
           ...rest,
           values: { ...own[purpose]?.values, ...values },
-          unsent: { ...own[purpose]?.unsent, ...unsent },
+          unsent: withoutEnded({ ...own[purpose]?.unsent, ...unsent }),
         };
       },
     },

@@ -6,19 +6,10 @@ import { cacheFolder } from "./documentCache";
 export const SHARE_ACTION = { icon: "share-2", label: "Share" };
 
 /** Hands a copy with a proper name to the share sheet. Only the latest copy is kept. */
-const shareCopy = async (title, format, write) => {
+export const shareFile = async ({ uri, format }, title) => {
   const { name, mimeType } = sharedAs(title, format);
   cacheFolder("shared").delete();
   const copy = new File(cacheFolder("shared"), name);
-  await write(copy);
+  await new File(uri).copy(copy);
   await shareAsync(copy.uri, { mimeType, dialogTitle: title });
 };
-
-export const shareFile = ({ uri, format }, title) =>
-  shareCopy(title, format, (copy) => new File(uri).copy(copy));
-
-export const shareTextAsFile = ({ text, format }, title) =>
-  shareCopy(title, format, (copy) => {
-    copy.create();
-    copy.write(text);
-  });

@@ -6,8 +6,3 @@ export const shareFile = async ({ uri, format }, title) => {
   const link = { href: uri, download: sharedAs(title, format).name };
   Object.assign(document.createElement("a"), link).click();
 };
-
-export const shareTextAsFile = ({ text, format }, title) => {
-  const uri = `data:${sharedAs(title, format).mimeType};charset=utf-8,${encodeURIComponent(text)}`;
-  return shareFile({ uri, format }, title);
-};

@@ -17,13 +17,15 @@ const GIVE_UP_AFTER = 90 * SECOND;
 const TIMES_COUNTED = Platform.OS === "android" ? 2 : 1;
 
 /**
- * By field: `{file, progress, isSlow?, problem?, canRetry?, wasOffline?, controller?}`.
+ * By field: `{file, progress, isSlow?, problem?, canRetry?, isLost?, wasOffline?, controller?, result?}`.
  * With no problem, it is sending.
  */
 let uploads = {};
 const subscribers = new Set();
 /** By field: its latest `{onChange, onScreen}`. */
 const receivers = new Map();
+/** By the prefix of a form's keys: `note(name, file)`, told null once that upload has ended. */
+const noteTakers = new Map();
 
 export const isSending = (upload) => Boolean(upload) && !upload.problem;
 export const currentUploads = () => uploads;
@@ -33,20 +35,42 @@ export const subscribeToUploads = (subscriber) => {
   return () => subscribers.delete(subscriber);
 };
 
+const put = (key, upload) => {
+  const { [key]: replaced, ...others } = uploads;
+  uploads = upload ? { ...others, [key]: upload } : others;
+  if (replaced?.file !== upload?.file) {
+    const nameAt = key.lastIndexOf("/") + 1;
+    noteTakers.get(key.slice(0, nameAt))?.(key.slice(nameAt), upload?.file ?? null);
+  }
+  subscribers.forEach((subscriber) => subscriber());
+};
+
+const deliver = (key) => {
+  const { file, result } = uploads[key] ?? {};
+  if (!result || !receivers.has(key)) return;
+  receivers.get(key).onChange(result);
+  put(key, null);
+  discardFile(file.uri);
+};
+
 /** Gives a function to call when the field leaves the screen. It still gets its result. */
 export const receiveUploads = (key, onChange) => {
   const receiver = { onChange, onScreen: true };
   receivers.set(key, receiver);
+  // A result that has waited comes after its form has put back what it had kept.
+  queueMicrotask(() => deliver(key));
   return () => {
     receiver.onScreen = false;
   };
 };
 
-const put = (key, upload) => {
-  const { [key]: _replaced, ...others } = uploads;
-  uploads = upload ? { ...others, [key]: upload } : others;
-  subscribers.forEach((subscriber) => subscriber());
+/** For a form whose field is on another step. */
+export const receiveForAbsentField = (key, onChange) => {
+  if (!receivers.get(key)?.onScreen) receivers.set(key, { onChange, onScreen: false });
 };
+
+/** For a form that has unmounted: its results wait until its fields are back. */
+export const stopReceiving = (key) => receivers.delete(key);
 
 const post = (uri, cancelled, { onProgress, onSlow }) =>
   withStallGuard(
@@ -83,15 +107,13 @@ const send = async (key, file) => {
       onSlow: () => updateSending({ isSlow: true, canRetry: true }),
     });
     await keepDocument(url, file.uri).catch(reportError);
-    if (controller.signal.aborted) return;
-    receivers.get(key).onChange({ url, kind: file.kind, bytes: file.bytes });
-    put(key, null);
-    discardFile(file.uri);
+    update({ progress: 1, result: { url, kind: file.kind, bytes: file.bytes } });
+    deliver(key);
   } catch (error) {
     if (controller.signal.aborted) return;
     const problem = messageOf(error);
     update({ problem, canRetry: error.status !== 422, wasOffline: error.code === "offline" });
-    if (!receivers.get(key).onScreen) toast.error(`Your file wasn't uploaded. ${problem}`);
+    if (!receivers.get(key)?.onScreen) toast.error(`Your file wasn't uploaded. ${problem}`);
   }
 };
 
@@ -109,12 +131,26 @@ export const startUpload = (key, file) => {
   send(key, file);
 };
 
-/** For a form that opens again: it takes over its upload, or gets Retry if the app had closed. */
-export const recoverUpload = (key, file, onChange) => {
-  if (!receivers.get(key)?.onScreen) receivers.set(key, { onChange, onScreen: false });
-  if (uploads[key] || !survivedRestart(file.uri)) return;
-  const problem = "The app closed before this was uploaded. Tap Retry.";
-  put(key, { file, progress: 0, problem, canRetry: true });
+const INTERRUPTED = {
+  problem: "The app closed before this was uploaded. Tap Retry.",
+  canRetry: true,
+};
+const LOST = {
+  problem: "This new file did not arrive. Choose it again.",
+  canRetry: false,
+  isLost: true,
+};
+
+/**
+ * Has `note` keep track of the unfinished uploads of a form, also after it unmounts. Those that
+ * were `noted` before the app or the session ended come back as failed.
+ */
+export const keepUploads = (prefix, noted, note) => {
+  noteTakers.set(prefix, note);
+  for (const [name, file] of Object.entries(noted)) {
+    if (uploads[prefix + name]) continue;
+    put(prefix + name, { file, progress: 0, ...(survivedRestart(file.uri) ? INTERRUPTED : LOST) });
+  }
 };
 
 /** Starts again an upload that has failed, or is slow. */
@@ -125,7 +161,9 @@ export const retryUpload = (key) => {
   send(key, upload.file);
 };
 
+/** Their notes stay, so that after signing in again a form says what did not arrive. */
 export const cancelAllUploads = () => {
+  noteTakers.clear();
   Object.keys(uploads).forEach(cancelUpload);
   receivers.clear();
 };
