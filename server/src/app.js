@@ -9,6 +9,7 @@ import outside from "./plugins/outside.js";
 import problems from "./plugins/problems.js";
 import timedWork from "./plugins/timed-work.js";
 import webApp from "./plugins/web-app.js";
+import webhook from "./plugins/webhook.js";
 
 const BODY_LIMIT = 64 * 1024;
 const IDLE_CONNECTION_LIMIT = 120_000;
@@ -51,7 +52,17 @@ export const buildApp = (parts) => {
     files,
   }));
 
-  for (const plugin of [problems, errors, outside, timedWork, access, input, openapi, webApp]) {
+  for (const plugin of [
+    problems,
+    errors,
+    outside,
+    timedWork,
+    webhook,
+    access,
+    input,
+    openapi,
+    webApp,
+  ]) {
     app.register(plugin, parts);
   }
   for (const routes of featureRoutes) app.register(routes, parts);

@@ -10,7 +10,7 @@ import {
   shiftDate,
   shiftInstant,
 } from "../time.js";
-import { isOpen } from "./actions.js";
+import { isOpen, nextReminder } from "./actions.js";
 
 const PASS_LASTS = 7 * DAY;
 const QUIET_HOURS = { from: "21:00", until: "08:00" };
@@ -25,11 +25,30 @@ export const quietUntil = (instant) => {
   return clock < QUIET_HOURS.from ? null : atIndiaTime(shiftDate(date, 1), QUIET_HOURS.until);
 };
 
-/** `choice` is the buyer's button, and `label` is how everyone else reads it. */
+/** A reminder holds until the next one, or until the visit. */
+export const reminderHoldsUntil = (visit, madeAt) =>
+  nextReminder(visit, madeAt) ?? visit.scheduledAt;
+
+/** The buyer taps `choice` and reads `thanks`. Everyone else reads `label`. */
 export const ANSWERS = {
-  coming: { choice: "I'm coming", label: "Coming", tone: "success" },
-  late: { choice: "Running late", label: "Running late", tone: "warning" },
-  another_day: { choice: "I need another day", label: "Needs another day", tone: "danger" },
+  coming: {
+    choice: "I'm coming",
+    label: "Coming",
+    tone: "success",
+    thanks: "Thank you. Your agent and the site desk know that you are coming.",
+  },
+  late: {
+    choice: "Running late",
+    label: "Running late",
+    tone: "warning",
+    thanks: "Your agent and the site desk know that you are running late.",
+  },
+  another_day: {
+    choice: "I need another day",
+    label: "Needs another day",
+    tone: "danger",
+    thanks: "Your agent has been told. This time stays booked until they move it.",
+  },
 };
 
 export const answer = choice(Object.keys(ANSWERS), "an answer");

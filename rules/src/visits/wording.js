@@ -17,7 +17,8 @@ const WORDING = {
   no_show: ["No-show", "danger", "The site desk recorded that the buyer did not come."],
 };
 
-const stateOf = (visit, now) => {
+/** The status, or `lapsed` or `unmarked` for a visit that nobody settled. */
+export const stateOf = (visit, now) => {
   if (visit.status === "cancelled" && visit.lapsed) return "lapsed";
   // A list kept offline can outlive the day of its visits.
   if (visit.status === "requested" && !isOpen(visit, now)) return "lapsed";

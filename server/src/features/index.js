@@ -12,6 +12,7 @@ import notices from "./notices/routes.js";
 import { expireRegistration, remindOfExpiry } from "./partners/expiry.js";
 import { warnOfExpiredSubmission } from "./partners/lifecycle.js";
 import partners from "./partners/routes.js";
+import pass from "./pass/routes.js";
 import performance from "./performance/routes.js";
 import projects from "./projects/routes.js";
 import publishing from "./publishing/routes.js";
@@ -23,7 +24,7 @@ import units from "./units/routes.js";
 import uploads from "./uploads/routes.js";
 import { deleteUnattachedUpload } from "./uploads/service.js";
 import visits from "./visits/routes.js";
-import { endVisitDay, remindOfVisit } from "./visits/timed.js";
+import { endVisitDay, remindBuyer, remindOfVisit } from "./visits/timed.js";
 
 export const featureRoutes = [
   saves,
@@ -40,6 +41,7 @@ export const featureRoutes = [
   publishing,
   leads,
   visits,
+  pass,
   leadActs,
   bookings,
   invoices,
@@ -56,6 +58,7 @@ export const timerHandlers = {
   reraExpiry: expireRegistration,
   submissionExpiry: warnOfExpiredSubmission,
   visitReminder: remindOfVisit,
+  buyerReminder: remindBuyer,
   visitDayEnd: endVisitDay,
   blockExpiry: expireBlock,
 };

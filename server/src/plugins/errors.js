@@ -52,7 +52,8 @@ const toRefusal = (error, request) => {
   return Object.assign(fault, { cause: error });
 };
 
-export const sendError = (error, request, reply) => {
+/** Logs a failure if it is ours, and gives the reply its status. Gives `{code, message}`. */
+export const refusalOf = (error, request, reply) => {
   const { status, code, message, details, cause } = toRefusal(error, request);
   if (cause) {
     request.log.error(
@@ -61,8 +62,11 @@ export const sendError = (error, request, reply) => {
     );
   }
   if (details.retryAfter) reply.header("retry-after", details.retryAfter);
-  return reply.code(status).send({ code, message, ...details });
+  reply.code(status);
+  return { code, message, ...details };
 };
+
+export const sendError = (error, request, reply) => reply.send(refusalOf(error, request, reply));
 
 /** Gives every failure the shape `{code, message}`. */
 export default fp(async (app) => {

@@ -12,7 +12,15 @@ subscribe("fastify.initialization", ({ fastify }) =>
     if (method !== "HEAD") routes.add(`${method} ${url.replace(/:(\w+)/g, "{$1}")}`);
   }),
 );
-const PUBLIC_PAGES = ["GET /", "GET /app", "GET /app/*", "GET /openapi.json"];
+const PUBLIC_PAGES = [
+  "GET /",
+  "GET /app",
+  "GET /app/*",
+  "GET /openapi.json",
+  "GET /pass/{token}",
+  "POST /pass/{token}",
+  "GET /pass/{token}/calendar.ics",
+];
 
 let scene;
 before(async () => (scene = await setScene()));

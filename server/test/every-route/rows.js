@@ -141,6 +141,7 @@ export const ROWS = [
   ["GET /visits/{id}", on("visit"), membersRecord],
   ["GET /visits/{id}/calendar.ics", on("visit"), membersRecord],
   ["POST /visits/{id}/reschedule", (s) => ({ id: s.visit.id, body: { scheduledAt: s.inTwoDays("15:00"), attendees: 3, version: 1, ...reason } }), membersRecord],
+  ["POST /visits/{id}/heads-up", on("visit", { answer: "late", minutes: 15 }), membersAct],
   ["POST /visits/{id}/cancel", on("visit", reason), membersRecord],
   ["POST /visits/{id}/confirm", on("visit", { version: 1 }), staffOnly],
   ["POST /visits/{id}/reject", on("visit", reason), staffOnly],

@@ -2,6 +2,7 @@
 import { insertRows } from "../../db/rows.js";
 import { CATALOGUE } from "./catalogue/index.js";
 import { addressNotices } from "./notices.js";
+import { addToOutbox } from "./outbox.js";
 
 const actorOf = (caller) =>
   caller && {
@@ -24,7 +25,7 @@ const noticeRow = ({ event, notice, reader, isMuted }) => ({
 });
 
 /** Records one event for each record, in a few statements however many there are. */
-export const recordAll = async ({ db, now, caller }, type, records) => {
+export const recordAll = async ({ db, now, caller, settings }, type, records) => {
   const by = actorOf(caller);
   const events = records.map((facts) => ({
     type,
@@ -32,6 +33,7 @@ export const recordAll = async ({ db, now, caller }, type, records) => {
     data: CATALOGUE[type].data.parse({ by, ...facts }),
   }));
   await insertRows(db, "notices", (await addressNotices({ db, now }, events)).map(noticeRow));
+  if (settings.eventsWebhook) await addToOutbox(db, events);
 };
 
 /** `facts` may be a whole row: only what the catalogue lists for the type is kept. */

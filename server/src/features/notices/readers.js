@@ -44,7 +44,13 @@ export const findReaders = async ({ db, now }, audiences) => {
   for (const kind of new Set(audiences.map((audience) => audience.kind))) {
     const keys = new Set(audiences.filter((one) => one.kind === kind).map(({ key }) => key));
     const members = await KINDS[kind](db.selectFrom("members"), [...keys], now)
-      .select(["members.id", "members.role", "members.phone", "members.mutedTopics"])
+      .select([
+        "members.id",
+        "members.name",
+        "members.role",
+        "members.phone",
+        "members.mutedTopics",
+      ])
       .where("members.active", "=", 1)
       .execute();
     for (const { key, mutedTopics, ...member } of members) {

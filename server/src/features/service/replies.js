@@ -16,5 +16,6 @@ const sampleAccount = shape({
 export const appConfig = shape({
   reraNumberRule: text,
   sentryDsn: text.optional().describe("If crash reports are set up"),
+  publicUrl: text.optional().describe("What goes before a passUrl, if it is set"),
   ...onlyFor("the demo", { sampleAccounts: listOf(sampleAccount) }),
 });

@@ -24,6 +24,7 @@ export default async (app, { publicConfig }) => {
     reads(({ settings }) => ({
       reraNumberRule: settings.reraNumberRule,
       sentryDsn: settings.sentryDsn,
+      publicUrl: settings.publicUrl,
       ...publicConfig,
     })),
   );

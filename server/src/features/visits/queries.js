@@ -35,6 +35,8 @@ export const selectVisits = (ctx) => selectAnyVisits(ctx).where(reachOf(ctx.call
 
 export const readVisit = (ctx, id) => oneOrNotFound(selectVisits(ctx), "visits", id);
 
+export const readAnyVisit = (ctx, id) => oneOrNotFound(selectAnyVisits(ctx), "visits", id);
+
 /** All that a firm may see of a visit. */
 export const presentVisit = (row) => ({
   id: row.id,

@@ -12,12 +12,13 @@ import {
 import { AT_WORK, PARTNER, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { cancelVisit, requestVisit, rescheduleVisit } from "./booking.js";
-import { writeCalendarFile } from "./calendar.js";
+import { sendCalendarFile } from "./calendar.js";
 import { confirmVisit, rejectVisit } from "./decisions.js";
 import deskRoutes from "./desk-routes.js";
 import { getVisit, listVisits } from "./lists.js";
 import { completeVisit, markNoShow, undoOutcome } from "./outcomes.js";
 import { listSlots, planVisit } from "./planner.js";
+import { readVisit } from "./queries.js";
 import { calendarFile, plan, slotDays, visit, visitDetail, visitPage } from "./replies.js";
 
 const ACTIONS = {
@@ -92,12 +93,8 @@ export default async (app) => {
       config: { allow: AT_WORK },
       schema: { summary: "A visit as a calendar file", reply: calendarFile },
     },
-    async ({ ctx, params }, reply) => {
-      const file = await writeCalendarFile(ctx, params.id);
-      reply.type("text/calendar; charset=utf-8");
-      reply.header("content-disposition", 'attachment; filename="site-visit.ics"');
-      return file;
-    },
+    async ({ ctx, params }, reply) =>
+      sendCalendarFile(reply, await readVisit(ctx, params.id), ctx.now),
   );
 
   for (const [action, [act, allow, body, summary]] of Object.entries(ACTIONS)) {

@@ -1,10 +1,9 @@
 // What the clock tells people of a visit. Any change to a visit clears its timers.
-import { oneOrNotFound } from "../../access/reach.js";
+import { quietUntil, reminderHoldsUntil } from "#rules/visits/pass";
 import { record } from "../events/record.js";
-import { selectAnyVisits } from "./queries.js";
+import { setTimers } from "../timers/service.js";
+import { readAnyVisit } from "./queries.js";
 import { startTimers } from "./store.js";
-
-const readAnyVisit = (ctx, id) => oneOrNotFound(selectAnyVisits(ctx), "visits", id);
 
 export const endVisitDay = async (ctx, { targetId }) =>
   record(ctx, "visit.lapsed", await readAnyVisit(ctx, targetId));
@@ -15,4 +14,12 @@ export const remindOfVisit = async (ctx, { targetId }) => {
   if (ctx.now >= visit.scheduledAt) return;
   await record(ctx, "visit.reminder", visit);
   await startTimers(ctx, visit);
+  const morning = quietUntil(ctx.now);
+  if (morning && morning < reminderHoldsUntil(visit, ctx.now)) {
+    await setTimers(ctx, visit.id, { buyerReminder: morning });
+  }
 };
+
+/** The buyer's share of a reminder that fell in the quiet hours. */
+export const remindBuyer = async (ctx, { targetId }) =>
+  record(ctx, "visit.reminder", { ...(await readAnyVisit(ctx, targetId)), onlyForBuyer: true });

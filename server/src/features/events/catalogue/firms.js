@@ -12,10 +12,18 @@ const MEMBER = { name: text, partnerId: text };
 
 const aboutFirm = noticeAbout("partner");
 
-const firmEvent = (noticeType, { summary, facts, audience = ({ id }) => toOwnerOf(id), says }) => ({
+const toOwner = ({ id }) => toOwnerOf(id);
+const isNotRenewed = ({ data }, firm) => firm.reraExpiry === data.reraExpiry;
+
+/** With `holds`, the owner's notice is also sent as a message. */
+const firmEvent = (
+  noticeType,
+  { summary, facts, audience = toOwner, says, holds, isReminder },
+) => ({
   summary,
   data: factsOf({ ...FIRM, ...facts }),
   notices: (firm, now) => [aboutFirm(audience(firm), noticeType, firm.id, says(firm, now))],
+  messages: holds && { about: "firm", holds, isReminder },
 });
 
 const WHAT_WAS_SENT = {
@@ -43,12 +51,14 @@ export default {
     facts: { kind, statusChanged: z.boolean() },
     audience: ({ id, statusChanged }) => (statusChanged ? toFirm(id) : toOwnerOf(id)),
     says: approval,
+    holds: (event, firm) => firm.status === "approved" && isNotRenewed(event, firm),
   }),
   "partner.rejected": firmEvent("submission_rejected", {
     summary: "A firm's submission was rejected",
     facts: { kind, reason: text },
     says: (firm) =>
       `Your ${SUBMISSION_KINDS[firm.kind].toLowerCase()} was not approved: ${firm.reason}`,
+    holds: ({ data }, { latest }) => latest.status === "rejected" && latest.reason === data.reason,
   }),
   "partner.withdrew": {
     summary: "An owner withdrew a waiting submission, or the parts named",
@@ -79,12 +89,15 @@ export default {
     summary: "A firm's RERA registration will soon expire",
     says: ({ reraExpiry }, now) =>
       `Your RERA registration ${describeExpiry(reraExpiry, now)}, on ${formatDate(reraExpiry)}. Your firm needs a renewed certificate approved by then to keep working.`,
+    isReminder: true,
+    holds: (event, firm) => isNotRenewed(event, firm) && !firm.reraExpired,
   }),
   "partner.expired": firmEvent("rera_expired", {
     summary: "A firm's RERA registration expired",
     audience: ({ id }) => toFirm(id),
     says: ({ reraExpiry }) =>
       `Your firm's RERA registration expired on ${formatDate(reraExpiry)}. Work resumes once a renewed certificate is approved.`,
+    holds: isNotRenewed,
   }),
 
   "member.invited": {

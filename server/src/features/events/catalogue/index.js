@@ -1,5 +1,6 @@
 // Every type of event: `{summary, data, notices(data, timestamp)}`. `data` is the schema of its
 // facts, and a notice is `{to, type, targetType, targetId, text}`.
+// A type that also has ready-to-send messages adds `messages: {about, holds(event, current, now)}`.
 import earnings from "./earnings.js";
 import firms from "./firms.js";
 import leads from "./leads.js";

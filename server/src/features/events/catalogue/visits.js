@@ -1,6 +1,8 @@
 import * as z from "zod";
-import { formatMoment } from "#rules/time";
-import { VISIT_STATUSES } from "#rules/visits/actions";
+import { HOUR, formatMoment, indiaDate, shiftInstant } from "#rules/time";
+import { AWAITED_STATUSES, VISIT_STATUSES, isOpen } from "#rules/visits/actions";
+import { formatVisitCode } from "#rules/visits/code";
+import { ANSWERS, quietUntil, reminderHoldsUntil } from "#rules/visits/pass";
 import { describeMove, describeStatus, partyOf } from "#rules/visits/wording";
 import { toAgent, toStaff } from "../../notices/readers.js";
 import { factsOf, noticeAbout, orNull, text } from "./facts.js";
@@ -37,7 +39,37 @@ const AGENT_AND_DESK = (visit) => [
   ...(visit.by?.role === "staff" ? [] : DESK(visit)),
 ];
 
-const visitEvent = (noticeType, { summary, facts, audiences = AGENT, says }) => ({
+const isUnchanged = ({ data }, visit) =>
+  visit.status === data.status && visit.scheduledAt === data.scheduledAt;
+// The desk can confirm or cancel after the start, and that is news for a while.
+const isInTime = ({ timestamp }, visit, now) =>
+  now < visit.scheduledAt || now < shiftInstant(timestamp, HOUR);
+const stillHolds = (event, visit, now) =>
+  isUnchanged(event, visit) &&
+  (!AWAITED_STATUSES.includes(visit.status) || isInTime(event, visit, now));
+
+const yours = (visit) => `visit to ${visit.projectName}`;
+const gate = (visit) => `Gate code: ${formatVisitCode(visit.code)}.`;
+// A reason is written for the agent or the desk, so the buyer is not given it.
+const calledOff = (visit, event, now) =>
+  isInTime(event, visit, now) &&
+  `Your ${yours(visit)} on ${when(visit)} is cancelled. Your agent, ${visit.memberName}, can book another.`;
+
+const headsUp = z.object({
+  answer: z.enum(Object.keys(ANSWERS)),
+  minutes: orNull(z.int()),
+  from: z.enum(["buyer", "agent"]),
+  at: text,
+});
+const describeAnswer = ({ answer, minutes }) =>
+  ({
+    coming: "is coming to",
+    late: `is running ${minutes ? `${minutes} min ` : ""}late for`,
+    another_day: "needs another day for",
+  })[answer];
+
+/** The agent's notice is also their message. `forBuyer(visit now, event, now)` is the buyer's. */
+const visitEvent = (noticeType, { summary, facts, audiences = AGENT, says, ...messages }) => ({
   summary,
   data: factsOf({ ...VISIT, ...facts }),
   notices: (visit, now) => {
@@ -45,6 +77,7 @@ const visitEvent = (noticeType, { summary, facts, audiences = AGENT, says }) => 
     const words = `${says(visit, now)}${reason}`;
     return audiences(visit).map((to) => notice(to, noticeType, visit.id, words));
   },
+  messages: { about: "visit", holds: stillHolds, ...messages },
 });
 
 export default {
@@ -56,21 +89,27 @@ export default {
   "visit.confirmed": visitEvent("visit_confirmed", {
     summary: "A visit was confirmed",
     says: (visit) => `${whole(visit)} is confirmed.`,
+    forBuyer: (visit) => `Your ${yours(visit)} is confirmed for ${when(visit)}. ${gate(visit)}`,
   }),
   "visit.rejected": visitEvent("visit_rejected", {
     summary: "The desk declined a request",
     says: (visit) => `${who(visit)} declined ${whole(visit)}.`,
+    forBuyer: calledOff,
   }),
   "visit.rescheduled": visitEvent("visit_rescheduled", {
     summary: "A visit was moved",
     facts: { previous },
     audiences: AGENT_AND_DESK,
     says: (visit) => `${who(visit)} moved ${which(visit)} to ${describeMove(visit)}.`,
+    forBuyer: (visit) =>
+      `Your ${yours(visit)} has moved to ${when(visit)}. ${visit.status === "confirmed" ? gate(visit) : "The site desk has yet to confirm it."}`,
   }),
   "visit.attendees_changed": visitEvent("visit_attendees", {
     summary: "Only the size of the party changed",
     facts: { previous },
     says: (visit) => `${who(visit)} changed ${whole(visit)} to ${partyOf(visit.attendees)}.`,
+    holds: (event, visit, now) =>
+      stillHolds(event, visit, now) && visit.attendees === event.data.attendees,
   }),
   "visit.cancelled": visitEvent("visit_cancelled", {
     summary: "A visit was cancelled, by itself or with its lead",
@@ -81,6 +120,7 @@ export default {
       visit.leadLost
         ? `${visit.leadName} is no longer coming to ${visit.projectName} on ${when(visit)}.`
         : `${who(visit)} cancelled ${whole(visit)}.`,
+    forBuyer: calledOff,
   }),
   "visit.completed": visitEvent("visit_completed", {
     summary: "The buyer was checked in",
@@ -101,6 +141,33 @@ export default {
   }),
   "visit.reminder": visitEvent("visit_reminder", {
     summary: "A confirmed visit is a day, or two hours, away",
+    facts: { onlyForBuyer: z.boolean().default(false) },
+    audiences: (visit) => (visit.onlyForBuyer ? [] : AGENT(visit)),
     says: (visit) => `Reminder: ${which(visit)} is on ${when(visit)}.`,
+    isReminder: true,
+    holds: (event, visit, now) =>
+      isUnchanged(event, visit) && now < reminderHoldsUntil(visit, event.timestamp),
+    forBuyer: (visit, { timestamp }, now) =>
+      !quietUntil(timestamp) &&
+      !quietUntil(now) &&
+      `Reminder: your ${yours(visit)} is on ${when(visit)}. ${gate(visit)}`,
+  }),
+  "visit.heads_up": visitEvent("visit_heads_up", {
+    summary: "The buyer or the agent said whether the buyer is coming",
+    facts: { headsUp },
+    // The desk sees every answer on its row, and is alerted to those that upset its day.
+    audiences: (visit) =>
+      visit.headsUp.answer !== "coming" &&
+      indiaDate(visit.headsUp.at) === indiaDate(visit.scheduledAt)
+        ? AGENT_AND_DESK(visit)
+        : AGENT(visit),
+    says: (visit) => {
+      const source = visit.by ? `${who(visit)} says that ` : "";
+      return `${source}${visit.leadName} ${describeAnswer(visit.headsUp)} the ${yours(visit)} on ${when(visit)}.`;
+    },
+    holds: (event, visit, now) =>
+      visit.headsUp?.answer === event.data.headsUp.answer &&
+      isOpen(visit, now) &&
+      isInTime(event, visit, now),
   }),
 };
