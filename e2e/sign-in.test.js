@@ -1,9 +1,14 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { CODE_LIFETIME } from "#rules/sign-in";
+import { shiftInstant } from "#rules/time";
+import { assertRefused } from "../server/test/support/client.js";
 import { startJourney, startSampleJourney } from "./support/journey.js";
 
-test("an owner signs in, stays signed in after a reload, and signs out", async (t) => {
-  const world = await startJourney(t);
+const PHONE = "+919876543210";
+
+test("an owner signs in, stays signed in after a reload, and signs out as a known device", async (t) => {
+  const world = await startJourney(t, { expectsErrors: true });
   const owner = await world.firm();
   const page = await world.open(null);
 
@@ -32,6 +37,63 @@ test("an owner signs in, stays signed in after a reload, and signs out", async (
   await page.field("Mobile number").waitFor();
   assert.equal(new URL(page.url()).pathname, "/app/");
   assert.equal(await page.evaluate(() => localStorage.getItem("session-token")), null);
+
+  // Others at this address use up its wrong guesses, but the browser is still known.
+  for (let round = 0; round < 2; round += 1) {
+    world.travelTo(shiftInstant(world.clock.now(), CODE_LIFETIME));
+    await world.anonymous.post("/auth/otp/request", { phone: owner.phone });
+    const wrong = {
+      phone: owner.phone,
+      code: world.codeFor(owner.phone) === "000000" ? "111111" : "000000",
+    };
+    for (let tried = 0; tried < 5; tried += 1)
+      await world.anonymous.post("/auth/otp/verify", wrong);
+  }
+  assertRefused(await world.anonymous.post("/auth/otp/request", { phone: owner.phone }), 429);
+  await page.reload();
+  await world.signInOnScreen(page, owner.phone);
+  await page.heading("Home").waitFor();
+});
+
+test("the code can always be typed, and the page says only what happened", async (t) => {
+  let isDown = true;
+  let asked = 0;
+  const world = await startJourney(t, {
+    expectsErrors: true,
+    deliverCode: ({ phone }) => {
+      if (phone !== PHONE) return;
+      asked += 1;
+      if (isDown) throw new Error("No answer in time.");
+    },
+  });
+  const page = await world.open(null, "", { refusals: [401, 429, 503] });
+  await page.field("Mobile number").fill(PHONE);
+  await page.button("Send code").click();
+  await page.see("The code could not be sent");
+  await page.checkAccess();
+  await page.button("I have a code").click();
+  await page.see("Type the 6-digit code for");
+
+  isDown = false;
+  await page.button("Resend code").click();
+  await page.see("We sent a 6-digit code");
+  await page.button("Back").click();
+  await page.button("Send code").click();
+  await page.see("You can ask for a new code in 30 seconds");
+
+  world.travelTo(shiftInstant(world.clock.now(), CODE_LIFETIME));
+  await page.button("I have a code").click();
+  await page.field("Code").fill(world.codeFor(PHONE));
+  await page.see("That code no longer works");
+  await page.button("Back").click();
+  await page.button("Send code").click();
+  await page.see("We sent a 6-digit code");
+  assert.equal(asked, 3);
+
+  await page.reload();
+  await page.field("Code").fill(world.codeFor(PHONE));
+  await page.heading("RERA registration").waitFor();
+  assert.equal(asked, 3);
 });
 
 test("a token that has ended leads back to Sign in", async (t) => {

@@ -5,6 +5,7 @@ import { AxiosError } from "axios";
 import * as Notifications from "expo-notifications";
 import * as SecureStore from "expo-secure-store";
 import { BackHandler, Platform } from "react-native";
+import { DEVICE_HEADER } from "#rules/sign-in";
 import { DAY } from "#rules/time";
 import App from "../App";
 // Loaded here, so that compiling every screen does not count against the first test's time.
@@ -57,6 +58,31 @@ test("signing in keeps the token in the secure store alone, and asks to notify",
   expect(token).toMatch(/^eyJ/);
   expect(await stored()).not.toContain(token);
   expect(Notifications.requestPermissionsAsync).toHaveBeenCalled();
+});
+
+test("the code's step survives a restart, and the device's token survives signing out", async () => {
+  const sent = [];
+  api.defaults.adapter = (config) => {
+    if (config.url.startsWith("/auth/otp")) sent.push(config.headers[DEVICE_HEADER]);
+    return overNodeHttp(config);
+  };
+  await SecureStore.deleteItemAsync("device-token");
+  render(<App />);
+  fireEvent.changeText(await screen.findByLabelText("Mobile number"), PHONES.agent);
+  await press("Send code");
+  await untilStored("wasSent");
+  killApp();
+  render(<App />);
+  await press("Use this code");
+  await screen.findByRole("heading", { name: "Home" });
+
+  await act(signOut);
+  fireEvent.changeText(await screen.findByLabelText("Mobile number"), PHONES.agent);
+  const device = await SecureStore.getItemAsync("device-token");
+  await press("Send code");
+  await press("Use this code");
+  await screen.findByRole("heading", { name: "Home" });
+  expect(sent).toEqual([undefined, undefined, device, device]);
 });
 
 test.each(["staff", "agent"])(

@@ -1,10 +1,12 @@
 import { create } from "axios";
+import { DEVICE_HEADER } from "#rules/sign-in";
 import { SECOND } from "#rules/time";
 import { ApiError } from "./apiError";
 import { isConnected, noteServerAnswers } from "./connection";
-import { noteFailedRequest } from "./crashReports";
+import { noteFailedRequest, reportError } from "./crashReports";
 import { SERVER_ADDRESS } from "./serverAddress";
 import { noteServerTime } from "./serverClock";
+import { deviceVault } from "./tokenVault";
 
 export const REQUEST_TIMEOUT = 15 * SECOND;
 
@@ -35,6 +37,7 @@ export const api = create({
 
 const noteReply = ({ headers, config }) => {
   noteServerAnswers(true);
+  if (headers[DEVICE_HEADER]) deviceVault.write(headers[DEVICE_HEADER]).catch(reportError);
   // A file may come from the HTTP cache, with the time of its first download.
   if (headers["x-server-time"] && !config.responseType) noteServerTime(headers["x-server-time"]);
 };

@@ -1,9 +1,11 @@
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "session-token";
+const vaultAt = (key) => ({
+  read: () => SecureStore.getItemAsync(key),
+  write: (token) => SecureStore.setItemAsync(key, token),
+  erase: () => SecureStore.deleteItemAsync(key),
+});
 
-export const tokenVault = {
-  read: () => SecureStore.getItemAsync(KEY),
-  write: (token) => SecureStore.setItemAsync(KEY, token),
-  erase: () => SecureStore.deleteItemAsync(KEY),
-};
+export const tokenVault = vaultAt("session-token");
+/** Shows the server that this device has signed in before, so it is kept after signing out. */
+export const deviceVault = vaultAt("device-token");

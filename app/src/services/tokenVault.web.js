@@ -1,8 +1,9 @@
-const KEY = "session-token";
-
 // A browser has no secure store.
-export const tokenVault = {
-  read: async () => window.localStorage.getItem(KEY),
-  write: async (token) => window.localStorage.setItem(KEY, token),
-  erase: async () => window.localStorage.removeItem(KEY),
-};
+const vaultAt = (key) => ({
+  read: async () => window.localStorage.getItem(key),
+  write: async (token) => window.localStorage.setItem(key, token),
+  erase: async () => window.localStorage.removeItem(key),
+});
+
+export const tokenVault = vaultAt("session-token");
+export const deviceVault = vaultAt("device-token");

@@ -9,8 +9,8 @@ import { FormField } from "../ui/Field";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { useAppForm } from "../../hooks/useAppForm";
+import { useFailure } from "../../hooks/useFailure";
 import { toast } from "../../services/toast";
-import { messageOf } from "../../services/messageOf";
 
 const WHOLE_CODE = new RegExp(`(?:^|\\D)(\\d{${CODE_DIGITS}})(?!\\d)`);
 
@@ -19,8 +19,9 @@ const codeIn = (text) =>
   text.replace(/(\d)[ -](?=\d)/g, "$1").match(WHOLE_CODE)?.[1] ?? text.match(WHOLE_CODE)?.[1];
 
 const ResendButton = ({ sentAt, onResend }) => {
-  const [now, setNow] = useState(sentAt);
+  const [now, setNow] = useState(Date.now);
   const [sending, setSending] = useState(false);
+  const { failure, fail, clearFailure } = useFailure();
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), SECOND);
     return () => clearInterval(timer);
@@ -28,32 +29,39 @@ const ResendButton = ({ sentAt, onResend }) => {
 
   const resend = async () => {
     setSending(true);
-    await onResend().then(
-      () => toast.success("A new code is on its way."),
-      (error) => toast.error(messageOf(error)),
-    );
+    clearFailure();
+    await onResend().then(() => toast.success("The code is on its way."), fail);
     setSending(false);
   };
 
-  const wait = Math.ceil((sentAt + CODE_RESEND_GAP - now) / SECOND);
+  const wait = sentAt ? Math.ceil((CODE_RESEND_GAP - Math.abs(now - sentAt)) / SECOND) : 0;
   return (
-    <Button
-      small
-      variant="ghost"
-      title={wait > 0 ? `Resend code in ${wait} s` : "Resend code"}
-      disabled={wait > 0}
-      loading={sending}
-      onPress={resend}
-    />
+    <>
+      {failure ? <Banner tone="danger" message={failure} /> : null}
+      <Button
+        small
+        variant="ghost"
+        title={wait > 0 ? `Resend code in ${wait} s` : "Resend code"}
+        disabled={wait > 0}
+        loading={sending}
+        onPress={resend}
+      />
+    </>
   );
 };
 
-export const CodeStep = ({ sent, onVerify, onResend, onBack }) => {
+export const CodeStep = ({ awaited, onVerify, onResend, onBack }) => {
   const form = useAppForm({
     schema: codeCheckSchema,
-    defaultValues: { phone: sent.phone, code: "" },
+    defaultValues: { phone: awaited.phone, code: "" },
     onSubmit: onVerify,
   });
+
+  const startAfresh = async () => {
+    await onResend();
+    form.resetField("code");
+    form.clearFailure();
+  };
 
   const submitIfWhole = (text) => {
     const code = codeIn(text);
@@ -70,8 +78,10 @@ export const CodeStep = ({ sent, onVerify, onResend, onBack }) => {
       footer={<Button title="Sign in" loading={form.submitting} onPress={form.submit} />}
     >
       <Text tone="muted">
-        We sent a {CODE_DIGITS}-digit code to{" "}
-        <Text variant="strong">{formatPhone(sent.phone)}</Text>.
+        {awaited.wasSent
+          ? `We sent a ${CODE_DIGITS}-digit code to `
+          : `Type the ${CODE_DIGITS}-digit code for `}
+        <Text variant="strong">{formatPhone(awaited.phone)}</Text>.
       </Text>
       <FormField
         form={form}
@@ -85,16 +95,20 @@ export const CodeStep = ({ sent, onVerify, onResend, onBack }) => {
         style={{ fontSize: 28, fontWeight: "600", letterSpacing: 10, textAlign: "center" }}
       />
       <FormError form={form} />
-      {sent.sampleCode && (
+      {awaited.sampleCode && (
         <Banner
           tone="warning"
           icon="message-square"
-          title={`Your code is ${sent.sampleCode}`}
+          title={`Your code is ${awaited.sampleCode}`}
           message="The sample server sends no SMS."
-          action={{ title: "Use this code", onPress: () => submitIfWhole(sent.sampleCode) }}
+          action={{ title: "Use this code", onPress: () => submitIfWhole(awaited.sampleCode) }}
         />
       )}
-      <ResendButton key={sent.at} sentAt={sent.at} onResend={onResend} />
+      <ResendButton
+        key={awaited.at}
+        sentAt={awaited.wasSent ? awaited.at : null}
+        onResend={startAfresh}
+      />
     </Screen>
   );
 };

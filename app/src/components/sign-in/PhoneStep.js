@@ -7,18 +7,19 @@ import { FormField } from "../ui/Field";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 import { useAppForm } from "../../hooks/useAppForm";
+import { isRecent } from "../../redux/slices/awaitedCode";
 import { selectSession } from "../../redux/slices/session";
 import { BrandMark } from "./BrandMark";
 import { SampleAccounts } from "./SampleAccounts";
 
 const national = (phone = "") => phone.replace("+91", "");
 
-export const PhoneStep = ({ lastPhone, onContinue }) => {
+export const PhoneStep = ({ awaited, onSend, onHaveCode }) => {
   const { expired } = useSelector(selectSession);
   const form = useAppForm({
     schema: codeRequestSchema,
-    defaultValues: { phone: national(lastPhone) },
-    onSubmit: onContinue,
+    defaultValues: { phone: national(awaited?.phone) },
+    onSubmit: onSend,
   });
 
   const continueAs = (phone) => {
@@ -33,6 +34,10 @@ export const PhoneStep = ({ lastPhone, onContinue }) => {
         <>
           <FormError form={form} />
           <Button title="Send code" loading={form.submitting} onPress={form.submit} />
+          {/* A request that was refused, or seemed to fail, may still have a code behind it. */}
+          {form.failure || isRecent(awaited) ? (
+            <Button variant="ghost" title="I have a code" onPress={form.handleSubmit(onHaveCode)} />
+          ) : null}
         </>
       }
     >

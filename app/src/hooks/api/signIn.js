@@ -1,21 +1,37 @@
-import { useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+import { DEVICE_HEADER } from "#rules/sign-in";
+import { codeAwaited, isRecent, selectAwaitedCode } from "../../redux/slices/awaitedCode";
+import { reportError } from "../../services/crashReports";
+import { deviceVault } from "../../services/tokenVault";
 import { api } from "../../services/api";
 import { queryClient } from "../../services/queryCache";
 import { startSession } from "../../redux/effects/session";
 import { roleIn } from "../../utils/tokenClaims";
 import { resourceQuery } from "../../services/queries";
 
-/** `sent` is `{phone, at, sampleCode}` once a code has been asked for. */
+// A device that cannot read its token still signs in, as a new one.
+const postAsDevice = async (url, body) => {
+  const device = await deviceVault.read().catch(reportError);
+  return api.post(url, body, { headers: device ? { [DEVICE_HEADER]: device } : {} });
+};
+
+/** `awaited` is the number whose code is to be typed. `awaitCode` sets it and asks for none. */
 export const useSignIn = () => {
-  const [sent, setSent] = useState(null);
+  const awaited = useSelector(selectAwaitedCode);
+  const dispatch = useDispatch();
 
   const requestCode = async ({ phone }) => {
-    const { data } = await api.post("/auth/otp/request", { phone });
-    setSent({ phone, at: Date.now(), sampleCode: data.code });
+    const { data } = await postAsDevice("/auth/otp/request", { phone });
+    dispatch(codeAwaited({ phone, at: Date.now(), wasSent: true, sampleCode: data.code }));
+  };
+
+  const awaitCode = ({ phone }) => {
+    if (phone === awaited?.phone && isRecent(awaited)) return;
+    dispatch(codeAwaited({ phone, at: Date.now(), wasSent: false }));
   };
 
   const verify = async ({ phone, code }) => {
-    const { token, partnerStatus } = await api.post("/auth/otp/verify", { phone, code }).then(
+    const { token, partnerStatus } = await postAsDevice("/auth/otp/verify", { phone, code }).then(
       ({ data }) => data,
       // The owner of a firm whose registration has expired is let in, but only to renew it.
       (error) =>
@@ -28,5 +44,5 @@ export const useSignIn = () => {
     }
   };
 
-  return { sent, requestCode, verify };
+  return { awaited, requestCode, awaitCode, verify };
 };

@@ -1,3 +1,4 @@
+import { awaitedCodeSlice } from "./awaitedCode";
 import { deskSlice } from "./desk";
 import { draftsSlice } from "./drafts";
 import { leadQueueSlice } from "./leadQueue";
@@ -8,6 +9,7 @@ import { sessionSlice } from "./session";
 export const slices = [
   // The session comes first.
   sessionSlice,
+  awaitedCodeSlice,
   draftsSlice,
   leadQueueSlice,
   deskSlice,

@@ -1,28 +1,35 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useSignIn } from "../../hooks/api/signIn";
 import { CodeStep } from "../../components/sign-in/CodeStep";
 import { PhoneStep } from "../../components/sign-in/PhoneStep";
+import { isRecent } from "../../redux/slices/awaitedCode";
 
 const SignInScreen = ({ onCodeSent }) => {
-  const { sent, requestCode, verify } = useSignIn();
-  const [changingNumber, setChangingNumber] = useState(false);
+  const { awaited, requestCode, awaitCode, verify } = useSignIn();
+  const [isOnCode, setIsOnCode] = useState(() => isRecent(awaited));
 
-  const continueWith = async (values) => {
-    // The code that was just sent to this number still works.
-    if (values.phone !== sent?.phone) await requestCode(values);
-    setChangingNumber(false);
-    onCodeSent();
+  useEffect(() => {
+    if (isOnCode) onCodeSent();
+  }, [isOnCode, onCodeSent]);
+
+  const goOnAfter = (act) => async (values) => {
+    await act(values);
+    setIsOnCode(true);
   };
 
-  return sent && !changingNumber ? (
+  return awaited && isOnCode ? (
     <CodeStep
-      sent={sent}
+      awaited={awaited}
       onVerify={verify}
-      onResend={() => requestCode(sent)}
-      onBack={() => setChangingNumber(true)}
+      onResend={() => requestCode(awaited)}
+      onBack={() => setIsOnCode(false)}
     />
   ) : (
-    <PhoneStep lastPhone={sent?.phone} onContinue={continueWith} />
+    <PhoneStep
+      awaited={awaited}
+      onSend={goOnAfter(requestCode)}
+      onHaveCode={goOnAfter(awaitCode)}
+    />
   );
 };
 
