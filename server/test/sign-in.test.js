@@ -127,6 +127,7 @@ test("codes go to the gateway; while it is down the error is clear and costs no 
   assert.deepEqual([phone, login], [PHONE, `Basic ${btoa("user:p@ss")}`]);
   assert.equal((await verify(code)).status, 200);
 
+  assert.match((await world.anonymous.ok.get("/health")).problems.join(), /gateway has failed/);
   assert.equal(world.logLines.length, 2);
   assert.doesNotMatch(world.logLines.join(), /9876543210|p%40ss|p@ss/);
 });

@@ -20,6 +20,12 @@ const STORAGE_FAILURES = {
   },
 };
 
+// Refusals whose cause only an operator can mend.
+const PROBLEMS = {
+  code_not_sent: "The gateway has failed to send a sign-in code.",
+  file_lost: "An uploaded file is missing or cut short. The log names it.",
+};
+
 const fromValidation = ({ validation, validationContext }) => {
   if (validationContext === "params") return notFound("record");
   const fields = {};
@@ -61,6 +67,7 @@ export const refusalOf = (error, request, reply) => {
       code,
     );
   }
+  if (PROBLEMS[code]) request.server.noteProblem(PROBLEMS[code]);
   if (details.retryAfter) reply.header("retry-after", details.retryAfter);
   reply.code(status);
   return { code, message, ...details };

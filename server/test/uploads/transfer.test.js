@@ -78,6 +78,7 @@ test("a file that the disk has lost or cut is named as the cause, and logged", a
     assert.equal(assertRefused(await staff.get(url), 410, "file_lost").message, FILE_PROBLEMS.lost);
     assert.ok(logLines.at(-1).includes(uploadIdOf(url)));
   }
+  assert.match((await staff.ok.get("/health")).problems.join(), /uploaded file is missing/);
 });
 
 test("what a killed server left is swept, but not a saved file or a live upload", async (t) => {
