@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { countOf } from "#rules/text";
+import { savedVisit } from "../../hooks/api/visits";
 import { Icon, Row, Text } from "../ui";
-import { useDesk } from "./deskContext";
 import { DeskVisits } from "./DeskVisit";
 
 const titleOf = (total) =>
@@ -12,15 +12,15 @@ const titleOf = (total) =>
 
 /** Confirmed visits of earlier days that nobody has marked. They stay until someone does. */
 export const OutcomesDue = ({ items, total, wide }) => {
-  const { latest } = useDesk();
   // While it is open, a visit just marked stays where it was, so that a slip can be undone.
   const [seen, setSeen] = useState(null);
   const open = seen !== null;
   const unseen = open ? items.filter((visit) => !seen.some(({ id }) => id === visit.id)) : [];
   if (unseen.length > 0) setSeen([...seen, ...unseen]);
-  const shown = (seen ?? []).flatMap(
-    (visit) => items.find(({ id }) => id === visit.id) ?? (latest(visit) === visit ? [] : visit),
-  );
+  const shown = (seen ?? []).flatMap((visit) => {
+    const saved = savedVisit(visit.id);
+    return items.find(({ id }) => id === visit.id) ?? (saved?.version > visit.version ? saved : []);
+  });
   if (total === 0 && shown.length === 0) return null;
 
   return (

@@ -44,7 +44,10 @@ export const useRecordPayment = () =>
   useDecision(() => "/disbursements", {
     ...INVOICE_ACTION,
     facts: ["balance", "payee"],
-    describeStale: () => "The account or the amount due has just changed. Check them above.",
+    describeStale: ({ status }) =>
+      status === "paid"
+        ? "Someone has just recorded a payment. This invoice is paid in full."
+        : "The account or the amount due has just changed. Check them above.",
     what: ({ invoiceNumber }) => `Recording a payment on invoice ${invoiceNumber}`,
     success: ({ amount }) => `${formatRupees(amount)} recorded`,
   });

@@ -5,7 +5,7 @@ import { isOpen } from "#rules/visits/actions";
 import { describeChange } from "#rules/visits/wording";
 import { resourceQuery } from "../../services/queries";
 import { queryClient } from "../../services/queryCache";
-import { recordPath, savedCopies } from "../../services/savedRecords";
+import { recordPath, savedCopies, savedRecord } from "../../services/savedRecords";
 import { serverNow } from "../../services/serverClock";
 import { orderBy } from "../../utils/orderBy";
 import { useAction } from "../useAction";
@@ -35,6 +35,8 @@ export const useVisitList = (filters) => useList(VISITS, filters);
 
 /** A visit with its `history`, which is missing while only a list's row is known. */
 export const useVisit = (id) => useRecord(VISITS, id);
+
+export const savedVisit = (id) => savedRecord(VISITS, id);
 
 const KEPT = { segment: "upcoming", limit: 200 };
 const KEEPING = { essential: true, refetchInterval: 5 * MINUTE };

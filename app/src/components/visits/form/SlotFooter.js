@@ -54,7 +54,7 @@ export const SlotFooter = ({ form, plan, missing, title }) => {
   const notes = !form.submitting && (
     <>
       {!online && <OfflineNote />}
-      {failure ? <FooterNote tone="danger">{failure}</FooterNote> : null}
+      {online && failure ? <FooterNote tone="danger">{failure}</FooterNote> : null}
     </>
   );
 
