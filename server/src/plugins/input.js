@@ -4,7 +4,13 @@ import * as z from "zod";
 import { wasSchema } from "#rules/changes";
 import { reference } from "#rules/fields";
 
-const idParams = z.object({ id: reference("a record") });
+// A schema drops what it does not name, so it names every part of the path.
+const paramsOf = (url) =>
+  z.object(
+    Object.fromEntries(
+      [...url.matchAll(/:(\w+)/g)].map(([, name]) => [name, reference("a record")]),
+    ),
+  );
 const noFields = z.object({});
 
 /** Checks input with zod, and lets an action that takes no fields be sent with no body. */
@@ -19,7 +25,7 @@ export default fp(async (app) => {
 
   app.addHook("onRoute", (route) => {
     route.schema = { ...route.schema };
-    if (route.url.includes(":id")) route.schema.params ??= idParams;
+    if (route.url.includes(":id")) route.schema.params ??= paramsOf(route.url);
     if (route.handler.successStatus) route.schema.body ??= noFields;
     if (route.handler.takesWas) {
       route.schema.body = route.schema.body.safeExtend({ was: wasSchema });
