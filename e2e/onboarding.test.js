@@ -48,7 +48,7 @@ test("a past expiry is blocked, a future one is pending, and approval opens Home
   await page.see("The two account numbers differ.");
   await page.shot("onboarding/bank");
   await finishStep(page, BANK);
-  await page.see("The number and expiry date match your certificate.");
+  await page.see("The RERA number, expiry date and name match your certificate.");
   await page.checkAccess();
   await page.shot("onboarding/summary");
   await page.button("Submit").click();
@@ -85,7 +85,7 @@ test("a mismatch is shown before sending, and a rejected owner fixes it", async 
   await page.button("Edit RERA registration").click();
   await fillIn(page, { "RERA expiry date": "31/12/2035" });
   await page.button("Done").click();
-  await page.see("The latest date in it is 31 Dec 2034.");
+  await page.see("It seems to run to 31 Dec 2034.");
   await page.shot("onboarding/summary-mismatch");
   await page.button("Submit").click();
   await page.heading("Awaiting approval").waitFor();
@@ -140,7 +140,7 @@ test("the draft outlives a reload and an ended session, without the account numb
   await journey.signInOnScreen(page, owner.phone);
   await assertResumed();
   await finishStep(page, BANK);
-  await page.see("The number and expiry date match your certificate.");
+  await page.see("The RERA number, expiry date and name match your certificate.");
   await page.button("Submit").click();
   await page.heading("Awaiting approval").waitFor();
   await page.waitForFunction(() => !localStorage["persist:client"].includes("Harbour"));
@@ -166,7 +166,7 @@ test("the form goes on during an upload, waits for it, and returns to one that f
   await page.button("Submit").click();
   await page.button("Retry").click();
   await page.button("Done").click();
-  await page.see("The number and expiry date match your certificate.");
+  await page.see("The RERA number, expiry date and name match your certificate.");
 
   await page.setOffline(true);
   await page.button("Submit").click();

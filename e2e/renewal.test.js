@@ -1,14 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { decide, firmOf, submit } from "../server/test/support/partners.js";
+import { decide, firmOf, renew, submit } from "../server/test/support/partners.js";
 import { DESK, SMALL_PHONE, startJourney } from "./support/journey.js";
-import {
-  approveOnScreen,
-  attachCertificate,
-  fillIn,
-  finishStep,
-  openInQueue,
-} from "./support/onboarding.js";
+import { approveOnScreen, attachCertificate, fillIn, openInQueue } from "./support/onboarding.js";
 
 const HARBOUR = { firmName: "Harbour Homes", reraNumber: "A51800012345" };
 
@@ -34,8 +28,9 @@ test("expiry stops the firm, its owner renews, and approval lets everyone back i
 
   await page.button("Send renewed certificate").click();
   assert.equal(await page.field("RERA number").inputValue(), HARBOUR.reraNumber);
-  await attachCertificate(page, "19/01/2035");
-  await finishStep(page, { "RERA expiry date": "19/01/2035" });
+  await attachCertificate(page, "2035-01-19");
+  await page.see("Valid until 19 January 2035");
+  await page.button("Continue").click();
   await page.button("Submit").click();
   await page.heading("Renewal awaiting approval").waitFor();
   await page.shot("onboarding/renew-waiting");
@@ -77,6 +72,61 @@ test("a change of account waits for approval, and a rejected one can be sent aga
   assert.equal((await firmOf(owner)).bankAccount, "••••2222");
 });
 
+test("a renewal and a bank change are withdrawn, approved and refused one by one", async (t) => {
+  const journey = await startJourney(t);
+  const owner = await journey.firm({ ...HARBOUR, reraExpiry: "2036-01-01" });
+  await renew(owner, "2035-01-19");
+  await submit(owner, { email: "new@example.com", bankAccount: "222200002222" });
+  const page = await journey.open(owner, "firm", { viewport: SMALL_PHONE });
+  await page.button("See or edit").click();
+  await page.see("This would end the registration sooner");
+  await page.shot("onboarding/summary-changes");
+  await page.button("Back").click();
+  await page.button("Withdraw").click();
+  for (const name of ["RERA registration", "Tax and bank"]) {
+    await page.getByRole("checkbox", { name }).click();
+  }
+  await page.shot("onboarding/withdraw");
+  await page.sheet().getByRole("button", { name: "Withdraw" }).click();
+  await page.see("Changed: RERA expiry date, RERA certificate, Account number. Until");
+
+  const desk = await journey.open(journey.staff, "", { viewport: SMALL_PHONE });
+  await openInQueue(desk, "Harbour Homes");
+  await desk.see("This would end the registration sooner");
+  await desk.button("Approve").click();
+  await desk.getByRole("checkbox", { name: "Tax and bank" }).click();
+  await desk.button("Approve what is ticked").click();
+  await desk.see("Say why that part is refused.");
+  await desk.shot("onboarding/approve-in-part");
+  await fillIn(desk, { Reason: "Not the firm's account." });
+  await desk.button("Approve what is ticked").click();
+  await desk.see("No firm is waiting");
+
+  await page.reload();
+  await page.see("Change of details not approved");
+  await page.see("19 Jan 2035");
+  await page.shot("onboarding/part-refused");
+  await page.button("Dismiss").click();
+  await page.seeNo("Change of details not approved");
+  const { email, bankAccount } = await firmOf(owner);
+  assert.deepEqual(
+    [email, bankAccount],
+    [owner.sent.email, `••••${owner.sent.bankAccount.slice(-4)}`],
+  );
+});
+
+test("an applicant whose registration runs out while waiting is told, and may withdraw", async (t) => {
+  const journey = await startJourney(t);
+  const owner = await journey.applicant({ reraExpiry: "2030-01-09" });
+  journey.travelTo("2030-01-09T10:00:00+05:30");
+  const page = await journey.open(owner, "", { viewport: SMALL_PHONE });
+  await page.heading("A renewed certificate is needed").waitFor();
+  await page.shot("onboarding/lapsed");
+  await page.button("Withdraw").click();
+  await page.sheet().getByRole("button", { name: "Withdraw" }).click();
+  await page.heading("Application withdrawn").waitFor();
+});
+
 test("staff cannot approve details that changed while they were deciding", async (t) => {
   const journey = await startJourney(t);
   const owner = await journey.applicant(HARBOUR);
@@ -111,6 +161,9 @@ test("staff find a firm, suspend it and reinstate it", async (t) => {
   await desk.field("Reason").fill("Misquoted prices.");
   await desk.button("Suspend").click();
   await desk.see("Suspended by staff");
+  const locked = await journey.open(owner, "", { refusals: [403], viewport: SMALL_PHONE });
+  await locked.see("The reason given: Misquoted prices.");
+  await locked.shot("onboarding/locked-out");
   assert.equal((await owner.get("/leads")).status, 403);
   await desk.button("Reinstate firm").click();
   await desk.button("Reinstate").click();

@@ -18,6 +18,7 @@ import OnboardingScreen from "../src/screens/onboarding/OnboardingScreen";
 import { api } from "../src/services/api";
 import { cancelAllUploads } from "../src/services/files/uploads";
 import { cachedFiles } from "./support/files/fileSystem";
+import { requireInNode } from "./support/files/node";
 import { AN_OWNER, renderInApp, setConnected } from "./support/render";
 import { PHONES, signInAs } from "./support/server";
 
@@ -26,6 +27,12 @@ withSignedInPhone();
 const inDays = (days) => shiftDate(indiaDate(new Date()), days);
 const EXPIRY = formatDate(inDays(900), "dd/MM/yyyy");
 const FIRM = { "Firm name": "Harbour Homes", "Contact name": "Asha", "E-mail": "a@example.com" };
+
+const { sampleCertificate } = requireInNode(
+  "../../../../server/test/support/certificates/index.js",
+);
+const certificateOf = (holderName, reraNumber) =>
+  sampleCertificate({ form: "pdf", holderName, reraNumber, reraExpiry: inDays(900) });
 
 let serial = 0;
 const signInAsNewcomer = () => signInAs(`98123400${String((serial += 1)).padStart(2, "0")}`);
@@ -46,7 +53,7 @@ const finishFirstStep = async () => {
 
 test("each step is checked before the next, and the account number is never stored", async () => {
   await renderInApp(OnboardingScreen, { me: await signInAsNewcomer() });
-  await choose(await fixtures.makePdf({ lines: ["No. A51800012345", `Valid to ${EXPIRY}`] }));
+  await choose(await certificateOf("Zenith Realty", "A51800012345"));
   await screen.findByText("Uploaded");
   await finishStep({ "RERA number": "a51800054321", "RERA expiry date": "1 Jan 2020" });
   expect(screen.getByText(/^This registration expired on 1 Jan 2020/)).toBeTruthy();
@@ -64,7 +71,7 @@ test("each step is checked before the next, and the account number is never stor
     "Account number again": "50100123456789",
     IFSC: "hdfc0001234",
   });
-  await screen.findByText("We couldn't find this RERA number in your certificate");
+  await screen.findByText("We couldn't find this RERA number and name in your certificate");
   await persistor.flush();
   const stored = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
   expect(stored).toContain("hdfc0001234");
@@ -113,7 +120,7 @@ test("a draft waits through an ended session for its own account, and goes at si
 test("a certificate that had not got through when the app was killed is sent from the summary", async () => {
   const me = (await api.get("/me")).data;
   const renew = { me, params: { purpose: "renew" } };
-  const pdf = await fixtures.makePdf({ lines: [me.partner.reraNumber, `Valid to ${EXPIRY}`] });
+  const pdf = await certificateOf(me.partner.firmName, me.partner.reraNumber);
   await renderInApp(OnboardingScreen, renew);
   await setConnected(false);
   await choose(pdf);
@@ -129,7 +136,7 @@ test("a certificate that had not got through when the app was killed is sent fro
 
   await renderInApp(OnboardingScreen, renew);
   await press("Retry RERA certificate");
-  await screen.findByText("The number and expiry date match your certificate.");
+  await screen.findByText("The RERA number, expiry date and name match your certificate.");
   await press("Discard changes");
   await press("Discard");
 });
@@ -157,6 +164,7 @@ test.each([
   ["member", 5, null, null],
   ["owner", 30, null, /^Renew now$/],
   ["owner", 5, { kind: "change", status: "pending" }, /^Renew now$/],
+  ["owner", 5, { kind: "renewal", status: "withdrawn" }, /^Renew now$/],
   ["owner", 5, { kind: "renewal", status: "pending" }, /awaiting approval/],
   ["owner", 5, { kind: "renewal", status: "rejected", reason: "Blurred." }, /Blurred\.$/],
 ])("the %s, %i days out with %j, is warned: %s", async (role, days, submission, warning) => {

@@ -2,7 +2,7 @@
 import sharp from "sharp";
 import { sampleImage } from "../../server/src/demo/sample-files.js";
 import { chooseFile, dragCrop, uploadedBy } from "../support/attach.js";
-import { FIRM, fillIn } from "../support/onboarding.js";
+import { FIRM } from "../support/onboarding.js";
 
 const RERA = { "RERA number": "A59900000123", "RERA expiry date": "31/12/2031" };
 const TABLE = "#8a6f52";
@@ -50,7 +50,7 @@ export const PARTNER_SCENES = {
     await accept.waitFor();
     await snap("check", page);
     await uploadedBy(page, () => accept.click());
-    await fillIn(page, RERA);
+    await page.see("Read from your certificate");
     await snap("rera", page);
   },
 

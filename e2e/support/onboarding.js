@@ -1,4 +1,4 @@
-import { makePdf } from "../../server/test/support/files.js";
+import { sampleCertificate } from "../../server/test/support/certificates/index.js";
 import { chooseFile, uploadedBy } from "./attach.js";
 
 export const FIRM = {
@@ -18,8 +18,13 @@ export const fillIn = async (page, fields) => {
   for (const [label, value] of Object.entries(fields)) await page.field(label).fill(value);
 };
 
-export const makeCertificate = (expiry = "31/12/2034") =>
-  makePdf({ lines: ["Registration number: A51800012345", `Valid from 01/01/2030 to ${expiry}`] });
+export const makeCertificate = (reraExpiry = "2034-12-31") =>
+  sampleCertificate({
+    form: "pdf",
+    reraNumber: "A51800012345",
+    reraExpiry,
+    holderName: "Harbour Homes",
+  });
 
 export const attachCertificate = async (page, expiry) => {
   const pdf = await makeCertificate(expiry);
@@ -52,7 +57,7 @@ export const approveOnScreen = async (desk) => {
   await desk.button("Approve").click();
   await desk
     .sheet()
-    .getByRole("button", { name: /^Approve/ })
+    .getByRole("button", { name: /^Approve( anyway)?$/ })
     .click();
   await desk.see("No firm is waiting");
 };

@@ -13,7 +13,7 @@ import {
   openingDetails,
 } from "#rules/partners/form";
 import { gstinCheckCharacter, taxIdProblem } from "#rules/partners/identifiers";
-import { partnerSchema } from "#rules/partners/schemas";
+import { applicationSchema, partnerSchema } from "#rules/partners/schemas";
 import { daysBetween, indiaDate, toInstant } from "#rules/time";
 
 const SEEDED = { seed: 20300107, numRuns: 300 };
@@ -95,7 +95,7 @@ test("any one wrong character in a GSTIN is caught", () => {
 test("the server accepts unchanged what the form cleaned", () => {
   const { details, problems } = checkForm(FORM, { rule: "standard", now: NOW });
   assert.deepEqual([problems, details.reraExpiry], [{}, "2034-12-31"]);
-  assert.deepEqual(partnerSchema("standard").parse(details), details);
+  assert.deepEqual(applicationSchema("standard").parse(details), details);
 });
 
 test("the form adds the checks of time, of the account typed twice and of a renewal", () => {
@@ -192,7 +192,13 @@ test("the reviewer's findings come gravest first", () => {
   const firm = {
     submission: { status: "pending", reraExpiry: "2030-01-06" },
     checks: {
-      certificate: { reraNumber: "found", reraExpiry: "not_found", latestDate: null },
+      certificate: {
+        reraNumber: "found",
+        reraExpiry: "not_found",
+        holderName: "no_text",
+        latestDate: null,
+        read: {},
+      },
       duplicates: [{ field: "bankAccount", firmName: "Apex", status: "suspended" }],
       changes: { since: "approved", before: { reraExpiry: "2029-01-06", bankAccount: "1" } },
     },
@@ -205,6 +211,7 @@ test("the reviewer's findings come gravest first", () => {
       "Account number is also used by Apex",
       "Payments would go to other bank details",
       "The registration changed, but the certificate is the old one",
+      "Name could not be read",
       "Changed since the approved details",
       "RERA number found in the certificate",
     ],
@@ -213,7 +220,10 @@ test("the reviewer's findings come gravest first", () => {
 
 test("only what was rejected may be sent again unchanged", () => {
   const isIdle = (purpose, status, email = FORM.email) =>
-    hasNothingToSend(opened(purpose, status), { details: { email }, problems: {} });
+    hasNothingToSend(opened(purpose, status), {
+      details: { email, supportingFiles: [] },
+      problems: {},
+    });
   assert.equal(isIdle("change", "approved"), true);
   assert.equal(isIdle("resubmit", "pending"), true);
   assert.equal(isIdle("resubmit", "rejected"), false);
@@ -227,7 +237,15 @@ test("the reviewer is stopped by a certificate that expired while it waited", ()
         reraExpired: true,
         reraDocUrl: "/uploads/old",
         submission: { status: "pending", reraExpiry: "2034-12-31", reraDocUrl },
-        checks: { certificate: { reraNumber: "no_text" }, duplicates: [] },
+        checks: {
+          certificate: {
+            state: "reading",
+            reraNumber: "no_text",
+            reraExpiry: "no_text",
+            holderName: "no_text",
+          },
+          duplicates: [],
+        },
       },
       NOW,
     )[0].tone;

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from "react";
 import * as z from "zod";
 import {
+  FILE_SLOTS,
   STEP_FIELDS,
   checkForm,
   firstStepWith,
@@ -14,6 +15,7 @@ import { meQuery } from "../redux/effects/session";
 import { useConfig } from "./api/config";
 import { useSendSubmission } from "./api/firms";
 import { useAppForm } from "./useAppForm";
+import { useCertificateFill } from "./useCertificateFill";
 import { useDraft } from "./useDraft";
 import { useFirmSteps } from "./useFirmSteps";
 import { useFirmUploads } from "./useFirmUploads";
@@ -21,11 +23,24 @@ import { useMe } from "./useMe";
 
 const TEXT_FIELDS = ["firmName", "contactName", "email", "reraNumber", "taxId", "bankCode"];
 
+const fileValues = (files = []) =>
+  FILE_SLOTS.flatMap(({ file, name }, index) => [
+    [file, files[index] ? { url: files[index].url } : null],
+    [name, files[index]?.name ?? ""],
+  ]);
+
+const FILE_FIELDS = ["reraDocUrl", "photoUrl", ...FILE_SLOTS.map(({ file }) => file)];
+const withUrls = (values) => ({
+  ...values,
+  ...Object.fromEntries(FILE_FIELDS.map((field) => [field, values[field]?.url ?? null])),
+});
+
 const toValues = ({ details }) => ({
   ...Object.fromEntries(TEXT_FIELDS.map((field) => [field, details[field] ?? ""])),
   reraExpiry: details.reraExpiry ? asTypedDate(details.reraExpiry) : "",
   reraDocUrl: details.reraDocUrl ? { url: details.reraDocUrl } : null,
   photoUrl: details.photoUrl ? { url: details.photoUrl, kind: "image" } : null,
+  ...Object.fromEntries(fileValues(details.supportingFiles)),
   keepsAccount: Boolean(details.bankAccount),
   bankAccount: "",
   bankAccountAgain: "",
@@ -60,10 +75,12 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
   const send = useSendSubmission(partner, { onDone: () => draft.discard() });
 
   const check = (values) =>
-    checkForm(
-      { ...values, reraDocUrl: values.reraDocUrl?.url, photoUrl: values.photoUrl?.url ?? null },
-      { rule, partner, now: serverNow(), keepsAccount: values.keepsAccount },
-    );
+    checkForm(withUrls(values), {
+      rule,
+      partner,
+      now: serverNow(),
+      keepsAccount: values.keepsAccount,
+    });
 
   const form = useAppForm({
     schema: schemaFrom(check),
@@ -80,14 +97,16 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
   });
 
   const { subscribe, trigger, getFieldState, setValue } = form;
-  const attach = useCallback(
-    (field, file) => {
-      setValue(field, file, { shouldValidate: true });
-      draft.save({ values: { [field]: file } });
+  /** Sets a value as if the owner had entered it. */
+  const enter = useCallback(
+    (field, value) => {
+      setValue(field, value, { shouldValidate: getFieldState(field).invalid });
+      draft.save({ values: { [field]: value } });
     },
-    [setValue, draft],
+    [setValue, getFieldState, draft],
   );
-  const { uploads, sending } = useFirmUploads(draft, attach);
+  const { uploads, sending } = useFirmUploads(draft, enter);
+  const reading = useCertificateFill(form, draft, enter);
 
   useEffect(
     () =>
@@ -139,7 +158,10 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
   };
 
   return {
+    purpose,
     form,
+    enter,
+    reading,
     steps,
     draft,
     catchUp: isBehind ? catchUp : undefined,

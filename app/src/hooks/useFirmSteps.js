@@ -1,9 +1,8 @@
 import { useState } from "react";
 import { Keyboard } from "react-native";
-import { STEPS } from "#rules/partners/form";
 
 const ROUTES = {
-  apply: STEPS,
+  apply: ["rera", "firm", "bank", "summary"],
   renew: ["rera", "summary"],
   resubmit: ["summary"],
   change: ["summary"],
@@ -12,7 +11,8 @@ const ROUTES = {
 const startingPlace = (purpose, saved) => {
   if (!saved) return { index: 0, detour: null };
   // A draft has no account number, so an application resumes no later than where it is typed.
-  const index = purpose === "apply" ? Math.min(saved.index, STEPS.indexOf("bank")) : saved.index;
+  const index =
+    purpose === "apply" ? Math.min(saved.index, ROUTES.apply.indexOf("bank")) : saved.index;
   return { ...saved, index };
 };
 

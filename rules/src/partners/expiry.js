@@ -25,6 +25,19 @@ export const expiryProblem = (expiry, now) => {
   return `This registration ${when}. The expiry date must be in the future.`;
 };
 
+/** Whether a submission that waits has reached its expiry date, and so cannot be approved. */
+export const hasLapsed = ({ status, reraExpiry }, now) =>
+  status === "pending" && daysToExpiry(reraExpiry, now) <= 0;
+
+/** `{title, note}` if a new expiry date comes before the approved one, or else null. */
+export const shorteningOf = (approved, asked) =>
+  approved && asked && asked < approved
+    ? {
+        title: "This would end the registration sooner",
+        note: `It would end on ${formatDate(asked)}, and now holds until ${formatDate(approved)}.`,
+      }
+    : null;
+
 /** When the owner is next reminded, or null once the last reminder has gone. */
 export const nextReminderAt = (expiry, now) =>
   REMINDER_DAYS.map((days) => startOfIndiaDay(shiftDate(expiry, -days))).find((at) => at > now) ??

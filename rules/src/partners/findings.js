@@ -1,25 +1,42 @@
-import { expiryProblem } from "./expiry.js";
+import { paperProblem } from "./advice.js";
+import { expiryProblem, shorteningOf } from "./expiry.js";
 import { FIELD_LABELS, documentProblem } from "./submissions.js";
 import { formatDate } from "../time.js";
 
 const finding = (tone, text, more) => ({ tone, text, ...more });
 
-const certificateFindings = ({ reraNumber, reraExpiry, latestDate }) => {
-  if (reraNumber === "no_text") {
-    return [finding("info", "The certificate has no text to check. Compare it by eye.")];
+const VALUE_NAMES = { reraNumber: "RERA number", reraExpiry: "Expiry date", holderName: "Name" };
+const BY_EYE = "Compare it by eye.";
+
+const whatItSays = (value, { read, latestDate }) => {
+  if (value === "holderName") return read.holderName && `It is granted to ${read.holderName}.`;
+  if (value === "reraNumber") return read.reraNumber && `It reads ${read.reraNumber}.`;
+  if (read.reraExpiry) return `It reads ${formatDate(read.reraExpiry)}.`;
+  return latestDate && `The latest date in it is ${formatDate(latestDate)}.`;
+};
+
+const valueFinding = (value, check) => {
+  const name = VALUE_NAMES[value];
+  if (check[value] === "no_text")
+    return finding("info", `${name} could not be read`, { note: BY_EYE });
+  const more = { value, note: whatItSays(value, check) };
+  if (check[value] === "found") return finding("success", `${name} found in the certificate`, more);
+  const isAnothers = value === "holderName" && check.read.holderName;
+  const text = isAnothers
+    ? "The certificate is in another name"
+    : `${name} not found in the certificate`;
+  return finding("warning", text, more);
+};
+
+const certificateFindings = (check) => {
+  const values = Object.keys(VALUE_NAMES);
+  const problem = paperProblem(check);
+  // Whatever stands on another paper, or on a page that cannot be read, proves nothing.
+  if (problem) return [finding("warning", problem.title, { note: BY_EYE })];
+  if (check.state === "reading" && values.every((value) => check[value] === "no_text")) {
+    return [finding("info", "The certificate is still being read", { note: BY_EYE })];
   }
-  const inText = (name, result, note) =>
-    result === "found"
-      ? finding("success", `${name} found in the certificate`)
-      : finding("warning", `${name} not found in the certificate`, { note });
-  return [
-    inText("RERA number", reraNumber),
-    inText(
-      "Expiry date",
-      reraExpiry,
-      latestDate && `The latest date in it is ${formatDate(latestDate)}.`,
-    ),
-  ];
+  return values.map((value) => valueFinding(value, check));
 };
 
 const duplicateFindings = (duplicates) =>
@@ -34,12 +51,14 @@ const duplicateFindings = (duplicates) =>
 
 const SINCE = { approved: "the approved details", rejected: "the rejected submission" };
 
-const changeFindings = ({ since, before }) => {
+const changeFindings = ({ since, before }, submission) => {
   const base = SINCE[since] ?? "the last submission";
   const names = Object.keys(before).map((field) => FIELD_LABELS[field]);
   if (names.length === 0) return [finding("warning", `Nothing has changed since ${base}`)];
   const isApproved = since === "approved";
+  const shortening = isApproved && shorteningOf(before.reraExpiry, submission.reraExpiry);
   return [
+    shortening && finding("warning", shortening.title, { note: shortening.note }),
     finding("info", `Changed since ${base}`, { note: names.join(", ") }),
     isApproved &&
       (before.bankAccount || before.bankCode) &&
@@ -56,7 +75,10 @@ const changeFindings = ({ since, before }) => {
 const OLD_CERTIFICATE = "This came with the certificate that has since expired.";
 const GRAVITY = ["danger", "warning", "info", "success"];
 
-/** The server's checks on a firm as `{tone, text, note?, partnerId?}`, gravest first. */
+/**
+ * The server's checks on a firm as `{tone, text, note?, partnerId?, value?}`, gravest first.
+ * `value` names the certificate's value that a finding is about.
+ */
 export const findingsOn = (firm, now) => {
   const { submission, checks } = firm;
   const waits = submission.status === "pending";
@@ -66,6 +88,6 @@ export const findingsOn = (firm, now) => {
     ...(waits && documentProblem(firm, submission) ? [finding("danger", OLD_CERTIFICATE)] : []),
     ...certificateFindings(checks.certificate),
     ...duplicateFindings(checks.duplicates),
-    ...(waits && checks.changes ? changeFindings(checks.changes) : []),
+    ...(waits && checks.changes ? changeFindings(checks.changes, submission) : []),
   ].sort((a, b) => GRAVITY.indexOf(a.tone) - GRAVITY.indexOf(b.tone));
 };

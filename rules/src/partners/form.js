@@ -1,22 +1,31 @@
-// The owner's form, step by step. Its values are the API's fields, and the account typed again.
+// The owner's form, step by step. Its values are the API's fields, the account typed again, and two
+// for each supporting file.
+import { sameValue } from "../changes.js";
 import { expiryProblem } from "./expiry.js";
 import { withoutGaps } from "./identifiers.js";
-import { partnerSchema } from "./schemas.js";
+import { partnerSchema, supportingFileSchema } from "./schemas.js";
 import {
   FIELD_LABELS,
+  MOST_SUPPORTING_FILES,
   PARTS,
   SUBMISSION_FIELDS,
   documentProblem,
   wasApproved,
 } from "./submissions.js";
 
+export const FILE_SLOTS = Array.from({ length: MOST_SUPPORTING_FILES }, (_, index) => ({
+  file: `file${index + 1}`,
+  name: `fileName${index + 1}`,
+}));
+
 export const STEP_FIELDS = {
   rera: PARTS.rera.fields,
   firm: PARTS.firm.fields,
   bank: [...PARTS.bank.fields, "bankAccountAgain"],
+  files: ["supportingFiles", ...FILE_SLOTS.flatMap(Object.values)],
   summary: [],
 };
-export const STEPS = Object.keys(STEP_FIELDS);
+const STEPS = Object.keys(STEP_FIELDS);
 
 /** The first step that holds one of these fields. */
 export const firstStepWith = (fields) =>
@@ -25,7 +34,8 @@ export const firstStepWith = (fields) =>
 const ENTRY_LABELS = { ...FIELD_LABELS, keepsAccount: FIELD_LABELS.bankAccount };
 
 /** `IFSC, E-mail`, for some of the form's values. */
-export const labelsOf = (fields) => fields.map((field) => ENTRY_LABELS[field]).join(", ");
+export const labelsOf = (fields) =>
+  [...new Set(fields.map((field) => ENTRY_LABELS[field] ?? "Supporting files"))].join(", ");
 
 const repeatProblem = ({ bankAccount, bankAccountAgain }) => {
   if (withoutGaps(bankAccountAgain) === "") return "Type the account number again.";
@@ -46,6 +56,15 @@ export const checkForm = (values, { rule, now, partner, keepsAccount }) => {
     const { data, error } = schema.safeParse(values[field]);
     if (error) problems[field] = error.issues[0].message;
     else details[field] = data;
+  }
+  details.supportingFiles = [];
+  for (const { file, name } of FILE_SLOTS.filter((slot) => values[slot.file])) {
+    const { data, error } = supportingFileSchema.safeParse({
+      name: values[name],
+      url: values[file],
+    });
+    if (error) problems[name] = error.issues[0].message;
+    else details.supportingFiles.push(data);
   }
   const further = {
     reraExpiry: details.reraExpiry && expiryProblem(details.reraExpiry, now),
@@ -95,6 +114,7 @@ export const earlierValues = ({ current, carried }, details) => {
 /** `checked` is from checkForm. What was rejected may go again as it was: the cause may lie elsewhere. */
 export const hasNothingToSend = (opening, { details, problems }) =>
   ["approved", "pending"].includes(opening.details.status) &&
+  sameValue(opening.details.supportingFiles ?? [], details.supportingFiles) &&
   differing(opening.details, details).length + Object.keys(problems).length === 0;
 
 /** What the form opens for. Only a firm that was approved may ask to `renew` or `change`. */

@@ -1,28 +1,12 @@
-import { useNavigation } from "@react-navigation/native";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { taxIdKind } from "#rules/partners/identifiers";
 import { FIELD_LABELS, PARTS } from "#rules/partners/submissions";
 import { formatDate } from "#rules/time";
-import { Button, Card, Details, Icon, StatusChip, Text } from "../ui";
+import { Details, StatusChip, Text } from "../ui";
+import { FileLink } from "./FileLink";
+import { TitledCard } from "./TitledCard";
 
 const FILE_FIELDS = ["reraDocUrl", "photoUrl"];
-
-const FileLink = ({ url, title, text = "View" }) => {
-  const navigation = useNavigation();
-  return (
-    <Pressable
-      role="button"
-      aria-label={`View ${title}`}
-      onPress={() => navigation.navigate("Viewer", { url, title })}
-      className="-my-2.5 min-h-11 flex-row items-center gap-1.5 pl-3 active:opacity-60"
-    >
-      <Icon name="eye" size={16} tone="success" />
-      <Text variant="row" tone="brand">
-        {text}
-      </Text>
-    </Pressable>
-  );
-};
 
 const inWords = (field, value) => (field === "reraExpiry" ? formatDate(value) : value);
 
@@ -71,26 +55,11 @@ export const FactsCard = ({ title, fields, details, before = {}, notes = {}, onE
       value: notes[field] ?? <Value field={field} value={details[field]} before={before[field]} />,
     }));
   if (items.length === 0) return null;
+  const edit = { icon: "edit-2", title: "Edit", label: `Edit ${title}`, onPress: onEdit };
   return (
-    <Card padded={false} className="px-4 pb-1 pt-4">
-      <View className="flex-row items-center justify-between gap-2">
-        <Text variant="strong" role="heading" aria-level={2} className="shrink">
-          {title}
-        </Text>
-        {onEdit && (
-          <Button
-            small
-            variant="ghost"
-            icon="edit-2"
-            title="Edit"
-            label={`Edit ${title}`}
-            className="-my-3 -mr-4"
-            onPress={onEdit}
-          />
-        )}
-      </View>
+    <TitledCard title={title} action={onEdit && edit}>
       <Details items={items} />
-    </Card>
+    </TitledCard>
   );
 };
 

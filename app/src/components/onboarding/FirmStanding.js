@@ -38,6 +38,9 @@ export const FirmStanding = ({ firm }) => {
         <Banner tone="danger" icon="slash" title="Suspended by staff" message={suspensionReason} />
       )}
       <RejectionBanner submission={submission} />
+      {submission.status === "withdrawn" && (
+        <Banner tone="neutral" title="Withdrawn by the owner" />
+      )}
       {waits && firstSeen !== submission.id && (
         <Banner tone="warning" title="The firm has just sent newer details" />
       )}

@@ -1,16 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { tones } from "../../constants/theme";
-import { Card, Icon, Row, Text } from "../ui";
+import { Icon, Row } from "../ui";
+import { Strip } from "./Strip";
+import { TitledCard } from "./TitledCard";
 
-/** `findings` are from findingsOn. One that names another firm opens it. */
-export const ReviewChecks = ({ findings }) => {
+/** `findings` are from findingsOn, and `places` from the reading. One that names another firm opens it. */
+export const ReviewChecks = ({ findings, places }) => {
   const navigation = useNavigation();
   return (
-    <Card padded={false} className="px-4 pb-1 pt-4">
-      <Text variant="strong" role="heading" aria-level={2}>
-        Checks
-      </Text>
-      {findings.map(({ tone, text, note, partnerId }, index) => (
+    <TitledCard title="Checks">
+      {findings.map(({ tone, text, note, partnerId, value }, index) => (
         <Row
           key={`${text} ${partnerId}`}
           left={<Icon name={tones[tone].icon} tone={tone} />}
@@ -18,8 +17,10 @@ export const ReviewChecks = ({ findings }) => {
           subtitle={note}
           divider={index < findings.length - 1}
           onPress={partnerId && (() => navigation.push("FirmReview", { partnerId }))}
-        />
+        >
+          <Strip place={places?.[value]} of="What was read" />
+        </Row>
       ))}
-    </Card>
+    </TitledCard>
   );
 };

@@ -1,6 +1,6 @@
 import { useApproveSubmission, useRejectSubmission } from "../../hooks/api/firms";
-import { DecisionSheets } from "../review/Decision";
-import { Banner } from "../ui";
+import { ReasonSheet } from "../../modals";
+import { ApprovalSheet } from "./ApprovalSheet";
 
 const REJECTION_REASONS = [
   "The certificate is not readable.",
@@ -10,37 +10,40 @@ const REJECTION_REASONS = [
   "The bank details could not be confirmed.",
 ];
 
-const ON_APPROVAL = {
-  onboarding: "The firm can add leads, book visits and block units at once.",
-  renewal: "The renewed registration replaces the one on file.",
-  change: "The new details replace those on file.",
-};
-
-/** Approve and Reject, for a firm's waiting submission. */
-export const SubmissionSheets = ({ question, findings, onDecided }) => {
+/** Approve and Reject, for a firm's waiting submission. `notes` is from useReviewNotes. */
+export const SubmissionSheets = ({ question, findings, notes, hasNext, onDecided }) => {
   // A sheet keeps the submission that it opened on, so one that arrives meanwhile is not decided.
-  const { seen } = question;
+  const { seen, asking, close } = question;
   const approve = useApproveSubmission();
   const reject = useRejectSubmission();
-  const warnings = findings.filter(({ tone }) => tone === "warning").map(({ text }) => `${text}.`);
 
   return (
-    <DecisionSheets
-      question={question}
-      accept={{
-        title: `Approve ${seen.firmName}?`,
-        message: ON_APPROVAL[seen.kind],
-        confirmLabel: warnings.length > 0 ? "Approve anyway" : "Approve",
-        children: warnings.length > 0 && <Banner tone="warning" message={warnings.join("\n")} />,
-        onConfirm: () => approve.run({ seen }).then(onDecided),
-      }}
-      refuse={{
-        title: `Reject ${seen.firmName}?`,
-        message: "The owner sees your reason, and can send it again.",
-        presets: REJECTION_REASONS,
-        confirmLabel: "Reject",
-        onConfirm: (reason) => reject.run({ seen, reason }).then(onDecided),
-      }}
-    />
+    <>
+      <ApprovalSheet
+        open={asking === "accept"}
+        onClose={close}
+        submission={seen}
+        warnings={findings.filter(({ tone }) => tone === "warning").map(({ text }) => `${text}.`)}
+        notes={notes}
+        hasNext={hasNext}
+        onApprove={async (refusal, onward) => {
+          await approve.run({ seen, ...notes.entered, ...refusal });
+          close();
+          onDecided(onward);
+        }}
+      />
+      <ReasonSheet
+        danger
+        open={asking === "refuse"}
+        onClose={close}
+        title={`Reject ${seen.firmName}?`}
+        message="The owner sees your reason, and can send it again."
+        presets={REJECTION_REASONS}
+        confirmLabel="Reject"
+        onConfirm={(reason) =>
+          reject.run({ seen, reason }).then(() => onDecided({ goesOn: false }))
+        }
+      />
+    </>
   );
 };

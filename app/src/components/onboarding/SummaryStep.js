@@ -1,11 +1,13 @@
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { earlierValues } from "#rules/partners/form";
+import { shorteningOf } from "#rules/partners/expiry";
+import { STEP_FIELDS, earlierValues, labelsOf } from "#rules/partners/form";
 import { maskAccount } from "#rules/partners/identifiers";
-import { FIELD_LABELS } from "#rules/partners/submissions";
-import { Button, ProgressBar, Text } from "../ui";
+import { FIELD_LABELS, wasApproved } from "#rules/partners/submissions";
+import { Banner, Button, ProgressBar, Text } from "../ui";
 import { CertificateMatch } from "./CertificateMatch";
 import { FactsCard, FirmFacts } from "./FirmFacts";
+import { SupportingFiles } from "./SupportingFiles";
 
 const Missing = ({ children }) => (
   <Text variant="row" tone="danger" className="max-w-full">
@@ -35,8 +37,33 @@ const Transfer = ({ label, upload }) =>
   );
 
 const noteOn = (field, problem, upload) => {
-  if (upload) return <Transfer label={FIELD_LABELS[field]} upload={upload} />;
+  if (upload) return <Transfer label={labelsOf([field])} upload={upload} />;
   return problem ? <Missing>{problem}</Missing> : undefined;
+};
+
+const FilesCard = ({ files, problems, uploads, onEdit }) => {
+  const notes = STEP_FIELDS.files
+    .map((field) => [field, noteOn(field, problems[field], uploads[field])])
+    .filter(([, note]) => note);
+  const isEmpty = files.length + notes.length === 0;
+  const [icon, title] = isEmpty ? ["plus", "Add"] : ["edit-2", "Edit"];
+  return (
+    <SupportingFiles
+      files={files}
+      action={{ icon, title, label: `${title} supporting files`, onPress: onEdit }}
+    >
+      {notes.map(([field, note]) => (
+        <View key={field} className="py-3">
+          {note}
+        </View>
+      ))}
+      {isEmpty && (
+        <Text variant="small" tone="muted" className="pb-3 pt-2">
+          Optional: another page, a cancelled cheque, a certificate of competency.
+        </Text>
+      )}
+    </SupportingFiles>
+  );
 };
 
 export const SummaryStep = ({ firmForm: { form, check, steps, opening, uploads } }) => {
@@ -46,6 +73,8 @@ export const SummaryStep = ({ firmForm: { form, check, steps, opening, uploads }
     : opening.details.bankAccount;
   const shown = { ...details, bankAccount };
   const before = earlierValues(opening, details);
+  const shortening =
+    wasApproved(opening.current) && shorteningOf(opening.current.reraExpiry, details.reraExpiry);
   const notes = Object.fromEntries(
     Object.keys(FIELD_LABELS).map((field) => [
       field,
@@ -60,10 +89,21 @@ export const SummaryStep = ({ firmForm: { form, check, steps, opening, uploads }
         details={shown}
         before={before}
       />
-      {!uploads.reraDocUrl && (
-        <CertificateMatch details={details} onEdit={() => steps.open("rera")} />
+      {shortening && (
+        <Banner
+          tone="warning"
+          title={shortening.title}
+          message={`${shortening.note} Check the date.`}
+        />
       )}
+      {!uploads.reraDocUrl && <CertificateMatch details={details} onEdit={steps.open} />}
       <FirmFacts details={shown} notes={notes} onEdit={steps.open} />
+      <FilesCard
+        files={details.supportingFiles}
+        problems={problems}
+        uploads={uploads}
+        onEdit={() => steps.open("files")}
+      />
     </>
   );
 };

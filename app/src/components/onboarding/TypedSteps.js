@@ -1,47 +1,19 @@
 // The steps of the firm's form that are typed in. Each takes what useFirmForm gives.
 import { useWatch } from "react-hook-form";
+import { readInto } from "#rules/partners/advice";
 import { daysToExpiry } from "#rules/partners/expiry";
 import { RERA_NUMBER_RULES } from "#rules/partners/identifiers";
-import { FIELD_LABELS } from "#rules/partners/submissions";
 import { useNow } from "../../hooks";
-import { AttachField } from "../attach/AttachField";
 import { DateField } from "../DateField";
-import { FormControl, FormField, Switch } from "../ui";
+import { FormControl, Switch } from "../ui";
+import { Attachment, Entry } from "./FormFields";
+import { ReadValue, ReadingStatus } from "./ReadingNotes";
 
-/** A text field whose Enter key moves to the field `then`, or else goes on to the next step. */
-const Entry = ({ firmForm: { form, next }, name, then, as: Input = FormField, ...props }) => (
-  <Input
-    form={form}
-    name={name}
-    label={FIELD_LABELS[name]}
-    enterKeyHint="next"
-    submitBehavior="submit"
-    onSubmitEditing={() => (then ? form.setFocus(then) : next())}
-    {...props}
-  />
-);
-
-// The upload may finish after the form has closed, and must still reach the draft.
-const Attachment = ({ firmForm: { form, draft }, name, ...props }) => (
-  <FormControl
-    as={AttachField}
-    form={form}
-    name={name}
-    label={FIELD_LABELS[name]}
-    onChange={(file) => draft.save({ values: { [name]: file } })}
-    {...props}
-  />
-);
+const FIRM_NAME = { name: "firmName", kind: "name", placeholder: "e.g. Sunrise Realty" };
 
 export const FirmStep = ({ firmForm }) => (
   <>
-    <Entry
-      firmForm={firmForm}
-      name="firmName"
-      then="contactName"
-      kind="name"
-      placeholder="e.g. Sunrise Realty"
-    />
+    <Entry firmForm={firmForm} then="contactName" {...FIRM_NAME} />
     <Entry
       firmForm={firmForm}
       name="contactName"
@@ -61,10 +33,13 @@ export const FirmStep = ({ firmForm }) => (
   </>
 );
 
-// The certificate comes first, so that it uploads while the rest is typed.
+// The certificate comes first, so that it can fill in the rest.
 export const ReraStep = ({ firmForm }) => {
   const { least, most, allows } = RERA_NUMBER_RULES[firmForm.rule];
   const now = useNow();
+  const read = (name) => readInto(name, firmForm.reading.data);
+  // An applicant's name is checked here, beside the other two values that were read.
+  const showsName = firmForm.purpose === "apply" && Boolean(read("firmName"));
   return (
     <>
       <Attachment
@@ -73,14 +48,16 @@ export const ReraStep = ({ firmForm }) => {
         purpose="document"
         hint="The PDF from your state's portal, or a clear photo of the whole page."
       />
+      <ReadingStatus firmForm={firmForm} />
       <Entry
         firmForm={firmForm}
         name="reraNumber"
         then="reraExpiry"
         kind="code"
         placeholder="e.g. A51800012345"
-        hint={`${least} to ${most} letters, digits, ${allows}.`}
+        hint={read("reraNumber") ? undefined : `${least} to ${most} letters, digits, ${allows}.`}
       />
+      <ReadValue firmForm={firmForm} name="reraNumber" />
       <Entry
         firmForm={firmForm}
         name="reraExpiry"
@@ -89,6 +66,9 @@ export const ReraStep = ({ firmForm }) => {
           daysToExpiry(date, now) < 0 ? `${words}, which has passed` : `Valid until ${words}`
         }
       />
+      <ReadValue firmForm={firmForm} name="reraExpiry" />
+      {showsName && <Entry firmForm={firmForm} {...FIRM_NAME} />}
+      {showsName && <ReadValue firmForm={firmForm} name="firmName" />}
     </>
   );
 };

@@ -1,6 +1,8 @@
 import { FirmFacts } from "./FirmFacts";
 import { SubmissionHistory } from "./SubmissionHistory";
+import { SupportingFiles } from "./SupportingFiles";
 import { UnsentDrafts } from "./UnsentDrafts";
+import { WithdrawButton } from "./WithdrawButton";
 import { Button, Screen, Section } from "../ui";
 import { useMe } from "../../hooks";
 import { refreshScreens } from "../../services/queryCache";
@@ -24,6 +26,8 @@ export const WaitingRoom = ({ title, sent, action, children }) => {
       {sent && (
         <Section title="What you sent">
           <FirmFacts details={sent} />
+          <SupportingFiles files={sent.supportingFiles} />
+          {sent.status === "pending" && <WithdrawButton submission={sent} />}
         </Section>
       )}
       <SubmissionHistory partnerId={partner.id} />

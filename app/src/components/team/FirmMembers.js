@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { releaseProblem } from "#rules/members";
 import { formatPhone } from "#rules/phone";
 import { useMemberList, useReleaseNumber } from "../../hooks/api/team";
 import { ConfirmSheet } from "../../modals";
@@ -7,7 +8,7 @@ import { Button, QueryState, Section, ShowMore, SkeletonList } from "../ui";
 import { MemberRow } from "./MemberRow";
 
 /** A firm's members, for staff, who can release a number so that it may join another firm. */
-export const FirmMembers = ({ partnerId }) => {
+export const FirmMembers = ({ partnerId, firm }) => {
   const query = useMemberList({ partnerId });
   const [releasing, setReleasing] = useState(null);
   const release = useReleaseNumber();
@@ -30,7 +31,7 @@ export const FirmMembers = ({ partnerId }) => {
               <MemberRow
                 key={member.id}
                 member={member}
-                right={!member.releasedAt && releaseButton(member)}
+                right={firm && !releaseProblem(member, firm) && releaseButton(member)}
               />
             ))}
           </View>

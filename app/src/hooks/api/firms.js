@@ -1,3 +1,6 @@
+import { useEffect } from "react";
+import { SECOND } from "#rules/time";
+import { get } from "../../services/queries";
 import { savedRecord } from "../../services/savedRecords";
 import { useAction } from "../useAction";
 import { useDecision } from "../useDecision";
@@ -15,17 +18,58 @@ export const useWaitingSubmissions = () => usePagedResource("/submissions");
 export const useSubmissionHistory = (partnerId) =>
   usePagedResource(`/partners/${partnerId}/submissions`);
 
-/** It has whole account numbers, so it is never stored on the device. Its name may be known first. */
-export const useFirmReview = (partnerId) => {
-  const query = useResource(`/partners/${partnerId}`, null, { persist: false });
-  return { ...query, firmName: (query.data ?? savedRecord(FIRMS, partnerId))?.firmName };
+/** `{firm, submissions}`, fresh from the server, with every page of the submissions. */
+export const readWholeHistory = async (partnerId) => {
+  const path = `/partners/${partnerId}`;
+  const readFrom = async (cursor) => {
+    const { items, nextCursor } = await get(`${path}/submissions`, { cursor, limit: 200 });
+    return nextCursor ? [...items, ...(await readFrom(nextCursor))] : items;
+  };
+  const [firm, submissions] = await Promise.all([get(path), readFrom()]);
+  return { firm, submissions };
 };
 
-export const useCertificateCheck = ({ reraDocUrl, reraNumber, reraExpiry }) =>
+const isRead = ({ data }) => data?.state === "done";
+
+// A reading never changes once it is done, and until then it is asked for again.
+const UNTIL_READ = {
+  persist: false,
+  staleTime: ({ state }) => (isRead(state) ? Infinity : 0),
+  refetchInterval: ({ state }) =>
+    !isRead(state) && !state.error?.isRefusal && (state.error ? 5 : 1) * SECOND,
+};
+
+/** What the certificate at `url` says. The server holds each request until it knows, or for 10 s. */
+export const useReading = (url) => useResource(url && `${url}/reading`, { wait: 10 }, UNTIL_READ);
+
+/**
+ * It has whole account numbers, so it is never stored on the device. Its name may be known first.
+ * Adds its certificate's `reading`, a query.
+ */
+export const useFirmReview = (partnerId) => {
+  const query = useResource(`/partners/${partnerId}`, null, { persist: false });
+  const { data: firm, refetch } = query;
+  const reading = useReading(firm?.submission.reraDocUrl);
+  const checksAreBehind = isRead(reading) && firm.checks.certificate.state === "reading";
+
+  useEffect(() => {
+    if (checksAreBehind) refetch();
+  }, [checksAreBehind, refetch]);
+
+  return { ...query, reading, firmName: (firm ?? savedRecord(FIRMS, partnerId))?.firmName };
+};
+
+export const useCertificateCheck = ({
+  reraDocUrl,
+  reraNumber,
+  reraExpiry,
+  firmName,
+  contactName,
+}) =>
   useResource(
     reraDocUrl && reraNumber && reraExpiry ? `${reraDocUrl}/certificate-check` : null,
-    { reraNumber, reraExpiry },
-    { persist: false, refetchInterval: false },
+    { reraNumber, reraExpiry, firmName, contactName },
+    UNTIL_READ,
   );
 
 /** A new firm's application, or else a later submission of `partner`. */
@@ -37,6 +81,21 @@ export const useSendSubmission = (partner, options) =>
     ...options,
   });
 
+export const useWithdrawSubmission = () =>
+  useAction(({ seen }) => `/submissions/${seen.id}/withdraw`, {
+    ...FIRM_ACTION,
+    body: ({ parts }) => ({ parts }),
+    what: "Withdrawing what you sent",
+    success: "Withdrawn",
+  });
+
+export const useDismissRejection = () =>
+  useAction(({ id }) => `/submissions/${id}/dismiss`, {
+    ...FIRM_ACTION,
+    body: {},
+    what: "Dismissing the rejection",
+  });
+
 const useSubmissionDecision = (action, doing, success) =>
   useAction(({ seen }) => `/partners/${seen.partnerId}/${action}`, {
     ...FIRM_ACTION,
@@ -45,7 +104,10 @@ const useSubmissionDecision = (action, doing, success) =>
     success,
   });
 
-export const useApproveSubmission = () => useSubmissionDecision("approve", "Approving", "Approved");
+export const useApproveSubmission = () =>
+  useSubmissionDecision("approve", "Approving", (_firm, { refusedParts }) =>
+    refusedParts ? "Approved in part" : "Approved",
+  );
 
 export const useRejectSubmission = () => useSubmissionDecision("reject", "Rejecting", "Rejected");
 

@@ -1,29 +1,17 @@
 import { View } from "react-native";
-import { FIELD_LABELS, SUBMISSION_KINDS } from "#rules/partners/submissions";
+import { openSubmissionOf } from "#rules/partners/submissions";
 import { FirmFacts } from "../../components/onboarding/FirmFacts";
 import { expiryChipOf, statusChipOf } from "../../components/onboarding/firmStatus";
-import { RejectionBanner } from "../../components/onboarding/RejectionBanner";
+import { OpenSubmission } from "../../components/onboarding/OpenSubmission";
 import { SubmissionHistory } from "../../components/onboarding/SubmissionHistory";
 import { UnsentDrafts } from "../../components/onboarding/UnsentDrafts";
-import { Banner, Button, Screen, StatusChip, Text } from "../../components/ui";
+import { Button, Screen, StatusChip, Text } from "../../components/ui";
 import { useMe, useNow } from "../../hooks";
 import { refreshScreens } from "../../services/queryCache";
 
-const WaitingBanner = ({ submission: { kind, changedFields }, onEdit }) => {
-  const changed = changedFields.map((field) => FIELD_LABELS[field]).join(", ");
-  return (
-    <Banner
-      icon="clock"
-      title={`${SUBMISSION_KINDS[kind]} awaiting approval`}
-      message={`${changed && `Changed: ${changed}. `}Until then, the details below apply.`}
-      action={{ title: "See or edit", onPress: onEdit }}
-    />
-  );
-};
-
 const FirmDetailsScreen = ({ navigation }) => {
   const { partner, isOwner } = useMe();
-  const { submission } = partner;
+  const submission = openSubmissionOf(partner);
   const now = useNow();
   const edit = (purpose) => () => navigation.navigate("EditFirm", { purpose });
 
@@ -52,13 +40,7 @@ const FirmDetailsScreen = ({ navigation }) => {
           <StatusChip {...expiryChipOf(partner, now)} />
         </View>
       </View>
-      {submission?.status === "pending" && (
-        <WaitingBanner submission={submission} onEdit={edit("resubmit")} />
-      )}
-      <RejectionBanner
-        submission={submission}
-        action={{ title: "Edit and resubmit", onPress: edit("resubmit") }}
-      />
+      {submission && <OpenSubmission submission={submission} />}
       <UnsentDrafts />
       <FirmFacts details={partner} />
       {isOwner && <SubmissionHistory partnerId={partner.id} />}

@@ -1,10 +1,16 @@
+import { useEffect, useState } from "react";
 import { findingsOn } from "#rules/partners/findings";
-import { FIELD_LABELS } from "#rules/partners/submissions";
+import { LeaveGuard } from "../../components/LeaveGuard";
 import { FirmFacts } from "../../components/onboarding/FirmFacts";
 import { FirmStanding } from "../../components/onboarding/FirmStanding";
 import { ReviewChecks } from "../../components/onboarding/ReviewChecks";
+import { ReviewNotes } from "../../components/onboarding/ReviewNotes";
 import { SubmissionSheets } from "../../components/onboarding/SubmissionDecision";
-import { SubmissionHistory } from "../../components/onboarding/SubmissionHistory";
+import {
+  PrintHistoryButton,
+  SubmissionHistory,
+} from "../../components/onboarding/SubmissionHistory";
+import { SupportingFiles } from "../../components/onboarding/SupportingFiles";
 import { SuspensionButton } from "../../components/onboarding/SuspensionButton";
 import { SuspensionHistory } from "../../components/onboarding/SuspensionHistory";
 import { DecisionButtons } from "../../components/review/Decision";
@@ -13,6 +19,8 @@ import { FirmMembers } from "../../components/team/FirmMembers";
 import { QueryState } from "../../components/ui";
 import { useNow, useQuestion } from "../../hooks";
 import { useFirmReview } from "../../hooks/api/firms";
+import { useCertificateView } from "../../hooks/useCertificateView";
+import { useReviewNotes } from "../../hooks/useReviewNotes";
 
 const FirmReviewScreen = ({ navigation, route }) => {
   const { partnerId } = route.params;
@@ -23,7 +31,16 @@ const FirmReviewScreen = ({ navigation, route }) => {
   const findings = firm ? findingsOn(firm, now) : [];
   const waits = firm?.submission.status === "pending";
   const before = waits ? firm.checks.changes?.before : undefined;
-  const certificate = firm && { url: firm.submission.reraDocUrl, title: FIELD_LABELS.reraDocUrl };
+  const certificate = useCertificateView(firm, query.reading);
+  const notes = useReviewNotes(firm?.submission.id);
+
+  // The screen is left only after the guard over the notes has stood down.
+  const [decided, setDecided] = useState(null);
+  const onDecided = ({ goesOn }) => setDecided({ next: goesOn && firm.nextPartnerId });
+  useEffect(() => {
+    if (decided?.next) navigation.replace("FirmReview", { partnerId: decided.next });
+    else if (decided) navigation.goBack();
+  }, [decided, navigation]);
 
   return (
     <DocumentScreen
@@ -36,7 +53,7 @@ const FirmReviewScreen = ({ navigation, route }) => {
             question={question}
             accept="Approve"
             refuse="Reject"
-            canAccept={!findings.some(({ tone }) => tone === "danger")}
+            canAccept={notes.isReady && !findings.some(({ tone }) => tone === "danger")}
           />
         )
       }
@@ -47,8 +64,10 @@ const FirmReviewScreen = ({ navigation, route }) => {
             <FirmStanding firm={firm} />
             <InlineDocument document={certificate} />
             <FirmFacts details={submission} before={before} steps={["rera"]} />
-            <ReviewChecks findings={findings} />
+            <ReviewChecks findings={findings} places={query.reading.data?.places} />
             <FirmFacts details={submission} before={before} steps={["firm", "bank"]} />
+            <SupportingFiles files={submission.supportingFiles} />
+            {(waits || notes.hasWriting) && <ReviewNotes notes={notes} />}
           </>
         )}
       </QueryState>
@@ -56,11 +75,18 @@ const FirmReviewScreen = ({ navigation, route }) => {
         <>
           <SubmissionHistory partnerId={partnerId} />
           {firm && <SuspensionHistory suspensions={firm.suspensions} />}
-          <FirmMembers partnerId={partnerId} />
+          <PrintHistoryButton partnerId={partnerId} />
+          <FirmMembers partnerId={partnerId} firm={firm} />
         </>
       )}
-      {firm && <SubmissionSheets {...{ question, findings }} onDecided={navigation.goBack} />}
+      {firm && (
+        <SubmissionSheets
+          {...{ question, findings, notes, onDecided }}
+          hasNext={Boolean(firm.nextPartnerId)}
+        />
+      )}
       {firm && <SuspensionButton firm={firm} />}
+      <LeaveGuard when={notes.hasWriting && !decided} />
     </DocumentScreen>
   );
 };

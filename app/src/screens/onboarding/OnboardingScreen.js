@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { Keyboard, View } from "react-native";
 import { purposeOf } from "#rules/partners/form";
 import { statusOfUpload } from "../../components/attach/AttachCards";
+import { FilesStep } from "../../components/onboarding/FilesStep";
 import { GiveUpButton } from "../../components/onboarding/GiveUpButton";
 import { RejectionBanner } from "../../components/onboarding/RejectionBanner";
 import { SummaryStep } from "../../components/onboarding/SummaryStep";
@@ -21,10 +22,15 @@ const STEP_VIEWS = {
   rera: {
     Step: ReraStep,
     heading: "RERA registration",
-    lead: "Attach the certificate, then copy its number and expiry date.",
+    lead: "Attach the certificate. We read its number, expiry date and name for you to check.",
   },
   firm: { Step: FirmStep, heading: "Your firm", lead: "What you enter is saved as you go." },
   bank: { Step: BankStep, heading: "Tax and bank", lead: "Your commission is paid here." },
+  files: {
+    Step: FilesStep,
+    heading: "Supporting files",
+    lead: "Up to four, if they help. Only you and the developer's team can open them.",
+  },
   summary: { Step: SummaryStep, heading: "Check and submit" },
 };
 

@@ -1,10 +1,11 @@
+import { hasLapsed } from "#rules/partners/expiry";
 import { openRenewalOf } from "#rules/partners/submissions";
 import { formatDate } from "#rules/time";
-import { formatStamp } from "../../components/onboarding/firmStatus";
+import { formatStamp, lapseOf } from "../../components/onboarding/firmStatus";
 import { RejectionBanner } from "../../components/onboarding/RejectionBanner";
 import { StatusHero } from "../../components/onboarding/StatusHero";
 import { Banner } from "../../components/ui";
-import { useMe } from "../../hooks";
+import { useMe, useNow } from "../../hooks";
 import { WaitingRoom } from "../../components/onboarding/WaitingRoom";
 
 const ACTIONS = {
@@ -15,6 +16,7 @@ const ACTIONS = {
 
 const RenewScreen = ({ navigation }) => {
   const { partner } = useMe();
+  const now = useNow();
   const renewal = openRenewalOf(partner);
   const { purpose, ...action } = ACTIONS[renewal?.status ?? "none"];
 
@@ -30,6 +32,7 @@ const RenewScreen = ({ navigation }) => {
           tone="warning"
           title="Renewal awaiting approval"
           message={`Sent ${formatStamp(renewal.submittedAt)}. You get a notice when the developer's team decides.`}
+          {...(hasLapsed(renewal, now) && lapseOf(renewal))}
         />
       ) : (
         <StatusHero
