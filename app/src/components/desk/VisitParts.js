@@ -4,6 +4,8 @@ import { formatMoment } from "#rules/time";
 import { formatVisitCode } from "#rules/visits/code";
 import { partyOf } from "#rules/visits/wording";
 import { Icon, Text } from "../ui";
+import { HeadsUp, showsHeadsUp } from "../visits/HeadsUp";
+import { useDesk } from "./deskContext";
 import { VisitFlags } from "./VisitFlags";
 
 /** Says which visit a sheet is about. */
@@ -57,9 +59,12 @@ const Remark = ({ icon, text }) =>
 /** A visit's flags, and what people have written about it. */
 export const Remarks = ({ visit, className = "" }) => {
   const { flags, note, outcomeNote, cancelReason } = visit;
-  if (flags.length === 0 && !note && !outcomeNote && !cancelReason) return null;
+  const { now } = useDesk();
+  const isWrittenOf = note || outcomeNote || cancelReason || showsHeadsUp(visit, now);
+  if (flags.length === 0 && !isWrittenOf) return null;
   return (
     <View className={`gap-1.5 ${className}`}>
+      <HeadsUp visit={visit} now={now} />
       <VisitFlags flags={flags} />
       <Remark icon="message-square" text={note} />
       <Remark icon="edit-3" text={outcomeNote} />

@@ -6,6 +6,7 @@ import { lastEndedStart } from "#rules/visits/clashes";
 import { partyOf } from "#rules/visits/wording";
 import { useMe, useNow } from "../../hooks";
 import { Card, Text } from "../ui";
+import { HeadsUp } from "./HeadsUp";
 import { VisitStatusChip } from "./VisitStatusChip";
 
 const line = (...facts) => facts.filter(Boolean).join(" · ");
@@ -50,6 +51,7 @@ export const VisitCard = ({ visit, showDay = true }) => {
         </Text>
         <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <VisitStatusChip visit={visit} now={now} />
+          <HeadsUp brief visit={visit} now={now} />
           <Text variant="small" tone="muted" className="shrink">
             {line(partyOf(visit.attendees), teammate)}
           </Text>

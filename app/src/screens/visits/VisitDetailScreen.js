@@ -4,6 +4,7 @@ import { QueryState, Screen } from "../../components/ui";
 import { useMe, useNow } from "../../hooks";
 import { useVisit } from "../../hooks/api/visits";
 import { AgentChanges, TooLateNotice } from "../../components/visits/detail/AgentActions";
+import { GiveHeadsUp } from "../../components/visits/detail/GiveHeadsUp";
 import { NextStepButton } from "../../components/visits/detail/NextStepButton";
 import { Shortcuts } from "../../components/visits/detail/Shortcuts";
 import { VisitFacts } from "../../components/visits/detail/VisitFacts";
@@ -32,6 +33,7 @@ export const VisitDetailScreen = ({ route }) => {
             {isStaff && <StaffActions visit={visit} />}
             {!isStaff && <TooLateNotice {...shown} />}
             {!isStaff && <Shortcuts {...shown} />}
+            {!isStaff && <GiveHeadsUp {...shown} />}
             <VisitFacts {...shown} />
             {!isStaff && <AgentChanges {...shown} />}
             <VisitHistory history={visit.history} failed={query.isError} />

@@ -1,14 +1,15 @@
 import { Pressable, View } from "react-native";
 import { isOpen } from "#rules/visits/actions";
-import { detailsForBuyer } from "#rules/visits/wording";
-import { Avatar, Text } from "../../ui";
+import { canSharePass } from "#rules/visits/pass";
+import { Avatar, Button, Text } from "../../ui";
+import { useSharePass } from "../../../hooks/api/passes";
 import { addToCalendar } from "../../../services/calendar";
-import { callPhone, shareText } from "../../../services/device";
+import { callPhone } from "../../../services/device";
 import { openInMaps } from "../../../services/maps";
 
-const SHORTCUTS = [
+const shortcutsWith = (share) => [
   ["phone", "Call", "Call the buyer", (visit) => callPhone(visit.leadPhone)],
-  ["share-2", "Share", "Share the details", (visit) => shareText(detailsForBuyer(visit))],
+  ["share-2", "Share", "Share the details", share],
   [
     "navigation",
     "Maps",
@@ -18,11 +19,23 @@ const SHORTCUTS = [
   ["calendar", "Calendar", "Add to calendar", addToCalendar],
 ];
 
-/** What an agent does on the way to a visit. */
-export const Shortcuts = ({ visit, now }) =>
-  isOpen(visit, now) && (
+/** What an agent does on the way to a visit. If it is cancelled, they tell the buyer. */
+export const Shortcuts = ({ visit, now }) => {
+  const share = useSharePass();
+  if (!canSharePass(visit, now)) return null;
+  if (!isOpen(visit, now)) {
+    return (
+      <Button
+        variant="secondary"
+        icon="share-2"
+        title="Share the cancellation"
+        onPress={() => share(visit)}
+      />
+    );
+  }
+  return (
     <View className="flex-row">
-      {SHORTCUTS.map(([icon, title, label, act]) => (
+      {shortcutsWith(share).map(([icon, title, label, act]) => (
         <Pressable
           key={title}
           role="button"
@@ -36,3 +49,4 @@ export const Shortcuts = ({ visit, now }) =>
       ))}
     </View>
   );
+};

@@ -4,6 +4,7 @@ import { isOpen } from "#rules/visits/actions";
 import { formatVisitCode } from "#rules/visits/code";
 import { describeStatus } from "#rules/visits/wording";
 import { Card, IndiaTimeNote, Text } from "../../ui";
+import { HeadsUp } from "../HeadsUp";
 import { VisitStatusChip } from "../VisitStatusChip";
 
 /** When the visit is, how it stands, and the code for the gate while it is open. */
@@ -22,6 +23,7 @@ export const VisitPass = ({ visit, now }) => (
         {visit.cancelReason && !visit.lapsed ? ` Reason: ${visit.cancelReason}` : ""}
       </Text>
       <IndiaTimeNote />
+      <HeadsUp visit={visit} now={now} className="mt-1" />
     </View>
     {isOpen(visit, now) && (
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 bg-brand-tint px-4 py-3">
