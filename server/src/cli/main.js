@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { Command, InvalidArgumentError } from "commander";
+import { Command, InvalidArgumentError, Option } from "commander";
 import { readSettings } from "../settings.js";
 import { version } from "../version.js";
 
@@ -51,6 +51,22 @@ staff
   .description("remove a staff account")
   .requiredOption("--phone <phone>")
   .action(run("./staff.js", "remove"));
+
+const events = program.command("events").description("see to the events for EVENTS_WEBHOOK_URL");
+events
+  .command("list", { isDefault: true })
+  .description("list the latest events, and what became of each")
+  .addOption(new Option("--state <state>").choices(["waiting", "delivered", "dropped", "failed"]))
+  .action(run("./events.js", "list"));
+events
+  .command("retry [id]")
+  .description("try again all that are failing or have failed, or send one event again")
+  .action(run("./events.js", "retry"));
+events
+  .command("test")
+  .description("post a test event now")
+  .option("--to <phone>", "add a test message for this number")
+  .action(run("./events.js", "test"));
 
 program
   .command("backup <folder>")

@@ -16,4 +16,7 @@ export const serve = async (settings, address) => {
   if (!settings.otpWebhookUrl) {
     console.log("OTP_WEBHOOK_URL is not set, so sign-in codes are printed here.");
   }
+  if (settings.eventsWebhook && !settings.publicUrl) {
+    console.log("PUBLIC_URL is not set, so messages to buyers have no link to their pass.");
+  }
 };

@@ -1,22 +1,8 @@
 import { createInterface } from "node:readline/promises";
 import { personSchema } from "#rules/members";
 import { formatPhone } from "#rules/phone";
-import { systemClock } from "../clock.js";
-import { inTransaction } from "../db/transaction.js";
 import { addStaff, listStaff, removeStaff } from "../features/members/staff.js";
-import { openStore } from "../store.js";
-
-const transact = (db, work) => inTransaction({ db, now: systemClock.now() }, work);
-
-const withStore = async (settings, work) => {
-  const { db, warnings } = await openStore(settings);
-  warnings.forEach((warning) => console.error(warning));
-  try {
-    return await transact(db, work);
-  } finally {
-    await db.destroy();
-  }
-};
+import { transact, withStore } from "./with-store.js";
 
 const parseOptions = (schema, options) => {
   const { data, error } = schema.safeParse(options);

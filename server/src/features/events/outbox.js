@@ -5,7 +5,6 @@ import { DAY, MINUTE, SECOND, millisecondsBetween, shiftInstant } from "#rules/t
 import { insertRows } from "../../db/rows.js";
 import { inTransaction } from "../../db/transaction.js";
 
-export const EVENT_STATES = ["waiting", "delivered", "dropped", "failed"];
 const FIRST_RETRY = 2 * SECOND;
 const LONGEST_WAIT = 30 * MINUTE;
 const TRIED_FOR = 3 * DAY;
