@@ -75,8 +75,8 @@ const openPage = async (setting, path) => {
   const expected = watchForFaults(page, faults, crashes);
 
   const helpers = {
-    /** Opens a screen by its address, such as `leads/123`. */
-    visit: (to) => page.goto(`${origin}/app/${to.replace(/^\//, "")}`),
+    /** Opens a screen by its address, such as `leads/123`, or any page by its whole address. */
+    visit: (to) => page.goto(new URL(to.replace(/^\//, ""), `${origin}/app/`).href),
     /** A second browser tab, which shares this one's storage and connection. */
     openAnotherTab: (to) => openPage(setting, to),
     button: (name) => page.getByRole("button", { name, exact: true }),
@@ -95,11 +95,11 @@ const openPage = async (setting, path) => {
       return context.setOffline(offline);
     },
     settle: () => settle(page),
-    shot: async (name) => {
+    shot: async (name, options) => {
       const file = join(SHOTS, `${name}.png`);
       await mkdir(dirname(file), { recursive: true });
       await settle(page);
-      await page.screenshot({ path: file });
+      await page.screenshot({ path: file, ...options });
     },
     /** Fails if axe-core finds anything serious on the screen. */
     checkAccess: async () => {
