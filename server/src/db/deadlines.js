@@ -14,9 +14,17 @@ export const unitStateAt = (now) =>
 export const isActiveBlock = (now) =>
   sql`(blocks.status = 'active' and blocks."expiresAt" > ${now})`;
 
-export const blockStatusAt = (now) => sql`(case
-  when blocks.status = 'active' and blocks."expiresAt" <= ${now} then 'expired'
-  else blocks.status end)`;
+const isOverdueBlock = (now) => sql`(blocks.status = 'active' and blocks."expiresAt" <= ${now})`;
+
+export const blockStatusAt = (now) =>
+  sql`(case when ${isOverdueBlock(now)} then 'expired' else blocks.status end)`;
+
+// A filter is not written on a CASE, which PostgreSQL takes for rare, and so sorts the whole list.
+export const hasBlockStatus = (status, now) => {
+  if (status === "active") return isActiveBlock(now);
+  const stored = sql`blocks.status = ${status}`;
+  return status === "expired" ? sql`(${stored} or ${isOverdueBlock(now)})` : stored;
+};
 
 // Statuses are written as literals, so that the partial indexes are used.
 export const startOfToday = (now) => startOfIndiaDay(indiaDate(now));
@@ -34,3 +42,9 @@ export const isOutcomeDue = (now) => sql`(visits.status = 'confirmed' and ${isDa
 
 export const visitStatusAt = (now) =>
   sql`(case when ${isLapsedRequest(now)} then 'cancelled' else visits.status end)`;
+
+export const hasVisitStatus = (status, now) => {
+  if (status === "requested") return isWaitingRequest(now);
+  const stored = sql`visits.status = ${status}`;
+  return status === "cancelled" ? sql`(${stored} or ${isLapsedRequest(now)})` : stored;
+};

@@ -1,7 +1,7 @@
 // A unit's row guards its state and its block: whatever changes either locks the unit first.
 import { UNIT_TAKEN, blockExpiry, blockProblem } from "#rules/blocks";
 import { findInReach, lockInReach, oneOrNotFound } from "../../access/reach.js";
-import { blockStatusAt, isActiveBlock } from "../../db/deadlines.js";
+import { hasBlockStatus } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, lockRow, updateRow } from "../../db/rows.js";
 import { conflict, refuseFor } from "../../refusals.js";
@@ -19,15 +19,9 @@ import {
 export const getBlock = async (ctx, id) =>
   presentBlock(await oneOrNotFound(selectBlocks(ctx), "blocks", id));
 
-// Stated on the stored column where that can be, since the lists' indexes are on it.
-const hasStatus = (status, now) => {
-  if (status === "active") return isActiveBlock(now);
-  return (eb) => eb(status === "expired" ? blockStatusAt(now) : "blocks.status", "=", status);
-};
-
 export const listBlocks = async (ctx, { status, leadId, ...page }) => {
   let blocks = selectBlocks(ctx);
-  if (status) blocks = blocks.where(hasStatus(status, ctx.now));
+  if (status) blocks = blocks.where(hasBlockStatus(status, ctx.now));
   if (leadId) blocks = blocks.where("blocks.leadId", "=", leadId);
   const [listed, heldByFirm] = await Promise.all([
     readPage(blocks, page, { keys: ["blocks.id"], present: presentBlock }),
