@@ -1,19 +1,9 @@
 // Downloaded files, named by upload id. An upload never changes, so a copy is never stale.
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { api, authHeaders } from "../api";
 import { ApiError } from "../apiError";
 import { randomId } from "../../utils/randomId";
-
-export const CACHE_BYTES = 150 * 1024 * 1024;
-
-const folder = () => new Directory(Paths.cache, "documents");
-
-/** A folder for copies that are cleared with the cache. */
-export const cacheFolder = (...names) => {
-  const made = new Directory(folder(), ...names);
-  made.create({ intermediates: true, idempotent: true });
-  return made;
-};
+import { CACHE_BYTES, cacheFolder, documentsFolder } from "./cacheFolder";
 
 const makeRoom = (bytes) => {
   const newestFirst = cacheFolder("kept")
@@ -42,11 +32,11 @@ const addThrough = async (id, write) => {
 };
 
 export const cachedUri = (id) => {
-  const file = new File(folder(), "kept", id);
+  const file = new File(documentsFolder(), "kept", id);
   return file.exists ? file.uri : null;
 };
 
-export const forgetCached = (id) => new File(folder(), "kept", id).delete();
+export const forgetCached = (id) => new File(documentsFolder(), "kept", id).delete();
 
 export const copyToCache = (id, uri) => addThrough(id, (partial) => new File(uri).copy(partial));
 
@@ -64,5 +54,5 @@ export const downloadToCache = (id, path, { signal, onProgress }) =>
   );
 
 export const clearDocumentCache = () => {
-  if (folder().exists) folder().delete();
+  if (documentsFolder().exists) documentsFolder().delete();
 };

@@ -20,3 +20,7 @@ export const formWith = async (uri) => {
   form.append("file", await blobOf(uri), "upload");
   return form;
 };
+
+// A browser's picker gives a blob of the page's own, and leaves nothing behind.
+export const copyFromProvider = async (uri) => uri;
+export const photoTakenSince = () => null;

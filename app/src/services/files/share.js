@@ -1,7 +1,7 @@
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { sharedAs } from "#rules/files";
-import { cacheFolder } from "./documentCache";
+import { cacheFolder } from "./cacheFolder";
 
 export const SHARE_ACTION = { icon: "share-2", label: "Share" };
 
