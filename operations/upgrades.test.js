@@ -31,6 +31,16 @@ const assertOpensWhole = async (installation, folder) => {
   const business = await installation.businessOn(server, { addStaff: () => undefined });
   const people = { owner: await business.signIn(phones.owner), staff: business.staff };
   assert.deepEqual(withKeysOf(replies, await readEverything(people)), replies);
+
+  const { items: visits } = await people.owner.ok.get("/visits?segment=upcoming");
+  assert.ok(visits.length > 0);
+  for (const { passUrl, projectName } of visits) {
+    assert.ok((await business.anonymous.ok.get(passUrl)).includes(projectName));
+  }
+  const keys = await installation.withDatabase((db) =>
+    db.selectFrom("visits").select("passKey").execute(),
+  );
+  assert.equal(new Set(keys.map(({ passKey }) => passKey).filter(Boolean)).size, keys.length);
 };
 
 for (const version of readdirSync(STORES)) {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MINUTE } from "#rules/time";
+import fc from "fast-check";
+import { HOUR, MINUTE, formatMoment } from "#rules/time";
 import { formatVisitCode } from "#rules/visits/code";
 import { siteWithReceiver, submitPass } from "../support/events.js";
 import { at } from "../support/visits.js";
@@ -175,4 +176,46 @@ test("the owner hears of approval, rejection and expiry", async (t) => {
   assert.deepEqual(await toOwners(), [["partner.expiring", "owner", owner.phone]]);
   await site.runAt(at("10:00", 60));
   assert.deepEqual(await toOwners(), [["partner.expired", "owner", owner.phone]]);
+});
+
+test("whatever is done while the receiver comes and goes, the buyer is sent only what is true", async (t) => {
+  const site = await siteWithReceiver(t);
+  const { agent, staff, receiver } = site;
+  const move = (by) => (visit, day) =>
+    site.act(by, visit, "reschedule", { scheduledAt: at("11:00", day), reason: "Rain" });
+  const STEPS = {
+    confirm: (visit) => site.act(staff, visit, "confirm"),
+    agentMoves: move(agent),
+    deskMoves: move(staff),
+    cancel: (visit) => site.act(agent, visit, "cancel"),
+    receiverFails: () => (receiver.answer = () => 500),
+    receiverMends: () => (receiver.answer = () => 204),
+  };
+  await site.setRules({ slotCapacity: 50 });
+  const step = fc.tuple(fc.constantFrom(...Object.keys(STEPS)), fc.integer({ min: 3, max: 5 }));
+
+  for (const steps of fc.sample(fc.array(step, { minLength: 6, maxLength: 8 }), {
+    seed: 3,
+    numRuns: 8,
+  })) {
+    const visit = await site.book(at("11:00", 3));
+    const versions = [];
+    for (const [name, day] of [...steps, ["receiverMends"]]) {
+      await STEPS[name](visit, day);
+      site.wait(HOUR);
+      const [events, { status, scheduledAt }] = [await site.deliver(), await site.read(visit)];
+      versions.push(...events.map(({ data }) => data.version));
+      for (const { text } of events.flatMap(({ messages }) =>
+        messages.filter(({ audience }) => audience === "buyer"),
+      )) {
+        assert.ok(text.includes(formatMoment(scheduledAt)), text);
+        assert.equal(text.includes("is cancelled"), status === "cancelled", text);
+        assert.equal(text.includes("Gate code"), status === "confirmed", text);
+      }
+    }
+    assert.deepEqual(
+      versions,
+      (await site.read(visit)).history.map(({ version }) => version),
+    );
+  }
 });
