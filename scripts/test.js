@@ -62,7 +62,7 @@ const POSTGRES = {
   advice: "Install PostgreSQL, and put its initdb on the PATH.",
 };
 const CHROMIUM = {
-  find: () => findOrInstall(findChromium, "chromium"),
+  find: () => findOrInstall(findChromium, "chromium-headless-shell"),
   advice: "Install Chromium or Chrome, or set CHROMIUM_PATH to it.",
 };
 // A journey keeps about two cores busy, except while it waits.
