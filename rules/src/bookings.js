@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { amount, choice, listQuery, optional, reference } from "./fields.js";
+import { amount, choice, listQuery, optional, reason, reference } from "./fields.js";
 import { isOpenLead, statusChangeProblem } from "./leads.js";
 import { formatUnitOf } from "./units.js";
 
@@ -38,6 +38,9 @@ export const bookingSchema = z.object({
   unitId: reference("a unit"),
   agreementValue: amount("the agreement value"),
 });
+
+/** The reason is needed only against another's claim on the buyer. */
+export const confirmBookingSchema = z.object({ reason: optional(reason) });
 
 export const bookingListQuery = listQuery({
   status: optional(choice(Object.keys(BOOKING_STATUS_LABELS), "a status")),

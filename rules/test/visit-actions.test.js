@@ -35,7 +35,7 @@ test("each role is offered what the table of actions allows", () => {
     [{}, justAfter(at("14:00")), [], [...both, "complete"]],
     [{}, at("15:00"), [], [...both, "complete"]],
     [{}, justAfter(at("15:00")), [], [...both, "complete", "no-show"]],
-    [{}, MIDNIGHT, [], ["complete", "no-show"]],
+    [{}, MIDNIGHT, [], ["cancel", "complete", "no-show"]],
     [{ status: "cancelled" }, at("12:00"), [], []],
     [{ status: "cancelled", lapsed: true }, MIDNIGHT, [], ["complete"]],
     [{ status: "no_show", ...marked }, at("16:00"), [], ["complete", "undo"]],
@@ -53,7 +53,7 @@ test("each role is offered what the table of actions allows", () => {
 test("the cut-off says when it was, and what to do", () => {
   const refusal = actionRefusal("cancel", visit(), { role: "member", now: at("14:30") });
   assert.equal(refusal.code, "too_late");
-  assert.match(refusal.message, /2:00 pm, 1 hour before the visit\. Call the site desk/);
+  assert.match(refusal.message, /2:00 pm, 1 hour before the visit\. Only the site desk/);
 });
 
 test("reminders fall 24 hours and 2 hours before, and never in the past", () => {

@@ -126,7 +126,10 @@ test("a lapsed request cannot be confirmed, and its check-in keeps the lapse in 
   world.travelTo(at("00:00", 3));
   assertRefused(await act(staff, requested, "confirm"), 409, "wrong_status");
   const { version } = await read(requested);
-  const done = await insist(staff, requested, "complete", { version });
+  const done = await insist(staff, requested, "complete", {
+    arrivedAt: visit.scheduledAt,
+    version,
+  });
   assert.deepEqual(
     done.history.map(({ action }) => action),
     ["request", "lapse", "complete"],

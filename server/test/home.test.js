@@ -65,6 +65,7 @@ test("staff see what waits for them, and an applicant has no Home", async (t) =>
 
   assert.deepEqual((await homeOf(world.staff)).waiting, {
     visits: 1,
+    outcomesDue: 0,
     onboardings: 0,
     bookings: 1,
     invoices: 1,

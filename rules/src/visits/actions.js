@@ -54,12 +54,16 @@ const unlessOpen = (visit, now) => {
 const unlessWaiting = (visit, now) =>
   visit.status === "requested" ? unlessOpen(visit, now) : wrongState(visit);
 
+// The site may have been shut that day, which is no fault of the buyer's.
+const unlessAwaited = (visit, now) =>
+  visit.status === "confirmed" ? null : unlessOpen(visit, now);
+
 const unlessChangeable = (visit, now) => {
   if (isChangeable(visit, now)) return null;
   return (
     unlessOpen(visit, now) ?? {
       code: "too_late",
-      message: `Changes closed at ${formatTime(changeDeadline(visit))}, ${CHANGE_CUT_OFF / HOUR} hour before the visit. Call the site desk.`,
+      message: `Changes closed at ${formatTime(changeDeadline(visit))}, ${CHANGE_CUT_OFF / HOUR} hour before the visit. Only the site desk can change it now.`,
     }
   );
 };
@@ -98,7 +102,7 @@ const STAFF_ACTIONS = {
   confirm: unlessWaiting,
   reject: unlessWaiting,
   reschedule: unlessOpen,
-  cancel: unlessOpen,
+  cancel: unlessAwaited,
   complete: unlessCompletable,
   "no-show": unlessMissed,
   undo: unlessUndoable,

@@ -1,47 +1,74 @@
 // What the desk should know before it acts on a visit. No firm ever sees these.
-import { formatDate, formatMoment, formatTime, indiaDate } from "../time.js";
+import { formatMoment, indiaDate } from "../time.js";
 import { isOpen } from "./actions.js";
-import { timetableRefusal } from "./slots.js";
+import { claimOverVisit, describeFirst, formatArrival, presentClaim } from "./claims.js";
+import { rulesOn, timetableRefusal } from "./slots.js";
 
 const flag = (code, tone, message) => ({ code, tone, message });
-const arrivalTime = ({ at }) => `${formatDate(indiaDate(at))}, ${formatTime(at)}`;
 
-/**
- * Flags on one firm's bringing of one buyer to one project. `arrivals` are that buyer's check-ins
- * there, earliest first, and `expected` the open visits.
- */
-export const firmFlags = (partnerId, { firmStatus, arrivals, expected }) => {
-  const isRival = (row) => row.partnerId !== partnerId;
-  const [came, coming] = [arrivals.find(isRival), expected.find(isRival)];
-  const flags = [];
-  if (came && came === arrivals[0]) {
-    const message = `${came.firmName} brought this buyer first, on ${arrivalTime(came)}.`;
-    flags.push(flag("other_firm_first", "danger", message));
-  } else if (came) {
-    const message = `This firm brought the buyer first, on ${arrivalTime(arrivals[0])}. ${came.firmName} did on ${arrivalTime(came)}.`;
-    flags.push(flag("this_firm_first", "info", message));
+const claimFlag = (partnerId, { first, arrivals }) => {
+  if (first.partnerId !== partnerId) {
+    const code = first.partnerId ? "other_firm_first" : "came_directly";
+    return flag(code, "danger", describeFirst(first));
   }
-  if (coming) {
-    const message = `${coming.firmName} has also booked this buyer, for ${formatMoment(coming.scheduledAt)}.`;
-    flags.push(flag("other_firm_expected", "warning", message));
-  }
-  if (firmStatus === "suspended") {
-    flags.push(flag("firm_suspended", "danger", "This firm is suspended."));
-  }
-  return flags;
+  const later = arrivals.find((arrival) => arrival.partnerId !== partnerId);
+  if (!later) return null;
+  const other = later.partnerId ? `${later.firmName} did` : "They came directly";
+  const message = `This firm brought the buyer first, on ${formatArrival(first)}. ${other} on ${formatArrival(later)}.`;
+  return flag("this_firm_first", "info", message);
 };
 
-export const visitFlags = (visit, { now, visitRules, ...buyer }) => {
-  const outside = isOpen(visit, now) && timetableRefusal(visitRules, visit.scheduledAt);
+/**
+ * Flags on one firm's bringing of one buyer to one project. `claim` is the one that holds there,
+ * if any, and `expected` the buyer's open visits.
+ */
+export const firmFlags = (partnerId, { firmStatus, claim, expected }) => {
+  const coming = expected.find((visit) => visit.partnerId !== partnerId);
   return [
-    ...firmFlags(visit.partnerId, buyer),
-    ...(outside ? [flag("outside_rules", "warning", outside.message)] : []),
+    claim && claimFlag(partnerId, claim),
+    coming &&
+      flag(
+        "other_firm_expected",
+        "warning",
+        `${coming.firmName} has also booked this buyer, for ${formatMoment(coming.scheduledAt)}.`,
+      ),
+    firmStatus === "suspended" && flag("firm_suspended", "danger", "This firm is suspended."),
+  ].filter(Boolean);
+};
+
+const openVisitFlags = (visit, { now, visitRules, leadStatus }) => {
+  const outside = timetableRefusal(visitRules, visit.scheduledAt);
+  const isOverdue = visit.status === "requested" && now > visit.scheduledAt;
+  return [
+    outside && flag("outside_rules", "warning", outside.message),
+    isOverdue && flag("time_passed", "warning", "Its time has passed."),
+    leadStatus === "lost" && flag("lead_lost", "danger", "The firm has marked this lead lost."),
+  ].filter(Boolean);
+};
+
+/** A visit that took place is flagged by the claim that held then, and any other by today's. */
+export const visitFlags = (visit, facts) => {
+  const { now, claims, firmStatus, expected } = facts;
+  const claim = claimOverVisit(claims, visit.id) ?? presentClaim(claims, now);
+  return [
+    ...firmFlags(visit.partnerId, { firmStatus, claim, expected }),
+    ...(isOpen(visit, now) ? openVisitFlags(visit, facts) : []),
   ];
 };
 
+/** What staff are asked about before they confirm a request. */
+export const doubtsOf = (visit) => visit.flags.filter(({ tone }) => tone !== "info");
+
+/** Whether the buyer's record tells more of this flag. */
+export const isAboutRecord = ({ code }) => /^(other_firm|this_firm|came_directly)/.test(code);
+
 /** Why these rules would leave an open visit in need of moving, or null. */
-export const misfitUnder = (visitRules, scheduledAt, taken) =>
-  timetableRefusal(visitRules, scheduledAt)?.message ??
-  (taken > visitRules.slotCapacity
-    ? `Its slot holds ${taken} parties, and would take ${visitRules.slotCapacity}.`
-    : null);
+export const misfitUnder = (visitRules, scheduledAt, taken) => {
+  const { slotCapacity } = rulesOn(visitRules, indiaDate(scheduledAt));
+  return (
+    timetableRefusal(visitRules, scheduledAt)?.message ??
+    (taken > slotCapacity
+      ? `Its slot holds ${taken} parties, and would take ${slotCapacity}.`
+      : null)
+  );
+};

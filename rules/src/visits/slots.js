@@ -17,6 +17,7 @@ import {
   startOfIndiaDay,
   weekdayOf,
 } from "../time.js";
+import { CLAIM_DAYS } from "./claims.js";
 
 const SLOT_LENGTH = 30 * MINUTE;
 const BOOKING_NOTICE = 2 * HOUR;
@@ -28,6 +29,9 @@ export const DEFAULT_VISIT_RULES = {
   slotCapacity: 4,
   weeklyOff: [],
   closedDates: [],
+  specialDates: [],
+  autoConfirm: false,
+  claimDays: CLAIM_DAYS.usual,
 };
 
 const ANY_DAY = "2000-01-01";
@@ -54,13 +58,28 @@ export const slotHolding = (instant) => {
   return shiftInstant(instant, -(sinceMidnight % SLOT_LENGTH));
 };
 
+export const sameTimeOn = (date, instant) => atIndiaTime(date, indiaClock(instant));
+
+// A phone may still hold rules that it was sent before there were special dates.
+const specialDateOf = ({ specialDates = [] }, date) =>
+  specialDates.find((special) => special.date === date);
+
+/** A date's hours and capacity: its own where it has them, and otherwise the usual ones. */
+export const rulesOn = (visitRules, date) => {
+  const { firstSlot, lastSlot, slotCapacity } = {
+    ...visitRules,
+    ...specialDateOf(visitRules, date),
+  };
+  return { firstSlot, lastSlot, slotCapacity };
+};
+
 const withinHours = ({ firstSlot, lastSlot }, clock) => clock >= firstSlot && clock <= lastSlot;
 const capitalised = (word) => word[0].toUpperCase() + word.slice(1);
 
 /** Why the site is shut on this date, or null. */
 export const closureOn = (visitRules, date) => {
   if (visitRules.closedDates.includes(date)) return `The site is closed on ${formatDay(date)}.`;
-  if (visitRules.weeklyOff.includes(weekdayOf(date))) {
+  if (visitRules.weeklyOff.includes(weekdayOf(date)) && !specialDateOf(visitRules, date)) {
     return `The site is closed on ${capitalised(weekdayOf(date))}s.`;
   }
   return null;
@@ -68,8 +87,9 @@ export const closureOn = (visitRules, date) => {
 
 /** Why the project has no slot at this instant, whenever one asks: `{code, message}` or null. */
 export const timetableRefusal = (visitRules, startsAt) => {
-  if (!withinHours(visitRules, indiaClock(startsAt))) {
-    const hours = `${formatClock(visitRules.firstSlot)} and ${formatClock(visitRules.lastSlot)}`;
+  const thatDay = rulesOn(visitRules, indiaDate(startsAt));
+  if (!withinHours(thatDay, indiaClock(startsAt))) {
+    const hours = `${formatClock(thatDay.firstSlot)} and ${formatClock(thatDay.lastSlot)}`;
     return { code: "outside_hours", message: `Visits start between ${hours}.` };
   }
   if (slotHolding(startsAt) !== startsAt) {
@@ -87,7 +107,7 @@ const SLOT_MESSAGES = {
 };
 
 /** Makes the function that describes one slot. Staff may `overbook`. */
-const slotDescriber = ({ visitRules, taken }, now, overbook) => {
+const slotDescriber = ({ taken }, now, overbook) => {
   const earliest = shiftInstant(now, BOOKING_NOTICE);
   const beyond = startOfIndiaDay(shiftDate(lastBookableDate(now), 1));
   const reasonAgainst = (startsAt, placesLeft) => {
@@ -96,8 +116,8 @@ const slotDescriber = ({ visitRules, taken }, now, overbook) => {
     if (startsAt >= beyond) return "too_far";
     return placesLeft === 0 && !overbook ? "full" : null;
   };
-  return (startsAt) => {
-    const placesLeft = Math.max(0, visitRules.slotCapacity - (taken[startsAt] ?? 0));
+  return (startsAt, { slotCapacity }) => {
+    const placesLeft = Math.max(0, slotCapacity - (taken[startsAt] ?? 0));
     const reason = reasonAgainst(startsAt, placesLeft);
     return { startsAt, placesLeft, bookable: reason === null, reason };
   };
@@ -107,17 +127,19 @@ const slotDescriber = ({ visitRules, taken }, now, overbook) => {
 export const slotRefusal = (site, startsAt, { now, overbook = false }) => {
   const refusal = timetableRefusal(site.visitRules, startsAt);
   if (refusal) return refusal;
-  const { reason } = slotDescriber(site, now, overbook)(startsAt);
+  const thatDay = rulesOn(site.visitRules, indiaDate(startsAt));
+  const { reason } = slotDescriber(site, now, overbook)(startsAt, thatDay);
   return reason && { code: reason, message: SLOT_MESSAGES[reason] };
 };
 
 /** The starts of a date's slots; none on a closed day. */
-export const slotStartsOn = (visitRules, date) =>
-  closureOn(visitRules, date)
-    ? []
-    : SLOT_CLOCKS.filter((clock) => withinHours(visitRules, clock)).map(
-        (clock) => date + UTC_TIMES[clock],
-      );
+export const slotStartsOn = (visitRules, date) => {
+  if (closureOn(visitRules, date)) return [];
+  const thatDay = rulesOn(visitRules, date);
+  return SLOT_CLOCKS.filter((clock) => withinHours(thatDay, clock)).map(
+    (clock) => date + UTC_TIMES[clock],
+  );
+};
 
 /** `[{date, closure, slots}]`; by default, every day that can be booked. */
 export const listDays = (
@@ -127,10 +149,11 @@ export const listDays = (
   const describe = slotDescriber(site, now, overbook);
   return Array.from({ length: days }, (_, index) => {
     const date = shiftDate(from, index);
+    const thatDay = rulesOn(site.visitRules, date);
     return {
       date,
       closure: closureOn(site.visitRules, date),
-      slots: slotStartsOn(site.visitRules, date).map(describe),
+      slots: slotStartsOn(site.visitRules, date).map((startsAt) => describe(startsAt, thatDay)),
     };
   });
 };

@@ -47,7 +47,13 @@ export const describeMove = ({ scheduledAt, attendees, previous }) =>
 
 const EVENTS = {
   request: ({ scheduledAt }) => `Requested for ${formatMoment(scheduledAt)}`,
-  confirm: () => "Confirmed",
+  book: ({ scheduledAt }) => `Booked by the site desk for ${formatMoment(scheduledAt)}`,
+  confirm: ({ attendees, previous }) =>
+    previous && previous.attendees !== attendees
+      ? `Confirmed, now for ${partyOf(attendees)}`
+      : "Confirmed",
+  "auto-confirm": () => "Confirmed by the project's rule",
+  feedback: () => "Feedback recorded",
   reject: () => "Declined",
   reschedule: (event) => `Moved to ${describeMove(event)}`,
   attendees: ({ attendees }) => `Party changed to ${partyOf(attendees)}`,

@@ -65,6 +65,7 @@ const REACH = {
   offers: published("offer"),
   leads: worked("lead", "leads", "ownerMemberId"),
   visits: worked("visit", "visits"),
+  directVisits: { what: "visit", staff: everything },
   blocks: worked("block", "blocks"),
   bookings: worked("booking", "bookings"),
   invoices: ownersOnly("invoice", "invoices"),

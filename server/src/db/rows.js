@@ -25,14 +25,22 @@ export const insertRow = async (db, table, values) => {
 const ROWS_PER_INSERT = 1000;
 
 /** Any number of rows, in batches that stay under both databases' limits on bound values. */
-export const insertRows = async (db, table, rows) => {
+export const insertAll = async (db, table, rows) => {
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    const batch = rows
-      .slice(start, start + ROWS_PER_INSERT)
-      .map((row) => ({ id: newId(), ...row }));
-    await db.insertInto(table).values(batch).execute();
+    await db
+      .insertInto(table)
+      .values(rows.slice(start, start + ROWS_PER_INSERT))
+      .execute();
   }
 };
+
+/** As `insertAll`, giving each row an id. */
+export const insertRows = (db, table, rows) =>
+  insertAll(
+    db,
+    table,
+    rows.map((row) => ({ id: newId(), ...row })),
+  );
 
 export const updateRow = (db, table, id, changes) =>
   db.updateTable(table).set(changes).where("id", "=", id).returningAll().executeTakeFirstOrThrow();
@@ -42,7 +50,7 @@ export const readRow = (db, table, id) =>
 
 /**
  * Reads a row and holds it until the transaction ends. Whatever is counted and then inserted
- * locks its parent first, in this order: partner, member, lead, visit, slot, project, unit,
+ * locks its parent first, in this order: partner, member, lead, visit, project, slot, unit,
  * booking, invoice. Several rows of one table are locked in the order of their ids.
  */
 export const lockRow = (db, table, id) =>

@@ -3,6 +3,7 @@ import blocks from "./blocks/routes.js";
 import { expireBlock } from "./blocks/service.js";
 import bookings from "./bookings/routes.js";
 import certificates from "./certificates/routes.js";
+import claims from "./claims/routes.js";
 import disbursements from "./disbursements/routes.js";
 import home from "./home/routes.js";
 import invoices from "./invoices/routes.js";
@@ -41,6 +42,7 @@ export const featureRoutes = [
   publishing,
   leads,
   visits,
+  claims,
   pass,
   leadActs,
   bookings,

@@ -34,6 +34,10 @@ const asking = (queryOf) => (scene) => ({ query: queryOf(scene) });
 const inProject = asking((s) => ({ projectId: s.project.id }));
 
 const reason = { reason: "Asked for" };
+const unlisted = { name: "Ira Sen", phone: "9812300045" };
+const feedback = { interest: "hot", note: "Keen", host: "Meera" };
+const missed = (more) =>
+  sending((s) => ({ visits: [{ id: s.missedVisit.id, version: 2 }], ...more?.(s) }));
 const unit = { label: "Z-1", tower: "Z", floor: 3, areaSqft: 900, price: 7_000_000 };
 const project = {
   ...{ name: "P", city: "Pune", status: "ready", address: "Road", deskPhone: "9000000100" },
@@ -136,7 +140,8 @@ export const ROWS = [
   ["PATCH /projects/{id}/visit-rules", on("project", rules), staffOnly],
   ["GET /visits/planner", asking((s) => ({ leadId: s.lead.id, projectId: s.project.id })), membersRecord],
   ["GET /visits/planner", asking((s) => ({ visitId: s.visit.id })), membersRecord],
-  ["POST /visits", sending((s) => ({ leadId: s.freshLead.id, projectId: s.project.id, scheduledAt: s.inTwoDays("12:00"), attendees: 2, note: "Hi" })), membersAct],
+  ["POST /visits", sending((s) => ({ leadId: s.freshLead.id, projectId: s.project.id, scheduledAt: s.inTwoDays("12:00"), attendees: 2, note: "Hi" })), membersRecord],
+  ["POST /visits", sending((s) => ({ ...unlisted, partnerId: s.owner.partnerId, projectId: s.project.id, scheduledAt: s.inTwoDays("12:00"), attendees: 2 })), { ok: ["staff"], 422: PARTNERS }],
   ["GET /visits", asking((s) => ({ memberId: s.member.id, leadId: s.lead.id, search: s.visit.code })), atWork],
   ["GET /visits/{id}", on("visit"), membersRecord],
   ["GET /visits/{id}/calendar.ics", on("visit"), membersRecord],
@@ -150,6 +155,15 @@ export const ROWS = [
   ["POST /visits/{id}/undo", on("walkIn"), staffOnly],
   ["GET /visits/requests", inProject, staffOnly],
   ["POST /visits/confirm", sending((s) => ({ visits: [{ id: s.visit.id, version: 1 }] })), staffOnly],
+  ["POST /visits/cancel", missed(() => reason), staffOnly],
+  ["POST /visits/no-show", missed(), staffOnly],
+  ["POST /visits/move", missed((s) => ({ date: s.inTwoDays("12:00").slice(0, 10), ...reason })), staffOnly],
+  ["GET /visits/selection", asking((s) => ({ of: "requests", projectId: s.project.id })), staffOnly],
+  ["POST /visits/{id}/feedback", on("walkIn", feedback), staffOnly],
+  ["POST /direct-visits/{id}/feedback", on("directVisit", feedback), staffOnly],
+  ["POST /direct-visits/{id}/undo", on("directVisit"), staffOnly],
+  ["GET /claims", asking((s) => ({ projectId: s.project.id, phone: PRIVATE.buyerPhone })), staffOnly],
+  ["POST /visits/walk-in", sending((s) => ({ ...unlisted, partnerId: s.owner.partnerId, projectId: s.project.id, arrivedAt: s.missedVisit.scheduledAt, ...reason })), staffOnly],
   ["GET /visits/day", asking((s) => ({ projectId: s.project.id, date: s.today })), staffOnly],
   ["GET /visits/search", asking((s) => ({ projectId: s.project.id, search: "97123" })), staffOnly],
   ["GET /visits/walk-in", asking((s) => ({ projectId: s.project.id, phone: PRIVATE.buyerPhone })), staffOnly],

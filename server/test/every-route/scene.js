@@ -65,6 +65,12 @@ export const setScene = async () => {
     ...records,
     ...callers,
     ...{ world, callers, freshLead, lostLead, missedVisit },
+    directVisit: await staff.ok.post("/visits/walk-in", {
+      projectId: project.id,
+      name: "Om Rao",
+      phone: "9812300046",
+      direct: true,
+    }),
     notice: (await member.ok.get("/notices")).items[0],
     waitingSubmission: (await firmOf(outsiders.pending)).submission,
     rejectedSubmission: (await firmOf(outsiders.rejected)).submission,

@@ -142,6 +142,7 @@ test("undo puts back a reopened lead that had visited before it was lost", async
   const first = await site.insist(site.staff, await site.book(at("12:00")), "complete");
   await moveLead(site, first, "lost");
   await site.agent.ok.post(`/leads/${first.leadId}/reopen`);
+  site.travelTo(at("12:00", 1));
   await site.insist(site.staff, (await site.walkIn(first.leadId)).body, "undo");
   assert.equal(await site.leadStatus(first), "contacted");
 });
@@ -184,7 +185,7 @@ test("a walk-in is completed now, once, and undoing it cancels it", async () => 
     [201, "completed", at("19:47:13"), 3, site.agent.id],
   );
   assert.equal(await site.leadStatus(visit), "visited");
-  assertRefused(await site.walkIn(lead.id), 409, "visit_exists");
+  assertRefused(await site.walkIn(lead.id), 409, "already_here");
 
   assert.equal((await site.insist(site.staff, visit, "undo")).status, "cancelled");
   assert.equal(await site.leadStatus(visit), "new");

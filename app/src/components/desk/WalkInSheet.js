@@ -9,7 +9,7 @@ import { Button, FormControl, FormError, FormField, QueryState, SkeletonList } f
 import { ArrivalFields } from "./ArrivalFields";
 import { WalkInFirms } from "./WalkInFirms";
 
-const schema = walkInSchema.extend(walkInLookupSchema.shape);
+const schema = walkInSchema.safeExtend(walkInLookupSchema.shape);
 
 const WalkInForm = ({ project, phone, onClose }) => {
   const walkIn = useWalkIn();

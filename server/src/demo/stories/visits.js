@@ -1,7 +1,14 @@
 import { MINUTE, shiftInstant } from "#rules/time";
-import { cancelVisit, requestVisit, rescheduleVisit } from "../../features/visits/booking.js";
-import { confirmVisit, rejectVisit } from "../../features/visits/decisions.js";
-import { completeVisit, markNoShow } from "../../features/visits/outcomes.js";
+import { requestVisit } from "../../features/visits/booking.js";
+import {
+  cancelVisit,
+  confirmVisit,
+  markNoShow,
+  rejectVisit,
+} from "../../features/visits/decisions.js";
+import { saveFeedback } from "../../features/visits/feedback.js";
+import { rescheduleVisit } from "../../features/visits/moves.js";
+import { completeVisit, recordWalkIn } from "../../features/visits/outcomes.js";
 import { saveVisitRules } from "../../features/visits/visit-rules.js";
 import { leadOwnerOf } from "./leads.js";
 
@@ -37,6 +44,16 @@ export const visits = ({ scene, day, date, ids }) => {
     saveVisitRules(ctx, ids.projects.lakeside, { closedDates: [date(5)] }),
   );
 
+  scene(day(-1, "15:20"), "staff", (ctx) =>
+    recordWalkIn(ctx, {
+      projectId: ids.projects.lakeside,
+      name: "Ishaan Ghosh",
+      phone: "+919000000290",
+      direct: true,
+      attendees: 2,
+    }),
+  );
+
   for (const [lead, project, askedOn, on, clock, attendees, course, note] of VISITS) {
     const agent = leadOwnerOf(lead);
     const scheduledAt = day(on, clock);
@@ -64,7 +81,13 @@ export const visits = ({ scene, day, date, ids }) => {
     if (course === "moved") act(day(askedOn, "10:40"), agent, rescheduleVisit, { scheduledAt });
     act(day(askedOn, "11:05"), "staff", confirmVisit);
     if (course === "comes") {
-      act(afterStart(5), "staff", completeVisit, { outcomeNote: "Saw the show flat." });
+      act(afterStart(5), "staff", completeVisit);
+      act(afterStart(10), "staff", saveFeedback, { host: "Meera" });
+      if (on < 0)
+        act(afterStart(55), "staff", saveFeedback, {
+          interest: "warm",
+          note: "Saw the show flat.",
+        });
     }
     if (course === "misses") act(afterStart(90), "staff", markNoShow);
     if (course === "cancels") {

@@ -84,6 +84,7 @@ export const presentBooking = (row, caller) => ({
   commissionRate: row.commissionRate ?? row.projectCommissionRate,
   taxRate: row.taxRate ?? row.projectTaxRate,
   commission: row.status === "confirmed" ? toRupees(row.commission) : null,
+  ...(caller.role === "staff" && { recordPhone: row.buyerPhone }),
   ...(caller.role !== "member" && {
     amounts: row.status === "confirmed" ? amountsInRupees(invoiceAmounts(row)) : null,
     invoice: latestInvoice(row),

@@ -44,6 +44,7 @@ export const booking = named("Booking", {
   rejectionReason: text.nullable(),
   decidedAt: instant.nullable(),
   commission: rupees.nullable(),
+  ...onlyFor("staff", { recordPhone: text }),
   ...onlyFor("the owner and staff", {
     amounts: shape(amounts).nullable(),
     invoice: invoiceSummary.nullable(),

@@ -1,4 +1,4 @@
-import { bookingListQuery, bookingSchema } from "#rules/bookings";
+import { bookingListQuery, bookingSchema, confirmBookingSchema } from "#rules/bookings";
 import { reasonSchema } from "#rules/fields";
 import { AT_WORK, PARTNER, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
@@ -40,9 +40,13 @@ export default async (app) => {
     "/bookings/:id/confirm",
     {
       config: { allow: STAFF },
-      schema: { summary: "Confirm a booking, which fixes its rates", reply: booking },
+      schema: {
+        summary: "Confirm a booking, which fixes its rates",
+        body: confirmBookingSchema,
+        reply: booking,
+      },
     },
-    acts((ctx, { params }) => confirmBooking(ctx, params.id), seenBooking),
+    acts((ctx, { params, body }) => confirmBooking(ctx, params.id, body), seenBooking),
   );
 
   app.post(

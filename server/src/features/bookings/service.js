@@ -8,6 +8,7 @@ import { readPage } from "../../db/paging.js";
 import { insertRow, lockRow, readRow, updateRow } from "../../db/rows.js";
 import { refuseFor } from "../../refusals.js";
 import { returnUnitToSale, takeUnitForBooking } from "../blocks/service.js";
+import { clearBooking } from "../claims/record.js";
 import { record } from "../events/record.js";
 import { moveLead, restoreLead } from "../leads/status.js";
 import { getBooking, presentBooking, selectBookings } from "./queries.js";
@@ -35,6 +36,7 @@ export const createBooking = async (ctx, { leadId, unitId, agreementValue }) => 
     partnerId: lead.partnerId,
     memberId: lead.ownerMemberId,
     agreementValue: toPaise(agreementValue),
+    buyerPhone: lead.phone,
     bookedAt: indiaDate(ctx.now),
     status: "submitted",
     leadEventId: await moveLead(ctx, lead, "booked", formatUnit(unit)),
@@ -45,11 +47,25 @@ export const createBooking = async (ctx, { leadId, unitId, agreementValue }) => 
   return booking;
 };
 
-export const confirmBooking = async (ctx, id) => {
-  const row = await lockInReach(ctx, "bookings", id);
+/** Every phone that the buyer has been known by, so that editing the lead hides no claim. */
+const phonesOfBuyer = async (db, { leadId, buyerPhone }) => {
+  const rows = await db
+    .selectFrom("leads")
+    .leftJoin("visits", "visits.leadId", "leads.id")
+    .select(["phone", "arrivalPhone"])
+    .where("leads.id", "=", leadId)
+    .execute();
+  return [buyerPhone, ...rows.flatMap(Object.values)].filter(Boolean);
+};
+
+export const confirmBooking = async (ctx, id, { reason } = {}) => {
+  const { db } = ctx;
+  const { unitId } = await findInReach(ctx, "bookings", id);
+  const { projectId } = await readRow(db, "units", unitId);
+  const { commissionRate, taxRate } = await lockRow(db, "projects", projectId);
+  const row = await lockRow(db, "bookings", id);
   refuseFor(confirmProblem(row));
-  const { projectId } = await readRow(ctx.db, "units", row.unitId);
-  const { commissionRate, taxRate } = await readRow(ctx.db, "projects", projectId);
+  await clearBooking(ctx, row, { projectId, phones: await phonesOfBuyer(db, row), reason });
   await updateRow(ctx.db, "bookings", id, {
     status: "confirmed",
     commissionRate,

@@ -5,6 +5,7 @@ import { visit } from "../visits/replies.js";
 
 const waiting = shape({
   visits: count,
+  outcomesDue: count,
   onboardings: count,
   bookings: count,
   invoices: count,

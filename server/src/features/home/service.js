@@ -1,17 +1,18 @@
 import { countWaitingSubmissions } from "../partners/review.js";
 import { countWaitingEarnings, periodFigures } from "../performance/service.js";
 import { latestOffer } from "../publishing/service.js";
-import { countWaitingRequests, nextOpenVisits } from "../visits/service.js";
+import { countOutcomesDue, countWaitingRequests, nextOpenVisits } from "../visits/service.js";
 
 const VISITS_SHOWN = 3;
 
 const countWaiting = async (ctx) => {
-  const [visits, onboardings, earnings] = await Promise.all([
+  const [visits, outcomesDue, onboardings, earnings] = await Promise.all([
     countWaitingRequests(ctx),
+    countOutcomesDue(ctx),
     countWaitingSubmissions(ctx),
     countWaitingEarnings(ctx),
   ]);
-  return { visits, onboardings, ...earnings };
+  return { visits, outcomesDue, onboardings, ...earnings };
 };
 
 /** `{month, visits, offer}` for a partner. Staff get `waiting` in place of `month`. */

@@ -1,15 +1,24 @@
+import { sql } from "kysely";
 import { toRupees } from "#rules/money";
+import { visitStatusAt } from "../../db/deadlines.js";
 
-export const selectAnyLeads = (db) =>
+// A status never goes back by itself, so Visit scheduled can outlast its visit.
+const lacksVisit = (now) => sql`case when leads.status <> 'visit_scheduled' or exists (
+  select 1 from visits where visits."leadId" = leads.id
+    and ${visitStatusAt(now)} in ('requested', 'confirmed')) then 0 else 1 end`;
+
+export const selectAnyLeads = ({ db, now }) =>
   db
     .selectFrom("leads")
     .leftJoin("members", "members.id", "leads.ownerMemberId")
     .leftJoin("projects", "projects.id", "leads.projectId")
     .selectAll("leads")
-    .select(["members.name as ownerName", "projects.name as projectName"]);
+    .select(["members.name as ownerName", "projects.name as projectName"])
+    .select(lacksVisit(now).as("lacksVisit"));
 
 export const presentLead = ({ statusEventId, searchName, clientId, ...lead }) => ({
   ...lead,
+  lacksVisit: lead.lacksVisit === 1,
   budget: lead.budget === null ? null : toRupees(lead.budget),
 });
 

@@ -1,5 +1,15 @@
 import { LEAD_STATUSES } from "#rules/leads";
-import { id, instant, named, oneOf, pageOf, rupees, shape, text } from "../../replies/shapes.js";
+import {
+  flag,
+  id,
+  instant,
+  named,
+  oneOf,
+  pageOf,
+  rupees,
+  shape,
+  text,
+} from "../../replies/shapes.js";
 
 const status = oneOf(LEAD_STATUSES);
 
@@ -16,6 +26,7 @@ export const lead = named("Lead", {
   budget: rupees.nullable(),
   notes: text,
   status,
+  lacksVisit: flag.describe("Its status is Visit scheduled, but no visit is booked"),
   lostReason: text.nullable(),
   createdAt: instant,
   updatedAt: instant,

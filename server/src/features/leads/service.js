@@ -15,10 +15,13 @@ import { withSearch } from "../../db/search.js";
 import { conflict } from "../../refusals.js";
 import { findLeadWithClientId, findLeadWithPhone, presentLead, selectAnyLeads } from "./queries.js";
 
-export const getLead = async ({ db, caller }, id) =>
-  presentLead(await oneOrNotFound(selectAnyLeads(db).where(reachOf(caller, "leads")), "leads", id));
+export const getLead = async (ctx, id) =>
+  presentLead(
+    await oneOrNotFound(selectAnyLeads(ctx).where(reachOf(ctx.caller, "leads")), "leads", id),
+  );
 
-export const listLeads = async ({ db, caller }, { search, status, memberId, ...page }) => {
+export const listLeads = async (ctx, { search, status, memberId, ...page }) => {
+  const { db, caller } = ctx;
   const conditions = [
     reachOf(caller, "leads"),
     // Most leads are open, so the index in the list's own order is the one to read.
@@ -27,7 +30,7 @@ export const listLeads = async ({ db, caller }, { search, status, memberId, ...p
     memberId && sql`leads."ownerMemberId" = ${memberId}`,
   ];
   const holders = [caller.partnerId, memberId, caller.role === "member" && caller.id];
-  const leads = selectAnyLeads(db).where(
+  const leads = selectAnyLeads(ctx).where(
     await withSearch(db, "leads", conditions, { search, holders }),
   );
   return readPage(leads, page, { keys: ["leads.updatedAt", "leads.id"], present: presentLead });
@@ -65,17 +68,13 @@ const toColumns = async (ctx, { name, budget, notes, ...rest }) => {
   };
 };
 
-export const createLead = async (ctx, input) => {
+/** For a firm that is locked, and has no lead with this phone. Gives the row. */
+export const insertLead = async (ctx, fields) => {
   const { db, now, caller } = ctx;
-  await lockRow(db, "partners", caller.partnerId);
-  if (input.clientId) await refuseRepeat(ctx, input.clientId);
-  await refuseDuplicate(ctx, input.phone);
   const eventId = newId();
   const lead = await insertRow(db, "leads", {
     notes: "",
-    ...(await toColumns(ctx, input)),
-    partnerId: caller.partnerId,
-    ownerMemberId: caller.id,
+    ...(await toColumns(ctx, fields)),
     status: "new",
     statusEventId: eventId,
     createdAt: now,
@@ -87,7 +86,15 @@ export const createLead = async (ctx, input) => {
     byMemberId: caller.id,
     at: now,
   });
-  return getLead(ctx, lead.id);
+  return lead;
+};
+
+export const createLead = async (ctx, input) => {
+  const { partnerId, id: ownerMemberId } = ctx.caller;
+  await lockRow(ctx.db, "partners", partnerId);
+  if (input.clientId) await refuseRepeat(ctx, input.clientId);
+  await refuseDuplicate(ctx, input.phone);
+  return getLead(ctx, (await insertLead(ctx, { ...input, partnerId, ownerMemberId })).id);
 };
 
 export const editLead = async (ctx, id, changes) => {

@@ -4,6 +4,7 @@ import { SLOT_CLOCKS } from "#rules/visits/slots";
 import {
   count,
   date,
+  flag,
   id,
   instant,
   listOf,
@@ -12,15 +13,23 @@ import {
   pageOf,
   percent,
   rupees,
+  shape,
   text,
 } from "../../replies/shapes.js";
 
-export const visitRules = named("VisitRules", {
+const dayRules = shape({
   firstSlot: oneOf(SLOT_CLOCKS),
   lastSlot: oneOf(SLOT_CLOCKS),
   slotCapacity: count,
+});
+
+export const visitRules = named("VisitRules", {
+  ...dayRules.shape,
   weeklyOff: listOf(oneOf(WEEKDAYS)),
   closedDates: listOf(date),
+  specialDates: listOf(dayRules.partial().extend({ date })),
+  autoConfirm: flag,
+  claimDays: count,
 });
 
 export const project = named("Project", {

@@ -1,14 +1,9 @@
 // A timer is a row that says when to tell people something, or to tidy up. It runs in the
 // background, perhaps late, so no status may depend on it. A record has at most one of each kind.
 
-/** Sets or moves timers on a record: `{kind: dueAt}`. */
-export const setTimers = async ({ db }, targetId, dueAtByKind) => {
-  const rows = Object.entries(dueAtByKind).map(([kind, dueAt]) => ({
-    targetId,
-    kind,
-    dueAt,
-    runAt: dueAt,
-  }));
+/** Sets or moves timers: `[{targetId, kind, dueAt}]`. */
+export const setAllTimers = async ({ db }, timers) => {
+  const rows = timers.map((timer) => ({ ...timer, runAt: timer.dueAt }));
   if (rows.length === 0) return;
   await db
     .insertInto("timers")
@@ -23,7 +18,14 @@ export const setTimers = async ({ db }, targetId, dueAtByKind) => {
     .execute();
 };
 
-/** Removes every timer on a record. */
-export const clearTimers = async ({ db }, targetId) => {
-  await db.deleteFrom("timers").where("targetId", "=", targetId).execute();
+/** The same on one record: `{kind: dueAt}`. */
+export const setTimers = (ctx, targetId, dueAtByKind) =>
+  setAllTimers(
+    ctx,
+    Object.entries(dueAtByKind).map(([kind, dueAt]) => ({ targetId, kind, dueAt })),
+  );
+
+/** Removes every timer on these records. */
+export const clearTimers = async ({ db }, ...targetIds) => {
+  await db.deleteFrom("timers").where("targetId", "in", targetIds).execute();
 };

@@ -9,32 +9,24 @@ import {
   slotRefusal,
   withWayForward,
 } from "#rules/visits/slots";
-import { oneOrNotFound, selectInReach } from "../../access/reach.js";
 import { conflict, forbidden, invalid } from "../../refusals.js";
-import { stale } from "../../stale.js";
-import { getVisit } from "./lists.js";
 import { readTaken } from "./places.js";
-import { readLeadVisits } from "./queries.js";
-import { lockVisit } from "./store.js";
 
 export const isStaff = (ctx) => ctx.caller.role === "staff";
 
-/** Locks a visit for an action that the caller may take now. Gives `{lead, visit}`. */
-export const beginAction = async (ctx, action, id, version) => {
-  await oneOrNotFound(selectInReach(ctx, "visits").select("id"), "visits", id);
-  const { lead, visit } = await lockVisit(ctx, id);
-  if (version !== undefined && version !== visit.version) {
-    const message = "Someone has just changed this visit. Check it, then try again.";
-    throw stale(message, await getVisit(ctx, id), ["version"]);
-  }
-  const refusal = actionRefusal(action, visit, { role: ctx.caller.role, now: ctx.now });
-  if (!refusal) return { lead, visit };
-
+/** Why the caller may not take this action on a visit now, or null. */
+export const refusalOfAction = ({ caller, now }, action, visit) => {
+  const refusal = actionRefusal(action, visit, { role: caller.role, now });
+  if (!refusal) return null;
   const { code, message } = refusal;
-  if (code === "forbidden") throw forbidden("not_allowed", message);
-  if (code === "wrong_status") throw conflict(code, message);
-  throw invalid({ scheduledAt: message }, { code });
+  if (code === "forbidden") return forbidden("not_allowed", message);
+  if (code === "wrong_status") return conflict(code, message);
+  return invalid({ scheduledAt: message }, { code });
 };
+
+/** An owner who asks on behalf of the lead's member hears the desk's answer too. */
+export const askedByOwner = ({ caller }, lead) =>
+  caller.role === "owner" && caller.id !== lead.ownerMemberId && { askedByOwner: 1 };
 
 export const requireReasonOfStaff = (ctx, reason) => {
   if (isStaff(ctx) && !reason) throw invalid({ reason: "Give the agent a reason." });
@@ -44,21 +36,29 @@ export const refuseLostLead = (lead) => {
   if (lead.status === "lost") throw conflict(LOST_LEAD.code, LOST_LEAD.message);
 };
 
-export const refuseClash = async (ctx, leadId, wanted) => {
-  const clash = clashRefusal(wanted, await readLeadVisits(ctx, leadId), ctx.now);
+export const refuseClash = ({ now }, wanted, leadVisits) => {
+  const clash = clashRefusal(wanted, leadVisits, now);
   if (clash) throw conflict(clash.code, clash.message, { visitId: clash.visitId });
 };
 
-/** Refuses a slot that breaks a rule, with the nearest free ones. `others` are the parties in it. */
-export const refuseSlot = async (ctx, project, startsAt, others = 0) => {
-  const { id, visitRules } = project;
-  const asked = { now: ctx.now, overbook: isStaff(ctx) };
-  const refusal = slotRefusal({ visitRules, taken: { [startsAt]: others } }, startsAt, asked);
-  if (!refusal) return;
-
-  const taken = await readTaken(ctx, id, indiaDate(ctx.now), BOOKING_HORIZON_DAYS + 1);
-  const nearest = nearestFree(listDays({ visitRules, taken }, asked), startsAt);
-  const message = withWayForward(refusal.message, nearest);
-  if (refusal.code === "full") throw conflict("slot_full", message, { nearest });
-  throw invalid({ scheduledAt: message }, { code: refusal.code, nearest });
+/**
+ * Gives `refuseSlot(startsAt, others)`, which refuses a slot that breaks a rule, with the nearest
+ * free ones. `others` are the parties in it.
+ */
+export const slotChecker = (ctx, { id, visitRules }, { overbook }) => {
+  const asked = { now: ctx.now, overbook };
+  let days;
+  const readDays = async () => {
+    const taken = await readTaken(ctx, id, indiaDate(ctx.now), BOOKING_HORIZON_DAYS + 1);
+    return listDays({ visitRules, taken }, asked);
+  };
+  return async (startsAt, others = 0) => {
+    const refusal = slotRefusal({ visitRules, taken: { [startsAt]: others } }, startsAt, asked);
+    if (!refusal) return;
+    days ??= await readDays();
+    const nearest = nearestFree(days, startsAt);
+    const message = withWayForward(refusal.message, nearest);
+    if (refusal.code === "full") throw conflict("slot_full", message, { nearest });
+    throw invalid({ scheduledAt: message }, { code: refusal.code, nearest });
+  };
 };

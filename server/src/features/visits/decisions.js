@@ -1,40 +1,83 @@
-// The desk's answer to a request.
-import { Refusal } from "../../refusals.js";
-import { record } from "../events/record.js";
-import { advanceLead } from "../leads/status.js";
-import { callOff } from "./booking.js";
-import { beginAction } from "./checks.js";
-import { changeVisit, lockLeadsOfVisits } from "./store.js";
+// Confirming, declining and cancelling, and marking that nobody came.
+import { actOnMany, actOnOne, applyChanges } from "./acts.js";
+import { refuseLostLead, requireReasonOfStaff } from "./checks.js";
 
-export const confirmVisit = async (ctx, id, { version }) => {
-  const { lead, visit } = await beginAction(ctx, "confirm", id, version);
-  const confirmed = await changeVisit(ctx, visit, { status: "confirmed" }, { action: "confirm" });
-  await advanceLead(ctx, lead, "visit_scheduled");
-  await record(ctx, "visit.confirmed", confirmed);
+export const CONFIRMATION = {
+  set: { status: "confirmed" },
+  action: "confirm",
+  event: "visit.confirmed",
 };
 
-export const rejectVisit = async (ctx, id, { reason, version }) => {
-  const { visit } = await beginAction(ctx, "reject", id, version);
-  const rejected = await callOff(ctx, visit, "reject", reason);
-  await record(ctx, "visit.rejected", { ...rejected, reason });
-};
+const CALLED_OFF = { reject: "visit.rejected", cancel: "visit.cancelled" };
 
-/** Confirms those that can be, and says why not of the rest: `{confirmedIds, refused}`. */
-export const confirmVisits = async (ctx, visits) => {
-  const outcome = { confirmedIds: [], refused: [] };
-  await lockLeadsOfVisits(
-    ctx.db,
-    visits.map(({ id }) => id),
+export const callingOff = (action, reason = null) => ({
+  set: { status: "cancelled", cancelReason: reason },
+  action,
+  reason,
+  event: CALLED_OFF[action],
+});
+
+/** The columns of a check-in or a no-show, with what undoing it puts back. */
+export const marking = ({ now }, visit, outcome, leadEventId = null) => {
+  const set = { lapsed: 0, cancelReason: null, markedAt: now, undo: null, ...outcome };
+  const before = Object.fromEntries(
+    Object.keys(set).map((column) => [column, visit[column] ?? null]),
   );
-  for (const { id, version } of visits.toSorted((a, b) => a.id.localeCompare(b.id))) {
-    try {
-      await confirmVisit(ctx, id, { version });
-      outcome.confirmedIds.push(id);
-    } catch (error) {
-      // A confirmation is refused before it writes anything.
-      if (!(error instanceof Refusal)) throw error;
-      outcome.refused.push({ id, code: error.code, message: error.message, ...error.details });
-    }
-  }
-  return outcome;
+  return { ...set, undo: JSON.stringify({ before, leadEventId }) };
+};
+
+const confirming = {
+  action: "confirm",
+  prepare:
+    () =>
+    ({ lead }) => {
+      refuseLostLead(lead);
+      return CONFIRMATION;
+    },
+};
+
+const rejecting = {
+  action: "reject",
+  prepare:
+    (_, { reason }) =>
+    () =>
+      callingOff("reject", reason),
+};
+
+const cancelling = {
+  action: "cancel",
+  prepare: (ctx, { reason }) => {
+    requireReasonOfStaff(ctx, reason);
+    return () => callingOff("cancel", reason);
+  },
+};
+
+const missing = {
+  action: "no-show",
+  prepare:
+    (ctx) =>
+    ({ visit }) => ({
+      set: marking(ctx, visit, { status: "no_show" }),
+      action: "no-show",
+      event: "visit.no_show",
+    }),
+};
+
+export const confirmVisit = actOnOne(confirming);
+export const rejectVisit = actOnOne(rejecting);
+export const cancelVisit = actOnOne(cancelling);
+export const markNoShow = actOnOne(missing);
+
+export const cancelVisits = actOnMany(cancelling);
+export const markNoShows = actOnMany(missing);
+export const confirmVisits = async (ctx, input) => {
+  const outcome = await actOnMany(confirming)(ctx, input);
+  return { confirmedIds: outcome.doneIds, ...outcome };
+};
+
+/** The project's rule confirms every request alike, so that no firm can learn anything by trying. */
+export const confirmByRule = async (ctx, lead, visit) => {
+  const change = { ...CONFIRMATION, action: "auto-confirm", lead, before: visit };
+  const [confirmed] = await applyChanges({ ...ctx, caller: null }, [change]);
+  return confirmed;
 };

@@ -1,3 +1,4 @@
+import * as z from "zod";
 import {
   count,
   date,
@@ -6,6 +7,7 @@ import {
   instant,
   listOf,
   named,
+  oneOf,
   onlyFor,
   pageOf,
   partOf,
@@ -14,7 +16,7 @@ import {
 } from "../../replies/shapes.js";
 import { lead } from "../leads/replies.js";
 import { project, visitRules } from "../projects/replies.js";
-import { deskFacts, deskFlags, projectChoices, site, visit, visitDetail } from "./replies.js";
+import { deskFacts, deskFlags, projectChoices, site, tour, visit, visitDetail } from "./replies.js";
 
 const deskVisit = named("DeskVisit", { ...visit.shape, ...deskFacts });
 const problem = shape({ code: text, message: text });
@@ -24,15 +26,41 @@ export const requestQueue = pageOf(deskVisit, {
   projects: listOf(partOf(project, ["id", "name"], { waiting: count })),
 });
 
-export const confirmations = shape({
-  confirmedIds: listOf(id),
+export const bulkOutcome = shape({
+  doneIds: listOf(id),
   refused: listOf(
-    problem.extend({ id, ...onlyFor("`stale`", { current: visitDetail, changed: listOf(text) }) }),
+    problem.extend({
+      id,
+      ...onlyFor("`stale`", { current: visitDetail, changed: listOf(text) }),
+      ...onlyFor("`visit_exists`", { visitId: id }),
+      ...onlyFor("a refusal of the time", { nearest: listOf(instant) }),
+    }),
   ),
 });
+export const confirmations = bulkOutcome.extend({ confirmedIds: listOf(id) });
+
+export const SELECTED_FIELDS = [
+  ...["id", "version", "status", "lapsed", "scheduledAt", "projectId"],
+  ...["leadName", "firmName", "recordPhone", "flags"],
+];
+export const selection = shape({ items: listOf(partOf(deskVisit, SELECTED_FIELDS)), total: count });
+
+export const directVisit = named("DirectVisit", {
+  id,
+  direct: z.literal(true),
+  projectId: id,
+  name: text,
+  phone: text,
+  attendees: count,
+  status: oneOf(["completed", "cancelled"]),
+  arrivedAt: instant,
+  markedAt: instant,
+  ...tour,
+});
+export const walkIn = z.union([visitDetail, directVisit]);
 
 export const deskDay = shape({
-  projects: projectChoices,
+  projects: listOf(projectChoices.element.extend({ outcomeDue: count })),
   project: site.nullable(),
   date,
   closure: text.nullable(),
@@ -45,6 +73,7 @@ export const deskDay = shape({
       visits: listOf(deskVisit),
     }),
   ),
+  direct: listOf(directVisit),
   outcomeDue: shape({ items: listOf(deskVisit), total: count }),
 });
 

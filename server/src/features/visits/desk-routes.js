@@ -1,8 +1,13 @@
 import {
-  confirmManySchema,
+  MOST_AT_ONCE,
+  cancelManySchema,
   deskDayQuery,
   deskSearchQuery,
+  feedbackSchema,
+  manyVisitsSchema,
+  moveManySchema,
   requestListQuery,
+  selectionQuery,
   visitRulesChangeSchema,
   walkInLookupSchema,
   walkInSchema,
@@ -10,18 +15,25 @@ import {
 import { STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenVisitRules } from "../saves/seen.js";
-import { confirmVisits } from "./decisions.js";
+import { cancelVisits, confirmVisits, markNoShows } from "./decisions.js";
 import {
+  bulkOutcome,
   confirmations,
   deskDay,
+  directVisit,
   foundVisits,
   projectWithAffected,
   requestQueue,
   rulesPreview,
+  selection,
+  walkIn,
   walkInLeads,
 } from "./desk-replies.js";
-import { findAtDesk, listRequests, listWalkInLeads, readDay } from "./desk.js";
+import { findAtDesk, listRequests, listWalkInLeads, readDay, readSelection } from "./desk.js";
+import { lockDirectVisit, saveDirectFeedback, undoDirectVisit } from "./direct.js";
+import { feedbackOrBlank, lockForFeedback, saveFeedback } from "./feedback.js";
 import { getVisit } from "./lists.js";
+import { moveVisits } from "./moves.js";
 import { recordWalkIn } from "./outcomes.js";
 import { visitDetail } from "./replies.js";
 import { previewVisitRules, saveVisitRules } from "./visit-rules.js";
@@ -30,6 +42,19 @@ const forStaff = (summary, schema) => ({
   config: { allow: STAFF },
   schema: { summary, ...schema },
 });
+
+const BULK_ACTIONS = {
+  confirm: [confirmVisits, manyVisitsSchema, confirmations, "Confirm several requests"],
+  cancel: [cancelVisits, cancelManySchema, bulkOutcome, "Cancel several visits"],
+  "no-show": [markNoShows, manyVisitsSchema, bulkOutcome, "Mark several visits as no-shows"],
+  move: [
+    moveVisits,
+    moveManySchema,
+    bulkOutcome,
+    "Move several visits to their times on another day",
+  ],
+};
+const BULK_BODY_LIMIT = MOST_AT_ONCE * 100;
 
 export default async (app) => {
   app.get(
@@ -41,11 +66,22 @@ export default async (app) => {
     reads((ctx, { query }) => listRequests(ctx, query)),
   );
 
-  app.post(
-    "/visits/confirm",
-    forStaff("Confirm several requests", { body: confirmManySchema, reply: confirmations }),
-    acts((ctx, { body }) => confirmVisits(ctx, body.visits)),
+  app.get(
+    "/visits/selection",
+    forStaff("Every request, or every visit with its outcome due, to act on at once", {
+      querystring: selectionQuery,
+      reply: selection,
+    }),
+    reads((ctx, { query }) => readSelection(ctx, query)),
   );
+
+  for (const [action, [act, body, reply, summary]] of Object.entries(BULK_ACTIONS)) {
+    app.post(
+      `/visits/${action}`,
+      { ...forStaff(summary, { body, reply }), bodyLimit: BULK_BODY_LIMIT },
+      acts((ctx, request) => act(ctx, request.body)),
+    );
+  }
 
   app.get(
     "/visits/day",
@@ -73,8 +109,41 @@ export default async (app) => {
 
   app.post(
     "/visits/walk-in",
-    forStaff("Record a walk-in", { body: walkInSchema, reply: visitDetail }),
-    creates(async (ctx, { body }) => getVisit(ctx, await recordWalkIn(ctx, body))),
+    forStaff("Record a walk-in", { body: walkInSchema, reply: walkIn }),
+    creates((ctx, { body }) => recordWalkIn(ctx, body)),
+  );
+
+  app.post(
+    "/visits/:id/feedback",
+    forStaff("Record who shows the buyer round, and how it went", {
+      body: feedbackSchema,
+      reply: visitDetail,
+    }),
+    acts(
+      async (ctx, { params, body }) => {
+        await saveFeedback(ctx, params.id, body);
+        return getVisit(ctx, params.id);
+      },
+      async (ctx, { params }) => feedbackOrBlank(await lockForFeedback(ctx, params.id)),
+    ),
+  );
+
+  app.post(
+    "/direct-visits/:id/feedback",
+    forStaff("The same for a buyer who came directly", {
+      body: feedbackSchema,
+      reply: directVisit,
+    }),
+    acts(
+      (ctx, { params, body }) => saveDirectFeedback(ctx, params.id, body),
+      async (ctx, { params }) => feedbackOrBlank(await lockDirectVisit(ctx, params.id)),
+    ),
+  );
+
+  app.post(
+    "/direct-visits/:id/undo",
+    forStaff("Undo the arrival of a buyer who came directly", { reply: directVisit }),
+    acts((ctx, { params }) => undoDirectVisit(ctx, params.id)),
   );
 
   app.post(

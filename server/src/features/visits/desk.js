@@ -2,14 +2,19 @@
 import { sql } from "kysely";
 import { normalisePhone } from "#rules/phone";
 import { daysBetween, endOfIndiaDay, indiaDate, shiftDate, startOfIndiaDay } from "#rules/time";
+import { claimsIn, presentClaim } from "#rules/visits/claims";
 import { LOST_LEAD } from "#rules/visits/clashes";
 import { visitCodeIn } from "#rules/visits/code";
 import { expectedFirst } from "#rules/visits/desk";
 import { firmFlags } from "#rules/visits/flags";
-import { closureOn, slotHolding, slotStartsOn } from "#rules/visits/slots";
+import { MOST_AT_ONCE } from "#rules/visits/schemas";
+import { closureOn, rulesOn, slotHolding, slotStartsOn } from "#rules/visits/slots";
 import { firmStatusAt, isOutcomeDue, isWaitingRequest } from "../../db/deadlines.js";
 import { allOf, unindexed } from "../../db/rows.js";
-import { readArrivals, readExpected, withDeskFacts } from "./flags.js";
+import { readRecords } from "../claims/record.js";
+import { SELECTED_FIELDS } from "./desk-replies.js";
+import { readDirectVisits } from "./direct.js";
+import { readExpected, withDeskFacts } from "./flags.js";
 import { readVisitPage } from "./lists.js";
 import {
   countVisits,
@@ -28,15 +33,24 @@ const atProject = (projectId) => (projectId ? sql`visits."projectId" = ${project
 const onDates = (first, last) =>
   sql`visits."scheduledAt" >= ${startOfIndiaDay(first)} and visits."scheduledAt" < ${endOfIndiaDay(last)}`;
 
-export const readForDesk = async (ctx, visits) =>
+const readForDesk = async (ctx, visits) =>
   withDeskFacts(ctx, (await visits.execute()).map(presentVisit));
 
-const countRequestsByProject = (ctx) =>
-  ctx.db
+/** `{items, total}`, soonest first, with as many items as one bulk action takes. */
+export const readAllForDesk = async (ctx, condition) => ({
+  items: await readForDesk(
+    ctx,
+    soonestFirst(selectVisits(ctx).where(condition)).limit(MOST_AT_ONCE),
+  ),
+  total: await countVisits(ctx.db, condition),
+});
+
+const countByProject = ({ db }, condition) =>
+  db
     .selectFrom("visits")
     .leftJoin("projects", "projects.id", "visits.projectId")
     .select(["projects.id", "projects.name", (eb) => eb.fn.countAll().as("waiting")])
-    .where(isWaitingRequest(ctx.now))
+    .where(condition)
     .groupBy(["projects.id", "projects.name"])
     .orderBy("projects.name")
     .execute();
@@ -48,8 +62,18 @@ export const listRequests = async (ctx, { projectId, ...page }) => {
   return {
     ...(await readVisitPage(ctx, requests, page)),
     total: await countVisits(ctx.db, isWaitingRequest(ctx.now), here),
-    projects: await countRequestsByProject(ctx),
+    projects: await countByProject(ctx, isWaitingRequest(ctx.now)),
   };
+};
+
+const SELECTIONS = { requests: isWaitingRequest, "outcome-due": isOutcomeDue };
+
+/** All that a bulk action and its question need of every visit in a list: `{items, total}`. */
+export const readSelection = async (ctx, { of, projectId }) => {
+  const matches = allOf([SELECTIONS[of](ctx.now), atProject(projectId)]);
+  const { items, total } = await readAllForDesk(ctx, matches);
+  const brief = (visit) => Object.fromEntries(SELECTED_FIELDS.map((name) => [name, visit[name]]));
+  return { items: items.map(brief), total };
 };
 
 const layOutDay = (visitRules, date, visits) => {
@@ -61,35 +85,43 @@ const layOutDay = (visitRules, date, visits) => {
       startsAt,
       offered: offered.includes(startsAt),
       taken: inSlot.filter((visit) => visit.status !== "cancelled").length,
-      capacity: visitRules.slotCapacity,
+      capacity: rulesOn(visitRules, date).slotCapacity,
       visits: inSlot,
     };
   });
 };
 
+const readDeskProjects = async (ctx) => {
+  const due = await countByProject(ctx, isOutcomeDue(ctx.now));
+  return (await readProjectChoices(ctx.db)).map((project) => ({
+    ...project,
+    outcomeDue: due.find(({ id }) => id === project.id)?.waiting ?? 0,
+  }));
+};
+
 /**
- * One project's day: `{projects, project, date, closure, slots, outcomeDue: {items, total}}`.
- * `project` is null while there are none. A slot that the rules do not offer is listed if it holds
- * a visit, and `outcomeDue` has the confirmed visits of earlier days that nobody has marked.
+ * One project's day, by default the oldest project's, so that adding one moves no desk. `project` is
+ * null while there are none. A slot that the rules do not offer is listed if it holds a visit, and
+ * `outcomeDue` has the confirmed visits of earlier days that nobody has marked.
  */
 export const readDay = async (ctx, query) => {
-  const projects = await readProjectChoices(ctx.db);
+  const projects = await readDeskProjects(ctx);
   const date = query.date ?? indiaDate(ctx.now);
-  const projectId = query.projectId ?? projects[0]?.id;
+  const projectId = query.projectId ?? projects.map(({ id }) => id).sort()[0];
   if (!projectId) {
     const outcomeDue = { items: [], total: 0 };
-    return { projects, project: null, date, closure: null, slots: [], outcomeDue };
+    return { projects, project: null, date, closure: null, slots: [], direct: [], outcomeDue };
   }
 
   const project = await readSite(ctx, projectId);
   const here = selectVisits(ctx).where(atProject(projectId));
-  const [visits, items, total] = await Promise.all([
+  const [visits, items, direct] = await Promise.all([
     readForDesk(ctx, soonestFirst(here.where(onDates(date, date)))),
     readForDesk(
       ctx,
       here.where(isOutcomeDue(ctx.now)).orderBy("visits.scheduledAt", "desc").limit(MOST_SHOWN),
     ),
-    countVisits(ctx.db, isOutcomeDue(ctx.now), atProject(projectId)),
+    readDirectVisits(ctx, projectId, date),
   ]);
   return {
     projects,
@@ -97,7 +129,8 @@ export const readDay = async (ctx, query) => {
     date,
     closure: closureOn(project.visitRules, date),
     slots: layOutDay(project.visitRules, date, visits),
-    outcomeDue: { items, total },
+    direct,
+    outcomeDue: { items, total: projects.find(({ id }) => id === projectId)?.outcomeDue ?? 0 },
   };
 };
 
@@ -145,10 +178,10 @@ export const findAtDesk = async (ctx, { search, projectId }) => {
  */
 export const listWalkInLeads = async (ctx, { projectId, phone }) => {
   const { db } = ctx;
-  await readSite(ctx, projectId);
-  const here = (rows) => rows.filter((row) => row.projectId === projectId);
-  const arrivals = here(await readArrivals(db, [phone]));
-  const expected = here(await readExpected(ctx, [phone]));
+  const { visitRules } = await readSite(ctx, projectId);
+  const recordOf = await readRecords(db, [phone]);
+  const claim = presentClaim(claimsIn(recordOf(projectId, phone), visitRules.claimDays), ctx.now);
+  const expected = (await readExpected(ctx, [phone])).filter((row) => row.projectId === projectId);
   const leads = await db
     .selectFrom("leads")
     .innerJoin("partners", "partners.id", "leads.partnerId")
@@ -163,7 +196,7 @@ export const listWalkInLeads = async (ctx, { projectId, phone }) => {
   const items = leads.map(({ firmStatus, ...lead }) => ({
     ...lead,
     openVisit: expected.find((visit) => visit.leadId === lead.id) ?? null,
-    flags: firmFlags(lead.partnerId, { firmStatus, arrivals, expected }),
+    flags: firmFlags(lead.partnerId, { firmStatus, claim, expected }),
     refusal: lead.status === "lost" ? LOST_LEAD : null,
   }));
   return { items };

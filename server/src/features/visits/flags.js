@@ -1,22 +1,16 @@
 // What only the desk sees of a visit: its firm, its slot's load, and its flags.
+import { groupBy } from "#rules/lists";
+import { indiaDate } from "#rules/time";
+import { claimsIn } from "#rules/visits/claims";
 import { visitFlags } from "#rules/visits/flags";
-import { slotHolding } from "#rules/visits/slots";
+import { rulesOn, slotHolding } from "#rules/visits/slots";
 import { firmStatusAt, isOpenVisit } from "../../db/deadlines.js";
 import { unindexed } from "../../db/rows.js";
+import { readRecords } from "../claims/record.js";
 import { selectSlots } from "./places.js";
 
 const distinct = (rows, key) => [...new Set(rows.map((row) => row[key]))];
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
-
-export const readArrivals = (db, phones) =>
-  db
-    .selectFrom("arrivals")
-    .innerJoin("partners", "partners.id", "arrivals.partnerId")
-    .select(["visitId", "projectId", "partnerId", "arrivals.phone", "at", "firmName"])
-    .where("arrivals.phone", "in", phones)
-    .orderBy("at")
-    .orderBy("arrivals.id")
-    .execute();
 
 export const readExpected = ({ db, now }, phones) =>
   db
@@ -35,9 +29,9 @@ const readFacts = ({ db, now }, visits) =>
     .selectFrom("visits")
     .innerJoin("partners", "partners.id", "visits.partnerId")
     .innerJoin("members", "members.id", "visits.memberId")
-    .leftJoin("arrivals", "arrivals.visitId", "visits.id")
+    .innerJoin("leads", "leads.id", "visits.leadId")
     .select(["visits.id", "firmName", firmStatusAt(now).as("firmStatus")])
-    .select(["members.phone as memberPhone", "arrivals.phone as arrivalPhone"])
+    .select(["members.phone as memberPhone", "arrivalPhone", "leads.status as leadStatus"])
     .where("visits.id", "in", distinct(visits, "id"))
     .execute();
 
@@ -54,41 +48,43 @@ const readLoads = (ctx, visits) =>
     .where("startsAt", "in", distinct(visits, "scheduledAt").map(slotHolding))
     .execute();
 
-/** Adds `firmName`, `memberPhone`, `slot: {taken, capacity}` and `flags: [{code, tone, message}]`. */
+/** Adds `firmName`, `memberPhone`, `recordPhone`, `slot: {taken, capacity}` and `flags`. */
 export const withDeskFacts = async (ctx, visits) => {
   const { db, now } = ctx;
   if (visits.length === 0) return [];
   const facts = byId(await readFacts(ctx, visits));
   const phoneOf = (visit) => facts.get(visit.id).arrivalPhone ?? visit.leadPhone;
   const phones = [...new Set(visits.map(phoneOf))];
-  const [projects, loads, arrivals, expected] = await Promise.all([
+  const [projects, loads, recordOf, expected] = await Promise.all([
     readRules(db, visits),
     readLoads(ctx, visits),
-    readArrivals(db, phones),
+    readRecords(db, phones),
     readExpected(ctx, phones),
   ]);
   const rules = new Map(projects.map(({ id, visitRules }) => [id, JSON.parse(visitRules)]));
   const taken = new Map(loads.map((slot) => [slot.projectId + slot.startsAt, slot.taken]));
+  const expectedOf = groupBy(expected, (row) => row.projectId + row.phone);
 
   return visits.map((visit) => {
-    const { firmName, firmStatus, memberPhone } = facts.get(visit.id);
+    const { firmName, firmStatus, leadStatus, memberPhone } = facts.get(visit.id);
     const visitRules = rules.get(visit.projectId);
     const phone = phoneOf(visit);
-    const ofBuyer = (row) => row.phone === phone && row.projectId === visit.projectId;
     return {
       ...visit,
       firmName,
       memberPhone,
+      recordPhone: phone,
       slot: {
         taken: taken.get(visit.projectId + slotHolding(visit.scheduledAt)) ?? 0,
-        capacity: visitRules.slotCapacity,
+        capacity: rulesOn(visitRules, indiaDate(visit.scheduledAt)).slotCapacity,
       },
       flags: visitFlags(visit, {
         now,
         visitRules,
         firmStatus,
-        arrivals: arrivals.filter(ofBuyer),
-        expected: expected.filter(ofBuyer),
+        leadStatus,
+        claims: claimsIn(recordOf(visit.projectId, phone), visitRules.claimDays),
+        expected: expectedOf.get(visit.projectId + phone) ?? [],
       }),
     };
   });

@@ -1,11 +1,14 @@
 // Reading visits, as a firm or as staff.
 import { sql } from "kysely";
+import { cameFirst } from "#rules/visits/claims";
 import { reachOf } from "../../access/reach.js";
-import { IS_SETTLED, isLeftOpen, isOpenVisit, visitStatusAt } from "../../db/deadlines.js";
+import { IS_SETTLED, hasVisitStatus, isLeftOpen, isOpenVisit } from "../../db/deadlines.js";
 import { readPage, readSectionedPage } from "../../db/paging.js";
 import { allOf, unindexed } from "../../db/rows.js";
+import { notFound } from "../../refusals.js";
+import { readRecords } from "../claims/record.js";
 import { withDeskFacts } from "./flags.js";
-import { presentVisit, readHistory, readVisit, selectAnyVisits } from "./queries.js";
+import { presentVisit, readHistories, selectAnyVisits } from "./queries.js";
 import { searchByBuyer } from "./search.js";
 
 const BY_TIME = { keys: ["visits.scheduledAt", "visits.id"], present: presentVisit };
@@ -27,7 +30,7 @@ export const listVisits = async (ctx, { segment, status, search, limit, cursor, 
   const conditions = Object.entries(filters)
     .filter(([, value]) => value != null)
     .map(([column, value]) => sql`${sql.ref(`visits.${column}`)} = ${value}`);
-  if (status) conditions.push(sql`${visitStatusAt(now)} = ${status}`);
+  if (status) conditions.push(hasVisitStatus(status, now));
   const reach = reachOf(ctx.caller, "visits");
   conditions.push(filters.memberId || filters.leadId ? unindexed(reach) : reach);
 
@@ -43,7 +46,38 @@ export const listVisits = async (ctx, { segment, status, search, limit, cursor, 
   return pageForCaller(ctx, await readSectionedPage(db, sections, page, BY_TIME));
 };
 
+/** A firm is told this only of a visit that was checked in, and is told nothing more. */
+const readCameFirst = async (db, rows) => {
+  const arrived = rows.filter((row) => row.arrivalPhone);
+  const recordOf = await readRecords(
+    db,
+    arrived.map((row) => row.arrivalPhone),
+  );
+  return new Map(
+    arrived.map((row) => [row.id, cameFirst(recordOf(row.projectId, row.arrivalPhone), row)]),
+  );
+};
+
+/** A Map from the id of each of these that is in reach to the visit, with its history. */
+export const getVisits = async (ctx, ids) => {
+  if (ids.length === 0) return new Map();
+  const rows = await selectAnyVisits(ctx)
+    .where("visits.id", "in", ids)
+    .where(unindexed(reachOf(ctx.caller, "visits")))
+    .execute();
+  const visits = await forCaller(ctx, rows.map(presentVisit));
+  const historyOf = await readHistories(ctx.db, visits);
+  const firsts = await readCameFirst(ctx.db, rows);
+  return new Map(
+    visits.map((visit) => [
+      visit.id,
+      { ...visit, cameFirst: firsts.get(visit.id) ?? null, history: historyOf(visit) },
+    ]),
+  );
+};
+
 export const getVisit = async (ctx, id) => {
-  const [visit] = await forCaller(ctx, [presentVisit(await readVisit(ctx, id))]);
-  return { ...visit, history: await readHistory(ctx.db, visit) };
+  const visit = (await getVisits(ctx, [id])).get(id);
+  if (!visit) throw notFound("visit");
+  return visit;
 };

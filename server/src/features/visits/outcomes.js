@@ -1,44 +1,29 @@
-// What happened at the gate: check-in, no-show, walk-in, and undoing them.
-import { formatTime, indiaDate } from "#rules/time";
+// What happened at the gate: check-in, walk-in, and undoing them or a no-show.
+import { indiaDate } from "#rules/time";
 import { isChangeable, isOpen } from "#rules/visits/actions";
+import { arrivalTimeRefusal, visitForWalkIn } from "#rules/visits/arrivals";
 import { PARTY_SIZE } from "#rules/visits/schemas";
-import { slotHolding } from "#rules/visits/slots";
-import { lockInReach } from "../../access/reach.js";
-import { insertRow } from "../../db/rows.js";
-import { conflict } from "../../refusals.js";
+import { rulesOn } from "#rules/visits/slots";
+import { conflict, invalid } from "../../refusals.js";
+import { addEntry, admitArrival, alreadyHere, lockRecord, undoArrival } from "../claims/record.js";
 import { record } from "../events/record.js";
 import { advanceLead, restoreLead } from "../leads/status.js";
-import { beginAction, refuseClash, refuseLostLead } from "./checks.js";
+import { beginAction } from "./acts.js";
+import { lockBuyer } from "./buyer.js";
+import { refuseClash, refuseLostLead } from "./checks.js";
+import { marking } from "./decisions.js";
+import { recordDirectVisit } from "./direct.js";
+import { getVisit } from "./lists.js";
 import { readLeadVisits, readSite, readVisit } from "./queries.js";
-import { changeVisit, insertVisit, lockVisit } from "./store.js";
+import { NOT_ARRIVED, changeVisit, insertVisit, lockVisit } from "./store.js";
 
-const RESTORED_BY_UNDO = [
-  "status",
-  "scheduledAt",
-  "attendees",
-  "lapsed",
-  "cancelReason",
-  "outcomeNote",
-  "markedAt",
-  "undo",
-];
+// A suspended firm's buyer is at the gate all the same, and the desk is shown a flag.
+const MAY_WALK_IN = ["approved", "suspended"];
 const UNDONE_WALK_IN = {
   status: "cancelled",
-  cancelReason: "Walk-in recorded by mistake",
-  outcomeNote: null,
-  markedAt: null,
-  undo: null,
-};
-
-const stateOf = (visit) => Object.fromEntries(RESTORED_BY_UNDO.map((key) => [key, visit[key]]));
-
-const marking = ({ now }, status, before, leadEventId = null) => ({
-  status,
   lapsed: 0,
-  cancelReason: null,
-  markedAt: now,
-  undo: JSON.stringify({ before, leadEventId }),
-});
+  cancelReason: "Walk-in recorded by mistake",
+};
 
 /** Whether one of the lead's check-ins is what its present status rests on. */
 const restsOnCheckIn = async (db, lead) => {
@@ -66,84 +51,108 @@ const unmarkLeadVisited = async (ctx, lead, leadEventId) => {
   }
 };
 
-const checkingIn = async (ctx, lead, before, { attendees, outcomeNote = null }) => ({
-  ...marking(ctx, "completed", before, await markLeadVisited(ctx, lead)),
-  attendees: attendees ?? before.attendees ?? PARTY_SIZE.least,
-  outcomeNote,
-});
+const refuseArrivalTime = ({ now }, { arrivedAt }, visit) => {
+  const message = arrivedAt && arrivalTimeRefusal(arrivedAt, { now, visit });
+  if (message) throw invalid({ arrivedAt: message });
+};
 
-const recordArrival = async (ctx, lead, visit) => {
-  // A visit that is recorded on a later day took place when it was booked for.
-  const isToday = indiaDate(visit.scheduledAt) === indiaDate(ctx.now);
-  await insertRow(ctx.db, "arrivals", {
-    visitId: visit.id,
-    projectId: visit.projectId,
-    partnerId: visit.partnerId,
-    phone: lead.phone,
-    at: isToday ? ctx.now : visit.scheduledAt,
-  });
+/** Gives the arrival's entry. The lead's own visits are asked too, since its phone can be edited. */
+const admit = async (ctx, lead, { projectId, arrivedAt, reason }) => {
+  const { name, phone, partnerId } = lead;
+  const held = await lockRecord(ctx, { projectId, phone });
+  const arrival = admitArrival(ctx, held, { name, partnerId, arrivedAt, reason });
+  const came = await ctx.db
+    .selectFrom("visits")
+    .select(["id as visitId", "projectId", "arrivedAt as at"])
+    .where("leadId", "=", lead.id)
+    .execute();
+  const repeated = came.find(
+    (one) => one.at && one.projectId === projectId && indiaDate(one.at) === indiaDate(arrival.at),
+  );
+  if (repeated) throw alreadyHere(name, repeated);
+  return arrival;
+};
+
+const checkingIn = async (
+  ctx,
+  lead,
+  before,
+  { arrival, scheduledAt, attendees, outcomeNote = null },
+) => {
+  const outcome = {
+    ...{ status: "completed", scheduledAt, outcomeNote },
+    ...{ arrivedAt: arrival.at, arrivalPhone: arrival.phone },
+    attendees: attendees ?? before.attendees,
+  };
+  return marking(ctx, before, outcome, await markLeadVisited(ctx, lead));
+};
+
+const recordArrival = async (ctx, arrival, visit) => {
+  await addEntry(ctx, { ...arrival, visitId: visit.id });
   await record(ctx, "visit.completed", visit);
 };
 
 export const completeVisit = async (ctx, id, input) => {
-  const { lead, visit } = await beginAction(ctx, "complete", id, input.version);
-  const changes = await checkingIn(ctx, lead, stateOf(visit), input);
-  const event = { action: "complete", reason: input.outcomeNote };
-  await recordArrival(ctx, lead, await changeVisit(ctx, visit, changes, event));
+  const { lead, visit: before } = await beginAction(ctx, "complete", id, input.version);
+  refuseArrivalTime(ctx, input, before);
+  const arrival = await admit(ctx, lead, { ...input, projectId: before.projectId });
+  // A visit belongs to the day on which the buyer came.
+  const isOnItsDay = indiaDate(arrival.at) === indiaDate(before.scheduledAt);
+  const scheduledAt = isOnItsDay ? before.scheduledAt : arrival.at;
+  const set = await checkingIn(ctx, lead, before, { ...input, arrival, scheduledAt });
+  const change = { before, set, action: "complete", reason: input.outcomeNote };
+  await recordArrival(ctx, arrival, await changeVisit(ctx, change));
 };
 
-export const markNoShow = async (ctx, id, { version }) => {
-  const { visit } = await beginAction(ctx, "no-show", id, version);
-  const changes = marking(ctx, "no_show", stateOf(visit));
-  await record(ctx, "visit.no_show", await changeVisit(ctx, visit, changes, { action: "no-show" }));
-};
-
-/** Gives the visit's id. */
-export const recordWalkIn = async (ctx, { leadId, projectId, ...input }) => {
-  const { now } = ctx;
-  const lead = await lockInReach(ctx, "leads", leadId);
-  await readSite(ctx, projectId);
+const walkInWithFirm = async (ctx, input) => {
+  const { projectId, attendees = PARTY_SIZE.least } = input;
+  const lead = await lockBuyer(ctx, input, MAY_WALK_IN);
   refuseLostLead(lead);
+  const arrival = await admit(ctx, lead, input);
+  const scheduledAt = arrival.at;
 
-  const here = (await readLeadVisits(ctx, leadId)).filter((visit) => visit.projectId === projectId);
-  const repeat = here.find(
-    (visit) => visit.status === "completed" && slotHolding(visit.scheduledAt) === slotHolding(now),
-  );
-  if (repeat) {
-    const message = `${lead.name} is already checked in for ${formatTime(repeat.scheduledAt)}.`;
-    throw conflict("visit_exists", message, { visitId: repeat.id });
-  }
-
-  const expected = here.find((visit) => isOpen(visit, now));
-  const before = expected && (await lockVisit(ctx, expected.id)).visit;
-  const changes = await checkingIn(ctx, lead, before ? stateOf(before) : UNDONE_WALK_IN, input);
+  const here = (await readLeadVisits(ctx, lead.id)).filter((one) => one.projectId === projectId);
+  const expected = visitForWalkIn(here, arrival.at, ctx.now);
+  const before = expected
+    ? (await lockVisit(ctx, expected.id)).visit
+    : { ...UNDONE_WALK_IN, scheduledAt, attendees };
+  const set = await checkingIn(ctx, lead, before, { ...input, arrival, scheduledAt });
   const event = { action: "walk-in", reason: input.outcomeNote };
-  const { id } = before
-    ? await changeVisit(ctx, before, { ...changes, scheduledAt: now }, event)
-    : await insertVisit(ctx, lead, { ...changes, scheduledAt: now, projectId }, event);
-  await recordArrival(ctx, lead, await readVisit(ctx, id));
-  return id;
+  const { id } = expected
+    ? await changeVisit(ctx, { before, set, ...event })
+    : await insertVisit(ctx, lead, { ...set, projectId }, event);
+  await recordArrival(ctx, arrival, await readVisit(ctx, id));
+  return getVisit(ctx, id);
+};
+
+/** Gives the visit, or the direct visit. */
+export const recordWalkIn = (ctx, input) => {
+  refuseArrivalTime(ctx, input);
+  return input.direct ? recordDirectVisit(ctx, input) : walkInWithFirm(ctx, input);
 };
 
 const refuseUndoThatBreaksRule = async (ctx, lead, restored) => {
   if (!isOpen(restored, ctx.now)) return;
   if (isChangeable(restored, ctx.now)) refuseLostLead(lead);
-  await refuseClash(ctx, lead.id, restored);
+  refuseClash(ctx, restored, await readLeadVisits(ctx, lead.id));
 };
 
 export const undoOutcome = async (ctx, id, { version }) => {
-  const { db, now } = ctx;
   const { lead, visit } = await beginAction(ctx, "undo", id, version);
+  const { projectId, arrivalPhone: phone } = visit;
   const { before, leadEventId } = JSON.parse(visit.undo);
-  await refuseUndoThatBreaksRule(ctx, lead, { ...visit, ...before });
+  const set = { ...NOT_ARRIVED, ...before };
+  const restored = { ...visit, ...set };
+  await refuseUndoThatBreaksRule(ctx, lead, restored);
+  if (phone) await undoArrival(ctx, await lockRecord(ctx, { projectId, phone }), { visitId: id });
 
-  const { visitRules } = await readSite(ctx, visit.projectId);
+  const { visitRules } = await readSite(ctx, projectId);
+  const { slotCapacity } = rulesOn(visitRules, indiaDate(restored.scheduledAt));
   const checkRoom = (others) => {
-    if (before.scheduledAt <= now || others < visitRules.slotCapacity) return;
+    if (restored.scheduledAt <= ctx.now || others < slotCapacity) return;
     throw conflict("slot_full", "This cannot be undone: the visit's old slot has since filled.");
   };
-  await changeVisit(ctx, visit, before, { action: "undo", checkRoom });
-  await db.deleteFrom("arrivals").where("visitId", "=", id).execute();
+  await changeVisit(ctx, { before: visit, set, action: "undo", checkRoom });
 
   if (leadEventId) await unmarkLeadVisited(ctx, lead, leadEventId);
   await record(ctx, "visit.undone", await readVisit(ctx, id));

@@ -24,24 +24,31 @@ export const readTaken = async (ctx, projectId, from, days) => {
 };
 
 const slotHeldBy = (visit) =>
-  visit && visit.status !== "cancelled" ? slotHolding(visit.scheduledAt) : null;
+  visit && visit.status !== "cancelled"
+    ? `${visit.projectId} ${slotHolding(visit.scheduledAt)}`
+    : null;
 
 /**
- * Moves a visit's place as the visit changes, and holds those slots until the transaction ends.
- * Gives how many other parties are in the slot that it enters, or 0 if it enters none.
+ * Moves places as visits change, each `{before, after}`, and holds those slots until the transaction
+ * ends. Gives for each how many other parties are in the slot that it enters, or 0 if it enters none.
  */
-export const movePlace = async (db, before, after) => {
-  const [left, entered] = [slotHeldBy(before), slotHeldBy(after)];
-  if (left === entered) return 0;
-  // In order of time, so that two visits that swap slots do not wait on each other.
-  const changes = [left, entered]
-    .filter(Boolean)
-    .sort()
-    .map((startsAt) => ({
-      projectId: after.projectId,
-      startsAt,
-      taken: startsAt === left ? -1 : 1,
-    }));
+export const movePlaces = async (db, moves) => {
+  const gains = new Map();
+  const count = (slot, gain) => slot && gains.set(slot, (gains.get(slot) ?? 0) + gain);
+  const entered = moves.map(({ before, after }) => {
+    const [from, to] = [slotHeldBy(before), slotHeldBy(after)];
+    if (from === to) return null;
+    count(from, -1);
+    count(to, 1);
+    return to;
+  });
+  if (gains.size === 0) return moves.map(() => 0);
+
+  // In one order, so that two desks whose visits swap slots do not wait on each other.
+  const changes = [...gains.keys()].sort().map((slot) => {
+    const [projectId, startsAt] = slot.split(" ");
+    return { projectId, startsAt, taken: gains.get(slot) };
+  });
   const slots = await db
     .insertInto("visitSlots")
     .values(changes)
@@ -50,7 +57,8 @@ export const movePlace = async (db, before, after) => {
         .columns(["projectId", "startsAt"])
         .doUpdateSet({ taken: sql`"visitSlots".taken + excluded.taken` }),
     )
-    .returning(["startsAt", "taken"])
+    .returning(["projectId", "startsAt", "taken"])
     .execute();
-  return entered ? slots.find((slot) => slot.startsAt === entered).taken - 1 : 0;
+  const taken = new Map(slots.map((slot) => [`${slot.projectId} ${slot.startsAt}`, slot.taken]));
+  return entered.map((slot) => (slot ? taken.get(slot) - 1 : 0));
 };

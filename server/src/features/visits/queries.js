@@ -1,17 +1,20 @@
 import { sql } from "kysely";
+import { groupBy } from "#rules/lists";
 import { LAPSE_REASON, dayEndOf } from "#rules/visits/actions";
 import { oneOrNotFound, reachOf } from "../../access/reach.js";
 import { isLapsedRequest, visitStatusAt } from "../../db/deadlines.js";
+import { isAmong } from "../../db/rows.js";
 import { passUrlOf } from "./pass-link.js";
 
 // One fragment, since building these columns one by one costs more than reading them.
 const STORED = sql.raw(`
   visits.id, visits."leadId", visits."projectId", visits."partnerId", visits."memberId",
   visits."scheduledAt", visits.attendees, visits.code, visits."passKey", visits."headsUp",
-  visits.note, visits."outcomeNote",
+  visits.note, visits."outcomeNote", visits.interest, visits.host, visits."tourEndedAt",
+  visits."arrivedAt", visits."arrivalPhone", visits."askedByOwner",
   visits."markedAt", visits."createdAt", leads.name as "leadName", leads.phone as "leadPhone",
   projects.name as "projectName", projects.address as "projectAddress", projects."deskPhone",
-  members.name as "memberName"`);
+  projects.city as "projectCity", members.name as "memberName"`);
 
 // A request whose day is over reads just as if its lapse had been written.
 const columnsAt = (now) => {
@@ -37,6 +40,9 @@ export const readVisit = (ctx, id) => oneOrNotFound(selectVisits(ctx), "visits",
 
 export const readAnyVisit = (ctx, id) => oneOrNotFound(selectAnyVisits(ctx), "visits", id);
 
+export const feedbackOf = ({ interest = null, outcomeNote: note, host = null }) =>
+  interest || note || host ? { interest, note, host } : null;
+
 /** All that a firm may see of a visit. */
 export const presentVisit = (row) => ({
   id: row.id,
@@ -55,11 +61,15 @@ export const presentVisit = (row) => ({
   note: row.note,
   cancelReason: row.cancelReason,
   outcomeNote: row.outcomeNote,
+  feedback: feedbackOf(row),
+  tourEndedAt: row.tourEndedAt,
+  arrivedAt: row.arrivedAt,
   markedAt: row.markedAt,
   createdAt: row.createdAt,
   leadName: row.leadName,
   leadPhone: row.leadPhone,
   projectName: row.projectName,
+  projectCity: row.projectCity,
   projectAddress: row.projectAddress,
   deskPhone: row.deskPhone,
   memberName: row.memberName,
@@ -67,14 +77,22 @@ export const presentVisit = (row) => ({
 
 export const soonestFirst = (visits) => visits.orderBy("visits.scheduledAt").orderBy("visits.id");
 
-/** What the rules on clashes need to know of a lead's visits. */
-export const readLeadVisits = ({ db, now }, leadId) =>
+const selectTimes = ({ db, now }) =>
   db
     .selectFrom("visits")
     .select(["id", "projectId", "scheduledAt", visitStatusAt(now).as("status")])
-    .where("leadId", "=", leadId)
-    .orderBy("scheduledAt")
-    .execute();
+    .orderBy("scheduledAt");
+
+/** What the rules on clashes need to know of a lead's visits. */
+export const readLeadVisits = (ctx, leadId) =>
+  selectTimes(ctx).where("leadId", "=", leadId).execute();
+
+/** The same for several leads, as a Map. */
+export const readVisitsOfLeads = async (ctx, leadIds) =>
+  groupBy(
+    await selectTimes(ctx).select("leadId").where("leadId", "in", leadIds).execute(),
+    ({ leadId }) => leadId,
+  );
 
 const lapseOf = (visit) => {
   const { version, status, scheduledAt, attendees, cancelReason: reason } = visit;
@@ -82,24 +100,38 @@ const lapseOf = (visit) => {
   return { version, status, scheduledAt, attendees, reason, ...byTheClock };
 };
 
-/** Each row holds the visit's state after the change, and as `previous` its state before. */
-export const readHistory = async (db, visit) => {
-  const rows = await db
-    .selectFrom("visitEvents")
-    .leftJoin("members", "members.id", "visitEvents.byMemberId")
-    .select(["version", "action", "status", "scheduledAt", "attendees", "reason", "at"])
-    .select(["members.name as byName", "members.role as byRole"])
-    .where("visitId", "=", visit.id)
-    .orderBy("version")
-    .execute();
+const presentHistory = (visit, rows) => {
   if (visit.lapsed && rows.at(-1).version < visit.version) rows.push(lapseOf(visit));
-  return rows.map((row, index) => {
+  return rows.map(({ visitId, ...row }, index) => {
     const before = rows[index - 1];
     const previous = before
       ? { scheduledAt: before.scheduledAt, attendees: before.attendees }
       : null;
     return { ...row, previous };
   });
+};
+
+/**
+ * Gives a function from each of these visits to its history. Each row holds the visit's state after
+ * the change, and as `previous` its state before.
+ */
+export const readHistories = async (db, visits) => {
+  const rows = await db
+    .selectFrom("visitEvents")
+    .leftJoin("members", "members.id", "visitEvents.byMemberId")
+    .select(["visitId", "version", "action", "status", "scheduledAt", "attendees", "reason", "at"])
+    .select(["members.name as byName", "members.role as byRole"])
+    .where(
+      isAmong(
+        "visitId",
+        visits.map(({ id }) => id),
+      ),
+    )
+    .orderBy("visitId")
+    .orderBy("version")
+    .execute();
+  const rowsOf = groupBy(rows, ({ visitId }) => visitId);
+  return (visit) => presentHistory(visit, rowsOf.get(visit.id));
 };
 
 export const countVisits = async (db, ...conditions) => {

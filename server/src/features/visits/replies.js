@@ -1,5 +1,7 @@
 import * as z from "zod";
 import { VISIT_STATUSES } from "#rules/visits/actions";
+import { INTEREST_LABELS } from "#rules/visits/arrivals";
+import { CAME_FIRST } from "#rules/visits/claims";
 import { ANSWERS } from "#rules/visits/pass";
 import {
   count,
@@ -27,8 +29,18 @@ export const deskFlags = listOf(shape({ code: text, tone: text, message: text })
 export const deskFacts = {
   firmName: text,
   memberPhone: text,
+  recordPhone: text.describe("The phone under which `GET /claims` has this visit"),
   slot: shape({ taken: count, capacity: count }),
   flags: deskFlags,
+};
+
+export const tour = {
+  feedback: shape({
+    interest: oneOf(INTEREST_LABELS).nullable(),
+    note: text.nullable(),
+    host: text.nullable(),
+  }).nullable(),
+  tourEndedAt: instant.nullable(),
 };
 
 export const visit = named("Visit", {
@@ -38,6 +50,7 @@ export const visit = named("Visit", {
   leadPhone: text,
   projectId: id,
   projectName: text,
+  projectCity: text,
   projectAddress: text.nullable(),
   deskPhone: text.nullable(),
   partnerId: id,
@@ -59,7 +72,9 @@ export const visit = named("Visit", {
   note: text.nullable(),
   cancelReason: text.nullable(),
   outcomeNote: text.nullable(),
-  markedAt: instant.nullable(),
+  ...tour,
+  arrivedAt: instant.nullable().describe("When the buyer came"),
+  markedAt: instant.nullable().describe("When the check-in or no-show was entered"),
   createdAt: instant,
 });
 
@@ -80,6 +95,7 @@ const visitEvent = shape({
 });
 export const visitDetail = named("VisitDetail", {
   ...listedVisit.shape,
+  cameFirst: oneOf(CAME_FIRST).nullable().describe("Null until the buyer is checked in"),
   history: listOf(visitEvent),
 });
 

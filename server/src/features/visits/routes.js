@@ -6,17 +6,18 @@ import {
   rescheduleSchema,
   slotsQuery,
   versionSchema,
+  visitBookingSchema,
   visitListQuery,
-  visitRequestSchema,
 } from "#rules/visits/schemas";
-import { AT_WORK, PARTNER, STAFF } from "../../access/audiences.js";
+import { AT_WORK, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
-import { cancelVisit, requestVisit, rescheduleVisit } from "./booking.js";
+import { requestVisit } from "./booking.js";
 import { sendCalendarFile } from "./calendar.js";
-import { confirmVisit, rejectVisit } from "./decisions.js";
+import { cancelVisit, confirmVisit, markNoShow, rejectVisit } from "./decisions.js";
 import deskRoutes from "./desk-routes.js";
 import { getVisit, listVisits } from "./lists.js";
-import { completeVisit, markNoShow, undoOutcome } from "./outcomes.js";
+import { rescheduleVisit } from "./moves.js";
+import { completeVisit, undoOutcome } from "./outcomes.js";
 import { listSlots, planVisit } from "./planner.js";
 import { readVisit } from "./queries.js";
 import { calendarFile, plan, slotDays, visit, visitDetail, visitPage } from "./replies.js";
@@ -59,8 +60,12 @@ export default async (app) => {
   app.post(
     "/visits",
     {
-      config: { allow: PARTNER },
-      schema: { summary: "Request a visit", body: visitRequestSchema, reply: visit },
+      config: { allow: AT_WORK },
+      schema: {
+        summary: "Request a visit or, as staff, book one for a firm",
+        body: visitBookingSchema,
+        reply: visit,
+      },
     },
     creates((ctx, { body }) => requestVisit(ctx, body)),
   );

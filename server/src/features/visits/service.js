@@ -1,9 +1,9 @@
 // What the features above visits use.
 import { lastEndedStart } from "#rules/visits/clashes";
 import { isChangeable } from "#rules/visits/actions";
-import { isOpenVisit, isWaitingRequest } from "../../db/deadlines.js";
-import { record } from "../events/record.js";
-import { callOff } from "./booking.js";
+import { isOpenVisit, isOutcomeDue, isWaitingRequest } from "../../db/deadlines.js";
+import { applyChanges } from "./acts.js";
+import { callingOff } from "./decisions.js";
 import {
   countVisits,
   presentVisit,
@@ -17,11 +17,14 @@ const LOST_REASON = "The lead was marked lost";
 /** Cancels those of a locked lead's visits that can still be cancelled, and tells the desk. */
 export const cancelVisitsOfLostLead = async (ctx, lead) => {
   const visits = await soonestFirst(selectAnyVisits(ctx).where("leadId", "=", lead.id)).execute();
-  const cancellable = visits.filter((visit) => isChangeable(visit, ctx.now));
-  for (const visit of cancellable) {
-    const cancelled = await callOff(ctx, visit, "cancel", LOST_REASON);
-    await record(ctx, "visit.cancelled", { ...cancelled, leadLost: true });
-  }
+  const changes = visits
+    .filter((visit) => isChangeable(visit, ctx.now))
+    .map((before) => ({
+      ...callingOff("cancel", LOST_REASON),
+      before,
+      facts: { leadLost: true, reason: null },
+    }));
+  await applyChanges(ctx, changes);
 };
 
 /** The caller's next open visits. One that has ended unmarked gives way to those still ahead. */
@@ -39,3 +42,5 @@ export const visitsOfLead = async (ctx, leadId) => {
 };
 
 export const countWaitingRequests = ({ db, now }) => countVisits(db, isWaitingRequest(now));
+
+export const countOutcomesDue = ({ db, now }) => countVisits(db, isOutcomeDue(now));

@@ -9,11 +9,9 @@ import { isOpenVisit } from "../../db/deadlines.js";
 import { updateRow } from "../../db/rows.js";
 import { invalid } from "../../refusals.js";
 import { getProject } from "../projects/service.js";
-import { readForDesk } from "./desk.js";
+import { readAllForDesk } from "./desk.js";
 import { readTaken } from "./places.js";
-import { countVisits, readSite, selectVisits, soonestFirst } from "./queries.js";
-
-const MOST_AFFECTED_SHOWN = 200;
+import { readSite } from "./queries.js";
 
 const layOver = (visitRules, changes) => {
   const { data, error } = visitRulesSchema.safeParse({ ...visitRules, ...changes });
@@ -31,11 +29,10 @@ const readAffected = async (ctx, projectId, visitRules) => {
 
   const isAffected = sql`visits."projectId" = ${projectId} and ${isOpenVisit(ctx.now)}
     and visits."scheduledAt" in (${sql.join(slots)})`;
-  const shown = soonestFirst(selectVisits(ctx).where(isAffected)).limit(MOST_AFFECTED_SHOWN);
-  const visits = await readForDesk(ctx, shown);
+  const { items, total } = await readAllForDesk(ctx, isAffected);
   return {
-    items: visits.map((visit) => ({ ...visit, misfit: misfitOf(visit.scheduledAt) })),
-    total: await countVisits(ctx.db, isAffected),
+    items: items.map((visit) => ({ ...visit, misfit: misfitOf(visit.scheduledAt) })),
+    total,
   };
 };
 

@@ -18,6 +18,14 @@ const blockEvent = (noticeType, summary, says) => ({
 });
 
 export default {
+  "lead.added_by_desk": {
+    summary: "The desk entered a buyer for a firm, as its owner's lead",
+    data: factsOf({ name: text, phone: text, partnerId: text, ownerMemberId: text }),
+    notices: ({ id, name, ownerMemberId }) => {
+      const words = `The site desk added ${name} to your leads.`;
+      return [noticeAbout("lead")(toMember(ownerMemberId), "lead_added", id, words)];
+    },
+  },
   "lead.status_changed": {
     summary: "Someone changed a lead's status by hand",
     data: factsOf({

@@ -1,10 +1,11 @@
 import * as z from "zod";
 import { HOUR, formatMoment, indiaDate, shiftInstant } from "#rules/time";
 import { AWAITED_STATUSES, VISIT_STATUSES, isOpen } from "#rules/visits/actions";
+import { INTEREST_LABELS, describeFeedback } from "#rules/visits/arrivals";
 import { formatVisitCode } from "#rules/visits/code";
 import { ANSWERS, quietUntil, reminderHoldsUntil } from "#rules/visits/pass";
 import { describeMove, describeStatus, partyOf } from "#rules/visits/wording";
-import { toAgent, toStaff } from "../../notices/readers.js";
+import { toAgent, toOwnerOf, toStaff } from "../../notices/readers.js";
 import { factsOf, noticeAbout, orNull, text } from "./facts.js";
 
 const VISIT = {
@@ -21,9 +22,16 @@ const VISIT = {
   partnerId: text,
   memberId: text,
   memberName: text,
+  askedByOwner: z.coerce.boolean().default(false),
   reason: orNull(text),
 };
 const previous = z.object({ scheduledAt: text, attendees: z.int() });
+
+const feedback = z.object({
+  interest: orNull(z.enum(Object.keys(INTEREST_LABELS))),
+  note: orNull(text),
+  host: orNull(text),
+});
 
 const who = ({ by }) => (by?.firmName ? `${by.name} (${by.firmName})` : "The site desk");
 const which = (visit) => `${visit.leadName}'s visit to ${visit.projectName}`;
@@ -33,11 +41,17 @@ const whole = (visit) => `${which(visit)} on ${when(visit)}`;
 const notice = noticeAbout("visit");
 const AGENT = (visit) => [toAgent(visit.memberId)];
 const DESK = (visit) => [toStaff("desk", visit.projectId)];
-/** The desk does not need telling of what a colleague did. */
-const AGENT_AND_DESK = (visit) => [
+/** Whoever asked hears the desk's answer. */
+const ASKERS = (visit) => [
   ...AGENT(visit),
-  ...(visit.by?.role === "staff" ? [] : DESK(visit)),
+  ...(visit.askedByOwner ? [toOwnerOf(visit.partnerId)] : []),
 ];
+/** The desk does not need telling of what a colleague did, or of what the rule confirms. */
+const AGENT_AND_DESK = (visit) =>
+  visit.by?.role === "staff"
+    ? ASKERS(visit)
+    : [...AGENT(visit), ...(visit.autoConfirmed ? [] : DESK(visit))];
+const autoConfirmed = z.boolean().default(false);
 
 const isUnchanged = ({ data }, visit) =>
   visit.status === data.status && visit.scheduledAt === data.scheduledAt;
@@ -83,22 +97,29 @@ const visitEvent = (noticeType, { summary, facts, audiences = AGENT, says, ...me
 export default {
   "visit.requested": visitEvent("visit_requested", {
     summary: "A visit was requested",
+    facts: { autoConfirmed },
     audiences: AGENT_AND_DESK,
     says: (visit) => `${who(visit)} requested ${whole(visit)}.`,
   }),
   "visit.confirmed": visitEvent("visit_confirmed", {
-    summary: "A visit was confirmed",
-    says: (visit) => `${whole(visit)} is confirmed.`,
+    summary: "A visit was confirmed, by the desk or by the project's rule, or booked by the desk",
+    facts: { bookedByDesk: z.boolean().default(false) },
+    audiences: ASKERS,
+    says: (visit) =>
+      visit.bookedByDesk
+        ? `${who(visit)} booked ${whole(visit)}.`
+        : `${whole(visit)} is confirmed.`,
     forBuyer: (visit) => `Your ${yours(visit)} is confirmed for ${when(visit)}. ${gate(visit)}`,
   }),
   "visit.rejected": visitEvent("visit_rejected", {
     summary: "The desk declined a request",
+    audiences: ASKERS,
     says: (visit) => `${who(visit)} declined ${whole(visit)}.`,
     forBuyer: calledOff,
   }),
   "visit.rescheduled": visitEvent("visit_rescheduled", {
     summary: "A visit was moved",
-    facts: { previous },
+    facts: { previous, autoConfirmed },
     audiences: AGENT_AND_DESK,
     says: (visit) => `${who(visit)} moved ${which(visit)} to ${describeMove(visit)}.`,
     forBuyer: (visit) =>
@@ -126,6 +147,15 @@ export default {
     summary: "The buyer was checked in",
     says: (visit) => `${whole(visit)} is completed.`,
   }),
+  "visit.feedback": visitEvent("visit_feedback", {
+    summary: "The desk recorded or corrected how the tour went",
+    facts: { feedback, isCorrection: z.boolean() },
+    says: (visit) =>
+      `${who(visit)} ${visit.isCorrection ? "corrected its feedback on" : "gave feedback on"} ${which(visit)}. ${describeFeedback(visit.feedback) || "There is now none."}`,
+    holds: ({ data }, visit) =>
+      visit.feedback?.interest === data.feedback.interest &&
+      visit.feedback.note === data.feedback.note,
+  }),
   "visit.no_show": visitEvent("visit_no_show", {
     summary: "The buyer did not come",
     says: (visit) => `${whole(visit)} was marked as a no-show.`,
@@ -137,6 +167,7 @@ export default {
   }),
   "visit.lapsed": visitEvent("visit_lapsed", {
     summary: "A request's day ended with no answer",
+    audiences: ASKERS,
     says: (visit) => `${whole(visit)} was not confirmed in time. You can book it again.`,
   }),
   "visit.reminder": visitEvent("visit_reminder", {

@@ -1,0 +1,20 @@
+import { buyerAtProjectSchema } from "#rules/visits/schemas";
+import { STAFF } from "../../access/audiences.js";
+import { reads } from "../../handlers.js";
+import { readBuyerRecord } from "./page.js";
+import { buyerRecord } from "./replies.js";
+
+export default async (app) => {
+  app.get(
+    "/claims",
+    {
+      config: { allow: STAFF },
+      schema: {
+        summary: "A buyer's record at a project, and who came first",
+        querystring: buyerAtProjectSchema,
+        reply: buyerRecord,
+      },
+    },
+    reads((ctx, { query }) => readBuyerRecord(ctx, query)),
+  );
+};
