@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { describe, test } from "node:test";
@@ -9,8 +9,11 @@ import { promisify } from "node:util";
 import { launchChromium } from "../e2e/support/chromium.js";
 import { openWindow } from "../e2e/support/window.js";
 import { ROOT } from "../scripts/support/run.js";
+import { sampleCertificate } from "../server/test/support/certificates/index.js";
 import { createClient } from "../server/test/support/client.js";
-import { createInstallation, inDays } from "./support/installation.js";
+import { upload } from "../server/test/support/files.js";
+import { readingOf } from "../server/test/support/readings.js";
+import { createInstallation, inDays, preloading } from "./support/installation.js";
 import { startServer } from "./support/processes.js";
 
 // Without what `npm run` adds, npm behaves as it would in a new terminal.
@@ -44,7 +47,7 @@ const seeInBrowser = async (t, { origin }, token, path, text) => {
 
 describe("installed outside the checkout", { concurrency: true }, () => {
   for (const [name, locate] of Object.entries(SOURCES)) {
-    test(`from ${name}, serve and demo run the core job with the web app`, async (t) => {
+    test(`from ${name}, serve and demo run the core job with the web app and no network`, async (t) => {
       const cwd = await mkdtemp(join(tmpdir(), "channel-partner-installed-"));
       t.after(() => rm(cwd, { recursive: true, force: true }));
       await writeFile(join(cwd, "package.json"), "{}");
@@ -52,7 +55,7 @@ describe("installed outside the checkout", { concurrency: true }, () => {
       const installed = { cwd, program: [join(cwd, "node_modules/.bin/channel-partner")] };
 
       const installation = await createInstallation(t, installed);
-      const server = await installation.serve();
+      const server = await installation.serve(preloading("no-network.js"));
       const business = await installation.businessOn(server);
       const owner = await business.firm();
       const visit = await owner.ok.post("/visits", {
@@ -63,6 +66,13 @@ describe("installed outside the checkout", { concurrency: true }, () => {
       });
       await business.staff.ok.post(`/visits/${visit.id}/confirm`);
       await seeInBrowser(t, server, owner.token, `visits/${visit.id}`, visit.leadName);
+
+      const [reraNumber, filesBefore] = ["A52100004321", await readdir(cwd)];
+      for (const form of ["photo", "scan"]) {
+        const url = await upload(owner, await sampleCertificate({ form, reraNumber }));
+        assert.equal((await readingOf(owner, url)).reraNumber, reraNumber);
+      }
+      assert.deepEqual(await readdir(cwd), filesBefore);
 
       const demo = await startServer(["demo"], installed);
       t.after(() => demo.stop());

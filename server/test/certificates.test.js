@@ -6,7 +6,7 @@ import { uploadIdOf } from "#rules/files";
 import { DAY, shiftInstant } from "#rules/time";
 import { takeReading, wantReading } from "../src/features/certificates/queries.js";
 import { READER_LIMITS, createReader } from "../src/features/certificates/reader.js";
-import { sampleCertificate } from "./support/certificates/index.js";
+import { publicCertificates, sampleCertificate } from "./support/certificates/index.js";
 import { upload, uploadImage, uploadPdf } from "./support/files.js";
 import { readingOf } from "./support/readings.js";
 import { startWorld, worldFor } from "./support/world.js";
@@ -106,6 +106,15 @@ describe("reading a certificate", () => {
       holderName: "found",
     });
   });
+
+  for (const { file, content, expected } of publicCertificates.filter(
+    ({ form }) => form === "pdf",
+  )) {
+    test(`${file} is read from its text`, async () => {
+      const reading = await readingOf(world.staff, await upload(world.staff, content));
+      assert.deepEqual(reading, { ...reading, ...expected });
+    });
+  }
 
   test("a collateral is not read", async () => {
     const fileUrl = await uploadPdf(world.staff);

@@ -3,7 +3,7 @@ import { textOf } from "./sheet.js";
 
 const MOST_WORDS = 6;
 
-const UNTIL = "(?:up ?-?to|till|until|through|thru)";
+const UNTIL = "(?:up ?-?to|till|un(?:ti|u)l|through|thru)";
 const ENDS = new RegExp(
   `\\b(?:${[
     `${UNTIL}(?: and (?:including|inclusive of)| date| the (?:end|close) of)?`,
@@ -18,11 +18,18 @@ const ENDS = new RegExp(
 const OF_ANOTHER_THING =
   /\b(?:previous(?:ly)?|old|earlier|original(?:ly)?|was|competency|training|signature|insurance)\b[^.,;\d]{0,35}$/i;
 
-/** The date that a text is, apart from the punctuation around it. */
-export const dateFrom = (text) => {
+const dateIn = (text) => {
   const bare = text.replace(/^the |^[^a-z\d]+|[^a-z\d]+$/gi, "");
   return /^\d+$/.test(bare) ? null : (parseTypedDate(bare).date ?? null);
 };
+
+const withDigitsMended = (text) =>
+  text
+    .replace(/(?<=\d)[\]|lI](?![a-z])|(?<![a-z])[|lI](?=\d)/g, "1")
+    .replace(/(?<=\d)O(?![a-zA-Z])|(?<![a-zA-Z])O(?=\d)/g, "0");
+
+/** The date that a text is, apart from the punctuation around it and OCR's letters for digits. */
+export const dateFrom = (text) => dateIn(text) ?? dateIn(withDigitsMended(text));
 
 const dateAt = (sheet, word) => {
   const { words } = word.cell;
@@ -41,7 +48,7 @@ const dateAt = (sheet, word) => {
   return null;
 };
 
-const MAY_START_A_DATE = /^\W*(?:\d|(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec))/i;
+const MAY_START_A_DATE = /^\W*(?:[olI]?\d|(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec))/i;
 
 const datesOn = (sheet) => {
   const dates = new Map();
@@ -61,16 +68,16 @@ const datesOn = (sheet) => {
  */
 export const findExpiry = (sheet) => {
   const dates = datesOn(sheet);
-  const placesAfter = (word) =>
-    sheet
-      .placesAfter(word)
-      .map(([first, second]) => (/^the$/i.test(first.text) && second) || first);
+  const placesAfter = (word) => sheet.placesAfter(word).map(([first]) => first);
   const dateAfter = (word) => dates.get(placesAfter(word).find((start) => dates.has(start)));
 
+  const isBetween = ({ words: [{ start }] }) => sheet.text.endsWith("between ", start);
   // In "X to Y" and "X - Y", only Y ends anything.
   const ranges = [...dates.values()].flatMap((start) => {
     const link = sheet.words[sheet.words.indexOf(start.words.at(-1)) + 1];
-    return /^(?:to|till|until|up-?to|-)\W*$/i.test(link?.text) ? [{ start, last: link }] : [];
+    return link && (/^(?:[t1l][o0]|till|until|up-?to|-)\W*$/i.test(link?.text) || isBetween(start))
+      ? [{ start, last: link }]
+      : [];
   });
   const cues = [
     ...sheet.find(ENDS).filter(({ before }) => !OF_ANOTHER_THING.test(before)),

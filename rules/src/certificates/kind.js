@@ -5,9 +5,10 @@ const AGENT = "(?:real ?estate |property )?(?:agents?|brokers?)";
 
 const SIGNS = {
   agent: {
-    heading: `\\b${AGENT}\\b|form\\W*[hk]\\b`,
+    heading: `\\b${AGENT}\\b`,
     body: [
       "section 9\\b",
+      "\\bform\\W*[hk]\\b",
       `\\b(?:as|is) an? (?:registered )?${AGENT}`,
       `${AGENT}(?:'?s)? (?:registration|reg\\b|licen[cs]e|name|id\\b|shall)`,
       `(?:name|registration|certificate|register) of (?:the )?${AGENT}`,
@@ -15,9 +16,10 @@ const SIGNS = {
   },
   project: {
     heading:
-      "(?:certificate|registration) (?:of|for) (?:a |the )?(?:real estate )?project|project (?:registration|certificate)|form\\W*[cf]\\b",
+      "(?:certificate|registration) (?:of|for) (?:a |the )?(?:real estate )?project|project (?:registration|certificate)",
     body: [
       "section [56]\\b",
+      "\\bform\\W*[cf]\\b",
       "project registration n",
       "promoter(?: shall|\\W*:|'?s? name)|name of (?:the )?promoter",
       "project(?: name|\\W*:)|name of (?:the )?project",
@@ -42,7 +44,7 @@ const SIGNS = {
     ],
   },
   application: {
-    heading: "application (?:for|form)|acknowledge?ment|receipt|challan|form\\W*[gj]\\b",
+    heading: "application (?:for|form)|acknowledge?ment|receipt|challan",
     body: [
       "(?:i|we) (?:hereby |beg to )?apply",
       "application.{0,60}(?:received|submitted|under (?:scrutiny|process))",
@@ -56,6 +58,13 @@ const SIGNS = {
   },
 };
 
+// An agent's visiting card names the registration too, and other trades have agents.
+const OF_THE_ACT = [
+  "rera|real ?estate|regulatory|section 9\\b",
+  "regist|regn|licen[cs]e|rera n",
+  "certif|grant|valid|expir|authority",
+];
+
 const HEADING = { rows: 7, words: 11 };
 
 // The short lines at the top, as far as the first sentence. A label with its value is none of them.
@@ -64,11 +73,15 @@ const headingOf = ({ grid }) => {
   const end = top.findIndex(
     (words) => words.length > HEADING.words && /[a-z]{3} [a-z]{2,} [a-z]/.test(textOf(words)),
   );
-  return top
+  const lines = top
     .slice(0, end === -1 ? undefined : end)
     .map(textOf)
-    .filter((line) => !/\b(?:no|number|date|name)\b|\d{5}/i.test(line))
-    .join(" ");
+    .filter(
+      (line) =>
+        !/\b(?:no|number|date|name|valid|shall)\b|\d{5}|\d[/.-]\d|^\W*\w{1,3}[.)] /i.test(line),
+    );
+  const title = lines.findIndex((line) => /certificate|registration/i.test(line));
+  return lines.slice(0, title === -1 ? undefined : title + 3).join(" ");
 };
 
 /** `agent`, one of `OTHER_DOCUMENTS`, `other` for a paper of some third kind, or null. */
@@ -84,8 +97,6 @@ export const kindOf = (sheet) => {
   const [first, second] = scores.sort((a, b) => b.score - a.score);
   if (first.score === second.score) return null;
   if (first.kind !== "agent") return first.score > 1 ? first.kind : null;
-  const isOfTheAct =
-    has(sheet.text, "rera|real ?estate|regulatory|section 9\\b") &&
-    has(sheet.text, "regist|regn|licen[cs]e");
+  const isOfTheAct = OF_THE_ACT.every((sign) => has(sheet.text, sign));
   return isOfTheAct ? "agent" : null;
 };

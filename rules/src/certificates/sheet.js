@@ -5,6 +5,13 @@
 // top and bottom are those of its line.
 
 const MOST_MATCHES = 200;
+const MOST_LABEL_WORDS = 7;
+// As in "Expiry date of the registration is the …" and "granted to the firm …".
+const FILLER =
+  /^(?:of (?:the |this )?(?:real estate )?(?:agent|registration|certificate)\W* )?(?:is |shall be )?(?:the (?:firm |company |agent |(?=\d)))?/i;
+
+export const textOf = (words) => words.map(({ text }) => text).join(" ");
+const hasWords = (words) => words.length > 0;
 
 const heightOf = ({ top, bottom }) => bottom - top;
 
@@ -12,9 +19,13 @@ const heightOf = ({ top, bottom }) => bottom - top;
 const cellsOf = (row) => {
   const gaps = row.slice(1).map((word, index) => word.left - row[index].right);
   const usual = gaps.length < 4 ? 0 : [...gaps].sort((a, b) => a - b)[Math.floor(gaps.length / 6)];
+  const letterWidth =
+    row.reduce((sum, { left, right }) => sum + right - left, 0) /
+    row.map(({ text }) => text).join("").length;
   const cells = [];
   row.forEach((word, index) => {
-    const isApart = index === 0 || gaps[index - 1] > Math.max(1.3 * heightOf(word), 2 * usual);
+    const isApart =
+      index === 0 || gaps[index - 1] > Math.max(1.2 * heightOf(word), 2.2 * letterWidth, 2 * usual);
     if (isApart) cells.push([]);
     cells.at(-1).push(word);
   });
@@ -25,7 +36,7 @@ const describeCell = (words, row, column) => ({
   words,
   row,
   column,
-  text: words.map(({ text }) => text).join(" "),
+  text: textOf(words),
   ...{ page: words[0].page, top: words[0].top, bottom: words[0].bottom },
   ...{ left: words[0].left, right: words.at(-1).right },
 });
@@ -39,7 +50,8 @@ export const linesBetween = (upper, lower) =>
 const isPunctuation = (word) => !/[\p{L}\d]/u.test(word.text);
 
 // "No.A518…" and "Name:Asha" are each a label and a value. "K.Rao" and "12:51" are not.
-const GLUED = /(?<=^no[.:]-?|[a-z.]:-?|^M\/s\.|^M[rs]s?\.)(?=[a-z\d])/i;
+const GLUED =
+  /(?<=^no[.:]-?|[a-z.]:-?|^M\/s\.|^M[rs]s?\.)(?=[a-z\d])|(?<=^\d\d[/.]\d\d[/.]\d{4}-?)(?=-?\d\d[/.]\d\d[/.])/i;
 
 const unglued = (word) => {
   const parts = word.text.split(GLUED);
@@ -58,9 +70,38 @@ const plain = (word) => ({
   text: word.text.normalize("NFKC").replace(/[\u2010-\u2015\u2212]/g, "-"),
 });
 
+const CUE_WORDS = (
+  "name agent valid until upto ending expiry expires validity bearing number registration " +
+  "registered certificate granted certify favour having estate project"
+).split(" ");
+const oneSlipFrom = (word) =>
+  new RegExp(
+    `^(?:${[...word].map((_, at) => `${word.slice(0, at)}.{0,2}${word.slice(at + 1)}`).join("|")})$`,
+  );
+const SLIPS = CUE_WORDS.map((word) => [word, oneSlipFrom(word)]);
+
+/** A word as patterns see it: one that OCR doubted is taken for the cue that it nearly is. */
+const asCue = ({ text, confidence = 100 }) =>
+  confidence >= 85
+    ? text
+    : text.replace(/^[a-z]{4,}/i, (word) => {
+        const lower = word.toLowerCase();
+        return CUE_WORDS.includes(lower)
+          ? word
+          : (SLIPS.find(([, slip]) => slip.test(lower))?.[0] ?? word);
+      });
+
+// What is left of a table's lines.
+const isRule = ({ text }) => /^[|[\]_~]+$/.test(text);
+
 export const createSheet = (rows) => {
   const grid = rows
-    .map((row) => row.map(plain).flatMap(unglued))
+    .map((row) =>
+      row
+        .filter((word) => !isRule(word))
+        .map(plain)
+        .flatMap(unglued),
+    )
     .filter((row) => !row.every(isPunctuation))
     .map((row, index) =>
       cellsOf(row)
@@ -72,7 +113,7 @@ export const createSheet = (rows) => {
   for (const cell of cells) {
     cell.words = cell.words.map((word) => {
       const start = text.length;
-      text += `${word.text} `;
+      text += `${asCue(word)} `;
       return { ...word, start, cell };
     });
   }
@@ -102,16 +143,25 @@ export const createSheet = (rows) => {
 
   const wordAt = (offset) => words.findLast(({ start }) => start <= offset);
 
+  const cellsAfter = (cell) => {
+    const right = rightOf(cell);
+    const onward = right ? undefined : grid[cell.row + 1]?.[0];
+    return [...new Set([right, below(cell), onward])].filter(Boolean).map((next) => next.words);
+  };
+
   /** Each place where a value may start after this word, likeliest first, to its cell's end. */
   const placesAfter = (word) => {
     const { cell } = word;
-    const rest = fromItsValue(cell.words.slice(cell.words.indexOf(word) + 1));
-    if (rest.length > 0) return [rest];
-    const right = rightOf(cell);
-    const onward = right ? undefined : grid[cell.row + 1]?.[0];
-    return [...new Set([right, below(cell), onward])]
-      .filter(Boolean)
-      .map((next) => fromItsValue(next.words));
+    const rest = cell.words.slice(cell.words.indexOf(word) + 1);
+    // A label may go on, or be repeated in another language, before its colon or its cell's end.
+    const label = rest.slice(0, MOST_LABEL_WORDS + 1);
+    const colon = label.findIndex(({ text }) => text.endsWith(":"));
+    const isRepeated =
+      /^[/(]/.test(rest[0]?.text) && !/\d{3}/.test(textOf(rest.slice(0, colon + 1 || undefined)));
+    if (isRepeated && colon !== -1)
+      return [rest.slice(colon + 1), ...cellsAfter(cell)].map(fromItsValue).filter(hasWords);
+    const own = fromItsValue(rest.slice(FILLER.exec(`${textOf(label)} `)[0].split(" ").length - 1));
+    return hasWords(own) && !isRepeated ? [own] : cellsAfter(cell).map(fromItsValue);
   };
 
   /** Wherever a pattern matches: its `first` and `last` words, and the text just `before` it. */
@@ -125,8 +175,6 @@ export const createSheet = (rows) => {
 
   return { text, grid, cells, words, find, placesAfter, nextLineOf, below };
 };
-
-export const textOf = (words) => words.map(({ text }) => text).join(" ");
 
 /** Plain text as rows of words, as a typewriter would set it. */
 export const rowsOfText = (text) =>

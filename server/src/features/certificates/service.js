@@ -2,7 +2,7 @@ import { checkReading } from "#rules/certificates/check";
 import { interpret } from "#rules/certificates/interpret";
 import { NOTHING_READ, forEachValue, readingOf } from "#rules/certificates/reading";
 import { rowsOfText } from "#rules/certificates/sheet";
-import { uploadUrlOf } from "#rules/files";
+import { uploadIdOf, uploadUrlOf } from "#rules/files";
 import { SECOND } from "#rules/time";
 import { notFound } from "../../refusals.js";
 import { findUpload } from "../uploads/service.js";
@@ -28,6 +28,12 @@ const present = (id, result) => {
     places: forEachValue(placeOf),
     pages: result.pages.map((page) => withUrl(`page-${page.page}`, page)),
   };
+};
+
+/** The reading as it stands, of a file that the caller is known to reach. */
+export const findReading = async ({ db }, url) => {
+  const id = uploadIdOf(url);
+  return present(id, await findResult(db, id));
 };
 
 /** Starts the reading if it is not done, and waits for it for up to `wait` seconds. */

@@ -1,4 +1,6 @@
 // Synthetic certificates, and the other papers that people send by mistake.
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
 import { createRandom } from "../../../../bench/book/random.js";
 import { drawPage, inventStyle } from "./draw.js";
 import { inventFacts } from "./facts.js";
@@ -45,6 +47,7 @@ export async function* inventSet({
   agents = AGENT_WORDINGS,
   others = OTHER_WORDINGS,
   fonts,
+  forms,
 }) {
   const plans = [
     ...Object.entries(agents).flatMap((entry) =>
@@ -55,6 +58,7 @@ export async function* inventSet({
     ),
   ];
   for (const [index, [name, wording, form, isAgents]] of plans.entries()) {
+    if (forms && !forms.includes(form)) continue;
     const file = `${name}-${form}.${["pdf", "scan"].includes(form) ? "pdf" : "jpg"}`;
     yield {
       file,
@@ -63,3 +67,16 @@ export async function* inventSet({
     };
   }
 }
+
+const { SAMPLE_CERTIFICATES_DIR } = process.env;
+const publicFile = (name) => readFileSync(join(SAMPLE_CERTIFICATES_DIR, name));
+
+/** Documents described by the `expected.json` in SAMPLE_CERTIFICATES_DIR; none if it is unset. */
+export const publicCertificates = SAMPLE_CERTIFICATES_DIR
+  ? JSON.parse(publicFile("expected.json")).map(({ file, form, ...expected }) => ({
+      file,
+      form,
+      expected,
+      content: publicFile(file),
+    }))
+  : [];

@@ -35,21 +35,26 @@ const cutOut = ({ data, width, height }, { left, right, x, y, slope, above, belo
   return strip;
 };
 
+/** A run of print, level and so many pixels high, in a white margin. */
+export const showRun = async (page, run, manner) => {
+  const { height = 36, stretch = 1, sharpen = false, isUpsideDown = false } = manner;
+  const cut = cutOut(page, run);
+  const width = Math.max(1, Math.round((cut.width * stretch * height) / cut.height));
+  const shown = toSharp(cut)
+    .resize(width, height, { fit: "fill" })
+    .flip(isUpsideDown)
+    .flop(isUpsideDown);
+  if (sharpen) shown.sharpen({ sigma: height / 20, m1: 1.5, m2: 1.5 });
+  const sides = { top: MARGIN, bottom: MARGIN, left: MARGIN, right: MARGIN };
+  return toGrey(shown.extend({ ...sides, background: "white" }));
+};
+
 /**
  * The words in a run of print, each with its `left`, `right`, `confidence` and that of its
  * `weakest` character. `manner` says how the run is shown to the engine.
  */
 export const readRun = async (page, run, manner = {}) => {
-  const { height = 36, stretch = 1, sharpen = false, isUpsideDown = false, isRaw = false } = manner;
-  const cut = cutOut(page, run);
-  const width = Math.max(1, Math.round((cut.width * stretch * height) / cut.height));
-  let shown = toSharp(cut)
-    .resize(width, height, { fit: "fill" })
-    .flip(isUpsideDown)
-    .flop(isUpsideDown);
-  if (sharpen) shown = shown.sharpen({ sigma: height / 20, m1: 1.5, m2: 1.5 });
-  const sides = { top: MARGIN, bottom: MARGIN, left: MARGIN, right: MARGIN };
-  const strip = await toGrey(shown.extend({ ...sides, background: "white" }));
+  const strip = await showRun(page, run, manner);
   const image = Buffer.concat([Buffer.from(`P5 ${strip.width} ${strip.height} 255\n`), strip.data]);
 
   const { data } = await (
@@ -57,13 +62,14 @@ export const readRun = async (page, run, manner = {}) => {
   ).recognize(
     image,
     {
-      tessedit_pageseg_mode: isRaw ? PSM.RAW_LINE : PSM.SINGLE_LINE,
+      tessedit_pageseg_mode: manner.isRaw ? PSM.RAW_LINE : PSM.SINGLE_LINE,
       tessedit_do_invert: "0",
       user_defined_dpi: "300",
     },
     { text: false, blocks: true },
   );
-  const onPage = (across) => run.left + ((across - MARGIN) * cut.width) / width;
+  const onPage = (across) =>
+    run.left + ((across - MARGIN) * (run.right - run.left)) / (strip.width - 2 * MARGIN);
   return (data.blocks ?? [])
     .flatMap(({ paragraphs }) => paragraphs)
     .flatMap(({ lines }) => lines)

@@ -1,5 +1,5 @@
 // Tells print from paper, whatever the light.
-import { WHITE, toGrey, toSharp } from "./pixels.js";
+import { WHITE, median, toGrey, toSharp } from "./pixels.js";
 
 const PAPER_SAMPLING = 5;
 const PAPER_WINDOW = 11;
@@ -27,6 +27,10 @@ export const evenLight = async (picture) => {
   }
   return { data, width, height };
 };
+
+/** The same with thin strokes darkened and broad ones, as of a watermark, left as they are. */
+export const withStrokesRaised = (picture) =>
+  toGrey(toSharp(picture).sharpen({ sigma: 2, m1: 0.5, m2: 2.5, x1: 3, y2: 30, y3: 60 }));
 
 /** The shade that best divides ink from paper and watermarks, by Otsu's method. */
 export const inkThreshold = ({ data }) => {
@@ -103,19 +107,46 @@ export const blobsOf = (picture, threshold) =>
     ...{ x: (from + to) / 2, y: (firstLine + lastLine + 1) / 2 },
   }));
 
+const isSlash = ({ stretches, firstLine, lastLine }) => {
+  const height = lastLine + 1 - firstLine;
+  const middleAt = (share) => {
+    const { from, to } = stretches[Math.floor(share * stretches.length)];
+    return (from + to) / 2 / height;
+  };
+  const isThin =
+    stretches.length <= height + 2 && stretches.every(({ from, to }) => to - from < 0.3 * height);
+  const [top, middle, foot] = [0.1, 0.5, 0.9].map(middleAt);
+  return isThin && top - foot > 0.08 && top > middle && middle > foot;
+};
+
+/** The glyphs of one line of print, from the left, as `fitToGlyphs` takes them. */
+export const glyphsOf = (strip) => {
+  const heightOf = ({ firstLine, lastLine }) => lastLine + 1 - firstLine;
+  const patches = patchesOf(stretchesOf(strip, 0.9 * inkThreshold(strip)));
+  const capital = median(patches.map(heightOf).filter((height) => height > strip.height / 3));
+  const isHyphen = (patch) =>
+    patch.to - patch.from > 0.25 * capital && Math.abs(patch.firstLine / strip.height - 0.5) < 0.2;
+  return patches
+    .filter((patch) => heightOf(patch) > capital / 2 || isHyphen(patch))
+    .sort((a, b) => a.from + a.to - b.from - b.to)
+    .map((patch) => ({ width: (patch.to - patch.from) / capital, isSlash: isSlash(patch) }));
+};
+
 /**
  * Whitens borders, underlines and the lines of tables, which OCR takes for letters. A rule that is
- * a little aslant is a staircase of stretches, each longer than a letter's strokes.
+ * a little aslant is a staircase of stretches, each longer than a letter's strokes. They are
+ * whitened in the picture's `twin` too.
  */
-export const eraseRules = (picture, threshold, letterSize) => {
-  const { data, width, height } = picture;
+export const eraseRules = (picture, twin, threshold, letterSize) => {
+  const { width, height } = picture;
   const rules = (isDown, shortest, length) =>
     patchesOf(stretchesOf(picture, threshold, { isDown, shortest: shortest * letterSize }))
       .filter(({ from, to }) => to - from > length * letterSize)
       .flatMap(({ stretches }) => stretches);
   const whiten = (left, right, top, bottom) => {
     for (let y = Math.max(0, top); y < Math.min(height, bottom); y += 1) {
-      data.fill(WHITE, y * width + Math.max(0, left), y * width + Math.min(width, right));
+      const [from, to] = [Math.max(0, left), Math.min(width, right)].map((x) => y * width + x);
+      for (const { data } of [picture, twin]) data.fill(WHITE, from, to);
     }
   };
   const [across, down] = [rules(false, 1.3, 7), rules(true, 1, 3.5)];

@@ -75,6 +75,18 @@ const fit = (points) => {
   return { x, y, slope: slope || 0, spread };
 };
 
+/** Where faint letters were missed, a line is found in pieces. */
+const joinNear = (runs, run) => {
+  const last = runs.at(-1);
+  if (!last || run.left - last.right > 4 * Math.max(last.size, run.size)) return [...runs, run];
+  const [long, short] = [last, run].sort((a, b) => b.right - b.left - (a.right - a.left));
+  const drop = short.y - (long.y + long.slope * (short.x - long.x));
+  const above = Math.max(long.above, short.above - drop);
+  const below = Math.max(long.below, short.below + drop);
+  if (above + below > 1.5 * (long.above + long.below)) return [...runs, run];
+  return [...runs.slice(0, -1), { ...long, left: last.left, right: run.right, above, below }];
+};
+
 /**
  * The runs of print on a straightened page, in rows. A run is `{left, right, x, y, slope, above,
  * below, size}`: it lies along the line through (x, y), and reaches so far above and below it.
@@ -131,5 +143,5 @@ export const rowsOfPrint = (blobs, letterSize) => {
     if (isLevel && row.every(isBeside)) row.push(run);
     else rows.push([run]);
   }
-  return rows.map((row) => row.sort((a, b) => a.left - b.left));
+  return rows.map((row) => row.sort((a, b) => a.left - b.left).reduce(joinNear, []));
 };

@@ -1,7 +1,6 @@
 // A PDF's first pages, as words and as pictures.
-import { fileURLToPath } from "node:url";
-import { OPS, Util, VerbosityLevel, getDocument } from "pdfjs-dist/legacy/build/pdf.min.mjs";
-import "pdfjs-dist/legacy/build/pdf.worker.min.mjs";
+import { OPS, Util } from "pdfjs-dist/legacy/build/pdf.min.mjs";
+import { FOR_DRAWING, filledFieldsOf, openPdf } from "../../uploads/inspection/open-pdf.js";
 import { toPicture, toSharp } from "./pixels.js";
 
 const MOST_PAGES = 3;
@@ -12,9 +11,6 @@ const PAINTS_A_PICTURE = [
   OPS.paintImageMaskXObject,
   OPS.paintInlineImageXObject,
 ];
-
-const folder = (name) =>
-  `${fileURLToPath(new URL(name, import.meta.resolve("pdfjs-dist/package.json")))}/`;
 
 // A PDF gives the width of a whole phrase, which is shared out by the usual widths of letters.
 const WIDTHS = [
@@ -89,9 +85,9 @@ const inRows = (words) => {
 
 const describePage = async (pdf, number, longSide) => {
   const page = await pdf.getPage(number);
-  const [content, annotations, { fnArray, argsArray }] = await Promise.all([
+  const [content, fields, { fnArray, argsArray }] = await Promise.all([
     page.getTextContent(),
-    page.getAnnotations(),
+    filledFieldsOf(page),
     page.getOperatorList(),
   ]);
   // A scanning app hides its own guess at the text behind the picture.
@@ -100,9 +96,6 @@ const describePage = async (pdf, number, longSide) => {
   );
   const hasPicture = fnArray.some((op) => PAINTS_A_PICTURE.includes(op));
   const items = hidesText && hasPicture ? [] : content.items.filter(({ str }) => str?.trim());
-  const fields = annotations.filter(
-    ({ fieldType, fieldValue }) => fieldType === "Tx" && fieldValue,
-  );
 
   const [longest] = [...items].sort((a, b) => b.str.length - a.str.length);
   const rotation = longest ? 90 * Math.round(quarterTurnsOf(longest.transform)) : page.rotate;
@@ -131,14 +124,7 @@ const describePage = async (pdf, number, longSide) => {
 
 /** Gives `use` the pages, each `{number, rows, hasPicture, draw}`, in pixels of `draw`'s picture. */
 export const withPdfPages = async (content, longSide, use) => {
-  const loading = getDocument({
-    data: new Uint8Array(content),
-    cMapUrl: folder("cmaps"),
-    standardFontDataUrl: folder("standard_fonts"),
-    wasmUrl: folder("wasm"),
-    isEvalSupported: false,
-    verbosity: VerbosityLevel.ERRORS,
-  });
+  const loading = openPdf(content, FOR_DRAWING);
   try {
     const pdf = await loading.promise;
     const pages = [];

@@ -5,7 +5,8 @@ import { toPicture, toSharp } from "./pixels.js";
 const PAGE_SIDE = 1100;
 const STRIP = { width: 720, lineHeight: 28 };
 // In heights of the line. The label before a value is worth showing.
-const AROUND = { left: 7, right: 2, top: 0.6, bottom: 0.6 };
+const AROUND = { left: 6, right: 1.5, top: 0.45, bottom: 0.45 };
+const AROUND_PART = { left: 0.6, right: 0.6, top: 0.2, bottom: 0.2 };
 
 const boxAround = (words) => ({
   left: Math.min(...words.map(({ left }) => left)),
@@ -37,7 +38,9 @@ const toJpeg = async (pipeline, quality) => {
 
 /** The value's lines, one above the other. */
 const stripOf = async (picture, lines) => {
-  const regions = lines.map((line) => regionOf(line, picture, AROUND));
+  const regions = lines.map((line) =>
+    regionOf(line, picture, lines.length > 1 ? AROUND_PART : AROUND),
+  );
   const width = Math.max(...regions.map((region) => region.width));
   const layers = [];
   let height = 0;

@@ -1,6 +1,6 @@
 // From a picture of a page, any way up, to its rows of words.
 import { readRun } from "./engine.js";
-import { blobsOf, eraseRules, evenLight, inkThreshold } from "./ink.js";
+import { blobsOf, eraseRules, evenLight, inkThreshold, withStrokesRaised } from "./ink.js";
 import { rowsOfPrint, slantOf } from "./layout.js";
 import { toGrey, toSharp, turned } from "./pixels.js";
 
@@ -10,10 +10,12 @@ const GIBBERISH = 35;
 const lengthOf = ({ left, right }) => right - left;
 const longestFirst = (rows) => rows.flat().sort((a, b) => lengthOf(b) - lengthOf(a));
 
-const straighten = async (even, threshold, { degrees, size }) => {
-  const ink = await toGrey(turned(even, -degrees));
-  eraseRules(ink, threshold, size);
-  return { ink, degrees, rows: rowsOfPrint(blobsOf(ink, threshold), size) };
+const straighten = async (even, raised, threshold, { degrees, size }) => {
+  const [ink, strokes] = await Promise.all(
+    [even, raised].map((one) => toGrey(turned(one, -degrees))),
+  );
+  eraseRules(strokes, ink, threshold, size);
+  return { ink, degrees, rows: rowsOfPrint(blobsOf(strokes, threshold), size) };
 };
 
 /** How sure the engine is of these words, out of 100, letter for letter. */
@@ -38,10 +40,19 @@ const tryBothWays = async ({ ink, rows }) => {
 
 const wordsOf = async (ink, run, page) => {
   // Full stops and hyphens at the ends are too small to have been counted as letters.
-  const padded = { ...run, left: run.left - 0.7 * run.size, right: run.right + run.size * 1.2 };
+  const padded = { ...run, left: run.left - 1.1 * run.size, right: run.right + run.size * 1.2 };
+  // Lines are measured alike, whether or not any of their letters has a tail.
+  const reach = run.above + run.below;
+  const spare = reach < 1.55 * run.size ? 0.3 * reach : 0;
   return (await readRun(ink, padded)).map((word) => {
     const middle = run.y + run.slope * ((word.left + word.right) / 2 - run.x);
-    return { ...word, page, run, top: middle - run.above, bottom: middle + run.below };
+    return {
+      ...word,
+      page,
+      run,
+      top: middle - run.above - spare / 3,
+      bottom: middle + run.below + (2 * spare) / 3,
+    };
   });
 };
 
@@ -51,14 +62,15 @@ const wordsOf = async (ink, run, page) => {
  */
 export const scanPage = async (picture, page) => {
   const even = await evenLight(await toGrey(toSharp(picture)));
-  const threshold = inkThreshold(even);
-  const slant = slantOf(blobsOf(even, threshold));
+  const raised = await withStrokesRaised(even);
+  const threshold = inkThreshold(raised);
+  const slant = slantOf(blobsOf(raised, threshold));
   if (!slant) return null;
 
-  let print = await straighten(even, threshold, slant);
+  let print = await straighten(even, raised, threshold, slant);
   const [upright, upsideDown] = await tryBothWays(print);
   if (upsideDown > upright) {
-    print = await straighten(even, threshold, { ...slant, degrees: slant.degrees + 180 });
+    print = await straighten(even, raised, threshold, { ...slant, degrees: slant.degrees + 180 });
   }
   const isHopeless = Math.max(upright, upsideDown) < GIBBERISH;
   const rows = [];

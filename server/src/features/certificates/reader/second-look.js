@@ -1,16 +1,18 @@
 import { agreedValue } from "#rules/certificates/agreement";
+import { fitToGlyphs } from "#rules/certificates/glyphs";
 import { VALUE_FROM } from "#rules/certificates/interpret";
 import { textOf } from "#rules/certificates/sheet";
-import { readRun } from "./engine.js";
+import { readRun, showRun } from "./engine.js";
+import { glyphsOf } from "./ink.js";
 
-export const MANNERS = [
+const MANNERS = [
   { height: 44, stretch: 1.2, sharpen: true },
   { height: 30, isRaw: true },
   { height: 40, stretch: 1.5 },
   { height: 52, stretch: 0.9, sharpen: true, isRaw: true },
+  { height: 34, stretch: 1.3, sharpen: true, isRaw: true },
 ];
-
-const weakestOf = (words) => Math.min(100, ...words.map(({ weakest }) => weakest));
+const FOR_SHAPES = { height: 64, sharpen: true };
 
 /** The parts of the runs of print that hold these words and no others. */
 const stripsOf = (words) =>
@@ -25,18 +27,30 @@ const stripsOf = (words) =>
     };
   });
 
-export const lookAgain = async (name, words, inkOf, manner) => {
-  const seen = [];
-  for (const strip of stripsOf(words))
-    seen.push(...(await readRun(inkOf(strip.page), strip, manner)));
-  return { value: VALUE_FROM[name](textOf(seen)), weakest: weakestOf(seen) };
-};
+/** Look after look at a value: first as its line was read, and then from its own strip. */
+export async function* looksAt(name, { words }, inkOf) {
+  const ofStrips = async (take) => {
+    const parts = [];
+    for (const strip of stripsOf(words)) parts.push(...(await take(inkOf(strip.page), strip)));
+    return parts;
+  };
+  const glyphs =
+    name === "reraNumber" &&
+    (await ofStrips(async (ink, strip) => glyphsOf(await showRun(ink, strip, FOR_SHAPES))));
+  const lookOf = (seen) => ({
+    value: VALUE_FROM[name](glyphs ? fitToGlyphs(textOf(seen), glyphs) : textOf(seen)),
+    weakest: Math.min(100, ...seen.map(({ weakest }) => weakest)),
+  });
+  yield lookOf(words);
+  for (const manner of MANNERS)
+    yield lookOf(await ofStrips((ink, strip) => readRun(ink, strip, manner)));
+}
 
-/** Reads a value again from its own strip until the looks agree, and gives it, or else null. */
-export const confirm = async (name, { value, words }, inkOf) => {
-  const looks = [{ value, weakest: weakestOf(words) }];
-  for (const manner of MANNERS) {
-    looks.push(await lookAgain(name, words, inkOf, manner));
+/** The value on which the looks come to agree, or else null. */
+export const confirm = async (name, finding, inkOf) => {
+  const looks = [];
+  for await (const look of looksAt(name, finding, inkOf)) {
+    looks.push(look);
     if (agreedValue(looks)) break;
   }
   return agreedValue(looks);

@@ -1,25 +1,15 @@
-import { fileURLToPath } from "node:url";
-import { VerbosityLevel, getDocument } from "pdfjs-dist/legacy/build/pdf.min.mjs";
-import "pdfjs-dist/legacy/build/pdf.worker.min.mjs";
 import { FILE_PROBLEMS } from "#rules/files";
+import { filledFieldsOf, openPdf } from "./open-pdf.js";
 import { hasLostContent, isCutShort } from "./pdf-damage.js";
 
 // A certificate has one or two pages; the rest of a brochure is not worth reading.
 const TEXT_PAGES = 5;
 const TEXT_CHARACTERS = 20_000;
-const CHARACTER_MAPS = fileURLToPath(
-  new URL("cmaps", import.meta.resolve("pdfjs-dist/package.json")),
-);
 
 const textOf = async (page) => {
-  const [{ items }, annotations] = await Promise.all([
-    page.getTextContent(),
-    page.getAnnotations(),
-  ]);
+  const [{ items }, fields] = await Promise.all([page.getTextContent(), filledFieldsOf(page)]);
   const printed = items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join("");
-  const filledIn = annotations
-    .filter(({ fieldType, fieldValue, hidden }) => fieldType === "Tx" && fieldValue && !hidden)
-    .map(({ fieldValue }) => fieldValue);
+  const filledIn = fields.map(({ fieldValue }) => fieldValue);
   return [printed, ...filledIn].join("\n");
 };
 
@@ -45,13 +35,7 @@ export const readPdf = async (content) => {
   // Both are read first, since pdf.js takes the bytes for itself.
   const bytes = content.length;
   const isIncomplete = await hasLostContent(content);
-  const loading = getDocument({
-    data: new Uint8Array(content.buffer, content.byteOffset, bytes),
-    cMapUrl: `${CHARACTER_MAPS}/`,
-    enableXfa: true,
-    isEvalSupported: false,
-    verbosity: VerbosityLevel.ERRORS,
-  });
+  const loading = openPdf(content, { enableXfa: true });
   try {
     const pdf = await loading.promise;
     if (pdf.isPureXfa) return { problem: FILE_PROBLEMS.pdfDynamicForm };

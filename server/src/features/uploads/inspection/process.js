@@ -1,13 +1,7 @@
 import { readFile } from "node:fs/promises";
-import { constants, getPriority, setPriority } from "node:os";
-import { Worker } from "node:worker_threads";
+import { constants } from "node:os";
 import { FILE_PROBLEMS, UPLOAD_FORMATS, recogniseFile, sizeProblem } from "#rules/files";
-
-const watchdog = new Worker(new URL("./watchdog.js", import.meta.url), { execArgv: [] });
-// Only the line to the server keeps this process alive, even if the server dies while it starts.
-watchdog.unref();
-// After the watchdog has started: on Linux a thread takes the priority of the one that made it.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+import { serveFiles } from "./serve-files.js";
 
 // pdf-lib warns of every odd object in a file, and this process shares the server's log.
 console.warn = () => {};
@@ -33,15 +27,4 @@ const inspect = async (path) => {
   return (await import("./image.js")).cleanImage(content, path);
 };
 
-process.on("message", async ({ path, limits }) => {
-  watchdog.postMessage({ ...limits, since: process.cpuUsage() });
-  const outcome = await inspect(path).then(
-    (result) => ({ result }),
-    ({ message, code, stack }) => ({ failure: { message, code, stack } }),
-  );
-  watchdog.postMessage(null);
-  process.send({ ...outcome, spent: process.memoryUsage.rss() > limits.restingMemoryBytes });
-  globalThis.gc();
-});
-
-process.on("disconnect", () => process.exit());
+serveFiles(constants.priority.PRIORITY_BELOW_NORMAL, inspect);
