@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { insertRow, readRow } from "../server/src/db/rows.js";
 import { makePdf } from "../server/test/support/files.js";
-import { DESK, startJourney } from "./support/journey.js";
+import { makeUnit } from "../server/test/support/inventory.js";
+import { DESK, SMALL_PHONE, startJourney } from "./support/journey.js";
 
 const fill = async (page, values) => {
   for (const [label, value] of Object.entries(values)) await page.field(label).fill(value);
@@ -60,6 +62,48 @@ test("staff create a project and a unit, then edit both", async (t) => {
   await page.button("G1, ₹95 L, Available, Tower A").waitFor();
   await addUnit();
   await page.see("This project already has G1, Tower A.");
+});
+
+test("a doubtful price is asked about, and a flat that is listed twice is mended", async (t) => {
+  const world = await startJourney(t);
+  const project = await world.project();
+  const unit = await makeUnit(world, project, { label: "101" });
+  const { id, ...row } = await readRow(world.db, "units", unit.id);
+  await insertRow(world.db, "units", { ...row, tower: "Tower A" });
+  const page = await world.open(world.staff, `projects/${project.id}`, { viewport: SMALL_PHONE });
+  const editCopyIn = async (tower) => {
+    await page.button("See which").click();
+    await page.see("Remove the spare one");
+    await page.shot("publishing/twins-sheet");
+    await named(page, `101 in “${tower}”`).click();
+  };
+  const storedPrice = async () => (await world.staff.ok.get(`/units/${id}`)).price;
+  await openSection(page, "Units");
+  await page.see("1 flat is listed twice");
+  await page.shot("publishing/twins");
+
+  await editCopyIn("A");
+  await fill(page, { Price: "85.5" });
+  await page.button("Save unit").click();
+  await page.see("This is only ₹85.50. Is that right?");
+  await page.checkAccess();
+  await page.shot("publishing/small-price");
+  assert.equal(await storedPrice(), 8_500_000);
+  await page.button("I meant ₹85.5 L").click();
+  await page.see("That is ₹85,50,000.00.");
+  await page.button("Cr").click();
+  await page.button("Save unit").click();
+  await page.see("₹85.5 Cr is 100.6 times the unit's price of ₹85 L.");
+  await page.button("Yes, ₹85.5 Cr").click();
+  await page.button("Save unit").click();
+  await page.see("Unit saved");
+  assert.equal(await storedPrice(), 855_000_000);
+
+  await editCopyIn("Tower A");
+  await page.button("Remove unit").click();
+  await page.button("Remove").click();
+  await page.see("Unit removed");
+  await page.seeNo("1 flat is listed twice");
 });
 
 test("a CSV with bad rows adds nothing and lists them; the mended file loads", async (t) => {

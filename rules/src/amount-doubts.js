@@ -1,5 +1,5 @@
 // Amounts that are allowed but seldom meant. A form asks about them, and the API takes them as sent.
-import { CRORE, LAKH, formatRupeesShort, parseTypedAmount, toPaise, toRupees } from "./money.js";
+import { CRORE, LAKH, formatRupeesShort, parseTypedAmount } from "./money.js";
 
 export const LEAST_USUAL = { property: LAKH, payment: 1000 };
 const MOST_LIKELY = 50 * CRORE;
@@ -18,17 +18,18 @@ export const farFromPrice = (rupees, price) => {
 };
 
 /**
- * What to ask about a typed amount, as `{rupees, question, likely}`, or null. `likely` lists the
- * amounts that may have been meant. `price` is that of the unit which the amount is for, if any.
+ * What to ask about a typed amount, as `{rupees, question, likely}`, or null. `likely` is what
+ * may have been meant, as text. `price` is that of the unit which the amount is for, if any.
  */
 export const doubtAboutAmount = (typed, { leastUsual = LEAST_USUAL.property, price } = {}) => {
   const rupees = parseTypedAmount(String(typed ?? ""));
   if (!(rupees > 0)) return null;
   const shown = formatRupeesShort(rupees);
   if (rupees < leastUsual) {
-    const likely = [LAKH, CRORE]
-      .map((unit) => toRupees(toPaise(rupees * unit)))
-      .filter((meant) => meant <= MOST_LIKELY && !farFromPrice(meant, price));
+    const likely = [`${rupees} L`, `${rupees} Cr`].filter((text) => {
+      const meant = parseTypedAmount(text);
+      return meant <= MOST_LIKELY && !farFromPrice(meant, price);
+    });
     return { rupees, likely, question: `This is only ${shown}. Is that right?` };
   }
   const gap = farFromPrice(rupees, price);

@@ -60,6 +60,12 @@ const parseMultiples = (text) => {
   return Number(rupees.toPrecision(15));
 };
 
+/** `85.5 L` from `85.5` or `85.5 Cr`, or null when the text does not hold one number. */
+export const inMultiple = (typed, multiple) => {
+  const numbers = withPlainDigits(typed).match(/\.?\d[\d.,]*/g);
+  return numbers?.length === 1 ? `${numbers[0]} ${multiple}` : null;
+};
+
 /** Reads `₹85,00,000`, `Rs. 8500000/-`, `85.5 L` and `1 Cr 5 L`. Gives NaN for anything unclear. */
 export const parseTypedAmount = (text) => {
   const amount = withPlainDigits(text)

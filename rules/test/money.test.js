@@ -96,12 +96,12 @@ test("lakh and crore are understood, to the paisa", () => {
 test("a small amount, or one far from the unit's price, is asked about", () => {
   assert.deepEqual(doubtAboutAmount("85.5"), {
     rupees: 85.5,
-    likely: [8_550_000],
+    likely: ["85.5 L"],
     question: "This is only ₹85.50. Is that right?",
   });
-  assert.deepEqual(doubtAboutAmount("1.05").likely, [105_000, 10_500_000]);
+  assert.deepEqual(doubtAboutAmount("1.05").likely, ["1.05 L", "1.05 Cr"]);
   const price = 10_000_000;
-  assert.deepEqual(doubtAboutAmount("1.05", { price }).likely, [10_500_000]);
+  assert.deepEqual(doubtAboutAmount("1.05", { price }).likely, ["1.05 Cr"]);
   assert.match(doubtAboutAmount("10.5 L", { price }).question, /^₹10.5 L is 90% below .* ₹1 Cr/);
   assert.match(doubtAboutAmount("10.5 Cr", { price }).question, /10.5 times the unit's price/);
   for (const typed of ["1.05 Cr", "75 L", "", "abc"]) {

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { unitKey } from "#rules/units";
 import { insertRow, readRow } from "../src/db/rows.js";
 import { assertRefused } from "./support/client.js";
-import { makeUnit } from "./support/inventory.js";
+import { makeBlock, makeUnit, makeUnits } from "./support/inventory.js";
 import { sharedWorld } from "./support/visits.js";
 
 const world = sharedWorld();
@@ -79,4 +79,15 @@ test("twins that were stored earlier are shown to staff, until one is renamed", 
   assertRefused(await staff.patch(`/units/${twin.id}`, { tower: "A" }), 409, "duplicate_unit");
   await staff.ok.patch(`/units/${twin.id}`, { label: "104" });
   assert.deepEqual((await inventoryOf(staff)).twins, []);
+});
+
+test("a unit can be removed, unless it was ever blocked or booked", async () => {
+  const { staff } = world();
+  const [spare, held] = await makeUnits(world(), 2);
+  const owner = await world().firm();
+  await makeBlock(owner, held, await world().lead(owner));
+
+  assertRefused(await staff.post(`/units/${held.id}/remove`), 409, "unit_in_use");
+  await staff.ok.post(`/units/${spare.id}/remove`);
+  assertRefused(await staff.get(`/units/${spare.id}`), 404);
 });

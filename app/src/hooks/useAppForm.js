@@ -1,17 +1,29 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useRef } from "react";
+import { useCallback, useRef } from "react";
 import { useForm } from "react-hook-form";
 import { useFailure } from "./useFailure";
 
 /**
  * react-hook-form with a zod schema. `submit()` checks the values and hands the parsed ones to
  * `onSubmit`. If that rejects, the server's field messages land on the fields, and anything else
- * becomes `failure`, for a FormError to show.
+ * becomes `failure`, for a FormError to show. While a field has a question, from `setQuestion`,
+ * that is shown as its error and nothing is sent.
  */
 export const useAppForm = ({ schema, onSubmit, ...options }) => {
   const form = useForm({ resolver: zodResolver(schema), ...options });
   const { failure, fail, clearFailure } = useFailure();
   const saving = useRef(false);
+
+  const questions = useRef({});
+  const setQuestion = useCallback((name, question) => {
+    questions.current[name] = question;
+  }, []);
+
+  const askOrSubmit = (values) => {
+    const [name, message] = Object.entries(questions.current).find(([, text]) => text) ?? [];
+    if (!name) return onSubmit(values);
+    form.setError(name, { type: "question", message }, { shouldFocus: true });
+  };
 
   const showFailure = (error) => {
     const messages = Object.entries(error.fields ?? {});
@@ -26,7 +38,7 @@ export const useAppForm = ({ schema, onSubmit, ...options }) => {
     if (saving.current) return;
     saving.current = true;
     clearFailure();
-    await form.handleSubmit(onSubmit)().catch(showFailure);
+    await form.handleSubmit(askOrSubmit)().catch(showFailure);
     saving.current = false;
   };
 
@@ -36,6 +48,7 @@ export const useAppForm = ({ schema, onSubmit, ...options }) => {
     submitting: form.formState.isSubmitting,
     failure,
     clearFailure,
+    setQuestion,
     isSaving: () => saving.current,
   };
 };

@@ -1,3 +1,4 @@
+import { LEAST_USUAL } from "#rules/amount-doubts";
 import { paymentFormSchema } from "#rules/invoices";
 import { formatRupees } from "#rules/money";
 import { indiaDate } from "#rules/time";
@@ -7,7 +8,7 @@ import { useRecordPayment } from "../../hooks/api/invoices";
 import { Sheet } from "../../modals";
 import { serverNow } from "../../services/serverClock";
 import { DateField } from "../DateField";
-import { Button, Details, FormError, FormField } from "../ui";
+import { AmountField, Button, Details, FormError, FormField } from "../ui";
 
 export const payeeDetails = ({ payee }) => [
   { label: "Bank account", value: payee?.bankAccount },
@@ -35,7 +36,12 @@ const PaymentForm = ({ question: { seen: invoice, answer, close } }) => {
           { label: "Still due", value: formatRupees(invoice.balance), strong: true },
         ]}
       />
-      <FormField form={form} name="amount" label="Amount paid" kind="amount" />
+      <AmountField
+        form={form}
+        name="amount"
+        label="Amount paid"
+        leastUsual={Math.min(LEAST_USUAL.payment, invoice.balance)}
+      />
       <DateField form={form} name="paidOn" label="Date paid" />
       <FormField form={form} name="reference" label="UTR or cheque number" kind="code" />
       <FormError form={form} />

@@ -2,7 +2,7 @@ import { formatPhone } from "#rules/phone";
 import { PROJECT_CHOICES } from "../projects/projectChoices";
 import { LeaveGuard } from "../LeaveGuard";
 import { PickerField } from "../PickerField";
-import { Button, FormControl, FormError, FormField, Screen } from "../ui";
+import { AmountField, Button, FormControl, FormError, FormField, Screen } from "../ui";
 import { ContactImport } from "./ContactImport";
 
 export const leadAsTyped = ({ name, phone, email, projectId, budget, notes }) => ({
@@ -55,7 +55,7 @@ export const LeadForm = ({ title, form, projectName, onProject, children }) => {
         onChange={(_id, project) => onProject?.(project)}
         {...PROJECT_CHOICES}
       />
-      <FormField form={form} name="budget" label="Budget" kind="amount" optional />
+      <AmountField form={form} name="budget" label="Budget" optional />
       <FormField form={form} name="notes" label="Notes" multiline optional />
       {children}
       <LeaveGuard form={form} />

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useMe, useQuestion } from "../../hooks";
 import { refreshScreens } from "../../services/queryCache";
 import { EmptyState, QueryState, SkeletonList } from "../ui";
+import { Twins } from "./Twins";
 import { UnitGrid } from "./UnitGrid";
 import { UnitSheet } from "./UnitSheet";
 
@@ -21,6 +22,7 @@ export const Inventory = ({ query, blocks, lead }) => {
 
   return (
     <>
+      {query.data?.twins?.length > 0 && <Twins twins={query.data.twins} />}
       <QueryState query={query} skeleton={SKELETON}>
         {({ floors }) =>
           floors.length === 0 ? (

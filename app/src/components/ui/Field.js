@@ -15,7 +15,6 @@ const KINDS = {
   code: { autoCapitalize: "characters", autoCorrect: false, spellCheck: false },
   digits: { inputMode: "numeric" },
   decimal: { inputMode: "decimal" },
-  amount: { inputMode: "decimal" },
 };
 
 export const Field = ({
@@ -24,7 +23,7 @@ export const Field = ({
   hint,
   error,
   kind,
-  prefix = kind === "amount" ? "₹" : null,
+  prefix,
   right,
   disposable = false,
   className,

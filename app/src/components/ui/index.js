@@ -1,4 +1,5 @@
 export { AddButton } from "./AddButton";
+export { AmountField } from "./AmountField";
 export { Avatar } from "./Avatar";
 export { Banner, FormError } from "./Banner";
 export { Button } from "./Button";

@@ -27,6 +27,13 @@ export const useEditUnit = (unit) =>
     success: "Unit saved",
   });
 
+export const useRemoveUnit = (unit) =>
+  useAction(`/units/${unit.id}/remove`, {
+    changes: ["units"],
+    what: `Removing unit ${unit.label}`,
+    success: "Unit removed",
+  });
+
 export const useImportUnits = () =>
   useAction(({ projectId }) => `/projects/${projectId}/units/import`, {
     body: ({ csv }) => ({ csv }),

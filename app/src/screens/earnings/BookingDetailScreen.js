@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { farFromPrice } from "#rules/amount-doubts";
 import { cancelProblem } from "#rules/bookings";
 import { invoiceProblem } from "#rules/invoices";
 import { formatRupees } from "#rules/money";
@@ -27,11 +28,15 @@ const factsOf = (booking, isStaff) => [
 const Booking = ({ booking, navigation }) => {
   const { isStaff } = useMe();
   const { status, invoice } = booking;
+  const gap = farFromPrice(booking.agreementValue, booking.unitPrice);
   return (
     <>
       <SaleHeading sale={booking} state={bookingState(booking)} />
       {status === "submitted" && !isStaff && (
         <Banner message="The unit is booked for your buyer. You will get a notice when the developer confirms it." />
+      )}
+      {status === "submitted" && isStaff && gap && (
+        <Banner tone="warning" message={`The agreement value is ${gap}.`} />
       )}
       {status === "cancelled" ? (
         <Banner tone="danger" title="Why it was cancelled" message={booking.rejectionReason} />

@@ -1,18 +1,17 @@
 import { useState } from "react";
-import { useWatch } from "react-hook-form";
 import { bookingProblem, bookingSchema } from "#rules/bookings";
 import { formatRupees, formatRupeesShort } from "#rules/money";
 import { formatFloor, formatUnit } from "#rules/units";
 import { LeaveGuard } from "../../components/LeaveGuard";
 import { PickerField } from "../../components/PickerField";
 import {
+  AmountField,
   Banner,
   Button,
   Chips,
   FieldFrame,
   FormControl,
   FormError,
-  FormField,
   Screen,
 } from "../../components/ui";
 import { WhenLoaded } from "../../components/WhenLoaded";
@@ -37,16 +36,6 @@ const unitOption = (unit) => ({
   description: `${formatFloor(unit.floor)} · ${formatRupeesShort(unit.price)}`,
 });
 
-/** Says the amount back in lakh or crore, where a zero too many stands out. */
-const valueHint = (typed, unit) => {
-  const { data: rupees } = bookingSchema.shape.agreementValue.safeParse(typed);
-  const sentences = [
-    rupees && `That is ${formatRupeesShort(rupees)}.`,
-    unit && `The list price is ${formatRupees(unit.price)}.`,
-  ];
-  return sentences.filter(Boolean).join(" ");
-};
-
 const BookingForm = ({ lead, navigation }) => {
   const blocked = lead.blocks.filter(({ status }) => status === "active").map(unitOfBlock);
   const [unit, setUnit] = useState(blocked[0]);
@@ -58,7 +47,6 @@ const BookingForm = ({ lead, navigation }) => {
     onSubmit: async (booking) =>
       navigation.replace("BookingDetail", { bookingId: (await book.run(booking)).id }),
   });
-  const typedValue = useWatch({ control: form.control, name: "agreementValue" });
   const problem = !form.submitting && bookingProblem(lead.status);
 
   const choose = (nextProject, nextUnit) => {
@@ -122,12 +110,12 @@ const BookingForm = ({ lead, navigation }) => {
         empty={{ title: "No unit is available in this project" }}
         onChange={(_id, picked) => setUnit(picked)}
       />
-      <FormField
+      <AmountField
         form={form}
         name="agreementValue"
         label="Agreement value"
-        kind="amount"
-        hint={valueHint(typedValue, unit)}
+        price={unit?.price}
+        hint={unit && `The list price is ${formatRupees(unit.price)}.`}
       />
       <LeaveGuard form={form} />
     </Screen>

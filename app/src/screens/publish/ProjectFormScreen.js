@@ -4,7 +4,7 @@ import { formatPhone } from "#rules/phone";
 import { PROJECT_STATUS_LABELS, projectSchema } from "#rules/projects";
 import { StaffForm } from "../../components/projects/StaffForm";
 import { ConflictSheet } from "../../components/saves/ConflictSheet";
-import { Chips, FieldFrame, FormControl, FormField } from "../../components/ui";
+import { AmountField, Chips, FieldFrame, FormControl, FormField } from "../../components/ui";
 import { WhenLoaded } from "../../components/WhenLoaded";
 import { useAppForm } from "../../hooks";
 import { useCreateProject, useEditProject, useProject } from "../../hooks/api/projects";
@@ -50,7 +50,7 @@ const ProjectForm = ({ form, project, children }) => {
       <FieldFrame label="Status">
         <FormControl as={Chips} wrap form={form} name="status" label="Status" options={STATUSES} />
       </FieldFrame>
-      <FormField form={form} name="startingPrice" label="Starting price" kind="amount" />
+      <AmountField form={form} name="startingPrice" label="Starting price" />
       <FieldFrame hint={project && "Bookings that are already confirmed keep their rates."}>
         <View className="flex-row gap-3">
           <FormField {...rate} name="commissionRate" label="Commission (%)" />

@@ -2,9 +2,10 @@ import { View } from "react-native";
 import { reference } from "#rules/fields";
 import { formatRupees } from "#rules/money";
 import { formatFloor, unitSchema } from "#rules/units";
+import { RemoveUnit } from "../../components/projects/RemoveUnit";
 import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
 import { ConflictSheet } from "../../components/saves/ConflictSheet";
-import { FormField } from "../../components/ui";
+import { AmountField, FormField } from "../../components/ui";
 import { WhenLoaded } from "../../components/WhenLoaded";
 import { useAppForm } from "../../hooks";
 import { useAddUnit, useEditUnit, useUnit } from "../../hooks/api/units";
@@ -43,7 +44,7 @@ const UnitForm = ({ form, unit, children }) => {
         />
       </View>
       <FormField form={form} name="areaSqft" label="Area (sq ft)" kind="decimal" />
-      <FormField form={form} name="price" label="Price" kind="amount" />
+      <AmountField form={form} name="price" label="Price" price={unit?.price} />
       {children}
     </StaffForm>
   );
@@ -72,6 +73,7 @@ const EditUnit = ({ unit, navigation }) => {
   });
   return (
     <UnitForm form={form} unit={unit}>
+      <RemoveUnit unit={unit} onDone={() => showUnits(navigation, unit)} />
       <ConflictSheet edit={edit} fields={FIELDS} />
     </UnitForm>
   );

@@ -53,17 +53,12 @@ const POSTGRES = {
   before: [
     `drop view "leadSearch"`,
     `drop index leads_trigrams`,
-    // The pattern takes one character whether the database counts in UTF-8 or in bytes.
-    String.raw`create function search_terms(searched text, lengths integer[]) returns text[]
-      language plpgsql immutable as $$
-      declare
-        letters text[] := array(
-          select (regexp_matches(searched, '[^\x80-\xbf][\x80-\xbf]*', 'g'))[1]);
-      begin
+    `create function search_terms(searched text, lengths integer[]) returns text[]
+      language plpgsql immutable as $$ begin
         return array(
-          select term from generate_subscripts(letters, 1) place, unnest(lengths) length,
-            array_to_string(letters[place:place + length - 1], '') term
-          where strpos(term, ' ') = 0 and place + length - 1 <= cardinality(letters));
+          select term from generate_series(1, length(searched)) place, unnest(lengths) size,
+            substr(searched, place, size) term
+          where strpos(term, ' ') = 0 and length(term) = size);
       end $$`,
   ],
   index: ({ table, texts, holders, lengths }) => {

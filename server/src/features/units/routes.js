@@ -5,7 +5,7 @@ import { seenUnit } from "../saves/seen.js";
 import { importUnits } from "./import.js";
 import { getInventory } from "./inventory.js";
 import { inventory, unit, unitImport, unitPage } from "./replies.js";
-import { createUnit, editUnit, getUnit, listUnits } from "./service.js";
+import { createUnit, editUnit, getUnit, listUnits, removeUnit } from "./service.js";
 
 export default async (app) => {
   app.post(
@@ -63,5 +63,14 @@ export default async (app) => {
       schema: { summary: "Edit a unit", body: unitSchema.partial(), reply: unit },
     },
     acts((ctx, { params, body }) => editUnit(ctx, params.id, body), seenUnit),
+  );
+
+  app.post(
+    "/units/:id/remove",
+    {
+      config: { allow: STAFF },
+      schema: { summary: "Remove a unit that was never blocked or booked", reply: unit },
+    },
+    acts((ctx, { params }) => removeUnit(ctx, params.id)),
   );
 };

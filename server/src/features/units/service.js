@@ -91,3 +91,19 @@ export const editUnit = async (ctx, id, changes) => {
   await updateRow(ctx.db, "units", id, unitColumns({ ...edited, ...name }));
   return getUnit(ctx, id);
 };
+
+export const removeUnit = async (ctx, id) => {
+  const { db } = ctx;
+  await lockInReach(ctx, "units", id);
+  for (const table of ["blocks", "bookings"]) {
+    if (await db.selectFrom(table).select("id").where("unitId", "=", id).executeTakeFirst()) {
+      throw conflict(
+        "unit_in_use",
+        "This unit has been blocked or booked, so it stays on record. Change its label instead.",
+      );
+    }
+  }
+  const unit = await getUnit(ctx, id);
+  await db.deleteFrom("units").where("id", "=", id).execute();
+  return unit;
+};
