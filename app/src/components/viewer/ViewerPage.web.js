@@ -1,11 +1,11 @@
 import { Asset } from "expo-asset";
 import { useEffect, useImperativeHandle, useRef } from "react";
-import { blobOf } from "../../services/files/localFile";
+import { blobOf, textOf } from "../../services/files/localFile";
 import { viewerPageFor } from "./viewerPages";
 
 const FILL = { position: "absolute", width: "100%", height: "100%", border: 0 };
 
-export const readAsset = async (asset) => (await fetch(Asset.fromModule(asset).uri)).text();
+export const readAsset = (asset) => textOf(Asset.fromModule(asset).uri);
 
 /** The sandbox gives the page an origin of its own, out of reach of the app's token. */
 export const ViewerPage = ({ ref, file, label, onEvent }) => {
