@@ -112,6 +112,7 @@ export const ROWS = [
   ["GET /units", asking((s) => ({ projectId: s.project.id, search: "u" })), atWork],
   ["GET /units/{id}", (s) => ({ id: s.block.unitId }), atWork],
   ["PATCH /units/{id}", on("unit", unit), staffOnly],
+  ["POST /units/{id}/remove", on("unit"), staffOnly],
   ["POST /units/{id}/block", (s) => ({ id: s.unit.id, body: { leadId: s.lead.id } }), membersAct],
   ["GET /blocks", asking((s) => ({ leadId: s.lead.id })), atWork],
   ["GET /blocks/{id}", on("block"), membersRecord],
