@@ -127,7 +127,7 @@ test("a lapsed request cannot be confirmed, and its check-in keeps the lapse in 
   assertRefused(await act(staff, requested, "confirm"), 409, "wrong_status");
   const { version } = await read(requested);
   const done = await insist(staff, requested, "complete", {
-    arrivedAt: visit.scheduledAt,
+    arrivedAt: requested.scheduledAt,
     version,
   });
   assert.deepEqual(
