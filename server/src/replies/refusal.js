@@ -7,12 +7,12 @@ import { firmDetail } from "../features/partners/replies.js";
 import { project, visitRules } from "../features/projects/replies.js";
 import { teamMember } from "../features/team/replies.js";
 import { unit } from "../features/units/replies.js";
-import { visitDetail } from "../features/visits/replies.js";
+import { feedback, visitDetail } from "../features/visits/replies.js";
 import { count, id, instant, listOf, named, shape, text } from "./shapes.js";
 
 const current = z.union([
   ...[self, teamMember, firmDetail, project, visitRules, unit],
-  ...[leadDetail, visitDetail, booking, invoiceWithPayee],
+  ...[leadDetail, visitDetail, feedback, booking, invoiceWithPayee],
 ]);
 
 const details = shape({
@@ -24,6 +24,8 @@ const details = shape({
   leadId: id.describe("The lead that is in the way"),
   visitId: id.describe("The visit that is in the way"),
   memberId: id.describe("The member who is in the way"),
+  projectId: id.describe("With `rival_claim`: whose record, with `phone`, shows the claim"),
+  phone: text,
   retryAfter: count.describe("Seconds to wait"),
   renewalToken: text.describe("Lets the owner of an expired firm renew"),
 });

@@ -34,12 +34,13 @@ export const deskFacts = {
   flags: deskFlags,
 };
 
+export const feedback = named("Feedback", {
+  interest: oneOf(INTEREST_LABELS).nullable(),
+  note: text.nullable(),
+  host: text.nullable(),
+});
 export const tour = {
-  feedback: shape({
-    interest: oneOf(INTEREST_LABELS).nullable(),
-    note: text.nullable(),
-    host: text.nullable(),
-  }).nullable(),
+  feedback: feedback.nullable(),
   tourEndedAt: instant.nullable(),
 };
 
