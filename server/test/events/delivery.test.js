@@ -1,7 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY, HOUR, MINUTE, SECOND } from "#rules/time";
-import { deleteOldEvents, listEvents, retryEvents } from "../../src/features/events/outbox.js";
+import {
+  deleteOldEvents,
+  listEvents,
+  retryEvents,
+  rewindEvents,
+} from "../../src/features/events/outbox.js";
 import { createSender } from "../../src/features/webhook/sender.js";
 import { readSettings } from "../../src/settings.js";
 import { siteWithReceiver } from "../support/events.js";
@@ -121,13 +126,34 @@ test("several servers share the events, each once and in order", async (t) => {
   }
 });
 
-test("events are deleted after thirty days", async (t) => {
-  const { db } = (await siteWithReceiver(t)).world;
-  const daysOn = (days) => new Date(Date.now() + days * DAY).toISOString();
-  await deleteOldEvents(db, daysOn(29));
-  assert.notDeepEqual(await stored(db), []);
-  await deleteOldEvents(db, daysOn(31));
-  assert.deepEqual(await stored(db), []);
+test("events are deleted after thirty days, unless a webhook still waits for them", async (t) => {
+  const site = await siteWithReceiver(t);
+  const { db, settings } = site.world;
+  await site.book(at("11:00", 2));
+  const statesAfter = async (days, given) => {
+    await deleteOldEvents({ db, settings: given }, new Date(Date.now() + days * DAY).toISOString());
+    return [...new Set((await stored(db)).map(({ state }) => state))];
+  };
+  assert.deepEqual(await statesAfter(29, settings), ["waiting", "delivered"]);
+  assert.deepEqual(await statesAfter(31, settings), ["waiting"]);
+  assert.deepEqual(await statesAfter(31, {}), []);
+});
+
+test("an event that failed while the clock was ahead is tried once it is put back", async (t) => {
+  const site = await siteWithReceiver(t);
+  const { db, clock } = site.world;
+  const visit = await site.book(at("11:00", 2));
+  site.receiver.answer = () => 500;
+  site.wait(10 * DAY);
+  await site.deliver();
+  site.wait(-10 * DAY);
+  await rewindEvents(db, clock.real());
+  await site.deliver();
+
+  site.receiver.answer = () => 204;
+  assert.deepEqual(await site.deliver(), []);
+  site.wait(5 * SECOND);
+  assert.deepEqual(typesOf(await site.deliver(), visit), ["visit.requested"]);
 });
 
 test("the webhook's settings are checked, and the public address is taken as it is copied", () => {

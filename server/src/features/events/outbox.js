@@ -113,9 +113,20 @@ export const findFailure = (db, state) =>
     .limit(1)
     .executeTakeFirst();
 
-// Ids rise with time.
-export const deleteOldEvents = (db, now) =>
+/** One that waits is spared while there is a webhook, however long the server was off. */
+export const deleteOldEvents = ({ db, settings }, now) =>
   db
     .deleteFrom("events")
+    // Ids rise with time.
     .where("id", "<", v7({ msecs: Date.parse(now) - KEPT_FOR }))
+    .$if(Boolean(settings.eventsWebhook), (old) => old.where("state", "!=", "waiting"))
+    .execute();
+
+/** Frees those that were put off while the clock was ahead. */
+export const rewindEvents = (db, now) =>
+  db
+    .updateTable("events")
+    .set({ dueAt: AT_ONCE, failingSince: null })
+    .where(IS_WAITING)
+    .where("dueAt", ">", shiftInstant(now, 2 * LONGEST_WAIT))
     .execute();
