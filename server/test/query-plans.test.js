@@ -2,6 +2,8 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import { CompiledQuery, DefaultQueryCompiler } from "kysely";
+import { claimDue } from "../src/features/events/outbox.js";
+import { recordAll } from "../src/features/events/record.js";
 import { makeEverything } from "./support/everything.js";
 import { START, startWorld } from "./support/world.js";
 
@@ -99,4 +101,21 @@ test("the busiest lists are read in their index's order, with no sorting", async
     const steps = (await plansOf(t, () => scene.owner.ok.get(address))).flat();
     assert.doesNotMatch(steps.join("\n"), /TEMP B-TREE/, address);
   }
+});
+
+test("a pass is found by its code, and what is due for the webhook by its own indexes", async (t) => {
+  const [pass] = await plansOf(t, () => world.anonymous.ok.get(scene.visit.passUrl));
+  assert.match(pass[0], /visits_code/);
+  const [due] = await plansOf(t, () => claimDue(world.db, { now: START, until: START, most: 8 }));
+  assert.match(
+    due.join("\n"),
+    /events_state_dueAt_id.*earlier USING .*events_recordId_version_id/s,
+  );
+  assert.doesNotMatch(due.join("\n"), /TEMP B-TREE|SCAN/);
+});
+
+test("the events of 500 visits are recorded in three statements", async (t) => {
+  const ctx = { ...world.app.createContext(), settings: { eventsWebhook: {} } };
+  const visits = Array.from({ length: 500 }, () => scene.visit);
+  assert.equal((await plansOf(t, () => recordAll(ctx, "visit.confirmed", visits))).length, 3);
 });
