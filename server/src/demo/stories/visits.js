@@ -1,4 +1,5 @@
 import { MINUTE, shiftInstant } from "#rules/time";
+import { answerAsBuyer } from "../../features/pass/service.js";
 import { requestVisit } from "../../features/visits/booking.js";
 import {
   cancelVisit,
@@ -27,14 +28,14 @@ const VISITS = [
   ["nisha", "lakeside", -4, -3, "16:30", 2, "waits"],
   ["tarun", "lakeside", -3, -1, "17:30", 2, "confirmed"],
   ["lata", "lakeside", -2, 0, "10:00", 4, "comes", "Second visit, with her family."],
-  ["mohit", "lakeside", -2, 0, "11:30", 2, "confirmed"],
+  ["mohit", "lakeside", -2, 0, "11:30", 2, "answers"],
   ["aarav", "lakeside", -1, 0, "16:00", 2, "confirmed"],
   ["karan", "orchard", -3, 0, "17:30", 3, "confirmed"],
   ["sneha", "lakeside", -2, 1, "11:00", 3, "moved", "Her father uses a wheelchair."],
   ["nisha", "lakeside", -1, 1, "11:00", 2, "waits"],
   ["arjun", "lakeside", -1, 1, "11:00", 5, "waits", "Wants to see the show flat."],
   ["yamini", "orchard", -1, 1, "15:30", 2, "waits"],
-  ["pooja", "orchard", -2, 2, "12:00", 2, "confirmed"],
+  ["pooja", "orchard", -2, 2, "12:00", 2, "answers"],
   ["joseph", "orchard", -1, 3, "10:30", 3, "waits"],
   ["venkat", "meadows", -1, 9, "14:00", 1, "confirmed"],
 ];
@@ -88,6 +89,11 @@ export const visits = ({ scene, day, date, ids }) => {
           interest: "warm",
           note: "Saw the show flat.",
         });
+    }
+    if (course === "answers") {
+      scene(day(askedOn, "19:20"), agent, (ctx) =>
+        answerAsBuyer({ ...ctx, caller: null }, id, { answer: "coming" }),
+      );
     }
     if (course === "misses") act(afterStart(90), "staff", markNoShow);
     if (course === "cancels") {
