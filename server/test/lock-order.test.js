@@ -51,3 +51,40 @@ test("desks that confirm visits of the same buyers, and an owner who reassigns t
     [BUYERS, BUYERS, BUYERS],
   );
 });
+
+test("desks that move visits into each other's slots, beside walk-ins and cancellations, never deadlock", async (t) => {
+  const world = await worldFor(t);
+  const site = await openSite(world, { slotCapacity: BUYERS });
+  const clocks = ["11:00", "12:00", "13:00", "14:00", "15:00", "16:00"];
+  const bookDay = (days, order) =>
+    Promise.all(order.map((clock) => site.bookConfirmed(at(clock, days))));
+  const [first, second, others] = [
+    await bookDay(1, clocks),
+    await bookDay(2, clocks.toReversed()),
+    await bookDay(1, clocks),
+  ];
+
+  const errors = watchErrors(t);
+  const actOn = (action, visits, date) =>
+    site.staff.ok.post(`/visits/${action}`, {
+      visits: visits.map(({ id }) => ({ id })),
+      date,
+      reason: "Shut",
+    });
+  const [one, other, cancelled, ...walkIns] = await Promise.all([
+    actOn("move", first, "2030-01-09"),
+    actOn("move", second, "2030-01-08"),
+    actOn("cancel", others.slice(3)),
+    ...others.slice(0, 3).map(({ leadId }) => site.walkIn(leadId)),
+  ]);
+  assert.ok(!errors().includes(DEADLOCK));
+  assert.deepEqual(
+    [one, other, cancelled].map(({ doneIds }) => doneIds.length),
+    [6, 6, 3],
+  );
+  assert.deepEqual(
+    walkIns.map(({ status }) => status),
+    [201, 201, 201],
+  );
+  for (const clock of clocks) assert.equal(await site.placesLeft(at(clock, 1)), BUYERS - 1);
+});

@@ -1,38 +1,25 @@
 import assert from "node:assert/strict";
 import { createHash } from "node:crypto";
-import { mkdir } from "node:fs/promises";
-import { join } from "node:path";
 import { test } from "node:test";
 import { searchTextOf, soughtWords } from "#rules/folding/v1";
-import { openDatabase } from "../src/db/open.js";
-import { insertRow } from "../src/db/rows.js";
 import { matching, withSearch } from "../src/db/search.js";
-import { createEmptyStore } from "./support/database.js";
-
-const insertOld = async (db, table, values) => {
-  const { columns } = (await db.introspection.getTables()).find(({ name }) => name === table);
-  const needed = columns.filter(({ name, isNullable }) => !isNullable && name !== "id");
-  const blank = Object.fromEntries(needed.map(({ name }) => [name, "0"]));
-  return insertRow(db, table, { ...blank, ...values });
-};
+import { insertOld, openOldStore } from "./support/old-store.js";
 
 test("rows stored by 0.1.0 are found by today's rule, and twin units are kept", async (t) => {
-  const { environment, remove } = await createEmptyStore();
-  await mkdir(environment.DATA_DIR);
-  const place = { url: environment.DATABASE_URL, path: join(environment.DATA_DIR, "old.sqlite") };
-  const old = await openDatabase({ ...place, upTo: "012-suspensions" });
+  const { old, upgrade } = await openOldStore(t);
   const { id: partnerId } = await insertOld(old, "partners", { firmName: "S.K. Réalty" });
   const member = await insertOld(old, "members", { partnerId, name: "മോഹ\u0d7b" });
   const name = { name: "José D’Souza", searchName: "josé d’souza" };
   await insertOld(old, "leads", { partnerId, ownerMemberId: member.id, ...name });
-  const { id: projectId } = await insertOld(old, "projects", { name: "Côte d’Azur" });
+  const { id: projectId } = await insertOld(old, "projects", {
+    name: "Côte d’Azur",
+    visitRules: "{}",
+  });
   for (const tower of ["A", "Tower A"]) {
     await insertOld(old, "units", { projectId, tower, label: "101", searchKey: `${tower} 101` });
   }
-  await old.destroy();
 
-  const db = await openDatabase(place);
-  t.after(() => db.destroy().then(remove));
+  const db = await upgrade();
   const count = async (table, condition) =>
     (await db.selectFrom(table).select("id").where(condition).execute()).length;
   const indexed = [

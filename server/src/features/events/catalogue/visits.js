@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { HOUR, formatMoment, indiaDate, shiftInstant } from "#rules/time";
-import { AWAITED_STATUSES, VISIT_STATUSES, isOpen } from "#rules/visits/actions";
+import { AWAITED_STATUSES, VISIT_STATUSES, dayEndOf, isOpen } from "#rules/visits/actions";
 import { INTEREST_LABELS, describeFeedback } from "#rules/visits/arrivals";
 import { formatVisitCode } from "#rules/visits/code";
 import { ANSWERS, quietUntil, reminderHoldsUntil } from "#rules/visits/pass";
@@ -64,9 +64,11 @@ const stillHolds = (event, visit, now) =>
 
 const yours = (visit) => `visit to ${visit.projectName}`;
 const gate = (visit) => `Gate code: ${formatVisitCode(visit.code)}.`;
-// A reason is written for the agent or the desk, so the buyer is not given it.
+// A reason is written for the agent or the desk, so the buyer is not given it. Nor are they told
+// when the desk tidies away a visit of an earlier day.
 const calledOff = (visit, event, now) =>
   isInTime(event, visit, now) &&
+  event.timestamp < dayEndOf(visit) &&
   `Your ${yours(visit)} on ${when(visit)} is cancelled. Your agent, ${visit.memberName}, can book another.`;
 
 const headsUp = z.object({
