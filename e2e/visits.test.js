@@ -34,7 +34,8 @@ test("20:00 gets a validation error, and 11:00 the next day is requested", async
   const page = await open(`visits/schedule?leadId=${lead.id}`);
   await page.see("Times are in India time");
   assert.equal(await page.choice("Today 7 Jan").isChecked(), true);
-  assert.equal(await page.choice("10:30 am, Too soon").isDisabled(), true);
+  assert.equal(await page.choice("10:30 am").count(), 0);
+  await page.see("Visits are booked at least 2 hours ahead.");
   await page.checkAccess();
 
   await page.choice("Tue 8 Jan").click();
@@ -67,6 +68,47 @@ test("from a lead, a visit tomorrow takes four taps, and a double tap makes one"
 
   await page.see("Code for the gate");
   assert.deepEqual(timesOf(await saved()), [[at("16:30", 1), "requested"]]);
+});
+
+/** Whether a tap on its lowest edge would reach it, with the screen as it opened. */
+const isInReach = async (page, locator) => {
+  await page.settle();
+  return locator.evaluate((element) => {
+    const { left, width, bottom } = element.getBoundingClientRect();
+    return element.contains(document.elementFromPoint(left + width / 2, bottom - 2));
+  });
+};
+
+test("on a small phone the next visit and the times need no scrolling, and a second project follows", async (t) => {
+  const { world, site, lead, saved } = await start(t);
+  await world.project({ name: "Orchard Heights" });
+  const page = await world.open(site.owner, `visits/schedule?leadId=${lead.id}`, {
+    viewport: SMALL_PHONE,
+  });
+  const noon = page.getByRole("radio", { name: /^12:00 pm/ });
+  assert.equal(await isInReach(page, page.getByRole("radio", { name: /^11:00 am/ })), true);
+  await noon.click();
+  await page.button("Increase attendees").click();
+  await page.button("Request visit").click();
+
+  await page.button("Another project the same day").click();
+  await page.button("Project: Orchard Heights").waitFor();
+  await page.see("Today, 1:30 pm · 3 people");
+  await page.button("Request visit").click();
+  await page.see("Requested for Mon 7 Jan, 1:30 pm");
+  assert.deepEqual(
+    (await saved()).reverse().map(({ projectName, attendees }) => [projectName, attendees]),
+    [
+      [site.project.name, 3],
+      ["Orchard Heights", 3],
+    ],
+  );
+
+  await page.visit("");
+  assert.equal(
+    await isInReach(page, page.getByRole("button", { name: /12:00.*Sneha Reddy/ })),
+    true,
+  );
 });
 
 test("a slot lost while the form is open keeps the form and offers the nearest", async (t) => {
@@ -178,6 +220,7 @@ test("a visit is found, shared, added to a calendar, changed, cancelled and book
 
   await page.button("Book again").click();
   await page.choice("3:00 pm, 4 left").click();
+  await page.see("3:00 pm · 3 people");
   await page.button("Request visit").click();
   await page.see("Waiting for the site desk to confirm.");
 });

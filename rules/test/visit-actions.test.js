@@ -53,7 +53,12 @@ test("each role is offered what the table of actions allows", () => {
 test("the cut-off says when it was, and what to do", () => {
   const refusal = actionRefusal("cancel", visit(), { role: "member", now: at("14:30") });
   assert.equal(refusal.code, "too_late");
-  assert.match(refusal.message, /2:00 pm, 1 hour before the visit\. Only the site desk/);
+  assert.match(refusal.message, /2:00 pm, 1 hour before the visit\. Give the site desk a heads-up/);
+  const withPhone = visit({ deskPhone: "+919000000100" });
+  assert.match(
+    actionRefusal("cancel", withPhone, { role: "member", now: at("14:30") }).message,
+    /Call the site desk/,
+  );
 });
 
 test("reminders fall 24 hours and 2 hours before, and never in the past", () => {

@@ -82,9 +82,9 @@ test("the nearest free slots keep to the wanted day while it has any", () => {
   assert.deepEqual(nearestFree(late, at("19:00"), 1), [at("09:00", "2030-01-10")]);
 });
 
-test("a site that never opens says to call the desk", () => {
+test("a site that never opens says when to look again", () => {
   const days = listDays(siteWith({ weeklyOff: WEEKDAYS }), { now: at("09:00") });
-  assert.match(withWayForward("Closed.", nearestFree(days, at("12:00"))), /call the site desk/);
+  assert.match(withWayForward("Closed.", nearestFree(days, at("12:00"))), /Look again tomorrow/);
 });
 
 test("an instant belongs to the half hour that holds it", () => {

@@ -60,10 +60,13 @@ const unlessAwaited = (visit, now) =>
 
 const unlessChangeable = (visit, now) => {
   if (isChangeable(visit, now)) return null;
+  const wayForward = visit.deskPhone
+    ? "Call the site desk."
+    : "Give the site desk a heads-up instead.";
   return (
     unlessOpen(visit, now) ?? {
       code: "too_late",
-      message: `Changes closed at ${formatTime(changeDeadline(visit))}, ${CHANGE_CUT_OFF / HOUR} hour before the visit. Only the site desk can change it now.`,
+      message: `Changes closed at ${formatTime(changeDeadline(visit))}, ${CHANGE_CUT_OFF / HOUR} hour before the visit. ${wayForward}`,
     }
   );
 };

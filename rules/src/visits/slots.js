@@ -99,7 +99,7 @@ export const timetableRefusal = (visitRules, startsAt) => {
   return closure && { code: "closed", message: closure };
 };
 
-const SLOT_MESSAGES = {
+export const SLOT_MESSAGES = {
   past: "That time has passed.",
   too_soon: `Visits are booked at least ${BOOKING_NOTICE / HOUR} hours ahead.`,
   too_far: `Visits are booked at most ${BOOKING_HORIZON_DAYS} days ahead.`,
@@ -181,10 +181,12 @@ export const nearestFree = (days, wanted, count = 3) => {
     .map((slot) => slot.startsAt);
 };
 
+export const NO_FREE_SLOT = `No slot is free in the next ${BOOKING_HORIZON_DAYS} days. Look again tomorrow, when another day opens.`;
+
 /** A refusal's message with the way forward after it. */
 export const withWayForward = (message, nearest) =>
   nearest.length === 0
-    ? `${message} No slot is free in the next ${BOOKING_HORIZON_DAYS} days: call the site desk.`
+    ? `${message} ${NO_FREE_SLOT}`
     : `${message} The nearest free slot is ${formatMoment(nearest[0])}.`;
 
 export const partOfDay = (instant) => {

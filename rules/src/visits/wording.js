@@ -68,6 +68,14 @@ const EVENTS = {
 /** One line of a visit's history. An event holds the visit's state after it. */
 export const describeEvent = (event) => EVENTS[event.action](event);
 
+/** What a map can find: the address or else the project's name, and always the city. */
+export const placeOf = ({ projectAddress, projectName, projectCity = "" }) => {
+  const place = projectAddress ?? projectName;
+  return place.toLowerCase().includes(projectCity.toLowerCase())
+    ? place
+    : `${place}, ${projectCity}`;
+};
+
 /** What the buyer needs to know, for a message or a calendar entry. */
 export const detailsForBuyer = (visit) =>
   [

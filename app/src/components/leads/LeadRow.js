@@ -35,7 +35,7 @@ export const LeadRow = ({ lead, onPress }) => {
   return (
     <BuyerRow
       lead={lead}
-      chip={<LeadStatusChip status={lead.status} />}
+      chip={<LeadStatusChip lead={lead} />}
       remark={!isMine && lead.ownerName}
       onPress={onPress}
     />

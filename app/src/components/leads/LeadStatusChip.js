@@ -11,9 +11,12 @@ export const LEAD_TONES = {
   lost: "danger",
 };
 
-export const LeadStatusChip = ({ status }) => (
-  <StatusChip label={LEAD_STATUS_LABELS[status]} tone={LEAD_TONES[status]} />
-);
+export const LeadStatusChip = ({ lead: { status, lacksVisit } }) =>
+  lacksVisit ? (
+    <StatusChip label="No visit booked" tone="neutral" icon="calendar" />
+  ) : (
+    <StatusChip label={LEAD_STATUS_LABELS[status]} tone={LEAD_TONES[status]} />
+  );
 
 export const QueuedChip = ({ state }) =>
   state === "refused" ? (

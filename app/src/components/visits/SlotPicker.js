@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { formatDay, indiaDate } from "#rules/time";
-import { planDays, planOverlaps, planRefusal } from "#rules/visits/plan";
+import { mayOverbook, planDays, planOverlaps, planRefusal } from "#rules/visits/plan";
 import { dayState } from "#rules/visits/slots";
 import { useMe, useNow } from "../../hooks";
 import { Banner, Button, IndiaTimeNote, Text } from "../ui";
@@ -35,13 +35,14 @@ const NoRoom = ({ day, nextOpen, onChange }) => (
 
 /**
  * Chooses a slot from a `plan` (see useVisitPlan) that has a project. `value` is an instant or
- * null, and turning to another day clears it. Staff may choose a full slot.
+ * null, and turning to another day clears it. With no value it opens on the date `startOn`, or
+ * the first with room.
  */
-export const SlotPicker = ({ plan, value, onChange }) => {
+export const SlotPicker = ({ plan, value, startOn = null, onChange }) => {
   const now = useNow();
-  const { isStaff: overbook } = useMe();
+  const overbook = mayOverbook(plan, useMe().isStaff);
   const days = useMemo(() => planDays(plan, { now, overbook }), [plan, now, overbook]);
-  const [browsed, setBrowsed] = useState(null);
+  const [browsed, setBrowsed] = useState(startOn);
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 

@@ -65,7 +65,7 @@ export const useRequestVisit = (lead) =>
   useAction("/visits", {
     ...VISIT_ACTION,
     what: `Requesting a visit for ${lead?.name}`,
-    success: "Visit requested",
+    success: ({ status }) => (status === "confirmed" ? "Visit confirmed" : "Visit requested"),
   });
 
 const DOING = {

@@ -1,5 +1,6 @@
 import { UpcomingKeeper } from "../../components/visits/UpcomingKeeper";
-import { AT_WORK, PARTNERS } from "../../constants/standings";
+import { AT_WORK, PARTNERS, STAFF } from "../../constants/standings";
+import { BuyerRecordScreen } from "../../screens/claims/BuyerRecordScreen";
 import { VisitDetailScreen } from "../../screens/visits/VisitDetailScreen";
 import { VisitFormScreen } from "../../screens/visits/VisitFormScreen";
 
@@ -11,6 +12,12 @@ export default {
       path: "visits/:visitId",
       component: VisitDetailScreen,
       standings: AT_WORK,
+    },
+    {
+      name: "BuyerRecord",
+      path: "projects/:projectId/buyer",
+      component: BuyerRecordScreen,
+      standings: STAFF,
     },
   ],
   workers: [{ key: "upcoming-visits", component: UpcomingKeeper, standings: PARTNERS }],

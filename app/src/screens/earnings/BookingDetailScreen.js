@@ -53,6 +53,19 @@ const Booking = ({ booking, navigation }) => {
             onPress={() => navigation.navigate("InvoiceDetail", { invoiceId: invoice.id })}
           />
         )}
+        {isStaff && (
+          <Row
+            icon="list"
+            title="Buyer's record"
+            subtitle="Who brought this buyer, and when"
+            onPress={() =>
+              navigation.navigate("BuyerRecord", {
+                projectId: booking.projectId,
+                phone: booking.recordPhone ?? booking.leadPhone,
+              })
+            }
+          />
+        )}
         {!isStaff && (
           <Row
             icon="user"

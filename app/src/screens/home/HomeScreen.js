@@ -26,8 +26,9 @@ const HomeScreen = ({ navigation }) => {
       <QueryState query={home}>
         {({ month, waiting, visits, offer }) => (
           <>
-            {month ? <MonthFigures month={month} /> : <WaitingQueues waiting={waiting} />}
+            {waiting && <WaitingQueues waiting={waiting} />}
             <NextVisits visits={visits} />
+            {month && <MonthFigures month={month} />}
             {offer && (
               <Section title="Latest offer" action={allOffers}>
                 <OfferCard offer={offer} />

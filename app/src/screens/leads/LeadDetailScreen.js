@@ -51,7 +51,7 @@ const LeadDetailScreen = ({ navigation, route }) => {
       <QueryState query={query}>
         {(lead) => (
           <>
-            <PersonHeading person={lead} chip={<LeadStatusChip status={lead.status} />} />
+            <PersonHeading person={lead} chip={<LeadStatusChip lead={lead} />} />
             {lead.lostReason && (
               <Banner tone="neutral" title="Why it was lost" message={lead.lostReason} />
             )}

@@ -1,6 +1,8 @@
 import { agentNextStep } from "#rules/visits/actions";
 import { StaffActions } from "../../components/desk/StaffActions";
 import { QueryState, Screen } from "../../components/ui";
+import { AnotherProjectButton } from "../../components/visits/detail/AnotherProjectButton";
+import { VisitOutcome } from "../../components/visits/detail/VisitOutcome";
 import { useMe, useNow } from "../../hooks";
 import { useVisit } from "../../hooks/api/visits";
 import { AgentChanges, TooLateNotice } from "../../components/visits/detail/AgentActions";
@@ -30,10 +32,12 @@ export const VisitDetailScreen = ({ route }) => {
         {() => (
           <>
             <VisitPass {...shown} />
+            <VisitOutcome visit={visit} />
             {isStaff && <StaffActions visit={visit} />}
             {!isStaff && <TooLateNotice {...shown} />}
             {!isStaff && <Shortcuts {...shown} />}
             {!isStaff && <GiveHeadsUp {...shown} />}
+            {!isStaff && <AnotherProjectButton {...shown} />}
             <VisitFacts {...shown} />
             {!isStaff && <AgentChanges {...shown} />}
             <VisitHistory history={visit.history} failed={query.isError} />

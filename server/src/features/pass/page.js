@@ -9,7 +9,7 @@ import { formatFullDay, formatTime, indiaDate } from "#rules/time";
 import { isOpen } from "#rules/visits/actions";
 import { formatVisitCode } from "#rules/visits/code";
 import { ANSWERS } from "#rules/visits/pass";
-import { partyOf, stateOf } from "#rules/visits/wording";
+import { partyOf, placeOf, stateOf } from "#rules/visits/wording";
 
 const [TEMPLATE, STYLE] = ["page.mustache", "page.css"].map((name) =>
   readFileSync(new URL(name, import.meta.url), "utf8"),
@@ -87,7 +87,7 @@ export const drawPass = ({ now, settings }, visit, facts) => {
       },
       answers: isExpected && answersOf(visit),
       address: visit.projectAddress,
-      maps: mapsLinkTo(visit.projectAddress ?? visit.projectName, systemOf(browser)),
+      maps: mapsLinkTo(placeOf(visit), systemOf(browser)),
       contacts: [
         agent && contact(agent.name, `Your agent, ${firmName}`, agent.phone),
         contact("Site desk", visit.projectName, visit.deskPhone),

@@ -1,6 +1,7 @@
 import { Pressable, View } from "react-native";
 import { isOpen } from "#rules/visits/actions";
 import { canSharePass } from "#rules/visits/pass";
+import { placeOf } from "#rules/visits/wording";
 import { Avatar, Button, Text } from "../../ui";
 import { useSharePass } from "../../../hooks/api/passes";
 import { addToCalendar } from "../../../services/calendar";
@@ -10,12 +11,7 @@ import { openInMaps } from "../../../services/maps";
 const shortcutsWith = (share) => [
   ["phone", "Call", "Call the buyer", (visit) => callPhone(visit.leadPhone)],
   ["share-2", "Share", "Share the details", share],
-  [
-    "navigation",
-    "Maps",
-    "Open the site in maps",
-    (visit) => openInMaps(visit.projectAddress ?? visit.projectName),
-  ],
+  ["navigation", "Maps", "Open the site in maps", (visit) => openInMaps(placeOf(visit))],
   ["calendar", "Calendar", "Add to calendar", addToCalendar],
 ];
 

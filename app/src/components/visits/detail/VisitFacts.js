@@ -37,7 +37,11 @@ export const VisitFacts = ({ visit, now }) => {
           />
         )}
       </View>
-      <Row icon="map-pin" title={visit.projectName} subtitle={visit.projectAddress} />
+      <Row
+        icon="map-pin"
+        title={visit.projectName}
+        subtitle={visit.projectAddress ?? visit.projectCity}
+      />
       <Row icon="users" title={partyOf(visit.attendees)} />
       {visit.memberId !== member.id && (
         <Row icon="briefcase" title={visit.memberName} subtitle={visit.firmName ?? "Agent"} />

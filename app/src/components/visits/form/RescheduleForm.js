@@ -51,7 +51,11 @@ const Form = ({ plan, plan: { visit } }) => {
     return (
       <Screen
         title={TITLE}
-        footer={!isStaff && visit.deskPhone && <NextStepButton step="call-desk" visit={visit} />}
+        footer={
+          !isStaff && (
+            <NextStepButton step={visit.deskPhone ? "call-desk" : "tell-desk"} visit={visit} />
+          )
+        }
       >
         {buyer}
         <Banner tone="warning" message={refusal.message} />

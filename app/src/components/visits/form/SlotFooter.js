@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { formatNearDay, formatTime, indiaDate } from "#rules/time";
-import { planOverlaps, planRefusal } from "#rules/visits/plan";
+import { mayOverbook, planOverlaps, planRefusal } from "#rules/visits/plan";
 import { partyOf } from "#rules/visits/wording";
 import { Button, Icon, Text } from "../../ui";
 import { NearestSlots } from "../slots/NearestSlots";
@@ -69,7 +69,9 @@ export const SlotFooter = ({ form, plan, missing, title }) => {
 
   const date = indiaDate(scheduledAt);
   const when = `${formatNearDay(date, now)}, ${formatTime(scheduledAt)}`;
-  const refusal = !form.submitting && planRefusal(plan, scheduledAt, { now, overbook: isStaff });
+  const refusal =
+    !form.submitting &&
+    planRefusal(plan, scheduledAt, { now, overbook: mayOverbook(plan, isStaff) });
   if (refusal) {
     return (
       <>

@@ -28,17 +28,16 @@ export const BuyerLine = ({ name, detail }) => (
   </View>
 );
 
-/** Who is coming, and where. A lead that the form was opened for stays fixed. */
+/** Who is coming, and where, on one line to leave room for the times. A given lead stays fixed. */
 export const Subject = ({ plan, choice, leadIsFixed, onChange }) => {
   const navigation = useNavigation();
   const addLead = { title: "Add your first lead", onPress: () => navigation.replace("LeadForm") };
   return (
-    <>
-      {leadIsFixed && plan.lead ? (
-        <BuyerLine name={plan.lead.name} detail={formatPhone(plan.lead.phone)} />
-      ) : (
+    <View className="flex-row gap-3">
+      <View className="flex-1">
         <PickerField
           label="Lead"
+          disabled={Boolean(leadIsFixed)}
           source={LEAD_CHOICES}
           searchLabel="Search by name or phone"
           empty={{ icon: "users", title: "No leads yet", action: addLead }}
@@ -46,18 +45,20 @@ export const Subject = ({ plan, choice, leadIsFixed, onChange }) => {
           valueLabel={plan.lead?.name}
           onChange={(leadId) => onChange({ ...choice, leadId })}
         />
-      )}
-      <PickerField
-        label="Project"
-        options={plan.projects.map(({ id, name, city }) => ({
-          value: id,
-          label: name,
-          description: city,
-        }))}
-        empty={{ icon: "home", title: "No projects yet" }}
-        value={choice.projectId ?? plan.project?.id}
-        onChange={(projectId) => onChange({ ...choice, projectId })}
-      />
-    </>
+      </View>
+      <View className="flex-1">
+        <PickerField
+          label="Project"
+          options={plan.projects.map(({ id, name, city }) => ({
+            value: id,
+            label: name,
+            description: city,
+          }))}
+          empty={{ icon: "home", title: "No projects yet" }}
+          value={choice.projectId ?? plan.project?.id}
+          onChange={(projectId) => onChange({ ...choice, projectId })}
+        />
+      </View>
+    </View>
   );
 };

@@ -1,12 +1,11 @@
 import { Pressable, View } from "react-native";
 import { formatTime } from "#rules/time";
-import { partOfDay } from "#rules/visits/slots";
+import { SLOT_MESSAGES, partOfDay } from "#rules/visits/slots";
 import { colors } from "../../../constants/theme";
 import { Icon, Text } from "../../ui";
 import { choiceLook } from "./looks";
 
 const REASONS = {
-  too_soon: "Too soon",
   too_far: "Too far ahead",
   full: "Full",
   lead_busy: "Other visit",
@@ -54,9 +53,9 @@ const Slot = ({ slot, chosen, onPress }) => {
   );
 };
 
-/** A day's slots that have not passed, by morning, afternoon and evening. */
+/** A day's slots that are far enough ahead, by morning, afternoon and evening. */
 export const SlotGrid = ({ slots, value, onChange }) => {
-  const ahead = slots.filter((slot) => slot.reason !== "past");
+  const ahead = slots.filter((slot) => slot.reason !== "past" && slot.reason !== "too_soon");
   const parts = [...new Set(ahead.map((slot) => partOfDay(slot.startsAt)))];
   const groups = parts.map((part) => (
     <View key={part} className="gap-1">
@@ -79,6 +78,7 @@ export const SlotGrid = ({ slots, value, onChange }) => {
   ));
   return (
     <>
+      {groups}
       {ahead.some((slot) => slot.overlaps) && (
         <View className="flex-row items-center gap-1.5">
           <OverlapMark />
@@ -87,7 +87,11 @@ export const SlotGrid = ({ slots, value, onChange }) => {
           </Text>
         </View>
       )}
-      {groups}
+      {slots.some((slot) => slot.reason === "too_soon") && (
+        <Text variant="small" tone="muted">
+          {SLOT_MESSAGES.too_soon}
+        </Text>
+      )}
     </>
   );
 };
