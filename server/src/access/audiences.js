@@ -1,19 +1,8 @@
-// Who may call a route. Every route names one of these as `config.allow`; which records
-// the caller then gets is decided in reach.js. The names are standings, from the rules.
+// A route names a permission from rules/src/permissions.js as `config.allow`, or else PUBLIC.
+// Which records the caller then gets is decided in reach.js.
 import { forbidden } from "../refusals.js";
 
-const WAITING = ["applicant", "renewing"];
-
 export const PUBLIC = "public";
-export const STAFF = ["staff"];
-export const OWNER = ["owner"];
-export const PARTNER = ["owner", "member"];
-export const OWNER_OR_STAFF = ["owner", "staff"];
-export const AT_WORK = ["owner", "member", "staff"];
-export const ANY_OWNER = ["owner", ...WAITING];
-export const ANY_OWNER_OR_STAFF = [...ANY_OWNER, "staff"];
-export const ADMITTED = [...AT_WORK, ...WAITING];
-export const ANY_TOKEN = [...ADMITTED, "suspended", "deactivated"];
 
 /** Why a caller is kept out of a route, or out of signing in. */
 export const refusalFor = ({ standing, role, partner }, details) => {
@@ -29,6 +18,9 @@ export const refusalFor = ({ standing, role, partner }, details) => {
   }
   if (standing === "applicant") {
     return forbidden("not_approved", "Your firm must be approved before you can do this.");
+  }
+  if (standing === "staff") {
+    return forbidden("not_allowed", "This is not among your duties. An admin can change them.");
   }
   return forbidden("not_allowed", "Your account is not allowed to do this.");
 };

@@ -1,3 +1,4 @@
+import { projectsFor } from "#rules/permissions";
 import { firmAt, standingOf } from "#rules/standing";
 
 /** Members joined with what decides their standing. */
@@ -12,19 +13,32 @@ export const selectCallers = (db) =>
       "members.phone",
       "members.role",
       "members.active",
+      "members.duties",
+      "members.projectIds",
       "partners.firmName",
       "partners.status",
       "partners.reraExpiry",
       "partners.suspensionReason",
     ]);
 
+/** Nothing for a partner. `projectIds` are those of the desk duty, and null means all. */
+export const dutiesOf = ({ role, duties, projectIds }) =>
+  role === "staff" && { duties: JSON.parse(duties), projectIds: JSON.parse(projectIds) };
+
 export const toCaller = (row, now) => {
   const { id, partnerId, name, phone, role, firmName, status, reraExpiry, suspensionReason } = row;
   const partner = partnerId
     ? firmAt({ firmName, status, reraExpiry, suspensionReason }, now)
     : null;
-  return { id, partnerId, name, phone, role, partner, standing: standingOf(row, partner) };
+  const standing = standingOf(row, partner);
+  return { id, partnerId, name, phone, role, partner, standing, ...dutiesOf(row) };
 };
+
+/** The caller at work under one permission, which may leave them `confinedTo` some projects. */
+export const actingOn = (caller, permission) => ({
+  ...caller,
+  confinedTo: projectsFor(caller, permission),
+});
 
 export const loadCaller = async ({ db, now }, memberId) =>
   toCaller(

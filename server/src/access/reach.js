@@ -1,8 +1,8 @@
 // Which records each caller may see. A record outside that reach does not exist for them.
 import { sql } from "kysely";
-import { unindexed } from "../db/rows.js";
+import { may, projectsFor } from "#rules/permissions";
+import { isAmong, unindexed } from "../db/rows.js";
 import { notFound } from "../refusals.js";
-import { AT_WORK } from "./audiences.js";
 
 const everything = () => sql`1 = 1`;
 const nothing = () => sql`1 = 0`;
@@ -11,28 +11,55 @@ const ofSelf = (column) => (caller) => sql`${sql.ref(column)} = ${caller.id}`;
 
 const published = (what) => ({ what, staff: everything, owner: everything, member: everything });
 
+/** The projects to which the caller is confined in what this permission shows, or null. */
+export const projectsInReach = (caller, permission) =>
+  caller.confinedTo ?? projectsFor(caller, permission);
+
+/** Staff see a table by a permission. `atProjects` narrows it for a desk at chosen projects. */
+const byDuty = (permission, atProjects) => (caller) => {
+  if (!may(caller, permission)) return nothing();
+  const projectIds = atProjects && projectsInReach(caller, permission);
+  return projectIds ? atProjects(projectIds) : everything();
+};
+
+// Hidden from the planner, so that a desk's lists are read from the same indexes as everyone's.
+const heldAt = (table) => (projectIds) => unindexed(isAmong(`${table}.projectId`, projectIds));
+
+const leadsAt = (projectIds) => sql`(${heldAt("leads")(projectIds)} or exists (
+  select 1 from visits seen where seen."leadId" = leads.id and ${heldAt("seen")(projectIds)}))`;
+
 /** An owner sees the firm's, and a member their own. */
-const worked = (what, table, memberColumn = "memberId") => ({
+const worked = (what, table, staff, memberColumn = "memberId") => ({
   what,
-  staff: everything,
+  staff,
   owner: ofFirm(`${table}.partnerId`),
   member: ofSelf(`${table}.${memberColumn}`),
 });
 
-const ownersOnly = (what, table) => ({
+const ownersOnly = (what, table, staff) => ({
   what,
-  staff: everything,
+  staff,
   owner: ofFirm(`${table}.partnerId`),
 });
 
-/** Who may open an upload that a record points at, narrowest first. Staff open them all. */
+/** Who may open an upload that a record points at, narrowest first. */
 export const UPLOAD_AUDIENCES = ["staff", "owner", "firm", "partners"];
 
 const ownOrSharedWith = (firmAudiences) => (caller) => (eb) =>
   eb.or([
     eb("uploads.memberId", "=", caller.id),
     eb("uploads.partnerId", "=", caller.partnerId).and("uploads.audience", "in", firmAudiences),
-    AT_WORK.includes(caller.standing) ? eb("uploads.audience", "=", "partners") : nothing(),
+    may(caller, "work") ? eb("uploads.audience", "=", "partners") : nothing(),
+  ]);
+
+const openToStaff = (caller) => (eb) =>
+  eb.or([
+    eb("uploads.memberId", "=", caller.id).and("uploads.audience", "is", null),
+    eb(
+      "uploads.audience",
+      "in",
+      may(caller, "seeFirmPapers") ? UPLOAD_AUDIENCES : ["firm", "partners"],
+    ),
   ]);
 
 // By table, then by role. A role that is left out sees nothing.
@@ -43,8 +70,8 @@ const REACH = {
     owner: ofFirm("partners.id"),
     member: ofFirm("partners.id"),
   },
-  submissions: ownersOnly("submission", "submissions"),
-  members: worked("member", "members", "id"),
+  submissions: ownersOnly("submission", "submissions", byDuty("seeFirmPapers")),
+  members: worked("member", "members", everything, "id"),
   notices: {
     what: "notice",
     staff: ofSelf("notices.memberId"),
@@ -53,8 +80,7 @@ const REACH = {
   },
   uploads: {
     what: "file",
-    staff: (caller) => (eb) =>
-      eb("uploads.memberId", "=", caller.id).or("uploads.audience", "is not", null),
+    staff: openToStaff,
     owner: ownOrSharedWith(["owner", "firm"]),
     member: ownOrSharedWith(["firm"]),
   },
@@ -63,13 +89,13 @@ const REACH = {
   collaterals: published("collateral"),
   projectUpdates: published("update"),
   offers: published("offer"),
-  leads: worked("lead", "leads", "ownerMemberId"),
-  visits: worked("visit", "visits"),
-  directVisits: { what: "visit", staff: everything },
-  blocks: worked("block", "blocks"),
-  bookings: worked("booking", "bookings"),
-  invoices: ownersOnly("invoice", "invoices"),
-  disbursements: ownersOnly("disbursement", "disbursements"),
+  leads: worked("lead", "leads", byDuty("seeLeads", leadsAt), "ownerMemberId"),
+  visits: worked("visit", "visits", byDuty("seeVisits", heldAt("visits"))),
+  directVisits: { what: "visit", staff: byDuty("seeVisits", heldAt("directVisits")) },
+  blocks: worked("block", "blocks", byDuty("seeBlocks")),
+  bookings: worked("booking", "bookings", byDuty("seeBookings")),
+  invoices: ownersOnly("invoice", "invoices", byDuty("seeInvoices")),
+  disbursements: ownersOnly("disbursement", "disbursements", byDuty("seeInvoices")),
 };
 
 /** The condition that keeps a query on `table` within the caller's reach. */

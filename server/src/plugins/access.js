@@ -1,11 +1,19 @@
 import fp from "fastify-plugin";
+import { PERMISSIONS, may } from "#rules/permissions";
 import { SECOND, millisecondsBetween } from "#rules/time";
 import { PUBLIC, refusalFor } from "../access/audiences.js";
-import { toCaller } from "../access/caller.js";
+import { actingOn, toCaller } from "../access/caller.js";
 import { createSessionReader } from "../features/sign-in/queries.js";
-import { tooOften, unauthorised } from "../refusals.js";
+import { Refusal, tooOften, unauthorised } from "../refusals.js";
 
 const signInAgain = () => unauthorised("unauthorised", "Sign in to continue.");
+
+const projectsNamedIn = ({ routeOptions, params, query, body }) =>
+  [
+    routeOptions.url.startsWith("/projects/:id") && params.id,
+    query.projectId,
+    body?.projectId,
+  ].filter(Boolean);
 
 /** Gives each request its context, and lets through only the callers that its route allows. */
 export default fp(async (app, { db, clock }) => {
@@ -32,7 +40,8 @@ export default fp(async (app, { db, clock }) => {
   app.decorateRequest("sessionId", null);
 
   app.addHook("onRoute", ({ method, url, config }) => {
-    if (!config?.allow) throw new Error(`${method} ${url} does not say who may call it.`);
+    if (config?.allow === PUBLIC || Object.hasOwn(PERMISSIONS, config?.allow)) return;
+    throw new Error(`${method} ${url} does not say who may call it.`);
   });
 
   const admit = async (request, reply) => {
@@ -45,7 +54,8 @@ export default fp(async (app, { db, clock }) => {
     request.ctx.caller = caller;
     const rate = await countRequest(request);
     if (rate.isExceeded) throw tooOften("Too many requests. Wait a minute.", rate.ttl);
-    if (!allow.includes(caller.standing)) throw refusalFor(caller);
+    if (!may(caller, allow)) throw refusalFor(caller);
+    request.ctx.caller = actingOn(caller, allow);
   };
   app.addHook("onRequest", admit);
 
@@ -54,5 +64,16 @@ export default fp(async (app, { db, clock }) => {
     const isLate = request.body && millisecondsBetween(request.ctx.now, clock.now()) > SECOND;
     if (isLate) admit(request, reply).then(() => done(), done);
     else done();
+  });
+
+  app.addHook("preHandler", (request, _reply, done) => {
+    const confinedTo = request.ctx.caller?.confinedTo;
+    const isElsewhere =
+      confinedTo && projectsNamedIn(request).some((id) => !confinedTo.includes(id));
+    done(
+      isElsewhere
+        ? new Refusal(404, "not_found", "You are not at this project's desk.")
+        : undefined,
+    );
   });
 });

@@ -2,6 +2,7 @@ import swagger from "@fastify/swagger";
 import fp from "fastify-plugin";
 import { jsonSchemaTransform, jsonSchemaTransformObject } from "fastify-type-provider-zod";
 import * as z from "zod";
+import { PERMISSIONS } from "#rules/permissions";
 import { PUBLIC } from "../access/audiences.js";
 import { refusal } from "../replies/refusal.js";
 import { version } from "../version.js";
@@ -15,7 +16,7 @@ const describeRoute = (input) => {
   const isPublic = config.allow === PUBLIC;
   const { reply, ...declared } = input.schema;
   const schema = {
-    description: `Open to: ${isPublic ? "anyone" : config.allow.join(", ")}.`,
+    description: `Open to: ${isPublic ? "anyone" : PERMISSIONS[config.allow].join(", ")}.`,
     security: isPublic ? [] : [{ token: [] }],
     tags: [input.url.split("/")[1]],
     ...(handler.takesKey && { headers: repeatable }),

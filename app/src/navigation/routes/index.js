@@ -12,7 +12,10 @@ const AREAS = [desk, onboarding, earnings, projects, visits, leads, files, home]
 
 const openTo = (kind) => (me) =>
   AREAS.flatMap((area) => area[kind] ?? []).filter(
-    ({ standings, when }) => (standings?.includes(me.standing) ?? true) && (when?.(me) ?? true),
+    ({ needs, standings, when }) =>
+      (!needs || me.may(needs)) &&
+      (standings?.includes(me.standing) ?? true) &&
+      (when?.(me) ?? true),
   );
 
 /** `{name, path, component, standings, when?, options?}`. With no tabs, the first is the start. */

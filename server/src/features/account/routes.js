@@ -1,5 +1,4 @@
 import { noticeSettingsSchema } from "#rules/notices";
-import { ADMITTED } from "../../access/audiences.js";
 import { acts, reads } from "../../handlers.js";
 import { seenSelf } from "../saves/seen.js";
 import { account } from "./replies.js";
@@ -9,7 +8,7 @@ export default async (app) => {
   app.get(
     "/me",
     {
-      config: { allow: ADMITTED },
+      config: { allow: "useAccount" },
       schema: { summary: "The caller and their firm", reply: account },
     },
     reads(getAccount),
@@ -18,7 +17,7 @@ export default async (app) => {
   app.patch(
     "/me",
     {
-      config: { allow: ADMITTED },
+      config: { allow: "useAccount" },
       schema: {
         summary: "Choose which notices alert the caller",
         body: noticeSettingsSchema.partial(),

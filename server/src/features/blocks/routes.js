@@ -1,5 +1,4 @@
 import { blockListQuery, blockSchema } from "#rules/blocks";
-import { AT_WORK, PARTNER } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenUnitToBlock } from "../saves/seen.js";
 import { block, blockPage } from "./replies.js";
@@ -9,7 +8,7 @@ export default async (app) => {
   app.post(
     "/units/:id/block",
     {
-      config: { allow: PARTNER },
+      config: { allow: "sell" },
       schema: { summary: "Block a unit for a lead", body: blockSchema, reply: block },
     },
     creates((ctx, { params, body }) => blockUnit(ctx, params.id, body), seenUnitToBlock),
@@ -18,7 +17,7 @@ export default async (app) => {
   app.get(
     "/blocks",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "seeBlocks" },
       schema: { summary: "Blocks, newest first", querystring: blockListQuery, reply: blockPage },
     },
     reads((ctx, { query }) => listBlocks(ctx, query)),
@@ -26,13 +25,13 @@ export default async (app) => {
 
   app.get(
     "/blocks/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "One block", reply: block } },
+    { config: { allow: "seeBlocks" }, schema: { summary: "One block", reply: block } },
     reads((ctx, { params }) => getBlock(ctx, params.id)),
   );
 
   app.post(
     "/blocks/:id/release",
-    { config: { allow: PARTNER }, schema: { summary: "Release a block", reply: block } },
+    { config: { allow: "sell" }, schema: { summary: "Release a block", reply: block } },
     acts((ctx, { params }) => releaseBlock(ctx, params.id)),
   );
 };

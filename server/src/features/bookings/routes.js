@@ -1,6 +1,5 @@
 import { bookingListQuery, bookingSchema, confirmBookingSchema } from "#rules/bookings";
 import { reasonSchema } from "#rules/fields";
-import { AT_WORK, PARTNER, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenBooking } from "../saves/seen.js";
 import { getBooking } from "./queries.js";
@@ -11,7 +10,7 @@ export default async (app) => {
   app.post(
     "/bookings",
     {
-      config: { allow: PARTNER },
+      config: { allow: "sell" },
       schema: { summary: "Mark a lead booked", body: bookingSchema, reply: booking },
     },
     creates((ctx, { body }) => createBooking(ctx, body)),
@@ -20,7 +19,7 @@ export default async (app) => {
   app.get(
     "/bookings",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "seeBookings" },
       schema: {
         summary: "Bookings, newest first; the queue of submitted ones, oldest first",
         querystring: bookingListQuery,
@@ -32,14 +31,14 @@ export default async (app) => {
 
   app.get(
     "/bookings/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "One booking", reply: booking } },
+    { config: { allow: "seeBookings" }, schema: { summary: "One booking", reply: booking } },
     reads((ctx, { params }) => getBooking(ctx, params.id)),
   );
 
   app.post(
     "/bookings/:id/confirm",
     {
-      config: { allow: STAFF },
+      config: { allow: "decideBookings" },
       schema: {
         summary: "Confirm a booking, which fixes its rates",
         body: confirmBookingSchema,
@@ -52,7 +51,7 @@ export default async (app) => {
   app.post(
     "/bookings/:id/reject",
     {
-      config: { allow: STAFF },
+      config: { allow: "decideBookings" },
       schema: {
         summary: "Reject a booking, or cancel a confirmed one on which nothing is paid",
         body: reasonSchema,

@@ -1,13 +1,12 @@
 import { certificateCheckQuery, readingQuery } from "#rules/certificates/schemas";
 import { uploadUrlOf } from "#rules/files";
 import { SECOND } from "#rules/time";
-import { ANY_OWNER_OR_STAFF } from "../../access/audiences.js";
 import { reads } from "../../handlers.js";
 import { createReader } from "./reader.js";
 import { certificateCheck, reading, readingPicture } from "./replies.js";
 import { checkCertificate, getReading, getReadingPicture } from "./service.js";
 
-const config = { allow: ANY_OWNER_OR_STAFF };
+const config = { allow: "seeFirmPapers" };
 
 export default async (app, { clock, settings, readerLimits }) => {
   const { createContext, log } = app;

@@ -1,5 +1,4 @@
 import { buyerAtProjectSchema } from "#rules/visits/schemas";
-import { STAFF } from "../../access/audiences.js";
 import { reads } from "../../handlers.js";
 import { readBuyerRecord } from "./page.js";
 import { buyerRecord } from "./replies.js";
@@ -8,7 +7,7 @@ export default async (app) => {
   app.get(
     "/claims",
     {
-      config: { allow: STAFF },
+      config: { allow: "seeBuyerRecords" },
       schema: {
         summary: "A buyer's record at a project, and who came first",
         querystring: buyerAtProjectSchema,

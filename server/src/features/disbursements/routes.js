@@ -1,6 +1,5 @@
 import { reasonSchema } from "#rules/fields";
 import { disbursementListQuery, disbursementSchema } from "#rules/invoices";
-import { AT_WORK, OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenInvoice } from "../saves/seen.js";
 import { disbursement, disbursementPage } from "./replies.js";
@@ -15,7 +14,7 @@ export default async (app) => {
   app.post(
     "/disbursements",
     {
-      config: { allow: STAFF },
+      config: { allow: "payInvoices" },
       schema: {
         summary: "Record a payment on an approved invoice",
         body: disbursementSchema,
@@ -28,7 +27,7 @@ export default async (app) => {
   app.get(
     "/disbursements",
     {
-      config: { allow: OWNER_OR_STAFF },
+      config: { allow: "seeInvoices" },
       schema: {
         summary: "Disbursements, last paid first, with their total and what is still due",
         querystring: disbursementListQuery,
@@ -40,14 +39,17 @@ export default async (app) => {
 
   app.get(
     "/disbursements/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "One disbursement", reply: disbursement } },
+    {
+      config: { allow: "askForInvoice" },
+      schema: { summary: "One disbursement", reply: disbursement },
+    },
     reads((ctx, { params }) => getDisbursement(ctx, params.id)),
   );
 
   app.post(
     "/disbursements/:id/void",
     {
-      config: { allow: STAFF },
+      config: { allow: "payInvoices" },
       schema: { summary: "Void a mistaken disbursement", body: reasonSchema, reply: disbursement },
     },
     acts((ctx, { params, body }) => voidDisbursement(ctx, params.id, body.reason)),

@@ -1,4 +1,3 @@
-import { AT_WORK } from "../../access/audiences.js";
 import { reads } from "../../handlers.js";
 import { home } from "./replies.js";
 import { getHome } from "./service.js";
@@ -7,7 +6,7 @@ export default async (app) => {
   app.get(
     "/home",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "work" },
       schema: {
         summary: "A partner's month, next visits and latest offer, or what waits for staff",
         reply: home,

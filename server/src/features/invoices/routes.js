@@ -1,6 +1,5 @@
 import { reasonSchema } from "#rules/fields";
 import { invoiceListQuery, invoiceSchema } from "#rules/invoices";
-import { AT_WORK, OWNER, OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenInvoice } from "../saves/seen.js";
 import { invoiceDetail, invoiceDraft, invoicePage, invoiceWithPayee } from "./replies.js";
@@ -17,7 +16,7 @@ export default async (app) => {
   app.get(
     "/bookings/:id/invoice-draft",
     {
-      config: { allow: OWNER_OR_STAFF },
+      config: { allow: "seeInvoices" },
       schema: {
         summary: "The amounts of the invoice that a booking is ready for",
         reply: invoiceDraft,
@@ -29,7 +28,7 @@ export default async (app) => {
   app.post(
     "/invoices",
     {
-      config: { allow: OWNER },
+      config: { allow: "runFirm" },
       schema: {
         summary: "Submit an invoice, or a rejected one again",
         body: invoiceSchema,
@@ -42,7 +41,7 @@ export default async (app) => {
   app.get(
     "/invoices",
     {
-      config: { allow: OWNER_OR_STAFF },
+      config: { allow: "seeInvoices" },
       schema: {
         summary: "Invoices, newest first; the queues of submitted and approved ones, oldest first",
         querystring: invoiceListQuery,
@@ -55,7 +54,7 @@ export default async (app) => {
   app.get(
     "/invoices/:id",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "askForInvoice" },
       schema: {
         summary: "An invoice with its disbursements and, for staff, the account to pay",
         reply: invoiceWithPayee,
@@ -66,14 +65,17 @@ export default async (app) => {
 
   app.post(
     "/invoices/:id/approve",
-    { config: { allow: STAFF }, schema: { summary: "Approve an invoice", reply: invoiceDetail } },
+    {
+      config: { allow: "payInvoices" },
+      schema: { summary: "Approve an invoice", reply: invoiceDetail },
+    },
     acts((ctx, { params }) => approveInvoice(ctx, params.id), seenInvoice),
   );
 
   app.post(
     "/invoices/:id/reject",
     {
-      config: { allow: STAFF },
+      config: { allow: "payInvoices" },
       schema: { summary: "Reject an invoice", body: reasonSchema, reply: invoiceDetail },
     },
     acts((ctx, { params, body }) => rejectInvoice(ctx, params.id, body.reason), seenInvoice),

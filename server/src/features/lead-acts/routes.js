@@ -1,5 +1,4 @@
 import { leadStatusSchema } from "#rules/leads";
-import { AT_WORK, PARTNER } from "../../access/audiences.js";
 import { acts, reads } from "../../handlers.js";
 import { seenLead } from "../saves/seen.js";
 import { leadDetail } from "./replies.js";
@@ -9,7 +8,7 @@ export default async (app) => {
   app.get(
     "/leads/:id",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "seeLeads" },
       schema: { summary: "A lead, with all that hangs from it", reply: leadDetail },
     },
     reads((ctx, { params }) => getLeadDetail(ctx, params.id)),
@@ -18,7 +17,7 @@ export default async (app) => {
   app.post(
     "/leads/:id/status",
     {
-      config: { allow: PARTNER },
+      config: { allow: "sell" },
       schema: {
         summary: "Move a lead forward, or lose it",
         body: leadStatusSchema,
@@ -30,7 +29,7 @@ export default async (app) => {
 
   app.post(
     "/leads/:id/reopen",
-    { config: { allow: PARTNER }, schema: { summary: "Reopen a lost lead", reply: leadDetail } },
+    { config: { allow: "sell" }, schema: { summary: "Reopen a lost lead", reply: leadDetail } },
     acts((ctx, { params }) => reopenLead(ctx, params.id), seenLead),
   );
 };

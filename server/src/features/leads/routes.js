@@ -1,5 +1,4 @@
 import { leadListQuery, leadSchema, newLeadSchema } from "#rules/leads";
-import { AT_WORK, PARTNER } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenLead } from "../saves/seen.js";
 import { lead, leadPage } from "./replies.js";
@@ -9,7 +8,7 @@ export default async (app) => {
   app.post(
     "/leads",
     {
-      config: { allow: PARTNER },
+      config: { allow: "sell" },
       schema: { summary: "Add a lead", body: newLeadSchema, reply: lead },
     },
     creates((ctx, { body }) => createLead(ctx, body)),
@@ -18,7 +17,7 @@ export default async (app) => {
   app.get(
     "/leads",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "seeLeads" },
       schema: { summary: "Leads, last changed first", querystring: leadListQuery, reply: leadPage },
     },
     reads((ctx, { query }) => listLeads(ctx, query)),
@@ -27,7 +26,7 @@ export default async (app) => {
   app.patch(
     "/leads/:id",
     {
-      config: { allow: PARTNER },
+      config: { allow: "sell" },
       schema: { summary: "Edit a lead", body: leadSchema.partial(), reply: lead },
     },
     acts((ctx, { params, body }) => editLead(ctx, params.id, body), seenLead),

@@ -1,3 +1,5 @@
+import { dutiesOf } from "../../access/caller.js";
+
 export const presentMember = (row) => ({
   id: row.id,
   partnerId: row.partnerId,
@@ -8,4 +10,5 @@ export const presentMember = (row) => ({
   active: row.active === 1,
   photoUrl: row.photoUrl,
   releasedAt: row.releasedAt,
+  ...dutiesOf(row),
 });

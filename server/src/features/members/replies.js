@@ -1,4 +1,5 @@
-import { flag, id, instant, oneOf, shape, text } from "../../replies/shapes.js";
+import { DUTIES } from "#rules/permissions";
+import { flag, id, instant, listOf, oneOf, onlyFor, shape, text } from "../../replies/shapes.js";
 
 export const role = oneOf(["owner", "member", "staff"]);
 
@@ -12,4 +13,8 @@ export const member = shape({
   active: flag,
   photoUrl: text.nullable(),
   releasedAt: instant.nullable(),
+  ...onlyFor("staff", {
+    duties: listOf(oneOf(DUTIES)),
+    projectIds: listOf(id).nullable().describe("The projects of the desk duty. Null is all"),
+  }),
 });

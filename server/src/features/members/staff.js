@@ -1,10 +1,11 @@
+import { DUTIES } from "#rules/permissions";
 import { formatPhone } from "#rules/phone";
 import { updateRow } from "../../db/rows.js";
 import { Refusal, conflict } from "../../refusals.js";
 import { findOrCreateAccount, lockAccount } from "./accounts.js";
 import { nameColumns } from "./name.js";
 
-export const addStaff = async (ctx, { name, phone }) => {
+export const addStaff = async (ctx, { name, phone, duties = DUTIES, projectIds = null }) => {
   const account = await findOrCreateAccount(ctx, phone);
   if (account.partnerId) {
     throw conflict(
@@ -12,7 +13,12 @@ export const addStaff = async (ctx, { name, phone }) => {
       `${formatPhone(phone)} belongs to a firm. Release it in Review first, or use another number.`,
     );
   }
-  return updateRow(ctx.db, "members", account.id, { ...nameColumns(name), role: "staff" });
+  return updateRow(ctx.db, "members", account.id, {
+    ...nameColumns(name),
+    role: "staff",
+    duties: JSON.stringify(duties),
+    projectIds: projectIds && JSON.stringify(projectIds),
+  });
 };
 
 export const listStaff = ({ db }) =>

@@ -1,10 +1,9 @@
 import { noticeListQuery } from "#rules/notices";
-import { ADMITTED } from "../../access/audiences.js";
 import { acts, reads } from "../../handlers.js";
 import { notice, noticePage, unread } from "./replies.js";
 import { getNotice, listNotices, markAllNoticesRead, markNoticeRead } from "./service.js";
 
-const config = { allow: ADMITTED };
+const config = { allow: "useAccount" };
 
 export default async (app) => {
   app.get(

@@ -7,7 +7,6 @@ import {
   submissionSchema,
   withdrawalSchema,
 } from "#rules/partners/schemas";
-import { ADMITTED, ANY_OWNER, ANY_OWNER_OR_STAFF, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenFirm } from "../saves/seen.js";
 import { approvePartner, reinstatePartner, rejectPartner, suspendPartner } from "./decisions.js";
@@ -46,7 +45,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
   app.post(
     "/partners",
     {
-      config: { allow: ANY_OWNER },
+      config: { allow: "submitFirm" },
       schema: { summary: "Apply as a firm", body: applicationSchema(reraNumberRule), reply: firm },
     },
     creates((ctx, { body }) => createPartner(ctx, body)),
@@ -55,7 +54,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
   app.get(
     "/partners",
     {
-      config: { allow: ADMITTED },
+      config: { allow: "useAccount" },
       schema: {
         summary: "Firms by name, or those expiring by date",
         querystring: partnerListQuery,
@@ -68,7 +67,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
   app.get(
     "/partners/:id",
     {
-      config: { allow: ADMITTED },
+      config: { allow: "useAccount" },
       schema: { summary: "A firm; for staff, with checks on it", reply: firmDetail },
     },
     reads((ctx, { params }) => getPartner(ctx, params.id)),
@@ -77,7 +76,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
   app.post(
     "/partners/:id/submissions",
     {
-      config: { allow: ANY_OWNER },
+      config: { allow: "submitFirm" },
       schema: {
         summary: "Resubmit, renew or change a firm's details",
         body: submissionSchema(reraNumberRule),
@@ -90,7 +89,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
   app.get(
     "/partners/:id/submissions",
     {
-      config: { allow: ANY_OWNER_OR_STAFF },
+      config: { allow: "seeFirmPapers" },
       schema: {
         summary: "A firm's submissions, newest first",
         querystring: listQuery(),
@@ -103,7 +102,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
   app.get(
     "/submissions",
     {
-      config: { allow: STAFF },
+      config: { allow: "reviewFirms" },
       schema: {
         summary: "Waiting submissions, oldest first",
         querystring: listQuery(),
@@ -116,7 +115,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
   for (const [action, summary, body, service] of OWNERS_ACTS) {
     app.post(
       `/submissions/:id/${action}`,
-      { config: { allow: ANY_OWNER }, schema: { summary, body, reply: ownFirm } },
+      { config: { allow: "submitFirm" }, schema: { summary, body, reply: ownFirm } },
       acts((ctx, request) => service(ctx, request.params.id, request.body)),
     );
   }
@@ -124,7 +123,7 @@ export default async (app, { settings: { reraNumberRule } }) => {
   for (const [action, summary, body, service] of DECISIONS) {
     app.post(
       `/partners/:id/${action}`,
-      { config: { allow: STAFF }, schema: { summary, body, reply: firm } },
+      { config: { allow: "reviewFirms" }, schema: { summary, body, reply: firm } },
       acts((ctx, request) => service(ctx, request.params.id, request.body), seenFirm),
     );
   }

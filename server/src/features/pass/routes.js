@@ -1,5 +1,4 @@
 import { headsUpSchema } from "#rules/visits/pass";
-import { PARTNER } from "../../access/audiences.js";
 import { acts } from "../../handlers.js";
 import { getVisit } from "../visits/lists.js";
 import { visitDetail } from "../visits/replies.js";
@@ -12,7 +11,7 @@ export default async (app) => {
   app.post(
     "/visits/:id/heads-up",
     {
-      config: { allow: PARTNER },
+      config: { allow: "sell" },
       schema: {
         summary: "Tell the desk that the buyer is coming, late, or needs another day",
         body: headsUpSchema,

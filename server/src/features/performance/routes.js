@@ -1,5 +1,4 @@
 import { performanceQuery } from "#rules/performance";
-import { PARTNER } from "../../access/audiences.js";
 import { reads } from "../../handlers.js";
 import { performance } from "./replies.js";
 import { getPerformance } from "./service.js";
@@ -8,7 +7,7 @@ export default async (app) => {
   app.get(
     "/performance",
     {
-      config: { allow: PARTNER },
+      config: { allow: "sell" },
       schema: {
         summary: "The figures of the month or the year to date, for the firm and each member",
         querystring: performanceQuery,

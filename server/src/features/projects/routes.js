@@ -1,5 +1,4 @@
 import { projectListQuery, projectSchema } from "#rules/projects";
-import { AT_WORK, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenProject } from "../saves/seen.js";
 import { project, projectPage } from "./replies.js";
@@ -9,7 +8,7 @@ export default async (app) => {
   app.post(
     "/projects",
     {
-      config: { allow: STAFF },
+      config: { allow: "publish" },
       schema: { summary: "Create a project", body: projectSchema, reply: project },
     },
     creates((ctx, { body }) => createProject(ctx, body)),
@@ -18,7 +17,7 @@ export default async (app) => {
   app.get(
     "/projects",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "work" },
       schema: { summary: "Projects", querystring: projectListQuery, reply: projectPage },
     },
     reads((ctx, { query }) => listProjects(ctx, query)),
@@ -26,14 +25,14 @@ export default async (app) => {
 
   app.get(
     "/projects/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "One project", reply: project } },
+    { config: { allow: "work" }, schema: { summary: "One project", reply: project } },
     reads((ctx, { params }) => getProject(ctx, params.id)),
   );
 
   app.patch(
     "/projects/:id",
     {
-      config: { allow: STAFF },
+      config: { allow: "publish" },
       schema: { summary: "Edit a project", body: projectSchema.partial(), reply: project },
     },
     acts((ctx, { params, body }) => editProject(ctx, params.id, body), seenProject),

@@ -4,7 +4,6 @@ import {
   projectUpdateSchema,
   publishedListQuery,
 } from "#rules/publishing";
-import { AT_WORK, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { pageOf } from "../../replies/shapes.js";
 import { collateral, offer, projectUpdate } from "./replies.js";
@@ -35,7 +34,7 @@ const addRoutes = (app, resource) => {
   app.post(
     path,
     {
-      config: { allow: STAFF },
+      config: { allow: "publish" },
       schema: { summary: `Publish ${one}`, body: schema, reply: record },
     },
     creates((ctx, { body }) => publish(ctx, body)),
@@ -44,7 +43,7 @@ const addRoutes = (app, resource) => {
   app.get(
     path,
     {
-      config: { allow: AT_WORK },
+      config: { allow: "work" },
       schema: {
         summary: `${many}, newest first`,
         querystring: publishedListQuery,
@@ -56,13 +55,13 @@ const addRoutes = (app, resource) => {
 
   app.get(
     `${path}/:id`,
-    { config: { allow: AT_WORK }, schema: { summary: `Read ${one}`, reply: record } },
+    { config: { allow: "work" }, schema: { summary: `Read ${one}`, reply: record } },
     reads((ctx, { params }) => getPublished(ctx, table, params.id)),
   );
 
   app.post(
     `${path}/:id/take-down`,
-    { config: { allow: STAFF }, schema: { summary: `Take down ${one}`, reply: record } },
+    { config: { allow: "publish" }, schema: { summary: `Take down ${one}`, reply: record } },
     acts((ctx, { params }) => remove(ctx, params.id)),
   );
 };

@@ -1,6 +1,6 @@
 import fp from "fastify-plugin";
 import { saveCheckSchema } from "#rules/changes";
-import { ANY_TOKEN } from "../../access/audiences.js";
+import { may } from "#rules/permissions";
 import { inTransaction } from "../../db/transaction.js";
 import { settleKey } from "../../idempotency.js";
 import { invalid } from "../../refusals.js";
@@ -20,14 +20,14 @@ export default fp(async (app) => {
     if (!route) throw invalid({ path: "No route there takes an Idempotency-Key." });
     const { done, reply } = await settleKey(ctx, { secret: app.secret, method, path, key });
     if (!done) return { outcome: "not_done" };
-    const isStillAllowed = route.config.allow.includes(ctx.caller.standing);
+    const isStillAllowed = may(ctx.caller, route.config.allow);
     return { outcome: "done", reply: isStillAllowed ? reply : null };
   };
 
   app.post(
     "/saves/check",
     {
-      config: { allow: ANY_TOKEN },
+      config: { allow: "holdToken" },
       schema: {
         summary: "What became of a save. One that has not arrived is refused from now on",
         body: saveCheckSchema,

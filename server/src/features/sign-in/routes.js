@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { DEVICE_HEADER, codeCheckSchema, codeRequestSchema } from "#rules/sign-in";
-import { ANY_TOKEN, PUBLIC } from "../../access/audiences.js";
+import { PUBLIC } from "../../access/audiences.js";
 import { addressOf } from "../../addresses.js";
 import { acts } from "../../handlers.js";
 import { createCodes } from "./codes.js";
@@ -54,7 +54,7 @@ export default async (app, { clock, secret, sendCode }) => {
 
   app.post(
     "/auth/sign-out",
-    { config: { allow: ANY_TOKEN }, schema: { summary: "End this token", reply: signedOut } },
+    { config: { allow: "holdToken" }, schema: { summary: "End this token", reply: signedOut } },
     acts(async ({ db }, { sessionId }) => {
       await deleteSession(db, sessionId);
       return {};

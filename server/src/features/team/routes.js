@@ -1,5 +1,4 @@
 import { memberListQuery, personSchema, reassignSchema } from "#rules/members";
-import { AT_WORK, OWNER, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenMember } from "../saves/seen.js";
 import { getMember, listMembers } from "./queries.js";
@@ -11,7 +10,7 @@ export default async (app) => {
   app.get(
     "/members",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "seeMembers" },
       schema: {
         summary: "Members, with their open leads counted",
         querystring: memberListQuery,
@@ -23,14 +22,14 @@ export default async (app) => {
 
   app.get(
     "/members/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "A member", reply: teamMember } },
+    { config: { allow: "seeMembers" }, schema: { summary: "A member", reply: teamMember } },
     reads((ctx, { params }) => getMember(ctx, params.id)),
   );
 
   app.post(
     "/members",
     {
-      config: { allow: OWNER },
+      config: { allow: "runFirm" },
       schema: { summary: "Invite a member", body: personSchema, reply: teamMember },
     },
     creates((ctx, { body }) => inviteMember(ctx, body)),
@@ -38,20 +37,23 @@ export default async (app) => {
 
   app.post(
     "/members/:id/deactivate",
-    { config: { allow: OWNER }, schema: { summary: "Shut a member out", reply: teamMember } },
+    { config: { allow: "runFirm" }, schema: { summary: "Shut a member out", reply: teamMember } },
     acts((ctx, { params }) => deactivateMember(ctx, params.id)),
   );
 
   app.post(
     "/members/:id/reactivate",
-    { config: { allow: OWNER }, schema: { summary: "Let a member back in", reply: teamMember } },
+    {
+      config: { allow: "runFirm" },
+      schema: { summary: "Let a member back in", reply: teamMember },
+    },
     acts((ctx, { params }) => reactivateMember(ctx, params.id)),
   );
 
   app.post(
     "/members/:id/reassign-leads",
     {
-      config: { allow: OWNER },
+      config: { allow: "runFirm" },
       schema: {
         summary: "Give a member's open leads to another",
         body: reassignSchema,
@@ -64,7 +66,7 @@ export default async (app) => {
   app.post(
     "/members/:id/release",
     {
-      config: { allow: STAFF },
+      config: { allow: "reviewFirms" },
       schema: { summary: "Free a member's number for another firm", reply: teamMember },
     },
     acts((ctx, { params }) => releaseMember(ctx, params.id)),

@@ -1,5 +1,4 @@
 import { MOST_CSV_BYTES, unitImportSchema, unitListQuery, unitSchema } from "#rules/units";
-import { AT_WORK, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenUnit } from "../saves/seen.js";
 import { importUnits } from "./import.js";
@@ -10,14 +9,17 @@ import { createUnit, editUnit, getUnit, listUnits, removeUnit } from "./service.
 export default async (app) => {
   app.post(
     "/projects/:id/units",
-    { config: { allow: STAFF }, schema: { summary: "Add a unit", body: unitSchema, reply: unit } },
+    {
+      config: { allow: "publish" },
+      schema: { summary: "Add a unit", body: unitSchema, reply: unit },
+    },
     creates((ctx, { params, body }) => createUnit(ctx, params.id, body)),
   );
 
   app.post(
     "/projects/:id/units/import",
     {
-      config: { allow: STAFF },
+      config: { allow: "publish" },
       // In JSON a quote or a line break takes two bytes.
       bodyLimit: 2 * MOST_CSV_BYTES,
       schema: {
@@ -32,7 +34,7 @@ export default async (app) => {
   app.get(
     "/projects/:id/inventory",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "work" },
       schema: {
         summary: "All units by floor, each as [id, label, areaSqft, price, state]",
         reply: inventory,
@@ -44,7 +46,7 @@ export default async (app) => {
   app.get(
     "/units",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "work" },
       schema: { summary: "Units, by tower and floor", querystring: unitListQuery, reply: unitPage },
     },
     reads((ctx, { query }) => listUnits(ctx, query)),
@@ -52,14 +54,14 @@ export default async (app) => {
 
   app.get(
     "/units/:id",
-    { config: { allow: AT_WORK }, schema: { summary: "One unit", reply: unit } },
+    { config: { allow: "work" }, schema: { summary: "One unit", reply: unit } },
     reads((ctx, { params }) => getUnit(ctx, params.id)),
   );
 
   app.patch(
     "/units/:id",
     {
-      config: { allow: STAFF },
+      config: { allow: "publish" },
       schema: { summary: "Edit a unit", body: unitSchema.partial(), reply: unit },
     },
     acts((ctx, { params, body }) => editUnit(ctx, params.id, body), seenUnit),
@@ -68,7 +70,7 @@ export default async (app) => {
   app.post(
     "/units/:id/remove",
     {
-      config: { allow: STAFF },
+      config: { allow: "publish" },
       schema: { summary: "Remove a unit that was never blocked or booked", reply: unit },
     },
     acts((ctx, { params }) => removeUnit(ctx, params.id)),

@@ -1,14 +1,14 @@
 // How the server treats the connections that files arrive on.
 import { FILE_LIMITS } from "#rules/files";
+import { may } from "#rules/permissions";
 import { SECOND } from "#rules/time";
-import { AT_WORK } from "../../access/audiences.js";
 import { tooOften } from "../../refusals.js";
 
 const MOST_DRAINED_BYTES = 3 * FILE_LIMITS.pdfBytes;
 const LINGER = 5 * SECOND;
 const RETRY_WHEN_BUSY = 10 * SECOND;
 
-const isAtWork = (caller) => AT_WORK.includes(caller.standing);
+const isAtWork = (caller) => may(caller, "work");
 
 /** Anyone with a number can be an applicant, so all who await approval share one turn. */
 export const turnOf = (caller) => (isAtWork(caller) ? caller.id : "unapproved");

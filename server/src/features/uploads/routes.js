@@ -2,13 +2,12 @@ import { open } from "node:fs/promises";
 import multipart from "@fastify/multipart";
 import * as z from "zod";
 import { FILE_LIMITS, FILE_PROBLEMS, sharedAs, uploadUrlOf } from "#rules/files";
-import { ADMITTED } from "../../access/audiences.js";
 import { Refusal, invalid } from "../../refusals.js";
 import { createUploadGate, drain, whenDawdling } from "./intake.js";
 import { download, storedUpload } from "./replies.js";
 import { findUpload, pathOfUpload, storeUpload } from "./service.js";
 
-const config = { allow: ADMITTED };
+const config = { allow: "useAccount" };
 
 const fileOf = async (request) => {
   // Whatever the parser objects to, the sender's remedy is the same.

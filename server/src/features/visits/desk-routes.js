@@ -12,7 +12,6 @@ import {
   walkInLookupSchema,
   walkInSchema,
 } from "#rules/visits/schemas";
-import { STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenVisitRules } from "../saves/seen.js";
 import { cancelVisits, confirmVisits, markNoShows } from "./decisions.js";
@@ -38,8 +37,8 @@ import { recordWalkIn } from "./outcomes.js";
 import { visitDetail } from "./replies.js";
 import { previewVisitRules, saveVisitRules } from "./visit-rules.js";
 
-const forStaff = (summary, schema) => ({
-  config: { allow: STAFF },
+const forDesk = (summary, schema) => ({
+  config: { allow: "runDesk" },
   schema: { summary, ...schema },
 });
 
@@ -59,7 +58,7 @@ const BULK_BODY_LIMIT = MOST_AT_ONCE * 100;
 export default async (app) => {
   app.get(
     "/visits/requests",
-    forStaff("Requests that wait for an answer", {
+    forDesk("Requests that wait for an answer", {
       querystring: requestListQuery,
       reply: requestQueue,
     }),
@@ -68,7 +67,7 @@ export default async (app) => {
 
   app.get(
     "/visits/selection",
-    forStaff("Every request, or every visit with its outcome due, to act on at once", {
+    forDesk("Every request, or every visit with its outcome due, to act on at once", {
       querystring: selectionQuery,
       reply: selection,
     }),
@@ -78,20 +77,20 @@ export default async (app) => {
   for (const [action, [act, body, reply, summary]] of Object.entries(BULK_ACTIONS)) {
     app.post(
       `/visits/${action}`,
-      { ...forStaff(summary, { body, reply }), bodyLimit: BULK_BODY_LIMIT },
+      { ...forDesk(summary, { body, reply }), bodyLimit: BULK_BODY_LIMIT },
       acts((ctx, request) => act(ctx, request.body)),
     );
   }
 
   app.get(
     "/visits/day",
-    forStaff("A project's day, slot by slot", { querystring: deskDayQuery, reply: deskDay }),
+    forDesk("A project's day, slot by slot", { querystring: deskDayQuery, reply: deskDay }),
     reads((ctx, { query }) => readDay(ctx, query)),
   );
 
   app.get(
     "/visits/search",
-    forStaff("Find a visit by its code, phone or name", {
+    forDesk("Find a visit by its code, phone or name", {
       querystring: deskSearchQuery,
       reply: foundVisits,
     }),
@@ -100,7 +99,7 @@ export default async (app) => {
 
   app.get(
     "/visits/walk-in",
-    forStaff("The leads that firms hold for a buyer", {
+    forDesk("The leads that firms hold for a buyer", {
       querystring: walkInLookupSchema,
       reply: walkInLeads,
     }),
@@ -109,13 +108,13 @@ export default async (app) => {
 
   app.post(
     "/visits/walk-in",
-    forStaff("Record a walk-in", { body: walkInSchema, reply: walkIn }),
+    forDesk("Record a walk-in", { body: walkInSchema, reply: walkIn }),
     creates((ctx, { body }) => recordWalkIn(ctx, body)),
   );
 
   app.post(
     "/visits/:id/feedback",
-    forStaff("Record who shows the buyer round, and how it went", {
+    forDesk("Record who shows the buyer round, and how it went", {
       body: feedbackSchema,
       reply: visitDetail,
     }),
@@ -130,7 +129,7 @@ export default async (app) => {
 
   app.post(
     "/direct-visits/:id/feedback",
-    forStaff("The same for a buyer who came directly", {
+    forDesk("The same for a buyer who came directly", {
       body: feedbackSchema,
       reply: directVisit,
     }),
@@ -142,13 +141,13 @@ export default async (app) => {
 
   app.post(
     "/direct-visits/:id/undo",
-    forStaff("Undo the arrival of a buyer who came directly", { reply: directVisit }),
+    forDesk("Undo the arrival of a buyer who came directly", { reply: directVisit }),
     acts((ctx, { params }) => undoDirectVisit(ctx, params.id)),
   );
 
   app.post(
     "/projects/:id/visit-rules/preview",
-    forStaff("The visits that new rules would affect", {
+    forDesk("The visits that new rules would affect", {
       body: visitRulesChangeSchema,
       reply: rulesPreview,
     }),
@@ -157,7 +156,7 @@ export default async (app) => {
 
   app.patch(
     "/projects/:id/visit-rules",
-    forStaff("Change a project's visit rules", {
+    forDesk("Change a project's visit rules", {
       body: visitRulesChangeSchema,
       reply: projectWithAffected,
     }),

@@ -9,7 +9,6 @@ import {
   visitBookingSchema,
   visitListQuery,
 } from "#rules/visits/schemas";
-import { AT_WORK, STAFF } from "../../access/audiences.js";
 import { acts, creates, reads } from "../../handlers.js";
 import { requestVisit } from "./booking.js";
 import { sendCalendarFile } from "./calendar.js";
@@ -23,13 +22,18 @@ import { readVisit } from "./queries.js";
 import { calendarFile, plan, slotDays, visit, visitDetail, visitPage } from "./replies.js";
 
 const ACTIONS = {
-  reschedule: [rescheduleVisit, AT_WORK, rescheduleSchema, "Move a visit, or change its party"],
-  cancel: [cancelVisit, AT_WORK, cancelSchema, "Cancel a visit"],
-  confirm: [confirmVisit, STAFF, versionSchema, "Confirm a request"],
-  reject: [rejectVisit, STAFF, rejectSchema, "Decline a request"],
-  complete: [completeVisit, STAFF, checkInSchema, "Check the buyer in"],
-  "no-show": [markNoShow, STAFF, versionSchema, "Record that the buyer did not come"],
-  undo: [undoOutcome, STAFF, versionSchema, "Undo a check-in or a no-show"],
+  reschedule: [
+    rescheduleVisit,
+    "bookVisits",
+    rescheduleSchema,
+    "Move a visit, or change its party",
+  ],
+  cancel: [cancelVisit, "bookVisits", cancelSchema, "Cancel a visit"],
+  confirm: [confirmVisit, "runDesk", versionSchema, "Confirm a request"],
+  reject: [rejectVisit, "runDesk", rejectSchema, "Decline a request"],
+  complete: [completeVisit, "runDesk", checkInSchema, "Check the buyer in"],
+  "no-show": [markNoShow, "runDesk", versionSchema, "Record that the buyer did not come"],
+  undo: [undoOutcome, "runDesk", versionSchema, "Undo a check-in or a no-show"],
 };
 
 export default async (app) => {
@@ -38,7 +42,7 @@ export default async (app) => {
   app.get(
     "/projects/:id/slots",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "bookVisits" },
       schema: {
         summary: "A project's slots, day by day",
         querystring: slotsQuery,
@@ -51,7 +55,7 @@ export default async (app) => {
   app.get(
     "/visits/planner",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "bookVisits" },
       schema: { summary: "All that the visit form needs", querystring: plannerQuery, reply: plan },
     },
     reads((ctx, { query }) => planVisit(ctx, query)),
@@ -60,7 +64,7 @@ export default async (app) => {
   app.post(
     "/visits",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "bookVisits" },
       schema: {
         summary: "Request a visit or, as staff, book one for a firm",
         body: visitBookingSchema,
@@ -73,7 +77,7 @@ export default async (app) => {
   app.get(
     "/visits",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "seeVisits" },
       schema: {
         summary: "Visits: upcoming soonest first, past latest first",
         querystring: visitListQuery,
@@ -86,7 +90,7 @@ export default async (app) => {
   app.get(
     "/visits/:id",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "seeVisits" },
       schema: { summary: "A visit, with its history", reply: visitDetail },
     },
     reads((ctx, { params }) => getVisit(ctx, params.id)),
@@ -95,7 +99,7 @@ export default async (app) => {
   app.get(
     "/visits/:id/calendar.ics",
     {
-      config: { allow: AT_WORK },
+      config: { allow: "seeVisits" },
       schema: { summary: "A visit as a calendar file", reply: calendarFile },
     },
     async ({ ctx, params }, reply) =>
