@@ -4,6 +4,9 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import App from "../App";
 import "../src/navigation/SignedInApp";
 import { signOut } from "../src/redux/effects/session";
+import { draftChanged } from "../src/redux/slices/drafts";
+import { saveSent } from "../src/redux/slices/saves";
+import { store } from "../src/redux/store";
 import { api } from "../src/services/api";
 import { refreshScreens } from "../src/services/queryCache";
 import { PHONES, postAs } from "./support/server";
@@ -103,6 +106,20 @@ test("what another device sent is not overwritten unseen, nor joined to an IFSC 
   await screen.findAllByText("new@example.com");
   expect(screen.getAllByText("ICIC0004321")).toHaveLength(2);
   expect(screen.getByText("Enter the account number.")).toBeTruthy();
+});
+
+test("a draft that went through just before the app was killed is not called unsent", async () => {
+  const { member, partner } = (await api.get("/me")).data;
+  const [memberId, values] = [member.id, { email: "sent@example.com" }];
+  const save = { key: "killed", method: "POST", path: `/partners/${partner.id}/submissions` };
+  await api.post(save.path, values, { headers: { "Idempotency-Key": save.key } });
+  store.dispatch(draftChanged({ memberId, purpose: "change", values }));
+  store.dispatch(saveSent({ ...save, what: "Sending", changes: [], draft: "change", memberId }));
+
+  await openFirmDetails();
+  await screen.findByText("Sending went through");
+  await screen.findByText("Change of details awaiting approval");
+  expect(screen.queryByText(/not sent yet/)).toBeNull();
 });
 
 test("a form that was open when the app was unmounted opens again, and one that was left does not", async () => {

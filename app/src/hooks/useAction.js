@@ -25,7 +25,13 @@ export const useAction = (path, options) => {
 
   const send = async (id, request, input) => {
     setProgress({ pending: true, error: null });
-    const outcome = await save({ ...request, method, changes, resource }).then(
+    const outcome = await save({
+      ...request,
+      method,
+      changes,
+      resource,
+      draft: options.draft,
+    }).then(
       (reply) => ({ reply }),
       (failure) => ({ error: explained(failure, options.describeStale) }),
     );

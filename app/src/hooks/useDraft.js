@@ -34,13 +34,21 @@ export const useDraft = (purpose, { waits = false } = {}) => {
 
   useEffect(() => {
     draft.save({ openAt: { screen, params } });
-    return () => {
+    let hasLeft = false;
+    const noteLeaving = () => {
       // Unmounting is not leaving. Everything unmounts when a session ends, and when Android
       // destroys the activity behind the camera: the navigator is then gone, or has the screen still.
       const routes = navigator.getRootState()?.routes;
-      if (!routes || routes.some((route) => route.key === key)) return;
+      if (hasLeft || !routes || routes.some((route) => route.key === key)) return;
+      hasLeft = true;
       if (waits) draft.close();
       else draft.discard();
+    };
+    // A screen that slides away unmounts well after it was left, and one that does not, before the event.
+    const stopListening = navigator.addListener("state", noteLeaving);
+    return () => {
+      stopListening();
+      noteLeaving();
     };
   }, [draft, navigator, key, screen, params, waits]);
 

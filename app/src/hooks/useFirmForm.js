@@ -72,7 +72,8 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
   const [opening, setOpening] = useState(() => openingDetails(purpose, me));
   // Until the server's rule is known, the wider one leaves the last word to the server.
   const rule = useConfig()?.reraNumberRule ?? "extended";
-  const send = useSendSubmission(partner, { onDone: () => draft.discard() });
+  const [isSent, setSent] = useState(false);
+  const send = useSendSubmission(partner, { draft: purpose });
 
   const check = (values) =>
     checkForm(withUrls(values), {
@@ -91,6 +92,7 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
         if (step) steps.open(step);
         throw error;
       });
+      setSent(true);
       await queryClient.refetchQueries(meQuery, { cancelRefetch: false });
       onSent?.();
     },
@@ -115,8 +117,10 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
         callback: ({ name, values, type }) => {
           if (type !== "change") return;
           draft.save({ values: { [name]: values[name] } });
+          // The account and the IFSC are kept as a pair.
           if (["bankCode", "keepsAccount"].includes(name)) {
-            draft.save({ ifscFor: opening.details.bankAccount });
+            const { bankCode } = values;
+            draft.save({ values: { bankCode }, ifscFor: opening.details.bankAccount });
           }
           // A message goes as soon as its cause does, and none appears while a field is first typed.
           const related = name === "bankAccount" ? [name, "bankAccountAgain"] : [name];
@@ -130,8 +134,7 @@ export const useFirmForm = (purpose, { onSent, onNoCertificate }) => {
   const isUnchanged = () => hasNothingToSend(opening, check(form.getValues()));
 
   // Another device has sent a submission since. Its details go beneath what was entered here.
-  const isBehind =
-    partner?.submission.id !== opening.source?.after && !form.submitting && Boolean(draft.read());
+  const isBehind = partner?.submission.id !== opening.source?.after && !form.submitting && !isSent;
   const catchUp = () => {
     const newer = openingDetails(purpose, me);
     const { bankAccount, bankAccountAgain } = form.getValues();

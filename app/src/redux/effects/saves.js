@@ -10,6 +10,7 @@ import { keepReply, recordPath } from "../../services/savedRecords";
 import { serverNow } from "../../services/serverClock";
 import { toast } from "../../services/toast";
 import { randomId } from "../../utils/randomId";
+import { draftDropped } from "../slices/drafts";
 import {
   refusalShown,
   saveInDoubt,
@@ -42,6 +43,9 @@ const settle = (save, { reply, error }) => {
   const waiter = waiters.get(save.key) ?? waiterAfterRestart(save);
   waiters.delete(save.key);
   store.dispatch(saveSettled(save.key));
+  if (save.draft && !error) {
+    store.dispatch(draftDropped({ memberId: save.memberId, purpose: save.draft }));
+  }
   if (!isOfTheAccount(save)) return;
   // A refusal may be someone else's doing, so the screen is brought up to date for that too.
   if (!error?.isOffline) refresh(save.changes);
@@ -92,14 +96,24 @@ const send = async (save, { data, resource }) => {
 /**
  * Resolves with the reply once the save is known to be done, and rejects once it is known not to
  * be. `what` names it to the user, and `changes` are the kinds of record that it can change.
+ * `draft` is the purpose of a draft that it sends, which then goes, even after a restart.
  */
-export const save = ({ method, path, what, changes, ...request }) =>
+export const save = ({ method, path, what, changes, draft, ...request }) =>
   new Promise((resolve, reject) => {
     if (selectSavesInDoubt(store.getState()).some((earlier) => earlier.path === path)) {
       throw ApiError.unsaved("still_unknown");
     }
     const memberId = signedInMemberId();
-    const entry = { key: randomId(), method, path, what, changes, memberId, sentAt: serverNow() };
+    const entry = {
+      key: randomId(),
+      method,
+      path,
+      what,
+      changes,
+      draft,
+      memberId,
+      sentAt: serverNow(),
+    };
     waiters.set(entry.key, { resolve, reject });
     store.dispatch(saveSent(entry));
     send(entry, request).catch(reject);

@@ -5,7 +5,7 @@ const dropFrom = (list, isUnwanted) => list.filter((entry) => !isUnwanted(entry)
 
 /**
  * `unsettled` saves have left the phone and have no outcome yet: `{key, method, path, what,
- * changes, memberId, sentAt, inDoubt}`, and never their contents. `refusals` wait to be dismissed:
+ * changes, draft, memberId, sentAt, inDoubt}`, and never their contents. `refusals` wait to be dismissed:
  * `{id, memberId, title, message, typed?}`.
  */
 export const savesSlice = createSlice({
