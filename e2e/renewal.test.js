@@ -95,11 +95,11 @@ test("a renewal and a bank change are withdrawn, approved and refused one by one
   await desk.see("This would end the registration sooner");
   await desk.button("Approve").click();
   await desk.getByRole("checkbox", { name: "Tax and bank" }).click();
-  await desk.button("Approve what is ticked").click();
+  await desk.button("Approve in part").click();
   await desk.see("Say why that part is refused.");
   await desk.shot("onboarding/approve-in-part");
   await fillIn(desk, { Reason: "Not the firm's account." });
-  await desk.button("Approve what is ticked").click();
+  await desk.button("Approve in part").click();
   await desk.see("No firm is waiting");
 
   await page.reload();

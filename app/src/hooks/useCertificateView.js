@@ -2,15 +2,14 @@ import { useState } from "react";
 import { FIELD_LABELS } from "#rules/partners/submissions";
 
 /**
- * A DocumentScreen's `document` for a firm under review: first the pages on which its `reading`
+ * A DocumentScreen's `document` for a firm under review: first the pages on which its reading
  * marked the values, then the file as it was sent.
  */
-export const useCertificateView = (firm, reading) => {
+export const useCertificateView = (firm) => {
   const [chosen, choose] = useState(null);
-  // A reading that is done comes at once, and the file would only flash before it.
-  if (!firm || (reading.isLoading && firm.checks.certificate.state === "done")) return undefined;
+  if (!firm) return undefined;
 
-  const pages = reading.data?.pages ?? [];
+  const { pages } = firm.reading;
   const options = [
     ...pages.map(({ page, url }) => ({
       value: url,

@@ -65,9 +65,7 @@ const ApprovalForm = ({ submission, warnings, notes, hasNext, onApprove }) => {
       </FieldFrame>
       <FormError form={form} />
       <Button
-        title={
-          isInPart ? "Approve what is ticked" : `Approve${warnings.length > 0 ? " anyway" : ""}`
-        }
+        title={isInPart ? "Approve in part" : `Approve${warnings.length > 0 ? " anyway" : ""}`}
         loading={form.submitting}
         disabled={hasNothingTicked}
         onPress={() => approve(false)}

@@ -10,14 +10,13 @@ const FILE_FIELDS = ["reraDocUrl", "photoUrl"];
 
 const inWords = (field, value) => (field === "reraExpiry" ? formatDate(value) : value);
 
-const Value = ({ field, value, before }) => {
+const Value = ({ field, value, before, isMarked }) => {
   const label = FIELD_LABELS[field];
   const isFile = FILE_FIELDS.includes(field);
-  const changed = before !== undefined;
   return (
     <View className="ml-auto max-w-full items-end gap-1">
       <View className="max-w-full flex-row flex-wrap items-center justify-end gap-x-2">
-        {changed && <StatusChip tone="warning" label="Changed" />}
+        {isMarked && <StatusChip tone="warning" label="Changed" />}
         {isFile && value ? (
           <FileLink url={value} title={label} />
         ) : (
@@ -47,12 +46,27 @@ const labelOf = (field, details) =>
  * Some `fields` of a firm's or a submission's `details`. `before` has the earlier value of each that
  * changed, and `notes` an element to show in place of a value.
  */
-export const FactsCard = ({ title, fields, details, before = {}, notes = {}, onEdit }) => {
+export const FactsCard = ({
+  title,
+  fields,
+  details,
+  before = {},
+  notes = {},
+  marksChanges = true,
+  onEdit,
+}) => {
   const items = fields
     .filter((field) => notes[field] || details[field] || field in before)
     .map((field) => ({
       label: labelOf(field, details),
-      value: notes[field] ?? <Value field={field} value={details[field]} before={before[field]} />,
+      value: notes[field] ?? (
+        <Value
+          field={field}
+          value={details[field]}
+          before={before[field]}
+          isMarked={marksChanges && field in before}
+        />
+      ),
     }));
   if (items.length === 0) return null;
   const edit = { icon: "edit-2", title: "Edit", label: `Edit ${title}`, onPress: onEdit };

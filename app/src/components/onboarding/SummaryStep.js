@@ -83,12 +83,6 @@ export const SummaryStep = ({ firmForm: { form, check, steps, opening, uploads }
   );
   return (
     <>
-      <FactsCard
-        title="What changes"
-        fields={Object.keys(before)}
-        details={shown}
-        before={before}
-      />
       {shortening && (
         <Banner
           tone="warning"
@@ -96,6 +90,13 @@ export const SummaryStep = ({ firmForm: { form, check, steps, opening, uploads }
           message={`${shortening.note} Check the date.`}
         />
       )}
+      <FactsCard
+        marksChanges={false}
+        title="What changes"
+        fields={Object.keys(before)}
+        details={shown}
+        before={before}
+      />
       {!uploads.reraDocUrl && <CertificateMatch details={details} onEdit={steps.open} />}
       <FirmFacts details={shown} notes={notes} onEdit={steps.open} />
       <FilesCard

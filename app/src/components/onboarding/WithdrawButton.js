@@ -26,7 +26,7 @@ export const WithdrawButton = ({ submission, ...button }) => {
       <ConfirmSheet
         open={asking}
         onClose={() => setAsking(false)}
-        title={`Withdraw your ${SUBMISSION_KINDS[seen.kind].toLowerCase()}?`}
+        title={`Withdraw your ${separable.length > 0 ? "changes" : SUBMISSION_KINDS[seen.kind].toLowerCase()}?`}
         message={
           separable.length > 0
             ? "Tick what to withdraw. The rest goes on waiting."

@@ -42,21 +42,18 @@ const UNTIL_READ = {
 /** What the certificate at `url` says. The server holds each request until it knows, or for 10 s. */
 export const useReading = (url) => useResource(url && `${url}/reading`, { wait: 10 }, UNTIL_READ);
 
-/**
- * It has whole account numbers, so it is never stored on the device. Its name may be known first.
- * Adds its certificate's `reading`, a query.
- */
+/** It has whole account numbers, so it is never stored on the device. Its name may be known first. */
 export const useFirmReview = (partnerId) => {
   const query = useResource(`/partners/${partnerId}`, null, { persist: false });
   const { data: firm, refetch } = query;
-  const reading = useReading(firm?.submission.reraDocUrl);
-  const checksAreBehind = isRead(reading) && firm.checks.certificate.state === "reading";
+  const isBeingRead = firm?.checks.certificate.state === "reading";
+  const checksAreBehind = isRead(useReading(isBeingRead ? firm.submission.reraDocUrl : null));
 
   useEffect(() => {
     if (checksAreBehind) refetch();
   }, [checksAreBehind, refetch]);
 
-  return { ...query, reading, firmName: (firm ?? savedRecord(FIRMS, partnerId))?.firmName };
+  return { ...query, firmName: (firm ?? savedRecord(FIRMS, partnerId))?.firmName };
 };
 
 export const useCertificateCheck = ({

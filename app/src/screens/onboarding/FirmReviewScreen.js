@@ -31,7 +31,7 @@ const FirmReviewScreen = ({ navigation, route }) => {
   const findings = firm ? findingsOn(firm, now) : [];
   const waits = firm?.submission.status === "pending";
   const before = waits ? firm.checks.changes?.before : undefined;
-  const certificate = useCertificateView(firm, query.reading);
+  const certificate = useCertificateView(firm);
   const notes = useReviewNotes(firm?.submission.id);
 
   // The screen is left only after the guard over the notes has stood down.
@@ -64,7 +64,7 @@ const FirmReviewScreen = ({ navigation, route }) => {
             <FirmStanding firm={firm} />
             <InlineDocument document={certificate} />
             <FirmFacts details={submission} before={before} steps={["rera"]} />
-            <ReviewChecks findings={findings} places={query.reading.data?.places} />
+            <ReviewChecks findings={findings} places={firm.reading.places} />
             <FirmFacts details={submission} before={before} steps={["firm", "bank"]} />
             <SupportingFiles files={submission.supportingFiles} />
             {(waits || notes.hasWriting) && <ReviewNotes notes={notes} />}

@@ -58,7 +58,10 @@ export const firms = ({ scene, aside, day, date, ids }) => {
   const daysToExpiry = { owner: 700, rival: 21, expired: -6, suspended: 400 };
   Object.entries(daysToExpiry).forEach(([ownerKey, days], index) => {
     apply(day(-101), ownerKey, detailsOf(ownerKey, index + 1, date(days)));
-    decide(day(-100), ownerKey, approvePartner);
+    decide(day(-100), ownerKey, approvePartner, {
+      checked: ["certificate", "register", "bank"],
+      note: "The register shows the same name and dates.",
+    });
   });
   decide(day(-12), "suspended", suspendPartner, {
     reason: "Buyers were quoted prices that are not on our price sheet.",

@@ -14,7 +14,7 @@ import {
   shape,
   text,
 } from "../../replies/shapes.js";
-import { certificateCheck } from "../certificates/replies.js";
+import { certificateCheck, reading } from "../certificates/replies.js";
 
 export const firmStatus = oneOf(["pending", "approved", "rejected", "suspended"]);
 const submissionStatus = oneOf([
@@ -108,5 +108,10 @@ const suspension = shape({
 export const ownFirm = firm.extend(onlyFor("the owner and staff", { submission }));
 export const firmDetail = named("FirmDetail", {
   ...ownFirm.shape,
-  ...onlyFor("staff", { checks, suspensions: listOf(suspension), nextPartnerId: id.nullable() }),
+  ...onlyFor("staff", {
+    checks,
+    reading,
+    suspensions: listOf(suspension),
+    nextPartnerId: id.nullable(),
+  }),
 });

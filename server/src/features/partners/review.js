@@ -2,7 +2,7 @@
 import { firmStatusAt } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { readRow } from "../../db/rows.js";
-import { checkCertificate } from "../certificates/service.js";
+import { checkCertificate, findReading } from "../certificates/service.js";
 import { presentSubmission } from "./present.js";
 import { findSubmission, readSubmission, selectSubmissions } from "./queries.js";
 import { readSuspensions } from "./suspensions.js";
@@ -100,6 +100,7 @@ export const reviewOf = async (ctx, partner) => {
     bankAccount: partner.bankAccount,
     submission: { ...presentSubmission(shown), bankAccount: shown.bankAccount },
     checks: await checksOf(ctx, shown),
+    reading: await findReading(ctx, shown.reraDocUrl),
     suspensions: await readSuspensions(ctx.db, partner.id),
     nextPartnerId: waiting ? await findNextWaiting(ctx.db, waiting) : null,
   };
