@@ -57,7 +57,7 @@ const PLANS = [
     "staff",
     "/visits/day?projectId={project.id}",
     "visits",
-    /projectId=\? AND scheduledAt|leadId=|^visits_confirmed/,
+    /projectId=\? AND scheduledAt|leadId=|\(scheduledAt<|awaited=\? AND scheduledAt</,
   ],
   [
     "staff",
@@ -73,6 +73,7 @@ const PLANS = [
     /\((leadId|buyerPhone)=\?/,
   ],
   ["staff", "/visits/{walkIn.id}", "claimEntries", /\(phone=\?/],
+  ["staff", "/home", "visits", /scheduledAt[<>]\?/],
   ["owner", "/leads", "visits", OF_LEAD],
   ["owner", "/performance?period=year", "visits", /awaited=\? AND scheduledAt>\? AND scheduledAt</],
   ["owner", "/leads?status=open", "leads", /^leads_partnerId_updatedAt_id/],

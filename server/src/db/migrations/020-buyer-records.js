@@ -34,6 +34,11 @@ const CARRY_OVER = [
 
 export const up = async ({ db, createTable, addColumn, createIndex }) => {
   for (const column of Object.entries(VISIT_COLUMNS)) await addColumn("visits", ...column);
+  // Outcomes that are due at every project are counted without passing the visits still to come.
+  await createIndex("visits", ["scheduledAt", "projectId"], {
+    name: "visits_confirmed_by_time",
+    where: `"status" = 'confirmed'`,
+  });
   // The lead's phone when the booking was submitted.
   await addColumn("bookings", "buyerPhone", "text?");
   await createIndex("bookings", ["buyerPhone"]);
