@@ -97,11 +97,10 @@ export const manyVisitsSchema = z.object({
 export const cancelManySchema = manyVisitsSchema.extend({ reason });
 export const moveManySchema = manyVisitsSchema.extend({ date, reason });
 
-export const buyerAtProjectSchema = z.object({
+export const walkInLookupSchema = z.object({
   projectId: reference("a project"),
   phone: anyPhone,
 });
-export const walkInLookupSchema = buyerAtProjectSchema;
 export const walkInSchema = z
   .object({
     projectId: reference("a project"),

@@ -1,4 +1,4 @@
-import { buyerAtProjectSchema } from "#rules/visits/schemas";
+import { walkInLookupSchema } from "#rules/visits/schemas";
 import { reads } from "../../handlers.js";
 import { readBuyerRecord } from "./page.js";
 import { buyerRecord } from "./replies.js";
@@ -10,7 +10,7 @@ export default async (app) => {
       config: { allow: "seeBuyerRecords" },
       schema: {
         summary: "A buyer's record at a project, and who came first",
-        querystring: buyerAtProjectSchema,
+        querystring: walkInLookupSchema,
         reply: buyerRecord,
       },
     },
