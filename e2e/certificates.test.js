@@ -132,6 +132,7 @@ test("a reviewer is warned of another name, records the checks, moves on and pri
   await desk.setViewportSize(SMALL_PHONE);
   await desk.visit(`firms/${id}`);
   await desk.see("Approved despite: The certificate is in another name");
+  await desk.shot("certificates/review-on-a-phone");
   await desk.button("View Reviewer's file").scrollIntoViewIfNeeded();
   await desk.shot("certificates/history");
   const paper = await printedBy(desk, () => desk.button("Print history").click());

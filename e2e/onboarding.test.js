@@ -184,6 +184,7 @@ test("the server's refusal lands on the step that holds the field", async (t) =>
   await fillApplication(page);
   // An upload that nothing points at is deleted after 30 days.
   journey.travelTo("2030-02-10T10:00:00+05:30");
+  await journey.runDue();
   await page.button("Submit").click();
   await page.see("Attach it again.");
   await attachCertificate(page);

@@ -58,6 +58,14 @@ test("a change of account waits for approval, and a rejected one can be sent aga
   await fillIn(page, account);
   await page.shot("onboarding/change-bank");
   await page.button("Done").click();
+  await page.button("Back").click();
+  await page.see("Your change of details is not sent yet");
+  await page.shot("onboarding/unsent");
+  await page.button("Finish or discard").click();
+  await page.button("Submit").click();
+  await page.see("Enter the account number.");
+  await fillIn(page, account);
+  await page.button("Done").click();
   await page.button("Submit").click();
   await page.see("Change of details awaiting approval");
   await page.shot("onboarding/firm-details");

@@ -73,7 +73,7 @@ test("a change that was left stays in sight, and out of a renewal", async () => 
   await press("Change details");
   await edit("Tax and bank", "IFSC", "ICIC0004321");
   await leaveSummary("Back");
-  await screen.findByText("Kept on this device: IFSC.");
+  await screen.findByText("You were editing: IFSC.");
 
   await press("Renew");
   await choose(await fixtures.makePdf());
@@ -88,7 +88,7 @@ test("a change that was left stays in sight, and out of a renewal", async () => 
   expect(await screen.findAllByText("ICIC0004321")).toHaveLength(2);
   await press("Discard changes");
   await leaveSummary("Discard");
-  expect(screen.queryByText(/^Kept on this device/)).toBeNull();
+  expect(screen.queryByText(/^You were editing/)).toBeNull();
 });
 
 test("what another device sent is not overwritten unseen, nor joined to an IFSC typed here", async () => {

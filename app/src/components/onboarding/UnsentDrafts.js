@@ -27,7 +27,7 @@ export const UnsentDrafts = () => {
           tone="neutral"
           icon="edit-3"
           title={TITLES[purpose]}
-          message={`Kept on this device: ${labelsOf(Object.keys({ ...values, ...unsent }))}.`}
+          message={`You were editing: ${labelsOf(Object.keys({ ...values, ...unsent }))}.`}
           action={{
             title: "Finish or discard",
             onPress: () => navigation.navigate("EditFirm", { purpose }),
