@@ -15,6 +15,9 @@ export const INVOICE_STATUS_LABELS = {
   paid: "Paid",
 };
 
+/** Those that staff still have to act on. Their lists are queues, oldest first. */
+export const OPEN_INVOICE_STATUSES = ["submitted", "approved"];
+
 /** Why no invoice can be raised on this booking, or null. `invoice` is its latest, if any. */
 export const invoiceProblem = ({ status, commission, invoice }) => {
   if (status !== "confirmed") {

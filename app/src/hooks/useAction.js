@@ -1,47 +1,42 @@
 import { useRef, useState } from "react";
 import { save, showRefusal } from "../redux/effects/saves";
+import { ApiError } from "../services/apiError";
 import { messageOf } from "../services/messageOf";
 import { toast } from "../services/toast";
+import { useInFront } from "./useInFront";
 import { useIsMounted } from "./useIsMounted";
 
 const resolve = (value, ...inputs) => (typeof value === "function" ? value(...inputs) : value);
 
-const explained = (error, describeStale) =>
-  error.code === "stale" && describeStale
-    ? Object.assign(error, { message: describeStale(error.details.current) })
-    : error;
+const explained = (error, what, describeStale) => {
+  if (error.code === "stale" && describeStale) error.message = describeStale(error.details.current);
+  return Object.assign(error, { what });
+};
 
 /**
  * A change on the server. `path`, `body` and `what`, which names it ("Cancelling Asha's visit"),
  * may be functions of the input; `success`, a toast, of the reply and the input. `changes` are the
- * kinds of record to read again, and `resource` is the kind that the reply is. `onDone` runs even
- * if the caller has gone, and `describeStale(current)` says what someone else made of the record.
+ * kinds of record to read again, `resource` is the kind that the reply is, and `draft` goes once it
+ * is done. `onDone` runs even if the caller has gone, and `describeStale(current)` says what someone
+ * else made of the record. A failure carries its `what`.
  */
 export const useAction = (path, options) => {
   const { method = "POST", body = (input) => input, what, success, changes, resource } = options;
   const isMounted = useIsMounted();
+  const { whenInFront } = useInFront();
   const underWay = useRef(new Map());
   const [{ pending, error }, setProgress] = useState({ pending: false, error: null });
 
   const send = async (id, request, input) => {
     setProgress({ pending: true, error: null });
-    const outcome = await save({
-      ...request,
-      method,
-      changes,
-      resource,
-      draft: options.draft,
-    }).then(
-      (reply) => ({ reply }),
-      (failure) => ({ error: explained(failure, options.describeStale) }),
-    );
+    const outcome = await save({ ...request, method, changes, resource, draft: options.draft })
+      .then((reply) => (reply ? { reply } : Promise.reject(ApiError.unsaved("out_of_sight"))))
+      .catch((error) => ({ error: explained(error, request.what, options.describeStale) }));
     underWay.current.delete(id);
     setProgress({ pending: underWay.current.size > 0, error: outcome.error ?? null });
     if (!outcome.error) {
       options.onDone?.(outcome.reply, input);
-      // One that is found out about has no reply, if the account has since lost sight of it.
-      const said = outcome.reply ? success : `${request.what} went through`;
-      if (said) toast.success(resolve(said, outcome.reply, input));
+      if (success) toast.success(resolve(success, outcome.reply, input));
     }
     return outcome;
   };
@@ -61,15 +56,15 @@ export const useAction = (path, options) => {
   };
 
   /**
-   * For forms and sheets, which show a failure. It waits through any doubt. If the caller has gone
-   * by then, it never settles: what would follow, such as going back, belongs to a closed screen.
+   * For forms and sheets, which show a failure. It waits through any doubt. What follows a success,
+   * such as going back, belongs to the caller's screen, so it also waits for that to be in front.
    */
   const run = (input) =>
     new Promise((done, fail) => {
       const { outcome, refuse } = start(input);
       outcome.then(({ reply, error: failure }) => {
         if (failure) (isMounted() ? fail : refuse)(failure);
-        else if (isMounted()) done(reply);
+        else whenInFront(() => done(reply));
       }, fail);
     });
 
@@ -79,7 +74,7 @@ export const useAction = (path, options) => {
     if (isRepeat) return;
     const { reply, error: failure } = await outcome;
     if (failure) refuse(failure);
-    else if (isMounted()) onDone?.(reply);
+    else whenInFront(() => onDone?.(reply));
   };
 
   const reset = () => setProgress((progress) => ({ ...progress, error: null }));

@@ -11,7 +11,7 @@ import { useFailure } from "./useFailure";
  */
 export const useAppForm = ({ schema, onSubmit, ...options }) => {
   const form = useForm({ resolver: zodResolver(schema), ...options });
-  const { failure, fail, clearFailure } = useFailure();
+  const { failure, fail, isInFront, clearFailure } = useFailure();
   const saving = useRef(false);
 
   const questions = useRef({});
@@ -31,7 +31,8 @@ export const useAppForm = ({ schema, onSubmit, ...options }) => {
     placed.forEach(([name, message], index) =>
       form.setError(name, { type: "server", message }, { shouldFocus: index === 0 }),
     );
-    if (placed.length === 0 || placed.length < messages.length) fail(error);
+    const isShown = placed.length > 0 && placed.length === messages.length && isInFront();
+    if (!isShown) fail(error);
   };
 
   const submit = async () => {

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from "react";
-import { changedFields } from "#rules/changes";
+import { changedFields, sameValue } from "#rules/changes";
 import { useAppForm } from "./useAppForm";
 
 /** These fields of a record, as text fields hold them. */
@@ -21,17 +21,28 @@ export const useEditForm = ({ record, toValues, schema, onSave }) => {
     onSubmit: (parsed) => {
       const touched = touchedIn(form.getValues());
       const values = Object.fromEntries(touched.map((field) => [field, parsed[field] ?? null]));
-      return onSave({ seen: seen.current, values });
+      return onSave({ seen: seen.current, values, onChosen });
     },
   });
+
+  const see = (field, value) => (seen.current = { ...seen.current, [field]: value });
+  const take = (field, value) => {
+    see(field, value);
+    form.resetField(field, { defaultValue: toValues(seen.current)[field] });
+  };
+
+  // The save may yet be refused, and the choice must then still stand.
+  const onChosen = (chosen, current) => {
+    for (const [field, value] of Object.entries(chosen)) {
+      (sameValue(value, current[field]) ? take : see)(field, current[field]);
+    }
+  };
 
   const follow = useEffectEvent(() => {
     const touched = touchedIn(form.getValues());
     const newer = changedFields(toValues(seen.current), toValues(record));
-    for (const [field, defaultValue] of Object.entries(newer)) {
-      if (touched.includes(field)) continue;
-      seen.current = { ...seen.current, [field]: record[field] };
-      form.resetField(field, { defaultValue });
+    for (const field of Object.keys(newer)) {
+      if (!touched.includes(field)) take(field, record[field]);
     }
   });
   useEffect(() => follow(), [record]);

@@ -2,12 +2,12 @@ import { useContext, useEffect, useEffectEvent, useState } from "react";
 import { InSheetContext } from "../contexts/screen";
 import { showRefusal } from "../redux/effects/saves";
 import { messageOf } from "../services/messageOf";
-import { useIsMounted } from "./useIsMounted";
+import { useInFront } from "./useInFront";
 import { useOnline } from "./useOnline";
 
 /**
- * A failed save's message, for its form or sheet to show. If that has gone, or is taken away
- * before the user dismisses it, the message shows on the screen, with what was typed in the sheet.
+ * A failed save's message, for its form or sheet to show. If that has gone, is covered, or is taken
+ * away before the user dismisses it, the message shows on the screen, with what a sheet had typed.
  */
 export const useFailure = () => {
   const [failed, setFailed] = useState(null);
@@ -16,20 +16,20 @@ export const useFailure = () => {
   if (failed?.code === "offline" && online) setFailed(null);
   const failure = failed?.message ?? null;
   const sheet = useContext(InSheetContext);
-  const isMounted = useIsMounted();
+  const { isInFront } = useInFront();
 
-  const showOnScreen = (message) =>
-    showRefusal({ title: sheet?.title ?? "Not saved", message, typed: sheet?.typedText() });
+  const showOnScreen = ({ message, title = sheet?.title ?? "Not saved" }) =>
+    showRefusal({ title, message, typed: sheet?.typedText() });
 
   const leave = useEffectEvent(() => {
-    if (failure && sheet && !sheet.isDismissed()) showOnScreen(failure);
+    if (failure && sheet && !sheet.isDismissed()) showOnScreen(failed);
   });
   useEffect(() => () => leave(), []);
 
   const fail = (error) => {
-    const message = messageOf(error);
-    if (isMounted()) setFailed({ code: error.code, message });
-    else showOnScreen(message);
+    const refusal = { code: error.code, title: error.what, message: messageOf(error) };
+    setFailed(refusal);
+    if (!isInFront()) showOnScreen(refusal);
   };
-  return { failure, fail, clearFailure: () => setFailed(null) };
+  return { failure, fail, isInFront, clearFailure: () => setFailed(null) };
 };

@@ -1,16 +1,16 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
-import { Platform, StyleSheet, View, useWindowDimensions } from "react-native";
+import { Platform, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useSelector } from "react-redux";
 import { Banner } from "../components/ui/Banner";
 import { IconButton } from "../components/ui/IconButton";
 import { SavesInDoubt } from "../components/ui/SaveNotes";
+import { TapShield } from "../components/ui/TapShield";
 import { Text } from "../components/ui/Text";
 import { COLUMN_WIDTHS, colors } from "../constants/theme";
 import { FocusContext, InSheetContext, ScrollerContext } from "../contexts/screen";
-import { NOTING_TAPS, useTapGuard } from "../hooks/useTapGuard";
-import { selectSavesInDoubt } from "../redux/slices/saves";
+import { useOwnSave } from "../hooks/useOwnSave";
+import { NOTING_TAPS } from "../hooks/useTapGuard";
 import { SheetLayer } from "./SheetLayer";
 
 const SLIDE = { duration: 220 };
@@ -44,8 +44,9 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
   const scrolling = useMemo(() => ({ view: scroller, content }), []);
   const [hasTyped, setHasTyped] = useState(false);
   const [asking, setAsking] = useState(false);
-  // Nobody can say that what was typed is unsaved while a save is in doubt.
-  const typed = useSelector(selectSavesInDoubt).length === 0 && hasTyped;
+  const isSaving = useOwnSave().isOut;
+  // If a save that is out fails after the sheet has closed, its refusal shows what was typed.
+  const typed = !isSaving && hasTyped;
   const texts = useRef({});
   const dismissed = useRef(false);
   const inSheet = useMemo(
@@ -60,7 +61,6 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
     }),
     [title],
   );
-  const isGuarded = useTapGuard();
 
   const close = () => {
     dismissed.current = true;
@@ -129,21 +129,21 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
               </View>
               <IconButton plain icon="x" tone="neutral" label="Close" onPress={closeOrAsk} />
             </View>
-            {asking && (
+            {asking && typed && (
               <Banner
                 tone="warning"
                 message="What you typed has not been saved."
                 action={{ title: "Discard and close", onPress: close }}
               />
             )}
-            <SavesInDoubt />
             <InSheetContext value={inSheet}>
               <ScrollerContext value={scrolling}>{children}</ScrollerContext>
             </InSheetContext>
+            {isSaving && <SavesInDoubt onLayout={() => scroller.current?.scrollToEnd()} />}
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-      {isGuarded && <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} />}
+      <TapShield />
     </SheetLayer>
   );
 };

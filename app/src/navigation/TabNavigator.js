@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { BlurView } from "expo-blur";
-import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/ui/Icon";
@@ -8,6 +7,7 @@ import { colors } from "../constants/theme";
 import { useMe } from "../hooks/useMe";
 import { useWide } from "../hooks/useWide";
 import { ScreenPlace } from "./ScreenPlace";
+import { countingOpenings } from "./tabActions";
 import { tabsFor } from "./tabs";
 
 const Tab = createBottomTabNavigator();
@@ -42,27 +42,17 @@ const bottomBar = (insets) => ({
   tabBarLabelStyle: { fontSize: 11, lineHeight: 15, ...LABEL },
 });
 
-/** How often each tab has been opened at a named place, as from a card on Home. */
-const useOpenings = (params) => {
-  const [{ last, counts }, setOpenings] = useState({ last: params, counts: {} });
-  if (params !== last && params?.params) {
-    const count = (counts[params.screen] ?? 0) + 1;
-    setOpenings({ last: params, counts: { ...counts, [params.screen]: count } });
-  }
-  return counts;
-};
-
-export const TabNavigator = ({ route: { params } }) => {
-  // A tab that is opened at a named place starts afresh, with no search or filter left over.
-  const openings = useOpenings(params);
+export const TabNavigator = () => {
   const me = useMe();
   const insets = useSafeAreaInsets();
   const wide = useWide();
   return (
     <Tab.Navigator
       backBehavior="history"
+      UNSTABLE_router={countingOpenings}
+      // A tab that is opened at a named place starts afresh, with no search or filter left over.
       screenLayout={({ route, children }) => (
-        <ScreenPlace isTab key={openings[route.name]}>
+        <ScreenPlace isTab key={route.openings}>
           {children}
         </ScreenPlace>
       )}

@@ -13,3 +13,16 @@ export const openingTabs = (tabNames) => (router) => ({
     );
   },
 });
+
+/** Counts a tab's `openings` with params, as from a card on Home. The tab bar's are not counted. */
+export const countingOpenings = (router) => ({
+  getStateForAction: (state, action, options) => {
+    const next = router.getStateForAction(state, action, options);
+    // The tab bar sends a tab's own params back, and addresses them to its navigator.
+    if (!next || action.type !== "NAVIGATE" || !action.payload.params || action.target) return next;
+    const routes = next.routes.map((route, index) =>
+      index === next.index ? { ...route, openings: (route.openings ?? 0) + 1 } : route,
+    );
+    return { ...next, routes };
+  },
+});

@@ -9,6 +9,7 @@ const UNSAVED = {
   not_arrived: "That didn't go through, and nothing was changed. Try again.",
   still_unknown: "We're still finding out whether your last try went through.",
   undecided: "Not saved, since someone else changed the same thing. Save again to choose.",
+  out_of_sight: "That went through, but this account can no longer open it.",
   never_known: "We couldn't find out whether it went through. Look before you try again.",
 };
 
@@ -27,7 +28,7 @@ export class ApiError extends Error {
     return new ApiError(0, { code, message: UNANSWERED[code] });
   }
 
-  /** What the app itself has to say of a save that was not done. */
+  /** What the app itself has to say of a save that brought no reply. */
   static unsaved(code) {
     return new ApiError(409, { code, message: UNSAVED[code] });
   }

@@ -1,17 +1,22 @@
 // Whatever reply brings a record, every cached copy of that record takes its values.
 import { replaceEqualDeep } from "@tanstack/react-query";
-import { recordsIn, withRecords } from "../utils/records";
+import { recordsIn, repliesIn, withRecords } from "../utils/records";
 import { queryClient } from "./queryCache";
 
 // For each read that is under way, the newer records that have overtaken it.
 const readsUnderWay = new Set();
 
+const overlap = (a, b) => (a.size > b.size ? overlap(b, a) : [...a.keys()].some((id) => b.has(id)));
+
+const withCopiesUpdated = (reply, records) =>
+  overlap(recordsIn(reply), records) ? replaceEqualDeep(reply, withRecords(reply, records)) : reply;
+
 const updateCopies = (query, records) => {
   const { data, dataUpdatedAt, error, status, isInvalidated } = query.state;
-  const held = recordsIn(data);
-  if (![...records.keys()].some((id) => held.has(id))) return;
-  const updated = replaceEqualDeep(data, withRecords(data, records));
-  if (updated === data) return;
+  const held = repliesIn(data);
+  const replies = held.map((reply) => withCopiesUpdated(reply, records));
+  if (replies.every((reply, index) => reply === held[index])) return;
+  const updated = data.pageParams ? { ...data, pages: replies } : replies[0];
   // Only what is set this way outlives a cancelled refetch. The query is no fresher for it.
   queryClient.setQueryData(query.queryKey, updated, { updatedAt: dataUpdatedAt });
   query.setState({ error, status, isInvalidated });

@@ -2,20 +2,24 @@
 //
 // A `resource` is `{path, isWhole}`: its list's path, and whether a copy has all of a row's fields.
 // With `matches(row, filters)` and `order(filters)`, its list can also be made on the phone.
-import { recordsIn } from "../utils/records";
+import { recordsIn, repliesIn } from "../utils/records";
 import { queryClient } from "./queryCache";
 
-const cachedQueries = () =>
+/** The records of each cached reply, with when it was read, oldest first. */
+const cachedReplies = () =>
   queryClient
     .getQueryCache()
     .getAll()
-    .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt);
+    .sort((a, b) => a.state.dataUpdatedAt - b.state.dataUpdatedAt)
+    .flatMap(({ state: { data, dataUpdatedAt: readAt } }) =>
+      repliesIn(data).map((reply) => ({ records: recordsIn(reply), readAt })),
+    );
 
 export const recordPath = ({ path }, id) => `${path}/${encodeURIComponent(id)}`;
 
 /** All that is known of one record, if that is at least a row. */
 export const savedRecord = (resource, id) => {
-  const copies = cachedQueries().map(({ state }) => recordsIn(state.data).get(id));
+  const copies = cachedReplies().map(({ records }) => records.get(id));
   const record = Object.assign({}, ...copies);
   return resource.isWhole(record) ? record : undefined;
 };
@@ -27,11 +31,12 @@ export const keepReply = (path, reply) =>
     ...known,
   }));
 
+// Searches are left out: they tell little, and each would be run again over every row.
 const savedLists = ({ path }) =>
   queryClient
     .getQueryCache()
     .findAll({ queryKey: [path] })
-    .filter(({ state }) => state.data)
+    .filter(({ queryKey: [, filters], state }) => state.data && !filters.search)
     .map(({ queryKey: [, filters], state: { data, dataUpdatedAt } }) => {
       const { items, nextCursor } = data.pages?.at(-1) ?? data;
       return { filters, readAt: dataUpdatedAt, lastRow: nextCursor && items.at(-1) };
@@ -47,9 +52,9 @@ export const isWithinPages = (resource, row, { filters, lastRow }) =>
  */
 export const savedCopies = (resource) => {
   const latest = new Map();
-  for (const { state } of cachedQueries()) {
-    for (const row of recordsIn(state.data).values()) {
-      if (resource.isWhole(row)) latest.set(row.id, { row, readAt: state.dataUpdatedAt });
+  for (const { records, readAt } of cachedReplies()) {
+    for (const row of records.values()) {
+      if (resource.isWhole(row)) latest.set(row.id, { row, readAt });
     }
   }
   const lists = savedLists(resource);

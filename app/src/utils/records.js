@@ -34,6 +34,12 @@ export const recordsIn = (reply) => {
   return indexes.get(reply);
 };
 
+/**
+ * The replies that a query's data is made of. A long list is looked at page by page, so that a
+ * record costs the same to share however many rows are saved.
+ */
+export const repliesIn = (data) => (data?.pageParams ? data.pages : [data]);
+
 const isSameRecord = (a, b) => a?.id !== undefined && a.id === b?.id;
 
 /** `reply` with the values of these newer `records`. A copy gains no field that it lacked. */

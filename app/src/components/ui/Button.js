@@ -24,6 +24,7 @@ export const Button = ({
   disabled = false,
   label = title,
   className = "",
+  style,
   ...props
 }) => {
   const look = disabled && variant !== "ghost" ? "disabled" : variant;
@@ -37,7 +38,7 @@ export const Button = ({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => isGuarded || onPress()}
-      style={{ pointerEvents: isGuarded ? "none" : "auto" }}
+      style={{ ...style, pointerEvents: isGuarded ? "none" : "auto" }}
       className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-xl active:opacity-70 ${size} ${VARIANTS[look].box} ${className}`}
       {...props}
     >

@@ -4,18 +4,19 @@ import { refusalDismissed, selectRefusals, selectSavesInDoubt } from "../../redu
 import { Banner } from "./Banner";
 import { Text } from "./Text";
 
-export const SavesInDoubt = ({ className }) => {
+export const SavesInDoubt = ({ className, onLayout }) => {
   const saves = useSelector(selectSavesInDoubt);
   if (saves.length === 0) return null;
   return (
-    <Banner
-      role="alert"
-      tone="warning"
-      icon="help-circle"
-      className={className}
-      title="We couldn't tell whether this went through"
-      message={`${saves.map(({ what }) => what).join(". ")}. We'll find out as soon as the server answers, and send nothing again.`}
-    />
+    <View className={className} onLayout={onLayout}>
+      <Banner
+        role="alert"
+        tone="warning"
+        icon="help-circle"
+        title="We couldn't tell whether this went through"
+        message={`${saves.map(({ what }) => what).join(". ")}. We'll find out as soon as the server answers, and send nothing again.`}
+      />
+    </View>
   );
 };
 
@@ -26,11 +27,11 @@ export const SaveNotes = () => {
   const refusal = refusals.at(-1);
   return (
     <View className="px-5">
-      <SavesInDoubt className="mt-2" />
+      <SavesInDoubt className="my-1.5" />
       {refusal && (
         <Banner
           tone="danger"
-          className="mt-2"
+          className="my-1.5"
           title={refusal.title}
           message={refusal.message}
           onDismiss={() => dispatch(refusalDismissed(refusal.id))}

@@ -11,6 +11,7 @@ import { Header } from "./Header";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "./keyboard";
 import { SaveNotes } from "./SaveNotes";
 import { StatusStrips } from "./StatusStrips";
+import { TapShield } from "./TapShield";
 
 const FLOATING_SPACE = 72;
 // A line fades in where content passes under the header.
@@ -140,6 +141,7 @@ export const Screen = (props) => {
           </View>
         </KeyboardStickyView>
       ) : null}
+      <TapShield />
     </View>
   );
 };

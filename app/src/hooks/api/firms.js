@@ -1,17 +1,38 @@
 import { useEffect } from "react";
+import { REMINDER_DAYS, daysToExpiry } from "#rules/partners/expiry";
+import { matchesSearch } from "#rules/search";
+import { plainText } from "#rules/text";
 import { SECOND } from "#rules/time";
 import { get } from "../../services/queries";
 import { savedRecord } from "../../services/savedRecords";
+import { serverNow } from "../../services/serverClock";
+import { orderBy } from "../../utils/orderBy";
 import { useAction } from "../useAction";
 import { useDecision } from "../useDecision";
+import { useList } from "../useList";
 import { usePagedResource, useResource } from "../useResource";
 
-const FIRMS = { path: "/partners", isWhole: (firm) => "reraExpired" in firm };
+const hasStatus = (firm, status) =>
+  status === "expiring"
+    ? firm.status === "approved" && daysToExpiry(firm.reraExpiry, serverNow()) <= REMINDER_DAYS[0]
+    : firm.status === status;
+
+const FIRMS = {
+  path: "/partners",
+  isWhole: (firm) => "reraExpired" in firm,
+  matches: (firm, { search, status }) =>
+    (!status || hasStatus(firm, status)) &&
+    matchesSearch(search, {
+      names: [firm.firmName, firm.contactName, firm.reraNumber, firm.email],
+      phones: [firm.phone],
+    }),
+  order: ({ status }) =>
+    orderBy([status === "expiring" ? "reraExpiry" : (firm) => plainText(firm.firmName), "id"], 1),
+};
 
 const FIRM_ACTION = { changes: ["partners", "submissions", "me"] };
 
-export const useFirmList = (filters) =>
-  usePagedResource(FIRMS.path, filters, { keepPrevious: true });
+export const useFirmList = (filters) => useList(FIRMS, filters);
 
 export const useWaitingSubmissions = () => usePagedResource("/submissions");
 

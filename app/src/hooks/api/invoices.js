@@ -1,17 +1,24 @@
+import { OPEN_INVOICE_STATUSES } from "#rules/invoices";
 import { formatRupees } from "#rules/money";
+import { orderBy } from "../../utils/orderBy";
 import { useAction } from "../useAction";
 import { useDecision } from "../useDecision";
+import { useFormKey } from "../useKeptForm";
+import { useList } from "../useList";
 import { useMe } from "../useMe";
 import { usePagedResource, useRecord } from "../useResource";
 
 const INVOICES = {
   path: "/invoices",
   isWhole: (invoice) => "fileUrl" in invoice && "baseAmount" in invoice && "leadName" in invoice,
+  matches: (invoice, { status }) => !status || invoice.status === status,
+  order: ({ status }) =>
+    orderBy(["submittedAt", "id"], OPEN_INVOICE_STATUSES.includes(status) ? 1 : -1),
 };
 
 const INVOICE_ACTION = { changes: ["invoices", "disbursements"] };
 
-export const useInvoiceList = (filters) => usePagedResource(INVOICES.path, filters);
+export const useInvoiceList = (filters) => useList(INVOICES, filters);
 
 /** Staff's copy holds the firm's full bank account, so it is never stored on the phone. */
 export const useInvoice = (id) => useRecord(INVOICES, id, { persist: !useMe().isStaff });
@@ -22,6 +29,7 @@ export const useRaiseInvoice = () =>
   useAction(INVOICES.path, {
     ...INVOICE_ACTION,
     resource: INVOICES,
+    draft: useFormKey(),
     what: ({ invoiceNumber }) => `Submitting invoice ${invoiceNumber}`,
     success: "Invoice submitted",
   });

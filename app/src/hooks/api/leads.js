@@ -34,6 +34,7 @@ export const useEditLead = (lead) =>
 export const useChangeLeadStatus = () =>
   useDecision(({ id }) => `/leads/${id}/status`, {
     facts: ["status"],
+    resource: LEADS,
     changes: ["leads", "visits", "blocks"],
     what: ({ name }) => `Changing ${name}'s status`,
     success: ({ status }) => `Moved to ${LEAD_STATUS_LABELS[status]}`,
@@ -42,6 +43,7 @@ export const useChangeLeadStatus = () =>
 export const useReopenLead = () =>
   useDecision(({ id }) => `/leads/${id}/reopen`, {
     changes: ["leads"],
+    resource: LEADS,
     what: ({ name }) => `Reopening ${name}`,
     success: "Lead reopened",
   });

@@ -1,10 +1,18 @@
+import { matchesSearch } from "#rules/search";
+import { plainText } from "#rules/text";
 import { HOUR } from "#rules/time";
 import { savedRecord } from "../../services/savedRecords";
+import { orderBy } from "../../utils/orderBy";
 import { useAction } from "../useAction";
 import { useEdit } from "../useEdit";
 import { usePagedResource, useRecord } from "../useResource";
 
-export const PROJECTS = { path: "/projects", isWhole: (project) => "commissionRate" in project };
+export const PROJECTS = {
+  path: "/projects",
+  isWhole: (project) => "commissionRate" in project && "startingPrice" in project,
+  matches: ({ name, city }, { search }) => matchesSearch(search, { names: [name, city] }),
+  order: () => orderBy([({ name, city }) => plainText(`${name} ${city}`), "id"], 1),
+};
 
 export const useProjectList = () => usePagedResource(PROJECTS.path);
 

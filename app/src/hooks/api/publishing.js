@@ -1,5 +1,6 @@
 import { useAction } from "../useAction";
 import { useDecision } from "../useDecision";
+import { useFormKey } from "../useKeptForm";
 import { usePagedResource, useRecord } from "../useResource";
 
 const OFFERS = { path: "/offers", isWhole: (offer) => "validUntil" in offer && "body" in offer };
@@ -21,6 +22,7 @@ export const usePublish = (kind) =>
   useAction(`/${kind}`, {
     changes: [kind],
     resource: OFFERS,
+    draft: useFormKey(),
     what: ({ title }) => `Publishing “${title}”`,
     success: `${NAMES[kind]} published`,
   });

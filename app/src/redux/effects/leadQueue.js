@@ -4,6 +4,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { SECOND } from "#rules/time";
 import { keepReply } from "../../services/savedRecords";
 import { selectQueuedLead, selectQueuedLeads } from "../slices/leadQueue";
+import { refusalOutdated } from "../slices/saves";
 import { selectSession } from "../slices/session";
 import { store } from "../store";
 import { randomId } from "../../utils/randomId";
@@ -67,10 +68,17 @@ const clearSent = async () => {
   await dropLeads(({ id }) => ids.includes(id));
 };
 
+const notAdded = ({ name }) => `${name} was not added`;
+
+const withdrawRefusal = (id) => {
+  const entry = selectQueuedLead(store.getState(), id);
+  if (entry?.refusal) store.dispatch(refusalOutdated(notAdded(entry.lead)));
+};
+
 const record = async ({ id, lead }, answer) => {
   await storeAnswer(id, answer);
   if (answer.refusal && !(watched?.id === id && watched.isFormOpen())) {
-    showRefusal({ title: `${lead.name} was not added`, message: answer.refusal.message });
+    showRefusal({ title: notAdded(lead), message: answer.refusal.message });
   }
 };
 
@@ -99,7 +107,10 @@ export const stopResting = () => {
   resting = null;
 };
 
-export const discardQueuedLead = (id) => dropLeads((entry) => entry.id === id);
+export const discardQueuedLead = (id) => {
+  withdrawRefusal(id);
+  return dropLeads((entry) => entry.id === id);
+};
 
 const refuseQueuedTwin = (id, { phone }) => {
   const twin = entriesIn("waiting").find((entry) => entry.id !== id && entry.lead.phone === phone);
@@ -118,6 +129,7 @@ export const addLead = async (lead, { projectName, id: refusedId, isFormOpen }) 
   const isFirst = entriesIn("waiting").length === 0;
   if (isFirst) watched = { id, isFormOpen };
   const { memberId } = selectSession(store.getState());
+  withdrawRefusal(id);
   await storeLead({ id, memberId, lead, projectName });
 
   const sent = sendQueuedLeads();

@@ -12,6 +12,7 @@ import { toast } from "../../services/toast";
 import { randomId } from "../../utils/randomId";
 import { draftDropped } from "../slices/drafts";
 import {
+  refusalOutdated,
   refusalShown,
   saveInDoubt,
   saveSent,
@@ -47,10 +48,14 @@ const settle = (save, { reply, error }) => {
     store.dispatch(draftDropped({ memberId: save.memberId, purpose: save.draft }));
   }
   if (!isOfTheAccount(save)) return;
+  shareSaved(reply ?? error?.details?.current);
+  const { resource } = waiter;
+  if (reply && resource?.isWhole(reply)) keepReply(recordPath(resource, reply.id), reply);
   // A refusal may be someone else's doing, so the screen is brought up to date for that too.
   if (!error?.isOffline) refresh(save.changes);
-  if (error) waiter.reject(error);
-  else waiter.resolve(reply);
+  if (error) return waiter.reject(error);
+  store.dispatch(refusalOutdated(save.what));
+  waiter.resolve(reply);
 };
 
 const outcomeOf = async ({ method, path, key, sentAt }) => {
@@ -77,7 +82,7 @@ export const findOut = () =>
     })
     .finally(() => (findingOut = null)));
 
-const send = async (save, { data, resource }) => {
+const send = async (save, data) => {
   const { method, path: url, key } = save;
   const { data: reply, error } = await api
     .request({ method, url, data, headers: { "Idempotency-Key": key } })
@@ -85,10 +90,6 @@ const send = async (save, { data, resource }) => {
   if (error?.mayHaveActed) {
     store.dispatch(saveInDoubt(key));
     return findOut();
-  }
-  if (isOfTheAccount(save)) {
-    shareSaved(reply ?? error.details?.current);
-    if (reply && resource?.isWhole(reply)) keepReply(recordPath(resource, reply.id), reply);
   }
   settle(save, { reply, error });
 };
@@ -98,7 +99,7 @@ const send = async (save, { data, resource }) => {
  * be. `what` names it to the user, and `changes` are the kinds of record that it can change.
  * `draft` is the purpose of a draft that it sends, which then goes, even after a restart.
  */
-export const save = ({ method, path, what, changes, draft, ...request }) =>
+export const save = ({ method, path, what, changes, draft, resource, data }) =>
   new Promise((resolve, reject) => {
     if (selectSavesInDoubt(store.getState()).some((earlier) => earlier.path === path)) {
       throw ApiError.unsaved("still_unknown");
@@ -114,7 +115,7 @@ export const save = ({ method, path, what, changes, draft, ...request }) =>
       memberId,
       sentAt: serverNow(),
     };
-    waiters.set(entry.key, { resolve, reject });
+    waiters.set(entry.key, { resolve, reject, resource });
     store.dispatch(saveSent(entry));
-    send(entry, request).catch(reject);
+    send(entry, data).catch(reject);
   });

@@ -28,6 +28,10 @@ export const savesSlice = createSlice({
         title === refusal.title && message === refusal.message;
       state.refusals = [...dropFrom(state.refusals, repeats), refusal];
     },
+    /** What was refused under this title has since been done, or given up. */
+    refusalOutdated: (state, { payload: title }) => {
+      state.refusals = dropFrom(state.refusals, (refusal) => refusal.title === title);
+    },
     refusalDismissed: (state, { payload: id }) => {
       state.refusals = dropFrom(state.refusals, (refusal) => refusal.id === id);
     },
@@ -39,8 +43,14 @@ export const savesSlice = createSlice({
     }),
 });
 
-export const { saveSent, saveInDoubt, saveSettled, refusalShown, refusalDismissed } =
-  savesSlice.actions;
+export const {
+  saveSent,
+  saveInDoubt,
+  saveSettled,
+  refusalShown,
+  refusalOutdated,
+  refusalDismissed,
+} = savesSlice.actions;
 
 const ofTheAccount = (list) =>
   createSelector([(state) => state.saves[list], (state) => state.session.memberId], (all, id) =>

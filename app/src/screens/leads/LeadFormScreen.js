@@ -31,7 +31,7 @@ const AddLead = ({ navigation, queuedId }) => {
     if (!isFormOpen()) return;
 
     if (leadId) toast.success("Lead added");
-    else toast.info("Saved, to be sent later");
+    else toast.info("Saved. It is Pending until the server confirms it");
 
     if (refused) navigation.goBack();
     else if (leadId) navigation.replace("LeadDetail", { leadId });

@@ -1,5 +1,5 @@
 import { invoiceAmounts } from "#rules/commission";
-import { decisionProblem, invoiceProblem } from "#rules/invoices";
+import { OPEN_INVOICE_STATUSES, decisionProblem, invoiceProblem } from "#rules/invoices";
 import { plainCode } from "#rules/text";
 import { lockInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
@@ -11,15 +11,13 @@ import { record } from "../events/record.js";
 import { attachUpload, detachUpload } from "../uploads/service.js";
 import { getInvoice, presentInvoice, selectInvoices } from "./queries.js";
 
-const OPEN_STATUSES = ["submitted", "approved"];
-
 export const listInvoices = (ctx, { status, ...page }) =>
   readPage(
     selectInvoices(ctx).$if(Boolean(status), (all) => all.where("invoices.status", "=", status)),
     page,
     {
       keys: ["invoices.submittedAt", "invoices.id"],
-      direction: OPEN_STATUSES.includes(status) ? "asc" : "desc",
+      direction: OPEN_INVOICE_STATUSES.includes(status) ? "asc" : "desc",
       present: presentInvoice,
     },
   );
@@ -28,7 +26,7 @@ export const listInvoices = (ctx, { status, ...page }) =>
 export const getInvoiceWithPayee = async (ctx, id) => {
   const invoice = await getInvoice(ctx, id);
   if (ctx.caller.role !== "staff") return invoice;
-  if (!OPEN_STATUSES.includes(invoice.status)) return { ...invoice, payee: null };
+  if (!OPEN_INVOICE_STATUSES.includes(invoice.status)) return { ...invoice, payee: null };
   const { bankAccount, bankCode } = await readRow(ctx.db, "partners", invoice.partnerId);
   return { ...invoice, payee: { bankAccount, bankCode } };
 };
