@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { PagedList, Text } from "../src/components/ui";
 import { usePagedResource } from "../src/hooks/useResource";
 import { api } from "../src/services/api";
@@ -39,4 +39,18 @@ test("pages after the first are asked for in a larger size", async () => {
   const { asked } = await showList([[{ id: "a", name: "Asha" }], [{ id: "b", name: "Bina" }]]);
   await screen.findByText("Bina");
   expect(asked).toEqual([{}, { cursor: "1", limit: 60 }]);
+});
+
+test("a row's size that is reported after a search has shortened the list harms nothing", async () => {
+  const rows = ["Asha", "Bina", "Chitra"].map((name) => ({ id: name, name }));
+  await showList([rows]);
+  let cell = await screen.findByText("Chitra");
+  while (!cell.props.onLayout) cell = cell.parent;
+  const reportSize = cell.props.onLayout;
+
+  rows.length = 1;
+  await act(refreshScreens);
+  await waitFor(() => expect(screen.queryByText("Chitra")).toBeNull());
+  await act(async () => reportSize({ nativeEvent: { layout: { width: 300, height: 77 } } }));
+  expect(screen.getByText("Asha")).toBeTruthy();
 });

@@ -33,3 +33,17 @@ test("someone who has already answered is not asked again", async () => {
   expect(await pushChannel.permission()).toBe("denied");
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
 });
+
+test("a dozen notices that come at once are all emitted, in order", async () => {
+  await signInAs(PHONES.teammate);
+  const titles = Array.from({ length: 12 }, (_, index) => `Offer ${index + 10}`);
+  const texts = [];
+  const stop = pushChannel.onMessage(({ text }) => texts.push(text));
+  await waitFor(() => expect(queryClient.getQueryData(latestNotices.queryKey)).toBeDefined());
+  for (const title of titles) await publishOffer(title);
+  await refreshScreens();
+  await refreshScreens();
+  stop();
+
+  expect(texts).toEqual(titles.map((title) => expect.stringContaining(title)));
+});
