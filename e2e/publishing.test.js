@@ -116,19 +116,18 @@ test("a CSV with bad rows adds nothing and lists them; the mended file loads", a
   const sheet = (price) =>
     `\ufeffPrice list\r\n\r\nLABEL;TOWER;FLOOR;AREA;PRICE\r\n101;A;1;950;₹85,00,000\r\n102;A;1;950;${price}\r\n`;
 
-  await chooseFile(page, page.button("Choose a file"), "huge.csv", "x".repeat(3_000_000));
-  await page.see("This file is over 2 MB.");
+  await chooseFile(page, page.button("Choose a file"), "huge.csv", "x".repeat(6_000_000));
+  await page.see("This file is over 5 MB.");
   await chooseFile(page, page.button("huge.csv"), "units.csv", sheet("85.5"));
-  await page.button("units.csv").waitFor();
-  await page.button("Import units").click();
+  await page.see("No unit will be added");
   await page.see("Row 5");
   await page.see('Price "85.5": This is under ₹1 L.');
   await page.checkAccess();
   assert.equal((await world.staff.ok.get(`/projects/${project.id}`)).unitCount, 0);
 
   await chooseFile(page, page.button("units.csv"), "units.csv", sheet("85,50,000"));
-  await page.seeNo("Row 5");
-  await page.button("Import units").click();
+  await page.see("2 units will be added");
+  await page.button("Import 2 units").click();
   await page.button("101, ₹85 L, Available, Tower A").waitFor();
   await page.button("102, ₹85.5 L, Available, Tower A").waitFor();
 });

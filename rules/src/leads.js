@@ -12,6 +12,7 @@ import {
   search,
   text,
 } from "./fields.js";
+import { importSchema } from "./imports.js";
 
 export const LEAD_STATUS_LABELS = {
   new: "New",
@@ -56,6 +57,11 @@ export const statusChangeProblem = (from, to) => {
 export const reopenProblem = (status) =>
   status === "lost" ? null : { code: "not_lost", message: "Only a lost lead can be reopened." };
 
+export const assignProblem = ({ name, status }) =>
+  status === "booked"
+    ? { code: "lead_closed", message: `${name} is booked, and stays with whoever booked.` }
+    : null;
+
 export const nextLeadStatuses = (from) =>
   LEAD_STATUSES.filter((to) => !statusChangeProblem(from, to));
 
@@ -68,10 +74,27 @@ export const leadSchema = z.object({
   notes: optional(text("a note", TEXT_LIMITS.note)),
 });
 
+const toMemberId = optional(reference("a member")).describe("The member whom an owner gives it to");
+
 /** `clientId` is the sender's own id for the lead. A firm never gets a second lead with it. */
 export const newLeadSchema = leadSchema.extend({
   clientId: optional(reference("an id of up to 64 letters, digits and hyphens")),
+  toMemberId,
 });
+
+export const leadImportSchema = importSchema.extend({ toMemberId });
+
+export const MOST_LEADS_ASSIGNED = 1000;
+
+export const assignSchema = z.object({
+  leadIds: z
+    .array(reference("a lead"), "Choose the leads to assign.")
+    .min(1, "Choose the leads to assign.")
+    .max(MOST_LEADS_ASSIGNED, `Assign at most ${MOST_LEADS_ASSIGNED} leads at a time.`),
+  toMemberId: reference("who takes the leads"),
+});
+
+export const reopenSchema = z.object({ toMemberId });
 
 export const leadStatusSchema = z
   .object({ status: choice(LEAD_STATUSES, "a status"), lostReason: optional(reason) })
@@ -84,6 +107,7 @@ export const leadListQuery = listQuery({
   search,
   status: optional(choice(["open", ...LEAD_STATUSES], "a status")),
   memberId: optional(reference("a member")),
+  projectId: optional(reference("a project")),
 });
 
 /** One line of a lead's timeline. An event that leaves the status alone is told by its note. */

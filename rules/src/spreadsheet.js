@@ -11,12 +11,27 @@ const DATES = [
 
 const TYPE_AGAIN = "Format the column as Text, type it again, and save.";
 
-const DAMAGE = [
-  [/\ufffd|\?\?/, "A letter was lost in saving. Save the sheet as CSV UTF-8."],
+const FORMULA = "This is a spreadsheet's formula, and not its value. Paste it as a value.";
+const LOST_LETTER = "A letter was lost in saving. Save the sheet as CSV UTF-8.";
+
+const DAMAGE_TO_ANYTHING = [
+  // Someone may write "price??", but not a word of nothing else.
+  [/\ufffd|(^|\s)\?\?/, LOST_LETTER],
   [
     /[ÃÂ][\u0080-\u00bf]|â[€‚]|à[¤-·]/,
     "Its letters were garbled when the file was opened. Type it again, and save the sheet as CSV UTF-8.",
   ],
+  [/^#{2,}$/, "The spreadsheet's column was too narrow to show this. Widen it, and save again."],
+  [
+    /^(#(n\/a|[a-z/\d_]+[!?])|err:\d+|nan|null|undefined)$/i,
+    "This is a spreadsheet's error, in place of a value. Mend the cell, and save again.",
+  ],
+  [/^=[\w(]/, FORMULA],
+];
+
+const DAMAGE = [
+  ...DAMAGE_TO_ANYTHING,
+  [/\?\?/, LOST_LETTER],
   [
     new RegExp(`^(${DATES.join("|")})([ t]${TIME})?$`, "i"),
     `A spreadsheet has turned this into a date. ${TYPE_AGAIN}`,
@@ -26,20 +41,20 @@ const DAMAGE = [
     /^\d+([.,]\d+)?e\+\d+$|^\d[.,]\d+e-?\d+$/i,
     `A spreadsheet has shortened this to a power of ten, which drops digits. ${TYPE_AGAIN}`,
   ],
-  [/^#{2,}$/, "The spreadsheet's column was too narrow to show this. Widen it, and save again."],
-  [
-    /^(#(n\/a|[a-z/\d_]+[!?])|err:\d+|nan|null|undefined)$/i,
-    "This is a spreadsheet's error, in place of a value. Mend the cell, and save again.",
-  ],
-  [/^=/, "This is a spreadsheet's formula, and not its value. Paste it as a value."],
+  [/^=/, FORMULA],
   [/^(TRUE|FALSE)$/, `A spreadsheet has turned this into true or false. ${TYPE_AGAIN}`],
 ];
 
 /** A cell without the `="001"` or `'001` by which people keep a spreadsheet from changing it. */
-export const unguardCell = (cell) => cell.replace(/^="(.*)"$|^'(?=\d)/, "$1");
+export const unguardCell = (cell) => cell.replace(/^="(.*)"$|^'(?=[\d+=@-])/, "$1");
 
-/** What a spreadsheet did to a cell that holds no date or time, or null. */
-export const damageTo = (cell) => DAMAGE.find(([pattern]) => pattern.test(cell))?.[1] ?? null;
+const firstIn = (damage) => (cell) => damage.find(([pattern]) => pattern.test(cell))?.[1] ?? null;
+
+/** What a spreadsheet did to a cell that may hold anything, such as a note, or null. */
+export const damageToProse = firstIn(DAMAGE_TO_ANYTHING);
+
+/** The same for a cell that holds no date or time, or null. */
+export const damageTo = firstIn(DAMAGE);
 
 /** The same for a name, such as a label, which a spreadsheet also damages by taking it for a number. */
 export const damageToName = (cell) => {

@@ -100,14 +100,6 @@ export const formatFloor = (floor) => {
   return floor < 0 ? `Basement ${-floor}` : `Floor ${floor}`;
 };
 
-export const MOST_CSV_BYTES = 2 * 1024 * 1024;
-
-export const CSV_TOO_LARGE = `This file is over ${MOST_CSV_BYTES / 1024 / 1024} MB. Keep only the units' columns, and at most ${MOST_UNITS_IN_PROJECT} rows.`;
-
-export const unitImportSchema = z.object({
-  csv: z.string({ error: "Choose a CSV file." }).max(MOST_CSV_BYTES, CSV_TOO_LARGE),
-});
-
 // In an inventory a unit is a bare list in this order, which halves the reply's size.
 export const packUnit = ({ id, label, areaSqft, price, state }) => [
   id,

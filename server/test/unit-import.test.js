@@ -2,11 +2,17 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { unpackFloor } from "#rules/units";
-import { readUnitRows } from "../src/features/units/csv.js";
-import { Refusal } from "../src/refusals.js";
+import { unitColumns } from "../src/features/imports/columns/units.js";
+import { readCsv } from "../src/features/imports/reader/csv.js";
+import { readRows } from "../src/features/imports/reader/rows.js";
+import { Unreadable } from "../src/features/imports/reader/unreadable.js";
 import { assertRefused, countStatuses } from "./support/client.js";
 import { makeUnit, unitsCsv } from "./support/inventory.js";
 import { worldFor } from "./support/world.js";
+
+const KIND = { many: "units", columns: unitColumns() };
+const readUnitRows = (csv) =>
+  readRows(readCsv(csv, KIND), KIND).rows.map(({ record, ...row }) => ({ ...row, unit: record }));
 
 const HEADER = "Label,Tower,Floor,Area,Price";
 const CLEAN = `${HEADER}\n001,A,0,950.5,8500000\nB-302,B,3,1250,12500000\n`;
@@ -139,7 +145,7 @@ test("any text gives rows or a refusal", () => {
       try {
         return readUnitRows(pieces.join("")).every(({ unit, causes }) => !unit !== !causes);
       } catch (error) {
-        return error instanceof Refusal;
+        return error instanceof Unreadable;
       }
     }),
     { seed: 5, numRuns: 300 },

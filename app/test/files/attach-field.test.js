@@ -20,7 +20,7 @@ import { AttachField } from "../../src/components/attach/AttachField";
 import { Button, Text } from "../../src/components/ui";
 import { useUploading } from "../../src/hooks";
 import { store } from "../../src/redux/store";
-import { pickCsv } from "../../src/services/files/csv";
+import { pickSheet } from "../../src/services/files/sheets";
 import { forgetPick } from "../../src/services/files/openPick";
 import { api, authHeaders, setToken } from "../../src/services/api";
 import { pressBack } from "../support/backButton";
@@ -89,7 +89,7 @@ test("a doubled tap opens one picker, and its file arrives", async () => {
   const row = await screen.findByRole("button", { name: "Choose a file" });
   await act(async () => [fireEvent.press(row), fireEvent.press(row)]);
   await waitFor(() => expect(getDocumentAsync).toHaveBeenCalled());
-  expect(await pickCsv()).toBeNull();
+  expect(await pickSheet()).toBeNull();
   finish({ content: await fixtures.makePdf() });
   await stored();
   expect(getDocumentAsync).toHaveBeenCalledTimes(1);

@@ -71,6 +71,7 @@ const REACH = {
     member: ofFirm("partners.id"),
   },
   submissions: ownersOnly("submission", "submissions", byDuty("seeFirmPapers")),
+  invitations: { what: "invitation", staff: byDuty("inviteFirms") },
   members: worked("member", "members", everything, "id"),
   notices: {
     what: "notice",

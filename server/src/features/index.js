@@ -6,6 +6,7 @@ import certificates from "./certificates/routes.js";
 import claims from "./claims/routes.js";
 import disbursements from "./disbursements/routes.js";
 import home from "./home/routes.js";
+import invitations from "./invitations/routes.js";
 import invoices from "./invoices/routes.js";
 import leadActs from "./lead-acts/routes.js";
 import leads from "./leads/routes.js";
@@ -36,6 +37,7 @@ export const featureRoutes = [
   uploads,
   certificates,
   partners,
+  invitations,
   projects,
   units,
   blocks,

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { self } from "../features/account/replies.js";
 import { booking } from "../features/bookings/replies.js";
+import { rowCauses } from "../features/imports/replies.js";
 import { invoiceWithPayee } from "../features/invoices/replies.js";
 import { leadDetail } from "../features/lead-acts/replies.js";
 import { firmDetail } from "../features/partners/replies.js";
@@ -20,7 +21,8 @@ const details = shape({
   current: current.describe("With `stale`: the record as it now is"),
   changed: listOf(text).describe("With `stale`: the fields that are not as the sender saw them"),
   nearest: listOf(instant).describe("Free slots near a refused time"),
-  badRows: listOf(shape({ row: count, causes: listOf(text) })),
+  badRows: rowCauses,
+  sheets: listOf(text).describe("With `which_sheet`: those that have the columns"),
   leadId: id.describe("The lead that is in the way"),
   visitId: id.describe("The visit that is in the way"),
   memberId: id.describe("The member who is in the way"),

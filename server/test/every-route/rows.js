@@ -93,9 +93,16 @@ export const ROWS = [
   ["POST /partners/{id}/suspend", onFirm("owner", reason), staffOnly],
   ["POST /partners/{id}/reinstate", onFirm("suspended"), staffOnly],
 
+  ["GET /invitations", asking(() => ({ search: "rao", status: "not_joined" })), staffOnly],
+  ["POST /invitations", sending(() => ({ firmName: "Sen Homes", phone: "9700000003", contactName: "Ira", email: "i@example.com", reraNumber: "A51800012345", reraExpiry: "2034-12-31", taxId: "ABCFE1234F" })), staffOnly],
+  ["POST /invitations/import", sending(() => ({ csv: "Firm,Phone\nSen Homes,9700000003", dryRun: false })), staffOnly],
+  ["POST /invitations/{id}/withdraw", on("invitation"), staffOnly],
+
   ["GET /members", asking((s) => ({ partnerId: s.owner.partnerId })), atWork],
   ["POST /members", sending(() => ({ name: "New", phone: "9700000002" })), { ok: ["owner", "rival"] }],
   ["GET /members/{id}", on("member"), membersRecord],
+  ["PATCH /members/{id}", on("teammate", { name: "Asha", phone: "9700000004" }), ownersAct],
+  ["POST /members/{id}/withdraw", on("teammate"), { ok: ["teammate", "owner"], 404: ["member", "rival"] }],
   ["POST /members/{id}/deactivate", on("member"), ownersAct],
   ["POST /members/{id}/reactivate", on("deactivated"), ownersAct],
   ["POST /members/{id}/reassign-leads", (s) => ({ id: s.member.id, body: { toMemberId: s.teammate.id } }), ownersAct],
@@ -130,11 +137,16 @@ export const ROWS = [
 
   ["POST /leads", sending(leadIn), { ok: PARTNERS }],
   ["POST /leads", sending(() => ({ name: "Same", phone: "9712345678" })), { ok: ["rival"], 409: ["member", "teammate", "owner"] }],
+  ["POST /leads", sending((s) => ({ ...leadIn(s), toMemberId: s.member.id })), membersAct],
+  ["POST /leads/import", sending((s) => ({ csv: "Name,Phone\nRavi,9700000000\nSame,9712345678", toMemberId: s.member.id })), membersAct],
+  ["POST /leads/import", sending(() => ({ csv: "Name,Phone\nSame,9712345678", dryRun: true })), { ok: PARTNERS }],
+  ["POST /leads/assign", sending((s) => ({ leadIds: [s.lead.id], toMemberId: s.teammate.id })), ownersAct],
   ["GET /leads", asking((s) => ({ memberId: s.member.id, search: PRIVATE.buyerName })), atWork],
   ["GET /leads/{id}", on("lead"), membersRecord],
   ["PATCH /leads/{id}", (s) => ({ id: s.lead.id, body: leadIn(s) }), membersAct],
   ["POST /leads/{id}/status", on("lead", { status: "lost", lostReason: "Budget" }), membersAct],
   ["POST /leads/{id}/reopen", on("lostLead"), membersAct],
+  ["POST /leads/{id}/reopen", (s) => ({ id: s.lostLead.id, body: { toMemberId: s.teammate.id } }), { ok: ["owner"], 404: ["member", "teammate", "rival"] }],
 
   ["GET /projects/{id}/slots", (s) => ({ id: s.project.id, query: { from: s.today, days: 7 } }), atWork],
   ["POST /projects/{id}/visit-rules/preview", on("project", rules), staffOnly],

@@ -71,6 +71,10 @@ export const setScene = async () => {
       phone: "9812300046",
       direct: true,
     }),
+    invitation: await staff.ok.post("/invitations", {
+      firmName: "Rao Realty",
+      phone: "9812300047",
+    }),
     notice: (await member.ok.get("/notices")).items[0],
     waitingSubmission: (await firmOf(outsiders.pending)).submission,
     rejectedSubmission: (await firmOf(outsiders.rejected)).submission,

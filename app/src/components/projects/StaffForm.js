@@ -20,7 +20,7 @@ export const StaffForm = ({ form, submit, children, ...screen }) => (
   </Screen>
 );
 
-const ProjectPicker = (props) => (
+export const ProjectPicker = (props) => (
   <PickerField
     label="Project"
     {...PROJECT_CHOICES}

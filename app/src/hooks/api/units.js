@@ -1,4 +1,3 @@
-import { countOf } from "#rules/text";
 import { useAction } from "../useAction";
 import { useEdit } from "../useEdit";
 import { useRecord, useResource } from "../useResource";
@@ -32,12 +31,4 @@ export const useRemoveUnit = (unit) =>
     changes: ["units"],
     what: `Removing unit ${unit.label}`,
     success: "Unit removed",
-  });
-
-export const useImportUnits = () =>
-  useAction(({ projectId }) => `/projects/${projectId}/units/import`, {
-    body: ({ csv }) => ({ csv }),
-    changes: ["units"],
-    what: "Importing the units",
-    success: ({ imported }) => `${countOf(imported, "unit")} added`,
   });

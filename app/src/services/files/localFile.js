@@ -11,6 +11,8 @@ export const survivedRestart = (uri) => new File(uri).exists;
 
 export const textOf = (uri) => new File(uri).text();
 
+export const base64Of = (uri) => new File(uri).base64();
+
 export const headOf = async (uri) => {
   const handle = new File(uri).open(FileMode.ReadOnly);
   try {

@@ -10,6 +10,15 @@ export const survivedRestart = () => false;
 
 export const textOf = async (uri) => (await blobOf(uri)).text();
 
+export const base64Of = async (uri) => {
+  const [blob, reader] = [await blobOf(uri), new FileReader()];
+  await new Promise((resolve, reject) => {
+    Object.assign(reader, { onload: resolve, onerror: () => reject(reader.error) });
+    reader.readAsDataURL(blob);
+  });
+  return reader.result.split(",").pop();
+};
+
 export const headOf = async (uri) =>
   new Uint8Array(await (await blobOf(uri)).slice(0, FILE_HEAD_BYTES).arrayBuffer());
 

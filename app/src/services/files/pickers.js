@@ -11,8 +11,14 @@ const PHOTO_OPTIONS = {
   allowsEditing: false,
   preferredAssetRepresentationMode: "compatible",
 };
-// Systems give a CSV file any of these types.
-const CSV_TYPES = ["text/*", "text/csv", "application/csv", "application/vnd.ms-excel"];
+// Systems give a CSV file any of the first four.
+const SHEET_TYPES = [
+  "text/*",
+  "text/csv",
+  "application/csv",
+  "application/vnd.ms-excel",
+  "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
+];
 
 const uriOf = (result) => result?.assets?.[0]?.uri ?? null;
 
@@ -61,8 +67,8 @@ export const PICKERS = {
   },
 };
 
-/** The `{uri, name}` of the CSV file that the user chose, or null. */
-export const pickCsvFile = () => chooseDocument(CSV_TYPES);
+/** The `{uri, name}` of the workbook or CSV file that the user chose, or null. */
+export const pickSheetFile = () => chooseDocument(SHEET_TYPES);
 
 /** Android drops a photo's launch, though not a document's, with the activity that began it. */
 export const outlivesActivity = (source) => Platform.OS !== "android" || source === "file";

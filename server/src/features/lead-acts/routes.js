@@ -1,4 +1,4 @@
-import { leadStatusSchema } from "#rules/leads";
+import { leadStatusSchema, reopenSchema } from "#rules/leads";
 import { acts, reads } from "../../handlers.js";
 import { seenLead } from "../saves/seen.js";
 import { leadDetail } from "./replies.js";
@@ -29,7 +29,14 @@ export default async (app) => {
 
   app.post(
     "/leads/:id/reopen",
-    { config: { allow: "sell" }, schema: { summary: "Reopen a lost lead", reply: leadDetail } },
-    acts((ctx, { params }) => reopenLead(ctx, params.id), seenLead),
+    {
+      config: { allow: "sell" },
+      schema: {
+        summary: "Reopen a lost lead, and perhaps assign it",
+        body: reopenSchema,
+        reply: leadDetail,
+      },
+    },
+    acts((ctx, { params, body }) => reopenLead(ctx, params.id, body), seenLead),
   );
 };

@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { toRupees } from "#rules/money";
 import { visitStatusAt } from "../../db/deadlines.js";
+import { selectFirmLeads } from "./duplicates.js";
 
 // A status never goes back by itself, so Visit scheduled can outlast its visit.
 const lacksVisit = (now) => sql`case when leads.status <> 'visit_scheduled' or exists (
@@ -13,23 +14,22 @@ export const selectAnyLeads = ({ db, now }) =>
     .leftJoin("members", "members.id", "leads.ownerMemberId")
     .leftJoin("projects", "projects.id", "leads.projectId")
     .selectAll("leads")
-    .select(["members.name as ownerName", "projects.name as projectName"])
+    .select([
+      "members.name as ownerName",
+      "members.active as ownerIsActive",
+      "projects.name as projectName",
+    ])
     .select(lacksVisit(now).as("lacksVisit"));
 
-export const presentLead = ({ statusEventId, searchName, clientId, ...lead }) => ({
+export const presentLead = ({ statusEventId, searchName, clientId, addedForId, ...lead }) => ({
   ...lead,
   lacksVisit: lead.lacksVisit === 1,
+  ownerIsActive: lead.ownerIsActive === 1,
   budget: lead.budget === null ? null : toRupees(lead.budget),
 });
 
 const findFirmLead = (db, partnerId, column, value) =>
-  db
-    .selectFrom("leads")
-    .innerJoin("members", "members.id", "leads.ownerMemberId")
-    .select(["leads.id", "leads.name", "members.name as ownerName"])
-    .where(`leads.${column}`, "=", value)
-    .where("leads.partnerId", "=", partnerId)
-    .executeTakeFirst();
+  selectFirmLeads(db, partnerId).where(`leads.${column}`, "=", value).executeTakeFirst();
 
 export const findLeadWithPhone = (db, partnerId, phone) =>
   findFirmLead(db, partnerId, "phone", phone);

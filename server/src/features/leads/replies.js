@@ -18,6 +18,7 @@ export const lead = named("Lead", {
   partnerId: id,
   ownerMemberId: id,
   ownerName: text,
+  ownerIsActive: flag,
   name: text,
   phone: text,
   email: text.nullable(),

@@ -1,6 +1,8 @@
-import { leadListQuery, leadSchema, newLeadSchema } from "#rules/leads";
+import { leadImportSchema, leadListQuery, leadSchema, newLeadSchema } from "#rules/leads";
 import { acts, creates, reads } from "../../handlers.js";
+import { importRoute } from "../imports/route.js";
 import { seenLead } from "../saves/seen.js";
+import { importLeads } from "./import.js";
 import { lead, leadPage } from "./replies.js";
 import { createLead, editLead, listLeads } from "./service.js";
 
@@ -12,6 +14,15 @@ export default async (app) => {
       schema: { summary: "Add a lead", body: newLeadSchema, reply: lead },
     },
     creates((ctx, { body }) => createLead(ctx, body)),
+  );
+
+  app.post(
+    "/leads/import",
+    importRoute(
+      "leads",
+      { allow: "sell", summary: "Add the good rows of a file as leads", body: leadImportSchema },
+      (ctx, file, { body }) => importLeads(ctx, file, body.toMemberId),
+    ),
   );
 
   app.get(

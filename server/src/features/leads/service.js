@@ -10,9 +10,12 @@ import {
   selectInReach,
 } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
-import { insertRow, isAmong, lockRow, newId, unindexed, updateRow } from "../../db/rows.js";
+import { insertAll, isAmong, lockRow, newId, unindexed, updateRow } from "../../db/rows.js";
 import { withSearch } from "../../db/search.js";
 import { conflict } from "../../refusals.js";
+import { record } from "../events/record.js";
+import { duplicateMessage } from "./duplicates.js";
+import { lockHolder } from "./holder.js";
 import { findLeadWithClientId, findLeadWithPhone, presentLead, selectAnyLeads } from "./queries.js";
 
 export const getLead = async (ctx, id) =>
@@ -20,7 +23,7 @@ export const getLead = async (ctx, id) =>
     await oneOrNotFound(selectAnyLeads(ctx).where(reachOf(ctx.caller, "leads")), "leads", id),
   );
 
-export const listLeads = async (ctx, { search, status, memberId, ...page }) => {
+export const listLeads = async (ctx, { search, status, memberId, projectId, ...page }) => {
   const { db, caller } = ctx;
   const conditions = [
     reachOf(caller, "leads"),
@@ -28,6 +31,7 @@ export const listLeads = async (ctx, { search, status, memberId, ...page }) => {
     status === "open" && unindexed(isAmong("leads.status", OPEN_LEAD_STATUSES)),
     status && status !== "open" && sql`leads.status = ${status}`,
     memberId && sql`leads."ownerMemberId" = ${memberId}`,
+    projectId && sql`leads."projectId" = ${projectId}`,
   ];
   const holders = [caller.partnerId, memberId, caller.role === "member" && caller.id];
   const leads = selectAnyLeads(ctx).where(
@@ -50,57 +54,68 @@ const refuseRepeat = async (ctx, clientId) => {
 const refuseDuplicate = async (ctx, phone) => {
   const existing = await findLeadWithPhone(ctx.db, ctx.caller.partnerId, phone);
   if (!existing) return;
-  const openable = await linkTo(ctx, existing);
-  const message = openable
-    ? `${existing.name} is already a lead with this number.`
-    : `${existing.ownerName} already has a lead with this number.`;
-  throw conflict("duplicate_lead", message, openable);
+  const message = duplicateMessage(ctx.caller, existing);
+  throw conflict("duplicate_lead", message, await linkTo(ctx, existing));
 };
 
-const toColumns = async (ctx, { name, budget, notes, ...rest }) => {
-  if (rest.projectId) await findInReach(ctx, "projects", rest.projectId);
-  return {
-    ...rest,
-    ...(name !== undefined && { name, searchName: searchTextOf([name]) }),
-    ...(budget !== undefined && { budget: budget === null ? null : toPaise(budget) }),
-    ...(notes !== undefined && { notes: notes ?? "" }),
-    updatedAt: ctx.now,
-  };
-};
+const toColumns = ({ now }, { name, budget, notes, ...rest }) => ({
+  ...rest,
+  ...(name !== undefined && { name, searchName: searchTextOf([name]) }),
+  ...(budget !== undefined && { budget: budget === null ? null : toPaise(budget) }),
+  ...(notes !== undefined && { notes: notes ?? "" }),
+  updatedAt: now,
+});
 
-/** For a firm that is locked, and has no lead with this phone. Gives the row. */
-export const insertLead = async (ctx, fields) => {
+const checkProject = (ctx, { projectId }) => projectId && findInReach(ctx, "projects", projectId);
+
+/** For a firm that is locked, and has no lead with any of these phones. Gives the rows. */
+export const insertLeads = async (ctx, { partnerId, ownerMemberId }, buyers) => {
   const { db, now, caller } = ctx;
-  const eventId = newId();
-  const lead = await insertRow(db, "leads", {
+  const leads = buyers.map((fields) => ({
     notes: "",
-    ...(await toColumns(ctx, fields)),
+    ...toColumns(ctx, fields),
+    id: newId(),
+    partnerId,
+    ownerMemberId,
+    addedForId: ownerMemberId,
     status: "new",
-    statusEventId: eventId,
+    statusEventId: newId(),
     createdAt: now,
-  });
-  await insertRow(db, "leadEvents", {
-    id: eventId,
-    leadId: lead.id,
+  }));
+  const events = leads.map(({ id, statusEventId }) => ({
+    id: statusEventId,
+    leadId: id,
     status: "new",
     byMemberId: caller.id,
     at: now,
-  });
-  return lead;
+  }));
+  await insertAll(db, "leads", leads);
+  await insertAll(db, "leadEvents", events);
+  return leads;
 };
 
-export const createLead = async (ctx, input) => {
-  const { partnerId, id: ownerMemberId } = ctx.caller;
-  await lockRow(ctx.db, "partners", partnerId);
+export const insertLead = async (ctx, { partnerId, ownerMemberId, ...fields }) => {
+  await checkProject(ctx, fields);
+  return (await insertLeads(ctx, { partnerId, ownerMemberId }, [fields]))[0];
+};
+
+export const createLead = async (ctx, { toMemberId, ...input }) => {
+  const { db, caller } = ctx;
+  const { partnerId } = caller;
+  await lockRow(db, "partners", partnerId);
   if (input.clientId) await refuseRepeat(ctx, input.clientId);
+  const holder = await lockHolder(ctx, toMemberId);
   await refuseDuplicate(ctx, input.phone);
-  return getLead(ctx, (await insertLead(ctx, { ...input, partnerId, ownerMemberId })).id);
+  const lead = await insertLead(ctx, { ...input, partnerId, ownerMemberId: holder.id });
+  if (holder.id !== caller.id) await record(ctx, "member.leads_added", { ...holder, count: 1 });
+  return getLead(ctx, lead.id);
 };
 
 export const editLead = async (ctx, id, changes) => {
   await lockRow(ctx.db, "partners", ctx.caller.partnerId);
   const lead = await lockInReach(ctx, "leads", id);
   if (changes.phone && changes.phone !== lead.phone) await refuseDuplicate(ctx, changes.phone);
-  await updateRow(ctx.db, "leads", id, await toColumns(ctx, changes));
+  await checkProject(ctx, changes);
+  await updateRow(ctx.db, "leads", id, toColumns(ctx, changes));
   return getLead(ctx, id);
 };

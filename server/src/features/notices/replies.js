@@ -9,6 +9,7 @@ export const notice = named("Notice", {
   itemId: id.nullable(),
   text,
   read: flag,
+  moved: flag.describe("What it is about has gone to another member"),
   createdAt: instant,
 });
 export const noticePage = pageOf(notice, { unreadCount: count });

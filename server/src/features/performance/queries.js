@@ -18,8 +18,8 @@ const confirmedCommission = sql`case when status = 'confirmed' then commission e
 const count = async ({ now }, period, rowsOf) => {
   const counting = (table, memberColumn) => rowsOf(table, memberColumn).select(COUNT.as(table));
   const counts = await Promise.all([
-    counting("leads", "ownerMemberId").where(atInstants("createdAt", period)).execute(),
-    counting("visits", "memberId")
+    counting("leads", "addedForId").where(atInstants("createdAt", period)).execute(),
+    counting("visits", "heldById")
       .where(sql`${sql.ref("awaited")} in (0, 1)`)
       .where(atInstants("scheduledAt", period))
       .where(visitStatusAt(now), "<>", "cancelled")
@@ -33,9 +33,13 @@ const count = async ({ now }, period, rowsOf) => {
   return counts.flat();
 };
 
-/** Leads, visits and bookings in the caller's reach, as rows of counts. */
+/** Leads, visits and bookings in the caller's reach, or that count for a member, as rows of counts. */
 export const countInReach = (ctx, period) =>
-  count(ctx, period, (table) => selectInReach(ctx, table));
+  count(ctx, period, (table, memberColumn) =>
+    ctx.caller.role === "member"
+      ? ctx.db.selectFrom(table).where(memberColumn, "=", ctx.caller.id)
+      : selectInReach(ctx, table),
+  );
 
 /** The same, with a `memberId` on each row. */
 export const countByMember = (ctx, period) =>

@@ -7,6 +7,10 @@ import { presentMember } from "../members/present.js";
 
 const inTeamOf = (caller) => sql`${reachOf(caller, "members")} and members."partnerId" is not null`;
 
+// Whatever a member does begins with a lead, and shows on its timeline.
+const HAS_WORKED = sql`case when exists (
+  select 1 from "leadEvents" where "byMemberId" = members.id) then 1 else 0 end`;
+
 const selectTeam = (db) =>
   db
     .selectFrom("members")
@@ -17,9 +21,14 @@ const selectTeam = (db) =>
         .whereRef("leads.ownerMemberId", "=", "members.id")
         .where("leads.status", "in", OPEN_LEAD_STATUSES)
         .as("openLeads"),
-    );
+    )
+    .select(HAS_WORKED.as("hasWorked"));
 
-const present = (row) => ({ ...presentMember(row), openLeads: row.openLeads });
+const present = (row) => ({
+  ...presentMember(row),
+  openLeads: row.openLeads,
+  hasWorked: row.hasWorked === 1,
+});
 
 export const getMember = async ({ db, caller }, id) =>
   present(await oneOrNotFound(selectTeam(db).where(inTeamOf(caller)), "members", id));

@@ -1,46 +1,32 @@
-import { lockInReach } from "../../access/reach.js";
+import { OPEN_LEAD_STATUSES, assignProblem } from "#rules/leads";
+import { lockInReach, selectInReach } from "../../access/reach.js";
 import { lockRow } from "../../db/rows.js";
-import { invalid } from "../../refusals.js";
-import { record } from "../events/record.js";
-import { handOverOpenLeads } from "../leads/hand-over.js";
+import { invalid, notFound, refuseFor } from "../../refusals.js";
+import { handOver, lockLeads } from "../leads/hand-over.js";
+import { lockHolder } from "../leads/holder.js";
 import { getMember } from "./queries.js";
 
-// Each keeps a copy of its lead's owner, so that a member's list is read from one index.
-const FOLLOWING_THE_LEAD = ["visits", "blocks", "bookings"];
-
-const lockReceiver = async (ctx, from, toMemberId) => {
-  const to = await lockInReach(ctx, "members", toMemberId);
-  if (!to.active || to.id === from.id) {
-    throw invalid({ toMemberId: "Choose another active member of your team." });
-  }
-  return to;
-};
-
-const followLeads = (db, table, from, to) =>
-  db
-    .updateTable(table)
-    .set({ memberId: to.id })
-    .where("memberId", "=", from.id)
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom("leads")
-          .select("leads.id")
-          .whereRef("leads.id", "=", `${table}.leadId`)
-          .where("leads.ownerMemberId", "=", to.id),
-      ),
-    )
-    .execute();
-
-/** Gives a member's open leads, and all that hangs from them, to another. */
+/** Gives a member's open leads to another. */
 export const reassignLeads = async (ctx, id, { toMemberId }) => {
   await lockRow(ctx.db, "partners", ctx.caller.partnerId);
-  const from = await lockInReach(ctx, "members", id);
-  const to = await lockReceiver(ctx, from, toMemberId);
+  await lockInReach(ctx, "members", id);
+  const to = await lockHolder(ctx, toMemberId);
+  if (to.id === id) throw invalid({ toMemberId: "Choose another active member of your team." });
 
-  const reassigned = await handOverOpenLeads(ctx, from, to);
-  if (reassigned > 0) {
-    for (const table of FOLLOWING_THE_LEAD) await followLeads(ctx.db, table, from, to);
-    await record(ctx, "member.leads_reassigned", { ...from, to, count: reassigned });
-  }
+  const open = ctx.db
+    .selectFrom("leads")
+    .where("ownerMemberId", "=", id)
+    .where("status", "in", OPEN_LEAD_STATUSES);
+  const reassigned = await handOver(ctx, await lockLeads(open), to);
   return { ...(await getMember(ctx, id)), reassigned };
+};
+
+/** Gives the chosen leads to a member: all of them, or none. */
+export const assignLeads = async (ctx, { leadIds, toMemberId }) => {
+  await lockRow(ctx.db, "partners", ctx.caller.partnerId);
+  const to = await lockHolder(ctx, toMemberId);
+  const leads = await lockLeads(selectInReach(ctx, "leads").where("id", "in", leadIds));
+  if (leads.length < new Set(leadIds).size) throw notFound("lead");
+  for (const lead of leads) refuseFor(assignProblem(lead));
+  return { assigned: await handOver(ctx, leads, to) };
 };

@@ -1,9 +1,11 @@
+import { assignSchema } from "#rules/leads";
 import { memberListQuery, personSchema, reassignSchema } from "#rules/members";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenMember } from "../saves/seen.js";
+import { editMember, withdrawMember } from "./membership.js";
 import { getMember, listMembers } from "./queries.js";
-import { reassignLeads } from "./reassign.js";
-import { reassignment, teamMember, teamPage } from "./replies.js";
+import { assignLeads, reassignLeads } from "./reassign.js";
+import { assignment, reassignment, teamMember, teamPage } from "./replies.js";
 import { deactivateMember, inviteMember, reactivateMember, releaseMember } from "./service.js";
 
 export default async (app) => {
@@ -35,6 +37,31 @@ export default async (app) => {
     creates((ctx, { body }) => inviteMember(ctx, body)),
   );
 
+  app.patch(
+    "/members/:id",
+    {
+      config: { allow: "runFirm" },
+      schema: {
+        summary: "Correct a member's name, or the number of one who has not worked",
+        body: personSchema.partial(),
+        reply: teamMember,
+      },
+    },
+    acts((ctx, { params, body }) => editMember(ctx, params.id, body), seenMember),
+  );
+
+  app.post(
+    "/members/:id/withdraw",
+    {
+      config: { allow: "sell" },
+      schema: {
+        summary: "Withdraw an invitation, or leave the firm, before any work there",
+        reply: teamMember,
+      },
+    },
+    acts((ctx, { params }) => withdrawMember(ctx, params.id)),
+  );
+
   app.post(
     "/members/:id/deactivate",
     { config: { allow: "runFirm" }, schema: { summary: "Shut a member out", reply: teamMember } },
@@ -61,6 +88,15 @@ export default async (app) => {
       },
     },
     acts((ctx, { params, body }) => reassignLeads(ctx, params.id, body), seenMember),
+  );
+
+  app.post(
+    "/leads/assign",
+    {
+      config: { allow: "runFirm" },
+      schema: { summary: "Give chosen leads to a member", body: assignSchema, reply: assignment },
+    },
+    acts((ctx, { body }) => assignLeads(ctx, body)),
   );
 
   app.post(

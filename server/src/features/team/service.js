@@ -8,7 +8,7 @@ import { findOrCreateAccount } from "../members/accounts.js";
 import { nameColumns } from "../members/name.js";
 import { getMember } from "./queries.js";
 
-const refuseTaken = (caller, account) => {
+export const refuseTaken = (caller, account) => {
   if (account.partnerId === caller.partnerId) {
     const message = account.active
       ? `${account.name} is already in your team with this number.`

@@ -13,6 +13,7 @@ import {
   shape,
   text,
 } from "../../replies/shapes.js";
+import { importOutcome } from "../imports/replies.js";
 
 const state = oneOf(UNIT_STATES);
 
@@ -28,7 +29,7 @@ export const unit = named("Unit", {
   state,
 });
 export const unitPage = pageOf(unit);
-export const unitImport = shape({ imported: count });
+export const unitImport = shape(importOutcome.shape).partial({ skipped: true });
 
 const packedUnit = z.tuple([id, text, number, rupees, state]);
 const twin = shape({

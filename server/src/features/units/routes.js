@@ -1,5 +1,6 @@
-import { MOST_CSV_BYTES, unitImportSchema, unitListQuery, unitSchema } from "#rules/units";
+import { unitListQuery, unitSchema } from "#rules/units";
 import { acts, creates, reads } from "../../handlers.js";
+import { importRoute } from "../imports/route.js";
 import { seenUnit } from "../saves/seen.js";
 import { importUnits } from "./import.js";
 import { getInventory } from "./inventory.js";
@@ -18,17 +19,11 @@ export default async (app) => {
 
   app.post(
     "/projects/:id/units/import",
-    {
-      config: { allow: "publish" },
-      // In JSON a quote or a line break takes two bytes.
-      bodyLimit: 2 * MOST_CSV_BYTES,
-      schema: {
-        summary: "Add every unit of a CSV file, or none",
-        body: unitImportSchema,
-        reply: unitImport,
-      },
-    },
-    creates((ctx, { params, body }) => importUnits(ctx, params.id, body)),
+    importRoute(
+      "units",
+      { allow: "publish", summary: "Add every unit of a file, or none", reply: unitImport },
+      (ctx, file, { params }) => importUnits(ctx, file, params.id),
+    ),
   );
 
   app.get(

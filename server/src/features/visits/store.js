@@ -88,6 +88,7 @@ export const insertVisit = async (ctx, lead, fields, { checkRoom, ...event }) =>
     leadId: lead.id,
     partnerId: lead.partnerId,
     memberId: lead.ownerMemberId,
+    heldById: lead.ownerMemberId,
     awaited: isAwaited(fields),
     lapsed: 0,
     version: 1,

@@ -112,6 +112,14 @@ export default {
       ),
     ],
   },
+  "member.left": {
+    summary: "Someone who was invited left the team, having done no work there",
+    data: factsOf(MEMBER),
+    notices: ({ name, partnerId }) => {
+      const words = `The number that you invited as ${name} has left your team.`;
+      return [noticeAbout("team")(toOwnerOf(partnerId), "member_left", partnerId, words)];
+    },
+  },
   "member.released": {
     summary: "Staff released a member's number",
     data: factsOf({ ...MEMBER, openLeads: z.int() }),

@@ -39,8 +39,16 @@ export default {
       return [noticeAbout("lead")(toMember(ownerMemberId), "lead_status", id, words)];
     },
   },
+  "member.leads_added": {
+    summary: "An owner added leads for a member",
+    data: factsOf({ name: text, partnerId: text, count: z.int() }),
+    notices: ({ id, count, by }) => {
+      const words = `${by.name} added ${countOf(count, "lead")} for you.`;
+      return [noticeAbout("leads")(toMember(id), "leads_added", id, words)];
+    },
+  },
   "member.leads_reassigned": {
-    summary: "A member's open leads went to another",
+    summary: "Some or all of a member's leads went to another",
     data: factsOf({
       name: text,
       partnerId: text,

@@ -1,0 +1,12 @@
+import { MOST_IMPORT_ROWS } from "#rules/imports";
+
+export const HEADER_WITHIN = 30;
+// Room for empty rows.
+export const MOST_LINES = 4 * MOST_IMPORT_ROWS;
+// As many as a spreadsheet has, since one can save them all, empty.
+export const MOST_COLUMNS = 16_384;
+// 5,000 rows of 100 columns unpack to about this.
+export const MOST_UNPACKED_BYTES = 25 * 1024 * 1024;
+
+export const tooManyRows = (many, found) =>
+  `A file may have at most ${MOST_IMPORT_ROWS} rows of ${many}, and this one has ${found}.`;
