@@ -10,6 +10,7 @@ import {
   search,
   text,
 } from "./fields.js";
+import { uploadUrl } from "./files.js";
 
 export const PROJECT_STATUS_LABELS = { upcoming: "Upcoming", launched: "Launched", ready: "Ready" };
 
@@ -31,6 +32,7 @@ export const projectSchema = z.object({
   taxRate: rate("a tax percentage"),
   address: optional(text("the site's address", TEXT_LIMITS.reason)),
   deskPhone: optional(anyPhone),
+  coverUrl: optional(uploadUrl("a cover photo")),
 });
 
 export const projectListQuery = listQuery({ search });

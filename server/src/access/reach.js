@@ -12,7 +12,7 @@ const ofSelf = (column) => (caller) => sql`${sql.ref(column)} = ${caller.id}`;
 const published = (what) => ({ what, staff: everything, owner: everything, member: everything });
 
 /** The projects to which the caller is confined in what this permission shows, or null. */
-export const projectsInReach = (caller, permission) =>
+const projectsInReach = (caller, permission) =>
   caller.confinedTo ?? projectsFor(caller, permission);
 
 /** Staff see a table by a permission. `atProjects` narrows it for a desk at chosen projects. */
@@ -24,6 +24,10 @@ const byDuty = (permission, atProjects) => (caller) => {
 
 // Hidden from the planner, so that a desk's lists are read from the same indexes as everyone's.
 const heldAt = (table) => (projectIds) => unindexed(isAmong(`${table}.projectId`, projectIds));
+
+/** For a query that `reachOf` does not suit: it only keeps a desk to its chosen projects. */
+export const atOwnProjects = ({ confinedTo }, column = "visits.projectId") =>
+  confinedTo ? unindexed(isAmong(column, confinedTo)) : everything();
 
 const leadsAt = (projectIds) => sql`(${heldAt("leads")(projectIds)} or exists (
   select 1 from visits seen where seen."leadId" = leads.id and ${heldAt("seen")(projectIds)}))`;

@@ -44,6 +44,11 @@ staff
   .description("add a staff account")
   .requiredOption("--name <name>")
   .requiredOption("--phone <phone>", "an Indian mobile number")
+  .option(
+    "--duty <duties...>",
+    "desk, onboarding, sales, finance or admin (default: all)",
+    (typed, earlier = []) => [...earlier, ...typed.split(",")],
+  )
   .action(run("./staff.js", "add"));
 staff.command("list").description("list the staff").action(run("./staff.js", "list"));
 staff

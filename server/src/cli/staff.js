@@ -1,6 +1,7 @@
 import { createInterface } from "node:readline/promises";
 import { personSchema } from "#rules/members";
 import { formatPhone } from "#rules/phone";
+import { describeDuties, staffSchema } from "#rules/staff";
 import { addStaff, listStaff, removeStaff } from "../features/members/staff.js";
 import { transact, withStore } from "./with-store.js";
 
@@ -10,12 +11,28 @@ const parseOptions = (schema, options) => {
   throw new Error(error.issues.map(({ path, message }) => `--${path[0]}: ${message}`).join("\n"));
 };
 
-const announce = ({ name, phone }) =>
+const announce = ({ name, phone, duties }) => {
   console.log(`${name} can now sign in with ${formatPhone(phone)}.`);
+  console.log(`Duties: ${describeDuties(JSON.parse(duties))}.`);
+};
+
+// Whoever has the command line can always make another admin, so it may remove the last.
+const changeStaff = async (settings, change) => {
+  const [person, staff] = await withStore(settings, async (ctx) => [
+    await change(ctx),
+    await listStaff(ctx),
+  ]);
+  if (!staff.some(({ duties }) => duties.includes("admin"))) {
+    console.error("Nobody is an admin now. `staff add` with no --duty makes one.");
+  }
+  return person;
+};
+
+const addingSchema = personSchema.extend({ duty: staffSchema.shape.duties.optional() });
 
 export const add = async (settings, options) => {
-  const person = parseOptions(personSchema, options);
-  announce(await withStore(settings, (ctx) => addStaff(ctx, person)));
+  const { duty: duties, ...person } = parseOptions(addingSchema, options);
+  announce(await changeStaff(settings, (ctx) => addStaff(ctx, { ...person, duties })));
 };
 
 export const list = async (settings) => {
@@ -25,7 +42,7 @@ export const list = async (settings) => {
 
 export const remove = async (settings, options) => {
   const person = parseOptions(personSchema.pick({ phone: true }), options);
-  const { name } = await withStore(settings, (ctx) => removeStaff(ctx, person));
+  const { name } = await changeStaff(settings, (ctx) => removeStaff(ctx, person));
   console.log(`${name} is no longer staff.`);
 };
 

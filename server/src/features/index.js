@@ -4,6 +4,7 @@ import { expireBlock } from "./blocks/service.js";
 import bookings from "./bookings/routes.js";
 import certificates from "./certificates/routes.js";
 import claims from "./claims/routes.js";
+import developer from "./developer/routes.js";
 import disbursements from "./disbursements/routes.js";
 import home from "./home/routes.js";
 import invitations from "./invitations/routes.js";
@@ -21,6 +22,7 @@ import publishing from "./publishing/routes.js";
 import saves from "./saves/routes.js";
 import service from "./service/routes.js";
 import signIn from "./sign-in/routes.js";
+import staff from "./staff/routes.js";
 import team from "./team/routes.js";
 import units from "./units/routes.js";
 import uploads from "./uploads/routes.js";
@@ -52,6 +54,8 @@ export const featureRoutes = [
   disbursements,
   performance,
   team,
+  staff,
+  developer,
   home,
 ];
 

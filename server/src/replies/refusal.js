@@ -1,18 +1,20 @@
 import * as z from "zod";
 import { self } from "../features/account/replies.js";
 import { booking } from "../features/bookings/replies.js";
+import { developer } from "../features/developer/replies.js";
 import { rowCauses } from "../features/imports/replies.js";
 import { invoiceWithPayee } from "../features/invoices/replies.js";
 import { leadDetail } from "../features/lead-acts/replies.js";
 import { firmDetail } from "../features/partners/replies.js";
 import { project, visitRules } from "../features/projects/replies.js";
+import { staffMember } from "../features/staff/replies.js";
 import { teamMember } from "../features/team/replies.js";
 import { unit } from "../features/units/replies.js";
 import { feedback, visitDetail } from "../features/visits/replies.js";
 import { count, id, instant, listOf, named, shape, text } from "./shapes.js";
 
 const current = z.union([
-  ...[self, teamMember, firmDetail, project, visitRules, unit],
+  ...[self, teamMember, staffMember, developer, firmDetail, project, visitRules, unit],
   ...[leadDetail, visitDetail, feedback, booking, invoiceWithPayee],
 ]);
 

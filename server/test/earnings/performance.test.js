@@ -1,7 +1,5 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { loadCaller } from "../../src/access/caller.js";
-import { countWaitingEarnings } from "../../src/features/performance/service.js";
 import { assertRefused } from "../support/client.js";
 import { openSales } from "../support/earnings.js";
 import { worldFor } from "../support/world.js";
@@ -103,11 +101,11 @@ test("staff's queues count what waits, oldest first", async (t) => {
   await approved();
   await pay(await approved(), 236_000);
 
-  const ctx = {
-    ...world.app.createContext(),
-    caller: await loadCaller(world.app.createContext(), staff.id),
-  };
-  assert.deepEqual(await countWaitingEarnings(ctx), { bookings: 3, invoices: 2, invoicesToPay: 1 });
+  const { bookings, invoices, invoicesToPay } = (await staff.ok.get("/home")).waiting;
+  assert.deepEqual(
+    { bookings, invoices, invoicesToPay },
+    { bookings: 3, invoices: 2, invoicesToPay: 1 },
+  );
   const idsOf = (records) => records.map(({ id }) => id);
   assert.deepEqual(idsOf((await staff.ok.get("/bookings?status=submitted")).items), idsOf(waiting));
   assert.deepEqual(

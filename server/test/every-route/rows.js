@@ -65,6 +65,14 @@ export const ROWS = [
   ["PATCH /me", sending(() => ({ mutedTopics: ["offers"] })), { ok: ADMITTED }],
   ["GET /home", null, atWork],
 
+  ["GET /staff", null, staffOnly],
+  ["POST /staff", sending((s) => ({ ...unlisted, duties: ["desk"], projectIds: [s.project.id] })), staffOnly],
+  ["GET /staff/{id}", on("deskElsewhere"), staffOnly],
+  ["PATCH /staff/{id}", on("deskElsewhere", { name: "Nila", duties: ["desk"], projectIds: null }), staffOnly],
+  ["POST /staff/{id}/remove", on("deskElsewhere"), staffOnly],
+  ["GET /developer", null, staffOnly],
+  ["PATCH /developer", sending(() => ({ name: "Rao Homes", logoUrl: null })), staffOnly],
+
   ["GET /notices", asking(() => ({ after: "0" })), { ok: ADMITTED }],
   ["GET /notices/{id}", on("notice"), ownNotice],
   ["POST /notices/{id}/read", on("notice"), ownNotice],

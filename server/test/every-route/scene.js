@@ -1,7 +1,9 @@
+import { DUTIES } from "#rules/permissions";
 import { makeEverything } from "../support/everything.js";
 import { makePdf, multipartOf, uploadPdf } from "../support/files.js";
 import { storeReading } from "../support/readings.js";
 import { firmOf } from "../support/partners.js";
+import { hire } from "../support/staff.js";
 import { at } from "../support/visits.js";
 import { startWorld } from "../support/world.js";
 
@@ -38,12 +40,23 @@ const makeOutsiders = async (world) => {
   };
 };
 
+/** One member of staff for each duty, each with a `file` to attach, and a desk at another project. */
+const hireForEachDuty = async (world) => {
+  const byDuty = {};
+  for (const duty of DUTIES) {
+    const person = await hire(world, [duty]);
+    byDuty[duty] = { ...person, file: await uploadPdf(person) };
+  }
+  return { byDuty, deskElsewhere: await hire(world, ["desk"], [(await world.project()).id]) };
+};
+
 /** Every kind of caller, and a record for every route to act on. */
 export const setScene = async () => {
   const world = await startWorld({ environment: { REQUESTS_PER_MINUTE: "1000000" } });
   const { staff } = world;
   const outsiders = await makeOutsiders(world);
   world.travelTo(at("09:00", 2));
+  const hired = await hireForEachDuty(world);
   const records = await makeEverything(world, world.clock.now());
   const { owner, member, project } = records;
 
@@ -63,6 +76,7 @@ export const setScene = async () => {
   const callers = { ...outsiders, deactivated, member, teammate, owner, staff };
   const scene = {
     ...records,
+    ...hired,
     ...callers,
     ...{ world, callers, freshLead, lostLead, missedVisit },
     directVisit: await staff.ok.post("/visits/walk-in", {

@@ -1,6 +1,8 @@
 // Who an event is told to. An audience is `{kind, key}`, so that those of many events are read
 // together, in one query for each kind.
 import { sql } from "kysely";
+import { hasDutyAt } from "#rules/staff";
+import { dutiesOf } from "../../access/caller.js";
 import { firmStatusAt } from "../../db/deadlines.js";
 
 export const toMember = (memberId) => ({ kind: "member", key: memberId });
@@ -33,7 +35,7 @@ const KINDS = {
     members
       .innerJoin("partners", "partners.id", "members.partnerId")
       .where(firmStatusAt(now), "=", "approved"),
-  staff: (members) => members.where("members.role", "=", "staff"),
+  staff: (members) => members.where("members.role", "=", "staff").select(["duties", "projectIds"]),
 };
 
 const nameOf = ({ kind, key = null }) => `${kind} ${key}`;
@@ -57,6 +59,9 @@ export const findReaders = async ({ db, now }, audiences) => {
       found.get(nameOf({ kind, key })).push({ ...member, mutedTopics: JSON.parse(mutedTopics) });
     }
   }
-  // Every member of staff has every duty, at every project.
-  return (audience) => found.get(nameOf(audience));
+  return (audience) => {
+    const members = found.get(nameOf(audience));
+    if (!audience.duty) return members;
+    return members.filter((one) => hasDutyAt(dutiesOf(one), audience.duty, audience.projectId));
+  };
 };

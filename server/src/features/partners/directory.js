@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { REMINDER_DAYS } from "#rules/partners/expiry";
 import { wasApproved } from "#rules/partners/submissions";
+import { may } from "#rules/permissions";
 import { indiaDate, shiftDate } from "#rules/time";
 import { findInReach, reachOf } from "../../access/reach.js";
 import { firmStatusAt } from "../../db/deadlines.js";
@@ -28,6 +29,7 @@ export const getOwnFirm = async (ctx) => {
 export const getPartner = async (ctx, id) => {
   const partner = await findInReach(ctx, "partners", id);
   if (ctx.caller.role !== "staff") return getOwnFirm(ctx);
+  if (!may(ctx.caller, "seeWholeAccounts")) return presentPartner(partner, ctx);
   return { ...presentPartner(partner, ctx), ...(await reviewOf(ctx, partner)) };
 };
 

@@ -1,8 +1,9 @@
 // Account numbers leave here masked. Only the reviewer's view in review.js has them whole.
 import { maskAccount } from "#rules/partners/identifiers";
+import { may } from "#rules/permissions";
 import { firmAt } from "#rules/standing";
 
-// A member gets no bank details and no document.
+// A member, and staff with other duties, get no bank details and no document.
 const partnerSeenBy = (caller, row) => ({
   id: row.id,
   firmName: row.firmName,
@@ -14,7 +15,7 @@ const partnerSeenBy = (caller, row) => ({
   status: row.status,
   reraExpired: row.reraExpired,
   createdAt: row.createdAt,
-  ...(caller.role !== "member" && {
+  ...(may(caller, "seeFirmPapers") && {
     reraDocUrl: row.reraDocUrl,
     taxId: row.taxId,
     bankAccount: maskAccount(row.bankAccount),

@@ -71,6 +71,16 @@ small {
   font-size: 0.875rem;
   font-weight: 500;
 }
+.brand {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 12px;
+  font-weight: 600;
+}
+.brand img {
+  max-height: 40px;
+}
 .between {
   display: flex;
   flex-wrap: wrap;

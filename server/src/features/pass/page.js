@@ -67,12 +67,13 @@ const answersOf = ({ headsUp, scheduledAt }) => ({
 });
 
 export const drawPass = ({ now, settings }, visit, facts) => {
-  const { agent, firmName, isStopped, problem, browser } = facts;
+  const { agent, firmName, isStopped, brand, problem, browser } = facts;
   const isExpected = isOpen(visit, now);
   return draw({
     title: `Your visit to ${visit.projectName}`,
     problem,
     pass: {
+      brand: (brand.name || brand.logo) && brand,
       url: visit.passUrl,
       projectName: visit.projectName,
       buyer: visit.leadName,

@@ -3,6 +3,7 @@ import { headsUpProblem, passHasEnded } from "#rules/visits/pass";
 import { findInReach } from "../../access/reach.js";
 import { readRow, updateRow } from "../../db/rows.js";
 import { conflict, refuseFor } from "../../refusals.js";
+import { readBrand } from "../developer/service.js";
 import { record } from "../events/record.js";
 import { findReaders, toAgent } from "../notices/readers.js";
 import { passTokenOf } from "../visits/pass-link.js";
@@ -24,12 +25,13 @@ export const findByPass = async (ctx, token) => {
 export const readPassFacts = async (ctx, visit) => {
   const { db } = ctx;
   const audience = toAgent(visit.memberId);
-  const [readersOf, firm, isStopped] = await Promise.all([
+  const [readersOf, firm, isStopped, brand] = await Promise.all([
     findReaders(ctx, [audience]),
     readRow(db, "partners", visit.partnerId),
     hasStoppedMessages(db, visit),
+    readBrand(db),
   ]);
-  return { agent: readersOf(audience)[0], firmName: firm.firmName, isStopped };
+  return { agent: readersOf(audience)[0], firmName: firm.firmName, isStopped, brand };
 };
 
 const saveHeadsUp = async (ctx, visit, { answer, minutes = null, from }) => {

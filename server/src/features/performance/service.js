@@ -1,7 +1,7 @@
 import { toRupees } from "#rules/money";
 import { conversionOf, periodAt } from "#rules/performance";
 import { findInReach, selectInReach } from "../../access/reach.js";
-import { countByMember, countInReach, countWithStatus, sumDisbursed } from "./queries.js";
+import { countByMember, countInReach, sumDisbursed } from "./queries.js";
 
 const figuresFrom = (counts) => {
   const sum = (name) => counts.reduce((total, row) => total + (row[name] ?? 0), 0);
@@ -47,14 +47,4 @@ export const getPerformance = async (ctx, { period: kind, memberId }) => {
     .filter(({ active, leads, visits, bookings }) => active || leads + visits + bookings > 0)
     .sort(byResults);
   return { period, ...(memberId ? figuresOf(memberId) : whole), members };
-};
-
-/** What waits for staff: `bookings` to confirm, `invoices` to decide and `invoicesToPay`. */
-export const countWaitingEarnings = async (ctx) => {
-  const [bookings, invoices, invoicesToPay] = await Promise.all([
-    countWithStatus(ctx, "bookings", "submitted"),
-    countWithStatus(ctx, "invoices", "submitted"),
-    countWithStatus(ctx, "invoices", "approved"),
-  ]);
-  return { bookings, invoices, invoicesToPay };
 };

@@ -42,6 +42,7 @@ export const project = named("Project", {
   taxRate: percent,
   address: text.nullable(),
   deskPhone: text.nullable(),
+  coverUrl: text.nullable(),
   visitRules,
   unitCount: count,
   availableCount: count,

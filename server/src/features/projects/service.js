@@ -8,6 +8,7 @@ import { unitStateAt } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, updateRow } from "../../db/rows.js";
 import { matching } from "../../db/search.js";
+import { replacePicture } from "../uploads/published.js";
 import { presentProject } from "./present.js";
 
 const countUnits = (eb) =>
@@ -50,11 +51,14 @@ export const createProject = async (ctx, input) => {
     visitRules: JSON.stringify(DEFAULT_VISIT_RULES),
     createdAt: ctx.now,
   });
+  await replacePicture(ctx, "coverUrl", {}, input);
   return getProject(ctx, id);
 };
 
 export const editProject = async (ctx, id, changes) => {
   const project = await lockInReach(ctx, "projects", id);
-  await updateRow(ctx.db, "projects", id, toColumns(changes, { ...project, ...changes }));
+  const edited = { ...project, ...changes };
+  await updateRow(ctx.db, "projects", id, toColumns(changes, edited));
+  await replacePicture(ctx, "coverUrl", project, edited);
   return getProject(ctx, id);
 };

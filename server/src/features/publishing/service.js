@@ -6,7 +6,8 @@ import { readPage } from "../../db/paging.js";
 import { insertRow } from "../../db/rows.js";
 import { invalid } from "../../refusals.js";
 import { record } from "../events/record.js";
-import { attachUpload, detachUpload } from "../uploads/service.js";
+import { unpublishUpload } from "../uploads/published.js";
+import { attachUpload } from "../uploads/service.js";
 
 const selectPublished = (ctx, table) =>
   selectInReach(ctx, table)
@@ -74,11 +75,6 @@ export const takeDown = async (ctx, table, id) => {
 
 export const takeDownCollateral = async (ctx, id) => {
   const collateral = await takeDown(ctx, "collaterals", id);
-  const stillShown = await ctx.db
-    .selectFrom("collaterals")
-    .select("id")
-    .where("url", "=", collateral.url)
-    .executeTakeFirst();
-  if (collateral.kind !== "video" && !stillShown) await detachUpload(ctx, collateral.url);
+  if (collateral.kind !== "video") await unpublishUpload(ctx, collateral.url);
   return collateral;
 };

@@ -1,4 +1,5 @@
 import { listOf, onlyFor, shape, text } from "../../replies/shapes.js";
+import { brand } from "../developer/replies.js";
 
 export const health = shape({
   status: text,
@@ -14,6 +15,7 @@ const sampleAccount = shape({
 });
 
 export const appConfig = shape({
+  developer: brand,
   reraNumberRule: text,
   sentryDsn: text.optional().describe("If crash reports are set up"),
   publicUrl: text.optional().describe("What goes before a passUrl, if it is set"),

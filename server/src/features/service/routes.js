@@ -1,5 +1,6 @@
 import { PUBLIC } from "../../access/audiences.js";
 import { reads } from "../../handlers.js";
+import { readBrand } from "../developer/service.js";
 import { appConfig, health } from "./replies.js";
 
 export default async (app, { publicConfig }) => {
@@ -21,7 +22,8 @@ export default async (app, { publicConfig }) => {
       config: { allow: PUBLIC },
       schema: { summary: "The settings that the app follows", reply: appConfig },
     },
-    reads(({ settings }) => ({
+    reads(async ({ db, settings }) => ({
+      developer: await readBrand(db),
       reraNumberRule: settings.reraNumberRule,
       sentryDsn: settings.sentryDsn,
       publicUrl: settings.publicUrl,

@@ -22,16 +22,22 @@ export const requireFirm = async ({ db, now }, partnerId, statuses) => {
   );
 };
 
+/** Any firm's buyer may turn to a desk's project, whichever one their lead was entered for. */
+export const forAnyBuyer = (ctx) => ({
+  ...ctx,
+  caller: { ...ctx.caller, projectIds: null, confinedTo: null },
+});
+
 /** Locks the lead. A buyer whom the firm has not entered becomes its owner's lead. */
 export const lockBuyer = async (
   ctx,
   { leadId, name, phone, partnerId, projectId },
   firmStatuses,
 ) => {
-  if (leadId) return lockInReach(ctx, "leads", leadId);
+  if (leadId) return lockInReach(forAnyBuyer(ctx), "leads", leadId);
   await lockInReach(ctx, "partners", partnerId);
   const existing = await findLeadWithPhone(ctx.db, partnerId, phone);
-  if (existing) return lockInReach(ctx, "leads", existing.id);
+  if (existing) return lockInReach(forAnyBuyer(ctx), "leads", existing.id);
 
   const { ownerId } = await requireFirm(ctx, partnerId, firmStatuses);
   const lead = await insertLead(ctx, { name, phone, projectId, partnerId, ownerMemberId: ownerId });

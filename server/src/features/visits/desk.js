@@ -9,6 +9,7 @@ import { expectedFirst } from "#rules/visits/desk";
 import { firmFlags } from "#rules/visits/flags";
 import { MOST_AT_ONCE } from "#rules/visits/schemas";
 import { closureOn, rulesOn, slotHolding, slotStartsOn } from "#rules/visits/slots";
+import { atOwnProjects } from "../../access/reach.js";
 import { firmStatusAt, isOutcomeDue, isWaitingRequest } from "../../db/deadlines.js";
 import { allOf, unindexed } from "../../db/rows.js";
 import { readRecords } from "../claims/record.js";
@@ -42,15 +43,16 @@ export const readAllForDesk = async (ctx, condition) => ({
     ctx,
     soonestFirst(selectVisits(ctx).where(condition)).limit(MOST_AT_ONCE),
   ),
-  total: await countVisits(ctx.db, condition),
+  total: await countVisits(ctx, condition),
 });
 
-const countByProject = ({ db }, condition) =>
+const countByProject = ({ db, caller }, condition) =>
   db
     .selectFrom("visits")
     .leftJoin("projects", "projects.id", "visits.projectId")
     .select(["projects.id", "projects.name", (eb) => eb.fn.countAll().as("waiting")])
     .where(condition)
+    .where(atOwnProjects(caller))
     .groupBy(["projects.id", "projects.name"])
     .orderBy("projects.name")
     .execute();
@@ -61,7 +63,7 @@ export const listRequests = async (ctx, { projectId, ...page }) => {
   const requests = selectVisits(ctx).where(isWaitingRequest(ctx.now)).where(here);
   return {
     ...(await readVisitPage(ctx, requests, page)),
-    total: await countVisits(ctx.db, isWaitingRequest(ctx.now), here),
+    total: await countVisits(ctx, isWaitingRequest(ctx.now), here),
     projects: await countByProject(ctx, isWaitingRequest(ctx.now)),
   };
 };
@@ -93,7 +95,7 @@ const layOutDay = (visitRules, date, visits) => {
 
 const readDeskProjects = async (ctx) => {
   const due = await countByProject(ctx, isOutcomeDue(ctx.now));
-  return (await readProjectChoices(ctx.db)).map((project) => ({
+  return (await readProjectChoices(ctx)).map((project) => ({
     ...project,
     outcomeDue: due.find(({ id }) => id === project.id)?.waiting ?? 0,
   }));

@@ -1,8 +1,9 @@
 // What is needed to choose a slot.
 import { indiaDate } from "#rules/time";
 import { BOOKING_HORIZON_DAYS, listDays } from "#rules/visits/slots";
-import { findInReach } from "../../access/reach.js";
+import { atOwnProjects, findInReach } from "../../access/reach.js";
 import { isOpenVisit } from "../../db/deadlines.js";
+import { forAnyBuyer } from "./buyer.js";
 import { isStaff } from "./checks.js";
 import { readTaken } from "./places.js";
 import {
@@ -22,7 +23,7 @@ export const listSlots = async (ctx, projectId, query) => {
   };
 };
 
-const readAgentVisits = ({ db, now }, memberId) =>
+const readAgentVisits = ({ db, now, caller }, memberId) =>
   db
     .selectFrom("visits")
     .leftJoin("leads", "leads.id", "visits.leadId")
@@ -31,6 +32,7 @@ const readAgentVisits = ({ db, now }, memberId) =>
     .select(["leads.name as leadName", "projects.name as projectName"])
     .where("visits.memberId", "=", memberId)
     .where(isOpenVisit(now))
+    .where(atOwnProjects(caller))
     .execute();
 
 /**
@@ -38,13 +40,18 @@ const readAgentVisits = ({ db, now }, memberId) =>
  * and `project.taken` with the same rules as the server, so they keep up with the clock.
  */
 export const planVisit = async (ctx, query) => {
-  const { db, now, caller } = ctx;
+  const { now, caller } = ctx;
   const visit = query.visitId ? presentVisit(await readVisit(ctx, query.visitId)) : null;
   const leadId = visit?.leadId ?? query.leadId;
-  const lead = leadId ? await findInReach(ctx, "leads", leadId) : null;
-  const projects = await readProjectChoices(db);
+  const lead = leadId
+    ? await findInReach(query.projectId ? forAnyBuyer(ctx) : ctx, "leads", leadId)
+    : null;
+  const projects = await readProjectChoices(ctx);
+  const isOffered = (projectId) => projects.some(({ id }) => id === projectId);
   const onlyProjectId = projects.length === 1 ? projects[0].id : null;
-  const projectId = visit?.projectId ?? query.projectId ?? lead?.projectId ?? onlyProjectId;
+  const usualId = isOffered(lead?.projectId) ? lead.projectId : onlyProjectId;
+  const projectId = visit?.projectId ?? query.projectId ?? usualId;
+  const leadVisits = lead ? await readLeadVisits(ctx, lead.id) : [];
 
   return {
     visit,
@@ -54,7 +61,7 @@ export const planVisit = async (ctx, query) => {
       ...(await readSite(ctx, projectId)),
       taken: await readTaken(ctx, projectId, indiaDate(now), BOOKING_HORIZON_DAYS + 1),
     },
-    leadVisits: lead ? await readLeadVisits(ctx, lead.id) : [],
+    leadVisits: leadVisits.filter((one) => isOffered(one.projectId)),
     agentVisits: await readAgentVisits(ctx, lead?.ownerMemberId ?? caller.id),
   };
 };

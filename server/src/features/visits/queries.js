@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import { groupBy } from "#rules/lists";
 import { LAPSE_REASON, dayEndOf } from "#rules/visits/actions";
-import { oneOrNotFound, reachOf } from "../../access/reach.js";
+import { atOwnProjects, oneOrNotFound, reachOf } from "../../access/reach.js";
 import { isLapsedRequest, visitStatusAt } from "../../db/deadlines.js";
 import { isAmong } from "../../db/rows.js";
 import { passUrlOf } from "./pass-link.js";
@@ -134,17 +134,22 @@ export const readHistories = async (db, visits) => {
   return (visit) => presentHistory(visit, rowsOf.get(visit.id));
 };
 
-export const countVisits = async (db, ...conditions) => {
+export const countVisits = async ({ db, caller }, ...conditions) => {
   const { count } = await db
     .selectFrom("visits")
     .select((eb) => eb.fn.countAll().as("count"))
-    .where((eb) => eb.and(conditions))
+    .where((eb) => eb.and([...conditions, atOwnProjects(caller)]))
     .executeTakeFirstOrThrow();
   return count;
 };
 
-export const readProjectChoices = (db) =>
-  db.selectFrom("projects").select(["id", "name", "city"]).orderBy("name").execute();
+export const readProjectChoices = ({ db, caller }) =>
+  db
+    .selectFrom("projects")
+    .select(["id", "name", "city"])
+    .where(atOwnProjects(caller, "id"))
+    .orderBy("name")
+    .execute();
 
 /** A project as the visit rules and screens need it. */
 export const readSite = async ({ db }, projectId) => {

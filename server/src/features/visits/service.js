@@ -1,6 +1,7 @@
 // What the features above visits use.
 import { lastEndedStart } from "#rules/visits/clashes";
 import { isChangeable } from "#rules/visits/actions";
+import { atOwnProjects } from "../../access/reach.js";
 import { isOpenVisit, isOutcomeDue, isWaitingRequest } from "../../db/deadlines.js";
 import { applyChanges } from "./acts.js";
 import { callingOff } from "./decisions.js";
@@ -37,10 +38,12 @@ export const nextOpenVisits = async (ctx, count) => {
 
 /** Latest first. */
 export const visitsOfLead = async (ctx, leadId) => {
-  const visits = selectAnyVisits(ctx).where("visits.leadId", "=", leadId);
+  const visits = selectAnyVisits(ctx)
+    .where("visits.leadId", "=", leadId)
+    .where(atOwnProjects(ctx.caller));
   return (await soonestFirst(visits).execute()).map(presentVisit).reverse();
 };
 
-export const countWaitingRequests = ({ db, now }) => countVisits(db, isWaitingRequest(now));
+export const countWaitingRequests = (ctx) => countVisits(ctx, isWaitingRequest(ctx.now));
 
-export const countOutcomesDue = ({ db, now }) => countVisits(db, isOutcomeDue(now));
+export const countOutcomesDue = (ctx) => countVisits(ctx, isOutcomeDue(ctx.now));

@@ -2,6 +2,7 @@
 // heeds a later change, a corrected number, a mute or a stop.
 import { firmAt } from "#rules/standing";
 import { readRow } from "../../db/rows.js";
+import { getDeveloper } from "../developer/service.js";
 import { CATALOGUE } from "../events/catalogue/index.js";
 import { addressNotices } from "../events/notices.js";
 import { findLatestSubmission } from "../partners/queries.js";
@@ -16,7 +17,10 @@ const fromNotices = async (ctx, { type, data }, audience, isFor) =>
 const toBuyer = async (ctx, visit, words) => {
   if (!words || (await hasStoppedMessages(ctx.db, visit))) return [];
   const { publicUrl } = ctx.settings;
-  const text = publicUrl ? `${words} Details: ${publicUrl}${visit.passUrl}` : words;
+  const { name } = await getDeveloper(ctx);
+  const text = [name && `${name}:`, words, publicUrl && `Details: ${publicUrl}${visit.passUrl}`]
+    .filter(Boolean)
+    .join(" ");
   return [{ to: visit.leadPhone, audience: "buyer", text }];
 };
 
