@@ -147,9 +147,28 @@ test("a refused lead stays with its reason, holds nothing up, and can be correct
   expect(selectRefusals(store.getState())).toMatchObject([{ title: "Refused 1 was not added" }]);
   expect(queued()[0].refusal.message).toBe("This project was not found.");
 
-  await add(lead, { id: queued()[0].id });
+  await add(lead, { earlier: queued()[0] });
   await emptied();
   expect(await foundOnServer("Refused")).toEqual(["Refused 2", "Refused 1"]);
+});
+
+test("a waiting lead is corrected, whether or not it had reached the server", async () => {
+  const correctTo = async (name) => {
+    const [earlier] = queued();
+    stopResting();
+    await add({ ...earlier.lead, name }, { earlier });
+    await emptied();
+  };
+  await addOffline(newLead("Mended Typo"));
+  await correctTo("Mended Unsent");
+
+  failOnce(async (config) => {
+    await overNodeHttp(config);
+    return replyWith(503, {})(config);
+  });
+  expect(await add(newLead("Mended Typo"))).toBeNull();
+  await correctTo("Mended Arrived");
+  expect(await foundOnServer("Mended")).toEqual(["Mended Unsent", "Mended Arrived"]);
 });
 
 test("a refusal goes back to an open form, and stays in the queue if the form has closed", async () => {

@@ -11,6 +11,8 @@ const publishedRoute = (projectId, { type, itemId }) => {
   return itemId ? ["PublishedItem", { kind, itemId }] : ["ProjectDetail", { projectId, section }];
 };
 
+export const HAS_MOVED = "This lead has moved to a colleague";
+
 const ABOUT_LEADS = ["leads", "visits", "blocks"];
 
 // `changes` are the kinds of record that the notice may be news of.
@@ -21,12 +23,17 @@ const TARGETS = {
     route: (visitId) => ["VisitDetail", { visitId }],
   },
   lead: { icon: "user", changes: ABOUT_LEADS, route: (leadId) => ["LeadDetail", { leadId }] },
-  leads: { icon: "users", changes: ABOUT_LEADS, route: () => ["Leads", { section: "leads" }] },
+  leads: {
+    icon: "users",
+    changes: [...ABOUT_LEADS, "notices"],
+    route: () => ["Leads", { section: "leads" }],
+  },
   member: {
     icon: "users",
     changes: ["members"],
     route: (memberId) => ["TeamMember", { memberId }],
   },
+  team: { icon: "users", changes: ["members", "leads"], route: () => ["Team"] },
   block: { icon: "lock", changes: ["blocks"], route: () => ["Blocks"] },
   project: { icon: "grid", changes: ["collaterals", "project-updates"], route: publishedRoute },
   offer: { icon: "gift", changes: ["offers"], route: (offerId) => ["OfferDetail", { offerId }] },

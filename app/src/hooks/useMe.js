@@ -4,7 +4,7 @@ import { standingOf } from "#rules/standing";
 
 export const MeContext = createContext(null);
 
-export const describeAccount = ({ member, partner }) => {
+export const describeAccount = ({ member, partner, invitation }) => {
   // An account that 0.1.0 stored on this phone names no duties, and then had them all.
   const { duties = DUTIES, projectIds = null } = member;
   const who = { standing: standingOf(member, partner), duties, projectIds };
@@ -12,6 +12,7 @@ export const describeAccount = ({ member, partner }) => {
     ...who,
     member,
     partner,
+    invitation,
     isStaff: member.role === "staff",
     isOwner: member.role === "owner",
     may: (permission) => may(who, permission),

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { routeOf } from "../constants/noticeTargets";
+import { HAS_MOVED, routeOf } from "../constants/noticeTargets";
 import { AT_WORK } from "../constants/standings";
+import { toast } from "../services/toast";
 import { markRead } from "./api/notices";
 import { useMe } from "./useMe";
 
@@ -11,6 +12,7 @@ export const useOpenNotice = () => {
 
   return (notice) => {
     if (!notice.read) markRead(notice);
+    if (notice.moved) return toast.info(HAS_MOVED);
     const route = routeOf(notice, me);
     // Someone who is waiting for approval has only their start screen.
     if (route && AT_WORK.includes(me.standing)) navigation.navigate(...route);

@@ -78,13 +78,13 @@ export const checkForm = (values, { rule, now, partner, keepsAccount }) => {
 /**
  * What the form holds when it opens to `apply`, `resubmit`, `renew` or `change`:
  *
- * - `details`, whose account is masked
+ * - `details`, whose account is masked, or what staff filled in when they invited the firm
  * - `source`, which is sent with them, so that the server takes the account from the same place
  * - `current`, which changes are shown against
  * - `carried`, the fields in which `details` already differ from an approved firm's
  */
-export const openingDetails = (purpose, { member, partner }) => {
-  if (!partner) return { details: {}, current: {}, carried: [] };
+export const openingDetails = (purpose, { member, partner, invitation }) => {
+  if (!partner) return { details: { ...invitation }, current: {}, carried: [] };
   const { submission } = partner;
   const held = { ...partner, photoUrl: member.photoUrl };
   const continues =

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { View } from "react-native";
-import { isOpenLead } from "#rules/leads";
+import { assignProblem, isOpenLead } from "#rules/leads";
 import { useQuestion } from "../../hooks";
-import { useReopenLead } from "../../hooks/api/leads";
+import { useAssignLeads, useReopenLead } from "../../hooks/api/leads";
 import { PickerSheet } from "../../modals";
 import { PROJECT_CHOICES } from "../projects/projectChoices";
+import { ACTIVE_MEMBERS } from "../team/memberChoices";
 import { Button } from "../ui";
 import { StatusSheet } from "./StatusSheet";
 
@@ -56,9 +58,38 @@ export const LeadActions = ({ lead }) => {
   );
 };
 
+/** Nobody is working a lead whose member has left, so the owner is asked who takes it. */
+const TakeOverButton = ({ lead }) => {
+  const [picking, setPicking] = useState(false);
+  const [assign, reopen] = [useAssignLeads(), useReopenLead()];
+  const isLost = lead.status === "lost";
+  const give = ({ value: toMemberId }) =>
+    isLost
+      ? reopen.fire({ seen: lead, toMemberId })
+      : assign.fire({ leadIds: [lead.id], toMemberId });
+  return (
+    <>
+      <Button
+        icon="user-check"
+        title={isLost ? "Reopen and assign" : "Assign lead"}
+        loading={assign.pending || reopen.pending}
+        onPress={() => setPicking(true)}
+      />
+      <PickerSheet
+        open={picking}
+        onClose={() => setPicking(false)}
+        title={`${lead.ownerName} has left. Who takes this lead?`}
+        onPick={give}
+        {...ACTIVE_MEMBERS}
+      />
+    </>
+  );
+};
+
 export const MainLeadAction = ({ lead }) => {
   const navigation = useNavigation();
   const reopen = useReopenLead();
+  if (lead.ownerIsActive === false && !assignProblem(lead)) return <TakeOverButton lead={lead} />;
   if (lead.status === "lost") {
     return (
       <Button

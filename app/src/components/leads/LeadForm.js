@@ -2,6 +2,7 @@ import { formatPhone } from "#rules/phone";
 import { PROJECT_CHOICES } from "../projects/projectChoices";
 import { LeaveGuard } from "../LeaveGuard";
 import { PickerField } from "../PickerField";
+import { HolderPicker } from "../team/HolderPicker";
 import { AmountField, Button, FormControl, FormError, FormField, Screen } from "../ui";
 import { ContactImport } from "./ContactImport";
 
@@ -21,8 +22,8 @@ export const showingDuplicate = (onDuplicate) => (error) => {
   throw Object.assign(error, { fields: { phone: error.message } });
 };
 
-/** A whole screen around a lead's `form`. */
-export const LeadForm = ({ title, form, projectName, onProject, children }) => {
+/** A whole screen around a lead's `form`. With `asksWhose`, that has a `toMemberId` too. */
+export const LeadForm = ({ title, form, projectName, onProject, asksWhose, children }) => {
   const fill = (contact) =>
     Object.entries(contact)
       .filter(([, value]) => value)
@@ -55,6 +56,7 @@ export const LeadForm = ({ title, form, projectName, onProject, children }) => {
         onChange={(_id, project) => onProject?.(project)}
         {...PROJECT_CHOICES}
       />
+      {asksWhose && <FormControl as={HolderPicker} form={form} name="toMemberId" optional />}
       <AmountField form={form} name="budget" label="Budget" optional />
       <FormField form={form} name="notes" label="Notes" multiline optional />
       {children}

@@ -7,7 +7,9 @@ import { useLeadList } from "../../hooks/api/leads";
 import { useKeepProjects } from "../../hooks/api/projects";
 import { selectQueuedLeads } from "../../redux/slices/leadQueue";
 import { Chips, PagedList, SearchBox } from "../ui";
+import { AssignBar } from "./AssignBar";
 import { LeadRow, QueuedLeadRow } from "./LeadRow";
+import { LeadTools } from "./LeadTools";
 
 const FILTERS = [
   { value: null, label: "All" },
@@ -17,14 +19,25 @@ const FILTERS = [
 const NO_MATCH = {
   icon: "search",
   title: "No leads match",
-  message: "Try another name, number or status.",
+  message: "Try another name, number or filter.",
 };
+
+const toggled = (ids, id) => (ids.includes(id) ? ids.filter((one) => one !== id) : [...ids, id]);
 
 export const LeadList = () => {
   const navigation = useNavigation();
   const [search, setSearch] = useState("");
   const [status, setStatus] = useState(null);
-  const query = useLeadList({ search, status });
+  const [picked, setPicked] = useState({});
+  const filters = {
+    search,
+    status,
+    memberId: picked.member?.value,
+    projectId: picked.project?.value,
+  };
+  const query = useLeadList(filters);
+  // The ids of the leads to assign, or null unless the owner is choosing them.
+  const [chosen, setChosen] = useState(null);
   useKeepProjects();
 
   // Unsent leads head the list whatever the filter, so that none is forgotten.
@@ -49,10 +62,15 @@ export const LeadList = () => {
       ) : (
         <LeadRow
           lead={item}
-          onPress={() => navigation.navigate("LeadDetail", { leadId: item.id })}
+          checked={chosen?.includes(item.id)}
+          onPress={() =>
+            chosen
+              ? setChosen(toggled(chosen, item.id))
+              : navigation.navigate("LeadDetail", { leadId: item.id })
+          }
         />
       ),
-    [navigation],
+    [navigation, chosen],
   );
 
   const firstLead = {
@@ -71,13 +89,18 @@ export const LeadList = () => {
           onSearch={setSearch}
         />
         <Chips label="Status" options={FILTERS} value={status} onChange={setStatus} />
+        {chosen ? (
+          <AssignBar leadIds={chosen} onClose={() => setChosen(null)} />
+        ) : (
+          <LeadTools filters={picked} onFilter={setPicked} onAssign={() => setChosen([])} />
+        )}
       </View>
       <PagedList
-        key={`${status} ${search} ${added.length}`}
+        key={`${Object.values(filters)} ${added.length}`}
         query={query}
         items={items}
         renderItem={renderItem}
-        empty={search || status ? NO_MATCH : firstLead}
+        empty={Object.values(filters).some(Boolean) ? NO_MATCH : firstLead}
       />
     </>
   );

@@ -1,13 +1,14 @@
 import { View } from "react-native";
+import { assignProblem } from "#rules/leads";
 import { formatRupeesShort } from "#rules/money";
 import { formatPhone } from "#rules/phone";
 import { useMe } from "../../hooks";
-import { Avatar, Row, Text } from "../ui";
+import { Avatar, Row, Text, Tick } from "../ui";
 import { LeadStatusChip, QueuedChip } from "./LeadStatusChip";
 
 const unbroken = (text) => text.replace(" ", "\u00a0");
 
-const BuyerRow = ({ lead, tone, chip, remark, onPress }) => (
+const BuyerRow = ({ lead, tone, chip, remark, ...row }) => (
   <Row
     testID="lead-row"
     left={<Avatar name={lead.name} tone={tone} />}
@@ -17,7 +18,7 @@ const BuyerRow = ({ lead, tone, chip, remark, onPress }) => (
         .filter(Boolean)
         .join(" · ") || formatPhone(lead.phone)
     }
-    onPress={onPress}
+    {...row}
   >
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1 pt-1">
       {chip}
@@ -30,7 +31,15 @@ const BuyerRow = ({ lead, tone, chip, remark, onPress }) => (
   </Row>
 );
 
-export const LeadRow = ({ lead, onPress }) => {
+const asCheckbox = (lead, checked) => ({
+  role: "checkbox",
+  "aria-checked": checked,
+  chevron: false,
+  ...(assignProblem(lead) ? { disabled: true } : { right: <Tick checked={checked} /> }),
+});
+
+/** Given `checked`, it is one of those that an owner may tick to assign. */
+export const LeadRow = ({ lead, checked, onPress }) => {
   const isMine = lead.ownerMemberId === useMe().member.id;
   return (
     <BuyerRow
@@ -38,6 +47,7 @@ export const LeadRow = ({ lead, onPress }) => {
       chip={<LeadStatusChip lead={lead} />}
       remark={!isMine && lead.ownerName}
       onPress={onPress}
+      {...(checked !== undefined && asCheckbox(lead, checked))}
     />
   );
 };

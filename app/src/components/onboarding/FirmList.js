@@ -4,7 +4,7 @@ import { PARTNER_STATUSES } from "#rules/standing";
 import { useFirmList } from "../../hooks/api/firms";
 import { expiryChipOf, statusChipOf } from "./firmStatus";
 import { Avatar, Chips, PagedList, Row, SearchBox, StatusChip } from "../ui";
-import { useNow } from "../../hooks";
+import { useMe, useNow } from "../../hooks";
 
 const FILTERS = [
   { value: "", label: "All" },
@@ -28,6 +28,7 @@ const FirmList = ({ navigation }) => {
   const [status, setStatus] = useState("");
   const query = useFirmList({ search, status });
   const now = useNow();
+  const { may } = useMe();
 
   return (
     <>
@@ -38,6 +39,16 @@ const FirmList = ({ navigation }) => {
       <PagedList
         query={query}
         extraData={now}
+        header={
+          may("inviteFirms") && (
+            <Row
+              icon="send"
+              title="Invitations"
+              subtitle="Bring in your firms, and see who has not joined"
+              onPress={() => navigation.navigate("Invitations")}
+            />
+          )
+        }
         empty={search || status ? NO_MATCH : NO_FIRMS}
         renderItem={(firm) => (
           <Row

@@ -1,6 +1,9 @@
 import { LEAD_STATUS_LABELS, isOpenLead } from "#rules/leads";
 import { matchesSearch } from "#rules/search";
+import { countOf } from "#rules/text";
+import { savedRows } from "../../services/savedRecords";
 import { orderBy } from "../../utils/orderBy";
+import { useAction } from "../useAction";
 import { useDecision } from "../useDecision";
 import { useEdit } from "../useEdit";
 import { useList } from "../useList";
@@ -9,14 +12,19 @@ import { useRecord } from "../useResource";
 export const LEADS = {
   path: "/leads",
   isWhole: (lead) => "ownerName" in lead && "notes" in lead,
-  matches: (lead, { search, status }) =>
+  matches: (lead, { search, status, memberId, projectId }) =>
+    (!memberId || lead.ownerMemberId === memberId) &&
+    (!projectId || lead.projectId === projectId) &&
     (!status || (status === "open" ? isOpenLead(lead.status) : lead.status === status)) &&
     matchesSearch(search, { names: [lead.name], phones: [lead.phone] }),
   order: () => orderBy(["updatedAt", "id"], -1),
 };
 
-/** `filters` are `{search?, status?}`. */
+/** `filters` are `{search?, status?, memberId?, projectId?}`. */
 export const useLeadList = (filters) => useList(LEADS, filters);
+
+export const savedLeadWithPhone = (phone) =>
+  savedRows(LEADS, {}).find((lead) => lead.phone === phone);
 
 /** Until its detail has loaded, a lead has no `timeline`, `visits`, `blocks` or `bookings`. */
 export const useLead = (id, options) =>
@@ -40,10 +48,20 @@ export const useChangeLeadStatus = () =>
     success: ({ status }) => `Moved to ${LEAD_STATUS_LABELS[status]}`,
   });
 
+const HANDED_OVER = ["leads", "members", "visits", "blocks"];
+
+/** With a `toMemberId`, it is assigned too. */
 export const useReopenLead = () =>
   useDecision(({ id }) => `/leads/${id}/reopen`, {
-    changes: ["leads"],
+    changes: HANDED_OVER,
     resource: LEADS,
     what: ({ name }) => `Reopening ${name}`,
     success: "Lead reopened",
+  });
+
+export const useAssignLeads = () =>
+  useAction("/leads/assign", {
+    changes: HANDED_OVER,
+    what: ({ leadIds }) => `Assigning ${countOf(leadIds.length, "lead")}`,
+    success: ({ assigned }) => `${countOf(assigned, "lead")} assigned`,
   });

@@ -3,6 +3,7 @@ import { countOf } from "#rules/text";
 import { orderBy } from "../../utils/orderBy";
 import { useAction } from "../useAction";
 import { useDecision } from "../useDecision";
+import { useEdit } from "../useEdit";
 import { useList } from "../useList";
 import { useRecord } from "../useResource";
 
@@ -30,6 +31,15 @@ export const useInviteMember = () =>
     success: ({ name }) => `${name} can now sign in`,
   });
 
+export const useEditMember = (member) =>
+  useEdit(`/members/${member.id}`, {
+    ...MEMBER_ACTION,
+    // Their name shows on all that they hold.
+    changes: ["members", "leads", "visits", "blocks", "bookings"],
+    what: `Saving ${member.name}`,
+    success: "Member saved",
+  });
+
 const useMemberDecision = (action, doing, options) =>
   useDecision(({ id }) => `/members/${id}/${action}`, {
     ...MEMBER_ACTION,
@@ -45,6 +55,19 @@ export const useDeactivateMember = () =>
 export const useReactivateMember = () =>
   useMemberDecision("reactivate", "Reactivating", {
     success: ({ name }) => `${name} can sign in again`,
+  });
+
+export const useWithdrawMember = () =>
+  useMemberDecision("withdraw", "Withdrawing the invitation of", {
+    changes: ["members", "leads"],
+    success: "Invitation withdrawn",
+  });
+
+export const useLeaveFirm = () =>
+  useDecision(({ id }) => `/members/${id}/withdraw`, {
+    changes: [],
+    what: () => "Leaving the firm",
+    success: "You have left the firm",
   });
 
 export const useReleaseNumber = () =>

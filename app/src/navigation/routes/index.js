@@ -2,13 +2,14 @@ import desk from "./desk";
 import earnings from "./earnings";
 import files from "./files";
 import home from "./home";
+import invitations from "./invitations";
 import leads from "./leads";
 import onboarding from "./onboarding";
 import projects from "./projects";
 import visits from "./visits";
 
 // The order of the areas is the order of the Review sections.
-const AREAS = [desk, onboarding, earnings, projects, visits, leads, files, home];
+const AREAS = [desk, onboarding, earnings, projects, visits, invitations, leads, files, home];
 
 const openTo = (kind) => (me) =>
   AREAS.flatMap((area) => area[kind] ?? []).filter(

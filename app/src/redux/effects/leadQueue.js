@@ -1,6 +1,7 @@
 // Every new lead is stored on the phone before it is sent, so neither a lost signal nor a closed
 // app loses it.
 import { onlineManager } from "@tanstack/react-query";
+import { changedFields } from "#rules/changes";
 import { SECOND } from "#rules/time";
 import { keepReply } from "../../services/savedRecords";
 import { selectQueuedLead, selectQueuedLeads } from "../slices/leadQueue";
@@ -32,16 +33,28 @@ const entriesIn = (wanted) =>
 
 const mayBeSent = () => onlineManager.isOnline() && !selectSession(store.getState()).lockout;
 
-/** The server's definite answer. Rejects when there was none, and the lead must be sent again. */
-const deliver = async ({ id, lead }) => {
+/** Gives the lead's id on the server, if its sender may still open it. */
+const send = async ({ id, key = id, lead, corrections }) => {
   try {
-    const headers = { "Idempotency-Key": id };
+    const headers = { "Idempotency-Key": key };
     const { data } = await api.post("/leads", { ...lead, clientId: id }, { headers });
     if (selectQueuedLead(store.getState(), id)) keepReply(`/leads/${data.id}`, data);
-    return { state: "sent", leadId: data.id };
+    return data.id;
+  } catch (error) {
+    if (!ALREADY_SAVED.includes(error.code)) throw error;
+    const { leadId } = error.details;
+    // It had arrived before it was corrected.
+    if (leadId && corrections) await api.patch(`/leads/${leadId}`, corrections);
+    return leadId;
+  }
+};
+
+/** The server's definite answer. Rejects when there was none, and the lead must be sent again. */
+const deliver = async (entry) => {
+  try {
+    return { state: "sent", leadId: await send(entry) };
   } catch (error) {
     const { status, code, message, fields, details } = error;
-    if (ALREADY_SAVED.includes(code)) return { state: "sent", leadId: details.leadId };
     if (!ABOUT_THE_LEAD.includes(status) || code === "server_error") throw error;
     return { state: "refused", refusal: { status, code, message, fields, ...details } };
   }
@@ -75,8 +88,9 @@ const withdrawRefusal = (id) => {
   if (entry?.refusal) store.dispatch(refusalOutdated(notAdded(entry.lead)));
 };
 
-const record = async ({ id, lead }, answer) => {
-  await storeAnswer(id, answer);
+const record = async ({ id, key, lead }, answer) => {
+  await storeAnswer({ id, key }, answer);
+  if (selectQueuedLead(store.getState(), id)?.key !== key) return;
   if (answer.refusal && !(watched?.id === id && watched.isFormOpen())) {
     showRefusal({ title: notAdded(lead), message: answer.refusal.message });
   }
@@ -119,18 +133,24 @@ const refuseQueuedTwin = (id, { phone }) => {
   throw new ApiError(409, { code: "duplicate_lead", message });
 };
 
+/** Under a new key, since the server remembers what the old one was sent with. */
+const correctionOf = (earlier, lead) => ({
+  key: randomId(),
+  corrections: { ...earlier.corrections, ...changedFields(earlier.lead, lead) },
+});
+
 /**
- * Adds a lead, or corrects the refused one with this `id`. Resolves with its id on the server, or
- * with null if it stays in the queue. A refusal rejects only while `isFormOpen()` to show it.
+ * Adds a lead, or corrects the `earlier` entry. Resolves with its id on the server, or with null if
+ * it stays in the queue. A refusal rejects only while `isFormOpen()` to show it.
  */
-export const addLead = async (lead, { projectName, id: refusedId, isFormOpen }) => {
-  const id = refusedId ?? randomId();
+export const addLead = async (lead, { projectName, earlier, isFormOpen }) => {
+  const id = earlier?.id ?? randomId();
   refuseQueuedTwin(id, lead);
   const isFirst = entriesIn("waiting").length === 0;
   if (isFirst) watched = { id, isFormOpen };
   const { memberId } = selectSession(store.getState());
   withdrawRefusal(id);
-  await storeLead({ id, memberId, lead, projectName });
+  await storeLead({ id, memberId, lead, projectName, ...(earlier && correctionOf(earlier, lead)) });
 
   const sent = sendQueuedLeads();
   if (!isFirst) return null;
@@ -138,7 +158,7 @@ export const addLead = async (lead, { projectName, id: refusedId, isFormOpen }) 
   watched = null;
   const { leadId = null, refusal } = selectQueuedLead(store.getState(), id) ?? {};
   if (!refusal || !isFormOpen()) return leadId;
-  if (!refusedId) await discardQueuedLead(id);
+  if (!earlier) await discardQueuedLead(id);
   const { status, ...reply } = refusal;
   throw new ApiError(status, reply);
 };

@@ -41,10 +41,10 @@ export const storeLead = (entry) =>
     return write({ ...entry, place, state: "waiting" });
   });
 
-/** A lead that was dropped while its request was out stays dropped. */
-export const storeAnswer = (id, answer) =>
+/** A lead that was dropped while its request was out stays dropped, and one that was corrected waits. */
+export const storeAnswer = ({ id, key }, answer) =>
   change((entries) => {
-    const entry = entries.find((each) => each.id === id);
+    const entry = entries.find((each) => each.id === id && each.key === key);
     return entry && write({ ...entry, ...answer });
   });
 

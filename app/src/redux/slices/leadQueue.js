@@ -3,7 +3,8 @@ import { createSelector, createSlice } from "@reduxjs/toolkit";
 /**
  * A copy of what effects/storedLeads holds: new leads on their way to the server, oldest first, as
  * `{id, memberId, lead, projectName, state}`. The state is `waiting`, then `refused` (with a
- * `refusal`) or `sent` (with its `leadId`).
+ * `refusal`) or `sent` (with its `leadId`). One that was corrected also has a `key` and its
+ * `corrections`.
  */
 export const leadQueueSlice = createSlice({
   name: "leadQueue",

@@ -1,39 +1,48 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useStore } from "react-redux";
-import { leadSchema } from "#rules/leads";
+import { leadSchema, newLeadSchema } from "#rules/leads";
 import { formatRupees } from "#rules/money";
 import { formatPhone } from "#rules/phone";
 import { LeadForm, leadAsTyped, showingDuplicate } from "../../components/leads/LeadForm";
 import { ConflictSheet } from "../../components/saves/ConflictSheet";
 import { WhenLoaded } from "../../components/WhenLoaded";
-import { useAppForm } from "../../hooks";
-import { useEditLead, useLead } from "../../hooks/api/leads";
+import { useAppForm, useMe } from "../../hooks";
+import { savedLeadWithPhone, useEditLead, useLead } from "../../hooks/api/leads";
 import { savedProjectName, useKeepProjects } from "../../hooks/api/projects";
 import { useEditForm } from "../../hooks/useEditForm";
 import { selectQueuedLead } from "../../redux/slices/leadQueue";
 import { addLead } from "../../redux/effects/leadQueue";
+import { ApiError } from "../../services/apiError";
 import { toast } from "../../services/toast";
 
-/** Adds a lead, or corrects a queued one that the server refused. */
+/** Adds a lead, or corrects one that is still in the queue. */
 const AddLead = ({ navigation, queuedId }) => {
   const store = useStore();
-  const [refused] = useState(() => {
-    const entry = selectQueuedLead(store.getState(), queuedId);
-    return entry?.refusal && entry;
-  });
+  const { may } = useMe();
+  const [queued] = useState(() => selectQueuedLead(store.getState(), queuedId));
+  const [projectName, setProjectName] = useState(queued?.projectName);
 
-  const [projectName, setProjectName] = useState(refused?.projectName);
+  // What is saved may be out of date, so the same number goes through at a second try.
+  const warnedOf = useRef(null);
+  const warnOfSavedTwin = ({ phone }) => {
+    const twin = phone !== warnedOf.current && savedLeadWithPhone(phone);
+    if (!twin) return;
+    warnedOf.current = phone;
+    const message = `${twin.name} is already a lead with this number.`;
+    throw new ApiError(409, { code: "duplicate_lead", message, leadId: twin.id });
+  };
 
   const save = async (values) => {
+    if (values.phone !== queued?.lead.phone) warnOfSavedTwin(values);
     // The user may leave while a slow request is out.
     const isFormOpen = () => navigation.isFocused();
-    const leadId = await addLead(values, { projectName, id: refused?.id, isFormOpen });
+    const leadId = await addLead(values, { projectName, earlier: queued, isFormOpen });
     if (!isFormOpen()) return;
 
     if (leadId) toast.success("Lead added");
     else toast.info("Saved. It is Pending until the server confirms it");
 
-    if (refused) navigation.goBack();
+    if (queued) navigation.goBack();
     else if (leadId) navigation.replace("LeadDetail", { leadId });
     else navigation.navigate("Leads", { section: "leads" });
   };
@@ -41,14 +50,19 @@ const AddLead = ({ navigation, queuedId }) => {
   // The form stays beneath, in case the number was mistyped.
   const openDuplicate = (leadId) => navigation.navigate("LeadDetail", { leadId, duplicate: "yes" });
   const form = useAppForm({
-    schema: leadSchema,
-    defaultValues: leadAsTyped(refused?.lead ?? {}),
+    schema: newLeadSchema,
+    defaultValues: {
+      ...leadAsTyped(queued?.lead ?? {}),
+      toMemberId: queued?.lead.toMemberId ?? null,
+    },
     onSubmit: (values) => save(values).catch(showingDuplicate(openDuplicate)),
   });
 
   return (
     <LeadForm
-      title={refused ? "Fix lead" : "New lead"}
+      title={queued ? "Fix lead" : "New lead"}
+      // One that is waiting may have reached the server, where only assigning moves it.
+      asksWhose={may("runFirm") && queued?.state !== "waiting"}
       form={form}
       projectName={projectName}
       onProject={(project) => setProjectName(project?.name)}

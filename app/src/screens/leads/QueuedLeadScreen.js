@@ -5,7 +5,7 @@ import { ActionButtons } from "../../components/leads/LeadActions";
 import { LeadFacts } from "../../components/leads/LeadFacts";
 import { QueuedChip } from "../../components/leads/LeadStatusChip";
 import { PersonHeading } from "../../components/PersonHeading";
-import { Banner, Button, Screen } from "../../components/ui";
+import { Banner, Button, IconButton, Screen } from "../../components/ui";
 import { ConfirmSheet } from "../../modals";
 import { selectQueuedLead } from "../../redux/slices/leadQueue";
 import { discardQueuedLead } from "../../redux/effects/leadQueue";
@@ -43,17 +43,24 @@ const QueuedLeadScreen = ({ navigation, route }) => {
 
   if (!lastSeen) return null;
   const { lead, projectName, state, refusal } = lastSeen;
-  const footer = refusal ? (
+  const edit = () => navigation.navigate("LeadForm", { queuedId });
+  const footer = (
     <>
-      <Button title="Fix and send" onPress={() => navigation.navigate("LeadForm", { queuedId })} />
+      {refusal ? (
+        <Button title="Fix and send" onPress={edit} />
+      ) : (
+        <Button disabled icon="calendar" title="Schedule visit" />
+      )}
       <Button variant="danger" title="Discard lead" onPress={() => setDiscarding(true)} />
     </>
-  ) : (
-    <Button disabled icon="calendar" title="Schedule visit" />
   );
 
   return (
-    <Screen title="Lead" footer={footer}>
+    <Screen
+      title="Lead"
+      right={!refusal && <IconButton icon="edit-2" label="Edit lead" onPress={edit} />}
+      footer={footer}
+    >
       <PersonHeading person={lead} chip={<QueuedChip state={state} />} />
       {refusal ? (
         <Refusal refusal={refusal} navigation={navigation} />
@@ -73,7 +80,7 @@ const QueuedLeadScreen = ({ navigation, route }) => {
         open={discarding}
         onClose={() => setDiscarding(false)}
         title="Discard this lead?"
-        message={`${lead.name} is saved only on this phone, and will be deleted.`}
+        message={`${lead.name} will be deleted from this phone.${refusal ? "" : " If the server already has the lead, it stays there."}`}
         confirmLabel="Discard"
         danger
         onConfirm={() => discardQueuedLead(queuedId)}

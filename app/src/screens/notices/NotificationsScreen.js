@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { formatNearDay, formatTime, indiaDate } from "#rules/time";
 import { Avatar, IconButton, IndiaTimeNote, PagedList, Row, Screen } from "../../components/ui";
-import { iconOf } from "../../constants/noticeTargets";
+import { HAS_MOVED, iconOf } from "../../constants/noticeTargets";
 import { useNow } from "../../hooks";
 import { useMarkAllRead, useNotices } from "../../hooks/api/notices";
 import { useOpenNotice } from "../../hooks/useOpenNotice";
@@ -13,7 +13,7 @@ const EMPTY = {
 };
 
 const NoticeRow = ({ notice, onPress }) => {
-  const time = formatTime(notice.createdAt);
+  const time = `${formatTime(notice.createdAt)}${notice.moved ? ` · ${HAS_MOVED}` : ""}`;
   return (
     <Row
       title={notice.text}

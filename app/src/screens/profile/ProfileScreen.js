@@ -4,6 +4,7 @@ import { formatDate } from "#rules/time";
 import { Avatar, Card, Row, Screen, StatusChip, Text } from "../../components/ui";
 import { ProtectedImage } from "../../components/viewer/ProtectedImage";
 import { useMe } from "../../hooks";
+import { LeaveFirmRow } from "../../components/profile/LeaveFirmRow";
 import { SignOutRow } from "../../components/profile/SignOutRow";
 
 const ROLE_NAMES = { owner: "Owner", member: "Team member", staff: "Developer staff" };
@@ -39,6 +40,7 @@ const ProfileScreen = ({ navigation }) => {
           title="Notification settings"
           onPress={() => navigation.navigate("NoticeSettings")}
         />
+        {member.role === "member" && <LeaveFirmRow />}
         <SignOutRow />
       </View>
     </Screen>

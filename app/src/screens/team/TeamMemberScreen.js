@@ -1,19 +1,27 @@
 import { useState } from "react";
+import { renameProblem, undoInvitationProblem } from "#rules/members";
 import { formatPhone } from "#rules/phone";
 import { countOf } from "#rules/text";
 import { PersonHeading } from "../../components/PersonHeading";
+import { EditMemberSheet } from "../../components/team/EditMemberSheet";
 import { MemberChip } from "../../components/team/MemberRow";
 import { ReassignSheets } from "../../components/team/ReassignSheets";
 import { Banner, Button, Card, Details, QueryState, Screen } from "../../components/ui";
-import { useDeactivateMember, useMember, useReactivateMember } from "../../hooks/api/team";
+import {
+  useDeactivateMember,
+  useMember,
+  useReactivateMember,
+  useWithdrawMember,
+} from "../../hooks/api/team";
 import { ConfirmSheet } from "../../modals";
 
-const Member = ({ member }) => {
+const Member = ({ member, onWithdrawn }) => {
   const { name, active, openLeads } = member;
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
   const deactivate = useDeactivateMember();
   const reactivate = useReactivateMember();
+  const withdraw = useWithdrawMember();
 
   return (
     <>
@@ -40,6 +48,12 @@ const Member = ({ member }) => {
           onPress={() => setSheet("reassign")}
         />
       )}
+      {!renameProblem(member) && (
+        <Button variant="secondary" title="Edit member" onPress={() => setSheet("edit")} />
+      )}
+      {!undoInvitationProblem(member) && (
+        <Button variant="danger" title="Withdraw invitation" onPress={() => setSheet("withdraw")} />
+      )}
       {active && member.role !== "owner" && (
         <Button variant="danger" title="Deactivate member" onPress={() => setSheet("deactivate")} />
       )}
@@ -51,6 +65,16 @@ const Member = ({ member }) => {
           onPress={() => reactivate.fire({ seen: member })}
         />
       )}
+      <EditMemberSheet member={member} open={sheet === "edit"} onClose={close} />
+      <ConfirmSheet
+        open={sheet === "withdraw"}
+        onClose={close}
+        title={`Withdraw ${name}'s invitation?`}
+        message="They leave your team, and their number is free to join another firm."
+        confirmLabel="Withdraw"
+        danger
+        onConfirm={() => withdraw.run({ seen: member }).then(onWithdrawn)}
+      />
       <ReassignSheets member={member} open={sheet === "reassign"} onClose={close} />
       <ConfirmSheet
         open={sheet === "deactivate"}
@@ -65,11 +89,13 @@ const Member = ({ member }) => {
   );
 };
 
-const TeamMemberScreen = ({ route }) => {
+const TeamMemberScreen = ({ navigation, route }) => {
   const query = useMember(route.params.memberId);
   return (
     <Screen title="Team member" width="narrow" onRefresh={query.refetch}>
-      <QueryState query={query}>{(member) => <Member member={member} />}</QueryState>
+      <QueryState query={query}>
+        {(member) => <Member member={member} onWithdrawn={() => navigation.popTo("Team")} />}
+      </QueryState>
     </Screen>
   );
 };

@@ -56,7 +56,8 @@ export const withdrawMember = async (ctx, id) => {
   refuseFor(undoInvitationProblem(member));
   const staysListed = await wasGivenLeads(ctx.db, id);
   await release(ctx, id, !staysListed && { partnerId: null });
-  await signOut(ctx.db, [id]);
+  // Whoever leaves keeps the session, by which to learn what became of a lost reply.
   if (id === ctx.caller.id) await record(ctx, "member.left", member);
+  else await signOut(ctx.db, [id]);
   return { ...member, active: false, releasedAt: ctx.now };
 };
