@@ -8,11 +8,13 @@ let aheadOfPhone = 0;
 /** The server's time as an instant. The phone's clock only measures what has passed since. */
 export const serverNow = () => toInstant(Date.now() + aheadOfPhone);
 
-export const noteServerTime = (instant) => {
-  const before = aheadOfPhone;
-  aheadOfPhone = Date.parse(instant) - Date.now();
-  if (Math.abs(aheadOfPhone - before) > NOTICEABLE) listeners.forEach((listener) => listener());
+export const setAheadOfPhone = (ahead) => {
+  const isNoticeable = Math.abs(ahead - aheadOfPhone) > NOTICEABLE;
+  aheadOfPhone = ahead;
+  if (isNoticeable) listeners.forEach((listener) => listener(ahead));
 };
+
+export const noteServerTime = (instant) => setAheadOfPhone(Date.parse(instant) - Date.now());
 
 export const onClockCorrection = (listener) => {
   listeners.add(listener);

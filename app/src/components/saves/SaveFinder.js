@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useSelector } from "react-redux";
 import { SECOND } from "#rules/time";
-import { useOnline } from "../../hooks";
+import { useOnline } from "../../hooks/useOnline";
 import { findOut } from "../../redux/effects/saves";
 import { selectUnsettledSaves } from "../../redux/slices/saves";
 

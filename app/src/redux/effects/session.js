@@ -1,4 +1,5 @@
 import { get } from "../../services/queries";
+import { clockCorrected, selectAheadOfPhone } from "../slices/clock";
 import {
   lockedOut,
   recognised,
@@ -14,6 +15,7 @@ import { reportError } from "../../services/crashReports";
 import { forgetAddress } from "../../services/device";
 import { forgetFiles } from "../../services/files/forgetFiles";
 import { clearCache, queryClient } from "../../services/queryCache";
+import { onClockCorrection, setAheadOfPhone } from "../../services/serverClock";
 import { dropLeadsOf, loadLeads } from "./storedLeads";
 import { tokenVault } from "../../services/tokenVault";
 
@@ -58,7 +60,10 @@ const resume = async () => {
   if (looksExpired(token)) await api.get(ME, BRIEFLY).catch(unlessExpected);
 };
 
+onClockCorrection((ahead) => store.dispatch(clockCorrected(ahead)));
+
 export const restoreSession = async () => {
+  setAheadOfPhone(selectAheadOfPhone(store.getState()));
   await loadLeads().catch(reportError);
   // The iOS keychain outlives a reinstall, so a token counts only beside a stored session.
   if (!session().signedIn) return tokenVault.erase().catch(reportError);

@@ -1,4 +1,5 @@
 import { awaitedCodeSlice } from "./awaitedCode";
+import { clockSlice } from "./clock";
 import { deskSlice } from "./desk";
 import { draftsSlice } from "./drafts";
 import { leadQueueSlice } from "./leadQueue";
@@ -14,4 +15,5 @@ export const slices = [
   leadQueueSlice,
   deskSlice,
   savesSlice,
+  clockSlice,
 ];

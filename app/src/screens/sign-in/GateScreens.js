@@ -1,6 +1,7 @@
 // What shows in place of the app while it starts, or when it cannot.
 import { View } from "react-native";
 import { UnsentLeadsWarning } from "../../components/leads/UnsentLeadsWarning";
+import { SaveFinder } from "../../components/saves/SaveFinder";
 import { Button } from "../../components/ui/Button";
 import { EmptyState, ErrorState } from "../../components/ui/EmptyState";
 import { Screen } from "../../components/ui/Screen";
@@ -41,6 +42,7 @@ export const StartingScreen = ({ query }) =>
 
 export const LockedOutScreen = ({ lockout }) => (
   <WithSignOut>
+    <SaveFinder />
     <EmptyState
       icon="lock"
       tone="warning"
