@@ -128,7 +128,7 @@ test("a refused lead can be discarded, and signing out warns of those unsent", a
   await page.setOffline(true);
   await add("Clash", "9876500000");
   await page.getByRole("radio", { name: "Lost" }).click();
-  await page.see("Your other leads did not load");
+  await page.see("Only what is saved");
   await page.getByRole("radio", { name: "All" }).click();
   await page.openTab("Profile");
   await page.button("Sign out").click();
@@ -159,7 +159,7 @@ test("a lead added offline comes into sight in a list that was scrolled", async 
   await page.button("Add lead").click();
   await fillLead(page, "Asha Rao", "98765 43210");
   await page.see("Pending");
-  const { y } = await page.getByText("Pending").boundingBox();
+  const { y } = await page.getByText("Pending", { exact: true }).boundingBox();
   assert.ok(y > 0 && y < PHONE.height / 2, `the new row is at ${y}`);
 });
 
