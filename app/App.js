@@ -11,6 +11,9 @@ import { SessionGate } from "./src/navigation/SessionGate";
 import { persistor, store } from "./src/redux/store";
 import { persistOptions, queryClient } from "./src/services/queryCache";
 import { restoreSession } from "./src/redux/effects/session";
+import { chooseWithSpace } from "./src/services/keys";
+
+chooseWithSpace();
 
 const App = () => (
   <SafeAreaProvider>

@@ -41,7 +41,7 @@ test("request, confirm, reschedule, confirm, check in", async (t) => {
   await agent.see("The site desk is expecting");
 
   site.travelTo(at("15:05"));
-  await desk.choice("Site desk").click();
+  await desk.openTab("Desk");
   await desk.group("3:00 pm").getByText("Now").waitFor();
   await desk.checkAccess();
   await desk.getByRole("searchbox").fill(formatVisitCode(visit.code).toLowerCase());
@@ -64,7 +64,7 @@ test("the agent cancels one visit, and the desk marks another a no-show", async 
   const { site, confirmed, openAgent, openDesk, actionsOn } = await startAtSite(t);
   const dropped = await confirmed("Karan Bose", at("12:00"));
   const missed = await confirmed("Lata Pillai", at("12:00"));
-  const desk = await openDesk("review?section=site-desk", { viewport: SMALL_PHONE });
+  const desk = await openDesk("desk", { viewport: SMALL_PHONE });
   await desk.see("2 of 4 booked");
   assert.equal(await desk.button("No-show: Lata Pillai").count(), 0);
   const agent = await openAgent(`visits/${dropped.id}`);
@@ -110,7 +110,7 @@ test("the desk moves a request into a full slot, then cancels it from its screen
   await desk.see("No requests waiting");
   await agent.see("Moved to Tue 8 Jan, 4:00 pm");
 
-  await desk.choice("Site desk").click();
+  await desk.openTab("Desk");
   await desk.button("Day after").click();
   await desk.see("2 of 1, overbooked");
   await desk.getByRole("button", { name: /^Nisha Rao/ }).click();

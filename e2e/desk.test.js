@@ -41,7 +41,7 @@ test("a walk-in goes to the firm that the desk chooses, and can be undone", asyn
   const lead = await leadCalled("Sneha Reddy", buyer);
   const leadStatus = () => site.leadStatus({ leadId: lead.id });
   site.travelTo(at("16:10", 1));
-  const desk = await openDesk("review?section=site-desk", { viewport: SMALL_PHONE });
+  const desk = await openDesk("desk", { viewport: SMALL_PHONE });
   await desk.see("No visits on this day");
 
   await desk.button("Walk-in").click();
@@ -53,7 +53,7 @@ test("a walk-in goes to the firm that the desk chooses, and can be undone", asyn
   await desk.field("Buyer's phone").fill("098123-45678");
   await desk.see("Keystone Homes brought this buyer first, on 7 Jan 2030, 9:00 am.");
   await desk.button("Record walk-in").click();
-  await desk.see("Choose the firm that brought the buyer");
+  await desk.see("Choose who brings the buyer");
   await desk.checkAccess();
   await desk.choice("Firm \\d").click();
   await desk.pressInSheet("Record walk-in");
@@ -73,7 +73,7 @@ test("an earlier day's visit stays in sight until it is marked, and a slip is un
   const visit = await confirmed("Tarun Das", at("17:30"));
   await site.staff.ok.post(`/partners/${site.owner.partnerId}/suspend`, { reason: "Under review" });
   site.travelTo(at("10:00", 2));
-  const desk = await openDesk("review?section=site-desk");
+  const desk = await openDesk("desk");
 
   await desk.getByText("1 earlier visit needs an outcome").click();
   await desk.seeOn("Tarun Das", "This firm is suspended.");
@@ -82,7 +82,8 @@ test("an earlier day's visit stays in sight until it is marked, and a slip is un
   await desk.button("Undo: Tarun Das").click();
   await desk.see("1 earlier visit needs an outcome");
   await desk.button("Check in: Tarun Das").click();
-  await desk.pressInSheet("Check in");
+  await desk.choice("They came on Mon 7 Jan").click();
+  await desk.pressInSheet("Record the arrival");
   await desk.see("Earlier visits are all marked");
   assert.deepEqual((await actionsOn(visit)).slice(2), ["no-show", "undo", "complete"]);
 });
@@ -94,7 +95,7 @@ test("new rules show the visits affected first, and the desk then moves or cance
   await confirmed("Chitra", at("11:00", 1));
   const savedRules = async () =>
     (await site.staff.ok.get(`/projects/${site.project.id}`)).visitRules;
-  const desk = await openDesk("review?section=site-desk");
+  const desk = await openDesk("desk");
 
   await desk.button("Visit rules").click();
   await desk.see("Every booked visit fits these rules.");
@@ -120,6 +121,9 @@ test("new rules show the visits affected first, and the desk then moves or cance
     slotCapacity: 4,
     weeklyOff: ["friday"],
     closedDates: ["2030-01-09"],
+    specialDates: [],
+    autoConfirm: false,
+    claimDays: 90,
   });
   const [flag] = (await site.read(late)).flags;
   assert.equal(flag.code, "outside_rules");
@@ -139,7 +143,7 @@ test("new rules show the visits affected first, and the desk then moves or cance
 test("offline, the day stays readable, and a check-in keeps its note for a retry", async (t) => {
   const { site, confirmed, openDesk } = await startAtSite(t);
   const visit = await confirmed("Lata Pillai", at("12:00"));
-  const desk = await openDesk("review?section=site-desk", { viewport: SMALL_PHONE });
+  const desk = await openDesk("desk", { viewport: SMALL_PHONE });
   await desk.seeOn("Lata Pillai", "Confirmed");
 
   await desk.setOffline(true);
@@ -164,7 +168,7 @@ test("the desk remembers its project, and turns to any day", async (t) => {
   const { world, site, openDesk } = await startAtSite(t);
   const other = await world.project({ name: "Zenith Towers" });
   await site.staff.ok.patch(`/projects/${other.id}/visit-rules`, { weeklyOff: ["sunday"] });
-  const desk = await openDesk("review?section=site-desk");
+  const desk = await openDesk("desk");
 
   await desk.button(`Project: ${site.project.name}`).click();
   await desk.choice("Zenith Towers").click();

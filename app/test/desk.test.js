@@ -92,13 +92,15 @@ test("a ticked request that changes loses its tick, and one changed unseen is na
   ];
   await openRequests(3);
   await press("Select all");
+  await screen.findByText("3 selected");
   await moveTo(seen, "15:00");
   await act(refreshScreens);
   await screen.findByText("2 selected");
   await moveTo(unseen, "16:00");
 
   await press("Confirm 2");
-  await screen.findByText(/Confirmed 1 visit, but not Chitra/);
+  await screen.findByText("Confirmed 1 visit. 1 did not go through");
+  expect(screen.getByText(/Chitra's visit. It is now: Requested/)).toBeTruthy();
   const statuses = await Promise.all([kept, seen, unseen].map(statusOf));
   expect(statuses).toEqual(["confirmed", "requested", "requested"]);
 });
@@ -154,7 +156,7 @@ test("a buyer who comes early is counted as booked", async () => {
 
   await press("Here now");
   await screen.findByText("Booked for 5 people");
-  await press("Record walk-in");
+  await press("Check in");
   await screen.findByText("Checked in: Asha");
   expect(await read(`/visits/${visit.id}`)).toMatchObject({ status: "completed", attendees: 5 });
 });

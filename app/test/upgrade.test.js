@@ -70,7 +70,6 @@ test("staff have their open form, and the desk its project", async () => {
   await screen.findByDisplayValue("Tower B floor plan");
   await press("Back");
   await press("Discard");
-  await open(/^Review/);
-  library.fireEvent.press(await screen.findByText("Site desk"));
+  await open(/^Desk/);
   await screen.findByRole("button", { name: "Project: The Meadows" });
 });

@@ -140,10 +140,10 @@ describe("starting with a token that has expired by the phone's clock", () => {
 test.each([
   ["owner", ["Home", "Leads", "Projects", "Earnings", "Profile"]],
   ["agent", ["Home", "Leads", "Projects", "Earnings", "Profile"]],
-  ["staff", ["Home", "Review", "Projects", "Profile"]],
+  ["staff", ["Home", "Desk", "Review", "Projects", "Profile"]],
 ])("the %s has the tabs %j", async (who, tabs) => {
   await startAs(PHONES[who]);
-  const shown = screen.getAllByLabelText(/^(Home|Review|Leads|Projects|Earnings|Profile)$/);
+  const shown = screen.getAllByLabelText(/^(Home|Desk|Review|Leads|Projects|Earnings|Profile)$/);
   expect(shown.map(({ props }) => props.accessibilityLabel)).toEqual(tabs);
 });
 

@@ -2,7 +2,7 @@
 import { formatPhone } from "#rules/phone";
 
 const openSiteDesk = async (open, project) => {
-  const page = await open("staff", "review?section=site-desk");
+  const page = await open("staff", "desk");
   await page.button(/^Project/).click();
   await page.sheet().getByText(project.name).click();
   await page.getByRole("dialog").waitFor({ state: "detached" });

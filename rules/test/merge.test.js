@@ -63,3 +63,35 @@ test("the server accepts what is sent, and once it is stored nothing is left to 
     assert.deepEqual(staleFields(result.was, current, result.changes), []);
     assert.deepEqual(rebase({ seen, changes, current: stored }).changes, {});
   }));
+
+const DATES = ["2030-01-12", "2030-01-13", "2030-01-14"];
+const anyList = fc
+  .tuple(...DATES.map(() => fc.constantFrom(null, 5, 6, 7)))
+  .map((capacities) =>
+    capacities.flatMap((slotCapacity, index) =>
+      slotCapacity ? { date: DATES[index], slotCapacity } : [],
+    ),
+  );
+const on = (list, date) => list.filter((item) => item.date === date);
+
+test("two people's special dates merge date by date, and they are asked where both changed one", () => {
+  const merges = (seen, mine, theirs) => {
+    const { changes, conflicts } = rebase({
+      seen: { list: seen },
+      changes: { list: mine },
+      current: { list: theirs },
+    });
+    const [conflict] = conflicts;
+    for (const date of DATES) {
+      const [was, my, their] = [seen, mine, theirs].map((list) => on(list, date));
+      const merged = sameValue(was, my) ? their : my;
+      const isContested = !sameValue(was, their) && !sameValue(merged, their);
+      assert.deepEqual(on(changes.list ?? theirs, date), merged);
+      assert.equal(conflict?.dates.includes(date) ?? false, isContested);
+      if (!conflict) continue;
+      assert.deepEqual(on(conflict.mine, date), merged);
+      assert.deepEqual(on(conflict.theirs, date), isContested ? their : merged);
+    }
+  };
+  fc.assert(fc.property(anyList, anyList, anyList, merges), SEEDED);
+});

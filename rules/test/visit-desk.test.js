@@ -2,13 +2,18 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { MINUTE, atIndiaTime, indiaClock, shiftInstant } from "../src/time.js";
-import { VISIT_STATUSES, allowedActions } from "../src/visits/actions.js";
+import { AWAITED_STATUSES, VISIT_STATUSES } from "../src/visits/actions.js";
 import {
   arrangeActions,
   arrangeDay,
   countByFilter,
+  arrivalDays,
+  deskActions,
   findInDay,
   isLate,
+  readArrivalTime,
+  visitToReceive,
+  withDirectBuyers,
 } from "../src/visits/desk.js";
 import { SLOT_CLOCKS } from "../src/visits/slots.js";
 
@@ -18,7 +23,9 @@ const at = (clock) => atIndiaTime(DATE, clock);
 
 const visitAt = (clock, status, markedAt = null) => {
   const isMarked = status === "completed" || status === "no_show";
-  return { scheduledAt: at(clock), status, markedAt: isMarked ? at(markedAt ?? clock) : null };
+  const marked = isMarked ? at(markedAt ?? clock) : null;
+  const arrivedAt = status === "completed" ? marked : null;
+  return { scheduledAt: at(clock), status, markedAt: marked, arrivedAt };
 };
 
 const dayOf = (visits) => ({
@@ -61,19 +68,18 @@ test("today folds away what is over, and joins the free slots that are left", ()
   ]);
 });
 
-test("each filter shows what it counts, and a visit with no outcome is never folded away", () => {
+test("each filter shows what it counts, and a visit with no outcome is shown or counted", () => {
   const shownIn = ({ rows }) => rows.flatMap((row) => row.visits);
   const holds = (visits, now) => {
     const day = dayOf(visits);
-    for (const [filter, count] of Object.entries(countByFilter(day.slots))) {
+    for (const [filter, count] of Object.entries(countByFilter(day.slots, now))) {
       const folded = arrangeDay(day, now, { filter });
       assert.equal(shownIn(folded).length + folded.earlier, count);
       assert.equal(shownIn(arrangeDay(day, now, { filter, showEarlier: true })).length, count);
     }
-    const shown = shownIn(arrangeDay(day, now));
-    for (const visit of visits) {
-      if (["requested", "confirmed"].includes(visit.status)) assert.ok(shown.includes(visit));
-    }
+    const { overdue, ...arranged } = arrangeDay(day, now);
+    const awaited = (some) => some.filter(({ status }) => AWAITED_STATUSES.includes(status));
+    assert.equal(awaited(shownIn(arranged)).length + overdue, awaited(visits).length);
   };
   fc.assert(fc.property(fc.array(anyVisit, { maxLength: 30 }), anyNow, holds), SEEDED);
 });
@@ -87,7 +93,7 @@ test("buttons and menu offer every allowed action once, with one way to call a v
   const asOne = (action) => (action === "reject" ? "cancel" : action);
   const holds = (visit, now, preferred) => {
     const { first, rest } = arrangeActions(visit, now, preferred, 2);
-    const allowed = allowedActions(visit, { role: "staff", now });
+    const allowed = deskActions(visit, now);
     assert.ok(first.length <= 2);
     assert.deepEqual(
       [...first, ...rest].map(asOne).sort(),
@@ -117,4 +123,51 @@ test("a confirmed party is late from a quarter of an hour after its start", () =
   assert.equal(isLate(confirmed, at("11:14")), false);
   assert.equal(isLate(confirmed, at("11:15")), true);
   assert.equal(isLate(visitAt("11:00", "requested"), at("12:00")), false);
+});
+
+test("a busy day starts at the present slot, unless nobody is left to come", () => {
+  const morning = ["09:00", "10:00", "11:00"].map((clock) => visitAt(clock, "confirmed"));
+  const busy = arrangeDay(dayOf([...morning, visitAt("13:00", "confirmed")]), at("13:10"));
+  assert.deepEqual([busy.rows[0].isNow, busy.earlier, busy.overdue], [true, 3, 3]);
+  assert.equal(arrangeDay(dayOf(morning), at("13:10")).earlier, 0);
+});
+
+test("a buyer who came directly is listed when they came, even outside the hours", () => {
+  const buyer = { name: "Asha", phone: "+919812345678", status: "completed" };
+  const direct = [
+    { ...buyer, arrivedAt: at("08:10") },
+    { ...buyer, arrivedAt: at("12:40"), status: "cancelled" },
+  ];
+  const day = withDirectBuyers({ ...dayOf([]), direct });
+  assert.deepEqual([day.slots[0].startsAt, day.slots[0].offered], [at("08:00"), false]);
+  assert.deepEqual(findInDay(day, "asha"), day.slots[0].visits);
+});
+
+test("Enter means the visit with that code, or today's only match, and never a guess", () => {
+  const [one, other] = ["K7M43Q", "CHETAN"].map((code) => ({
+    ...visitAt("12:00", "confirmed"),
+    code,
+  }));
+  const meant = (search, found, now = at("11:00")) => visitToReceive(search, found, now);
+  const dayBefore = shiftInstant(at("00:00"), -MINUTE);
+  assert.equal(meant("k7m-43q", [other, one]), one);
+  assert.equal(meant("k7m-43q", [one], dayBefore), one);
+  assert.equal(meant("asha", [one]), one);
+  assert.equal(meant("asha", [one], dayBefore), null);
+  assert.equal(meant("asha", [one, other]), null);
+  assert.equal(meant("k7m43q", [{ ...one, status: "cancelled" }]), null);
+});
+
+test("an earlier arrival needs a time that has passed, on a day since the visit was booked", () => {
+  const asked = {
+    now: at("15:00"),
+    visit: { scheduledAt: at("11:00"), createdAt: "2030-01-11T06:00:00.000Z" },
+  };
+  const read = (came, time) => readArrivalTime({ came, date: DATE, time }, asked);
+  assert.deepEqual(arrivalDays(asked), [DATE, "2030-01-11"]);
+  assert.deepEqual(read("now", "nonsense"), {});
+  assert.deepEqual(read("earlier", "2.30"), { arrivedAt: at("14:30") });
+  assert.equal(read(null, "").error.field, "came");
+  assert.match(read("earlier", "4 pm").error.message, /still to come/);
+  assert.match(read("earlier", "").error.message, /Type a time/);
 });

@@ -10,7 +10,7 @@ import { useAction } from "./useAction";
  * `onChosen(values, current)`, if `run` was given it, hears the answer.
  */
 export const useEdit = (path, options) => {
-  const action = useAction(path, { ...options, method: "PATCH" });
+  const action = useAction(path, { method: "PATCH", ...options });
   const [conflict, setConflict] = useState(null);
 
   const ask = (conflicts) =>

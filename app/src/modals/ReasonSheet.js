@@ -10,9 +10,28 @@ import { Sheet } from "./Sheet";
 
 const optionalReasonSchema = z.object({ reason: mayBeBlank(reason) });
 
+/** A form's `reason`, picked from `presets` or typed. */
+export const ReasonFields = ({ form, presets = [], label = "Reason", hint, optional }) => {
+  const typed = useWatch({ control: form.control, name: "reason" });
+  return (
+    <>
+      {presets.length > 0 && (
+        <Chips
+          wrap
+          label="Common answers"
+          options={presets.map((preset) => ({ value: preset, label: preset }))}
+          value={typed}
+          onChange={(preset) => form.setValue("reason", preset, { shouldValidate: true })}
+        />
+      )}
+      <FormField form={form} name="reason" multiline {...{ label, hint, optional }} />
+    </>
+  );
+};
+
 const ReasonForm = ({
-  presets = [],
-  label = "Reason",
+  presets,
+  label,
   hint,
   optional = false,
   confirmLabel,
@@ -28,20 +47,10 @@ const ReasonForm = ({
       onClose();
     },
   });
-  const typed = useWatch({ control: form.control, name: "reason" });
 
   return (
     <>
-      {presets.length > 0 && (
-        <Chips
-          wrap
-          label="Common answers"
-          options={presets.map((preset) => ({ value: preset, label: preset }))}
-          value={typed}
-          onChange={(preset) => form.setValue("reason", preset, { shouldValidate: true })}
-        />
-      )}
-      <FormField form={form} name="reason" multiline {...{ label, hint, optional }} />
+      <ReasonFields {...{ form, presets, label, hint, optional }} />
       <FormError form={form} />
       <Button
         title={confirmLabel}

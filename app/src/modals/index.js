@@ -1,4 +1,4 @@
 export { ConfirmSheet } from "./ConfirmSheet";
 export { PickerSheet } from "./PickerSheet";
-export { ReasonSheet } from "./ReasonSheet";
+export { ReasonFields, ReasonSheet } from "./ReasonSheet";
 export { Sheet } from "./Sheet";

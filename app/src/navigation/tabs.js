@@ -4,6 +4,7 @@ import { tabScreensFor } from "./routes";
 
 const TABS = [
   { name: "Home", path: "", icon: "home", standings: AT_WORK },
+  { name: "Desk", path: "desk", icon: "clipboard", standings: STAFF },
   {
     name: "Review",
     path: "review",

@@ -24,8 +24,9 @@ const factsOf = (facts) =>
   )}</table>`;
 
 const rowOf = (name, cells) => `<tr>${cells.map((cell) => element(name, cell)).join("")}</tr>`;
-const tableOf = ({ columns, rows }) =>
-  `<table><thead>${rowOf("th", columns)}</thead><tbody>${each(rows, (row) => rowOf("td", row))}</tbody></table>`;
+const widthsOf = (widths) => each(widths, (width) => `<col style="width: ${Number(width)}%">`);
+const tableOf = ({ columns, widths = [], rows }) =>
+  `<table>${widthsOf(widths)}<thead>${rowOf("th", columns)}</thead><tbody>${each(rows, (row) => rowOf("td", row))}</tbody></table>`;
 
 const sectionOf = ({ heading, text, facts, table }) =>
   unlessEmpty("h2", heading) +
@@ -35,7 +36,8 @@ const sectionOf = ({ heading, text, facts, table }) =>
 
 /**
  * A page of HTML in which every value is text. A section is `{heading?, text?, facts?, table?}`:
- * `facts` are `[label, value]` pairs, left out when empty, and a `table` is `{columns, rows}`.
+ * `facts` are `[label, value]` pairs, left out when empty, and a `table` is `{columns, rows}`,
+ * with `widths` in percent if its columns are not to follow their text.
  */
 export const printedPage = ({ title, subtitle, sections }) =>
   `<!doctype html><html lang="en"><meta charset="utf-8">${element("title", title)}<style>${STYLE}</style>` +

@@ -71,7 +71,11 @@ export const ROWS = [
   ["useDeskAction", deciding("staff", request, { action: "reject", reason })],
   ["useDeskAction", deciding("staff", (s) => s.site.bookConfirmed(at("15:00")), { action: "complete" })],
   ["useDeskAction", deciding("staff", (s) => s.arrival(), { action: "undo" })],
-  ["useConfirmMany", sending("staff", async (s) => [await s.request(), await s.request()], [{}])],
+  ["useBulkAction", sending("staff", async (s) => ({ action: "confirm", visits: [await s.request(), await s.request()] }))],
+  ["useBulkAction", sending("staff", async (s) => ({ action: "move", visits: [await s.request()], date: "2030-01-10", reason }))],
+  ["useBookForFirm", sending("staff", async (s) => ({ leadId: (await s.lead()).id, projectId: s.project.id, scheduledAt: at("11:00", 1), attendees: 2 }))],
+  ["useFeedback", async (s) => ({ by: s.staff, args: [await s.arrival()], input: { seen: {}, values: { interest: "hot" } } })],
+  ["useUndoDirect", deciding("staff", async (s) => (await s.site.walkIn(undefined, { name: "Tarun Das", phone: "9812300000", direct: true })).body)],
   ["useWalkIn", sending("staff", async (s) => ({ leadId: (await s.lead()).id, projectId: s.project.id }))],
   ["useEditVisitRules", async (s) => {
     const { id, visitRules: seen } = await s.world.project();

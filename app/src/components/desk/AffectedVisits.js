@@ -1,9 +1,14 @@
 import { View } from "react-native";
 import { countOf } from "#rules/text";
-import { formatMoment } from "#rules/time";
+import { formatDay, formatMoment, indiaDate } from "#rules/time";
 import { Banner, Card, Row, Section, Text } from "../ui";
 import { FOR_MISFITS } from "./actions";
+import { BulkButtons } from "./BulkButtons";
 import { DeskVisits } from "./DeskVisit";
+
+const NAMED = 10;
+const NAMED_EACH_DAY = 3;
+const REMEDIES = ["move", "cancel"];
 
 const Rest = ({ shown, total }) =>
   total > shown && (
@@ -13,7 +18,7 @@ const Rest = ({ shown, total }) =>
   );
 
 /** The visits that unsaved rules would not fit, at `most` so many of them. */
-export const WouldBeAffected = ({ items, total, most = items.length }) => (
+export const WouldBeAffected = ({ items, total, most = NAMED }) => (
   <View>
     {items.slice(0, most).map((visit) => (
       <Row
@@ -38,7 +43,33 @@ const flaggedAsMisfit = (visit) => ({
   ],
 });
 
-/** The visits that the rules do not fit. Once those are `saved`, each can be moved or cancelled. */
+const Heading = ({ title, visits }) => (
+  <View className="flex-row flex-wrap items-center justify-between gap-2 py-3">
+    <Text variant="strong">{title}</Text>
+    <BulkButtons visits={visits} actions={REMEDIES} about={title} />
+  </View>
+);
+
+const ByDay = ({ items }) => {
+  const dates = items.map((visit) => indiaDate(visit.scheduledAt));
+  const days = [...new Set(dates)];
+  return (
+    <>
+      {days.length > 1 && <Heading title="All days" visits={items} />}
+      {days.map((date) => {
+        const visits = items.filter((_, index) => dates[index] === date).map(flaggedAsMisfit);
+        return (
+          <Card key={date} padded={false} className="px-4">
+            {visits.length > 1 && <Heading title={formatDay(date)} visits={visits} />}
+            <DeskVisits visits={visits} few={NAMED_EACH_DAY} preferred={FOR_MISFITS} dated />
+          </Card>
+        );
+      })}
+    </>
+  );
+};
+
+/** The visits that the rules do not fit. Once those are `saved`, they can be moved or cancelled. */
 export const AffectedVisits = ({ items, total, saved }) => {
   if (total === 0) {
     const message = saved ? "Every booked visit fits these rules." : "No booked visit is affected.";
@@ -48,7 +79,7 @@ export const AffectedVisits = ({ items, total, saved }) => {
     return (
       <Section
         title={`${countOf(total, "visit")} would be affected`}
-        caption="Saving cancels nothing. You can then move or cancel each one."
+        caption="Saving cancels nothing. You can then move or cancel them, all at once."
       >
         <WouldBeAffected items={items} total={total} />
       </Section>
@@ -59,9 +90,7 @@ export const AffectedVisits = ({ items, total, saved }) => {
       title={`${countOf(total, "visit does", "visits do")} not fit`}
       caption="Each keeps its place until you move or cancel it."
     >
-      <Card padded={false} className="px-4">
-        <DeskVisits visits={items.map(flaggedAsMisfit)} preferred={FOR_MISFITS} dated />
-      </Card>
+      <ByDay items={items} />
       <Rest shown={items.length} total={total} />
     </Section>
   );

@@ -1,3 +1,4 @@
+import { countOf } from "#rules/text";
 import { ReasonSheet } from "../../modals";
 import { ACTIONS } from "./actions";
 import { summaryOf } from "./VisitParts";
@@ -17,17 +18,20 @@ const PRESETS = {
   ],
 };
 
-/** Rejects a request or cancels a visit, with the reason that the agent is given. */
-export const CallOffSheet = ({ open, action, visit, onSubmit, onClose }) => (
-  <ReasonSheet
-    open={open}
-    onClose={onClose}
-    title={`${ACTIONS[action].longTitle}?`}
-    message={summaryOf(visit)}
-    presets={PRESETS[action]}
-    hint={`${visit.memberName} will read this.`}
-    confirmLabel={ACTIONS[action].longTitle}
-    danger
-    onConfirm={(reason) => onSubmit({ reason })}
-  />
-);
+/** Rejects a request, or cancels a `visit` or several `visits`, with the reason that agents are given. */
+export const CallOffSheet = ({ open, action, visit, visits, onSubmit, onClose }) => {
+  const title = visits ? `Cancel ${countOf(visits.length, "visit")}` : ACTIONS[action].longTitle;
+  return (
+    <ReasonSheet
+      open={open}
+      onClose={onClose}
+      title={`${title}?`}
+      message={visits ? "This cannot be undone." : summaryOf(visit)}
+      presets={PRESETS[action]}
+      hint={`${visits ? "Each agent" : visit.memberName} will read this.`}
+      confirmLabel={title}
+      danger
+      onConfirm={(reason) => onSubmit({ reason })}
+    />
+  );
+};

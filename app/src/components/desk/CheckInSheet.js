@@ -1,37 +1,115 @@
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { formatPhone } from "#rules/phone";
+import { formatDay, formatTime, indiaDate } from "#rules/time";
+import { checkInQuestion } from "#rules/visits/arrivals";
 import { formatVisitCode } from "#rules/visits/code";
 import { checkInSchema } from "#rules/visits/schemas";
-import { useAppForm } from "../../hooks";
+import { useWalkIn } from "../../hooks/api/desk";
+import { useArrivalForm } from "../../hooks/useArrivalForm";
+import { useFirstFocus } from "../../hooks/useFirstFocus";
 import { Sheet } from "../../modals";
-import { Button, FormError, Text } from "../ui";
-import { ArrivalFields } from "./ArrivalFields";
-import { summaryOf } from "./VisitParts";
+import { Banner, Button, FormError, Text } from "../ui";
+import { AlreadyArrived, ArrivalFields } from "./ArrivalFields";
+import { ArrivalTime } from "./ArrivalTime";
+import { Options } from "./Options";
 import { VisitFlags } from "./VisitFlags";
+import { summaryOf } from "./VisitParts";
 
-const CheckInForm = ({ visit, onSubmit, onClose }) => {
-  const form = useAppForm({
+/** Checks the buyer in at `projectId`. At another site, or ahead of its day, that is a walk-in. */
+const CheckInForm = ({ visit, projectId, now, onSubmit, onDone }) => {
+  const walkIn = useWalkIn();
+  const question = checkInQuestion(visit, { projectId, now });
+  const isWalkIn = question === "which_site" || question === "later_day";
+  const asksWhen = question === "when";
+  const form = useArrivalForm({
     schema: checkInSchema,
-    defaultValues: { attendees: visit.attendees, outcomeNote: "" },
-    onSubmit: async (values) => {
-      await onSubmit(values);
-      onClose();
+    visit: isWalkIn ? undefined : visit,
+    defaultValues: {
+      attendees: visit.attendees,
+      date: indiaDate(asksWhen ? visit.scheduledAt : now),
+      ...(asksWhen && { came: null, time: formatTime(visit.scheduledAt) }),
     },
+    send: (arrival) =>
+      isWalkIn ? walkIn.run({ ...arrival, projectId, leadId: visit.leadId }) : onSubmit(arrival),
+    onDone,
   });
+  const came = useWatch({ control: form.control, name: "came" });
+  const button = useFirstFocus(!asksWhen);
+
+  if (form.arrived) return <AlreadyArrived form={form} onDone={onDone} />;
+  return (
+    <>
+      {question === "later_day" && (
+        <Banner
+          tone="warning"
+          message={`This visit is for ${formatDay(indiaDate(visit.scheduledAt))}. Checking in moves it to today.`}
+        />
+      )}
+      <ArrivalTime form={form} visit={isWalkIn ? undefined : visit} now={now} asks={asksWhen} />
+      <ArrivalFields form={form} booked={visit.attendees} />
+      <FormError form={form} />
+      <Button
+        ref={button}
+        title={came === "earlier" ? "Record the arrival" : "Check in"}
+        loading={form.submitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+};
+
+const siteOptions = (visit, site) => [
+  {
+    value: site.id,
+    label: `Here, at ${site.name}`,
+    description: `A walk-in for ${visit.firmName}. The booked visit stays as it is.`,
+  },
+  { value: visit.projectId, label: `At ${visit.projectName}`, description: "As booked" },
+];
+
+const Reception = ({ visit, site, ...props }) => {
+  const asksWhere =
+    checkInQuestion(visit, { projectId: site?.id, now: props.now }) === "which_site";
+  const [chosen, choose] = useState(null);
+  const projectId = asksWhere ? chosen : visit.projectId;
   return (
     <>
       <Text variant="strong" selectable>
         {formatVisitCode(visit.code)} · {formatPhone(visit.leadPhone)}
       </Text>
       <VisitFlags flags={visit.flags} />
-      <ArrivalFields form={form} booked={visit.attendees} />
-      <FormError form={form} />
-      <Button title="Check in" loading={form.submitting} onPress={form.submit} />
+      {asksWhere && (
+        <Options
+          label={`This visit is to ${visit.projectName}. Which site is the buyer at?`}
+          options={siteOptions(visit, site)}
+          value={chosen}
+          onChange={choose}
+        />
+      )}
+      {projectId && <CheckInForm key={projectId} {...{ visit, projectId }} {...props} />}
     </>
   );
 };
 
-export const CheckInSheet = ({ open, visit, onSubmit, onClose }) => (
-  <Sheet open={open} onClose={onClose} title="Check in" subtitle={summaryOf(visit)}>
-    <CheckInForm key={visit.id} {...{ visit, onSubmit, onClose }} />
+export const CheckInSheet = ({
+  open,
+  visit,
+  site,
+  now,
+  onSubmit,
+  onArrival,
+  onClose,
+  onClosed,
+}) => (
+  <Sheet {...{ open, onClose, onClosed }} title="Check in" subtitle={summaryOf(visit)}>
+    <Reception
+      key={visit.id}
+      {...{ visit, site, now, onSubmit }}
+      onDone={() => {
+        onArrival();
+        onClose();
+      }}
+    />
   </Sheet>
 );

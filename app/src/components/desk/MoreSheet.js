@@ -1,16 +1,18 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { formatPhone } from "#rules/phone";
-import { isForLaterDay } from "#rules/visits/desk";
 import { Sheet } from "../../modals";
 import { callPhone } from "../../services/device";
 import { Row } from "../ui";
 import { ACTIONS } from "./actions";
 import { useDesk } from "./deskContext";
+import { recordOf } from "./VisitFlags";
 import { summaryOf } from "./VisitParts";
 
-/** The `actions` that a visit's row has no room for, and the people to call. */
+/** The `actions` that a visit's row has no room for, the buyer's record, and the people to call. */
 export const MoreSheet = ({ open, visit, actions, onClose }) => {
-  const { now, start, openEarlyArrival } = useDesk();
+  const navigation = useNavigation();
+  const { start } = useDesk();
   const call = (title, phone) => ({
     title,
     subtitle: formatPhone(phone),
@@ -19,13 +21,9 @@ export const MoreSheet = ({ open, visit, actions, onClose }) => {
   });
 
   const choices = [
-    isForLaterDay(visit, now) && {
-      title: "Here now: record a walk-in",
-      icon: "log-in",
-      act: () => openEarlyArrival(visit),
-    },
+    { title: "Buyer's record", icon: "list", act: () => navigation.navigate(...recordOf(visit)) },
     call("Call the buyer", visit.leadPhone),
-    call(`Call ${visit.memberName}`, visit.memberPhone),
+    !visit.direct && call(`Call ${visit.memberName}`, visit.memberPhone),
     ...actions.map((action) => {
       const { title, longTitle = title, icon, tone } = ACTIONS[action];
       return { title: longTitle, icon, tone, act: () => start(action, visit) };

@@ -1,32 +1,22 @@
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 import { formatTime } from "#rules/time";
 import { TABLE_WINDOW } from "../../constants/theme";
 import { useWide } from "../../hooks";
-import { Card, Text, Tick } from "../ui";
+import { Card, Text } from "../ui";
 import { VisitStatusChip } from "../visits/VisitStatusChip";
 import { FOR_REQUESTS } from "./actions";
 import { useDesk } from "./deskContext";
+import { SelectBox } from "./Selection";
 import { SlotLoad } from "./SlotLoad";
 import { VisitButtons } from "./VisitButtons";
 import { Buyer, Firm, Remarks } from "./VisitParts";
 
-export const RequestCard = ({ visit, selected, onSelect }) => {
+export const RequestCard = ({ visit }) => {
   const { now } = useDesk();
   const wide = useWide(TABLE_WINDOW);
   const waits = visit.status === "requested";
 
-  const box = (
-    <Pressable
-      role="checkbox"
-      aria-label={`Select ${visit.leadName}`}
-      aria-checked={selected}
-      disabled={!waits}
-      onPress={() => onSelect(!selected)}
-      className="-m-2.5 h-11 w-11 items-center justify-center active:opacity-60"
-    >
-      <Tick checked={selected} />
-    </Pressable>
-  );
+  const box = <SelectBox visit={visit} />;
   const time = <Text variant="strong">{formatTime(visit.scheduledAt)}</Text>;
   const project = (
     <Text variant="small" tone="muted">

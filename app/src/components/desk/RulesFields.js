@@ -1,16 +1,14 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { WEEKDAYS, formatClock, formatDay, indiaDate, shiftDate } from "#rules/time";
-import { MOST_CLOSED_DATES, MOST_PARTIES_IN_SLOT } from "#rules/visits/schemas";
-import { SLOT_CLOCKS } from "#rules/visits/slots";
+import { WEEKDAYS, formatDay, indiaDate, shiftDate } from "#rules/time";
+import { MOST_CLOSED_DATES } from "#rules/visits/schemas";
 import { Sheet } from "../../modals";
-import { PickerField } from "../PickerField";
-import { Button, Chip, FieldFrame, IconButton, Row, Stepper, Text } from "../ui";
+import { Button, Chip, Field, FieldFrame, IconButton, Row, Switch, Text } from "../ui";
 import { MonthGrid } from "../visits/slots/MonthGrid";
 import { DateCell } from "./DateCell";
 import { useDesk } from "./deskContext";
-
-const CLOCKS = SLOT_CLOCKS.map((clock) => ({ value: clock, label: formatClock(clock) }));
+import { HoursFields, bindRule } from "./HoursFields";
+import { SpecialDates } from "./SpecialDates";
 
 const toggled = (list, item) =>
   list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
@@ -97,34 +95,33 @@ const ClosedDates = ({ value, error, onChange }) => {
   );
 };
 
-/** `onChange` gets the one rule that changed, as `{slotCapacity: 6}`. */
-export const RulesFields = ({ rules, errors, onChange }) => {
-  const bind = (name) => ({
-    value: rules[name],
-    error: errors[name],
-    onChange: (value) => onChange({ [name]: value }),
-  });
-  const clock = (name, label) => (
-    <View className="flex-1">
-      <PickerField label={label} options={CLOCKS} searchable={false} {...bind(name)} />
-    </View>
-  );
+const ClaimDays = ({ value, error, onChange }) => (
+  <Field
+    label="Days that a first arrival holds"
+    hint="In that time, another firm's booking of the buyer needs a reason."
+    kind="digits"
+    value={String(value)}
+    error={error}
+    onChangeText={(text) => onChange(/^[1-9]\d*$/.test(text) ? Number(text) : text)}
+  />
+);
 
+/** The controls of a `draft` from useRulesDraft. */
+export const RulesFields = ({ draft: { rules, errors, change, changeDate } }) => {
+  const bound = { rules, errors, onChange: change };
   return (
     <>
-      <View className="flex-row gap-3">
-        {clock("firstSlot", "First slot")}
-        {clock("lastSlot", "Last slot")}
-      </View>
-      <Stepper
-        label="Parties per slot"
-        hint="Agents cannot book a full slot."
-        min={1}
-        max={MOST_PARTIES_IN_SLOT}
-        {...bind("slotCapacity")}
+      <HoursFields {...bound} />
+      <WeeklyOff {...bindRule(bound, "weeklyOff")} />
+      <ClosedDates {...bindRule(bound, "closedDates")} />
+      <SpecialDates rules={rules} error={errors.specialDates} onChange={changeDate} />
+      <Switch
+        label="Confirm automatically"
+        hint="New requests and reschedules that fit these rules need no answer, even if flagged."
+        value={rules.autoConfirm}
+        onChange={(autoConfirm) => change({ autoConfirm })}
       />
-      <WeeklyOff {...bind("weeklyOff")} />
-      <ClosedDates {...bind("closedDates")} />
+      <ClaimDays {...bindRule(bound, "claimDays")} />
     </>
   );
 };

@@ -2,17 +2,21 @@ import { formatDay } from "#rules/time";
 import { findInDay } from "#rules/visits/desk";
 import { useDeskSearch } from "../../hooks/api/desk";
 import { Banner, Card, PagedList } from "../ui";
+import { FOR_SEARCH } from "./actions";
 import { DeskVisit } from "./DeskVisit";
 
 /** What the server finds, or while it cannot be asked, what the loaded `day` holds. */
 export const SearchResults = ({ projectId, day, search, wide, onWalkIn }) => {
   const query = useDeskSearch(projectId, search);
-  const atHand = query.error && !query.data && day ? findInDay(day, search) : [];
+  const inDay = day ? findInDay(day, search) : [];
+  const atHand = query.error && !query.data ? inDay : [];
+  // The server searches firms' visits, and so not buyers who came directly.
+  const found = query.data && [...query.data.items, ...inDay.filter((visit) => visit.direct)];
   return (
     <PagedList
       cards
       query={query}
-      items={query.data?.items ?? atHand}
+      items={found ?? atHand}
       header={
         atHand.length > 0 && (
           <Banner tone="neutral" message={`Only ${formatDay(day.date)} could be searched.`} />
@@ -20,7 +24,13 @@ export const SearchResults = ({ projectId, day, search, wide, onWalkIn }) => {
       }
       renderItem={(visit) => (
         <Card padded={false} className="px-4">
-          <DeskVisit visit={visit} wide={wide} dated placed={visit.projectId !== projectId} />
+          <DeskVisit
+            visit={visit}
+            wide={wide}
+            preferred={FOR_SEARCH}
+            dated
+            placed={visit.projectId !== projectId}
+          />
         </Card>
       )}
       empty={{

@@ -5,7 +5,11 @@ import { PROJECTS } from "../../hooks/api/projects";
 import { PickerSheet } from "../../modals";
 import { Button, Icon, Text } from "../ui";
 
-const toOption = ({ id, name, city }) => ({ value: id, label: name, description: city });
+const toOption = ({ id, name, city, outcomeDue }) => ({
+  value: id,
+  label: name,
+  description: outcomeDue > 0 ? `${city} · ${outcomeDue} without an outcome` : city,
+});
 
 /** The project that the desk serves, and the way to its rules. */
 export const SiteChooser = ({ project, projects, onChange }) => {

@@ -9,11 +9,11 @@ const describe = (taken, capacity) => {
 };
 
 /** How many parties a slot holds. */
-export const SlotLoad = ({ taken, capacity, stacked = false }) => {
+export const SlotLoad = ({ taken, capacity }) => {
   const { words, tone } = describe(taken, capacity);
   const backgroundColor = colors[tone].DEFAULT ?? colors.brand.bright;
   return (
-    <View className={stacked ? "gap-1.5 pt-1" : "flex-row items-center gap-2"}>
+    <View className="flex-row items-center gap-2">
       <View className="h-1.5 w-10 overflow-hidden rounded-full bg-line">
         <View
           className="h-full rounded-full"

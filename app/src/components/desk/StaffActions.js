@@ -1,15 +1,16 @@
+import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { arrangeActions, isForLaterDay } from "#rules/visits/desk";
+import { arrangeActions } from "#rules/visits/desk";
 import { callPhone } from "../../services/device";
 import { Button } from "../ui";
 import { ACTIONS, FOR_THE_DAY, isNextStep } from "./actions";
 import { useDesk } from "./deskContext";
 import { DeskProvider } from "./DeskProvider";
 import { SlotLoad } from "./SlotLoad";
-import { VisitFlags } from "./VisitFlags";
+import { VisitFlags, recordOf } from "./VisitFlags";
 
 const Buttons = ({ visit }) => {
-  const { now, start, sending, resting, openEarlyArrival } = useDesk();
+  const { now, start, sending, resting } = useDesk();
   const { first, rest } = arrangeActions(visit, now, FOR_THE_DAY);
   const underWay = sending[visit.id];
 
@@ -31,16 +32,6 @@ const Buttons = ({ visit }) => {
           />
         );
       })}
-      {isForLaterDay(visit, now) && (
-        <Button
-          small
-          className="grow"
-          variant="secondary"
-          icon="log-in"
-          title="Here now"
-          onPress={() => openEarlyArrival(visit)}
-        />
-      )}
     </View>
   );
 };
@@ -56,15 +47,30 @@ const Call = ({ who, phone }) => (
   />
 );
 
+const Record = ({ visit }) => {
+  const navigation = useNavigation();
+  return (
+    <Button
+      small
+      variant="ghost"
+      icon="list"
+      title="Record"
+      label="Buyer's record"
+      onPress={() => navigation.navigate(...recordOf(visit))}
+    />
+  );
+};
+
 /** A visit's flags, and everything that staff may do to it now. */
 export const StaffActions = ({ visit }) => (
   <DeskProvider>
-    <VisitFlags flags={visit.flags} />
+    <VisitFlags flags={visit.flags} visit={visit} />
     <View className="gap-2">
       <Buttons visit={visit} />
       <View className="-mx-4 flex-row flex-wrap items-center">
         <Call who="Buyer" phone={visit.leadPhone} />
         <Call who="Agent" phone={visit.memberPhone} />
+        <Record visit={visit} />
         {visit.slot && (
           <View className="grow items-end px-4">
             <SlotLoad {...visit.slot} />

@@ -1,14 +1,8 @@
 import { View } from "react-native";
-import { formatDay, formatTime, indiaDate } from "#rules/time";
 import { arrangeActions } from "#rules/visits/desk";
-import { Button, IconButton, Text } from "../ui";
-import { ACTIONS, isNextStep } from "./actions";
+import { Button, IconButton } from "../ui";
+import { ACTIONS, isNextStep, titleOf } from "./actions";
 import { useDesk } from "./deskContext";
-
-const describeMarking = ({ markedAt, scheduledAt }) =>
-  indiaDate(markedAt) === indiaDate(scheduledAt)
-    ? `In at ${formatTime(markedAt)}`
-    : `Marked ${formatDay(indiaDate(markedAt))}`;
 
 /** Buttons for up to `room` of the `preferred` actions. With `more`, a menu holds the rest. */
 export const VisitButtons = ({ visit, preferred, room, more = true, className = "" }) => {
@@ -22,13 +16,9 @@ export const VisitButtons = ({ visit, preferred, room, more = true, className = 
       style={{ pointerEvents: resting ? "none" : "auto" }}
     >
       <View className="flex-1 flex-row flex-wrap items-center gap-2">
-        {visit.status === "completed" && (
-          <Text variant="small" tone="muted" className="flex-1">
-            {describeMarking(visit)}
-          </Text>
-        )}
         {first.map((action, index) => {
-          const { title, quiet } = ACTIONS[action];
+          const { quiet } = ACTIONS[action];
+          const title = titleOf(action, visit, now);
           const usual = quiet ? "ghost" : "secondary";
           return (
             <Button

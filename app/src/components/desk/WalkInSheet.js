@@ -1,86 +1,68 @@
 import { useEffect, useRef } from "react";
-import { useWatch } from "react-hook-form";
-import { normalisePhone } from "#rules/phone";
-import { PARTY_SIZE, walkInLookupSchema, walkInSchema } from "#rules/visits/schemas";
-import { useAppForm } from "../../hooks";
-import { useWalkIn, useWalkInLeads } from "../../hooks/api/desk";
+import { formatMoment, indiaDate } from "#rules/time";
+import { PARTY_SIZE, walkInSchema } from "#rules/visits/schemas";
+import { useWalkIn } from "../../hooks/api/desk";
+import { useArrivalForm } from "../../hooks/useArrivalForm";
+import { NO_BUYER, useBuyerChoice, withBuyerChoice } from "../../hooks/useBuyerChoice";
 import { Sheet } from "../../modals";
-import { Button, FormControl, FormError, FormField, QueryState, SkeletonList } from "../ui";
-import { ArrivalFields } from "./ArrivalFields";
-import { WalkInFirms } from "./WalkInFirms";
+import { Button, FormError } from "../ui";
+import { AlreadyArrived, ArrivalFields } from "./ArrivalFields";
+import { ArrivalTime } from "./ArrivalTime";
+import { BuyerFields } from "./BuyerFields";
 
-const schema = walkInSchema.safeExtend(walkInLookupSchema.shape);
+const schema = withBuyerChoice(walkInSchema);
 
-const WalkInForm = ({ project, phone, onClose }) => {
+const describeVisit = ({ scheduledAt }) =>
+  `Its visit on ${formatMoment(scheduledAt)} moves to now.`;
+
+const WalkInForm = ({ site, phone = "", now, onDone }) => {
   const walkIn = useWalkIn();
-  const form = useAppForm({
+  const form = useArrivalForm({
     schema,
     defaultValues: {
-      projectId: project.id,
+      ...NO_BUYER,
       phone,
-      leadId: "",
+      projectId: site.id,
       attendees: PARTY_SIZE.usual,
-      outcomeNote: "",
+      date: indiaDate(now),
     },
-    onSubmit: async ({ phone, ...arrival }) => {
-      await walkIn.run(arrival);
-      onClose();
-    },
+    send: walkIn.run,
+    onDone,
   });
-  const { control, setValue } = form;
-  const [typed, leadId] = useWatch({ control, name: ["phone", "leadId"] });
-  const number = normalisePhone(typed);
-  const lookUp = useWalkInLeads(project.id, number);
-  const leads = lookUp.data?.items;
+  const choice = useBuyerChoice(form, site.id);
 
-  const booked = leads?.find(({ id }) => id === leadId)?.openVisit?.attendees;
+  const { setValue } = form;
+  const booked = choice.lead?.openVisit?.attendees;
   // The party is taken to be as booked, until the desk counts it.
   const counted = useRef(false);
   useEffect(() => {
     if (!counted.current) setValue("attendees", booked ?? PARTY_SIZE.usual);
   }, [booked, setValue]);
 
-  // Between two firms the desk must choose, since the commission can rest on it.
-  const onlyLeadId = leads?.length === 1 && !leads[0].refusal ? leads[0].id : "";
-  useEffect(() => setValue("leadId", onlyLeadId), [number, onlyLeadId, setValue]);
-
+  if (form.arrived) return <AlreadyArrived form={form} onDone={onDone} />;
   return (
     <>
-      <FormField
-        form={form}
-        name="phone"
-        label="Buyer's phone"
-        hint={number ? undefined : "The firms that have this buyer show once the number is whole."}
-        kind="phone"
-        autoFocus={phone === ""}
-      />
-      {number && (
-        <QueryState query={lookUp} skeleton={<SkeletonList count={1} />}>
-          {({ items }) => <FormControl as={WalkInFirms} form={form} name="leadId" leads={items} />}
-        </QueryState>
-      )}
-      {leads?.length > 0 && (
-        <ArrivalFields form={form} booked={booked} onCount={() => (counted.current = true)} />
+      <BuyerFields {...{ form, choice, describeVisit }} mayBeDirect />
+      {choice.lookUp.data && (
+        <>
+          <ArrivalTime form={form} now={now} />
+          <ArrivalFields form={form} booked={booked} onCount={() => (counted.current = true)} />
+        </>
       )}
       <FormError form={form} />
-      {number && !leads?.length ? (
-        leads && (
-          <Button
-            title="Look again"
-            variant="secondary"
-            loading={lookUp.isFetching}
-            onPress={lookUp.refetch}
-          />
-        )
-      ) : (
-        <Button title="Record walk-in" loading={form.submitting} onPress={form.submit} />
-      )}
+      <Button title="Record walk-in" loading={form.submitting} onPress={form.submit} />
     </>
   );
 };
 
-export const WalkInSheet = ({ open, project, phone, onClose }) => (
-  <Sheet tall open={open} onClose={onClose} title="Walk-in" subtitle={`Now, at ${project.name}`}>
-    <WalkInForm {...{ project, phone, onClose }} />
+export const WalkInSheet = ({ open, site, phone, now, onArrival, onClose, onClosed }) => (
+  <Sheet tall {...{ open, onClose, onClosed }} title="Walk-in" subtitle={`At ${site.name}`}>
+    <WalkInForm
+      {...{ site, phone, now }}
+      onDone={() => {
+        onArrival();
+        onClose();
+      }}
+    />
   </Sheet>
 );

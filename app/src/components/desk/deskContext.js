@@ -2,5 +2,8 @@ import { createContext, useContext } from "react";
 
 export const DeskContext = createContext(null);
 
-/** `{now, start, latest, sending, resting, openWalkIn, openEarlyArrival}`, from a DeskProvider. */
+/** What a DeskProvider gives. */
 export const useDesk = () => useContext(DeskContext);
+
+/** Rows inside it can be ticked. Its value is what useSelection gives. */
+export const SelectionContext = createContext(null);

@@ -8,7 +8,7 @@ export const NextVisits = ({ visits: listed }) => {
   const visits = useNextVisits(listed);
   const navigation = useNavigation();
   const { isStaff } = useMe();
-  const list = isStaff ? ["Review", { section: "site-desk" }] : ["Leads", { section: "visits" }];
+  const list = isStaff ? ["Desk"] : ["Leads", { section: "visits" }];
 
   return (
     <Section

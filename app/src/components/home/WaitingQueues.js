@@ -7,21 +7,22 @@ export const WaitingQueues = ({ waiting }) => {
   return (
     <Section title="Waiting for you">
       <Card padded={false} className="px-4 py-1">
-        {STAFF_QUEUES.map(({ name, title, icon, ...params }, index) => {
-          const tone = waiting[name] > 0 ? "success" : "neutral";
+        {STAFF_QUEUES.map(({ name, title, icon, tab = "Review", ...params }, index) => {
+          const count = waiting[name] ?? 0;
+          const tone = count > 0 ? "success" : "neutral";
           return (
             <Row
               key={name}
               title={title}
-              label={`${title}: ${waiting[name]}`}
+              label={`${title}: ${count}`}
               left={<Avatar icon={icon} tone={tone} size={40} />}
               right={
                 <Text variant="heading" tone={tone}>
-                  {waiting[name]}
+                  {count}
                 </Text>
               }
               divider={index < STAFF_QUEUES.length - 1}
-              onPress={() => navigation.navigate("Review", params)}
+              onPress={() => navigation.navigate(tab, params)}
             />
           );
         })}

@@ -14,7 +14,7 @@ const Choices = ({ conflicts, choose, fields }) => {
 
   return (
     <>
-      {conflicts.map(({ field, ...sides }) => {
+      {conflicts.map(({ field, dates, ...sides }) => {
         const { label, format = String } = fields[field];
         return (
           <FieldFrame key={field} label={label}>
@@ -24,7 +24,7 @@ const Choices = ({ conflicts, choose, fields }) => {
                   key={side}
                   role="radio"
                   aria-checked={chosen[field] === side}
-                  title={sameValue(sides[side], null) ? "Empty" : format(sides[side])}
+                  title={sameValue(sides[side], null) ? "Empty" : format(sides[side], dates)}
                   subtitle={whose}
                   chevron={false}
                   right={

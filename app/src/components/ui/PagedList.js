@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { memo, useContext, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { GUTTER } from "../../constants/theme";
@@ -8,12 +7,9 @@ import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { EmptyState, ErrorState } from "./EmptyState";
 import { KEYBOARD_DISMISS_MODE } from "./keyboard";
-import { ListCell } from "./ListCell";
+import { RowList } from "./RowList";
 import { SkeletonList } from "./Skeleton";
 import { Text } from "./Text";
-
-// Otherwise a row added at the top would stay out of sight.
-const FOLLOW_THE_TOP = { disabled: true };
 
 const withHeadings = (items, headingOf) =>
   items.flatMap((item, index) => {
@@ -41,7 +37,7 @@ const NOTHING_SAVED = {
   icon: "wifi-off",
   tone: "neutral",
   title: "No connection",
-  message: "Nothing that is saved on this phone belongs here. Connect to see the rest.",
+  message: "Nothing that is saved on this device belongs here. Connect to see the rest.",
 };
 
 const retry = (query) => ({
@@ -65,7 +61,7 @@ const Rest = ({ query, cards }) =>
     <Banner
       tone="neutral"
       className="mt-3"
-      title="Only what is saved on this phone"
+      title="Only what is saved on this device"
       message={query.error.message}
       action={retry(query)}
     />
@@ -114,10 +110,9 @@ export const PagedList = ({
 
   return (
     <View className="flex-1" style={{ marginBottom: -underlap }}>
-      <FlashList
+      <RowList
         data={rows}
         renderItem={({ item: row }) => <ListRow {...row} renderItem={renderItem} cards={cards} />}
-        CellRendererComponent={ListCell}
         keyExtractor={({ heading, item }) => `${heading ? "heading-" : ""}${keyOf(item)}`}
         getItemType={({ heading }) => (heading ? "heading" : "item")}
         ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
@@ -126,7 +121,6 @@ export const PagedList = ({
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         onScroll={onScroll}
-        maintainVisibleContentPosition={FOLLOW_THE_TOP}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         contentContainerStyle={{

@@ -1,8 +1,11 @@
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { refusalDismissed, selectRefusals, selectSavesInDoubt } from "../../redux/slices/saves";
 import { Banner } from "./Banner";
 import { Text } from "./Text";
+
+// A bulk action can name hundreds of visits.
+const LONGEST_MESSAGE = { maxHeight: 130 };
 
 export const SavesInDoubt = ({ className, onLayout }) => {
   const saves = useSelector(selectSavesInDoubt);
@@ -33,9 +36,11 @@ export const SaveNotes = () => {
           tone="danger"
           className="my-1.5"
           title={refusal.title}
-          message={refusal.message}
           onDismiss={() => dispatch(refusalDismissed(refusal.id))}
         >
+          <ScrollView key={refusal.id} tabIndex={0} style={LONGEST_MESSAGE}>
+            <Text selectable variant="small">{refusal.message}</Text>
+          </ScrollView>
           {refusal.typed ? (
             <Text selectable variant="small" tone="muted" numberOfLines={4}>
               You typed: {refusal.typed}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 import { TEXT_LIMITS } from "#rules/fields";
 import { BareInput } from "./BareInput";
@@ -8,11 +8,16 @@ import { IconButton } from "./IconButton";
 
 const TYPING_PAUSE = 250;
 
-/** Keeps its own text, and calls `onSearch` with it, trimmed, once typing pauses. */
+/**
+ * Keeps its own text, and calls `onSearch` with it, trimmed, once typing pauses. Enter does so at
+ * once, and calls `onEnter` too. Its `ref` can `focus` and `clear` it.
+ */
 export const SearchBox = ({
   label,
   placeholder = label,
   onSearch,
+  onEnter,
+  ref,
   defaultValue = "",
   ...input
 }) => {
@@ -27,6 +32,18 @@ export const SearchBox = ({
     timer.current = setTimeout(() => onSearch(typed.trim()), typed === "" ? 0 : TYPING_PAUSE);
   };
 
+  const enter = () => {
+    clearTimeout(timer.current);
+    onSearch(text.trim());
+    if (text.trim()) onEnter?.(text.trim());
+  };
+
+  const box = useRef(null);
+  useImperativeHandle(ref, () => ({
+    focus: (options) => box.current.focus(options),
+    clear: () => change(""),
+  }));
+
   return (
     <View
       className="min-h-12 flex-row items-center gap-2 rounded-full border pl-4 pr-1"
@@ -34,11 +51,14 @@ export const SearchBox = ({
     >
       <Icon name="search" size={18} tone="neutral" />
       <BareInput
+        ref={box}
         role="searchbox"
         aria-label={label}
         placeholder={placeholder}
         value={text}
         onChangeText={change}
+        onSubmitEditing={enter}
+        blurOnSubmit={!onEnter}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         maxLength={TEXT_LIMITS.search}

@@ -17,7 +17,7 @@ const hasStatus = (firm, status) =>
     ? firm.status === "approved" && daysToExpiry(firm.reraExpiry, serverNow()) <= REMINDER_DAYS[0]
     : firm.status === status;
 
-const FIRMS = {
+export const FIRMS = {
   path: "/partners",
   isWhole: (firm) => "reraExpired" in firm,
   matches: (firm, { search, status }) =>

@@ -1,10 +1,11 @@
 import { useRef, useState } from "react";
 import { View } from "react-native";
 import { countOf } from "#rules/text";
-import { formatClock } from "#rules/time";
+import { formatClock, formatDay } from "#rules/time";
 import { AffectedVisits, WouldBeAffected } from "../../components/desk/AffectedVisits";
 import { DeskProvider } from "../../components/desk/DeskProvider";
 import { RulesFields } from "../../components/desk/RulesFields";
+import { describeHours } from "../../components/desk/SpecialDates";
 import { LeaveGuard } from "../../components/LeaveGuard";
 import { ConflictSheet } from "../../components/saves/ConflictSheet";
 import {
@@ -24,18 +25,37 @@ import { useRulesDraft } from "../../hooks/useRulesDraft";
 
 const NAMED_IN_QUESTION = 4;
 
-// The lists of days merge by themselves.
-const FIELDS = {
+const describeDates = (rules, dates) =>
+  dates
+    .map((date) => {
+      const isSpecial = rules.specialDates.some((special) => special.date === date);
+      return `${formatDay(date)}: ${isSpecial ? describeHours(rules, date) : "the usual rules"}`;
+    })
+    .join("\n");
+
+// The days off and the closed dates merge by themselves.
+const fieldsOf = (rules) => ({
   firstSlot: { label: "First slot", format: formatClock },
   lastSlot: { label: "Last slot", format: formatClock },
   slotCapacity: { label: "Parties per slot" },
-};
+  specialDates: {
+    label: "Special dates",
+    format: (specialDates, dates) => describeDates({ ...rules, specialDates }, dates),
+  },
+  autoConfirm: { label: "Confirm automatically", format: (on) => (on ? "On" : "Off") },
+  claimDays: { label: "Days that a first arrival holds" },
+});
+
+/** The changes that decide which visits fit. */
+const timetableIn = ({ autoConfirm, claimDays, ...timetable }) => timetable;
 
 const VisitRules = ({ projectId }) => {
   const wide = useWide();
   const project = useProject(projectId);
   const draft = useRulesDraft(project.data?.visitRules);
-  const preview = useRulesPreview(projectId, draft.isValid ? draft.changes : null);
+  const timetable = timetableIn(draft.changes);
+  const changesTimetable = Object.keys(timetable).length > 0;
+  const preview = useRulesPreview(projectId, draft.isValid ? timetable : null);
   const saveRules = useEditVisitRules(projectId);
   const [{ checking, asking, failure }, setAttempt] = useState({});
   const scroller = useRef(null);
@@ -51,8 +71,10 @@ const VisitRules = ({ projectId }) => {
   const checkAndSave = async () => {
     setAttempt({ checking: true });
     try {
-      const { affected } = (await preview.refetch({ throwOnError: true })).data;
-      if (affected.total > 0) return setAttempt({ asking: affected });
+      if (changesTimetable) {
+        const { affected } = (await preview.refetch({ throwOnError: true })).data;
+        if (affected.total > 0) return setAttempt({ asking: affected });
+      }
       await save();
       setAttempt({});
     } catch (error) {
@@ -94,7 +116,7 @@ const VisitRules = ({ projectId }) => {
           <View className={wide ? "flex-row items-start gap-12" : "gap-6"}>
             <View className={wide ? "flex-1 gap-5" : "gap-5"}>
               <IndiaTimeNote />
-              <RulesFields rules={draft.rules} errors={draft.errors} onChange={draft.change} />
+              <RulesFields draft={draft} />
             </View>
             <View
               className={wide ? "flex-1" : ""}
@@ -102,7 +124,7 @@ const VisitRules = ({ projectId }) => {
             >
               {draft.isValid && (
                 <QueryState query={preview} skeleton={<SkeletonList count={2} />}>
-                  {({ affected }) => <AffectedVisits {...affected} saved={!draft.isDirty} />}
+                  {({ affected }) => <AffectedVisits {...affected} saved={!changesTimetable} />}
                 </QueryState>
               )}
             </View>
@@ -113,14 +135,14 @@ const VisitRules = ({ projectId }) => {
         open={Boolean(asking)}
         onClose={() => setAttempt({})}
         title={`${countOf(asking?.total, "visit")} will not fit`}
-        message="Saving cancels nothing. You can then move or cancel each one."
+        message="Saving cancels nothing. You can then move or cancel them, all at once."
         confirmLabel="Save anyway"
         cancelLabel="Keep editing"
         onConfirm={save}
       >
         {asking && <WouldBeAffected {...asking} most={NAMED_IN_QUESTION} />}
       </ConfirmSheet>
-      <ConflictSheet edit={saveRules} fields={FIELDS} />
+      <ConflictSheet edit={saveRules} fields={fieldsOf(draft.rules)} />
       <LeaveGuard when={draft.isDirty && !saveRules.pending} />
     </Screen>
   );

@@ -1,0 +1,11 @@
+export const focusForKeys = (control) => control?.focus({ preventScroll: true });
+
+const CHOICES = ["checkbox", "radio", "switch", "tab"];
+
+/** react-native-web gives Space to buttons alone. */
+export const chooseWithSpace = () =>
+  document.addEventListener("keydown", (event) => {
+    if (event.key !== " " || !CHOICES.includes(event.target.role)) return;
+    event.preventDefault();
+    if (!event.repeat) event.target.click();
+  });
