@@ -39,7 +39,9 @@ export const SaveNotes = () => {
           onDismiss={() => dispatch(refusalDismissed(refusal.id))}
         >
           <ScrollView key={refusal.id} tabIndex={0} style={LONGEST_MESSAGE}>
-            <Text selectable variant="small">{refusal.message}</Text>
+            <Text selectable variant="small">
+              {refusal.message}
+            </Text>
           </ScrollView>
           {refusal.typed ? (
             <Text selectable variant="small" tone="muted" numberOfLines={4}>
