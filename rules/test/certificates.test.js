@@ -7,10 +7,22 @@ import { fitToGlyphs } from "#rules/certificates/glyphs";
 import { interpret } from "#rules/certificates/interpret";
 import { sameName } from "#rules/certificates/names";
 import { NOTHING_READ, readingOf, unreadable } from "#rules/certificates/reading";
-import { rowsOfText } from "#rules/certificates/sheet";
 
 const HEADING = "Real Estate Regulatory Authority\nRegistration Certificate of Real Estate Agent\n";
 const NUMBER = "A52100004321";
+
+/** Plain text as rows of words, as a typewriter would set it. */
+const rowsOfText = (text) =>
+  text.split("\n").map((line, row) =>
+    [...line.matchAll(/\S+/g)].map(({ 0: word, index }) => ({
+      text: word,
+      page: 1,
+      top: 3 * row,
+      bottom: 3 * row + 2,
+      left: index,
+      right: index + word.length,
+    })),
+  );
 
 const readPages = (...pages) => readingOf(interpret(pages.map(rowsOfText)));
 
@@ -84,6 +96,7 @@ test("the expiry is the end of the latest term, and never a day of issue or sign
     ["Expiry date of the registration is 31/12/2034", END],
     ["Expires on December 31, 2034 at midnight", END],
     ["Valid till 2034-12-31", END],
+    ['Valid till 31" December 2034', END],
     ["Valid till 3l/12/2O34", END],
     ["Valid till 31-12-34 11:59 PM", END],
     ["first valid till 31/12/2029, is renewed from 01/01/2030 to 31/12/2034", END],
@@ -139,6 +152,12 @@ test("the holder is read whole, without titles, kin or address", () => {
     [`Name: ${FIRM} PAN: ABCFE1234F`, FIRM],
     [`Name of Firm     ${FIRM}\nName of Authorised Person     Asha Rao`, FIRM],
     [`Name of Firm          ${FIRM}\nName of Applicant     Asha Rao`, FIRM],
+    [
+      "Name of Agent    Reg. No.    Valid till\nSKYLINE          A1          01/01/2030\nINFRA\nCONSULTANTS",
+      "SKYLINE INFRA CONSULTANTS",
+    ],
+    [`To,\n${FIRM}\nShop 4, Hill Road`, FIRM],
+    ["It is renewed for Five Years, from 1 January 2030 to: 31 December 2034", null],
     ["Signed by Mr. Vikram Rao, Secretary\nCopy to: The Collector", null],
     ["Name of Agent\nAddress           Hill Road", null],
   ]);
@@ -274,9 +293,27 @@ test("looks settle a value by agreeing, and sooner when they are sure", () => {
     [null, "a", null, null, "a", null],
   );
   assert.deepEqual(
-    ["aa", "aaab"].map((one) => settled(one, 80)),
-    [null, null],
+    ["aaa", "aaaab", "aaaa"].map((one) => settled(one, 80)),
+    [null, null, "a"],
   );
+});
+
+test("an S before a digit needs five looks, and none that saw a 5", () => {
+  const settled = (...values) => agreedValue(values.map((value) => ({ value, weakest: 99 })));
+  const four = Array(4).fill("AS17");
+  assert.deepEqual(
+    [settled(...four), settled(...four, "A517", "AS17"), settled(...four, "AS17")],
+    [null, null, "AS17"],
+  );
+});
+
+test("OCR's slips in the words around a value are seen through, and its scraps passed over", () => {
+  const text = `${HEADING}Registratlon No.   Vaiid untit\nhse.               all\n${NUMBER}       31/12/2034\nbearing No. ${NUMBER} 10 - Skyline Realty, Pune`;
+  const rows = rowsOfText(text).map((row) =>
+    row.map((word) => ({ ...word, confidence: /hse|all/.test(word.text) ? 30 : 80 })),
+  );
+  const { reraNumber, reraExpiry, holderName } = readingOf(interpret([rows]));
+  assert.deepEqual([reraNumber, reraExpiry, holderName], [NUMBER, "2034-12-31", "Skyline Realty"]);
 });
 
 test("the glyphs' shapes mend a slash read as an I, a doubled glyph, and an O for a zero", () => {
@@ -289,8 +326,9 @@ test("the glyphs' shapes mend a slash read as an I, a doubled glyph, and an O fo
     ["AO02400", "A02400"],
     ["AO2400", "A02400"],
     ["AGG00240", "AGGO0240"],
-    ["RIA/AG 2030", "RIA/AG 2030"],
+    ["AGGO000260665", "AGGO00260665"],
+    ["RIA/AG RA/2030", "RIA/AG RA/2030"],
   ];
   for (const [seen, printed] of cases)
-    assert.equal(fitToGlyphs(seen, glyphsOf(printed.replace(" ", ""))), printed);
+    assert.equal(fitToGlyphs(seen, [glyphsOf(printed.replace(" ", ""))]), printed);
 });

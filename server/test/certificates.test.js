@@ -94,6 +94,7 @@ describe("reading a certificate", () => {
       const reraDocUrl = await send(owner, { form: "pdf", holderName: "Asha Rao" });
       const sent = await world.application(owner, { ...TYPED, reraDocUrl, ...details });
       const { id } = await owner.ok.post("/partners", sent);
+      await readingOf(owner, reraDocUrl);
       return valuesOf((await world.staff.ok.get(`/partners/${id}`)).checks.certificate);
     };
     const numberAndDate = { reraNumber: "found", reraExpiry: "found" };
@@ -169,7 +170,10 @@ test("two servers store one reading, and it goes when its unused upload does", a
 });
 
 test("a reading that passes its limits fails, and the broker applies all the same", async (t) => {
-  const world = await worldFor(t, { readerLimits: { ...READER_LIMITS, processorMilliseconds: 1 } });
+  const world = await worldFor(t, {
+    expectsErrors: true,
+    readerLimits: { ...READER_LIMITS, processorMilliseconds: 1 },
+  });
   const broker = await world.signIn();
   const reraDocUrl = await uploadImage(broker);
   const { kind, problem } = await readingOf(broker, reraDocUrl);

@@ -1,5 +1,5 @@
 import { parseTypedDate } from "../typed-date.js";
-import { textOf } from "./sheet.js";
+import { textOf } from "./words.js";
 
 const MOST_WORDS = 6;
 
@@ -23,8 +23,10 @@ const dateIn = (text) => {
   return /^\d+$/.test(bare) ? null : (parseTypedDate(bare).date ?? null);
 };
 
+// A raised "th" reads as punctuation.
 const withDigitsMended = (text) =>
   text
+    .replace(/^(\d\d?)[^\w\s/.-]{1,3}(?= [a-z])/i, "$1")
     .replace(/(?<=\d)[\]|lI](?![a-z])|(?<![a-z])[|lI](?=\d)/g, "1")
     .replace(/(?<=\d)O(?![a-zA-Z])|(?<![a-zA-Z])O(?=\d)/g, "0");
 

@@ -17,7 +17,7 @@ const MOST_TOUCHING = 6;
 const MOST_CHANGES = 6;
 const POOR_FIT = 0.04;
 // In the same unit as a misfit: the square of a difference in width.
-const COST = { change: 0.03, drop: 0.03, wrongShape: 0.4, touching: 0.02 };
+const COST = { change: 0.03, drop: 0.03, wrongShape: 0.4, touching: 0.02, hiddenO: 0.12 };
 
 const widthOf = (character) => WIDTHS.find(([some]) => some.test(character))[1];
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
@@ -33,8 +33,13 @@ const misfit = (characters, glyphs, scale) => {
         const count = to - from;
         const isWrong = count === 1 ? isSlash !== (characters[from] === "/") : isSlash;
         const off = width - sum(widths.slice(from, to)) - 0.04 * (count - 1);
-        const total =
-          cost + off ** 2 / count + COST.touching * (count - 1) + (isWrong ? COST.wrongShape : 0);
+        // An O is told from a zero by its width, which only a glyph that stands alone shows.
+        const hidesAnO = count > 1 && characters.slice(from, to).includes("O");
+        const doubts =
+          COST.touching * (count - 1) +
+          (isWrong ? COST.wrongShape : 0) +
+          (hidesAnO ? COST.hiddenO : 0);
+        const total = cost + off ** 2 / count + doubts;
         next[to] = Math.min(next[to] ?? Infinity, total);
       }
     });
@@ -58,24 +63,38 @@ const mendings = (characters, at) => {
       put(COST.drop + (/\d/.test(own) ? COST.change : 0)),
     /[I1l]/.test(own) && put(COST.change, "/"),
     own === "O" && /\d/.test(before + after) && put(-COST.change / 2, "0"),
+    own === "Z" && /\d/.test(after) && put(-COST.change / 2, "2"),
     own === "0" && /[A-Z]/.test(before) && put(COST.change, "O"),
   ].filter(Boolean);
 };
 
-/** The text, with those of OCR's usual slips mended that the glyphs bear out. */
-export const fitToGlyphs = (text, glyphs) => {
-  const gaps = [...text.matchAll(/\S+ /g)].map(([word]) => word);
-  let characters = [...text.replaceAll(" ", "")];
-  const scale = sum(glyphs.map(({ width }) => width)) / sum(characters.map(widthOf));
+const mend = (seen, glyphs) => {
+  const inked = sum(glyphs.map(({ width }) => width));
+  const misfitOf = (characters) => misfit(characters, glyphs, inked / sum(characters.map(widthOf)));
+  let best = { characters: seen, misfit: misfitOf(seen) };
   for (let changes = 0; changes < MOST_CHANGES; changes += 1) {
-    const [best] = characters
-      .flatMap((_, at) => mendings(characters, at))
-      .map((one) => ({ ...one, cost: one.cost + misfit(one.characters, glyphs, scale) }))
-      .sort((a, b) => a.cost - b.cost);
-    if (!(best?.cost < misfit(characters, glyphs, scale))) break;
-    characters = best.characters;
+    const [next] = best.characters
+      .flatMap((_, at, characters) => mendings(characters, at))
+      .map((one) => ({ ...one, misfit: misfitOf(one.characters) }))
+      .sort((a, b) => a.cost + a.misfit - b.cost - b.misfit);
+    if (!(next?.cost + next?.misfit < best.misfit)) break;
+    best = next;
   }
-  // Where the print is broken up, its patches are not glyphs, and prove nothing.
-  if (misfit(characters, glyphs, scale) > POOR_FIT * characters.length) return text;
-  return gaps.reduce((spaced, word) => spaced.replace(word.trimEnd(), word), characters.join(""));
+  return best;
+};
+
+/**
+ * The text, with those of OCR's usual slips mended that the glyphs bear out. Thin strokes break and
+ * bold ones touch, so it is given the glyphs at several strengths of ink, and uses the best.
+ */
+export const fitToGlyphs = (text, glyphLists) => {
+  const seen = [...text.replaceAll(" ", "")];
+  const [best] = glyphLists.map((glyphs) => mend(seen, glyphs)).sort((a, b) => a.misfit - b.misfit);
+  if (!(best.misfit <= POOR_FIT * seen.length)) return text;
+  // Of the gaps, only those between two words are a number's own.
+  const wordPairs = text.match(/[a-z]{2} [a-z]{2}/gi) ?? [];
+  return wordPairs.reduce(
+    (spaced, pair) => spaced.replace(pair.replace(" ", ""), pair),
+    best.characters.join(""),
+  );
 };

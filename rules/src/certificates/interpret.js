@@ -1,8 +1,9 @@
 // What a document's words say. It goes by the page's own labels and phrases, and knows no state's
 // pattern of numbers.
 import { dateFrom, findExpiry } from "./expiry.js";
-import { findHolder, nameFrom } from "./holder.js";
+import { findHolder } from "./holder.js";
 import { kindOf } from "./kind.js";
+import { nameFrom } from "./name-at.js";
 import { findNumber, numberFrom } from "./number.js";
 import { createSheet } from "./sheet.js";
 

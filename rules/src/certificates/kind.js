@@ -1,5 +1,5 @@
 // Which paper a page is. Each kind mentions the others in passing, so its heading counts for most.
-import { textOf } from "./sheet.js";
+import { textOf } from "./words.js";
 
 const AGENT = "(?:real ?estate |property )?(?:agents?|brokers?)";
 

@@ -1,6 +1,7 @@
 import { RERA_NUMBER_RULES, reraKeyOf } from "../partners/identifiers.js";
 import { dateFrom } from "./expiry.js";
-import { linesBetween, soleBest, textOf } from "./sheet.js";
+import { linesBetween, soleBest } from "./sheet.js";
+import { textOf } from "./words.js";
 
 const NO = "(?:n[o0e]s?|number|num|id|code)(?![a-z])\\.?(?: is\\b| being\\b)?";
 const REGISTRATION = "(?:registration|regn|regd|reg|enrol+ment)\\.?";
@@ -17,11 +18,11 @@ const OF_ANOTHER_THING =
 const TAX_ID = /^(?:\d\d)?[A-Z]{5}\d{4}[A-Z](?:[A-Z\d]{3})?$/;
 
 const bare = (text) => text.replace(/^[^a-z\d]+|[^a-z\d)\]]+$|['‘’]/gi, "");
-const isCode = (text) => /^[a-z\d/.()[\]'‘’-]+$/i.test(text);
+const isCode = (text) => /^[a-z\d/.()[\]'‘’}-]+$/i.test(text);
 
 /** The registration number that a text is, without the gaps that print and OCR leave in it. */
 export const numberFrom = (text) => {
-  const closed = bare(text)
+  const closed = bare(text.replaceAll("}", "J"))
     .replace(/(?<![a-z]{2}) | (?![a-z]{2})/gi, "")
     .toUpperCase();
   const number = closed.includes("(") ? closed : closed.replace(/\)+$/, "");

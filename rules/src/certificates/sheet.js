@@ -3,6 +3,7 @@
 //
 // It is made from `rows`, top first, of words `{text, page, left, right, top, bottom}`. A word's
 // top and bottom are those of its line.
+import { asCue, isNoise, isPunctuation, textOf, tidied } from "./words.js";
 
 const MOST_MATCHES = 200;
 const MOST_LABEL_WORDS = 7;
@@ -10,7 +11,6 @@ const MOST_LABEL_WORDS = 7;
 const FILLER =
   /^(?:of (?:the |this )?(?:real estate )?(?:agent|registration|certificate)\W* )?(?:is |shall be )?(?:the (?:firm |company |agent |(?=\d)))?/i;
 
-export const textOf = (words) => words.map(({ text }) => text).join(" ");
 const hasWords = (words) => words.length > 0;
 
 const heightOf = ({ top, bottom }) => bottom - top;
@@ -32,10 +32,8 @@ const cellsOf = (row) => {
   return cells;
 };
 
-const describeCell = (words, row, column) => ({
+const describeCell = (words) => ({
   words,
-  row,
-  column,
   text: textOf(words),
   ...{ page: words[0].page, top: words[0].top, bottom: words[0].bottom },
   ...{ left: words[0].left, right: words.at(-1).right },
@@ -47,66 +45,17 @@ const overlap = (a, b) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
 export const linesBetween = (upper, lower) =>
   (lower.bottom - upper.bottom) / Math.max(heightOf(upper), heightOf(lower));
 
-const isPunctuation = (word) => !/[\p{L}\d]/u.test(word.text);
-
-// "No.A518…" and "Name:Asha" are each a label and a value. "K.Rao" and "12:51" are not.
-const GLUED =
-  /(?<=^no[.:]-?|[a-z.]:-?|^M\/s\.|^M[rs]s?\.)(?=[a-z\d])|(?<=^\d\d[/.]\d\d[/.]\d{4}-?)(?=-?\d\d[/.]\d\d[/.])/i;
-
-const unglued = (word) => {
-  const parts = word.text.split(GLUED);
-  const step = (word.right - word.left) / word.text.length;
-  let right = word.left;
-  return parts.map((text) => ({
-    ...word,
-    text,
-    left: right,
-    right: (right += step * text.length),
-  }));
-};
-
-const plain = (word) => ({
-  ...word,
-  text: word.text.normalize("NFKC").replace(/[\u2010-\u2015\u2212]/g, "-"),
-});
-
-const CUE_WORDS = (
-  "name agent valid until upto ending expiry expires validity bearing number registration " +
-  "registered certificate granted certify favour having estate project"
-).split(" ");
-const oneSlipFrom = (word) =>
-  new RegExp(
-    `^(?:${[...word].map((_, at) => `${word.slice(0, at)}.{0,2}${word.slice(at + 1)}`).join("|")})$`,
-  );
-const SLIPS = CUE_WORDS.map((word) => [word, oneSlipFrom(word)]);
-
-/** A word as patterns see it: one that OCR doubted is taken for the cue that it nearly is. */
-const asCue = ({ text, confidence = 100 }) =>
-  confidence >= 85
-    ? text
-    : text.replace(/^[a-z]{4,}/i, (word) => {
-        const lower = word.toLowerCase();
-        return CUE_WORDS.includes(lower)
-          ? word
-          : (SLIPS.find(([, slip]) => slip.test(lower))?.[0] ?? word);
-      });
-
-// What is left of a table's lines.
-const isRule = ({ text }) => /^[|[\]_~]+$/.test(text);
-
 export const createSheet = (rows) => {
   const grid = rows
-    .map((row) =>
-      row
-        .filter((word) => !isRule(word))
-        .map(plain)
-        .flatMap(unglued),
-    )
-    .filter((row) => !row.every(isPunctuation))
+    .map((row) => cellsOf(tidied(row)).filter((words) => !words.every(isNoise)))
+    .filter(hasWords)
     .map((row, index) =>
-      cellsOf(row)
-        .filter((words) => !words.every(isPunctuation))
-        .map((words, column) => describeCell(words, index, column)),
+      row.map((words, column) => ({
+        ...describeCell(words),
+        row: index,
+        column,
+        columns: row.length,
+      })),
     );
   const cells = grid.flat();
   let text = "";
@@ -158,10 +107,9 @@ export const createSheet = (rows) => {
     const colon = label.findIndex(({ text }) => text.endsWith(":"));
     const isRepeated =
       /^[/(]/.test(rest[0]?.text) && !/\d{3}/.test(textOf(rest.slice(0, colon + 1 || undefined)));
-    if (isRepeated && colon !== -1)
-      return [rest.slice(colon + 1), ...cellsAfter(cell)].map(fromItsValue).filter(hasWords);
-    const own = fromItsValue(rest.slice(FILLER.exec(`${textOf(label)} `)[0].split(" ").length - 1));
-    return hasWords(own) && !isRepeated ? [own] : cellsAfter(cell).map(fromItsValue);
+    const fillers = FILLER.exec(`${textOf(label)} `)[0].split(" ").length - 1;
+    const own = fromItsValue(rest.slice(isRepeated ? colon + 1 || rest.length : fillers));
+    return hasWords(own) ? [own] : cellsAfter(cell).map(fromItsValue);
   };
 
   /** Wherever a pattern matches: its `first` and `last` words, and the text just `before` it. */
@@ -173,17 +121,8 @@ export const createSheet = (rows) => {
       return { first, last, before: text.slice(from, match.index) };
     });
 
-  return { text, grid, cells, words, find, placesAfter, nextLineOf, below };
+  return { text, grid, cells, words, find, placesAfter, nextLineOf };
 };
-
-/** Plain text as rows of words, as a typewriter would set it. */
-export const rowsOfText = (text) =>
-  text.split("\n").map((line, index) =>
-    [...line.matchAll(/\S+/g)].map((match) => ({
-      ...{ text: match[0], page: 1, top: 3 * index, bottom: 3 * index + 2 },
-      ...{ left: match.index, right: match.index + match[0].length },
-    })),
-  );
 
 /** The one finding of the best rank, or null if those of that rank disagree. */
 export const soleBest = (findings, keyOf) => {

@@ -18,10 +18,17 @@ export const findResult = async (db, id) => {
   return row?.result ? JSON.parse(row.result) : null;
 };
 
+/** Does nothing for an upload that has just been deleted. */
 export const wantReading = (db, id) =>
   db
     .insertInto("readings")
-    .values({ id, failures: 0, heldUntil: LONG_AGO })
+    .columns(["id", "failures", "heldUntil"])
+    .expression(
+      db
+        .selectFrom("uploads")
+        .select(["id", sql.lit(0).as("failures"), sql.lit(LONG_AGO).as("heldUntil")])
+        .where("id", "=", id),
+    )
     .onConflict((existing) => existing.doNothing())
     .execute();
 

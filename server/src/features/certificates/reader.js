@@ -11,8 +11,8 @@ const MIB = 1024 * 1024;
 
 export const READER_LIMITS = {
   processorMilliseconds: 40 * SECOND,
-  memoryBytes: 560 * MIB,
-  // At the lowest priority, a busy machine gives it little time.
+  memoryBytes: 520 * MIB,
+  // At its low priority, a busy machine gives it little time.
   waitMilliseconds: 300 * SECOND,
   idleMilliseconds: 20 * SECOND,
   restingMemoryBytes: 400 * MIB,
@@ -44,7 +44,9 @@ export const createReader = ({ createContext, clock, log, limits = READER_LIMITS
         limits,
         closing.signal,
       );
-      return outcome.reading ? outcome : null;
+      if (outcome.reading) return outcome;
+      if (!closing.signal.aborted) log.warn({ uploadId: upload.id }, "a reading passed its limits");
+      return null;
     } catch (error) {
       report(error);
       return null;

@@ -1,7 +1,5 @@
 import { checkReading } from "#rules/certificates/check";
-import { interpret } from "#rules/certificates/interpret";
-import { NOTHING_READ, forEachValue, readingOf } from "#rules/certificates/reading";
-import { rowsOfText } from "#rules/certificates/sheet";
+import { NOTHING_READ, forEachValue } from "#rules/certificates/reading";
 import { uploadIdOf, uploadUrlOf } from "#rules/files";
 import { SECOND } from "#rules/time";
 import { notFound } from "../../refusals.js";
@@ -56,20 +54,10 @@ export const getReadingPicture = async (ctx, url, name) => {
   return Buffer.from(picture.jpeg, "base64");
 };
 
-/** Until its reading is done, a PDF's stored text answers, if it makes the kind of paper plain. */
-const glanceAt = (text) => {
-  const meaning = interpret([rowsOfText(text ?? "")]);
-  return { state: "reading", ...(meaning.paper ? readingOf(meaning) : NOTHING_READ) };
-};
-
 /** Compares what was typed with the certificate, and never waits. A `reader` starts its reading. */
 export const checkCertificate = async (ctx, url, typed, reader) => {
   const upload = await findUpload(ctx, url);
   const result = await findResult(ctx.db, upload.id);
   if (!result && mayBeACertificate(upload)) reader?.start(upload);
-  return checkReading(
-    result ? { state: "done", ...result } : glanceAt(upload.text),
-    typed,
-    upload.text,
-  );
+  return checkReading(present(upload.id, result), typed, upload.text);
 };

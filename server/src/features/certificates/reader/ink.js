@@ -120,9 +120,11 @@ const isSlash = ({ stretches, firstLine, lastLine }) => {
 };
 
 /** The glyphs of one line of print, from the left, as `fitToGlyphs` takes them. */
-export const glyphsOf = (strip) => {
+export const glyphsOf = (strip, strength) => {
   const heightOf = ({ firstLine, lastLine }) => lastLine + 1 - firstLine;
-  const patches = patchesOf(stretchesOf(strip, 0.9 * inkThreshold(strip)));
+  const patches = patchesOf(
+    stretchesOf(strip, Math.min(FAINTEST_INK, strength * inkThreshold(strip))),
+  );
   const capital = median(patches.map(heightOf).filter((height) => height > strip.height / 3));
   const isHyphen = (patch) =>
     patch.to - patch.from > 0.25 * capital && Math.abs(patch.firstLine / strip.height - 0.5) < 0.2;

@@ -1,6 +1,7 @@
 // A PDF's first pages, as words and as pictures.
 import { OPS, Util } from "pdfjs-dist/legacy/build/pdf.min.mjs";
 import { FOR_DRAWING, filledFieldsOf, openPdf } from "../../uploads/inspection/open-pdf.js";
+import { withScansShrunk } from "./large-scans.js";
 import { toPicture, toSharp } from "./pixels.js";
 
 const MOST_PAGES = 3;
@@ -76,7 +77,10 @@ const inRows = (words) => {
   const rows = [];
   for (const word of words.sort((a, b) => a.bottom - b.bottom)) {
     const first = rows.at(-1)?.[0];
-    if (first && word.bottom - first.bottom < 0.45 * (first.bottom - first.top))
+    if (
+      first &&
+      word.bottom - first.bottom < 0.5 * Math.max(first.bottom - first.top, word.bottom - word.top)
+    )
       rows.at(-1).push(word);
     else rows.push([word]);
   }
@@ -124,7 +128,7 @@ const describePage = async (pdf, number, longSide) => {
 
 /** Gives `use` the pages, each `{number, rows, hasPicture, draw}`, in pixels of `draw`'s picture. */
 export const withPdfPages = async (content, longSide, use) => {
-  const loading = openPdf(content, FOR_DRAWING);
+  const loading = openPdf(await withScansShrunk(content, longSide), FOR_DRAWING);
   try {
     const pdf = await loading.promise;
     const pages = [];

@@ -3,17 +3,23 @@ import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import { interpret } from "#rules/certificates/interpret";
 import { CERTIFICATE_VALUES, readingOf, unreadable } from "#rules/certificates/reading";
-import { textOf } from "#rules/certificates/sheet";
+import { textOf } from "#rules/certificates/words";
 import { recogniseFile } from "#rules/files";
 import { picturesOf } from "./pictures.js";
 import { toPicture, turned } from "./pixels.js";
-import { confidenceIn, scanPage } from "./scan.js";
+import { confidenceIn, rereadDoubtful, scanPage } from "./scan.js";
 import { confirm } from "./second-look.js";
 
 const LONG_SIDE = 2200;
-const LEGIBLE = { words: 8, confidence: 70, letterPixels: 6 };
+const SMALL_PHOTO_SIDE = 900;
+const FEWEST_WORDS = 8;
+// The engine's confidence in a page's words. Below `least`, it misreads alike at every look. An
+// agent's certificate that gave up neither number nor date is hardly sharp.
+const LEGIBLE_AT = { least: 62, unknownPaper: 70, withoutValues: 88 };
 
 const countOf = ({ found }) => Object.keys(found).length;
+const isSettled = ({ paper, found }) =>
+  paper === "agent" ? countOf({ found }) === CERTIFICATE_VALUES.length : paper !== null;
 
 const withPictures = async (meaning, uprightPage) => {
   const { places, pages, pictures } = await picturesOf(meaning.found, uprightPage);
@@ -21,35 +27,46 @@ const withPictures = async (meaning, uprightPage) => {
   return { reading: { ...reading, places: { ...reading.places, ...places }, pages }, pictures };
 };
 
-const problemWith = (scans, shrunkBy) => {
-  if (scans.length === 0) return "no_text";
+const legibilityOf = (scans) => {
   const words = scans
     .flatMap(({ rows }) => rows.flat())
     .filter(({ text }) => /[a-z]{3}/i.test(text));
-  if (words.length >= LEGIBLE.words && confidenceIn(words) >= LEGIBLE.confidence) return null;
-  return scans[0].letterSize * shrunkBy < LEGIBLE.letterPixels ? "too_small" : "blurred";
+  return words.length < FEWEST_WORDS ? 0 : confidenceIn(words);
 };
 
-/** `shrunkBy` is the file's own size over that of the pictures that `draw` gives. */
-const readByEye = async (pages, shrunkBy = 1) => {
+const interpretScans = async (scans) => {
+  const first = interpret(scans.map(({ rows }) => rows));
+  if (isSettled(first)) return first;
+  const pages = [];
+  for (const scan of scans) pages.push(await rereadDoubtful(scan));
+  const second = interpret(pages);
+  return { paper: first.paper ?? second.paper, found: { ...second.found, ...first.found } };
+};
+
+const readByEye = async (pages) => {
   const scans = new Map();
   for (const { number, draw } of pages) {
     const picture = await draw();
     const scan = await scanPage(picture, number);
     if (scan) scans.set(number, { ...scan, picture });
   }
-  const { paper, found: glimpsed } = interpret([...scans.values()].map(({ rows }) => rows));
+  const all = [...scans.values()];
+  if (all.length === 0) return { problem: "no_text" };
+  const legibility = legibilityOf(all);
+  if (legibility < LEGIBLE_AT.least) return { problem: "blurred" };
+
+  const { paper, found: glimpsed } = await interpretScans(all);
   const found = {};
   for (const [name, finding] of Object.entries(glimpsed)) {
     const value = await confirm(name, finding, (page) => scans.get(page).ink);
     if (value) found[name] = { ...finding, value };
   }
-  return {
-    paper,
-    found,
-    problem: countOf({ found }) === 0 ? problemWith([...scans.values()], shrunkBy) : null,
-    uprightPage: (page) => toPicture(turned(scans.get(page).picture, -scans.get(page).degrees)),
-  };
+  const isBare = paper === "agent" && !found.reraNumber && !found.reraExpiry;
+  if (isBare && legibility < LEGIBLE_AT.withoutValues) return { problem: "blurred" };
+  if (!paper && legibility < LEGIBLE_AT.unknownPaper) return { problem: "blurred" };
+  const uprightPage = (page) =>
+    toPicture(turned(scans.get(page).picture, -scans.get(page).degrees));
+  return { paper, found, uprightPage };
 };
 
 const finish = ({ problem, uprightPage, ...meaning }) =>
@@ -64,14 +81,13 @@ const readPdf = async (pages) => {
     ...interpret(pages.map(({ rows }) => rows)),
     uprightPage: (page) => pages[page - 1].draw(),
   };
-  const isSettled =
-    fromText.paper === "agent" ? countOf(fromText) === CERTIFICATE_VALUES.length : fromText.paper;
   const mayShowMore = pages.some((page) => page.hasPicture || !hasOwnWords(page));
-  if (isSettled || !mayShowMore) return finish(fromText);
+  if (isSettled(fromText) || !mayShowMore) return finish(fromText);
 
   const byEye = await readByEye(pages);
+  const isTyped = pages.every(({ rows, hasPicture }) => rows.length > 0 && !hasPicture);
   const isTextBetter = byEye.problem
-    ? pages.some(hasOwnWords) && fromText.paper
+    ? fromText.paper || isTyped
     : fromText.paper && countOf(fromText) >= countOf(byEye);
   return finish(isTextBetter ? fromText : byEye);
 };
@@ -79,7 +95,9 @@ const readPdf = async (pages) => {
 const readPhoto = async (content) => {
   const { width, height } = await sharp(content).metadata();
   const draw = () => toPicture(sharp(content).resize(LONG_SIDE, LONG_SIDE, { fit: "inside" }));
-  return finish(await readByEye([{ number: 1, draw }], Math.max(width, height) / LONG_SIDE));
+  const byEye = await readByEye([{ number: 1, draw }]);
+  const isTooSmall = byEye.problem === "blurred" && Math.max(width, height) < SMALL_PHOTO_SIDE;
+  return finish(isTooSmall ? { problem: "too_small" } : byEye);
 };
 
 /** Gives the `reading` of the file, and the `pictures` of its places by name. */

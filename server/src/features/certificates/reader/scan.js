@@ -6,6 +6,8 @@ import { toGrey, toSharp, turned } from "./pixels.js";
 
 const PLAINLY_UPRIGHT = 75;
 const GIBBERISH = 35;
+const DOUBTED = 85;
+const SHARPENED = { height: 42, stretch: 1.15, sharpen: true };
 
 const lengthOf = ({ left, right }) => right - left;
 const longestFirst = (rows) => rows.flat().sort((a, b) => lengthOf(b) - lengthOf(a));
@@ -38,13 +40,28 @@ const tryBothWays = async ({ ink, rows }) => {
   return scores;
 };
 
-const wordsOf = async (ink, run, page) => {
+// A narrow 1 at the end of a number is often read as a word of its own.
+const withLastOneJoined = (words, size) =>
+  words.reduce((joined, word) => {
+    const last = joined.at(-1);
+    const isLoose =
+      /\d/.test(last?.text) &&
+      /^[1|lI\]]\W?$/.test(word.text) &&
+      word.left - last.right < 0.4 * size;
+    if (!isLoose) return [...joined, word];
+    return [
+      ...joined.slice(0, -1),
+      { ...last, text: `${last.text}1${word.text.slice(1)}`, right: word.right, weakest: 0 },
+    ];
+  }, []);
+
+const wordsOf = async (ink, run, page, manner) => {
   // Full stops and hyphens at the ends are too small to have been counted as letters.
   const padded = { ...run, left: run.left - 1.1 * run.size, right: run.right + run.size * 1.2 };
   // Lines are measured alike, whether or not any of their letters has a tail.
   const reach = run.above + run.below;
   const spare = reach < 1.55 * run.size ? 0.3 * reach : 0;
-  return (await readRun(ink, padded)).map((word) => {
+  return withLastOneJoined(await readRun(ink, padded, manner), run.size).map((word) => {
     const middle = run.y + run.slope * ((word.left + word.right) / 2 - run.x);
     return {
       ...word,
@@ -57,8 +74,8 @@ const wordsOf = async (ink, run, page) => {
 };
 
 /**
- * Gives the `rows` of words, the cleaned `ink` that they were read from, the `degrees` by which
- * the picture is askew, and the `letterSize` in pixels. Null if it shows no print.
+ * Gives the `rows` of words, the cleaned `ink` that they were read from, and the `degrees` by
+ * which the picture is askew. Null if it shows no print.
  */
 export const scanPage = async (picture, page) => {
   const even = await evenLight(await toGrey(toSharp(picture)));
@@ -81,5 +98,20 @@ export const scanPage = async (picture, page) => {
     }
     rows.push(row);
   }
-  return { ...print, rows, letterSize: slant.size };
+  return { ...print, rows };
+};
+
+/** A scan's rows, with each run that holds a doubted word read again, sharpened. */
+export const rereadDoubtful = async ({ ink, rows }) => {
+  const again = [];
+  for (const row of rows) {
+    const words = [];
+    for (const run of new Set(row.map((word) => word.run))) {
+      const own = row.filter((word) => word.run === run);
+      const isDoubted = own.some(({ text, confidence }) => text.length > 3 && confidence < DOUBTED);
+      words.push(...(isDoubted ? await wordsOf(ink, run, own[0].page, SHARPENED) : own));
+    }
+    again.push(words);
+  }
+  return again;
 };

@@ -1,7 +1,7 @@
 import { agreedValue } from "#rules/certificates/agreement";
 import { fitToGlyphs } from "#rules/certificates/glyphs";
 import { VALUE_FROM } from "#rules/certificates/interpret";
-import { textOf } from "#rules/certificates/sheet";
+import { textOf } from "#rules/certificates/words";
 import { readRun, showRun } from "./engine.js";
 import { glyphsOf } from "./ink.js";
 
@@ -13,6 +13,7 @@ const MANNERS = [
   { height: 34, stretch: 1.3, sharpen: true, isRaw: true },
 ];
 const FOR_SHAPES = { height: 64, sharpen: true };
+const INK_STRENGTHS = [0.8, 1, 1.15, 1.3];
 
 /** The parts of the runs of print that hold these words and no others. */
 const stripsOf = (words) =>
@@ -34,9 +35,9 @@ export async function* looksAt(name, { words }, inkOf) {
     for (const strip of stripsOf(words)) parts.push(...(await take(inkOf(strip.page), strip)));
     return parts;
   };
-  const glyphs =
-    name === "reraNumber" &&
-    (await ofStrips(async (ink, strip) => glyphsOf(await showRun(ink, strip, FOR_SHAPES))));
+  const glyphsAt = (strength) =>
+    ofStrips(async (ink, strip) => glyphsOf(await showRun(ink, strip, FOR_SHAPES), strength));
+  const glyphs = name === "reraNumber" && (await Promise.all(INK_STRENGTHS.map(glyphsAt)));
   const lookOf = (seen) => ({
     value: VALUE_FROM[name](glyphs ? fitToGlyphs(textOf(seen), glyphs) : textOf(seen)),
     weakest: Math.min(100, ...seen.map(({ weakest }) => weakest)),

@@ -1,10 +1,6 @@
 import { readFile } from "node:fs/promises";
-import { constants } from "node:os";
 import { FILE_PROBLEMS, UPLOAD_FORMATS, recogniseFile, sizeProblem } from "#rules/files";
 import { serveFiles } from "./serve-files.js";
-
-// pdf-lib warns of every odd object in a file, and this process shares the server's log.
-console.warn = () => {};
 
 const nameOfKind = async (content) => {
   const { fileTypeFromBuffer } = await import("file-type");
@@ -27,4 +23,4 @@ const inspect = async (path) => {
   return (await import("./image.js")).cleanImage(content, path);
 };
 
-serveFiles(constants.priority.PRIORITY_BELOW_NORMAL, inspect);
+serveFiles(inspect);
