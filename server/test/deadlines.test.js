@@ -103,6 +103,32 @@ test("a clock that leaps and is put back leaves all as it was, reminders too", a
   assert.equal((await noticesOfType(agent, "visit_reminder")).length, 1);
 });
 
+test("notices that a leaping clock gave early are taken back, and come once at their time", async (t) => {
+  const { world, agent, expiring } = await startScene(t);
+  const noticesAt = async (instant) => {
+    world.travelTo(instant);
+    await world.runDue();
+    const lists = await Promise.all([agent, expiring].map(({ ok }) => ok.get("/notices")));
+    return lists.flatMap(({ items }) => items.map(({ type }) => type));
+  };
+  const before = await noticesAt(START);
+  for (const [leap, early] of [
+    [at("11:00", 1), "visit_reminder"],
+    [LATER, "rera_expired"],
+  ]) {
+    assert.ok((await noticesAt(leap)).includes(early));
+    assert.deepEqual(await noticesAt(START), before);
+  }
+
+  await noticesAt(at("11:00", 1));
+  assert.equal((await noticesOfType(agent, "visit_reminder")).length, 1);
+  await noticesAt(at("09:00", 2));
+  await noticesAt(LATER);
+  await noticesAt(at("10:00", 2));
+  assert.equal((await noticesOfType(agent, "visit_reminder")).length, 2);
+  assert.deepEqual(await noticesOfType(agent, "visit_lapsed"), []);
+});
+
 test("an expired block frees its unit and its firm, and is not revived over a later sale", async (t) => {
   const { world, agent, lead, units, blocks, project, expiring } = await startScene(t);
   world.travelTo(blocks[0].expiresAt);

@@ -1,5 +1,6 @@
 // A row stores what people did, and the clock never changes it. These say in SQL how a row stands
 // at `now`, so every read, filter and count of a status goes through one of them.
+// A filter is not written on a CASE, which PostgreSQL takes for rare, and so sorts the whole list.
 import { sql } from "kysely";
 import { indiaDate, startOfIndiaDay } from "#rules/time";
 
@@ -11,6 +12,15 @@ export const firmStatusAt = (now) => sql`(case
 export const unitStateAt = (now) =>
   sql`(case when units."blockedUntil" > ${now} then 'blocked' else units.state end)`;
 
+export const hasUnitState = (state, now) =>
+  state === "blocked"
+    ? sql`units."blockedUntil" > ${now}`
+    : sql`(units.state = ${state} and (units."blockedUntil" is null or units."blockedUntil" <= ${now}))`;
+
+/** An upload that nothing points at ends when its timer is due, whether or not that has run. */
+export const isKeptUpload = (now) => sql`not exists (select 1 from timers
+  where "targetId" = uploads.id and kind = 'unattachedUpload' and "dueAt" <= ${now})`;
+
 export const isActiveBlock = (now) =>
   sql`(blocks.status = 'active' and blocks."expiresAt" > ${now})`;
 
@@ -19,7 +29,6 @@ const isOverdueBlock = (now) => sql`(blocks.status = 'active' and blocks."expire
 export const blockStatusAt = (now) =>
   sql`(case when ${isOverdueBlock(now)} then 'expired' else blocks.status end)`;
 
-// A filter is not written on a CASE, which PostgreSQL takes for rare, and so sorts the whole list.
 export const hasBlockStatus = (status, now) => {
   if (status === "active") return isActiveBlock(now);
   const stored = sql`blocks.status = ${status}`;

@@ -26,7 +26,7 @@ import staff from "./staff/routes.js";
 import team from "./team/routes.js";
 import units from "./units/routes.js";
 import uploads from "./uploads/routes.js";
-import { deleteUnattachedUpload } from "./uploads/service.js";
+import { endUnattachedUpload, eraseEndedUpload } from "./uploads/service.js";
 import visits from "./visits/routes.js";
 import { endVisitDay, remindBuyer, remindOfVisit } from "./visits/timed.js";
 
@@ -61,7 +61,8 @@ export const featureRoutes = [
 
 /** What each kind of timer does: `kind: (ctx, {targetId, dueAt}) => …`, in one transaction. */
 export const timerHandlers = {
-  unattachedUpload: deleteUnattachedUpload,
+  unattachedUpload: endUnattachedUpload,
+  endedUpload: eraseEndedUpload,
   reraReminder: remindOfExpiry,
   reraExpiry: expireRegistration,
   submissionExpiry: warnOfExpiredSubmission,

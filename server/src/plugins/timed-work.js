@@ -28,16 +28,19 @@ const deleteExpired = async (db, clock) => {
   for (const table of ["signInRecords", "rememberedReplies"]) await expiredBy(table, clock.now());
 };
 
-/** Gives a check that the date has kept pace with the time that has passed since its last call. */
+/** Gives a check that the date keeps pace with passing time, which says if it has for a day. */
 const watchClock = (app, clock) => {
   const read = () => Date.parse(clock.real()) - performance.now();
   let offset = read();
+  let leaptAt = -Infinity;
   return () => {
     const leap = read() - offset;
     offset += leap;
-    if (Math.abs(leap) < CLOCK_LEAP) return;
+    if (Math.abs(leap) < CLOCK_LEAP) return performance.now() - leaptAt > DAY;
+    leaptAt = performance.now();
     app.log.warn({ minutes: Math.round(leap / MINUTE) }, "the clock leapt");
     app.noteProblem("The server's clock has leapt. Check that it is right.");
+    return false;
   };
 };
 
@@ -67,9 +70,11 @@ export default fp(async (app, { db, clock }) => {
   app.decorate("repeat", (rest, work) => void jobs.push({ rest, work }));
 
   app.repeat(5 * SECOND, () => runner.runDue(clock.now()));
-  app.repeat(SECOND, watchClock(app, clock));
+  const isClockSteady = watchClock(app, clock);
+  app.repeat(SECOND, isClockSteady);
   app.repeat(5 * SECOND, () => redateFutureNotices(app.createContext()));
-  app.repeat(10 * MINUTE, () => deleteExpired(db, clock));
+  // A clock that is ahead would forget which saves were made, and a repeat would then save twice.
+  app.repeat(10 * MINUTE, () => isClockSteady() && deleteExpired(db, clock));
   app.repeat(5 * MINUTE, () => sweepAbandonedUploads(app.createContext()));
 
   app.addHook("onListen", async () => {

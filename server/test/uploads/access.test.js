@@ -118,6 +118,25 @@ test("an upload that nothing points at is deleted after 30 days", async (t) => {
   assert.equal((await owner.get(forgotten)).status, 200);
   world.travelTo(shiftInstant(START, 30 * DAY));
   assertRefused(await owner.get(forgotten), 404);
-  assert.equal(existsSync(world.files.pathOf(uploadIdOf(forgotten))), false);
+  await assert.rejects(attach(world, owner, forgotten, "owner"), /Attach it again/);
+  world.travelTo(shiftInstant(START, 37 * DAY));
   assert.equal((await owner.get(used)).status, 200);
+  assert.equal(existsSync(world.files.pathOf(uploadIdOf(forgotten))), false);
+});
+
+test("a clock that leaps a year and is put back loses no upload that a draft holds", async (t) => {
+  const { world, owner } = await startCast(t);
+  const [drafted, forgotten] = [await uploadPdf(owner), await uploadPdf(owner)];
+  for (const days of [365, 371, 1]) {
+    world.travelTo(shiftInstant(START, days * DAY));
+    await world.runDue();
+  }
+  await attach(world, owner, drafted, "owner");
+
+  for (const days of [30, 37, 400]) {
+    world.travelTo(shiftInstant(START, days * DAY));
+    await world.runDue();
+    assert.equal(existsSync(world.files.pathOf(uploadIdOf(forgotten))), days === 30);
+    assert.ok(existsSync(world.files.pathOf(uploadIdOf(drafted))));
+  }
 });

@@ -13,7 +13,7 @@ const actorOf = (caller) =>
   };
 
 // A notice on a topic that its reader has muted arrives already read, so it raises no alert.
-const noticeRow = ({ event, notice, reader, isMuted }) => ({
+const noticeRow = ({ event, notice, reader, isMuted }, dueAt) => ({
   memberId: reader.id,
   type: notice.type,
   targetType: notice.targetType,
@@ -22,17 +22,23 @@ const noticeRow = ({ event, notice, reader, isMuted }) => ({
   text: notice.text,
   read: Number(isMuted),
   createdAt: event.timestamp,
+  dueAt,
 });
 
 /** Records one event for each record, in a few statements however many there are. */
-export const recordAll = async ({ db, now, caller, settings }, type, records) => {
+export const recordAll = async ({ db, now, caller, settings, timer }, type, records) => {
   const by = actorOf(caller);
   const events = records.map((facts) => ({
     type,
     timestamp: now,
     data: CATALOGUE[type].data.parse({ by, ...facts }),
   }));
-  await insertRows(db, "notices", (await addressNotices({ db, now }, events)).map(noticeRow));
+  const addressed = await addressNotices({ db, now }, events);
+  await insertRows(
+    db,
+    "notices",
+    addressed.map((one) => noticeRow(one, timer?.dueAt ?? null)),
+  );
   if (settings.eventsWebhook) await addToOutbox(db, events);
 };
 

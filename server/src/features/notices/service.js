@@ -4,7 +4,7 @@ import { findInReach, reachOf, selectInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
 import { updateRow } from "../../db/rows.js";
 
-const present = (row) => ({ ...row, read: row.read === 1, moved: row.moved === 1 });
+const present = ({ dueAt, ...row }) => ({ ...row, read: row.read === 1, moved: row.moved === 1 });
 
 const countUnread = async (ctx) => {
   const unread = selectInReach(ctx, "notices")

@@ -26,20 +26,26 @@ const postpone = ({ db, now }, timer) => {
   return updateTimer(db, timer, { runAt: shiftInstant(now, wait), failures: failures + 1 });
 };
 
-/** Timers that ran or failed while the clock was ahead will run again at their real time. */
-const rewind = async ({ db, now }, log) => {
-  const ranEarly = sql`("runAt" is null and "dueAt" > ${shiftInstant(now, CLOCK_LEAP)}
-    or failures is not null and "runAt" > ${shiftInstant(now, LONGEST_RETRY)})`;
+/**
+ * Timers that ran or failed while the clock was ahead will run again at their real time, and the
+ * notices that they wrote are taken back until then.
+ */
+const rewind = async (outer, log) => {
+  const ahead = shiftInstant(outer.now, CLOCK_LEAP);
+  const ranEarly = sql`"ranFor" > ${ahead}`;
+  const failedEarly = sql`failures is not null and "runAt" > ${shiftInstant(outer.now, LONGEST_RETRY)}`;
+  const hasAny = (isEarly) =>
+    outer.db.selectFrom("timers").select("kind").where(isEarly).limit(1).executeTakeFirst();
   // Read first, so that a server can start on a full disk.
-  if (!(await db.selectFrom("timers").select("kind").where(ranEarly).limit(1).executeTakeFirst())) {
-    return;
-  }
-  const { numUpdatedRows } = await db
-    .updateTable("timers")
-    .set((eb) => ({ runAt: eb.ref("dueAt"), failures: null }))
-    .where(ranEarly)
-    .executeTakeFirst();
-  log.warn({ timers: Number(numUpdatedRows) }, "the clock was put back, so timers are set again");
+  if (!(await hasAny(ranEarly)) && !(await hasAny(failedEarly))) return;
+
+  await inTransaction(outer, async ({ db }) => {
+    const [timers, dueAt, ranFor] = [db.updateTable("timers"), sql.ref("dueAt"), sql.ref("ranFor")];
+    await timers.set({ runAt: dueAt, failures: null }).where(failedEarly).execute();
+    await timers.set({ dueAt: ranFor, runAt: ranFor, ranFor: null }).where(ranEarly).execute();
+    await db.deleteFrom("notices").where("dueAt", ">", ahead).execute();
+  });
+  log.warn("the clock was put back, so timers are set again");
 };
 
 export const findTimerProblem = async ({ db, now }) => {
@@ -62,8 +68,9 @@ export const createTimerRunner = (handlers, createContext, log) => {
     try {
       await inTransaction(outer, async (ctx) => {
         // Marking it done claims it, so of several servers one does the work.
-        const claimed = await updateTimer(ctx.db, timer, { runAt: null, failures: null });
-        if (claimed) await handlers[timer.kind](ctx, timer);
+        const done = { runAt: null, ranFor: timer.dueAt, failures: null };
+        const claimed = await updateTimer(ctx.db, timer, done);
+        if (claimed) await handlers[timer.kind]({ ...ctx, timer }, timer);
       });
     } catch (err) {
       log.error({ err, kind: timer.kind, targetId: timer.targetId }, "a timer failed");

@@ -2,7 +2,7 @@ import { toPaise } from "#rules/money";
 import { searchTextOf } from "#rules/search";
 import { MOST_UNITS_IN_PROJECT, formatUnit, towerSpeller, unitKey } from "#rules/units";
 import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
-import { unitStateAt } from "../../db/deadlines.js";
+import { hasUnitState, unitStateAt } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, updateRow } from "../../db/rows.js";
 import { matching } from "../../db/search.js";
@@ -21,7 +21,7 @@ export const getUnit = async (ctx, id) =>
 export const listUnits = (ctx, { projectId, state, search, ...page }) => {
   let units = selectUnits(ctx);
   if (projectId) units = units.where("units.projectId", "=", projectId);
-  if (state) units = units.where(unitStateAt(ctx.now), "=", state);
+  if (state) units = units.where(hasUnitState(state, ctx.now));
   if (search) units = units.where(matching(search, { names: ["units.searchText"] }));
   return readPage(units, page, {
     keys: ["units.projectId", "units.tower", "units.floor", "units.label"],

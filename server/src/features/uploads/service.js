@@ -1,6 +1,7 @@
 import { FILE_LIMITS, FILE_PROBLEMS, uploadIdOf, uploadUrlOf } from "#rules/files";
 import { DAY, MINUTE, shiftInstant } from "#rules/time";
 import { UPLOAD_AUDIENCES, oneOrNotFound, selectInReach } from "../../access/reach.js";
+import { isKeptUpload } from "../../db/deadlines.js";
 import { insertRow, lockRow, newId, readRow, updateRow } from "../../db/rows.js";
 import { inTransaction } from "../../db/transaction.js";
 import { Refusal, invalid, notFound } from "../../refusals.js";
@@ -10,6 +11,7 @@ import { inspectFile } from "./inspection/inspector.js";
 
 // Longer than a silent connection is kept, and than the longest wait for inspection.
 const ABANDONED_AFTER = 15 * MINUTE;
+const ERASED_AFTER = 7 * DAY;
 const KIND_NAMES = { pdf: "a PDF", image: "a picture" };
 
 /** Stops just past the largest size allowed, which is enough for inspection to refuse it. */
@@ -68,7 +70,8 @@ export const storeUpload = async (ctx, stream, unwanted) => {
  */
 export const attachUpload = async (ctx, url, { field, audience, partnerId = null, kinds }) => {
   const id = uploadIdOf(url);
-  const upload = id && (await lockRow(ctx.db, "uploads", id));
+  const kept = ctx.db.selectFrom("uploads").selectAll().where(isKeptUpload(ctx.now));
+  const upload = id && (await kept.where("id", "=", id).forNoKeyUpdate().executeTakeFirst());
   if (upload?.memberId !== ctx.caller.id) {
     throw invalid({ [field]: "This file is not one of your uploads. Attach it again." });
   }
@@ -96,7 +99,7 @@ export const findUpload = async (ctx, url) => {
   const id = uploadIdOf(url);
   if (!id) throw notFound("file");
   const columns = ["id", "memberId", "audience", "kind", "bytes", "pages", "text"];
-  const query = selectInReach(ctx, "uploads").select(columns);
+  const query = selectInReach(ctx, "uploads").select(columns).where(isKeptUpload(ctx.now));
   return oneOrNotFound(query, "uploads", id);
 };
 
@@ -107,7 +110,11 @@ export const pathOfUpload = async ({ files }, { id, bytes }) => {
   throw Object.assign(new Refusal(410, "file_lost", FILE_PROBLEMS.lost), { cause });
 };
 
-export const deleteUnattachedUpload = async ({ db, files }, { targetId }) => {
+/** Its bytes are kept for a while longer, so that a clock which leaps and is put back loses none. */
+export const endUnattachedUpload = (ctx, { targetId }) =>
+  setTimers(ctx, targetId, { endedUpload: shiftInstant(ctx.now, ERASED_AFTER) });
+
+export const eraseEndedUpload = async ({ db, files }, { targetId }) => {
   const deleted = await db
     .deleteFrom("uploads")
     .where("id", "=", targetId)

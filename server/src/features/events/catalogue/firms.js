@@ -97,7 +97,7 @@ export default {
     audience: ({ id }) => toFirm(id),
     says: ({ reraExpiry }) =>
       `Your firm's RERA registration expired on ${formatDate(reraExpiry)}. Work resumes once a renewed certificate is approved.`,
-    holds: isNotRenewed,
+    holds: (event, firm) => isNotRenewed(event, firm) && firm.reraExpired,
   }),
 
   "member.invited": {
