@@ -44,6 +44,7 @@ const dialectOf = (pool, Driver) =>
 
 // PostgreSQL frees the locks of a server that has gone silent, so that the others can go on. These
 // are set once connected, since a pooler may refuse them as parameters of the connection.
+// Only tcp_user_timeout ends a session that was cut off while it sent a long answer.
 const setDeadlines = (waitLimit) => async (client) => {
   const { stream } = client.connection;
   // pg's own query_timeout would hand the dead connection to the next request.
@@ -54,6 +55,7 @@ const setDeadlines = (waitLimit) => async (client) => {
     set lock_timeout = ${waitLimit};
     set statement_timeout = ${waitLimit * 2};
     set idle_in_transaction_session_timeout = ${waitLimit * 2};
+    set tcp_user_timeout = ${waitLimit * 2};
     set tcp_keepalives_idle = 10;
     set tcp_keepalives_interval = 3;
     set tcp_keepalives_count = 3`);
