@@ -47,3 +47,21 @@ test("a dozen notices that come at once are all emitted, in order", async () => 
 
   expect(texts).toEqual(titles.map((title) => expect.stringContaining(title)));
 });
+
+test("a notice that was saved after a later one had been seen is emitted too", async () => {
+  await signInAs(PHONES.owner);
+  for (const title of ["Slow", "Quick"]) await publishOffer(title);
+  const { items, unreadCount } = await latestNotices.queryFn({});
+  const texts = [];
+  const withoutSlow = { items: items.filter(({ text }) => !text.includes("Slow")), unreadCount };
+  jest.spyOn(latestNotices, "queryFn").mockResolvedValueOnce(withoutSlow);
+  const stop = pushChannel.onMessage(({ text }) => texts.push(text));
+  await waitFor(() => expect(queryClient.getQueryData(latestNotices.queryKey)).toBeDefined());
+  const later = Array.from({ length: 5 }, (_, index) => `Later ${index}`);
+  for (const title of later) await publishOffer(title);
+  await refreshScreens();
+  await refreshScreens();
+  stop();
+
+  expect(texts).toEqual(["Slow", ...later].map((title) => expect.stringContaining(title)));
+});

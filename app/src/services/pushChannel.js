@@ -18,10 +18,11 @@ const isNews = ({ id }) => known !== null && !known.has(id);
 export const latestNotices = {
   queryKey: ["/notices", LATEST],
   queryFn: async ({ signal }) => {
-    const [after] = known ?? [];
+    // Not the newest: of two acts at once, the one with the earlier notice can be saved last.
+    const after = [...(known ?? [])].slice(0, LATEST.limit).at(-1);
     const { unreadCount, ...newest } = await get("/notices", LATEST, signal);
     const items = [...newest.items];
-    let cursor = items.every(isNews) && newest.nextCursor;
+    let cursor = items.some(isNews) && newest.nextCursor;
     while (cursor) {
       const page = await get("/notices", { ...CATCHING_UP, after, cursor }, signal);
       items.push(...page.items);
