@@ -16,6 +16,9 @@ const PASS_LASTS = 7 * DAY;
 const QUIET_HOURS = { from: "21:00", until: "08:00" };
 const MOST_MINUTES_LATE = 240;
 
+/** The most that one firm's own acts can send to one number. */
+export const BUYER_MESSAGES_A_DAY = 10;
+
 export const passHasEnded = (visit, now) => now >= shiftInstant(visit.scheduledAt, PASS_LASTS);
 
 /** When the quiet hours that hold this instant end, or null outside them. */

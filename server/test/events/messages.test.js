@@ -158,6 +158,90 @@ test("a buyer can stop one firm's messages, which no other firm can see or undo"
   assert.deepEqual(await sent(site), ["visit.reminder: buyer agent"]);
 });
 
+test("a firm's own acts send one number ten messages a day, and the desk's still go", async (t) => {
+  const site = await siteWithReceiver(t);
+  const { world, agent, staff } = site;
+  await site.setRules({ autoConfirm: true });
+  const toBuyers = async () =>
+    (await site.deliver()).flatMap(({ messages }) =>
+      messages.filter(({ audience }) => audience === "buyer").map(({ text }) => text),
+    );
+  const move = async (by, visit, day) => {
+    await site.insist(by, visit, "reschedule", { scheduledAt: at("11:00", day), reason: "Rain" });
+    return toBuyers();
+  };
+
+  const lead = await world.lead(agent);
+  const texts = [];
+  for (let round = 0; round < 4; round += 1) {
+    const visit = await site.book(at("11:00", 3), { lead });
+    texts.push(...(await toBuyers()), ...(await move(agent, visit, 4)));
+    await site.insist(agent, visit, "cancel");
+    texts.push(...(await toBuyers()));
+  }
+  assert.deepEqual(
+    texts.map((text) => text.includes("check with your agent")),
+    [...Array(9).fill(false), true],
+  );
+
+  const visit = await site.book(at("11:00", 3), { lead });
+  assert.deepEqual(await toBuyers(), []);
+  assert.equal((await move(staff, visit, 4)).length, 1);
+  const rival = await world.firm();
+  await site.book(at("12:00", 5), {
+    by: rival,
+    lead: await world.lead(rival, { phone: lead.phone }),
+  });
+  assert.equal((await toBuyers()).length, 1);
+  site.travelTo(at("09:00", 1));
+  assert.equal((await move(agent, visit, 6)).length, 1);
+});
+
+test("each of the desk's acts gives its event, and tells only whom it should", async (t) => {
+  const site = await siteWithReceiver(t);
+  const { world, agent, staff, project } = site;
+  const booked = await site.book(at("11:00", 2), { by: staff, lead: await world.lead(agent) });
+  assert.deepEqual(await sent(site), ["visit.confirmed: buyer agent"]);
+
+  const asked = await site.book(at("12:00", 2));
+  await site.deliver();
+  const visits = [booked, asked].map(({ id }) => ({ id }));
+  const onBoth = async (action, details) => {
+    await staff.ok.post(`/visits/${action}`, { visits, ...details });
+    return sent(site);
+  };
+  const twice = (summary) => [summary, summary];
+  assert.deepEqual(await onBoth("confirm"), ["visit.confirmed: buyer agent"]);
+  assert.deepEqual(
+    await onBoth("move", { date: "2030-01-10", reason: "Rain" }),
+    twice("visit.rescheduled: buyer agent"),
+  );
+  assert.deepEqual(
+    await onBoth("cancel", { reason: "Rain" }),
+    twice("visit.cancelled: buyer agent"),
+  );
+
+  await site.setRules({ autoConfirm: true });
+  const automatic = await site.book(at("11:00", 2));
+  assert.deepEqual(await sent(site), ["visit.requested:", "visit.confirmed: buyer agent"]);
+  await site.insist(agent, automatic, "reschedule", { scheduledAt: at("15:00", 2) });
+  assert.deepEqual(await sent(site), ["visit.rescheduled:", "visit.confirmed: buyer agent"]);
+
+  const { body: walkedIn } = await site.walkIn(booked.leadId);
+  await site.insist(staff, walkedIn, "feedback", { interest: "hot" });
+  assert.deepEqual(await sent(site), ["visit.completed: agent", "visit.feedback: agent"]);
+
+  const stranger = { name: "Ira Sen", phone: "9812345670", projectId: project.id, direct: true };
+  const direct = await staff.ok.post("/visits/walk-in", stranger);
+  await staff.ok.post(`/direct-visits/${direct.id}/feedback`, { interest: "warm" });
+  await staff.ok.post(`/direct-visits/${direct.id}/undo`);
+  assert.deepEqual(await sent(site), [
+    "direct_visit.completed:",
+    "direct_visit.feedback:",
+    "direct_visit.undone:",
+  ]);
+});
+
 test("the owner hears of approval, rejection and expiry", async (t) => {
   const site = await siteWithReceiver(t);
   const { world, staff } = site;

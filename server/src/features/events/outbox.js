@@ -69,7 +69,8 @@ const endTry = (db, event, changes, nextDueAt) =>
     await waiting.set({ dueAt: nextDueAt }).where("recordId", "=", event.recordId).execute();
   });
 
-export const markEnded = (db, event, state, now) => endTry(db, event, { state, dueAt: now }, now);
+export const markEnded = (db, event, outcome, now) =>
+  endTry(db, event, { ...outcome, dueAt: now }, now);
 
 /** Each wait is half as long as the event has been failing. */
 export const markFailure = (db, event, lastError, now) => {

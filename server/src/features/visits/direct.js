@@ -4,8 +4,9 @@ import { PARTY_SIZE } from "#rules/visits/schemas";
 import { lockInReach, findInReach, selectInReach } from "../../access/reach.js";
 import { insertRow, updateRow } from "../../db/rows.js";
 import { addEntry, admitArrival, lockRecord, undoArrival } from "../claims/record.js";
+import { record } from "../events/record.js";
 import { refusalOfAction } from "./checks.js";
-import { feedbackColumns } from "./feedback.js";
+import { feedbackColumns, feedbackOrBlank } from "./feedback.js";
 import { feedbackOf } from "./queries.js";
 
 export const presentDirectVisit = (row) => ({
@@ -36,13 +37,14 @@ export const readDirectVisits = async (ctx, projectId, date) => {
 
 export const recordDirectVisit = async (ctx, input) => {
   const { projectId, name, phone, attendees = PARTY_SIZE.least, outcomeNote = null } = input;
-  const record = await lockRecord(ctx, { projectId, phone });
-  const arrival = admitArrival(ctx, record, { ...input, partnerId: null });
+  const held = await lockRecord(ctx, { projectId, phone });
+  const arrival = admitArrival(ctx, held, { ...input, partnerId: null });
   const visit = await insertRow(ctx.db, "directVisits", {
     ...{ projectId, name, phone, attendees, outcomeNote },
     ...{ status: "completed", arrivedAt: arrival.at, markedAt: ctx.now },
   });
   await addEntry(ctx, { ...arrival, directVisitId: visit.id });
+  await record(ctx, "direct_visit.completed", visit);
   return presentDirectVisit(visit);
 };
 
@@ -54,14 +56,18 @@ const change = async ({ db }, id, columns) =>
 export const saveDirectFeedback = async (ctx, id, input) => {
   const visit = await lockDirectVisit(ctx, id);
   const columns = feedbackColumns(ctx, visit, input);
-  return columns ? change(ctx, id, columns) : presentDirectVisit(visit);
+  if (!columns) return presentDirectVisit(visit);
+  await record(ctx, "direct_visit.feedback", { ...visit, feedback: feedbackOrBlank(columns) });
+  return change(ctx, id, columns);
 };
 
 export const undoDirectVisit = async (ctx, id) => {
   const { projectId, phone } = await findInReach(ctx, "directVisits", id);
-  const record = await lockRecord(ctx, { projectId, phone });
-  const refusal = refusalOfAction(ctx, "undo", await lockDirectVisit(ctx, id));
+  const held = await lockRecord(ctx, { projectId, phone });
+  const visit = await lockDirectVisit(ctx, id);
+  const refusal = refusalOfAction(ctx, "undo", visit);
   if (refusal) throw refusal;
-  await undoArrival(ctx, record, { directVisitId: id });
+  await undoArrival(ctx, held, { directVisitId: id });
+  await record(ctx, "direct_visit.undone", visit);
   return change(ctx, id, { status: "cancelled" });
 };

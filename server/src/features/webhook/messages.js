@@ -8,17 +8,27 @@ import { addressNotices } from "../events/notices.js";
 import { findLatestSubmission } from "../partners/queries.js";
 import { hasStoppedMessages } from "../pass/stops.js";
 import { presentVisit, readAnyVisit } from "../visits/queries.js";
+import { allowanceOf, messagesLeft } from "./allowance.js";
+
+const LAST_FOR_TODAY = "More changes today may not be sent, so check with your agent.";
 
 const fromNotices = async (ctx, { type, data }, audience, isFor) =>
   (await addressNotices(ctx, [{ type, data, timestamp: ctx.now }]))
     .filter((addressed) => isFor(addressed) && !addressed.isMuted)
     .map(({ reader, notice }) => ({ to: reader.phone, audience, text: notice.text }));
 
-const toBuyer = async (ctx, visit, words) => {
+const toBuyer = async (ctx, event, visit, words) => {
   if (!words || (await hasStoppedMessages(ctx.db, visit))) return [];
+  const left = await messagesLeft(ctx, allowanceOf(event, visit.leadPhone));
+  if (left <= 0) return [];
   const { publicUrl } = ctx.settings;
   const { name } = await getDeveloper(ctx);
-  const text = [name && `${name}:`, words, publicUrl && `Details: ${publicUrl}${visit.passUrl}`]
+  const text = [
+    name && `${name}:`,
+    words,
+    left === 1 && LAST_FOR_TODAY,
+    publicUrl && `Details: ${publicUrl}${visit.passUrl}`,
+  ]
     .filter(Boolean)
     .join(" ");
   return [{ to: visit.leadPhone, audience: "buyer", text }];
@@ -33,7 +43,7 @@ const ABOUT = {
       // An agent needs no message of what their own firm did.
       const isNews = ({ notice }) => notice.to.kind === "agent" && !data.by?.firmName;
       return [
-        ...(await toBuyer(ctx, visit, forBuyer?.(visit, event, ctx.now))),
+        ...(await toBuyer(ctx, event, visit, forBuyer?.(visit, event, ctx.now))),
         ...(await fromNotices(ctx, { ...event, data }, "agent", isNews)),
       ];
     },

@@ -1,6 +1,7 @@
 import { SECOND, shiftInstant } from "#rules/time";
 import { GATEWAY_TIME_LIMIT } from "../../gateway.js";
 import { claimDue, markEnded, markFailure } from "../events/outbox.js";
+import { allowanceOf } from "./allowance.js";
 import { withMessages } from "./messages.js";
 import { postEvent } from "./post.js";
 
@@ -18,9 +19,13 @@ export const createSender = ({ db, clock, settings, createContext, log }) => {
   const send = async (row, request) => {
     const { id, type, timestamp, data } = row;
     const event = await withMessages(createContext(), { type, timestamp, data: JSON.parse(data) });
-    if (!event) return markEnded(db, row, "dropped", clock.real());
+    if (!event) return markEnded(db, row, { state: "dropped" }, clock.real());
     const problem = await postEvent(settings.eventsWebhook, id, event, request);
-    if (!problem) return markEnded(db, row, "delivered", clock.real());
+    if (!problem) {
+      const toBuyer = event.messages.find(({ audience }) => audience === "buyer");
+      const allowance = toBuyer && allowanceOf(event, toBuyer.to);
+      return markEnded(db, row, { state: "delivered", allowance }, clock.real());
+    }
     if (row.tries === 0) log.warn({ eventId: id, type }, `the events' receiver ${problem}`);
     return markFailure(db, row, problem, clock.real());
   };

@@ -1,5 +1,6 @@
 // What the facts of events are made of.
 import * as z from "zod";
+import { INTEREST_LABELS } from "#rules/visits/arrivals";
 
 export const text = z.string();
 export const rupees = z.number();
@@ -9,6 +10,12 @@ const actor = z.object({ id: text, name: orNull(text), role: text, firmName: orN
 
 /** Every event has the `id` of its record, and who it was done `by`, which is null for the clock. */
 export const factsOf = (shape) => z.object({ id: text, by: orNull(actor), ...shape });
+
+export const feedback = z.object({
+  interest: orNull(z.enum(Object.keys(INTEREST_LABELS))),
+  note: orNull(text),
+  host: orNull(text),
+});
 
 /** A unit, and the buyer whom a firm holds or sold it for. */
 export const SALE = {

@@ -1,12 +1,12 @@
 import * as z from "zod";
 import { HOUR, formatMoment, indiaDate, shiftInstant } from "#rules/time";
 import { AWAITED_STATUSES, VISIT_STATUSES, dayEndOf, isOpen } from "#rules/visits/actions";
-import { INTEREST_LABELS, describeFeedback } from "#rules/visits/arrivals";
+import { describeFeedback } from "#rules/visits/arrivals";
 import { formatVisitCode } from "#rules/visits/code";
 import { ANSWERS, quietUntil, reminderHoldsUntil } from "#rules/visits/pass";
 import { describeMove, describeStatus, partyOf } from "#rules/visits/wording";
 import { toAgent, toOwnerOf, toStaff } from "../../notices/readers.js";
-import { factsOf, noticeAbout, orNull, text } from "./facts.js";
+import { factsOf, feedback, noticeAbout, orNull, text } from "./facts.js";
 
 const VISIT = {
   version: z.int(),
@@ -26,12 +26,6 @@ const VISIT = {
   reason: orNull(text),
 };
 const previous = z.object({ scheduledAt: text, attendees: z.int() });
-
-const feedback = z.object({
-  interest: orNull(z.enum(Object.keys(INTEREST_LABELS))),
-  note: orNull(text),
-  host: orNull(text),
-});
 
 const who = ({ by }) => (by?.firmName ? `${by.name} (${by.firmName})` : "The site desk");
 const which = (visit) => `${visit.leadName}'s visit to ${visit.projectName}`;
