@@ -22,7 +22,7 @@ export const UnitCell = ({ unit, isYours, onPress }) => {
       className="min-h-14 flex-1 items-center justify-center gap-0.5 rounded-xl border px-0.5 py-1.5 active:opacity-60"
       style={{ backgroundColor: tint, borderColor: isAvailable ? color : tint }}
     >
-      <Text variant="label" tone={tone} numberOfLines={2} className="max-w-full text-center">
+      <Text variant="label" tone={tone} className="max-w-full text-center">
         {unit.label}
       </Text>
       <View className="flex-row items-center gap-0.5">

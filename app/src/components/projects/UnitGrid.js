@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useContext, useMemo, useState } from "react";
 import { View, useWindowDimensions } from "react-native";
-import { UNIT_STATES, formatFloor, formatTower } from "#rules/units";
+import { UNIT_STATES, formatFloor, formatTower, unpackFloor } from "#rules/units";
 import { COLUMN_WIDTHS, GUTTER } from "../../constants/theme";
 import { ScrollContext } from "../../contexts/screen";
 import { useRefresh } from "../../hooks/useRefresh";
@@ -12,12 +12,19 @@ import { UnitCell } from "./UnitCell";
 
 const FLOOR_WIDTH = 24;
 const CELL_WIDTH = 74;
+const LETTER_WIDTH = 8;
 const FEWEST_COLUMNS = 4;
 
 const useColumns = (floors) => {
   const { width, fontScale } = useWindowDimensions();
   const room = Math.min(width, COLUMN_WIDTHS.usual) - 2 * GUTTER - FLOOR_WIDTH;
-  const fitting = Math.max(1, Math.floor(room / (CELL_WIDTH * fontScale)));
+  const longest = useMemo(
+    () => Math.max(0, ...floors.flatMap(unpackFloor).map(({ label }) => label.length)),
+    [floors],
+  );
+  // A label is never cut, since its end is what tells it from its neighbour's. Two lines hold it.
+  const cellWidth = Math.max(CELL_WIDTH, (longest / 2 + 3) * LETTER_WIDTH);
+  const fitting = Math.max(1, Math.floor(room / (cellWidth * fontScale)));
   return columnsFor(Math.max(FEWEST_COLUMNS, ...floors.map(({ units }) => units.length)), fitting);
 };
 

@@ -1,10 +1,13 @@
 import { useEffect, useRef, useState } from "react";
-import { Pressable, ScrollView, View } from "react-native";
+import { Platform, Pressable, ScrollView, View } from "react-native";
 import { GUTTER } from "../../constants/theme";
+import { useWide } from "../../hooks/useWide";
 import { Text } from "./Text";
 
 const SPACE_BEFORE_CHOSEN = 120;
 const GAP = 8;
+// Three lines and a half, so that more are seen to follow.
+const TALLEST = 160;
 
 export const Chip = ({ label, selected = false, onPress, role = "radio", disabled, onLayout }) => (
   <Pressable
@@ -41,9 +44,13 @@ const Underlined = ({ label, selected, onPress, onLayout }) => (
   </Pressable>
 );
 
-/** One choice among a few: a row that scrolls sideways as a filter, or `wrap` in a form. */
+/**
+ * One choice among a few: a row that scrolls sideways as a filter, or `wrap` in a form. A mouse
+ * cannot swipe, so a wide window wraps the row, and a narrow browser shows its scroll bar.
+ */
 export const Chips = ({ label, options, value, onChange, wrap = false, underlined = false }) => {
   const Choice = underlined ? Underlined : Chip;
+  const wide = useWide();
   const scroller = useRef(null);
   // Added up from widths, since a browser reports no layout for a chip that has only moved.
   const [widths, setWidths] = useState({});
@@ -62,7 +69,7 @@ export const Chips = ({ label, options, value, onChange, wrap = false, underline
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row ${wrap ? "flex-wrap" : ""}`}
+      className={`flex-row ${wrap || wide ? "flex-wrap" : ""}`}
       style={{ columnGap: GAP }}
     >
       {options.map((option) => (
@@ -77,11 +84,21 @@ export const Chips = ({ label, options, value, onChange, wrap = false, underline
     </View>
   );
   if (wrap) return group;
+  if (wide) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ maxHeight: TALLEST, flexGrow: 0, flexShrink: 0 }}
+      >
+        {group}
+      </ScrollView>
+    );
+  }
   return (
     <ScrollView
       ref={scroller}
       horizontal
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={Platform.OS === "web"}
       keyboardShouldPersistTaps="handled"
       style={{ marginHorizontal: -GUTTER, flexGrow: 0, flexShrink: 0 }}
       contentContainerStyle={{ paddingHorizontal: GUTTER }}
