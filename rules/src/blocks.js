@@ -1,7 +1,7 @@
 import * as z from "zod";
-import { choice, listQuery, optional, reference } from "./fields.js";
+import { choice, listQuery, optional, reason, reference } from "./fields.js";
 import { isOpenLead } from "./leads.js";
-import { HOUR, MINUTE, SECOND, millisecondsBetween, shiftInstant } from "./time.js";
+import { HOUR, MINUTE, SECOND, formatMoment, millisecondsBetween, shiftInstant } from "./time.js";
 
 export const BLOCK_HOURS = 24;
 export const MOST_BLOCKS_PER_FIRM = 3;
@@ -24,15 +24,22 @@ export const BLOCK_LIMIT = {
 export const blocksInUse = (held) =>
   `Your firm is using ${held} of its ${MOST_BLOCKS_PER_FIRM} blocks`;
 
+/** Whom to ask. `holders` are the firm's active blocks as `{memberName, expiresAt}`, soonest first. */
+export const describeHolders = (holders) => {
+  const names = [...new Set(holders.map(({ memberName }) => memberName))].join(", ");
+  return `Held by ${names}. The first ends ${formatMoment(holders[0].expiresAt)}.`;
+};
+
 export const blockExpiry = (now) => shiftInstant(now, BLOCK_HOURS * HOUR);
 
 /** Why this unit cannot be blocked for this lead, or null. */
-export const blockProblem = ({ unitState, leadStatus, heldByFirm }) => {
+export const blockProblem = ({ unitState, leadStatus, holders }) => {
   if (unitState !== "available") return UNIT_TAKEN;
   if (!isOpenLead(leadStatus)) {
     return { code: "lead_closed", message: `This lead is ${leadStatus}. Choose an open lead.` };
   }
-  return heldByFirm >= MOST_BLOCKS_PER_FIRM ? BLOCK_LIMIT : null;
+  if (holders.length < MOST_BLOCKS_PER_FIRM) return null;
+  return { ...BLOCK_LIMIT, message: `${BLOCK_LIMIT.message} ${describeHolders(holders)}` };
 };
 
 /** `23:59:07`, and `00:00:00` only once the block has ended. */
@@ -47,7 +54,11 @@ export const formatCountdown = (expiresAt, now) => {
 
 export const blockSchema = z.object({ leadId: reference("a lead") });
 
+/** Staff must give a reason. */
+export const releaseSchema = z.object({ reason: optional(reason) });
+
 export const blockListQuery = listQuery({
   status: optional(choice(Object.keys(BLOCK_STATUS_LABELS), "a status")),
   leadId: optional(reference("a lead")),
+  unitId: optional(reference("a unit")),
 });

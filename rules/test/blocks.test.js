@@ -13,7 +13,15 @@ test("only an available unit is blocked, for an open lead, by a firm with fewer 
   for (const unitState of UNIT_STATES) {
     for (const leadStatus of LEAD_STATUSES) {
       const codes = [0, 2, 3].map(
-        (heldByFirm) => blockProblem({ unitState, leadStatus, heldByFirm })?.code,
+        (held) =>
+          blockProblem({
+            unitState,
+            leadStatus,
+            holders: Array(held).fill({
+              memberName: "Asha",
+              expiresAt: "2030-01-08T03:30:00.000Z",
+            }),
+          })?.code,
       );
       const closed = ["booked", "lost"].includes(leadStatus) ? "lead_closed" : undefined;
       const first = unitState === "available" ? closed : "unit_taken";

@@ -38,7 +38,7 @@ export const BlockCard = ({ block, onRelease }) => {
         )}
       </View>
       {isActive && <Countdown expiresAt={block.expiresAt} />}
-      {isActive && !isStaff && (
+      {isActive && (
         <View className="flex-row gap-2.5">
           <Button
             small

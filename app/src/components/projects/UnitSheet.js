@@ -4,19 +4,23 @@ import { formatRupees } from "#rules/money";
 import { formatMoment } from "#rules/time";
 import { formatFloor, formatUnit } from "#rules/units";
 import { useMe } from "../../hooks";
-import { useBlock } from "../../hooks/api/blocks";
+import { useBlock, useBlockList } from "../../hooks/api/blocks";
 import { Sheet } from "../../modals";
 import { Banner, Button, Details, StatusChip } from "../ui";
 import { BlockForm } from "./BlockForm";
 import { Countdown } from "./Countdown";
 import { blockLook, unitLook } from "./looks";
+import { ReleaseSheet } from "./ReleaseSheet";
 
-const UnitPanel = ({ question, blocks, lead }) => {
+const UnitPanel = ({ question, blocks, lead, onRelease }) => {
   const { seen: unit, answer, close: onClose } = question;
   const { navigate } = useNavigation();
-  const { isStaff } = useMe();
+  const { isStaff, may } = useMe();
+  // Staff have no list of their own blocks to look in.
+  const asksHolder = isStaff && may("seeBlocks") && unit.state === "blocked";
+  const onUnit = useBlockList({ status: "active", unitId: unit.id }, { enabled: asksHolder });
   // Once it has shown a block, the sheet follows that block to its end.
-  const listed = blocks.items.find(({ unitId }) => unitId === unit.id);
+  const listed = (asksHolder ? onUnit : blocks).items.find(({ unitId }) => unitId === unit.id);
   const [blockId, setBlockId] = useState(null);
   if (listed && listed.id !== blockId) setBlockId(listed.id);
   const followed = useBlock(blockId).data;
@@ -33,6 +37,7 @@ const UnitPanel = ({ question, blocks, lead }) => {
         items={[
           { label: "Price", value: formatRupees(unit.price), strong: true },
           block && { label: "Blocked for", value: block.leadName },
+          block && isStaff && { label: "Held by", value: `${block.memberName}, ${block.firmName}` },
           !block &&
             !canBlock && { label: "State", value: <StatusChip {...unitLook(unit.state)} /> },
         ]}
@@ -52,10 +57,15 @@ const UnitPanel = ({ question, blocks, lead }) => {
               message={`This block ended ${formatMoment(block.endedAt)}.`}
             />
           )}
-          <Button variant="secondary" title="See your blocks" onPress={leaveFor("Blocks")} />
+          {!isStaff && (
+            <Button variant="secondary" title="See your blocks" onPress={leaveFor("Blocks")} />
+          )}
+          {isStaff && block.status === "active" && (
+            <Button variant="secondary" title="Release" onPress={() => onRelease(block)} />
+          )}
         </>
       )}
-      {isStaff && (
+      {may("publish") && (
         <Button
           title="Edit unit"
           icon="edit-2"
@@ -69,14 +79,22 @@ const UnitPanel = ({ question, blocks, lead }) => {
 /** `question`, from useQuestion, has the unit as it was when tapped: the server judges a race. */
 export const UnitSheet = (props) => {
   const { seen: unit, asking, close } = props.question;
+  const [releasing, setReleasing] = useState(null);
+  const askToRelease = (block) => {
+    close();
+    setReleasing(block);
+  };
   return (
-    <Sheet
-      open={Boolean(asking)}
-      onClose={close}
-      title={unit && formatUnit(unit)}
-      subtitle={unit && `${formatFloor(unit.floor)} · ${unit.areaSqft} sq ft`}
-    >
-      {unit && <UnitPanel key={unit.id} {...props} />}
-    </Sheet>
+    <>
+      <Sheet
+        open={Boolean(asking)}
+        onClose={close}
+        title={unit && formatUnit(unit)}
+        subtitle={unit && `${formatFloor(unit.floor)} · ${unit.areaSqft} sq ft`}
+      >
+        {unit && <UnitPanel key={unit.id} {...props} onRelease={askToRelease} />}
+      </Sheet>
+      <ReleaseSheet block={releasing} onClose={() => setReleasing(null)} />
+    </>
   );
 };

@@ -8,7 +8,8 @@ import { useRecord } from "../useResource";
 const BLOCKS = {
   path: "/blocks",
   isWhole: (block) => "expiresAt" in block && "unitLabel" in block,
-  matches: (block, { status }) => !status || block.status === status,
+  matches: (block, { status, unitId }) =>
+    (!status || block.status === status) && (!unitId || block.unitId === unitId),
   order: () => orderBy(["id"], -1),
 };
 

@@ -1,11 +1,10 @@
 import { useState } from "react";
-import { BLOCK_HOURS, blocksInUse } from "#rules/blocks";
-import { formatUnitOf } from "#rules/units";
+import { BLOCK_HOURS, blocksInUse, describeHolders } from "#rules/blocks";
 import { BlockCard } from "../../components/projects/BlockCard";
-import { IndiaTimeNote, PagedList, Screen, Segments } from "../../components/ui";
+import { ReleaseSheet } from "../../components/projects/ReleaseSheet";
+import { Banner, IndiaTimeNote, PagedList, Screen, Segments } from "../../components/ui";
 import { useMe } from "../../hooks";
-import { useBlockList, useReleaseBlock } from "../../hooks/api/blocks";
-import { ConfirmSheet } from "../../modals";
+import { useBlockList } from "../../hooks/api/blocks";
 
 const VIEWS = [
   { value: "active", label: "Active" },
@@ -17,8 +16,9 @@ const BlocksScreen = ({ navigation }) => {
   const [status, setStatus] = useState("active");
   const [releasing, setReleasing] = useState(null);
   const blocks = useBlockList({ status });
-  const release = useReleaseBlock();
-  const held = blocks.firstPage?.heldByFirm;
+  const { heldByFirm: held, holders } = blocks.firstPage ?? {};
+  // A member sees only their own blocks, though their teammates' count to the limit too.
+  const othersHold = holders?.length > blocks.items.filter((one) => one.status === "active").length;
 
   return (
     <Screen
@@ -35,10 +35,17 @@ const BlocksScreen = ({ navigation }) => {
       <PagedList
         cards
         query={blocks}
+        header={
+          othersHold && <Banner title="Your firm's blocks" message={describeHolders(holders)} />
+        }
         renderItem={(block) => <BlockCard block={block} onRelease={setReleasing} />}
         empty={{
           icon: "lock",
-          title: status ? "No active blocks" : "No blocks yet",
+          title: othersHold
+            ? "None of them is yours"
+            : status
+              ? "No active blocks"
+              : "No blocks yet",
           message: `A block holds a unit for a lead for ${BLOCK_HOURS} hours.`,
           action: !isStaff && {
             title: "Find a unit",
@@ -46,18 +53,7 @@ const BlocksScreen = ({ navigation }) => {
           },
         }}
       />
-      <ConfirmSheet
-        open={Boolean(releasing)}
-        onClose={() => setReleasing(null)}
-        title="Release this block?"
-        message={
-          releasing && `${formatUnitOf(releasing)} goes back on sale, and anyone can take it.`
-        }
-        confirmLabel="Release block"
-        cancelLabel="Keep it"
-        danger
-        onConfirm={() => release.run({ seen: releasing })}
-      />
+      <ReleaseSheet block={releasing} onClose={() => setReleasing(null)} />
     </Screen>
   );
 };

@@ -5,7 +5,7 @@ import { formatFloor, unitSchema } from "#rules/units";
 import { RemoveUnit } from "../../components/projects/RemoveUnit";
 import { ProjectField, StaffForm } from "../../components/projects/StaffForm";
 import { ConflictSheet } from "../../components/saves/ConflictSheet";
-import { AmountField, FormField } from "../../components/ui";
+import { AmountField, Banner, FormField } from "../../components/ui";
 import { WhenLoaded } from "../../components/WhenLoaded";
 import { useAppForm } from "../../hooks";
 import { useAddUnit, useEditUnit, useUnit } from "../../hooks/api/units";
@@ -29,6 +29,13 @@ const UnitForm = ({ form, unit, children }) => {
       title={unit ? "Edit unit" : "New unit"}
       submit={{ title: unit ? "Save unit" : "Add unit" }}
     >
+      {unit?.state === "booked" && (
+        <Banner
+          tone="warning"
+          title="This unit is booked"
+          message="A new label or tower also shows on its booking and invoice, which will then differ from the signed copy."
+        />
+      )}
       <ProjectField form={form} disabled={Boolean(unit)} />
       <FormField form={form} name="label" label="Label" kind="code" hint="Such as A-1204" />
       <View className="flex-row gap-3">

@@ -40,17 +40,17 @@ export const selectAnyBlocks = (ctx) => withNames(ctx, ctx.db.selectFrom("blocks
 export const findLastBlock = (ctx, unitId) =>
   selectAnyBlocks(ctx).where("blocks.unitId", "=", unitId).where(IS_UNENDED).executeTakeFirst();
 
-/** How many of its three blocks the caller's firm is using. Null for staff. */
-export const countHeldByFirm = async ({ db, now, caller }) => {
-  if (!caller.partnerId) return null;
-  const held = await db
+/** Who holds the active blocks of the caller's firm, soonest to end first. Null for staff. */
+export const readHolders = async ({ db, now, caller }) =>
+  caller.partnerId &&
+  db
     .selectFrom("blocks")
-    .select("id")
-    .where("partnerId", "=", caller.partnerId)
+    .leftJoin("members", "members.id", "blocks.memberId")
+    .select(["members.name as memberName", "expiresAt"])
+    .where("blocks.partnerId", "=", caller.partnerId)
     .where(isActiveBlock(now))
+    .orderBy("expiresAt")
     .execute();
-  return held.length;
-};
 
 const LATEST_OF_LEAD = 20;
 

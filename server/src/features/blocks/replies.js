@@ -1,5 +1,16 @@
 import { BLOCK_STATUS_LABELS } from "#rules/blocks";
-import { count, id, instant, named, oneOf, pageOf, rupees, text } from "../../replies/shapes.js";
+import {
+  count,
+  id,
+  instant,
+  listOf,
+  named,
+  oneOf,
+  pageOf,
+  rupees,
+  shape,
+  text,
+} from "../../replies/shapes.js";
 import { sale } from "../units/replies.js";
 
 export const block = named("Block", {
@@ -15,4 +26,7 @@ export const block = named("Block", {
   expiresAt: instant,
   endedAt: instant.nullable(),
 });
-export const blockPage = pageOf(block, { heldByFirm: count.nullable() });
+export const blockPage = pageOf(block, {
+  heldByFirm: count.nullable(),
+  holders: listOf(shape({ memberName: text, expiresAt: instant })).nullable(),
+});

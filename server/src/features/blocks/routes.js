@@ -1,4 +1,4 @@
-import { blockListQuery, blockSchema } from "#rules/blocks";
+import { blockListQuery, blockSchema, releaseSchema } from "#rules/blocks";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenUnitToBlock } from "../saves/seen.js";
 import { block, blockPage } from "./replies.js";
@@ -31,7 +31,14 @@ export default async (app) => {
 
   app.post(
     "/blocks/:id/release",
-    { config: { allow: "sell" }, schema: { summary: "Release a block", reply: block } },
-    acts((ctx, { params }) => releaseBlock(ctx, params.id)),
+    {
+      config: { allow: "seeBlocks" },
+      schema: {
+        summary: "Release a block. Staff give a reason",
+        body: releaseSchema,
+        reply: block,
+      },
+    },
+    acts((ctx, { params, body }) => releaseBlock(ctx, params.id, body)),
   );
 };

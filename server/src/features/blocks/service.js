@@ -4,14 +4,14 @@ import { findInReach, lockInReach, oneOrNotFound } from "../../access/reach.js";
 import { hasBlockStatus } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, lockRow, updateRow } from "../../db/rows.js";
-import { conflict, refuseFor } from "../../refusals.js";
+import { conflict, invalid, refuseFor } from "../../refusals.js";
 import { record } from "../events/record.js";
 import { clearTimers, setTimers } from "../timers/service.js";
 import {
   IS_UNENDED,
-  countHeldByFirm,
   findLastBlock,
   presentBlock,
+  readHolders,
   selectAnyBlocks,
   selectBlocks,
 } from "./queries.js";
@@ -19,15 +19,16 @@ import {
 export const getBlock = async (ctx, id) =>
   presentBlock(await oneOrNotFound(selectBlocks(ctx), "blocks", id));
 
-export const listBlocks = async (ctx, { status, leadId, ...page }) => {
+export const listBlocks = async (ctx, { status, leadId, unitId, ...page }) => {
   let blocks = selectBlocks(ctx);
   if (status) blocks = blocks.where(hasBlockStatus(status, ctx.now));
   if (leadId) blocks = blocks.where("blocks.leadId", "=", leadId);
-  const [listed, heldByFirm] = await Promise.all([
+  if (unitId) blocks = blocks.where("blocks.unitId", "=", unitId);
+  const [listed, holders] = await Promise.all([
     readPage(blocks, page, { keys: ["blocks.id"], present: presentBlock }),
-    countHeldByFirm(ctx),
+    readHolders(ctx),
   ]);
-  return { ...listed, heldByFirm };
+  return { ...listed, holders, heldByFirm: holders && holders.length };
 };
 
 const close = async ({ db }, block, status, endedAt) => {
@@ -55,7 +56,7 @@ export const blockUnit = async (ctx, unitId, { leadId }) => {
   const problem = blockProblem({
     unitState: unit.block ? "blocked" : unit.state,
     leadStatus: lead.status,
-    heldByFirm: await countHeldByFirm(ctx),
+    holders: await readHolders(ctx),
   });
   refuseFor(problem);
 
@@ -92,10 +93,13 @@ const release = async (ctx, { id, unitId }) => {
   return block;
 };
 
-export const releaseBlock = async (ctx, id) => {
+export const releaseBlock = async (ctx, id, { reason = null } = {}) => {
+  if (ctx.caller.role === "staff" && !reason) {
+    throw invalid({ reason: "Enter a reason. The firm will see it." });
+  }
   const block = await release(ctx, await findInReach(ctx, "blocks", id));
   if (!block) throw conflict("block_ended", "This block has already ended.");
-  await record(ctx, "block.released", block);
+  await record(ctx, "block.released", { ...block, reason });
   return getBlock(ctx, id);
 };
 
@@ -104,22 +108,36 @@ export const expireBlock = async (ctx, { targetId }) => {
   await record(ctx, "block.expired", block);
 };
 
-/** For a lead that the caller has locked, and is losing. */
-export const releaseBlocksOfLead = async (ctx, leadId) => {
-  const blocks = await ctx.db
+const readUnendedOfLead = ({ db }, leadId) =>
+  db
     .selectFrom("blocks")
     .select(["id", "unitId"])
     .where("leadId", "=", leadId)
     .where(IS_UNENDED)
     .orderBy("unitId")
     .execute();
-  for (const block of blocks) await release(ctx, block);
+
+/** For a lead that the caller has locked, and is losing. */
+export const releaseBlocksOfLead = async (ctx, leadId) => {
+  for (const block of await readUnendedOfLead(ctx, leadId)) await release(ctx, block);
 };
 
-/** Books a unit that is available, or blocked for this lead, which the caller has locked. */
+/**
+ * Books a unit that is available, or blocked for this lead, which the caller has locked. The lead's
+ * other blocks are released.
+ */
 export const takeUnitForBooking = async (ctx, { unitId, lead }) => {
+  const others = (await readUnendedOfLead(ctx, lead.id)).filter((one) => one.unitId !== unitId);
+  const unitIds = [unitId, ...others.map((one) => one.unitId)];
+  for (const id of unitIds.sort()) await lockRow(ctx.db, "units", id);
+
   const { state, block } = await lockUnit(ctx, unitId);
   if (state !== "available" || (block && block.leadId !== lead.id)) refuseFor(UNIT_TAKEN);
   if (block) await endEarly(ctx, block, "converted");
+  for (const other of others) {
+    const released = await release(ctx, other);
+    const reason = "The buyer has booked another unit";
+    if (released) await record(ctx, "block.released", { ...released, reason });
+  }
   return updateRow(ctx.db, "units", unitId, { state: "booked" });
 };

@@ -5,13 +5,13 @@ import { LEAD_STATUS_LABELS } from "#rules/leads";
 import { countOf } from "#rules/text";
 import { formatMoment } from "#rules/time";
 import { toAgent, toMember } from "../../notices/readers.js";
-import { SALE, factsOf, noticeAbout, text } from "./facts.js";
+import { SALE, factsOf, noticeAbout, orNull, text } from "./facts.js";
 
 const held = (block) => `${formatSoldUnit(block)} for ${block.leadName}`;
 
-const blockEvent = (noticeType, summary, says) => ({
+const blockEvent = (noticeType, summary, says, facts) => ({
   summary,
-  data: factsOf({ ...SALE, expiresAt: text }),
+  data: factsOf({ ...SALE, expiresAt: text, ...facts }),
   notices: (block) => [
     noticeAbout("block")(toAgent(block.memberId), noticeType, block.id, says(block)),
   ],
@@ -73,8 +73,10 @@ export default {
   ),
   "block.released": blockEvent(
     "block_released",
-    "A block was released by hand",
-    (block) => `${block.by.name} released the block on ${held(block)}.`,
+    "A block was released by hand, or by booking another unit for its buyer",
+    (block) =>
+      `${block.by.name} released the block on ${held(block)}${block.reason ? `: ${block.reason}` : "."}`,
+    { reason: orNull(text) },
   ),
   "block.expired": blockEvent(
     "block_expired",
