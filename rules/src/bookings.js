@@ -1,6 +1,7 @@
 import * as z from "zod";
 import { amount, choice, listQuery, optional, reason, reference } from "./fields.js";
 import { isOpenLead, statusChangeProblem } from "./leads.js";
+import { hasPayments } from "./payments.js";
 import { formatUnitOf } from "./units.js";
 
 export const BOOKING_STATUS_LABELS = {
@@ -26,7 +27,7 @@ export const confirmProblem = ({ status }) => (status === "submitted" ? null : a
 /** `invoice` is the booking's latest, if it has one. */
 export const cancelProblem = ({ status, invoice }) => {
   if (status === "cancelled") return already(status);
-  if (!invoice?.paidAmount) return null;
+  if (!invoice || !hasPayments(invoice)) return null;
   return {
     code: "booking_paid",
     message: "Commission has been paid on this booking, so it cannot be cancelled.",

@@ -77,12 +77,18 @@ const typedNumber = (parse, message) =>
     z.number({ error: message }),
   );
 
-/** Rupees above zero, as a number or as typed. */
-export const amount = (what) =>
+const rupeesWhere = (what, isEnough, message) =>
   typedNumber(parseTypedAmount, `Enter ${what} in rupees, such as 85,00,000 or 85 L.`)
-    .refine((rupees) => rupees > 0, "Enter an amount above zero.")
+    .refine(isEnough, message)
     .refine((rupees) => rupees <= MAX_RUPEES, `Enter at most ${formatRupeesShort(MAX_RUPEES)}.`)
     .refine(hasAtMostTwoDecimals, "Use at most two decimals.");
+
+/** Rupees above zero, as a number or as typed. */
+export const amount = (what) =>
+  rupeesWhere(what, (rupees) => rupees > 0, "Enter an amount above zero.");
+
+export const amountOrNothing = (what) =>
+  rupeesWhere(what, (rupees) => rupees >= 0, "An amount cannot be below zero.");
 
 /** A number in a range, as a number or as typed. */
 export const numberBetween = (what, min, max) => {

@@ -1,12 +1,11 @@
 // Records here are as the API gives them, with amounts in rupees.
 import * as z from "zod";
-import { amount, choice, date, listQuery, optional, reference, text, typedDate } from "./fields.js";
+import { choice, listQuery, optional, reference, text } from "./fields.js";
 import { uploadUrl } from "./files.js";
-import { formatRupees, toPaise } from "./money.js";
-import { plainCode } from "./text.js";
-import { indiaDate } from "./time.js";
-
-const LONGEST_CODE = 60;
+import { formatRupees } from "./money.js";
+import { taxIdKind } from "./partners/identifiers.js";
+import { LONGEST_CODE, hasPayments } from "./payments.js";
+import { periodAt } from "./performance.js";
 
 export const INVOICE_STATUS_LABELS = {
   submitted: "Submitted",
@@ -43,35 +42,32 @@ export const decisionProblem = ({ status }) =>
     ? null
     : { code: "invoice_decided", message: `This invoice is already ${status}.` };
 
+/** An approval can be taken back while nothing is paid. */
+export const rejectionProblem = (invoice) => {
+  if (invoice.status !== "approved") return decisionProblem(invoice);
+  const message = "This invoice has payments. Void them before you reject it.";
+  return hasPayments(invoice) ? { code: "invoice_decided", message } : null;
+};
+
 /** Not once its booking is cancelled, or another invoice has taken its place. */
 export const canBeRaisedAgain = ({ id, status, bookingStatus, latestInvoiceId }) =>
   status === "rejected" && bookingStatus === "confirmed" && latestInvoiceId === id;
 
-export const wasApproved = ({ status }) => status === "approved" || status === "paid";
+/** What staff should know before they approve or pay. None of it stops them. */
+export const cautionsOn = ({ taxId, taxAmount, firmName }, { isAccountChanging }) =>
+  [
+    taxAmount > 0 &&
+      taxIdKind(taxId) === "PAN" &&
+      `This invoice charges ${formatRupees(taxAmount)} of tax, but ${firmName} has given only a PAN, and no GSTIN.`,
+    isAccountChanging &&
+      `${firmName} has asked to change its bank account, and that is waiting for review. The account shown is the approved one.`,
+  ].filter(Boolean);
 
-/** Why this payment cannot be recorded, or null. `field` is set when its input is at fault. */
-export const paymentProblem = (invoice, payment, now) => {
-  if (!wasApproved(invoice)) {
-    return { code: "invoice_not_approved", message: "Only an approved invoice can be paid." };
-  }
-  if (toPaise(payment.amount) > toPaise(invoice.balance)) {
-    const message =
-      invoice.balance === 0
-        ? "This invoice is paid in full. Nothing is left to pay."
-        : `Only ${formatRupees(invoice.balance)} is left to pay on this invoice.`;
-    return { code: "over_total", field: "amount", message };
-  }
-  if (payment.paidOn > indiaDate(now)) {
-    return { code: "future_date", field: "paidOn", message: "Enter today or an earlier date." };
-  }
-  const isSame = (earlier) =>
-    !earlier.voidedAt && plainCode(earlier.reference) === plainCode(payment.reference);
-  if (!invoice.disbursements.some(isSame)) return null;
-  return {
-    code: "duplicate_reference",
-    field: "reference",
-    message: "A payment with this reference is already recorded on this invoice.",
-  };
+/** `27-28/001` from `001` or `26-27/001`, for a firm that numbers each financial year afresh. */
+export const numberInThisYear = (invoiceNumber, now) => {
+  const year = Number(periodAt("year", now).from.slice(0, 4));
+  const years = [year, year + 1].map((one) => String(one).slice(2)).join("-");
+  return `${years}/${invoiceNumber.replace(/^\d\d-\d\d\//, "")}`;
 };
 
 export const invoiceSchema = z.object({
@@ -85,18 +81,6 @@ export const invoiceFormSchema = invoiceSchema.extend({
   fileUrl: z.preprocess((file) => file?.url, invoiceSchema.shape.fileUrl),
 });
 
-export const disbursementSchema = z.object({
-  invoiceId: reference("an invoice"),
-  amount: amount("the amount paid"),
-  paidOn: date,
-  reference: text("the bank's reference", LONGEST_CODE),
-});
-
 export const invoiceListQuery = listQuery({
   status: optional(choice(Object.keys(INVOICE_STATUS_LABELS), "a status")),
 });
-
-export const disbursementListQuery = listQuery({ invoiceId: optional(reference("an invoice")) });
-
-/** The payment form also takes its date as people write it. */
-export const paymentFormSchema = disbursementSchema.extend({ paidOn: typedDate("the date paid") });

@@ -3,8 +3,9 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { bookingProblem, cancelProblem, confirmProblem } from "../src/bookings.js";
 import { invoiceAmounts } from "../src/commission.js";
-import { invoiceProblem, paymentProblem } from "../src/invoices.js";
+import { invoiceProblem } from "../src/invoices.js";
 import { MAX_RUPEES, formatRupees, toPaise, toRupees } from "../src/money.js";
+import { paymentProblem } from "../src/payments.js";
 import { conversionOf, formatConversion, periodAt } from "../src/performance.js";
 import { plainCode } from "../src/text.js";
 import { indiaDate, shiftDate } from "../src/time.js";
@@ -88,7 +89,12 @@ test("a payment may reach the balance, and not pass it by a paisa", () => {
   const now = "2030-01-07T03:30:00.000Z";
   fc.assert(
     fc.property(paise, (left) => {
-      const invoice = { status: "approved", balance: toRupees(Number(left)), disbursements: [] };
+      const invoice = {
+        status: "approved",
+        balance: toRupees(Number(left)),
+        bookedAt: "2030-01-07",
+        disbursements: [],
+      };
       const paying = (amount) => ({ amount: toRupees(Number(amount)), paidOn: "2030-01-07" });
       assert.equal(paymentProblem(invoice, paying(left), now), null);
       assert.equal(paymentProblem(invoice, paying(left + 1n), now).code, "over_total");

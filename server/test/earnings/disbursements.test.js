@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
+import { DAY, indiaDate, shiftDate, shiftInstant } from "#rules/time";
 import { assertRefused, countStatuses } from "../support/client.js";
 import { noticesAbout, openSales } from "../support/earnings.js";
 import { startWorld, worldFor } from "../support/world.js";
@@ -108,9 +109,11 @@ test("a void payment stays in sight, counts no more, and frees its reference", a
 test("the total covers every page, and only the caller's firm", async () => {
   const { owner, agent, approved, pay, paymentOf } = await openSales(world);
   const [invoice, other] = [await approved(), await approved()];
-  await pay(other, 1, { paidOn: "2030-01-05" });
+  const today = indiaDate(world.clock.now());
+  world.travelTo(shiftInstant(world.clock.now(), 2 * DAY));
+  await pay(other, 1, { paidOn: today });
   await pay(invoice, 2);
-  const payment = await pay(invoice, 4, { paidOn: "2030-01-06" });
+  const payment = await pay(invoice, 4, { paidOn: shiftDate(today, 1) });
   const first = await owner.ok.get("/disbursements?limit=2");
   const second = await owner.ok.get(`/disbursements?limit=2&cursor=${first.nextCursor}`);
   assert.deepEqual(
@@ -122,7 +125,14 @@ test("the total covers every page, and only the caller's firm", async () => {
 
   const rival = await world.firm();
   const seen = await rival.ok.get(`/disbursements?invoiceId=${invoice.id}`);
-  assert.deepEqual(seen, { items: [], nextCursor: null, total: 0, due: 0 });
+  assert.deepEqual(seen, {
+    items: [],
+    nextCursor: null,
+    total: 0,
+    taxWithheld: 0,
+    roundOff: 0,
+    due: 0,
+  });
   assertRefused(await rival.get(`/disbursements/${payment.id}`), 404);
   assertRefused(await agent.get("/disbursements"), 403);
   assertRefused(await owner.post("/disbursements", paymentOf(invoice, 1)), 403);

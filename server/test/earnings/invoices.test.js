@@ -110,7 +110,8 @@ test("an invoice sent as its booking is cancelled is never left waiting", async 
 test("of two decisions at one moment, one stands", async () => {
   const { staff, owner, submitted } = await openSales(world);
   const invoice = await submitted();
-  const decide = (action) => staff.post(`/invoices/${invoice.id}/${action}`, { reason: "No" });
+  const decide = (action) =>
+    staff.post(`/invoices/${invoice.id}/${action}`, { reason: "No", was: { status: "submitted" } });
   const replies = await Promise.all(["approve", "reject"].map(decide));
   assert.deepEqual(countStatuses(replies), { 200: 1, 409: 1 });
   assert.equal((await noticesAbout(owner, invoice)).length, 1);

@@ -1,9 +1,11 @@
 import { formatRupees } from "#rules/money";
+import { describeDeductions } from "#rules/payments";
 import { formatDate } from "#rules/time";
 import { Row, StatusChip, Text } from "../ui";
 
 export const DisbursementRow = ({ disbursement, ...row }) => {
   const { amount, paidOn, reference, invoiceNumber, voidedAt, voidReason } = disbursement;
+  const deductions = describeDeductions(disbursement);
   return (
     <Row
       title={formatRupees(amount)}
@@ -11,6 +13,7 @@ export const DisbursementRow = ({ disbursement, ...row }) => {
       {...row}
       {...(voidedAt && { tone: "muted", right: <StatusChip label="Voided" /> })}
     >
+      {deductions ? <Text variant="small">With {deductions}</Text> : null}
       <Text variant="small" tone="muted">
         Ref. {reference}
       </Text>

@@ -1,6 +1,7 @@
 import { formatRupees } from "#rules/money";
 import { useApproveInvoice, useRejectInvoice } from "../../hooks/api/invoices";
 import { DecisionSheets } from "../review/Decision";
+import { Cautions } from "./Cautions";
 
 const REASONS = ["The invoice is not signed", "The amounts do not match", "The file is unreadable"];
 
@@ -15,6 +16,7 @@ export const InvoiceSheets = ({ question }) => {
       accept={{
         title: "Approve this invoice?",
         message: `${formatRupees(invoice.total)} becomes due to ${invoice.firmName}.`,
+        children: <Cautions invoice={invoice} />,
         confirmLabel: "Approve invoice",
         onConfirm: () => approve.run({ seen: invoice }),
       }}

@@ -35,6 +35,11 @@ export const InvoicePayments = ({ invoice }) => {
         <Details
           items={[
             { label: "Disbursed", value: formatRupees(invoice.paidAmount) },
+            invoice.taxWithheld && {
+              label: "Tax withheld",
+              value: formatRupees(invoice.taxWithheld),
+            },
+            invoice.roundOff && { label: "Round-off", value: formatRupees(invoice.roundOff) },
             invoice.status !== "rejected" && {
               label: "Still due",
               value: formatRupees(invoice.balance),

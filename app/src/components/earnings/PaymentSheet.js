@@ -1,6 +1,7 @@
+import { useWatch } from "react-hook-form";
 import { LEAST_USUAL } from "#rules/amount-doubts";
-import { paymentFormSchema } from "#rules/invoices";
-import { formatRupees } from "#rules/money";
+import { formatRupees, parseTypedAmount } from "#rules/money";
+import { closingRoundOff, dueAfter, paymentFormSchema } from "#rules/payments";
 import { indiaDate } from "#rules/time";
 import { asTypedDate } from "#rules/typed-date";
 import { useAppForm } from "../../hooks";
@@ -8,12 +9,43 @@ import { useRecordPayment } from "../../hooks/api/invoices";
 import { Sheet } from "../../modals";
 import { serverNow } from "../../services/serverClock";
 import { DateField } from "../DateField";
-import { AmountField, Button, Details, FormError, FormField } from "../ui";
+import {
+  AmountField,
+  Button,
+  Details,
+  FormControl,
+  FormError,
+  FormField,
+  Switch,
+  Text,
+} from "../ui";
+import { Cautions } from "./Cautions";
 
 export const payeeDetails = ({ payee }) => [
   { label: "Bank account", value: payee?.bankAccount },
   { label: "IFSC", value: payee?.bankCode },
 ];
+
+/** What the typed amounts leave due. Paise either way can be rounded off. */
+const Remainder = ({ form, invoice }) => {
+  const typed = useWatch({ control: form.control });
+  const payment = {
+    amount: parseTypedAmount(typed.amount),
+    taxWithheld: parseTypedAmount(typed.taxWithheld.trim() || "0"),
+  };
+  const due = dueAfter(invoice, payment);
+  if (closingRoundOff(invoice, payment)) {
+    const label = `Round off ${formatRupees(due)}, and close the invoice`;
+    return <FormControl as={Switch} form={form} name="roundsOff" label={label} divider={false} />;
+  }
+  return (
+    due >= 0 && (
+      <Text variant="small" tone="muted">
+        {due === 0 ? "This closes the invoice." : `${formatRupees(due)} will still be due.`}
+      </Text>
+    )
+  );
+};
 
 const PaymentForm = ({ question: { seen: invoice, answer, close } }) => {
   const record = useRecordPayment();
@@ -22,14 +54,20 @@ const PaymentForm = ({ question: { seen: invoice, answer, close } }) => {
     defaultValues: {
       invoiceId: invoice.id,
       amount: "",
+      taxWithheld: "",
+      roundsOff: true,
       paidOn: asTypedDate(indiaDate(serverNow())),
       reference: "",
     },
-    onSubmit: (payment) => answer(record, payment).then(close),
+    onSubmit: ({ roundsOff, ...payment }) => {
+      const roundOff = roundsOff ? closingRoundOff(invoice, payment) : null;
+      return answer(record, { ...payment, roundOff }).then(close);
+    },
   });
 
   return (
     <>
+      <Cautions invoice={invoice} />
       <Details
         items={[
           ...payeeDetails(invoice),
@@ -42,6 +80,15 @@ const PaymentForm = ({ question: { seen: invoice, answer, close } }) => {
         label="Amount paid"
         leastUsual={Math.min(LEAST_USUAL.payment, invoice.balance)}
       />
+      <FormField
+        form={form}
+        name="taxWithheld"
+        label="Tax withheld (TDS)"
+        optional
+        inputMode="decimal"
+        prefix="₹"
+      />
+      <Remainder form={form} invoice={invoice} />
       <DateField form={form} name="paidOn" label="Date paid" />
       <FormField form={form} name="reference" label="UTR or cheque number" kind="code" />
       <FormError form={form} />

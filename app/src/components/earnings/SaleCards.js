@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { formatSoldUnit } from "#rules/bookings";
-import { wasApproved } from "#rules/invoices";
 import { formatRupees } from "#rules/money";
+import { wasApproved } from "#rules/payments";
 import { formatDate, indiaDate } from "#rules/time";
 import { useMe } from "../../hooks";
 import { Card, StatusChip, Text } from "../ui";
@@ -23,6 +23,7 @@ const SaleCard = ({ title, lines, amount, state, invoice, onPress }) => (
     {invoice && wasApproved(invoice) && (
       <Text variant="small" tone="muted">
         {formatRupees(invoice.paidAmount)} paid
+        {invoice.taxWithheld > 0 && ` · ${formatRupees(invoice.taxWithheld)} tax withheld`}
         {invoice.balance > 0 && ` · ${formatRupees(invoice.balance)} due`}
       </Text>
     )}

@@ -1,4 +1,5 @@
 import { formatRupees } from "#rules/money";
+import { describeDeductions } from "#rules/payments";
 import { useBookingList } from "../../hooks/api/bookings";
 import { useDisbursementList } from "../../hooks/api/invoices";
 import { DisbursementRow } from "./DisbursementRow";
@@ -20,11 +21,16 @@ export const BookingsSection = ({ navigation }) => (
   />
 );
 
-const Total = ({ total, due }) => (
+const Total = ({ total, due, ...sums }) => (
   <Figure
     label="Total disbursed"
     value={formatRupees(total)}
-    note={due > 0 ? `${formatRupees(due)} more is approved and due` : "No approved invoice is due"}
+    note={[
+      describeDeductions(sums) && `Apart from ${describeDeductions(sums)}`,
+      due > 0 ? `${formatRupees(due)} more is approved and due` : "No approved invoice is due",
+    ]
+      .filter(Boolean)
+      .join("\n")}
   />
 );
 

@@ -1,6 +1,7 @@
 // How a booking or an invoice stands, as a StatusChip's props.
 import { BOOKING_STATUS_LABELS } from "#rules/bookings";
 import { INVOICE_STATUS_LABELS, invoiceProblem } from "#rules/invoices";
+import { hasPayments } from "#rules/payments";
 
 const BOOKING_TONES = { submitted: "warning", confirmed: "success", cancelled: "neutral" };
 const INVOICE_TONES = {
@@ -15,8 +16,8 @@ export const bookingState = ({ status }) => ({
   tone: BOOKING_TONES[status],
 });
 
-export const invoiceState = ({ status, paidAmount }) => ({
-  label: status === "approved" && paidAmount > 0 ? "Part paid" : INVOICE_STATUS_LABELS[status],
+export const invoiceState = ({ status, ...sums }) => ({
+  label: status === "approved" && hasPayments(sums) ? "Part paid" : INVOICE_STATUS_LABELS[status],
   tone: INVOICE_TONES[status],
 });
 

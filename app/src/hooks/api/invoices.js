@@ -37,7 +37,7 @@ export const useRaiseInvoice = () =>
 const useInvoiceDecision = (action, doing, success) =>
   useDecision(({ id }) => `/invoices/${id}/${action}`, {
     ...INVOICE_ACTION,
-    facts: ["fileUrl", "total"],
+    facts: ["fileUrl", "total", "status"],
     describeStale: () => "This invoice has just changed. Close this, and read it again first.",
     what: ({ invoiceNumber }) => `${doing} invoice ${invoiceNumber}`,
     success,
@@ -51,13 +51,13 @@ export const useRejectInvoice = () => useInvoiceDecision("reject", "Rejecting", 
 export const useRecordPayment = () =>
   useDecision(() => "/disbursements", {
     ...INVOICE_ACTION,
-    facts: ["balance", "payee"],
+    facts: ["balance", "payee", "cautions"],
     describeStale: ({ status }) =>
       status === "paid"
         ? "Someone has just recorded a payment. This invoice is paid in full."
-        : "The account or the amount due has just changed. Check them above.",
+        : "The account, the amount due or a note has just changed. Check them above.",
     what: ({ invoiceNumber }) => `Recording a payment on invoice ${invoiceNumber}`,
-    success: ({ amount }) => `${formatRupees(amount)} recorded`,
+    success: ({ amount }) => (amount ? `${formatRupees(amount)} recorded` : "Recorded"),
   });
 
 export const useVoidPayment = () =>

@@ -1,6 +1,8 @@
 import { View } from "react-native";
-import { canBeRaisedAgain, decisionProblem, wasApproved } from "#rules/invoices";
+import { canBeRaisedAgain, decisionProblem, rejectionProblem } from "#rules/invoices";
+import { wasApproved } from "#rules/payments";
 import { formatDate, indiaDate } from "#rules/time";
+import { Cautions } from "../../components/earnings/Cautions";
 import { InvoiceSheets } from "../../components/earnings/InvoiceDecision";
 import { InvoicePayments } from "../../components/earnings/InvoicePayments";
 import { PaymentSheet, payeeDetails } from "../../components/earnings/PaymentSheet";
@@ -15,7 +17,7 @@ import { useInvoice } from "../../hooks/api/invoices";
 const titleOf = (invoice) => `Invoice ${invoice.invoiceNumber}`;
 const fileOf = (invoice) => ({ url: invoice.fileUrl, title: titleOf(invoice) });
 
-const Facts = ({ invoice, navigation }) => {
+const Facts = ({ invoice, navigation, onReject }) => {
   const { isStaff } = useMe();
   const { bookingId } = invoice;
   const sender = [
@@ -27,6 +29,7 @@ const Facts = ({ invoice, navigation }) => {
     <>
       <SaleHeading sale={invoice} state={invoiceState(invoice)} />
       <InvoiceRejection invoice={invoice} />
+      <Cautions invoice={invoice} />
       <InvoiceSum sale={invoice} />
       {isStaff && !decisionProblem(invoice) && <InlineDocument document={fileOf(invoice)} />}
       {(wasApproved(invoice) || invoice.disbursements?.length > 0) && (
@@ -49,6 +52,9 @@ const Facts = ({ invoice, navigation }) => {
           title="Open the booking"
           onPress={() => navigation.navigate("BookingDetail", { bookingId })}
         />
+        {isStaff && wasApproved(invoice) && !rejectionProblem(invoice) && (
+          <Row icon="x-circle" tone="danger" title="Reject after all" onPress={onReject} />
+        )}
       </View>
     </>
   );
@@ -79,7 +85,13 @@ const InvoiceDetailScreen = ({ navigation, route }) => {
       footer={invoice && nextStep()}
     >
       <QueryState query={query}>
-        {() => <Facts invoice={invoice} navigation={navigation} />}
+        {() => (
+          <Facts
+            invoice={invoice}
+            navigation={navigation}
+            onReject={() => question.ask("refuse")}
+          />
+        )}
       </QueryState>
       {isStaff && invoice && (
         <>

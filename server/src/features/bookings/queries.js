@@ -9,9 +9,11 @@ export const amountsInRupees = ({ baseAmount, taxAmount, total }) => ({
   total: toRupees(total),
 });
 
-export const paidAndDue = ({ total, paidAmount }) => ({
+export const paidAndDue = ({ total, paidAmount, taxWithheld, roundOff }) => ({
   paidAmount: toRupees(paidAmount),
-  balance: toRupees(total - paidAmount),
+  taxWithheld: toRupees(taxWithheld),
+  roundOff: toRupees(roundOff),
+  balance: toRupees(total - paidAmount - taxWithheld - roundOff),
 });
 
 /** Adds what was sold, to whom and by which firm, to a query that has `bookings`. */
@@ -47,6 +49,8 @@ export const selectBookings = (ctx, bookings = selectInReach(ctx, "bookings")) =
       "invoices.rejectionReason as invoiceRejectionReason",
       "invoices.total",
       "invoices.paidAmount",
+      "invoices.taxWithheld",
+      "invoices.roundOff",
     ]);
 
 const latestInvoice = (row) =>

@@ -19,12 +19,16 @@ import { sale } from "../units/replies.js";
 export const terms = { agreementValue: rupees, commissionRate: percent, taxRate: percent };
 export const amounts = { baseAmount: rupees, taxAmount: rupees, total: rupees };
 
+/** What settles an invoice besides the money sent. */
+export const deductions = { taxWithheld: rupees, roundOff: rupees };
+
 export const invoiceSummary = shape({
   id,
   invoiceNumber: text,
   status: oneOf(INVOICE_STATUS_LABELS),
   rejectionReason: text.nullable(),
   paidAmount: rupees,
+  ...deductions,
   balance: rupees,
 });
 

@@ -1,4 +1,5 @@
 import { named, pageOf, rupees, text } from "../../replies/shapes.js";
+import { deductions } from "../bookings/replies.js";
 import { invoice, payment } from "../invoices/replies.js";
 
 export const disbursement = named("Disbursement", {
@@ -6,4 +7,4 @@ export const disbursement = named("Disbursement", {
   invoiceNumber: text,
   invoiceStatus: invoice.shape.status,
 });
-export const disbursementPage = pageOf(disbursement, { total: rupees, due: rupees });
+export const disbursementPage = pageOf(disbursement, { total: rupees, ...deductions, due: rupees });

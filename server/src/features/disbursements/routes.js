@@ -1,5 +1,5 @@
 import { reasonSchema } from "#rules/fields";
-import { disbursementListQuery, disbursementSchema } from "#rules/invoices";
+import { disbursementListQuery, disbursementSchema } from "#rules/payments";
 import { acts, creates, reads } from "../../handlers.js";
 import { seenInvoice } from "../saves/seen.js";
 import { disbursement, disbursementPage } from "./replies.js";

@@ -10,6 +10,7 @@ export const selectInvoices = (ctx) =>
     .selectAll("invoices")
     .select([
       "bookings.agreementValue",
+      "bookings.bookedAt",
       "bookings.commissionRate",
       "bookings.taxRate",
       "bookings.status as bookingStatus",
@@ -27,6 +28,8 @@ export const presentInvoice = ({ numberKey, decidedById, ...row }) => ({
 export const presentDisbursement = ({ recordedById, voidedById, ...row }) => ({
   ...row,
   amount: toRupees(row.amount),
+  taxWithheld: toRupees(row.taxWithheld),
+  roundOff: toRupees(row.roundOff),
 });
 
 /** With its disbursements, the void ones too. */

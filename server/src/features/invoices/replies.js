@@ -11,7 +11,7 @@ import {
   shape,
   text,
 } from "../../replies/shapes.js";
-import { amounts, booking, invoiceSummary, terms } from "../bookings/replies.js";
+import { amounts, booking, deductions, invoiceSummary, terms } from "../bookings/replies.js";
 import { firmStatus } from "../partners/replies.js";
 import { sale } from "../units/replies.js";
 
@@ -20,6 +20,7 @@ export const payment = shape({
   invoiceId: id,
   partnerId: id,
   amount: rupees,
+  ...deductions,
   paidOn: date,
   reference: text,
   voidReason: text.nullable(),
@@ -35,6 +36,7 @@ export const invoice = named("Invoice", {
   firmStatus,
   taxId: text,
   bookingId: id,
+  bookedAt: date,
   bookingStatus: booking.shape.status,
   latestInvoiceId: id,
   fileUrl: text,
@@ -49,7 +51,10 @@ export const invoiceDetail = named("InvoiceDetail", {
 });
 export const invoiceWithPayee = named("InvoiceWithPayee", {
   ...invoiceDetail.shape,
-  ...onlyFor("staff", { payee: shape({ bankAccount: text, bankCode: text }).nullable() }),
+  ...onlyFor("staff", {
+    payee: shape({ bankAccount: text, bankCode: text }).nullable(),
+    cautions: listOf(text).describe("What to know before approving or paying"),
+  }),
 });
 
 export const invoiceDraft = shape({

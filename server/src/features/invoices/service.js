@@ -1,5 +1,12 @@
 import { invoiceAmounts } from "#rules/commission";
-import { OPEN_INVOICE_STATUSES, decisionProblem, invoiceProblem } from "#rules/invoices";
+import {
+  OPEN_INVOICE_STATUSES,
+  cautionsOn,
+  decisionProblem,
+  invoiceProblem,
+  numberInThisYear,
+  rejectionProblem,
+} from "#rules/invoices";
 import { plainCode } from "#rules/text";
 import { lockInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
@@ -8,6 +15,7 @@ import { invalid, refuseFor } from "../../refusals.js";
 import { getBooking } from "../bookings/queries.js";
 import { decisionBy } from "../bookings/service.js";
 import { record } from "../events/record.js";
+import { findSubmission } from "../partners/queries.js";
 import { attachUpload, detachUpload } from "../uploads/service.js";
 import { getInvoice, presentInvoice, selectInvoices } from "./queries.js";
 
@@ -22,13 +30,18 @@ export const listInvoices = (ctx, { status, ...page }) =>
     },
   );
 
-/** Adds the full bank account for staff who have this invoice to pay. Never reply so to a POST. */
+/** Adds the full bank account and the cautions, for staff who have this invoice to pay. Never reply so to a POST. */
 export const getInvoiceWithPayee = async (ctx, id) => {
   const invoice = await getInvoice(ctx, id);
   if (ctx.caller.role !== "staff") return invoice;
-  if (!OPEN_INVOICE_STATUSES.includes(invoice.status)) return { ...invoice, payee: null };
+  if (!OPEN_INVOICE_STATUSES.includes(invoice.status))
+    return { ...invoice, payee: null, cautions: [] };
   const { bankAccount, bankCode } = await readRow(ctx.db, "partners", invoice.partnerId);
-  return { ...invoice, payee: { bankAccount, bankCode } };
+  const waiting = await findSubmission(ctx.db, invoice.partnerId, "pending");
+  const isAccountChanging =
+    waiting && (waiting.bankAccount !== bankAccount || waiting.bankCode !== bankCode);
+  const cautions = cautionsOn(invoice, { isAccountChanging });
+  return { ...invoice, payee: { bankAccount, bankCode }, cautions };
 };
 
 export const draftInvoice = async (ctx, bookingId) => {
@@ -45,6 +58,17 @@ const findByNumber = ({ db, caller }, numberKey) =>
     .where("partnerId", "=", caller.partnerId)
     .where("numberKey", "=", numberKey)
     .executeTakeFirst();
+
+const usedNumber = async (ctx, invoiceNumber) => {
+  const another = numberInThisYear(invoiceNumber, ctx.now);
+  const advice = (await findByNumber(ctx, plainCode(another)))
+    ? ""
+    : ` If your numbers start again each April, put the year in front: ${another}.`;
+  return invalid(
+    { invoiceNumber: `Your firm has already used this number for another booking.${advice}` },
+    { code: "duplicate_invoice_number" },
+  );
+};
 
 /** Lets go of the file that a resubmitted invoice had, unless the firm uses it elsewhere too. */
 const dropReplacedFile = async (ctx, url) => {
@@ -71,12 +95,7 @@ export const submitInvoice = async (ctx, { bookingId, invoiceNumber, fileUrl }) 
 
   const numberKey = plainCode(invoiceNumber);
   const earlier = await findByNumber(ctx, numberKey);
-  if (earlier && earlier.bookingId !== bookingId) {
-    throw invalid(
-      { invoiceNumber: "Your firm has already used this number for another booking." },
-      { code: "duplicate_invoice_number" },
-    );
-  }
+  if (earlier && earlier.bookingId !== bookingId) throw await usedNumber(ctx, invoiceNumber);
   await attachUpload(ctx, fileUrl, { field: "fileUrl", audience: "owner", partnerId });
 
   const submission = {
@@ -101,15 +120,15 @@ export const submitInvoice = async (ctx, { bookingId, invoiceNumber, fileUrl }) 
   return invoice;
 };
 
-const decide = async (ctx, id, decision) => {
-  refuseFor(decisionProblem(await lockInReach(ctx, "invoices", id)));
+const decide = async (ctx, id, problemOf, decision) => {
+  refuseFor(problemOf(await lockInReach(ctx, "invoices", id)));
   await updateRow(ctx.db, "invoices", id, { ...decision, ...decisionBy(ctx) });
   const invoice = await getInvoice(ctx, id);
   await record(ctx, `invoice.${invoice.status}`, { ...invoice, reason: invoice.rejectionReason });
   return invoice;
 };
 
-export const approveInvoice = (ctx, id) => decide(ctx, id, { status: "approved" });
+export const approveInvoice = (ctx, id) => decide(ctx, id, decisionProblem, { status: "approved" });
 
 export const rejectInvoice = (ctx, id, reason) =>
-  decide(ctx, id, { status: "rejected", rejectionReason: reason });
+  decide(ctx, id, rejectionProblem, { status: "rejected", rejectionReason: reason });

@@ -1,5 +1,6 @@
 // Bookings, invoices and payments. A team member never hears of invoices.
 import { formatSoldUnit } from "#rules/bookings";
+import { describeDeductions } from "#rules/payments";
 import { formatRupees } from "#rules/money";
 import { toMember, toOwnerOf, toStaff } from "../../notices/readers.js";
 import { SALE, factsOf, noticeAbout, orNull, rupees, text } from "./facts.js";
@@ -15,6 +16,8 @@ const INVOICE = {
 };
 const PAYMENT = {
   amount: rupees,
+  taxWithheld: rupees,
+  roundOff: rupees,
   invoiceId: text,
   invoiceNumber: text,
   due: rupees,
@@ -28,6 +31,11 @@ const sale = (booking) => `${formatSoldUnit(booking)} for ${booking.leadName}`;
 const invoiceFor = ({ invoiceNumber, total }) => `${invoiceNumber} for ${formatRupees(total)}`;
 const standing = ({ due }) =>
   due === 0 ? "It is paid in full." : `${formatRupees(due)} is still due.`;
+
+const besides = (payment) => {
+  const deductions = describeDeductions(payment);
+  return deductions && `, with ${deductions}`;
+};
 
 const tellFirm = ({ id, partnerId, memberId }, type, words, forOwner = words) => [
   aboutBooking(toOwnerOf(partnerId), type, id, forOwner),
@@ -99,7 +107,7 @@ export default {
     summary: "A payment was recorded",
     data: factsOf(PAYMENT),
     notices: (payment) => {
-      const news = `${formatRupees(payment.amount)} was paid on invoice ${payment.invoiceNumber}.`;
+      const news = `${formatRupees(payment.amount)} was paid on invoice ${payment.invoiceNumber}${besides(payment)}.`;
       return tellOwner(payment, "disbursement_recorded", `${news} ${standing(payment)}`);
     },
   },
@@ -107,7 +115,7 @@ export default {
     summary: "A payment was voided",
     data: factsOf({ ...PAYMENT, reason: text }),
     notices: (payment) => {
-      const news = `A payment of ${formatRupees(payment.amount)} on invoice ${payment.invoiceNumber} was voided.`;
+      const news = `A payment of ${formatRupees(payment.amount)} on invoice ${payment.invoiceNumber} was voided${besides(payment)}.`;
       const words = `${news} ${standing(payment)} Reason: ${payment.reason}`;
       return tellOwner(payment, "disbursement_voided", words);
     },
