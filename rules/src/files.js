@@ -40,6 +40,7 @@ const FILE_TYPES = {
   jpeg: { mimeType: "image/jpeg", extension: "jpg" },
   png: { mimeType: "image/png", extension: "png" },
   calendar: { mimeType: "text/calendar", extension: "ics" },
+  csv: { mimeType: "text/csv", extension: "csv" },
 };
 
 /** The name and type under which a file leaves the server or the app. */

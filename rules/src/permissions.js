@@ -30,6 +30,7 @@ export const PERMISSIONS = {
   seeMembers: [...PARTNERS, "onboarding", "sales", "finance"],
   seeFirmPapers: [...ANY_OWNER, "onboarding", "finance"],
   seeWholeAccounts: ["onboarding", "finance"],
+  seeRegister: ["onboarding", "finance"],
   reviewFirms: ["onboarding"],
   inviteFirms: ["onboarding"],
 

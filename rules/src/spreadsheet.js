@@ -1,5 +1,5 @@
 // What spreadsheets do to a cell without being asked. The value that was typed cannot be had back.
-const MONTH =
+export const MONTH =
   "(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(t|uary|ruary|ch|il|e|y|ust|(t?e|o)?m?ber)?";
 const TIME = String.raw`\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[ap]m|z)?`;
 const DATES = [

@@ -13,6 +13,7 @@ import {
   text,
   wholeNumberBetween,
 } from "../fields.js";
+import { inDateOrder, periodFields, subjectFields } from "../reports.js";
 import { WEEKDAYS, formatClock, formatDay } from "../time.js";
 import { VISIT_STATUSES } from "./actions.js";
 import { INTEREST_LABELS } from "./arrivals.js";
@@ -169,14 +170,17 @@ export const plannerQuery = z.object({
   projectId,
   visitId: optional(reference("a visit")),
 });
-export const visitListQuery = listQuery({
-  segment: optional(choice(["upcoming", "past"], "a segment")),
-  status: optional(choice(VISIT_STATUSES, "a status")),
-  memberId: optional(reference("a member")),
-  leadId,
-  projectId,
-  search,
-});
+export const visitListQuery = inDateOrder(
+  listQuery({
+    segment: optional(choice(["upcoming", "past"], "a segment")),
+    status: optional(choice(VISIT_STATUSES, "a status")),
+    memberId: optional(reference("a member")),
+    leadId,
+    ...subjectFields,
+    ...periodFields,
+    search,
+  }),
+);
 export const requestListQuery = listQuery({ projectId });
 export const selectionQuery = z.object({
   of: choice(["requests", "outcome-due"], "what to select"),

@@ -6,6 +6,7 @@ import certificates from "./certificates/routes.js";
 import claims from "./claims/routes.js";
 import developer from "./developer/routes.js";
 import disbursements from "./disbursements/routes.js";
+import exportRoutes from "./exports/routes.js";
 import home from "./home/routes.js";
 import invitations from "./invitations/routes.js";
 import invoices from "./invoices/routes.js";
@@ -19,6 +20,7 @@ import pass from "./pass/routes.js";
 import performance from "./performance/routes.js";
 import projects from "./projects/routes.js";
 import publishing from "./publishing/routes.js";
+import reports from "./reports/routes.js";
 import saves from "./saves/routes.js";
 import service from "./service/routes.js";
 import signIn from "./sign-in/routes.js";
@@ -53,6 +55,8 @@ export const featureRoutes = [
   invoices,
   disbursements,
   performance,
+  reports,
+  exportRoutes,
   team,
   staff,
   developer,

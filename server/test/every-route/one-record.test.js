@@ -10,8 +10,8 @@ after(() => scene.world.close());
 
 // A reviewer reads account numbers whole, where lists mask them.
 const DIFFERS_BY_ROUTE = ["bankAccount"];
-// Its rows have a member's id, and figures that depend on the period asked for.
-const NOT_OF_RECORDS = ["GET /performance"];
+// Their rows have a record's id, and figures that depend on the period asked for.
+const NOT_OF_RECORDS = ["GET /performance", "GET /reports/visits"];
 
 const isObject = (value) => typeof value === "object" && value !== null;
 

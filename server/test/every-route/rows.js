@@ -34,6 +34,7 @@ const asking = (queryOf) => (scene) => ({ query: queryOf(scene) });
 const inProject = asking((s) => ({ projectId: s.project.id }));
 
 const reason = { reason: "Asked for" };
+const thisYear = { from: "2030-01-01", to: "2030-12-31" };
 const unlisted = { name: "Ira Sen", phone: "9812300045" };
 const feedback = { interest: "hot", note: "Keen", host: "Meera" };
 const missed = (more) =>
@@ -131,7 +132,7 @@ export const ROWS = [
   ["POST /units/{id}/block", (s) => ({ id: s.unit.id, body: { leadId: s.lead.id } }), membersAct],
   ["GET /blocks", asking((s) => ({ leadId: s.lead.id })), atWork],
   ["GET /blocks/{id}", on("block"), membersRecord],
-  ["POST /blocks/{id}/release", on("block"), membersAct],
+  ["POST /blocks/{id}/release", on("block", reason), membersRecord],
 
   ["POST /offers", sending((s) => ({ ...news(s), validUntil: "2030-03-01" })), staffOnly],
   ["POST /collaterals", sending((s) => ({ ...news(s), kind: "pdf", url: s.staffFile })), staffOnly],
@@ -206,6 +207,12 @@ export const ROWS = [
   ["GET /disbursements", asking((s) => ({ invoiceId: s.approvedInvoice.id })), ownersList],
   ["GET /disbursements/{id}", on("disbursement"), moneyRecord],
   ["POST /disbursements/{id}/void", on("disbursement", reason), staffOnly],
+  ["GET /reports/visits", asking((s) => ({ ...thisYear, by: "day", projectId: s.project.id })), staffOnly],
+  ["GET /exports/visits.csv", asking((s) => ({ ...thisYear, partnerId: s.owner.partnerId })), atWork],
+  ["GET /exports/leads.csv", asking(() => thisYear), atWork],
+  ["GET /exports/bookings.csv", asking(() => thisYear), atWork],
+  ["GET /exports/disbursements.csv", asking(() => thisYear), ownersList],
+  ["GET /exports/partners.csv", null, staffOnly],
   ["GET /performance", asking(() => ({ period: "year" })), { ok: PARTNERS }],
   ["GET /performance", asking((s) => ({ memberId: s.member.id })), membersAct],
 ];

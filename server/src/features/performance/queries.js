@@ -1,16 +1,11 @@
 // Each query here is answered from an index alone, with no visit to its table.
 import { sql } from "kysely";
-import { endOfIndiaDay, startOfIndiaDay } from "#rules/time";
 import { selectInReach } from "../../access/reach.js";
 import { visitStatusAt } from "../../db/deadlines.js";
+import { atInstants, onDates } from "../../db/periods.js";
 import { sumOf } from "../../db/rows.js";
 
 const COUNT = sql`count(*)`;
-
-const onDates = (column, { from, to }) => sql`${sql.ref(column)} between ${from} and ${to}`;
-
-const atInstants = (column, { from, to }) =>
-  sql`${sql.ref(column)} >= ${startOfIndiaDay(from)} and ${sql.ref(column)} < ${endOfIndiaDay(to)}`;
 
 const confirmedCommission = sql`case when status = 'confirmed' then commission end`;
 

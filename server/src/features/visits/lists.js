@@ -1,12 +1,12 @@
 // Reading visits, as a firm or as staff.
-import { sql } from "kysely";
 import { cameFirst } from "#rules/visits/claims";
 import { reachOf } from "../../access/reach.js";
-import { IS_SETTLED, hasVisitStatus, isLeftOpen, isOpenVisit } from "../../db/deadlines.js";
+import { IS_SETTLED, isLeftOpen, isOpenVisit } from "../../db/deadlines.js";
 import { readPage, readSectionedPage } from "../../db/paging.js";
 import { allOf, unindexed } from "../../db/rows.js";
 import { notFound } from "../../refusals.js";
 import { readRecords } from "../claims/record.js";
+import { visitConditions } from "./filters.js";
 import { withDeskFacts } from "./flags.js";
 import { presentVisit, readHistories, selectAnyVisits } from "./queries.js";
 import { searchByBuyer } from "./search.js";
@@ -25,12 +25,9 @@ const pageForCaller = async (ctx, { items, nextCursor }) => ({
 export const readVisitPage = async (ctx, visits, page) =>
   pageForCaller(ctx, await readPage(visits, page, { ...BY_TIME, direction: "asc" }));
 
-export const listVisits = async (ctx, { segment, status, search, limit, cursor, ...filters }) => {
+export const listVisits = async (ctx, { segment, search, limit, cursor, ...filters }) => {
   const { db, now } = ctx;
-  const conditions = Object.entries(filters)
-    .filter(([, value]) => value != null)
-    .map(([column, value]) => sql`${sql.ref(`visits.${column}`)} = ${value}`);
-  if (status) conditions.push(hasVisitStatus(status, now));
+  const conditions = visitConditions(now, filters);
   const reach = reachOf(ctx.caller, "visits");
   conditions.push(filters.memberId || filters.leadId ? unindexed(reach) : reach);
 

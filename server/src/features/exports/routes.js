@@ -1,0 +1,30 @@
+import { Readable } from "node:stream";
+import { EXPORTS, exportTitle } from "#rules/exports";
+import { sharedAs } from "#rules/files";
+import { fileOf } from "../../replies/shapes.js";
+import { writeCsv } from "./csv.js";
+import { SHEETS } from "./sheets.js";
+
+export default async (app) => {
+  for (const [name, { title, permission, datedBy, query }] of Object.entries(EXPORTS)) {
+    app.get(
+      `/exports/${name}.csv`,
+      {
+        config: { allow: permission },
+        schema: {
+          summary: `${title} as CSV, ${datedBy ? `by ${datedBy}` : "as it stands, whatever the dates"}`,
+          querystring: query,
+          reply: fileOf("text/csv"),
+        },
+      },
+      async ({ ctx, query: filters }, reply) => {
+        const file = sharedAs(exportTitle(name, filters), "csv");
+        const text = await writeCsv(SHEETS[name](ctx, filters));
+        return reply
+          .type(`${file.mimeType}; charset=utf-8`)
+          .header("content-disposition", `attachment; filename="${file.name}"`)
+          .send(Readable.from(text, { objectMode: false }));
+      },
+    );
+  }
+};
