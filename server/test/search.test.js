@@ -55,7 +55,7 @@ test("the server finds just what the rule finds in memory", async () => {
   const leads = [];
   for (const [serial, words] of fc.sample(names, { seed: 7, numRuns: 40 }).entries()) {
     const phone = `+91${7_000_000_000 + serial * 73_939_133}`;
-    const lead = await world().lead(agent, { name: words.join(" "), phone });
+    const lead = await world().lead(agent, { name: words.join(" "), phone, projectId: project.id });
     await site.book(at(`${10 + (serial % 8)}:00`, 1 + (serial % 5)), { lead });
     leads.push(lead);
   }
