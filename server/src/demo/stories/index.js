@@ -4,6 +4,7 @@ import { PEOPLE } from "../cast.js";
 import { earnings } from "./earnings.js";
 import { firms } from "./firms.js";
 import { inventory } from "./inventory.js";
+import { invitations } from "./invitations.js";
 import { leads } from "./leads.js";
 import { projects } from "./projects.js";
 import { publishing } from "./publishing.js";
@@ -25,6 +26,7 @@ export const stories = [
   inventory,
   publishing,
   firms,
+  invitations,
   team,
   leads,
   visits,
