@@ -3,7 +3,13 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { DAY, shiftInstant } from "../src/time.js";
 import { checkInQuestion, isOnSite } from "../src/visits/arrivals.js";
-import { arrivalTimeNow, claimsIn, displacedBy, presentClaim } from "../src/visits/claims.js";
+import {
+  arrivalTimeNow,
+  cameFirst,
+  claimsIn,
+  displacedBy,
+  presentClaim,
+} from "../src/visits/claims.js";
 
 const day = (days) => shiftInstant("2030-01-07T06:00:00.000Z", days * DAY);
 const arrival = (partnerId, days, claimDays = 90) => ({
@@ -29,6 +35,11 @@ test("a tie goes to the first entered, an undone arrival is passed over, and a d
   const record = recordOf(arrival("b", 0), arrival(null, 0), arrival("a", 0));
   assert.deepEqual(firsts(record), ["b"]);
   assert.deepEqual(firsts(recordOf(...record, { kind: "undo", undoes: 1 })), [null]);
+});
+
+test("a visit that is read just as its check-in is undone is told nothing", () => {
+  const record = recordOf({ ...arrival("a", 0), visitId: "v" }, { kind: "undo", undoes: 1 });
+  assert.equal(cameFirst(record, { id: "v", partnerId: "a" }), null);
 });
 
 test("changing the days moves the end of a claim, and never who was first", () => {

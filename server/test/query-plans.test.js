@@ -66,12 +66,7 @@ const PLANS = [
     /^visits_requested|AND scheduledAt>|scheduledAt=|leadId=/,
   ],
   ["staff", "/claims?projectId={project.id}&phone={lead.phone}", "visits", OF_LEAD],
-  [
-    "staff",
-    "/claims?projectId={project.id}&phone={lead.phone}",
-    "bookings",
-    /\((leadId|buyerPhone)=\?/,
-  ],
+  ["staff", "/claims?projectId={project.id}&phone={lead.phone}", "bookings", /\(leadId=\?/],
   ["staff", "/visits/{walkIn.id}", "claimEntries", /\(phone=\?/],
   ["staff", "/home", "visits", /scheduledAt[<>]\?/],
   ["owner", "/leads", "visits", OF_LEAD],

@@ -84,8 +84,10 @@ export const CAME_FIRST = {
   no: "This visit was not the buyer's first to this project.",
 };
 
+/** Null for a check-in that was undone since the visit was read. */
 export const cameFirst = (entries, visit) => {
-  const { first } = claimOverVisit(claimsInTurn(entries), visit.id);
+  const first = claimOverVisit(claimsInTurn(entries), visit.id)?.first;
+  if (!first) return null;
   if (first.visitId === visit.id) return "this_visit";
   return first.partnerId === visit.partnerId ? "this_firm" : "no";
 };

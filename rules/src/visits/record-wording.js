@@ -1,4 +1,5 @@
 // A buyer's record in plain words, for its screen and its printed sheet.
+import { formatPhone } from "../phone.js";
 import { formatDate, formatMoment, indiaDate } from "../time.js";
 import { describeFirst, formatArrival } from "./claims.js";
 
@@ -6,6 +7,8 @@ const visitOn = ({ scheduledAt }) => `visit of ${formatMoment(scheduledAt)}`;
 
 const WHAT = {
   lead: ({ buyerName }) => `Lead added, as ${buyerName}`,
+  phone_change: ({ fromPhone, toPhone }) =>
+    `Lead's phone changed from ${formatPhone(fromPhone)} to ${formatPhone(toPhone)}`,
   request: ({ scheduledAt }) => `Visit asked for ${formatMoment(scheduledAt)}`,
   reschedule: ({ scheduledAt }) => `Visit moved to ${formatMoment(scheduledAt)}`,
   cancellation: (entry) => `Cancelled: ${visitOn(entry)}`,

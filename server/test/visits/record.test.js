@@ -103,12 +103,43 @@ test("a booking against another's claim stops until it has a reason, which only 
     [
       ["lead", site.agent.name, null],
       ["lead", site.rival.name, null],
+      ["phone_change", site.agent.name, null],
       ["arrival", "Test Staff", null],
       ["booking", site.agent.name, null],
       ["booking_confirmed", "Test Staff", "Both firms agreed"],
     ],
   );
   assert.equal((await site.confirmSale(await site.sell(site.rival, site.theirs))).status, 200);
+});
+
+test("changing a lead's phone before booking hides no claim", async () => {
+  const site = await contestBuyer(world());
+  await site.walkIn(site.theirs.id);
+  await site.agent.ok.patch(`/leads/${site.ours.id}`, { phone: world().newPhone() });
+  const stop = await site.confirmSale(await site.sell(site.agent, site.ours));
+  assert.equal(assertRefused(stop, 409, "rival_claim").phone, site.phone);
+});
+
+test("an old lead that is given a buyer's phone shows since when it has had it", async () => {
+  const site = await contestBuyer(world());
+  const third = await world().firm({ firmName: "Third Realty" });
+  const old = await world().lead(third);
+  await site.bookConfirmed(at("11:00"), { lead: old, by: third });
+  site.travelTo(at("12:00", 1));
+  await site.walkIn(site.theirs.id);
+  site.travelTo(at("12:00", 2));
+  await third.ok.patch(`/leads/${old.id}`, { phone: site.phone });
+  await third.ok.patch(`/leads/${old.id}`, { phone: site.phone, notes: "The same number" });
+
+  const theirs = (await site.record()).entries.filter((one) => one.partnerId === third.partnerId);
+  assert.deepEqual(
+    theirs.map(({ kind, at: when, fromPhone, toPhone }) => [kind, when, fromPhone, toPhone]),
+    [
+      ["lead", at("09:00"), null, null],
+      ["request", at("09:00"), null, null],
+      ["phone_change", at("12:00", 2), old.phone, site.phone],
+    ],
+  );
 });
 
 test("a claim stops a booking made while it held, and none made after", async () => {

@@ -41,7 +41,6 @@ export const up = async ({ db, createTable, addColumn, createIndex }) => {
   });
   // The lead's phone when the booking was submitted.
   await addColumn("bookings", "buyerPhone", "text?");
-  await createIndex("bookings", ["buyerPhone"]);
 
   // A buyer who came with no firm.
   await createTable("directVisits", {

@@ -48,14 +48,17 @@ export const createBooking = async (ctx, { leadId, unitId, agreementValue }) => 
 };
 
 /** Every phone that the buyer has been known by, so that editing the lead hides no claim. */
-const phonesOfBuyer = async (db, { leadId, buyerPhone }) => {
+const phonesOfBuyer = async (db, { leadId }) => {
+  const ofLead = (table, column) =>
+    db.selectFrom(table).select(`${column} as phone`).where("leadId", "=", leadId);
   const rows = await db
     .selectFrom("leads")
-    .leftJoin("visits", "visits.leadId", "leads.id")
-    .select(["phone", "arrivalPhone"])
-    .where("leads.id", "=", leadId)
+    .select("phone")
+    .where("id", "=", leadId)
+    .unionAll(ofLead("phoneChanges", "fromPhone"))
+    .unionAll(ofLead("visits", "arrivalPhone"))
     .execute();
-  return [buyerPhone, ...rows.flatMap(Object.values)].filter(Boolean);
+  return rows.flatMap(({ phone }) => phone ?? []);
 };
 
 export const confirmBooking = async (ctx, id, { reason } = {}) => {

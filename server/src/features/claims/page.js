@@ -7,7 +7,7 @@ import { selectEntries } from "./record.js";
 const NO_DETAILS = {
   ...{ partnerId: null, firmName: null, buyerName: null, byName: null, reason: null },
   ...{ visitId: null, bookingId: null, scheduledAt: null, unitLabel: null },
-  ...{ isFirst: false, isUndone: false },
+  ...{ fromPhone: null, toPhone: null, isFirst: false, isUndone: false },
 };
 
 // The record's own entries say more of a check-in than the visit's history does.
@@ -31,13 +31,13 @@ const readOwnEntries = (db, { projectId, phone }) =>
     .where("claimEntries.projectId", "=", projectId)
     .execute();
 
-/** Also those that have another phone now, but came or booked under this one. */
+/** Also those that have another phone now, but once had this one. */
 const findLeadIds = async (db, phone, entries) => {
   const rows = await db
     .selectFrom("leads")
     .select("id")
     .where("phone", "=", phone)
-    .union(db.selectFrom("bookings").select("leadId as id").where("buyerPhone", "=", phone))
+    .union(db.selectFrom("phoneChanges").select("leadId as id").where("fromPhone", "=", phone))
     .execute();
   return [...rows.map(({ id }) => id), ...entries.flatMap(({ leadId }) => leadId ?? [])];
 };
@@ -58,6 +58,16 @@ const readLeads = async (leads) => {
     .orderBy("leads.id")
     .execute();
   return rows.map((row) => ({ kind: "lead", ...row }));
+};
+
+const readPhoneChanges = async (leads) => {
+  const rows = await leads
+    .innerJoin("phoneChanges", "phoneChanges.leadId", "leads.id")
+    .leftJoin("members", "members.id", "phoneChanges.byMemberId")
+    .select(["fromPhone", "toPhone", "at", "members.name as byName"])
+    .orderBy("phoneChanges.id")
+    .execute();
+  return rows.map((row) => ({ kind: "phone_change", ...row }));
 };
 
 const readRequests = async (leads, projectId) => {
@@ -130,15 +140,16 @@ export const readBuyerRecord = async (ctx, buyer) => {
   const { name: projectName, visitRules } = await readSite(ctx, projectId);
   const own = await readOwnEntries(db, buyer);
   const leads = selectOfLeads(db, await findLeadIds(db, phone, own));
-  const [added, requests, bookings] = await Promise.all([
+  const [added, edits, requests, bookings] = await Promise.all([
     readLeads(leads),
+    readPhoneChanges(leads),
     readRequests(leads, projectId),
     readBookings(leads, projectId, own),
   ]);
 
   const claims = claimsIn(own, visitRules.claimDays);
   const claim = presentClaim(claims, now);
-  const entries = [...added, ...requests, ...presentArrivals(own, claims), ...bookings]
+  const entries = [...added, ...edits, ...requests, ...presentArrivals(own, claims), ...bookings]
     .map((entry) => ({ ...NO_DETAILS, enteredAt: entry.at, ...entry }))
     .sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
   const first = claim && presentFirst(claim);

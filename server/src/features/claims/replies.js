@@ -18,6 +18,8 @@ const entry = shape({
   scheduledAt: instant.nullable(),
   bookingId: id.nullable(),
   unitLabel: text.nullable(),
+  fromPhone: text.nullable(),
+  toPhone: text.nullable(),
   isFirst: flag.describe("An arrival that began a claim"),
   isUndone: flag,
 });

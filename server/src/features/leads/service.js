@@ -10,7 +10,15 @@ import {
   selectInReach,
 } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
-import { insertAll, isAmong, lockRow, newId, unindexed, updateRow } from "../../db/rows.js";
+import {
+  insertAll,
+  insertRow,
+  isAmong,
+  lockRow,
+  newId,
+  unindexed,
+  updateRow,
+} from "../../db/rows.js";
 import { withSearch } from "../../db/search.js";
 import { conflict } from "../../refusals.js";
 import { record } from "../events/record.js";
@@ -111,10 +119,23 @@ export const createLead = async (ctx, { toMemberId, ...input }) => {
   return getLead(ctx, lead.id);
 };
 
+/** Kept for the buyer's record, where it shows since when the firm has had this number. */
+const keepPhoneChange = ({ db, now, caller }, lead, toPhone) =>
+  insertRow(db, "phoneChanges", {
+    leadId: lead.id,
+    fromPhone: lead.phone,
+    toPhone,
+    byMemberId: caller.id,
+    at: now,
+  });
+
 export const editLead = async (ctx, id, changes) => {
   await lockRow(ctx.db, "partners", ctx.caller.partnerId);
   const lead = await lockInReach(ctx, "leads", id);
-  if (changes.phone && changes.phone !== lead.phone) await refuseDuplicate(ctx, changes.phone);
+  if (changes.phone && changes.phone !== lead.phone) {
+    await refuseDuplicate(ctx, changes.phone);
+    await keepPhoneChange(ctx, lead, changes.phone);
+  }
   await checkProject(ctx, changes);
   await updateRow(ctx.db, "leads", id, toColumns(ctx, changes));
   return getLead(ctx, id);
