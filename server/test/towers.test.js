@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { unitKey } from "#rules/units";
 import { insertRow, readRow } from "../src/db/rows.js";
-import { assertRefused } from "./support/client.js";
-import { makeBlock, makeUnit, makeUnits } from "./support/inventory.js";
+import { assertRefused, countStatuses } from "./support/client.js";
+import { makeBlock, makeUnit, makeUnits, tryBlock } from "./support/inventory.js";
+import { insertOld, openOldStore } from "./support/old-store.js";
 import { sharedWorld } from "./support/visits.js";
 
 const world = sharedWorld();
@@ -79,6 +80,45 @@ test("twins that were stored earlier are shown to staff, until one is renamed", 
   assertRefused(await staff.patch(`/units/${twin.id}`, { tower: "A" }), 409, "duplicate_unit");
   await staff.ok.patch(`/units/${twin.id}`, { label: "104" });
   assert.deepEqual((await inventoryOf(staff)).twins, []);
+});
+
+test("an upgrade marks the flats that were stored twice in one project", async (t) => {
+  const { old, upgrade } = await openOldStore(t);
+  const addProject = async (...towers) => {
+    const { id: projectId } = await insertOld(old, "projects", { visitRules: "{}" });
+    for (const tower of towers)
+      await insertOld(old, "units", { projectId, tower, label: "101", searchKey: tower });
+  };
+  await addProject("A", "B", "Tower A");
+  await addProject("A");
+  const units = await (await upgrade()).selectFrom("units").selectAll().orderBy("id").execute();
+  assert.deepEqual(
+    units.map(({ hadTwin }) => hadTwin),
+    [1, null, 1, null],
+  );
+});
+
+test("a flat that was stored twice is blocked or booked only once", async () => {
+  const { staff, db } = world();
+  const { id, ...row } = await readRow(db, "units", (await makeUnit(world())).id);
+  const takers = [];
+  for (const tower of ["B", "Tower B"]) {
+    const unit = await insertRow(db, "units", { ...row, tower, label: "101", hadTwin: 1 });
+    const firm = await world().firm();
+    takers.push([firm, unit, await world().lead(firm)]);
+  }
+  const book = ([firm, unit, lead]) =>
+    firm.post("/bookings", { leadId: lead.id, unitId: unit.id, agreementValue: 8_500_000 });
+
+  const blocks = await Promise.all(takers.map((taker) => tryBlock(...taker)));
+  assert.deepEqual(countStatuses(blocks), { 201: 1, 409: 1 });
+  const [first, second] = blocks[0].status === 201 ? takers : [...takers].reverse();
+  assert.match(assertRefused(await book(second), 409, "twin_taken").message, /is blocked/);
+  assert.equal((await book(first)).status, 201);
+  assert.match(assertRefused(await book(second), 409, "twin_taken").message, /is booked/);
+
+  await staff.ok.patch(`/units/${second[1].id}`, { label: "102" });
+  assert.equal((await book(second)).status, 201);
 });
 
 test("a unit can be removed, unless it was ever blocked or booked", async () => {

@@ -7,6 +7,7 @@ import { insertRow, lockRow, updateRow } from "../../db/rows.js";
 import { conflict, invalid, refuseFor } from "../../refusals.js";
 import { record } from "../events/record.js";
 import { clearTimers, setTimers } from "../timers/service.js";
+import { refuseTakenTwin } from "../units/twins.js";
 import {
   IS_UNENDED,
   findLastBlock,
@@ -59,6 +60,7 @@ export const blockUnit = async (ctx, unitId, { leadId }) => {
     holders: await readHolders(ctx),
   });
   refuseFor(problem);
+  await refuseTakenTwin(ctx, unit);
 
   const { id, expiresAt } = await insertRow(db, "blocks", {
     unitId,
@@ -131,7 +133,8 @@ export const takeUnitForBooking = async (ctx, { unitId, lead }) => {
   const unitIds = [unitId, ...others.map((one) => one.unitId)];
   for (const id of unitIds.sort()) await lockRow(ctx.db, "units", id);
 
-  const { state, block } = await lockUnit(ctx, unitId);
+  const unit = await lockUnit(ctx, unitId);
+  const { state, block } = unit;
   if (state !== "available" || (block && block.leadId !== lead.id)) refuseFor(UNIT_TAKEN);
   if (block) await endEarly(ctx, block, "converted");
   for (const other of others) {
@@ -139,5 +142,6 @@ export const takeUnitForBooking = async (ctx, { unitId, lead }) => {
     const reason = "The buyer has booked another unit";
     if (released) await record(ctx, "block.released", { ...released, reason });
   }
+  await refuseTakenTwin(ctx, unit);
   return updateRow(ctx.db, "units", unitId, { state: "booked" });
 };
