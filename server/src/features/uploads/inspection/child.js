@@ -6,7 +6,7 @@ import { FILE_PROBLEMS } from "#rules/files";
 
 /**
  * Gives a function that opens one file at a time, in a process that it starts when needed.
- * `program` calls `serveFiles`.
+ * `program` calls `serveFiles`, and a file is whatever that takes: its path, or its content.
  */
 export const createChildInspector = (program = new URL("./process.js", import.meta.url)) => {
   let running = null;
@@ -31,7 +31,7 @@ export const createChildInspector = (program = new URL("./process.js", import.me
     return child;
   };
 
-  return async (path, limits, unwanted) => {
+  return async (file, limits, unwanted) => {
     clearTimeout(idleTimer);
     const child = (running ??= start());
     const finished = new AbortController();
@@ -39,7 +39,7 @@ export const createChildInspector = (program = new URL("./process.js", import.me
     const overdue = setTimeout(() => stop(child), limits.waitMilliseconds);
     unwanted?.addEventListener("abort", () => stop(child), { signal });
     try {
-      child.send({ path, limits });
+      child.send({ file, limits });
       const { result, failure, spent } = await Promise.race([
         once(child, "message", { signal }).then(([message]) => message),
         once(child, "exit", { signal }).then(([code, killedBy]) =>

@@ -2,7 +2,7 @@
 import { constants, getPriority, setPriority } from "node:os";
 import { Worker } from "node:worker_threads";
 
-/** Answers each file that the server sends with `open(path)`, within the limits sent with it. */
+/** Answers each file that the server sends with `open(file)`, within the limits sent with it. */
 export const serveFiles = (open) => {
   const watchdog = new Worker(new URL("./watchdog.js", import.meta.url), { execArgv: [] });
   // Only the line to the server keeps this process alive, even if the server dies while it starts.
@@ -13,9 +13,9 @@ export const serveFiles = (open) => {
   // pdf-lib warns of every odd object in a file, and this process shares the server's log.
   console.warn = () => {};
 
-  process.on("message", async ({ path, limits }) => {
+  process.on("message", async ({ file, limits }) => {
     watchdog.postMessage({ ...limits, since: process.cpuUsage() });
-    const outcome = await open(path).then(
+    const outcome = await open(file).then(
       (result) => ({ result }),
       ({ message, code, stack }) => ({ failure: { message, code, stack } }),
     );
