@@ -20,10 +20,18 @@ const openLeads = async (t) => {
     await fillLead(page, name, phone);
     await row(name).waitFor();
   };
+  const addDespiteWarning = async (name, phone) => {
+    await page.button("Add lead").click();
+    await fillLead(page, name, phone);
+    await page.see("Duplicate lead");
+    await page.button("Back").click();
+    await page.button("Save lead").click();
+    await row(name).waitFor();
+  };
   const row = (name) => page.getByTestId("lead-row").filter({ hasText: name, visible: true });
   const onServer = async () => (await owner.ok.get("/leads")).items.reverse();
   const namesOnServer = async () => (await onServer()).map(({ name }) => name);
-  return { journey, page, add, row, onServer, namesOnServer };
+  return { journey, page, add, addDespiteWarning, row, onServer, namesOnServer };
 };
 
 test("acceptance check 11: a lead added offline is pending, then syncs", async (t) => {
@@ -53,12 +61,12 @@ test("acceptance check 11: a lead added offline is pending, then syncs", async (
 });
 
 test("the queue survives a restart, keeps its order, and a refused lead holds nothing up", async (t) => {
-  const { page, add, row, namesOnServer } = await openLeads(t);
+  const { page, add, addDespiteWarning, row, namesOnServer } = await openLeads(t);
   // The app itself still loads, as it does from a phone's own storage.
   const theApi = ({ pathname }) => !pathname.startsWith("/app/");
   await page.route(theApi, (route) => route.abort());
   await add("First", "9876500001");
-  await add("Clash", "9876500000");
+  await addDespiteWarning("Clash", "9876500000");
   await add("Third", "9876500003");
   await add("Fourth", "+91 98765 00004");
 
@@ -124,9 +132,9 @@ test("two tabs keep each other's unsent leads, and each is added once", async (t
 });
 
 test("a refused lead can be discarded, and signing out warns of those unsent", async (t) => {
-  const { page, add, namesOnServer } = await openLeads(t);
+  const { page, addDespiteWarning, namesOnServer } = await openLeads(t);
   await page.setOffline(true);
-  await add("Clash", "9876500000");
+  await addDespiteWarning("Clash", "9876500000");
   await page.getByRole("radio", { name: "Lost" }).click();
   await page.see("Only what is saved");
   await page.getByRole("radio", { name: "All" }).click();

@@ -15,8 +15,8 @@ const FORMULA = "This is a spreadsheet's formula, and not its value. Paste it as
 const LOST_LETTER = "A letter was lost in saving. Save the sheet as CSV UTF-8.";
 
 const DAMAGE_TO_ANYTHING = [
-  // Someone may write "price??", but not a word of nothing else.
-  [/\ufffd|(^|\s)\?\?/, LOST_LETTER],
+  // Someone may write "price ??", but lost words come first or in a row.
+  [/\ufffd|^\?\?|\?\? \?\?/, LOST_LETTER],
   [
     /[ÃÂ][\u0080-\u00bf]|â[€‚]|à[¤-·]/,
     "Its letters were garbled when the file was opened. Type it again, and save the sheet as CSV UTF-8.",
@@ -47,6 +47,12 @@ const DAMAGE = [
 
 /** A cell without the `="001"` or `'001` by which people keep a spreadsheet from changing it. */
 export const unguardCell = (cell) => cell.replace(/^="(.*)"$|^'(?=[\d+=@-])/, "$1");
+
+/** `1250` from `1.250E+03`, which kept every digit before the point. `1.25E+03` stays as it is. */
+export const withoutPowerOfTen = (cell) => {
+  const [, decimals, power] = /^\d\.(\d+)e\+(\d\d)$/i.exec(cell) ?? [];
+  return decimals?.length >= Number(power) ? String(Number(cell)) : cell;
+};
 
 const firstIn = (damage) => (cell) => damage.find(([pattern]) => pattern.test(cell))?.[1] ?? null;
 

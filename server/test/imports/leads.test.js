@@ -17,7 +17,7 @@ test("good rows go in once, and each skipped row has its cause, as the preview s
   await world.lead(owner, { name: "Private Buyer", phone: "9876543212" });
   const csv = [
     "First name,Surname,Phone,E-mail,Project,Budget,Source",
-    `Asha,Rao,98765 43210,ASHA@example.com,${project.name.toUpperCase()},85 L,Fair`,
+    `Asha,Rao,98765 43210,ASHA@example.com,${project.name.toUpperCase().replace(" ", "-")}.,85 L,Fair`,
     "Asha,Again,+919876543210",
     "Om,,98765",
     "Ira,Sen,9876543211,,Nowhere",

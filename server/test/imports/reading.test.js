@@ -89,6 +89,7 @@ test("leads are read under the usual headings, with phones as they are saved", a
   const files = [
     ["Customer Name,Contact No.", "Asha Rao,098765 43210"],
     ["Sr,First Name,Last Name,Mobile 1,Mobile 2", "1,Asha,Rao,9876543210.0,9000000001"],
+    ["Name,Phone", "Asha Rao,9.876543210E+09"],
     ["full_name\tphone_number", "Asha Rao\tp:+919876543210"],
     ["नाम,मोबाइल नंबर", "Asha Rao,९८७६५४३२१०"],
     ["Name,Phone,Mobile,Email,Budget", `Asha Rao,"9,876,543,210",,N/A,-`],
@@ -100,9 +101,9 @@ test("leads are read under the usual headings, with phones as they are saved", a
   }
   const [{ notes }] = await readLeads(
     "Name,Phone,Remarks,Requirement",
-    'Asha,9876543210,"12/01/2030\r\nPrice??",2 BHK',
+    'Asha,9876543210,"12/01/2030\r\nPrice ??",2 BHK',
   );
-  assert.equal(notes, "12/01/2030\nPrice??\n2 BHK");
+  assert.equal(notes, "12/01/2030\nPrice ??\n2 BHK");
 });
 
 test("a lead's doubtful cell gives its cause", async () => {
@@ -155,7 +156,9 @@ test("a bomb, endless rows or no workbook at all is refused with its cause", asy
   const world = await worldFor(t);
   const owner = await world.firm();
   const farDown = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
+  const farRight = (_, at) => `<row r="${at + 3}"><c r="XFD${at + 3}"><v>1</v></c></row>`;
   const files = [
+    [{ xlsx: withRows(Array.from({ length: 1000 }, farRight).join("")) }, /too wide/],
     [{ xlsx: withRows(" ".repeat(30_000_000)) }, /unpacks to over 25 MB/],
     [{ xlsx: withRows(farDown) }, /at most 5000 rows of leads/],
     [{ xlsx: Buffer.from("Name,Phone").toString("base64") }, /not an .xlsx workbook/],

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { MOST_IMPORT_ROWS } from "#rules/imports";
 import { countOf } from "#rules/text";
-import { useImport, useImportPreview } from "../../hooks/api/imports";
+import { IMPORTS, useImport, useImportPreview } from "../../hooks/api/imports";
 import { pickSheet } from "../../services/files/sheets";
 import { Banner, Button, Chips, FieldFrame, Screen, SkeletonList } from "../ui";
 import { Preview } from "./Preview";
@@ -46,13 +46,14 @@ const Outcome = ({ title, kind, outcome: { imported, skipped }, onDone }) => (
  * The whole screen of an import: choose a file, see what it would do, and import it. `children`
  * choose the `fields` that go with the file, and while one is `missing` that says what to do.
  */
-export const Importer = ({ title, kind, guide, fields, missing, onDone, children }) => {
+export const Importer = ({ many, guide, fields, missing, onDone, children }) => {
+  const [kind, title] = [IMPORTS[many], `Import ${many}`];
   const [file, setFile] = useState(null);
   const [{ sheets, sheet }, setSheets] = useState({});
   const [outcome, setOutcome] = useState(null);
   const upload = file?.content && !missing ? { file, fields: { ...fields, sheet } } : null;
-  const preview = useImportPreview(kind, upload);
-  const send = useImport(kind);
+  const preview = useImportPreview(many, upload);
+  const send = useImport(many);
 
   const offered = preview.error?.details?.sheets;
   if (offered && !sheets) setSheets({ sheets: offered });
@@ -72,7 +73,7 @@ export const Importer = ({ title, kind, guide, fields, missing, onDone, children
       title={title}
       footer={
         <Button
-          title={`Import ${count ? countOf(count, kind.one) : `${kind.one}s`}`}
+          title={count ? `Import ${countOf(count, kind.one)}` : title}
           disabled={!count}
           loading={send.pending}
           onPress={() => send.fire(upload, finish)}

@@ -1,4 +1,4 @@
-import { searchTextOf } from "#rules/search";
+import { soughtWords } from "#rules/search";
 import { selectInReach } from "../../access/reach.js";
 import { isAmong, lockRow } from "../../db/rows.js";
 import { record } from "../events/record.js";
@@ -7,16 +7,18 @@ import { duplicateMessage, selectFirmLeads } from "./duplicates.js";
 import { lockHolder } from "./holder.js";
 import { insertLeads } from "./service.js";
 
+const keyOfName = (name) => soughtWords(name).join("");
+
 /** Gives a function from a project's name, however it is typed, to `{projectId}` or `{cause}`. */
 const projectFinder = async (ctx) => {
   const projects = await selectInReach(ctx, "projects").select(["id", "name"]).execute();
   const idsByName = new Map();
   for (const { id, name } of projects) {
-    const key = searchTextOf([name]);
+    const key = keyOfName(name);
     idsByName.set(key, [...(idsByName.get(key) ?? []), id]);
   }
   return (name) => {
-    const ids = idsByName.get(searchTextOf([name])) ?? [];
+    const ids = idsByName.get(keyOfName(name)) ?? [];
     if (ids.length === 1) return { projectId: ids[0] };
     const advice =
       ids.length === 0

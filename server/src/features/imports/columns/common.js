@@ -30,6 +30,7 @@ export const doubtAboutComma = (cell) =>
     : null;
 
 export const PRICE = {
+  isNumber: true,
   // Price sheets often count in lakhs or crores, and 85.5 must not become ₹85.50.
   doubt: (cell, rupees) =>
     doubtAboutComma(cell) ??
@@ -41,6 +42,7 @@ export const PRICE = {
 
 export const PHONE = {
   name: "Phone",
+  isNumber: true,
   headings: [
     heading(`${WHOSE}(mobile|mob|cell)(phone)?${NUMBER}?`, "मोबा[इई]ल(नंबर|क्रमांक)?"),
     heading(`${WHOSE}(phone|ph|telephone|tel)${NUMBER}?`, "फ़?ोन(नंबर)?"),

@@ -29,6 +29,7 @@ export const unitColumns = () =>
     },
     floor: {
       name: "Floor",
+      isNumber: true,
       headings: [heading("floor(no|number)?")],
       clean: (cell) =>
         cell.replace(/^(g|gf|ground)( floor)?$/i, "0").replace(/(st|nd|rd|th)( floor)?$/i, ""),
@@ -37,6 +38,7 @@ export const unitColumns = () =>
     },
     areaSqft: {
       name: "Area",
+      isNumber: true,
       headings: [heading("(carpet|saleable)?area(in)?(sqft|sft|squarefeet)?")],
       advice: "Area must be in square feet.",
       clean: (cell) => cell.replace(/ ?(sq\.? ?ft|sft)\.?$/i, ""),

@@ -5,6 +5,8 @@ export const HEADER_WITHIN = 30;
 export const MOST_LINES = 4 * MOST_IMPORT_ROWS;
 // As many as a spreadsheet has, since one can save them all, empty.
 export const MOST_COLUMNS = 16_384;
+// Empty cells to the left of a filled one count too.
+export const MOST_CELLS = 5_000_000;
 // 5,000 rows of 100 columns unpack to about this.
 export const MOST_UNPACKED_BYTES = 25 * 1024 * 1024;
 

@@ -5,10 +5,11 @@
 // - `schema`, which checks what `clean(cell)` gives
 // - `damage(cell)` and `doubt(cell, value, {row, survey})`, which say why it may not be as meant
 // - `survey(cells)`: what the whole column shows
+// - `isNumber`: it may come as a power of ten
 // - `isProse`: it keeps its lines, and joins all the columns that fit
 // - `show(value)`, for the preview
 import { MOST_IMPORT_ROWS } from "#rules/imports";
-import { damageTo, unguardCell } from "#rules/spreadsheet";
+import { damageTo, unguardCell, withoutPowerOfTen } from "#rules/spreadsheet";
 import { plainText } from "#rules/text";
 import { tidy } from "./header.js";
 import { tooManyRows } from "./limits.js";
@@ -28,7 +29,8 @@ const cellOf = (cells, places, { isProse, isLiteral, optional }) => {
   return isProse ? filled.join("\n") : (filled[0] ?? "");
 };
 
-const readCell = (cell, column, around) => {
+const readCell = (typed, column, around) => {
+  const cell = column.isNumber ? withoutPowerOfTen(typed) : typed;
   const { name, optional, schema, clean, damage = damageTo, doubt } = column;
   if (cell === "") return optional ? {} : { cause: `${name} is empty.` };
   const { data: value, error } = schema?.safeParse(clean?.(cell) ?? cell) ?? {};

@@ -1,7 +1,13 @@
 import { SSF, read } from "@e965/xlsx";
 import { unzipSync } from "fflate";
 import { findHeader, hasHeader } from "./header.js";
-import { HEADER_WITHIN, MOST_LINES, MOST_UNPACKED_BYTES, tooManyRows } from "./limits.js";
+import {
+  HEADER_WITHIN,
+  MOST_CELLS,
+  MOST_LINES,
+  MOST_UNPACKED_BYTES,
+  tooManyRows,
+} from "./limits.js";
 import { Unreadable } from "./unreadable.js";
 
 const NOT_A_WORKBOOK =
@@ -57,6 +63,8 @@ const fillMerged = (records, merges = []) => {
   return records;
 };
 
+const hasValue = (cell) => cell.v !== undefined && cell.v !== "";
+
 const chooseSheets = (sheets, wanted, { many, columns }) => {
   const shown = sheets.filter(({ name, isHidden }) =>
     wanted ? name.trim() === wanted : !isHidden,
@@ -73,8 +81,6 @@ const chooseSheets = (sheets, wanted, { many, columns }) => {
   );
 };
 
-const hasValue = (cell) => cell.v !== undefined && cell.v !== "";
-
 /** The `{sheet, header, records}` of the sheet that is `wanted`, or of the one with the columns. */
 export const readWorkbook = (bytes, kind, wanted) => {
   const { SheetNames, Sheets, Workbook } = open(bytes);
@@ -84,6 +90,11 @@ export const readWorkbook = (bytes, kind, wanted) => {
     // The library leaves out a sheet that it could not read.
     if (!Sheets[name]) throw new Unreadable(NOT_A_WORKBOOK);
     const rows = Sheets[name]["!data"] ?? [];
+    if (rows.reduce((sum, cells) => sum + cells.length, 0) > MOST_CELLS) {
+      throw new Unreadable(
+        `The sheet ${name} is too wide. Copy just its filled columns into a new file.`,
+      );
+    }
     const isHidden = Boolean(Workbook?.Sheets?.[index]?.Hidden);
     return { name, rows, isHidden, top: asText(rows.slice(0, HEADER_WITHIN)) };
   });
