@@ -85,24 +85,24 @@ for (const database of ["SQLite", "PostgreSQL"]) {
       );
       assertRefused(await expiring.get("/leads"), 403, "partner_suspended");
       assert.match(await problemsOf(server), /clock/);
+      const publish = (title) =>
+        business.staff.ok.post("/offers", { title, body: "Offer", validUntil: "2099-01-01" });
+      await publish("Early");
 
       process.kill(server.pid, "SIGUSR2");
       await logs(/"minutes":-41760/);
       await logs(/timers are set again/);
       await expiring.ok.get("/leads");
+      assert.deepEqual(await noticesOfType(expiring, "rera_expired"), []);
       assert.equal((await owner.ok.get("/visits?segment=upcoming")).items[0].id, visit.id);
 
       // What was written meanwhile does not stay ahead of later news, even after a restart.
       await eventually(t, async () => {
-        assert.ok((await expiring.ok.get("/notices")).items[0].createdAt < inDays(1, "23:00"));
+        assert.ok((await owner.ok.get("/notices")).items[0].createdAt < inDays(1, "23:00"));
       });
       await site.restart();
-      await business.staff.ok.post("/offers", {
-        title: "New",
-        body: "Offer",
-        validUntil: "2099-01-01",
-      });
-      assert.equal((await expiring.ok.get("/notices")).items[0].type, "offer");
+      await publish("New");
+      assert.match((await owner.ok.get("/notices")).items[0].text, /New$/);
     });
   });
 }
