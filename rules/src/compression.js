@@ -6,6 +6,7 @@ export const PICTURE_BYTES_CEILING = 2_000_000;
 export const PICTURE_TARGETS = {
   document: { longSide: 2200, aimBytes: 550_000, leastReadable: { long: 900, short: 300 } },
   photo: { longSide: 800, aimBytes: 200_000, leastReadable: { long: 200, short: 150 } },
+  picture: { longSide: 1400, aimBytes: 200_000, leastReadable: { long: 100, short: 50 } },
 };
 
 const FIRST_QUALITY = 0.7;

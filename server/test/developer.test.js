@@ -24,7 +24,7 @@ test("the name and logo reach Sign in, the buyer's page and messages, and stay s
   const world = await worldFor(t);
   const { staff, anonymous } = world;
   const brand = async () => (await anonymous.ok.get("/config")).developer;
-  assert.deepEqual(await brand(), { name: null, logo: null });
+  assert.equal(await brand(), undefined);
 
   const name = "Rao & <Sons>";
   await staff.ok.patch("/developer", { name, logoUrl: await uploadNoise(staff) });

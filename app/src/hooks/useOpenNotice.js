@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { HAS_MOVED, routeOf } from "../constants/noticeTargets";
-import { AT_WORK } from "../constants/standings";
 import { toast } from "../services/toast";
 import { markRead } from "./api/notices";
 import { useMe } from "./useMe";
@@ -15,7 +14,7 @@ export const useOpenNotice = () => {
     if (notice.moved) return toast.info(HAS_MOVED);
     const route = routeOf(notice, me);
     // Someone who is waiting for approval has only their start screen.
-    if (route && AT_WORK.includes(me.standing)) navigation.navigate(...route);
+    if (route && me.may("work")) navigation.navigate(...route);
     else navigation.navigate(navigation.getState().routeNames[0], undefined, { pop: true });
   };
 };

@@ -2,8 +2,8 @@ import { useIsRestoring, useQuery } from "@tanstack/react-query";
 import { Suspense, lazy, useEffect, useMemo } from "react";
 import { useSelector } from "react-redux";
 import { MINUTE, SECOND } from "#rules/time";
-import { AT_WORK, EVERYONE } from "../constants/standings";
 import { useConfig } from "../hooks/api/config";
+import { useDutiesChange } from "../hooks/useDutiesChange";
 import { MeContext, describeAccount } from "../hooks/useMe";
 import { useOnline } from "../hooks/useOnline";
 import { selectSession } from "../redux/slices/session";
@@ -22,19 +22,17 @@ const AccountGate = ({ lockout }) => {
     ...meQuery,
     // Whoever waits, for approval or for the server, moves on without touching anything.
     refetchInterval: ({ state: { data } }) =>
-      online && !lockout && data && AT_WORK.includes(describeAccount(data).standing)
-        ? MINUTE
-        : 4 * SECOND,
+      online && !lockout && data && describeAccount(data).may("work") ? MINUTE : 4 * SECOND,
   });
   const me = useMemo(() => query.data && describeAccount(query.data), [query.data]);
+  const hasNewDuties = useDutiesChange(me);
 
   useEffect(() => {
     loadSignedInApp();
   }, []);
 
-  if (lockout || (me && !EVERYONE.includes(me.standing)))
-    return <LockedOutScreen lockout={lockout} />;
-  if (!me) return <StartingScreen query={query} />;
+  if (lockout || (me && !me.may("useAccount"))) return <LockedOutScreen lockout={lockout} />;
+  if (!me || hasNewDuties) return <StartingScreen query={query} />;
   return (
     <MeContext value={me}>
       <Suspense fallback={<StartingScreen />}>

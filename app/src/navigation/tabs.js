@@ -1,24 +1,23 @@
-import { AT_WORK, PARTNERS, STAFF } from "../constants/standings";
 import { ReviewTab } from "./ReviewTab";
-import { tabScreensFor } from "./routes";
+import { isOpenTo, reviewSectionsFor, tabScreensFor } from "./routes";
 
 const TABS = [
-  { name: "Home", path: "", icon: "home", standings: AT_WORK },
-  { name: "Desk", path: "desk", icon: "clipboard", standings: STAFF },
+  { name: "Home", path: "", icon: "home", needs: "work" },
+  { name: "Desk", path: "desk", icon: "clipboard", needs: "runDesk" },
   {
     name: "Review",
     path: "review",
     icon: "check-square",
-    standings: STAFF,
+    when: (me) => reviewSectionsFor(me).length > 0,
     component: ReviewTab,
   },
-  { name: "Leads", path: "leads", icon: "users", standings: PARTNERS },
-  { name: "Projects", path: "projects", icon: "grid", standings: AT_WORK },
-  { name: "Earnings", path: "earnings", icon: "trending-up", standings: PARTNERS },
-  { name: "Profile", path: "profile", icon: "user", standings: AT_WORK },
+  { name: "Leads", path: "leads", icon: "users", needs: "sell" },
+  { name: "Projects", path: "projects", icon: "grid", needs: "work" },
+  { name: "Earnings", path: "earnings", icon: "trending-up", needs: "sell" },
+  { name: "Profile", path: "profile", icon: "user", needs: "work" },
 ];
 
 export const tabsFor = (me) =>
-  TABS.filter(({ standings }) => standings.includes(me.standing))
+  TABS.filter(isOpenTo(me))
     .map((tab) => ({ ...tab, ...tabScreensFor(me).find(({ name }) => name === tab.name) }))
     .filter(({ component }) => component);

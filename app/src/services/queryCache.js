@@ -88,6 +88,12 @@ export const refresh = (kinds) => {
 /** For a pull to refresh. */
 export const refreshScreens = () => queryClient.invalidateQueries(OF_THE_ACCOUNT);
 
+/** Drops everything but the account itself, in memory and then on the phone. */
+export const forgetRecords = () =>
+  queryClient.removeQueries({
+    predicate: ({ queryKey }) => !["/me", "/config"].includes(queryKey[0]),
+  });
+
 export const clearCache = () => {
   queryClient.removeQueries(OF_THE_ACCOUNT);
   storedData = [];

@@ -56,6 +56,8 @@ const request = (s) => s.request();
 const member = (s) => s.member();
 const deactivated = after("owner", member, ({ id }) => `/members/${id}/deactivate`);
 const suspended = after("staff", firm, ({ id }) => `/partners/${id}/suspend`, { reason });
+const newStaff = (world) => ({ name: "Nila Rao", phone: world.newPhone(), duties: ["desk"] });
+const colleague = (s) => s.staff.ok.post("/staff", newStaff(s.world));
 const offer = (s) => s.staff.ok.post("/offers", OFFER);
 
 // prettier-ignore
@@ -143,6 +145,11 @@ export const ROWS = [
   ["usePublish", sending("staff", (s) => ({ ...NEWS, projectId: s.project.id }), ["project-updates"])],
   ["usePublish", sending("staff", async (s) => ({ projectId: s.project.id, title: "Brochure", kind: "pdf", url: await uploadPdf(s.staff) }), ["collaterals"])],
   ["useTakeDown", deciding("staff", offer, {}, ["offers"])],
+
+  ["useAddStaff", sending("staff", ({ world }) => newStaff(world))],
+  ["useEditStaff", editing("staff", colleague, { duties: ["desk", "sales"] })],
+  ["useRemoveStaff", deciding("staff", colleague)],
+  ["useEditDeveloper", editing("staff", (s) => s.staff.ok.get("/developer"), { name: "Rao Homes" })],
 
   ["useMarkAllRead", sending("agent", () => undefined)],
   ["useEditNoticeSettings", sending("agent", () => ({ seen: { mutedTopics: [] }, values: { mutedTopics: ["offers"] } }))],

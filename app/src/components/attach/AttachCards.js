@@ -11,6 +11,7 @@ const CARD = "gap-3 rounded-xl border p-3";
 const INVITATIONS = {
   document: { icon: "upload", title: "Add a photo or PDF" },
   photo: { icon: "camera", title: "Add a photo" },
+  picture: { icon: "image", title: "Add a picture" },
 };
 
 const describe = ({ kind, bytes }) =>

@@ -19,7 +19,8 @@ const BACK_ONLINE = "You're back online. Tap Retry to upload this.";
 /**
  * Picks, crops, compresses and uploads one file. `value` is `{url, kind, bytes?}` or null, and
  * changes only when an upload has finished, which may be after the field has left the screen.
- * `name` must be the same after a restart. `purpose` is "document" or "photo" (pictures only).
+ * `name` must be the same after a restart. `purpose` is "document", which may be a PDF, "photo"
+ * (of a face) or "picture".
  */
 export const AttachField = (props) => {
   const { name, label, hint, optional, purpose = "document", value, error, onChange } = props;

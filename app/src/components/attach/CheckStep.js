@@ -14,6 +14,10 @@ const WORDS = {
     title: "Check your photo",
     tooSmall: "This is very small, and will look blurred. Crop less, or use a larger photo.",
   },
+  picture: {
+    title: "Check the picture",
+    tooSmall: "This is very small, and will look blurred. Crop less, or use a larger one.",
+  },
 };
 
 export const CheckStep = (props) => {

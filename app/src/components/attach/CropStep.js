@@ -9,6 +9,7 @@ import { EditorLayout } from "./EditorLayout";
 const ADVICE = {
   document: "Keep all four corners of the page",
   photo: "Drag the frame around your face",
+  picture: "Drag the frame around what should show",
 };
 const EDGES = [
   { value: "left", label: "Left" },

@@ -4,11 +4,13 @@ import { Avatar, Card, Row, Section, Text } from "../ui";
 
 export const WaitingQueues = ({ waiting }) => {
   const navigation = useNavigation();
+  const queues = STAFF_QUEUES.filter(({ name }) => name in waiting);
+  if (queues.length === 0) return null;
   return (
     <Section title="Waiting for you">
       <Card padded={false} className="px-4 py-1">
-        {STAFF_QUEUES.map(({ name, title, icon, tab = "Review", ...params }, index) => {
-          const count = waiting[name] ?? 0;
+        {queues.map(({ name, title, icon, tab = "Review", ...params }, index) => {
+          const count = waiting[name];
           const tone = count > 0 ? "success" : "neutral";
           return (
             <Row
@@ -21,7 +23,7 @@ export const WaitingQueues = ({ waiting }) => {
                   {count}
                 </Text>
               }
-              divider={index < STAFF_QUEUES.length - 1}
+              divider={index < queues.length - 1}
               onPress={() => navigation.navigate(tab, params)}
             />
           );

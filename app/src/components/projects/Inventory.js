@@ -13,16 +13,16 @@ const SKELETON = (
 );
 
 export const Inventory = ({ query, blocks, lead }) => {
-  const { isStaff } = useMe();
+  const mayPublish = useMe().may("publish");
   const question = useQuestion();
   const yours = blocks.items.map(({ unitId }) => unitId);
-  const prompt = isStaff
+  const prompt = mayPublish
     ? "Import them from a spreadsheet, or add them one by one."
     : "They show here once the developer releases them.";
 
   return (
     <>
-      {query.data?.twins?.length > 0 && <Twins twins={query.data.twins} />}
+      {mayPublish && query.data?.twins?.length > 0 && <Twins twins={query.data.twins} />}
       <QueryState query={query} skeleton={SKELETON}>
         {({ floors }) =>
           floors.length === 0 ? (

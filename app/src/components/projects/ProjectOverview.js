@@ -15,7 +15,7 @@ const OFFERS_SHOWN = 2;
 
 export const ProjectOverview = ({ project, offers }) => {
   const { navigate } = useNavigation();
-  const { isStaff } = useMe();
+  const runsDesk = useMe().mayAt("runDesk", project.id);
   const { id: projectId, address, deskPhone } = project;
   const allOffers = { title: "See all", onPress: () => navigate("Offers", { projectId }) };
 
@@ -34,7 +34,7 @@ export const ProjectOverview = ({ project, offers }) => {
           { label: "Commission", value: `${project.commissionRate}% + ${project.taxRate}% tax` },
         ]}
       />
-      {(address || deskPhone || isStaff) && (
+      {(address || deskPhone || runsDesk) && (
         <Section title="At the site">
           <View>
             {address && (
@@ -53,7 +53,7 @@ export const ProjectOverview = ({ project, offers }) => {
                 onPress={() => callPhone(deskPhone)}
               />
             )}
-            {isStaff && (
+            {runsDesk && (
               <Row
                 icon="calendar"
                 title="Visit rules"

@@ -1,6 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../constants/theme";
+import { ProtectedImage } from "../viewer/ProtectedImage";
 
 const SKIES = {
   upcoming: colors.warning.tint,
@@ -26,8 +27,15 @@ const Tower = ({ storeys, color }) => (
   </View>
 );
 
-export const ProjectPicture = ({ project: { name, status }, height, className = "" }) => (
-  <View aria-hidden className={`justify-end overflow-hidden ${className}`} style={{ height }}>
+const COVER = { width: "100%", aspectRatio: 2, maxHeight: 280 };
+
+/** The project's cover photo. A skyline of this `height` stands in while there is none. */
+export const ProjectPicture = ({ project: { name, status, coverUrl }, height, className = "" }) => (
+  <View
+    aria-hidden
+    className={`justify-end overflow-hidden ${className}`}
+    style={coverUrl ? COVER : { height }}
+  >
     <LinearGradient colors={[SKIES[status], colors.fill]} style={StyleSheet.absoluteFill} />
     <View className="absolute right-6 top-4 h-9 w-9 rounded-full bg-white" />
     <View className="flex-row items-end justify-center gap-1.5">
@@ -39,5 +47,6 @@ export const ProjectPicture = ({ project: { name, status }, height, className = 
         />
       ))}
     </View>
+    {coverUrl && <ProtectedImage url={coverUrl} />}
   </View>
 );

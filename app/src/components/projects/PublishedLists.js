@@ -13,11 +13,11 @@ const publishedOn = ({ publishedAt }) => formatDate(indiaDate(publishedAt));
 
 /** A list whose `Item` gets, as its child, the button with which staff take it down. */
 const PublishedList = ({ kind, Item, ...list }) => {
-  const { isStaff } = useMe();
+  const mayPublish = useMe().may("publish");
   const [doomed, setDoomed] = useState(null);
   const renderItem = (record) => (
     <Item record={record}>
-      {isStaff && (
+      {mayPublish && (
         <IconButton
           plain
           icon="trash-2"

@@ -1,6 +1,8 @@
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { codeRequestSchema } from "#rules/sign-in";
+import { useConfig } from "../../hooks/api/config";
+import { DeveloperLogo } from "../DeveloperLogo";
 import { Banner, FormError } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { FormField } from "../ui/Field";
@@ -16,6 +18,7 @@ const national = (phone = "") => phone.replace("+91", "");
 
 export const PhoneStep = ({ awaited, onSend, onHaveCode }) => {
   const { expired } = useSelector(selectSession);
+  const { name, logo } = useConfig()?.developer ?? {};
   const form = useAppForm({
     schema: codeRequestSchema,
     defaultValues: { phone: national(awaited?.phone) },
@@ -42,11 +45,14 @@ export const PhoneStep = ({ awaited, onSend, onHaveCode }) => {
       }
     >
       <View className="gap-2 pb-3 pt-10">
-        <BrandMark />
+        {logo ? <DeveloperLogo logo={logo} height={56} /> : <BrandMark />}
         <Text variant="display" role="heading" aria-level={1} className="mt-4">
-          Channel Partner
+          {name ?? "Channel Partner"}
         </Text>
-        <Text tone="muted">Your leads, site visits and commissions, in one place.</Text>
+        <Text tone="muted">
+          {name ? "For our channel partners: your" : "Your"} leads, site visits and commissions, in
+          one place.
+        </Text>
       </View>
       {expired && <Banner message="Your session has ended. Sign in again to carry on." />}
       <FormField

@@ -2,15 +2,17 @@ import { useState } from "react";
 import { View } from "react-native";
 import { releaseProblem } from "#rules/members";
 import { formatPhone } from "#rules/phone";
+import { useMe } from "../../hooks";
 import { useMemberList, useReleaseNumber } from "../../hooks/api/team";
 import { ConfirmSheet } from "../../modals";
 import { Button, QueryState, Section, ShowMore, SkeletonList } from "../ui";
 import { MemberRow } from "./MemberRow";
 
-/** A firm's members, for staff, who can release a number so that it may join another firm. */
+/** A firm's members, for staff. A reviewer can release a number so that it may join another firm. */
 export const FirmMembers = ({ partnerId, firm }) => {
   const query = useMemberList({ partnerId });
   const [releasing, setReleasing] = useState(null);
+  const mayRelease = useMe().may("reviewFirms");
   const release = useReleaseNumber();
   const releaseButton = (member) => (
     <Button
@@ -23,7 +25,10 @@ export const FirmMembers = ({ partnerId, firm }) => {
   );
 
   return (
-    <Section title="Team" caption="A released number can join or start another firm.">
+    <Section
+      title="Team"
+      caption={mayRelease && "A released number can join or start another firm."}
+    >
       <QueryState query={query} skeleton={<SkeletonList count={2} />}>
         {() => (
           <View>
@@ -31,7 +36,7 @@ export const FirmMembers = ({ partnerId, firm }) => {
               <MemberRow
                 key={member.id}
                 member={member}
-                right={firm && !releaseProblem(member, firm) && releaseButton(member)}
+                right={mayRelease && firm && !releaseProblem(member, firm) && releaseButton(member)}
               />
             ))}
           </View>

@@ -10,7 +10,7 @@ import { orderBy } from "../../utils/orderBy";
 import { useAction } from "../useAction";
 import { useDecision } from "../useDecision";
 import { useList } from "../useList";
-import { usePagedResource, useResource } from "../useResource";
+import { usePagedResource, useRecord, useResource } from "../useResource";
 
 const hasStatus = (firm, status) =>
   status === "expiring"
@@ -33,6 +33,8 @@ export const FIRMS = {
 const FIRM_ACTION = { changes: ["partners", "submissions", "me"] };
 
 export const useFirmList = (filters) => useList(FIRMS, filters);
+
+export const useFirm = (id) => useRecord(FIRMS, id);
 
 export const useWaitingSubmissions = () => usePagedResource("/submissions");
 

@@ -1,4 +1,3 @@
-import { STAFF } from "../../constants/standings";
 import RequestsSection from "../../components/desk/RequestsSection";
 import DeskBookingScreen from "../../screens/desk/DeskBookingScreen";
 import DeskScreen from "../../screens/desk/DeskScreen";
@@ -6,19 +5,21 @@ import VisitRulesScreen from "../../screens/desk/VisitRulesScreen";
 
 export default {
   tabs: [{ name: "Desk", component: DeskScreen }],
-  reviewSections: [{ key: "requests", label: "Requests", component: RequestsSection }],
+  reviewSections: [
+    { key: "requests", label: "Requests", component: RequestsSection, needs: "runDesk" },
+  ],
   screens: [
     {
       name: "DeskBooking",
       path: "projects/:projectId/book-visit",
       component: DeskBookingScreen,
-      standings: STAFF,
+      needs: "runDesk",
     },
     {
       name: "VisitRules",
       path: "projects/:projectId/visit-rules",
       component: VisitRulesScreen,
-      standings: STAFF,
+      needs: "runDesk",
     },
   ],
 };

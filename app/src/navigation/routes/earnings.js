@@ -1,4 +1,3 @@
-import { AT_WORK, OWNER, PARTNERS, STAFF } from "../../constants/standings";
 import BookingDetailScreen from "../../screens/earnings/BookingDetailScreen";
 import BookingFormScreen from "../../screens/earnings/BookingFormScreen";
 import EarningsScreen from "../../screens/earnings/EarningsScreen";
@@ -13,29 +12,29 @@ export default {
       name: "BookingForm",
       path: "leads/:leadId/book",
       component: BookingFormScreen,
-      standings: PARTNERS,
+      needs: "sell",
     },
     {
       name: "BookingDetail",
       path: "bookings/:bookingId",
       component: BookingDetailScreen,
-      standings: AT_WORK,
+      needs: "seeBookings",
     },
     {
       name: "InvoiceForm",
       path: "bookings/:bookingId/invoice",
       component: InvoiceFormScreen,
-      standings: OWNER,
+      needs: "runFirm",
     },
     {
       name: "InvoiceDetail",
       path: "invoices/:invoiceId",
       component: InvoiceDetailScreen,
-      standings: [...OWNER, ...STAFF],
+      needs: "seeInvoices",
     },
   ],
   reviewSections: [
-    { key: "bookings", label: "Bookings", component: BookingQueue },
-    { key: "invoices", label: "Invoices", component: InvoiceQueue },
+    { key: "bookings", label: "Bookings", component: BookingQueue, needs: "decideBookings" },
+    { key: "invoices", label: "Invoices", component: InvoiceQueue, needs: "payInvoices" },
   ],
 };

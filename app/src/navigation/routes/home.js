@@ -1,5 +1,4 @@
 import { SaveFinder } from "../../components/saves/SaveFinder";
-import { AT_WORK, EVERYONE } from "../../constants/standings";
 import HomeScreen from "../../screens/home/HomeScreen";
 import { NoticeAlerts } from "../../components/notices/NoticeAlerts";
 import NotificationsScreen from "../../screens/notices/NotificationsScreen";
@@ -16,17 +15,17 @@ export default {
       name: "Notifications",
       path: "notifications",
       component: NotificationsScreen,
-      standings: EVERYONE,
+      needs: "useAccount",
     },
     {
       name: "NoticeSettings",
       path: "profile/notifications",
       component: NoticeSettingsScreen,
-      standings: AT_WORK,
+      needs: "work",
     },
   ],
   workers: [
-    { key: "notice-alerts", component: NoticeAlerts, standings: EVERYONE },
-    { key: "save-finder", component: SaveFinder, standings: EVERYONE },
+    { key: "notice-alerts", component: NoticeAlerts, needs: "useAccount" },
+    { key: "save-finder", component: SaveFinder, needs: "useAccount" },
   ],
 };

@@ -1,3 +1,4 @@
+import admin from "./admin";
 import desk from "./desk";
 import earnings from "./earnings";
 import files from "./files";
@@ -9,24 +10,35 @@ import projects from "./projects";
 import visits from "./visits";
 
 // The order of the areas is the order of the Review sections.
-const AREAS = [desk, onboarding, earnings, projects, visits, invitations, leads, files, home];
+const AREAS = [
+  desk,
+  onboarding,
+  earnings,
+  projects,
+  visits,
+  invitations,
+  leads,
+  files,
+  home,
+  admin,
+];
 
-const openTo = (kind) => (me) =>
-  AREAS.flatMap((area) => area[kind] ?? []).filter(
-    ({ needs, standings, when }) =>
-      (!needs || me.may(needs)) &&
-      (standings?.includes(me.standing) ?? true) &&
-      (when?.(me) ?? true),
-  );
+/** An entry `needs` a permission from the rules, and `when(me)` may narrow that. */
+export const isOpenTo =
+  (me) =>
+  ({ needs, when }) =>
+    (!needs || me.may(needs)) && (when?.(me) ?? true);
 
-/** `{name, path, component, standings, when?, options?}`. With no tabs, the first is the start. */
+const openTo = (kind) => (me) => AREAS.flatMap((area) => area[kind] ?? []).filter(isOpenTo(me));
+
+/** `{name, path, component, needs, when?, options?}`. With no tabs, the first is the start. */
 export const screensFor = openTo("screens");
 
 /** `{name, component}`. tabs.js says who gets which. */
 export const tabScreensFor = openTo("tabs");
 
-/** `{key, label, component}` */
+/** `{key, label, component, needs}` */
 export const reviewSectionsFor = openTo("reviewSections");
 
-/** `{key, component, standings}`: mounted once, draws nothing, and works behind every screen. */
+/** `{key, component, needs}`: mounted once, draws nothing, and works behind every screen. */
 export const workersFor = openTo("workers");

@@ -1,5 +1,4 @@
 import { LeadSender } from "../../components/leads/LeadSender";
-import { AT_WORK, OWNER, PARTNERS } from "../../constants/standings";
 import LeadDetailScreen from "../../screens/leads/LeadDetailScreen";
 import LeadFormScreen from "../../screens/leads/LeadFormScreen";
 import LeadImportScreen from "../../screens/leads/LeadImportScreen";
@@ -11,17 +10,17 @@ import TeamScreen from "../../screens/team/TeamScreen";
 export default {
   tabs: [{ name: "Leads", component: LeadsScreen }],
   screens: [
-    { name: "LeadForm", path: "lead-form", component: LeadFormScreen, standings: PARTNERS },
+    { name: "LeadForm", path: "lead-form", component: LeadFormScreen, needs: "sell" },
     { name: "LeadImport", path: "lead-import", component: LeadImportScreen, needs: "sell" },
-    { name: "LeadDetail", path: "leads/:leadId", component: LeadDetailScreen, standings: AT_WORK },
+    { name: "LeadDetail", path: "leads/:leadId", component: LeadDetailScreen, needs: "seeLeads" },
     {
       name: "QueuedLead",
       path: "queued-leads/:queuedId",
       component: QueuedLeadScreen,
-      standings: PARTNERS,
+      needs: "sell",
     },
-    { name: "Team", path: "team", component: TeamScreen, standings: OWNER },
-    { name: "TeamMember", path: "team/:memberId", component: TeamMemberScreen, standings: OWNER },
+    { name: "Team", path: "team", component: TeamScreen, needs: "runFirm" },
+    { name: "TeamMember", path: "team/:memberId", component: TeamMemberScreen, needs: "runFirm" },
   ],
-  workers: [{ key: "lead-queue", component: LeadSender, standings: PARTNERS }],
+  workers: [{ key: "lead-queue", component: LeadSender, needs: "sell" }],
 };

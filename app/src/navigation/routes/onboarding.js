@@ -1,9 +1,9 @@
-import { OWNER, PARTNERS, STAFF, WAITING } from "../../constants/standings";
 import AwaitingApprovalScreen from "../../screens/onboarding/AwaitingApprovalScreen";
 import FirmDetailsScreen from "../../screens/onboarding/FirmDetailsScreen";
 import FirmList from "../../components/onboarding/FirmList";
 import FirmReviewScreen from "../../screens/onboarding/FirmReviewScreen";
 import OnboardingQueue from "../../components/onboarding/OnboardingQueue";
+import FirmSummaryScreen from "../../screens/onboarding/FirmSummaryScreen";
 import OnboardingScreen from "../../screens/onboarding/OnboardingScreen";
 import RenewScreen from "../../screens/onboarding/RenewScreen";
 
@@ -15,29 +15,41 @@ export default {
       name: "Onboarding",
       path: "onboarding",
       component: OnboardingScreen,
-      standings: ["applicant"],
+      needs: "awaitApproval",
       when: (me) => !hasFirm(me),
     },
     {
       name: "AwaitingApproval",
       path: "awaiting-approval",
       component: AwaitingApprovalScreen,
-      standings: ["applicant"],
+      needs: "awaitApproval",
       when: hasFirm,
     },
-    { name: "Renew", path: "renew", component: RenewScreen, standings: ["renewing"] },
-    { name: "FirmDetails", path: "firm", component: FirmDetailsScreen, standings: PARTNERS },
+    { name: "Renew", path: "renew", component: RenewScreen, needs: "renewRegistration" },
+    { name: "FirmDetails", path: "firm", component: FirmDetailsScreen, needs: "sell" },
     {
       name: "EditFirm",
       path: "firm/edit",
       component: OnboardingScreen,
-      standings: [...OWNER, ...WAITING],
+      needs: "submitFirm",
       when: hasFirm,
     },
-    { name: "FirmReview", path: "firms/:partnerId", component: FirmReviewScreen, standings: STAFF },
+    {
+      name: "FirmReview",
+      path: "firms/:partnerId",
+      component: FirmReviewScreen,
+      needs: "seeWholeAccounts",
+    },
+    {
+      name: "FirmReview",
+      path: "firms/:partnerId",
+      component: FirmSummaryScreen,
+      needs: "browseFirms",
+      when: (me) => !me.may("seeWholeAccounts"),
+    },
   ],
   reviewSections: [
-    { key: "onboardings", label: "Onboardings", component: OnboardingQueue },
-    { key: "firms", label: "Firms", component: FirmList },
+    { key: "onboardings", label: "Onboardings", component: OnboardingQueue, needs: "reviewFirms" },
+    { key: "firms", label: "Firms", component: FirmList, needs: "browseFirms" },
   ],
 };

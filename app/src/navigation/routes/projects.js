@@ -1,4 +1,3 @@
-import { AT_WORK, STAFF } from "../../constants/standings";
 import BlocksScreen from "../../screens/projects/BlocksScreen";
 import OfferDetailScreen from "../../screens/projects/OfferDetailScreen";
 import OffersScreen from "../../screens/projects/OffersScreen";
@@ -13,7 +12,7 @@ import UnitFormScreen from "../../screens/publish/UnitFormScreen";
 import UnitImportScreen from "../../screens/publish/UnitImportScreen";
 import UpdateFormScreen from "../../screens/publish/UpdateFormScreen";
 
-const openTo = (standings, screens) => screens.map((screen) => ({ ...screen, standings }));
+const openTo = (needs, screens) => screens.map((screen) => ({ needs, ...screen }));
 
 export default {
   tabs: [{ name: "Projects", component: ProjectsScreen }],
@@ -22,15 +21,15 @@ export default {
       name: "PublishedItem",
       path: "published/:kind/:itemId",
       component: PublishedItemScreen,
-      standings: AT_WORK,
+      needs: "work",
     },
-    ...openTo(AT_WORK, [
+    ...openTo("work", [
       { name: "ProjectDetail", path: "projects/:projectId", component: ProjectDetailScreen },
-      { name: "Blocks", path: "blocks", component: BlocksScreen },
+      { name: "Blocks", path: "blocks", component: BlocksScreen, needs: "seeBlocks" },
       { name: "Offers", path: "offers", component: OffersScreen },
       { name: "OfferDetail", path: "offers/:offerId", component: OfferDetailScreen },
     ]),
-    ...openTo(STAFF, [
+    ...openTo("publish", [
       { name: "ProjectForm", path: "publish/project", component: ProjectFormScreen },
       { name: "UnitForm", path: "publish/unit", component: UnitFormScreen },
       { name: "UnitImport", path: "publish/units", component: UnitImportScreen },
@@ -39,5 +38,7 @@ export default {
       { name: "UpdateForm", path: "publish/update", component: UpdateFormScreen },
     ]),
   ],
-  reviewSections: [{ key: "publish", label: "Publish", component: PublishSection }],
+  reviewSections: [
+    { key: "publish", label: "Publish", component: PublishSection, needs: "publish" },
+  ],
 };

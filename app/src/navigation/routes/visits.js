@@ -1,24 +1,23 @@
 import { UpcomingKeeper } from "../../components/visits/UpcomingKeeper";
-import { AT_WORK, PARTNERS, STAFF } from "../../constants/standings";
 import { BuyerRecordScreen } from "../../screens/claims/BuyerRecordScreen";
 import { VisitDetailScreen } from "../../screens/visits/VisitDetailScreen";
 import { VisitFormScreen } from "../../screens/visits/VisitFormScreen";
 
 export default {
   screens: [
-    { name: "VisitForm", path: "visits/schedule", component: VisitFormScreen, standings: AT_WORK },
+    { name: "VisitForm", path: "visits/schedule", component: VisitFormScreen, needs: "bookVisits" },
     {
       name: "VisitDetail",
       path: "visits/:visitId",
       component: VisitDetailScreen,
-      standings: AT_WORK,
+      needs: "seeVisits",
     },
     {
       name: "BuyerRecord",
       path: "projects/:projectId/buyer",
       component: BuyerRecordScreen,
-      standings: STAFF,
+      needs: "seeBuyerRecords",
     },
   ],
-  workers: [{ key: "upcoming-visits", component: UpcomingKeeper, standings: PARTNERS }],
+  workers: [{ key: "upcoming-visits", component: UpcomingKeeper, needs: "sell" }],
 };

@@ -14,14 +14,13 @@ import { api, setRefusalHandler, setToken } from "../../services/api";
 import { reportError } from "../../services/crashReports";
 import { forgetAddress } from "../../services/device";
 import { forgetFiles } from "../../services/files/forgetFiles";
-import { clearCache, queryClient } from "../../services/queryCache";
+import { clearCache, forgetRecords, queryClient } from "../../services/queryCache";
 import { onClockCorrection, setAheadOfPhone } from "../../services/serverClock";
 import { dropLeadsOf, loadLeads } from "./storedLeads";
 import { tokenVault } from "../../services/tokenVault";
 
 const LOCKOUT_CODES = ["partner_suspended", "member_deactivated"];
 const ME = "/me";
-const KEPT_WHEN_SHUT_OUT = [ME, "/config"];
 const BRIEFLY = { timeout: 3000 };
 const session = () => selectSession(store.getState());
 
@@ -84,15 +83,13 @@ export const signOut = async () => {
 
 setRefusalHandler(({ status, code, message }, path) => {
   if (status === 401) return endSession(sessionExpired());
-  if (!LOCKOUT_CODES.includes(code)) return;
-  // Only /me can tell a lockout from an owner who may still renew.
+  if (![...LOCKOUT_CODES, "not_allowed"].includes(code)) return;
+  // Only /me can tell a lockout from an owner who may still renew, or say which duties are left.
   if (path !== ME) return queryClient.invalidateQueries(meQuery, { cancelRefetch: false });
   store.dispatch(lockedOut({ code, message, memberId: session().memberId }));
   if (code === "member_deactivated") {
     // Unsent leads stay: they are on no server, and the account may be reactivated.
-    queryClient.removeQueries({
-      predicate: ({ queryKey: [key] }) => !KEPT_WHEN_SHUT_OUT.includes(key),
-    });
+    forgetRecords();
     forgetFiles().catch(reportError);
   }
 });

@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf } from "@reduxjs/toolkit";
-import { sessionExpired, signedOut } from "./session";
+import { dutiesNoted, sessionExpired, signedOut } from "./session";
 
 const initialState = { project: null };
 
@@ -9,7 +9,9 @@ export const deskSlice = createSlice({
   initialState,
   reducers: { deskProjectChosen: (_state, { payload: project }) => ({ project }) },
   extraReducers: (builder) =>
-    builder.addMatcher(isAnyOf(signedOut, sessionExpired), () => initialState),
+    builder
+      .addCase(dutiesNoted, (state, { payload }) => (payload.hasChanged ? initialState : state))
+      .addMatcher(isAnyOf(signedOut, sessionExpired), () => initialState),
 });
 
 export const { deskProjectChosen } = deskSlice.actions;

@@ -10,6 +10,8 @@ export const sessionSlice = createSlice({
     recognised: (state, { payload: memberId }) => ({ ...state, memberId, lockout: null }),
     /** `{code, message, memberId}`, the code being `partner_suspended` or `member_deactivated`. */
     lockedOut: (state, { payload: lockout }) => ({ ...state, lockout }),
+    /** `duties` stands for those under which the stored records were read. */
+    dutiesNoted: (state, { payload: { duties } }) => ({ ...state, duties }),
     /** The token stopped working. Drafts and unsent work wait for the same account. */
     sessionExpired: () => ({ ...initialState, expired: true }),
     /** The user chose to leave. Slices drop what they hold for `payload.memberId`. */
@@ -17,5 +19,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, recognised, lockedOut, sessionExpired, signedOut } = sessionSlice.actions;
+export const { signedIn, recognised, lockedOut, dutiesNoted, sessionExpired, signedOut } =
+  sessionSlice.actions;
 export const selectSession = (state) => state.session;

@@ -26,7 +26,7 @@ const factsOf = (booking, isStaff) => [
 ];
 
 const Booking = ({ booking, navigation }) => {
-  const { isStaff } = useMe();
+  const { isStaff, may } = useMe();
   const { status, invoice } = booking;
   const gap = farFromPrice(booking.agreementValue, booking.unitPrice);
   return (
@@ -50,10 +50,14 @@ const Booking = ({ booking, navigation }) => {
             icon="file-text"
             title={`Invoice ${invoice.invoiceNumber}`}
             right={<StatusChip {...invoiceState(invoice)} />}
-            onPress={() => navigation.navigate("InvoiceDetail", { invoiceId: invoice.id })}
+            onPress={
+              may("seeInvoices")
+                ? () => navigation.navigate("InvoiceDetail", { invoiceId: invoice.id })
+                : undefined
+            }
           />
         )}
-        {isStaff && (
+        {may("seeBuyerRecords") && (
           <Row
             icon="list"
             title="Buyer's record"
@@ -80,12 +84,13 @@ const Booking = ({ booking, navigation }) => {
 
 const BookingDetailScreen = ({ navigation, route }) => {
   const { bookingId } = route.params;
-  const { isStaff, isOwner } = useMe();
+  const { may, isOwner } = useMe();
+  const mayDecide = may("decideBookings");
   const query = useBooking(bookingId);
   const booking = query.data;
   const question = useQuestion(booking);
 
-  const footer = isStaff
+  const footer = mayDecide
     ? booking && !cancelProblem(booking) && <BookingButtons booking={booking} question={question} />
     : booking &&
       isOwner &&
@@ -101,7 +106,7 @@ const BookingDetailScreen = ({ navigation, route }) => {
       <QueryState query={query}>
         {() => <Booking booking={booking} navigation={navigation} />}
       </QueryState>
-      {isStaff && booking && <BookingSheets question={question} />}
+      {mayDecide && booking && <BookingSheets question={question} />}
     </Screen>
   );
 };

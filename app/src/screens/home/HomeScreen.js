@@ -1,5 +1,7 @@
+import { Brand } from "../../components/home/Brand";
 import { MonthFigures } from "../../components/home/MonthFigures";
 import { NextVisits } from "../../components/home/NextVisits";
+import { SetupSteps } from "../../components/home/SetupSteps";
 import { WaitingQueues } from "../../components/home/WaitingQueues";
 import { ExpiryWarning } from "../../components/onboarding/ExpiryWarning";
 import { OfferCard } from "../../components/projects/OfferCard";
@@ -8,7 +10,7 @@ import { useMe } from "../../hooks";
 import { useHome } from "../../hooks/api/home";
 
 const HomeScreen = ({ navigation }) => {
-  const { member, partner } = useMe();
+  const { member, partner, may } = useMe();
   const home = useHome();
   const allOffers = {
     title: "See all",
@@ -22,12 +24,14 @@ const HomeScreen = ({ navigation }) => {
       subtitle={[member.name, partner?.firmName].filter(Boolean).join(" · ")}
       onRefresh={home.refetch}
     >
+      <Brand />
       <ExpiryWarning />
       <QueryState query={home}>
-        {({ month, waiting, visits, offer }) => (
+        {({ month, waiting, visits, offer, setup }) => (
           <>
+            {setup && <SetupSteps setup={setup} />}
             {waiting && <WaitingQueues waiting={waiting} />}
-            <NextVisits visits={visits} />
+            {may("bookVisits") && <NextVisits visits={visits} />}
             {month && <MonthFigures month={month} />}
             {offer && (
               <Section title="Latest offer" action={allOffers}>

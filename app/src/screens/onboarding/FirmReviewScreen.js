@@ -17,7 +17,7 @@ import { DecisionButtons } from "../../components/review/Decision";
 import { DocumentScreen, InlineDocument } from "../../components/review/DocumentScreen";
 import { FirmMembers } from "../../components/team/FirmMembers";
 import { QueryState } from "../../components/ui";
-import { useNow, useQuestion } from "../../hooks";
+import { useMe, useNow, useQuestion } from "../../hooks";
 import { useFirmReview } from "../../hooks/api/firms";
 import { useCertificateView } from "../../hooks/useCertificateView";
 import { useReviewNotes } from "../../hooks/useReviewNotes";
@@ -30,6 +30,7 @@ const FirmReviewScreen = ({ navigation, route }) => {
   const now = useNow();
   const findings = firm ? findingsOn(firm, now) : [];
   const waits = firm?.submission.status === "pending";
+  const mayReview = useMe().may("reviewFirms");
   const before = waits ? firm.checks.changes?.before : undefined;
   const certificate = useCertificateView(firm);
   const notes = useReviewNotes(firm?.submission.id);
@@ -48,6 +49,7 @@ const FirmReviewScreen = ({ navigation, route }) => {
       document={certificate}
       onRefresh={query.refetch}
       footer={
+        mayReview &&
         waits && (
           <DecisionButtons
             question={question}
@@ -67,7 +69,7 @@ const FirmReviewScreen = ({ navigation, route }) => {
             <ReviewChecks findings={findings} places={firm.reading.places} />
             <FirmFacts details={submission} before={before} steps={["firm", "bank"]} />
             <SupportingFiles files={submission.supportingFiles} />
-            {(waits || notes.hasWriting) && <ReviewNotes notes={notes} />}
+            {mayReview && (waits || notes.hasWriting) && <ReviewNotes notes={notes} />}
           </>
         )}
       </QueryState>
@@ -85,7 +87,7 @@ const FirmReviewScreen = ({ navigation, route }) => {
           hasNext={Boolean(firm.nextPartnerId)}
         />
       )}
-      {firm && <SuspensionButton firm={firm} />}
+      {firm && mayReview && <SuspensionButton firm={firm} />}
       <LeaveGuard when={notes.hasWriting && !decided} />
     </DocumentScreen>
   );

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { formatPhone } from "#rules/phone";
+import { describeDuties } from "#rules/staff";
 import { formatDate } from "#rules/time";
 import { Avatar, Card, Row, Screen, StatusChip, Text } from "../../components/ui";
 import { ProtectedImage } from "../../components/viewer/ProtectedImage";
@@ -10,7 +11,7 @@ import { SignOutRow } from "../../components/profile/SignOutRow";
 const ROLE_NAMES = { owner: "Owner", member: "Team member", staff: "Developer staff" };
 
 const ProfileScreen = ({ navigation }) => {
-  const { member, partner, isOwner } = useMe();
+  const { member, partner, isOwner, isStaff, duties, projectIds, may } = useMe();
   return (
     <Screen title="Profile">
       <Card className="flex-row items-center gap-4">
@@ -35,6 +36,19 @@ const ProfileScreen = ({ navigation }) => {
           />
         )}
         {isOwner && <Row icon="users" title="Team" onPress={() => navigation.navigate("Team")} />}
+        {isStaff && (
+          <Row icon="key" title="Your duties" subtitle={describeDuties(duties, projectIds)} />
+        )}
+        {may("administer") && (
+          <>
+            <Row icon="users" title="Staff" onPress={() => navigation.navigate("Staff")} />
+            <Row
+              icon="image"
+              title="Name and logo"
+              onPress={() => navigation.navigate("Developer")}
+            />
+          </>
+        )}
         <Row
           icon="bell"
           title="Notification settings"

@@ -43,11 +43,11 @@ const Offer = ({ offer, navigate }) => {
 
 const OfferDetailScreen = ({ navigation, route }) => {
   const { offerId } = route.params;
-  const { isStaff } = useMe();
+  const mayPublish = useMe().may("publish");
   const [doomed, setDoomed] = useState(null);
   const offer = useOffer(offerId);
   const isGone = offer.error?.status === 404;
-  const canTakeDown = isStaff && offer.data && !isGone;
+  const canTakeDown = mayPublish && offer.data && !isGone;
 
   return (
     <Screen

@@ -4,7 +4,7 @@ import { useMe } from "../../hooks";
 import { usePublishedList } from "../../hooks/api/publishing";
 
 const OffersScreen = ({ navigation, route }) => {
-  const { isStaff } = useMe();
+  const mayPublish = useMe().may("publish");
   const projectId = route.params?.projectId;
   const offers = usePublishedList("offers", projectId);
   const create = () => navigation.navigate("OfferForm", route.params);
@@ -13,7 +13,7 @@ const OffersScreen = ({ navigation, route }) => {
     <Screen
       title="Offers"
       scroll={false}
-      floating={isStaff && <AddButton label="New offer" onPress={create} />}
+      floating={mayPublish && <AddButton label="New offer" onPress={create} />}
     >
       <PagedList
         cards
@@ -22,7 +22,7 @@ const OffersScreen = ({ navigation, route }) => {
         empty={{
           icon: "gift",
           title: "No offers just now",
-          message: isStaff
+          message: mayPublish
             ? "Publish one, and every approved partner is told."
             : "You will get a notification when there is one.",
         }}

@@ -42,7 +42,7 @@ const Buttons = ({ buttons }) => (
 const ProjectDetailScreen = ({ navigation, route }) => {
   const { projectId, leadId, section: asked } = route.params;
   const section = SECTIONS.some(({ value }) => value === asked) ? asked : "overview";
-  const { isStaff } = useMe();
+  const me = useMe();
   const { project, inventory, blocks, lead, offers, collaterals, updates } = useProjectScreen({
     projectId,
     leadId,
@@ -50,9 +50,10 @@ const ProjectDetailScreen = ({ navigation, route }) => {
   const show = (next) => navigation.setParams({ section: next });
   const open = (screen, more) => () => navigation.navigate(screen, { projectId, ...more });
 
-  const buttons = isStaff
+  const buttons = me.may("publish")
     ? STAFF_BUTTONS[section].map(([title, screen]) => ({ title, onPress: open(screen) }))
-    : section === "overview" && [
+    : me.may("sell") &&
+      section === "overview" && [
         { title: "Schedule visit", onPress: open("VisitForm", leadId && { leadId }) },
         { title: "Block unit", onPress: () => show("units") },
       ];
@@ -62,7 +63,7 @@ const ProjectDetailScreen = ({ navigation, route }) => {
       title={project.data?.name ?? "Project"}
       subtitle={lead.data ? `Choose a unit for ${lead.data.name}` : project.data?.city}
       right={
-        isStaff &&
+        me.may("publish") &&
         project.data && (
           <IconButton icon="edit-2" label="Edit project" onPress={open("ProjectForm")} />
         )

@@ -5,11 +5,12 @@ import { useMe } from "../../hooks";
 import { useProjectList } from "../../hooks/api/projects";
 
 const ProjectsScreen = ({ navigation: { navigate } }) => {
-  const { isStaff } = useMe();
+  const me = useMe();
+  const mayPublish = me.may("publish");
   const projects = useProjectList();
   const create = () => navigate("ProjectForm");
   const shortcut = { small: true, variant: "soft", className: "flex-1" };
-  const empty = isStaff
+  const empty = mayPublish
     ? { title: "Create your first project", action: { title: "Create a project", onPress: create } }
     : { title: "No projects yet", message: "They show here once the developer publishes them." };
 
@@ -17,7 +18,7 @@ const ProjectsScreen = ({ navigation: { navigate } }) => {
     <Screen
       title="Projects"
       scroll={false}
-      floating={isStaff && <AddButton label="New project" onPress={create} />}
+      floating={mayPublish && <AddButton label="New project" onPress={create} />}
     >
       <PagedList
         cards
@@ -25,7 +26,9 @@ const ProjectsScreen = ({ navigation: { navigate } }) => {
         empty={{ icon: "grid", ...empty }}
         header={
           <View className="flex-row gap-2.5">
-            <Button {...shortcut} icon="lock" title="Blocks" onPress={() => navigate("Blocks")} />
+            {me.may("seeBlocks") && (
+              <Button {...shortcut} icon="lock" title="Blocks" onPress={() => navigate("Blocks")} />
+            )}
             <Button {...shortcut} icon="gift" title="Offers" onPress={() => navigate("Offers")} />
           </View>
         }

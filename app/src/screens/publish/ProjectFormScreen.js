@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { formatRupees } from "#rules/money";
 import { formatPhone } from "#rules/phone";
 import { PROJECT_STATUS_LABELS, projectSchema } from "#rules/projects";
+import { PictureField } from "../../components/attach/PictureField";
 import { StaffForm } from "../../components/projects/StaffForm";
 import { ConflictSheet } from "../../components/saves/ConflictSheet";
 import { AmountField, Chips, FieldFrame, FormControl, FormField } from "../../components/ui";
@@ -9,6 +10,8 @@ import { WhenLoaded } from "../../components/WhenLoaded";
 import { useAppForm } from "../../hooks";
 import { useCreateProject, useEditProject, useProject } from "../../hooks/api/projects";
 import { asTyped, useEditForm } from "../../hooks/useEditForm";
+import { useKeptForm } from "../../hooks/useKeptForm";
+import { useUploading } from "../../hooks/useUploads";
 
 const STATUSES = Object.entries(PROJECT_STATUS_LABELS).map(([value, label]) => ({ value, label }));
 
@@ -21,6 +24,7 @@ const NEW_PROJECT = {
   taxRate: "18",
   address: "",
   deskPhone: "",
+  coverUrl: "",
 };
 
 const percent = (rate) => `${rate}%`;
@@ -34,6 +38,7 @@ const FIELDS = {
   taxRate: { label: "Tax", format: percent },
   address: { label: "Site address" },
   deskPhone: { label: "Site desk phone", format: formatPhone },
+  coverUrl: { label: "Cover photo", format: () => "A new photo" },
 };
 
 const ProjectForm = ({ form, project, children }) => {
@@ -43,7 +48,7 @@ const ProjectForm = ({ form, project, children }) => {
     <StaffForm
       form={form}
       title={project ? "Edit project" : "New project"}
-      submit={{ title: project ? "Save project" : "Create project" }}
+      submit={{ title: project ? "Save project" : "Create project", disabled: useUploading() }}
     >
       <FormField form={form} name="name" label="Project name" kind="name" />
       <FormField form={form} name="city" label="City" kind="name" />
@@ -59,6 +64,12 @@ const ProjectForm = ({ form, project, children }) => {
       </FieldFrame>
       <FormField form={form} name="address" label="Site address" optional multiline />
       <FormField form={form} name="deskPhone" label="Site desk phone" kind="phone" optional />
+      <PictureField
+        form={form}
+        name="coverUrl"
+        label="Cover photo"
+        hint="Crop it about twice as wide as it is tall."
+      />
       {children}
     </StaffForm>
   );
@@ -72,6 +83,7 @@ const NewProject = ({ navigation }) => {
     onSubmit: async (values) =>
       navigation.replace("ProjectDetail", { projectId: (await create.run(values)).id }),
   });
+  useKeptForm(form);
   return <ProjectForm form={form} />;
 };
 

@@ -15,7 +15,7 @@ import { VisitPass } from "../../components/visits/detail/VisitPass";
 
 export const VisitDetailScreen = ({ route }) => {
   const query = useVisit(route.params.visitId);
-  const { isStaff } = useMe();
+  const { isStaff, mayAt } = useMe();
   const now = useNow();
   const visit = query.error?.isRefusal ? undefined : query.data;
   const shown = { visit, now };
@@ -33,7 +33,7 @@ export const VisitDetailScreen = ({ route }) => {
           <>
             <VisitPass {...shown} />
             <VisitOutcome visit={visit} />
-            {isStaff && <StaffActions visit={visit} />}
+            {mayAt("runDesk", visit.projectId) && <StaffActions visit={visit} />}
             {!isStaff && <TooLateNotice {...shown} />}
             {!isStaff && <Shortcuts {...shown} />}
             {!isStaff && <GiveHeadsUp {...shown} />}

@@ -3,17 +3,15 @@ import { discardFile, headOf, sizeOf } from "./localFile";
 import { makePreview } from "./pictures";
 
 const NOT_A_PICTURE = "This isn't a picture. Take a photo, or choose one.";
-const UNDECODABLE = {
-  document: "This device can't open that picture. Take a new photo, or choose a PDF.",
-  photo: "This device can't open that picture. Take a new photo, or choose another.",
-};
+const undecodable = (purpose) =>
+  `This device can't open that picture. Take a new photo, or choose ${purpose === "document" ? "a PDF" : "another"}.`;
 
 const examine = async (uri, purpose) => {
   const bytes = await sizeOf(uri);
   if (bytes === 0) return { problem: FILE_PROBLEMS.empty };
 
   const recognised = recogniseFile(await headOf(uri));
-  if (purpose === "photo" && recognised?.kind !== "image") return { problem: NOT_A_PICTURE };
+  if (purpose !== "document" && recognised?.kind !== "image") return { problem: NOT_A_PICTURE };
   if (!recognised) return { problem: FILE_PROBLEMS.otherKind() };
   if (recognised.kind === "pdf") {
     const problem = sizeProblem("pdf", bytes);
@@ -24,7 +22,7 @@ const examine = async (uri, purpose) => {
   // Many phones cannot decode 10-bit HEIC, and most browsers no HEIC at all.
   return makePreview(source).then(
     (preview) => ({ picture: { source, preview } }),
-    () => ({ problem: UNDECODABLE[purpose] }),
+    () => ({ problem: undecodable(purpose) }),
   );
 };
 

@@ -62,7 +62,7 @@ export const PICKERS = {
   },
   library: () => choosePhoto(() => ImagePicker.launchImageLibraryAsync(PHOTO_OPTIONS)),
   file: async (purpose) => {
-    const type = purpose === "photo" ? ["image/*"] : ["application/pdf", "image/*"];
+    const type = purpose === "document" ? ["application/pdf", "image/*"] : ["image/*"];
     return (await chooseDocument(type))?.uri ?? null;
   },
 };

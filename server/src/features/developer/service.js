@@ -10,10 +10,10 @@ const present = ({ name = null, logoUrl = null } = {}) => ({ name, logoUrl });
 
 export const getDeveloper = async ({ db }) => present(await readRow(db, "developer", ID));
 
-/** What anyone may see: `{name, logo}`, each null until it is set. */
+/** What anyone may see: `{name, logo}`, or nothing while neither is set. */
 export const readBrand = async (db) => {
   const { name = null, logo = null } = (await readRow(db, "developer", ID)) ?? {};
-  return { name, logo: JSON.parse(logo) };
+  return name || logo ? { name, logo: JSON.parse(logo) } : undefined;
 };
 
 export const lockDeveloper = async ({ db }) => {

@@ -73,7 +73,7 @@ export const drawPass = ({ now, settings }, visit, facts) => {
     title: `Your visit to ${visit.projectName}`,
     problem,
     pass: {
-      brand: (brand.name || brand.logo) && brand,
+      brand,
       url: visit.passUrl,
       projectName: visit.projectName,
       buyer: visit.leadName,

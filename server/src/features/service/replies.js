@@ -15,7 +15,7 @@ const sampleAccount = shape({
 });
 
 export const appConfig = shape({
-  developer: brand,
+  developer: brand.optional().describe("Once an admin has set a name or a logo"),
   reraNumberRule: text,
   sentryDsn: text.optional().describe("If crash reports are set up"),
   publicUrl: text.optional().describe("What goes before a passUrl, if it is set"),

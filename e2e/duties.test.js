@@ -1,0 +1,123 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { PRIVATE, makeEverything } from "../server/test/support/everything.js";
+import { makeImage } from "../server/test/support/files.js";
+import { hire } from "../server/test/support/staff.js";
+import { chooseFile, cropAndUpload } from "./support/attach.js";
+import { startJourney } from "./support/journey.js";
+
+const row = (page, name) => page.getByRole("button", { name }).first();
+const tick = (page, name) => page.getByRole("checkbox", { name, exact: true }).click();
+const tabsOf = async (page) => {
+  const tabs = page.locator('a[role="tab"]');
+  await tabs.first().waitFor();
+  return tabs.evaluateAll((all) => all.map((tab) => tab.ariaLabel));
+};
+const storedBy = (page) => page.evaluate(() => localStorage.getItem("query-cache") ?? "");
+
+test("the first admin sets up the developer, a project and staff from Home", async (t) => {
+  const world = await startJourney(t);
+  const page = await world.open(world.staff);
+  const picture = await makeImage({ width: 800, height: 400 });
+  await page.see("0 of 4 done");
+  await page.checkAccess();
+
+  await row(page, "Add your name and logo").click();
+  await page.field("Company name").fill("Rao Homes");
+  await chooseFile(page, "Logo", picture);
+  await cropAndUpload(page);
+  await page.button("Save").click();
+  await page.see("1 of 4 done");
+  await page.see(/^Rao Homes$/);
+
+  await row(page, "Create a project").click();
+  await page.field("Project name").fill("Lakeside");
+  await page.field("City").fill("Pune");
+  await page.field("Starting price").fill("8500000");
+  await page.field("Commission (%)").fill("2");
+  await chooseFile(page, "Cover photo", picture);
+  const coverUrl = await cropAndUpload(page);
+  await page.button("Create project").click();
+  await page.heading("Lakeside").waitFor();
+  const [project] = (await world.staff.ok.get("/projects")).items;
+  assert.equal(project.coverUrl, coverUrl);
+
+  await page.visit("");
+  await row(page, "Add your staff").click();
+  await page.button("Add staff").click();
+  await page.field("Name").fill("Nila Rao");
+  await page.field("Mobile number").fill("98123 00001");
+  await page.button("Add to staff").click();
+  await page.see("Choose at least one duty.");
+  await tick(page, "Desk");
+  await page.getByRole("switch", { name: "All projects" }).click();
+  await tick(page, "Lakeside");
+  await page.checkAccess();
+  await page.button("Add to staff").click();
+  await page.see("Desk at 1 project");
+
+  page.expectRefusal(409);
+  await row(page, "Test Staff").click();
+  await tick(page, "Admin");
+  await page.button("Save").click();
+  await page.see("Test Staff is the only admin.");
+
+  await page.visit("staff");
+  await row(page, "Nila Rao").click();
+  await page.button("Remove from staff").click();
+  await page.sheet().getByRole("button", { name: "Remove", exact: true }).click();
+  await page.heading("Staff").waitFor();
+  await page.seeNo("Desk at 1 project");
+
+  await page.visit("");
+  await page.see("2 of 4 done");
+  await row(page, "Invite your firms").click();
+  await page.heading("Invitations").waitFor();
+
+  const signIn = await world.open(null);
+  await signIn.heading("Rao Homes").waitFor();
+  await signIn.locator('img[src^="data:image/jpeg"]').waitFor({ state: "attached" });
+});
+
+test("each duty gets its own tabs and buttons, and a change of duties drops what was stored", async (t) => {
+  const world = await startJourney(t);
+  const { owner, project, visit, submittedBooking } = await makeEverything(
+    world,
+    world.clock.now(),
+  );
+  const firmPage = `firms/${owner.partnerId}`;
+  const has = async (page, name) => (await page.button(name).count()) > 0;
+
+  const admin = await world.open(await hire(world, ["admin"]));
+  assert.deepEqual(await tabsOf(admin), ["Home", "Projects", "Profile"]);
+
+  const finance = await world.open(await hire(world, ["finance"]), firmPage);
+  await finance.see(PRIVATE.bankAccount);
+  assert.equal(await has(finance, "Suspend firm"), false);
+  await finance.visit(`bookings/${submittedBooking.id}`);
+  await finance.see("Agreement value");
+  assert.equal(await finance.getByRole("button", { name: /Confirm|Buyer's record/ }).count(), 0);
+
+  const sales = await world.open(await hire(world, ["sales"]), firmPage);
+  await sales.see(owner.sent.reraNumber);
+  assert.equal(await sales.getByText(owner.sent.taxId).count(), 0);
+  await sales.visit(`visits/${visit.id}`);
+  await sales.see(PRIVATE.buyerName);
+  assert.equal(await sales.getByRole("button", { name: /Confirm/ }).count(), 0);
+
+  const person = await hire(world, ["desk"], [project.id]);
+  const desk = await world.open(person);
+  await desk.see(PRIVATE.buyerName);
+  assert.equal(await desk.getByRole("button", { name: /^Invoices/ }).count(), 0);
+  await desk.waitForFunction(
+    (name) => localStorage["query-cache"]?.includes(name),
+    PRIVATE.buyerName,
+  );
+
+  await world.staff.ok.patch(`/staff/${person.id}`, { duties: ["finance"] });
+  desk.expectRefusal(403);
+  await row(desk, PRIVATE.buyerName).click();
+  await desk.see("Invoices to pay");
+  await desk.waitForFunction(() => localStorage["query-cache"]?.includes("invoicesToPay"));
+  assert.equal((await storedBy(desk)).includes(PRIVATE.buyerName), false);
+});
