@@ -53,7 +53,23 @@ test("staff are added and removed while the server runs, and nothing of the stan
   const session = await anonymous.ok.post("/auth/otp/verify", { phone: "9876543210", code });
   assert.deepEqual([session.role, session.partnerStatus], ["staff", null]);
 
-  await installation.insist(["staff", "remove", "--phone", "9876543210"]);
+  const dutiesAfter = async (...options) => {
+    await installation.insist([
+      "staff",
+      "add",
+      "--name",
+      "Meera",
+      "--phone",
+      "9876543210",
+      ...options,
+    ]);
+    return (await server.as(session).ok.get("/me")).member.duties.join();
+  };
+  assert.equal(await dutiesAfter("--duty", "sales", "--duty", "desk,admin"), "desk,sales,admin");
+  assert.equal(await dutiesAfter(), "desk,onboarding,sales,finance,admin");
+
+  const removal = await installation.run(["staff", "remove", "--phone", "9876543210"]);
+  assert.match(removal.stderr, /Nobody is an admin now/);
   assertRefused(await server.as(session).get("/me"), 403, "member_deactivated");
   const again = await installation.run(["staff", "remove", "--phone", "9876543210"]);
   assert.match(again.stderr, /No staff account/);

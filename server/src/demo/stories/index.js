@@ -1,3 +1,4 @@
+import { editDeveloper } from "../../features/developer/service.js";
 import { addStaff } from "../../features/members/staff.js";
 import { markAllNoticesRead } from "../../features/notices/service.js";
 import { PEOPLE } from "../cast.js";
@@ -14,14 +15,22 @@ import { visits } from "./visits.js";
 export const staff = ({ scene, day }) =>
   scene(day(-120), "staff", (ctx) => addStaff(ctx, PEOPLE.staff));
 
+const office = ({ scene, day }) =>
+  scene(day(-119), "staff", async (ctx) => {
+    await editDeveloper(ctx, { name: "Sample Developers" });
+    await addStaff(ctx, { ...PEOPLE.reception, duties: ["desk"] });
+    await addStaff(ctx, { ...PEOPLE.accounts, duties: ["finance"] });
+  });
+
 const olderNoticesRead = ({ scene, day }) => {
-  for (const key of ["staff", "owner", "agent", "teammate"]) {
+  for (const key of ["staff", "reception", "accounts", "owner", "agent", "teammate"]) {
     scene(day(-1, "09:00"), key, markAllNoticesRead);
   }
 };
 
 export const stories = [
   staff,
+  office,
   projects,
   inventory,
   publishing,
