@@ -33,12 +33,28 @@ test("a code and two keys check a buyer in, and the box is ready for the next", 
     assert.equal((await site.read(visit)).arrivedAt, at("12:05"));
   }
 
+  // A code that has been used stays on show, and the next one replaces it.
+  await desk.keyboard.type(visits[0].code);
+  await desk.keyboard.press("Enter");
+  await desk.seeOn("Asha", "Mon 7 Jan, 12:00 pm");
   await enterCode(desk, await confirmed("Chitra", at("15:00")));
   await desk.keyboard.press("Escape");
   await desk.locator("[role=searchbox]:focus").waitFor();
   await desk.getByRole("searchbox").fill(site.agent.name);
   await desk.seeOn("Chitra", "Mon 7 Jan, 3:00 pm");
   await desk.seeOn("Asha", "Mon 7 Jan, 12:00 pm");
+});
+
+test("a fast typist need not wait between the two keys", async (t) => {
+  const { site, confirmed, openDesk } = await startAtSite(t);
+  const visit = await confirmed("Asha", at("12:00"));
+  const desk = await openDesk("desk", { viewport: SMALL_PHONE });
+  await desk.seeOn("Asha", "Confirmed");
+
+  await desk.getByRole("searchbox").click();
+  await desk.keyboard.type(`${visit.code}\n\n`);
+  await desk.see("Checked in: Asha");
+  assert.equal((await site.read(visit)).status, "completed");
 });
 
 test("an old code asks when the buyer came, and a time that changes who was first needs a reason", async (t) => {
@@ -156,7 +172,7 @@ test("unlisted and direct buyers are recorded on the spot, shown round, and prin
   await desk.choice("On site · 1").waitFor();
 
   await desk.choice("Checked in · 2").click();
-  await desk.button("Correct: Sneha Reddy").click();
+  await desk.button("Edit feedback: Sneha Reddy").click();
   await desk.choice("Warm").click();
   await desk.pressInSheet("Save");
   await desk.seeOn("Sneha Reddy", "Warm. Wants a high floor. Shown round by Meera.");
@@ -187,7 +203,6 @@ test("the desk books for a firm that phones, and cannot overfill a slot", async 
   await desk.field("Buyer's phone").fill(taken.leadPhone);
   await desk.button("Move that visit").waitFor();
   await desk.field("Buyer's phone").fill(BUYER.phone);
-  await desk.choice("A firm").click();
   await desk.button("Firm: Choose").click();
   await desk.choice("Keystone Homes").click();
   await desk.field("Buyer's name").fill("Sneha Reddy");

@@ -180,3 +180,16 @@ test("the desk remembers its project, and turns to any day", async (t) => {
   await desk.button("Project: Zenith Towers").waitFor();
   await desk.button("Day: Today, Mon 7 Jan").waitFor();
 });
+
+test("changing only a request's party confirms it", async (t) => {
+  const { site, request, openDesk } = await startAtSite(t);
+  const visit = await request("Asha", at("11:00", 1));
+  const desk = await openDesk("review?section=requests");
+
+  await desk.button("Move: Asha").click();
+  await desk.button("Increase attendees").click();
+  await desk.button("Save changes").click();
+  await desk.see("No requests waiting");
+  const { status, attendees } = await site.read(visit);
+  assert.deepEqual([status, attendees], ["confirmed", 3]);
+});

@@ -49,6 +49,9 @@ test("300 requests are confirmed in 3 clicks, and their day opens at the current
   await desk.group("2:00 pm").getByText("Now").waitFor();
   assert.ok((await desk.group("2:00 pm").boundingBox()).y < 300);
   assert.ok((await desk.getByRole("group", { name: /^Buyer/ }).count()) < 100);
+  await desk.group("2:00 pm").hover();
+  while ((await desk.group(nameOf(299)).count()) === 0) await desk.mouse.wheel(0, 1500);
+  assert.ok((await desk.getByRole("group", { name: /^Buyer/ }).count()) < 100);
 
   await desk.choice("Late · 143").click();
   await desk.button("Select all").click();

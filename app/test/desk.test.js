@@ -160,3 +160,21 @@ test("a buyer who comes early is counted as booked", async () => {
   await screen.findByText("Checked in: Asha");
   expect(await read(`/visits/${visit.id}`)).toMatchObject({ status: "completed", attendees: 5 });
 });
+
+test("feedback keeps what a colleague added, and asks where both gave the interest", async () => {
+  const { leadId } = await request("Asha", "11:00");
+  const visit = await postAs(PHONES.staff, "/visits/walk-in", { leadId, projectId: project.id });
+  await renderInApp(<StaffActions visit={visit} />, { me });
+  await press("Host and feedback");
+  await press("Hot", "radio");
+  await api.post(`/visits/${visit.id}/feedback`, { interest: "cold", host: "Meera" });
+
+  // The save waits for the answer below, so the press is not awaited.
+  fireEvent.press(screen.getByRole("button", { name: "Save" }));
+  await screen.findByText("Theirs, saved now");
+  await press(/^Hot.*Yours/, "radio");
+  await press("Save with this choice");
+  await screen.findByText("Saved: Asha");
+  const { feedback } = await read(`/visits/${visit.id}`);
+  expect(feedback).toEqual({ interest: "hot", note: null, host: "Meera" });
+});

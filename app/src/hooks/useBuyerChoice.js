@@ -26,7 +26,7 @@ export const withBuyerChoice = (schema) => {
 };
 
 /** The firms that hold the typed number, once it `isWhole`, and the `lead` chosen among them. */
-export const useBuyerChoice = ({ control, setValue }, projectId) => {
+export const useBuyerChoice = ({ control, setValue }, projectId, { mayBeDirect = false } = {}) => {
   const [typed, broughtBy] = useWatch({ control, name: ["phone", "broughtBy"] });
   const number = normalisePhone(typed);
   const lookUp = useWalkInLeads(projectId, number);
@@ -34,11 +34,12 @@ export const useBuyerChoice = ({ control, setValue }, projectId) => {
 
   useEffect(() => setValue("broughtBy", ""), [number, setValue]);
   // Between two firms the desk must choose, since the commission can rest on it.
-  const onlyLeadId = leads?.length === 1 && !leads[0].refusal ? leads[0].id : null;
+  const onlyLead = leads?.length === 1 && !leads[0].refusal && leads[0].id;
+  const obvious = leads?.length === 0 && !mayBeDirect ? ANOTHER_FIRM : onlyLead;
   useEffect(() => {
-    if (onlyLeadId && broughtBy === "") setValue("broughtBy", onlyLeadId);
-  }, [onlyLeadId, broughtBy, setValue]);
+    if (obvious && broughtBy === "") setValue("broughtBy", obvious);
+  }, [obvious, broughtBy, setValue]);
 
   const lead = leads?.find(({ id }) => id === broughtBy);
-  return { isWhole: Boolean(number), lookUp, broughtBy, lead };
+  return { isWhole: Boolean(number), lookUp, broughtBy, lead, mayBeDirect };
 };

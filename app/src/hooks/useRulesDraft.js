@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { rebase } from "#rules/merge";
+import { indiaDate } from "#rules/time";
 import { visitRulesSchema } from "#rules/visits/schemas";
 import { DEFAULT_VISIT_RULES } from "#rules/visits/slots";
+import { serverNow } from "../services/serverClock";
 
 const NO_EDITS = { seen: {}, values: {} };
 
@@ -28,8 +30,10 @@ export const useRulesDraft = (saved) => {
   };
 
   // The edits hold only the dates that this person changed, each with what they first saw of it.
+  // Dates that have passed go with the first change.
   const changeDate = (date, special, seen) => {
-    const [before, after] = [edits.seen.specialDates ?? [], edits.values.specialDates ?? []];
+    const passed = rules.specialDates.filter((other) => other.date < indiaDate(serverNow()));
+    const [before, after] = [edits.seen.specialDates ?? passed, edits.values.specialDates ?? []];
     const isChanged = [...before, ...after].some((other) => other.date === date);
     setEdits({
       seen: { ...edits.seen, specialDates: isChanged ? before : withDate(before, date, seen) },

@@ -14,6 +14,11 @@ export const NOTING_TAPS = {
   },
 };
 
+/** What a key brings up has no second tap to fear. */
+export const noteKey = () => {
+  lastTapAt = -Infinity;
+};
+
 const followsTap = () => performance.now() - lastTapAt < BROUGHT_UP_WITHIN;
 
 /**

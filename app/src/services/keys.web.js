@@ -1,4 +1,8 @@
-export const focusForKeys = (control) => control?.focus({ preventScroll: true });
+/** Text that the control holds is selected, so that the next key replaces it. */
+export const focusForKeys = (control) => {
+  control?.focus({ preventScroll: true });
+  control?.select?.();
+};
 
 const CHOICES = ["checkbox", "radio", "switch", "tab"];
 

@@ -31,6 +31,7 @@ export const isEnteredLate = ({ arrivedAt, markedAt }) => arrivedAt < markedAt;
 /** Came today, and the desk has yet to record how the tour went. */
 export const isOnSite = (visit, now) =>
   visit.status === "completed" &&
+  Boolean(visit.arrivedAt) &&
   !visit.tourEndedAt &&
   indiaDate(visit.arrivedAt) === indiaDate(now);
 

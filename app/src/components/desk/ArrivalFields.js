@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { formatMoment } from "#rules/time";
 import { partyOf } from "#rules/visits/wording";
+import { useFirstFocus } from "../../hooks/useFirstFocus";
 import { ConflictSheet } from "../saves/ConflictSheet";
 import { Banner, Button, FormControl, FormError, FormField } from "../ui";
 import { PartyStepper } from "../visits/PartyStepper";
@@ -37,6 +38,7 @@ export const ArrivalFields = ({ form, booked, onCount }) => (
 /** In place of a form from useArrivalForm whose buyer turns out to have `arrived` already. */
 export const AlreadyArrived = ({ form, onDone }) => {
   const { leadName, arrivedAt, feedback } = form.arrived;
+  const button = useFirstFocus();
   const hasNote = useWatch({ control: form.control, name: "outcomeNote" }).trim() !== "";
   return (
     <>
@@ -49,9 +51,9 @@ export const AlreadyArrived = ({ form, onDone }) => {
       <OutcomeNote form={form} />
       <FormError form={form} />
       {hasNote ? (
-        <Button title="Add my note" loading={form.submitting} onPress={form.submit} />
+        <Button ref={button} title="Add my note" loading={form.submitting} onPress={form.submit} />
       ) : (
-        <Button title="Done" variant="secondary" onPress={onDone} />
+        <Button ref={button} title="Done" variant="secondary" onPress={onDone} />
       )}
       <ConflictSheet edit={form.feedback} fields={FEEDBACK_FIELDS} />
     </>

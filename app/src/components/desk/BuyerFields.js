@@ -53,8 +53,8 @@ const DIRECT_OPTION = { value: DIRECTLY, label: "Came directly", description: "W
  * Who the buyer is and who brings them, for a form's `choice` from useBuyerChoice.
  * `describeVisit` says what becomes of a visit that a lead already has.
  */
-export const BuyerFields = ({ form, choice, mayBeDirect = false, describeVisit }) => {
-  const { isWhole, lookUp, broughtBy } = choice;
+export const BuyerFields = ({ form, choice, describeVisit }) => {
+  const { isWhole, lookUp, broughtBy, mayBeDirect } = choice;
   return (
     <>
       <FormField

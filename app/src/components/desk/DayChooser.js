@@ -4,8 +4,7 @@ import { formatFullDay, indiaDate, shiftDate } from "#rules/time";
 import { lastBookableDate } from "#rules/visits/slots";
 import { Sheet } from "../../modals";
 import { Button, IconButton } from "../ui";
-import { MonthGrid } from "../visits/slots/MonthGrid";
-import { DateCell } from "./DateCell";
+import { DateGrid } from "./DateGrid";
 import { useDesk } from "./deskContext";
 
 const DAYS_BACK = 366;
@@ -47,20 +46,7 @@ export const DayChooser = ({ date, onChange }) => {
         onPress={() => turnTo(shiftDate(date, 1))}
       />
       <Sheet open={open} onClose={() => setOpen(false)} title="Choose a day">
-        <MonthGrid
-          {...{ first, last }}
-          initialDate={date}
-          renderDay={(each) => (
-            <DateCell
-              role="radio"
-              date={each}
-              today={today}
-              selected={each === date}
-              disabled={each < first || each > last}
-              onPress={() => turnTo(each)}
-            />
-          )}
-        />
+        <DateGrid {...{ first, last, today }} initialDate={date} chosen={[date]} onPick={turnTo} />
         <Button title="Go to today" variant="soft" onPress={() => turnTo(today)} />
       </Sheet>
     </View>

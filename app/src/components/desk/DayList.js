@@ -99,7 +99,7 @@ export const DayList = ({ query, header, wide, due }) => {
         <SlotHeading slot={slot} />
       ) : (
         <View className={`border-x border-b border-line px-4 ${frame}`}>
-          <DeskVisit visit={visit} wide={wide} />
+          <DeskVisit visit={visit} wide={wide} selectable />
         </View>
       ),
     [wide],

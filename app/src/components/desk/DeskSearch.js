@@ -41,7 +41,9 @@ export const DeskSearch = ({ projectId, view, day, keyboard, onSearch }) => {
     const atHand = day ? findInDay(day, text).filter((visit) => visit.code === code) : [];
     const found = atHand.length > 0 ? atHand : await searchNow(projectId, text);
     const visit = visitToReceive(text, found, serverNow());
-    if (!visit || sought.current !== text) return;
+    if (sought.current !== text) return;
+    // A scanner would otherwise add the next code to this one.
+    if (!visit) return focusForKeys(box.current);
     takesFocusBack.current = true;
     start("complete", visit);
   };

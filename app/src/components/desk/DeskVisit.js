@@ -34,9 +34,9 @@ const Arrival = ({ visit, now }) => {
 
 /**
  * A visit in one of the desk's lists: a table's row where it is `wide`. Outside its own slot it is
- * `dated`, and among those of other projects also `placed`.
+ * `dated`, and among those of other projects also `placed`. Inside a Selectable it is `selectable`.
  */
-export const DeskVisit = ({ visit, wide, dated, placed, preferred = FOR_THE_DAY }) => {
+export const DeskVisit = ({ visit, wide, dated, placed, selectable, preferred = FOR_THE_DAY }) => {
   const { now } = useDesk();
   const buttons = { visit, preferred, room: BUTTONS_IN_A_ROW };
   const when = dated && (
@@ -50,7 +50,7 @@ export const DeskVisit = ({ visit, wide, dated, placed, preferred = FOR_THE_DAY 
     <View role="group" aria-label={visit.leadName} className={wide ? "gap-1 py-2" : "gap-2 py-3"}>
       {wide ? (
         <View className="flex-row items-center gap-4">
-          <SelectBox visit={visit} />
+          {selectable && <SelectBox visit={visit} />}
           <Buyer visit={visit} className="flex-1">
             {when}
           </Buyer>
@@ -61,13 +61,13 @@ export const DeskVisit = ({ visit, wide, dated, placed, preferred = FOR_THE_DAY 
             <Status visit={visit} now={now} />
             <Arrival visit={visit} now={now} />
           </View>
-          <VisitButtons {...buttons} className="w-64" />
+          <VisitButtons {...buttons} className="w-72" />
         </View>
       ) : (
         <View>
           {when}
           <View className="flex-row items-center gap-3">
-            <SelectBox visit={visit} aligned={false} />
+            {selectable && <SelectBox visit={visit} aligned={false} />}
             <Buyer visit={visit} className="flex-1" />
             <Status visit={visit} now={now} />
           </View>
@@ -75,7 +75,7 @@ export const DeskVisit = ({ visit, wide, dated, placed, preferred = FOR_THE_DAY 
           <Arrival visit={visit} now={now} />
         </View>
       )}
-      <Remarks visit={visit} className={wide ? "pb-1" : ""} />
+      <Remarks visit={visit} className={wide ? `pb-1 ${selectable ? "pl-10" : ""}` : ""} />
       {!wide && <VisitButtons {...buttons} />}
     </View>
   );

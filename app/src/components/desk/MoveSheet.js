@@ -7,8 +7,7 @@ import { useAppForm } from "../../hooks";
 import { useProject } from "../../hooks/api/projects";
 import { ReasonFields, Sheet } from "../../modals";
 import { Banner, Button, FormError } from "../ui";
-import { MonthGrid } from "../visits/slots/MonthGrid";
-import { DateCell } from "./DateCell";
+import { DateGrid } from "./DateGrid";
 
 const schema = moveManySchema.omit({ visits: true });
 const PRESETS = ["The site is closed then", "Bad weather", "That day is crowded"];
@@ -40,27 +39,16 @@ const MoveForm = ({ visits, now, onSubmit, onClose }) => {
   const [today, last] = [indiaDate(now), lastBookableDate(now)];
   const present = new Set(visits.map((visit) => indiaDate(visit.scheduledAt)));
   const isRuledOut = (each) =>
-    each < today ||
-    each > last ||
-    (present.size === 1 && present.has(each)) ||
-    Boolean(visitRules && closureOn(visitRules, each));
+    (present.size === 1 && present.has(each)) || Boolean(visitRules && closureOn(visitRules, each));
 
   return (
     <>
-      <MonthGrid
+      <DateGrid
         first={today}
-        last={last}
+        {...{ last, today, isRuledOut }}
         initialDate={indiaDate(scheduledAt)}
-        renderDay={(each) => (
-          <DateCell
-            role="radio"
-            date={each}
-            today={today}
-            selected={each === date}
-            disabled={isRuledOut(each)}
-            onPress={() => form.setValue("date", each)}
-          />
-        )}
+        chosen={[date]}
+        onPick={(picked) => form.setValue("date", picked)}
       />
       {date && visitRules && <LeftBehind {...{ visits, visitRules, date, now }} />}
       <ReasonFields form={form} presets={PRESETS} hint="Each agent will read this." />

@@ -64,7 +64,7 @@ const AtThisSite = ({ day, wide, startsOpen, onSelect }) => {
               onPress={selectAll.run}
             />
           )}
-          <DeskVisits visits={shown} few={FEW} wide={wide} dated />
+          <DeskVisits visits={shown} few={FEW} wide={wide} dated selectable />
           {total > items.length && (
             <Text variant="small" tone="muted" className="pb-3">
               These are the latest {items.length}. Older ones follow as you mark these.

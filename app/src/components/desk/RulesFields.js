@@ -4,8 +4,7 @@ import { WEEKDAYS, formatDay, indiaDate, shiftDate } from "#rules/time";
 import { MOST_CLOSED_DATES } from "#rules/visits/schemas";
 import { Sheet } from "../../modals";
 import { Button, Chip, Field, FieldFrame, IconButton, Row, Switch, Text } from "../ui";
-import { MonthGrid } from "../visits/slots/MonthGrid";
-import { DateCell } from "./DateCell";
+import { DateGrid } from "./DateGrid";
 import { useDesk } from "./deskContext";
 import { HoursFields, bindRule } from "./HoursFields";
 import { SpecialDates } from "./SpecialDates";
@@ -76,18 +75,12 @@ const ClosedDates = ({ value, error, onChange }) => {
         title="Closed dates"
         subtitle="Choose each date on which the site is shut."
       >
-        <MonthGrid
+        <DateGrid
+          role="checkbox"
           first={today}
-          last={last}
-          renderDay={(date) => (
-            <DateCell
-              role="checkbox"
-              {...{ date, today }}
-              selected={coming.includes(date)}
-              disabled={date < today || date > last}
-              onPress={() => toggle(date)}
-            />
-          )}
+          {...{ last, today }}
+          chosen={coming}
+          onPick={toggle}
         />
         <Button title="Done" onPress={() => setOpen(false)} />
       </Sheet>

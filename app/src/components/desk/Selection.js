@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import { AWAITED_STATUSES } from "#rules/visits/actions";
 import { isDoubtful } from "#rules/visits/desk";
 import { ScrollContext } from "../../contexts/screen";
+import { useWide } from "../../hooks";
 import { IconButton, Text, Tick } from "../ui";
 import { BulkButtons } from "./BulkButtons";
 import { SelectionContext } from "./deskContext";
@@ -12,7 +13,6 @@ export const isSelectable = (visit) => AWAITED_STATUSES.includes(visit.status);
 /** A row's checkbox, inside a Selectable. One that cannot be ticked leaves a gap if `aligned`. */
 export const SelectBox = ({ visit, aligned = true }) => {
   const selection = useContext(SelectionContext);
-  if (!selection) return null;
   if (!isSelectable(visit)) return aligned && <View className="w-6" />;
   const checked = selection.has(visit);
   return (
@@ -29,6 +29,7 @@ export const SelectBox = ({ visit, aligned = true }) => {
 };
 
 const SelectionBar = ({ selected, clear }) => {
+  const wide = useWide();
   const flagged = selected.filter(isDoubtful).length;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2 border-t border-line bg-white py-2.5 pl-2.5 pr-5">
@@ -41,7 +42,7 @@ const SelectionBar = ({ selected, clear }) => {
           </Text>
         )}
       </View>
-      <BulkButtons visits={selected} onDone={clear} />
+      <BulkButtons visits={selected} brief={!wide} onDone={clear} />
     </View>
   );
 };

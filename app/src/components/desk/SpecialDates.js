@@ -5,8 +5,7 @@ import { MOST_CLOSED_DATES, visitRulesSchema } from "#rules/visits/schemas";
 import { rulesOn } from "#rules/visits/slots";
 import { Sheet } from "../../modals";
 import { Banner, Button, FieldFrame, Row, Text } from "../ui";
-import { MonthGrid } from "../visits/slots/MonthGrid";
-import { DateCell } from "./DateCell";
+import { DateGrid } from "./DateGrid";
 import { useDesk } from "./deskContext";
 import { HoursFields } from "./HoursFields";
 
@@ -93,18 +92,11 @@ export const SpecialDates = ({ rules, error, onChange }) => {
             }}
           />
         ) : (
-          <MonthGrid
+          <DateGrid
             first={today}
-            last={last}
-            renderDay={(date) => (
-              <DateCell
-                role="radio"
-                {...{ date, today }}
-                selected={coming.includes(date)}
-                disabled={date < today || date > last}
-                onPress={() => setEditing({ date })}
-              />
-            )}
+            {...{ last, today }}
+            chosen={coming}
+            onPick={(date) => setEditing({ date })}
           />
         )}
       </Sheet>

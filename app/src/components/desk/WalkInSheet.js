@@ -29,7 +29,7 @@ const WalkInForm = ({ site, phone = "", now, onDone }) => {
     send: walkIn.run,
     onDone,
   });
-  const choice = useBuyerChoice(form, site.id);
+  const choice = useBuyerChoice(form, site.id, { mayBeDirect: true });
 
   const { setValue } = form;
   const booked = choice.lead?.openVisit?.attendees;
@@ -42,7 +42,7 @@ const WalkInForm = ({ site, phone = "", now, onDone }) => {
   if (form.arrived) return <AlreadyArrived form={form} onDone={onDone} />;
   return (
     <>
-      <BuyerFields {...{ form, choice, describeVisit }} mayBeDirect />
+      <BuyerFields {...{ form, choice, describeVisit }} />
       {choice.lookUp.data && (
         <>
           <ArrivalTime form={form} now={now} />

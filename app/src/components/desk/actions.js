@@ -16,7 +16,7 @@ export const ACTIONS = {
 /** A row's button for the tour names the part of it that comes next. */
 export const titleOf = (action, visit, now) => {
   if (action !== "feedback") return ACTIONS[action].title;
-  if (visit.tourEndedAt) return "Correct";
+  if (visit.tourEndedAt) return "Edit feedback";
   return isOnSite(visit, now) && !visit.feedback?.host ? "Assign host" : "Feedback";
 };
 

@@ -15,7 +15,7 @@ const rowOf = (visit, now) => [
   visit.code && formatVisitCode(visit.code),
   lines(visit.leadName, formatPhone(visit.leadPhone)),
   String(visit.attendees),
-  lines(visit.firmName, visit.memberName, visit.memberPhone && formatPhone(visit.memberPhone)),
+  lines(visit.firmName, visit.memberName),
   lines(
     !["confirmed", "completed"].includes(visit.status) && describeStatus(visit, now).label,
     visit.note,
@@ -38,7 +38,7 @@ export const dayPage = ({ project, date, slots, closure }, readAt) => {
       visits.length > 0 && {
         table: {
           columns: COLUMNS,
-          widths: [10, 11, 20, 7, 22, 20, 10],
+          widths: [11, 13, 22, 7, 20, 17, 10],
           rows: visits.map((visit) => rowOf(visit, readAt)),
         },
       },

@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { View } from "react-native";
 import { TEXT_LIMITS } from "#rules/fields";
+import { noteKey } from "../../hooks/useTapGuard";
 import { BareInput } from "./BareInput";
 import { outlineStyle } from "./FieldFrame";
 import { Icon } from "./Icon";
@@ -10,7 +11,7 @@ const TYPING_PAUSE = 250;
 
 /**
  * Keeps its own text, and calls `onSearch` with it, trimmed, once typing pauses. Enter does so at
- * once, and calls `onEnter` too. Its `ref` can `focus` and `clear` it.
+ * once, and calls `onEnter` too. Its `ref` can `focus`, `select` and `clear` it.
  */
 export const SearchBox = ({
   label,
@@ -33,6 +34,7 @@ export const SearchBox = ({
   };
 
   const enter = () => {
+    noteKey();
     clearTimeout(timer.current);
     onSearch(text.trim());
     if (text.trim()) onEnter?.(text.trim());
@@ -41,6 +43,7 @@ export const SearchBox = ({
   const box = useRef(null);
   useImperativeHandle(ref, () => ({
     focus: (options) => box.current.focus(options),
+    select: () => box.current.select(),
     clear: () => change(""),
   }));
 

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { normalisePhone } from "#rules/phone";
-import { indiaDate, toInstant } from "#rules/time";
+import { indiaDate, shiftInstant } from "#rules/time";
 import { hostsIn, withDirectBuyers } from "#rules/visits/desk";
 import { DayChooser } from "../../components/desk/DayChooser";
 import { DayList } from "../../components/desk/DayList";
@@ -80,7 +80,7 @@ const DeskScreen = ({ navigation, route }) => {
   const project = day?.project ?? chosenProject ?? query.data?.project;
 
   // Offline, the paper must say how old its list is.
-  const readAt = () => toInstant(Date.parse(serverNow()) - (Date.now() - query.dataUpdatedAt));
+  const readAt = () => shiftInstant(serverNow(), query.dataUpdatedAt - Date.now());
   const tool = { small: true, variant: "ghost", className: wide ? "" : "-mx-2" };
   const tools = project && (
     <>

@@ -1,9 +1,9 @@
 import { Pressable } from "react-native";
 import { formatDate } from "#rules/time";
 import { Text } from "../ui";
+import { MonthGrid } from "../visits/slots/MonthGrid";
 
-/** One date of a MonthGrid. */
-export const DateCell = ({ date, today, selected, disabled, ...props }) => {
+const DateCell = ({ date, today, selected, disabled, ...props }) => {
   const unselected = date === today ? ["bg-brand-tint", "brand"] : ["bg-white", "ink"];
   const [box, tone] = selected ? ["bg-brand", "white"] : unselected;
   return (
@@ -20,3 +20,18 @@ export const DateCell = ({ date, today, selected, disabled, ...props }) => {
     </Pressable>
   );
 };
+
+/** A month to pick dates in, from `first` to `last`. With `role="checkbox"`, several. */
+export const DateGrid = ({ today, chosen, isRuledOut, role = "radio", onPick, ...month }) => (
+  <MonthGrid
+    {...month}
+    renderDay={(date) => (
+      <DateCell
+        {...{ role, date, today }}
+        selected={chosen.includes(date)}
+        disabled={date < month.first || date > month.last || isRuledOut?.(date)}
+        onPress={() => onPick(date)}
+      />
+    )}
+  />
+);
