@@ -96,6 +96,7 @@ test("the expiry is the end of the latest term, and never a day of issue or sign
     ["Expiry date of the registration is 31/12/2034", END],
     ["Expires on December 31, 2034 at midnight", END],
     ["Valid till 2034-12-31", END],
+    ["Validity: 01-J¢n-2030 to 31-Dec-2034", END],
     ['Valid till 31" December 2034', END],
     ["Valid till 3l/12/2O34", END],
     ["Valid till 31-12-34 11:59 PM", END],
@@ -158,6 +159,8 @@ test("the holder is read whole, without titles, kin or address", () => {
     ],
     [`To,\n${FIRM}\nShop 4, Hill Road`, FIRM],
     ["It is renewed for Five Years, from 1 January 2030 to: 31 December 2034", null],
+    [`REAL ESTATE AGENT\nLicence holder: ${FIRM}`, FIRM],
+    [`The registration of ${FIRM}, having its office at Pune, is renewed.`, FIRM],
     ["Signed by Mr. Vikram Rao, Secretary\nCopy to: The Collector", null],
     ["Name of Agent\nAddress           Hill Road", null],
   ]);

@@ -7,7 +7,8 @@ const UNTIL = "(?:up ?-?to|till|un(?:ti|u)l|through|thru)";
 const ENDS = new RegExp(
   `\\b(?:${[
     `${UNTIL}(?: and (?:including|inclusive of)| date| the (?:end|close) of)?`,
-    "(?:valid|extended|renewed) to(?: date)?",
+    "(?:valid|extended|renewed) (?:to(?: date)?|[til1]{3,4})",
+    "(?<=[-/. ](?:19|20)\\d\\d )to",
     "(?:ending|ends?|expir[a-z]+|laps[a-z]+|ceas[a-z]+|terminat[a-z]+)(?: date| dt\\.?)?(?: with| on| at| after)?",
     "(?:expiry|end|last (?:day|date)) of (?:the )?(?:registration|validity|certificate|licen[cs]e|term)",
     "validity(?: period| date| of (?:the )?(?:registration|certificate|licen[cs]e))?",
@@ -70,8 +71,11 @@ const datesOn = (sheet) => {
  */
 export const findExpiry = (sheet) => {
   const dates = datesOn(sheet);
-  const placesAfter = (word) => sheet.placesAfter(word).map(([first]) => first);
-  const dateAfter = (word) => dates.get(placesAfter(word).find((start) => dates.has(start)));
+  const dateAfter = (word) =>
+    sheet
+      .placesAfter(word)
+      .map(([first]) => dates.get(first))
+      .find(Boolean);
 
   const isBetween = ({ words: [{ start }] }) => sheet.text.endsWith("between ", start);
   // In "X to Y" and "X - Y", only Y ends anything.
@@ -93,8 +97,13 @@ export const findExpiry = (sheet) => {
   const latest = ends.at(-1);
   if (!latest) return null;
 
-  const isGarbled = ({ last }) =>
-    !dateAfter(last) && /\d.*\d.*\d.*\d/.test(placesAfter(last)[0]?.text ?? "");
+  // An illegible start of a term casts no doubt on its end.
+  const isGarbled = ({ last }) => {
+    const [place = []] = sheet.placesAfter(last);
+    return (
+      !dateAfter(last) && /\d.*\d.*\d.*\d/.test(place[0]?.text) && place[2] !== latest.words[0]
+    );
+  };
   const isDisowned = ({ words: [{ start, cell }] }) =>
     OF_ANOTHER_THING.test(sheet.text.slice(cell.words[0].start, start));
   const outlasts = (date) => !ends.includes(date) && date.value > latest.value && !isDisowned(date);

@@ -12,7 +12,7 @@ const WIDTHS = [
   [/[MW]/, 1.2],
   [/./, 0.95],
 ];
-const LOOK_ALIKES = ["0OQ", "/I1lL", "8SB", "5S", "2Z", "6G", "7T", "4A"];
+const LOOK_ALIKES = ["0OQ", "/I1lL", "8SB", "5S", "2Z", "6G", "7T"];
 const MOST_TOUCHING = 6;
 const MOST_CHANGES = 6;
 const POOR_FIT = 0.04;
@@ -71,14 +71,14 @@ const mendings = (characters, at) => {
 const mend = (seen, glyphs) => {
   const inked = sum(glyphs.map(({ width }) => width));
   const misfitOf = (characters) => misfit(characters, glyphs, inked / sum(characters.map(widthOf)));
-  let best = { characters: seen, misfit: misfitOf(seen) };
+  let best = { characters: seen, misfit: misfitOf(seen), spent: 0 };
   for (let changes = 0; changes < MOST_CHANGES; changes += 1) {
     const [next] = best.characters
       .flatMap((_, at, characters) => mendings(characters, at))
       .map((one) => ({ ...one, misfit: misfitOf(one.characters) }))
       .sort((a, b) => a.cost + a.misfit - b.cost - b.misfit);
     if (!(next?.cost + next?.misfit < best.misfit)) break;
-    best = next;
+    best = { ...next, spent: best.spent + Math.max(0, next.cost) };
   }
   return best;
 };
@@ -86,11 +86,15 @@ const mend = (seen, glyphs) => {
 /**
  * The text, with those of OCR's usual slips mended that the glyphs bear out. Thin strokes break and
  * bold ones touch, so it is given the glyphs at several strengths of ink, and uses the best.
+ * Where none fits, an O before a digit is a zero, and one beside a zero cannot be settled.
  */
 export const fitToGlyphs = (text, glyphLists) => {
   const seen = [...text.replaceAll(" ", "")];
-  const [best] = glyphLists.map((glyphs) => mend(seen, glyphs)).sort((a, b) => a.misfit - b.misfit);
-  if (!(best.misfit <= POOR_FIT * seen.length)) return text;
+  const [best] = glyphLists
+    .map((glyphs) => mend(seen, glyphs))
+    .sort((a, b) => a.misfit + 3 * a.spent - b.misfit - 3 * b.spent);
+  if (!(best.misfit <= POOR_FIT * seen.length))
+    return /O0|0O/.test(text) ? "" : text.replace(/O(?=\d)/g, "0");
   // Of the gaps, only those between two words are a number's own.
   const wordPairs = text.match(/[a-z]{2} [a-z]{2}/gi) ?? [];
   return wordPairs.reduce(

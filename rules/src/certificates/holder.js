@@ -31,12 +31,14 @@ export const findHolder = (sheet, number) => {
   const afterEach = (cues) => cues.map(({ last }) => after(last));
   const described = (names) => names.filter((name) => name?.isDescribed);
 
-  const bareLabels = sheet.cells.flatMap(({ words }) => {
+  const bareLabels = sheet.cells.flatMap(({ words, columns }) => {
     const label = words.slice(
       0,
       words.findIndex(({ text }) => text.includes(":")) + 1 || undefined,
     );
-    return BARE_LABEL.test(textOf(label)) ? [{ last: label.at(-1) }] : [];
+    // Alone on its line, "Real Estate Agent" is a heading.
+    const isLabel = columns > 1 || /:|name/i.test(textOf(label));
+    return isLabel && BARE_LABEL.test(textOf(label)) ? [{ last: label.at(-1) }] : [];
   });
   const labels = cued(LABEL);
   // A firm's certificate may also name whoever applied for it.
@@ -55,7 +57,8 @@ export const findHolder = (sheet, number) => {
     ],
     afterEach(labels),
     [...afterEach(cued(GRANT)), ...described(afterEach(tos))],
-    afterEach(bareLabels).slice(0, 1),
+    afterEach(bareLabels).filter(Boolean).slice(0, 1),
+    described(afterEach(cued(/\b(?:registration|certificate|licen[cs]e|application) of\b/))),
     described(titled).slice(0, 1),
     described(sheet.cells.map(({ words }) => nameAt(sheet, words))).slice(0, 1),
     afterEach(cued(/\bm\/s\b/)),

@@ -9,7 +9,7 @@ const SIGNS = {
     body: [
       "section 9\\b",
       "\\bform\\W*[hk]\\b",
-      `\\b(?:as|is) an? (?:registered )?${AGENT}`,
+      `\\b(?:as|is) \\w{1,2} (?:registered )?${AGENT}`,
       `${AGENT}(?:'?s)? (?:registration|reg\\b|licen[cs]e|name|id\\b|shall)`,
       `(?:name|registration|certificate|register) of (?:the )?${AGENT}`,
     ],

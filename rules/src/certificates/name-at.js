@@ -6,7 +6,7 @@ const MOST_WORDS = 14;
 
 export const TITLE = `(?:${TITLES}|${BLESSINGS})`;
 const IS_TITLE = new RegExp(
-  `^/?(?:${TITLES}|m[il1]s|m/|${TITLE}\\.?/(?:${TITLE}\\.?/?)*)\\W*$`,
+  `^/?(?:${TITLES}|m[il1]s|m/\\w?|${TITLE}\\.?/(?:${TITLE}\\.?/?)*)\\W*$`,
   "i",
 );
 const IS_BLESSING = new RegExp(`^(?:${BLESSINGS})\\W*$`, "i");
@@ -100,6 +100,8 @@ export const nameAt = (sheet, place) => {
   if (IS_BLESSING.test(words[0]?.text) && !OF_A_FIRM.test(textOf(words))) words = words.slice(1);
 
   const value = words.length <= MOST_WORDS && nameFrom(textOf(words));
+  // "Licence holder:" is the next label.
+  if (count < 3 && /^\p{Ll}+:$/u.test(after[0]?.text)) return null;
   if (!value || IS_A_LABEL.test(value) || /^(?:the$|of\b|and\b|\d+ [\d-])/i.test(value))
     return null;
   return { value, words, isDescribed: DESCRIBES_HOLDER.test(textOf(after)) };

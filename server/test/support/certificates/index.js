@@ -5,7 +5,8 @@ import { createRandom } from "../../../../bench/book/random.js";
 import { drawPage, inventStyle } from "./draw.js";
 import { inventFacts } from "./facts.js";
 import { FORMS } from "./forms.js";
-import { AGENT_WORDINGS, OTHER_WORDINGS } from "./wordings.js";
+import { OTHER_WORDINGS } from "./other-wordings.js";
+import { AGENT_WORDINGS } from "./wordings.js";
 
 const PLAIN = { font: "SampleSans", size: 11, leading: 1.5, watermark: 0.07 };
 

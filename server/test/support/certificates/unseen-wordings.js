@@ -10,107 +10,74 @@ const TERMS = [
 ].map((prose) => ({ prose }));
 
 export const UNSEEN_AGENTS = {
-  order: (f) => [
-    ...letterhead(f, "FORM 'G'", "Real Estate Agent's Certificate"),
+  grant: (f) => [
+    ...letterhead(f, "Registration Certificate (Real Estate Agent)"),
     {
-      prose: `Whereas an application dated ${f.firstTo} was considered, the Authority hereby registers *${f.name}*, whose principal place of business is at ${f.address}, as a real estate agent, and assigns the registration number *${f.number}*.`,
+      prose: `In exercise of its powers under section 9, the Authority has granted Registration Number *${f.number}* to ${f.isPerson ? `Shri *${f.name}*, resident of` : `*${f.name}*, situated at`} ${f.address}.`,
     },
     ...TERMS,
-    {
-      prose: `The registration takes effect on ${f.from} and shall be valid up to *${f.to}*, unless sooner revoked.`,
-    },
+    { prose: `The certificate is effective from ${f.from} and remains valid through *${f.to}*.` },
     closing(f),
   ],
-  numbered: (f) => [
-    ...letterhead(f, "Registered Real Estate Agent"),
+  particulars: (f) => [
+    ...letterhead(f, "Particulars of Registration of a Real Estate Agent"),
     {
       table: [
-        ["1. Agent Registration No.", f.number],
-        ["2. Name of Individual / Firm / Company", f.name],
-        ["3. Type", f.isPerson ? "Individual" : "Other than individual"],
-        ["4. Principal place of business", f.address],
-        ["5. Fee receipt No.", f.application],
-        ["6. Date of Registration", f.from],
-        ["7. Date of Expiry", f.to],
+        ["File No.", f.application],
+        ["Agent / Firm Name", f.name],
+        ["RERA Registration Number", `*${f.number}*`],
+        ["Registered On", f.from],
+        ["Registration Valid Till", f.to],
+        ["Registered Address", f.address],
       ],
     },
     ...TERMS,
     closing(f),
   ],
-  masthead: (f) => [
-    ...letterhead(f, "CERTIFICATE OF REGISTRATION"),
-    { cards: [[[`Regn. No.: *${f.number}*`]]] },
+  citation: (f) => [
+    ...letterhead(f, "Certificate of Registration"),
+    { centred: "It is hereby certified that" },
+    { centred: `*${f.name}*`, size: 1.4 },
     {
-      prose: `Certified that ${f.isPerson ? `Thiru *${f.name}*, S/o ${f.father}` : `M/s. *${f.name}*`}, ${f.address}, has been registered as a Real Estate Agent under the Real Estate (Regulation and Development) Act, 2016.`,
+      centred: `is a registered real estate agent, holding Registration Certificate No. ${f.number},`,
     },
-    { prose: `Period of validity: *${f.from}* to *${f.to}*` },
-    ...TERMS,
+    { centred: `for the period ${f.from} to ${f.to}.` },
     closing(f),
   ],
-  extension: (f) => [
-    ...letterhead(f, "Renewal Certificate of Real Estate Agent"),
+  docket: (f) => [
+    ...letterhead(f, "REAL ESTATE AGENT CERTIFICATE"),
     {
       isPlain: true,
       table: [
-        ["Registration No", f.number],
-        ["Issued to", f.name],
-        ["First registered on", f.firstFrom],
-        ["Previous validity", f.firstTo],
-        ["Renewed up to", `*${f.to}*`],
+        ["Agent Regn. No.", `: *${f.number}*`],
+        ["Applicant's Name", `: ${f.name}`],
+        ["PAN", `: ${f.pan}`],
+        ["Start Date", `: ${f.from}`],
+        ["End Date", `: ${f.to}`],
       ],
     },
     ...TERMS,
     closing(f),
   ],
-  award: (f) => [
-    ...letterhead(f, "Real Estate Agent Registration Certificate"),
-    { centred: "This certificate is issued to" },
-    { centred: `*${f.name}*`, size: 1.6 },
-    { centred: "who may act as an agent in the registered projects of the State." },
+  fresh: (f) => [
+    ...letterhead(f, "Certificate of Renewal: Real Estate Agent"),
+    {
+      prose: `Registration No. *${f.number}*, held by *${f.name}*, lapsed on ${f.firstTo}. On payment of the fee it is renewed, and will now expire on *${f.to}*.`,
+    },
+    ...TERMS,
+    closing(f),
+  ],
+  panels: (f) => [
+    ...letterhead(f, "Certificate of Registration for Real Estate Agents"),
     {
       cards: [
-        [["*RERA Number*", f.number]],
+        [["Name of the certificate holder", `*${f.name}*`]],
+        [["Certificate number", `*${f.number}*`]],
         [
-          ["*Date of issue*", f.from],
-          ["*Valid till*", f.to],
+          ["Granted on", f.from],
+          ["Date of expiry", f.to],
         ],
       ],
-    },
-    ...TERMS.slice(0, 2),
-    closing(f),
-  ],
-  register: (f) => [
-    ...letterhead(f, "Certificate of Real Estate Agent", "[See rule 10(2)]"),
-    {
-      prose: `Registration certificate number ${f.number} is granted under section 9 to ${f.isPerson ? `Ms. ${f.name} daughter of ${f.father}` : `${f.name} having its place of business at ${f.address}`}, on these terms.`,
-    },
-    ...TERMS,
-    {
-      hasHead: true,
-      table: [
-        ["Issued on", "Valid From", "Valid To"],
-        [f.signed, f.from, f.to],
-      ],
-    },
-    closing(f),
-  ],
-  licence: (f) => [
-    ...letterhead(f, "REAL ESTATE AGENT"),
-    {
-      cards: [
-        [[`Licence holder: *${f.name}*`]],
-        [[`Unique Registration ID: *${f.number}*`]],
-        [[`Issued: ${f.from}`], [`Expires: ${f.to}`]],
-        [[`Office: ${f.address}`], [`Phone No. ${f.phone}`]],
-      ],
-    },
-    ...TERMS,
-    closing(f),
-  ],
-  continuance: (f) => [
-    ...letterhead(f, "FORM 'L'", "Renewal of Registration of Real Estate Agent"),
-    {
-      prose: `The registration of *${f.name}*, having its office at ${f.address}, vide certificate No. *${f.number}*, expiring on ${f.firstTo}, is renewed for five more years with effect from ${f.from} till ${f.to}.`,
     },
     ...TERMS,
     closing(f),
@@ -118,42 +85,35 @@ export const UNSEEN_AGENTS = {
 };
 
 export const UNSEEN_OTHERS = {
-  extendedProject: (f) => [
-    ...letterhead(f, "Certificate for Extension of Registration of Project"),
+  scheme: (f) => [
+    ...letterhead(f, "Project Registration Certificate"),
+    {
+      prose: `Sample Heights, promoted by *${f.name}*, is registered under No. ${f.number} until ${f.to}. Each real estate agent that sells it must be named to the Authority.`,
+    },
+    closing(f),
+  ],
+  shop: (f) => [
+    ...["Sample Municipal Corporation", "Registration Certificate of Establishment"].map(
+      (heading) => ({ heading }),
+    ),
     {
       table: [
-        ["Project Name", "Sample Heights"],
-        ["Promoter Name", f.name],
-        ["Registration No.", f.number],
-        ["Valid Upto", f.to],
+        ["Registration No.", f.application],
+        ["Name", f.name],
+        ["Nature of business", "Real estate agent"],
+        ["Valid upto", f.to],
       ],
     },
     closing(f),
   ],
-  course: (f) => [
-    ...["Sample Institute of Housing", "Certificate"].map((heading) => ({ heading })),
-    { centred: `*${f.father}* has completed the twenty hours' training of real estate agents` },
-    { centred: `approved by the ${f.state} Real Estate Regulatory Authority.` },
-    { centred: `Registration No. ${f.application}, valid till ${f.to}` },
-    closing(f),
-  ],
-  incorporation: (f) => [
-    ...["Ministry of Corporate Affairs", "Certificate of Incorporation"].map((heading) => ({
-      heading,
-    })),
-    {
-      prose: `I certify that *${f.name}* is incorporated on ${f.from} under the Companies Act, 2013. Its registration number is U70100MH2020PTC${f.phone.slice(4)}.`,
-    },
-    closing(f),
-  ],
-  bill: (f) => [
-    ...[f.name, "Tax Invoice"].map((heading) => ({ heading })),
-    { prose: `Real estate agent. RERA Registration No. ${f.number}` },
+  payment: (f) => [
+    ...letterhead(f, "Payment Receipt"),
     {
       table: [
-        ["Invoice No.", f.application],
-        ["For", "Brokerage on flat A-101"],
-        ["Amount payable", "Rs 1,20,000"],
+        ["Paid by", f.name],
+        ["Towards", "Registration of real estate agent"],
+        ["Transaction No.", f.application],
+        ["Paid on", f.from],
       ],
     },
     closing(f),

@@ -132,49 +132,109 @@ export const AGENT_WORDINGS = {
     ...CONDITIONS,
     closing(f),
   ],
-};
-
-export const OTHER_WORDINGS = {
-  project: (f) => [
-    ...letterhead(f, "REGISTRATION CERTIFICATE OF PROJECT", "FORM 'C'"),
+  order: (f) => [
+    ...letterhead(f, "FORM 'G'", "Real Estate Agent's Certificate"),
     {
-      prose: `1. The project Sample Meadows is registered under section 5, with project registration number *P${f.phone}1*, to *${f.name}* having its registered office at ${f.address}.`,
+      prose: `Whereas an application dated ${f.firstTo} was considered, the Authority hereby registers *${f.name}*, whose principal place of business is at ${f.address}, as a real estate agent, and assigns the registration number *${f.number}*.`,
     },
-    { prose: "2. The promoter shall sell through none but a registered real estate agent." },
-    { prose: `3. It is good for a period commencing from ${f.from} and ending with ${f.to}.` },
+    ...CONDITIONS,
+    {
+      prose: `The registration takes effect on ${f.from} and shall be valid up to *${f.to}*, unless sooner revoked.`,
+    },
     closing(f),
   ],
-  gst: (f) => [
-    ...["Government of India", "Form GST REG-06", "Registration Certificate"].map((heading) => ({
-      heading,
-    })),
+  numbered: (f) => [
+    ...letterhead(f, "Registered Real Estate Agent"),
     {
       table: [
-        ["Registration Number", `27${f.pan}1ZW`],
-        ["Legal Name", f.name],
-        ["Constitution of Business", "Partnership"],
-        ["Date of Liability", f.from],
+        ["1. Agent Registration No.", f.number],
+        ["2. Name of Individual / Firm / Company", f.name],
+        ["3. Type", f.isPerson ? "Individual" : "Other than individual"],
+        ["4. Principal place of business", f.address],
+        ["5. Fee receipt No.", f.application],
+        ["6. Date of Registration", f.from],
+        ["7. Date of Expiry", f.to],
+      ],
+    },
+    ...CONDITIONS,
+    closing(f),
+  ],
+  masthead: (f) => [
+    ...letterhead(f, "CERTIFICATE OF REGISTRATION"),
+    { cards: [[[`Regn. No.: *${f.number}*`]]] },
+    {
+      prose: `Certified that ${f.isPerson ? `Thiru *${f.name}*, S/o ${f.father}` : `M/s. *${f.name}*`}, ${f.address}, has been registered as a Real Estate Agent under the Real Estate (Regulation and Development) Act, 2016.`,
+    },
+    { prose: `Period of validity: *${f.from}* to *${f.to}*` },
+    ...CONDITIONS,
+    closing(f),
+  ],
+  extension: (f) => [
+    ...letterhead(f, "Renewal Certificate of Real Estate Agent"),
+    {
+      isPlain: true,
+      table: [
+        ["Registration No", f.number],
+        ["Issued to", f.name],
+        ["First registered on", f.firstFrom],
+        ["Previous validity", f.firstTo],
+        ["Renewed up to", `*${f.to}*`],
+      ],
+    },
+    ...CONDITIONS,
+    closing(f),
+  ],
+  award: (f) => [
+    ...letterhead(f, "Real Estate Agent Registration Certificate"),
+    { centred: "This certificate is issued to" },
+    { centred: `*${f.name}*`, size: 1.6 },
+    { centred: "who may act as an agent in the registered projects of the State." },
+    {
+      cards: [
+        [["*RERA Number*", f.number]],
+        [
+          ["*Date of issue*", f.from],
+          ["*Valid till*", f.to],
+        ],
+      ],
+    },
+    ...CONDITIONS.slice(0, 2),
+    closing(f),
+  ],
+  register: (f) => [
+    ...letterhead(f, "Certificate of Real Estate Agent", "[See rule 10(2)]"),
+    {
+      prose: `Registration certificate number ${f.number} is granted under section 9 to ${f.isPerson ? `Ms. ${f.name} daughter of ${f.father}` : `${f.name} having its place of business at ${f.address}`}, on these terms.`,
+    },
+    ...CONDITIONS,
+    {
+      hasHead: true,
+      table: [
+        ["Issued on", "Valid From", "Valid To"],
+        [f.signed, f.from, f.to],
       ],
     },
     closing(f),
   ],
-  competency: (f) => [
-    ...letterhead(f, "Real Estate Agent Certificate of Competency"),
-    { centred: `This is to certify that *${f.father}*` },
-    { centred: "has passed the examination for real estate agents." },
-    { centred: `Certificate No. ${f.application}. Valid until ${f.to}.` },
-    closing(f),
-  ],
-  application: (f) => [
-    ...letterhead(f, "Application for Registration of Real Estate Agent"),
-    { prose: "We apply to be registered as a real estate agent, and give these particulars." },
+  licence: (f) => [
+    ...letterhead(f, "REAL ESTATE AGENT"),
     {
-      table: [
-        ["Name of Applicant", f.name],
-        ["Application No.", f.application],
-        ["Address", f.address],
+      cards: [
+        [[`Licence holder: *${f.name}*`]],
+        [[`Unique Registration ID: *${f.number}*`]],
+        [[`Issued: ${f.from}`], [`Expires: ${f.to}`]],
+        [[`Office: ${f.address}`], [`Phone No. ${f.phone}`]],
       ],
     },
+    ...CONDITIONS,
+    closing(f),
+  ],
+  continuance: (f) => [
+    ...letterhead(f, "FORM 'L'", "Renewal of Registration of Real Estate Agent"),
+    {
+      prose: `The registration of *${f.name}*, having its office at ${f.address}, vide certificate No. *${f.number}*, expiring on ${f.firstTo}, is renewed for five more years with effect from ${f.from} till ${f.to}.`,
+    },
+    ...CONDITIONS,
     closing(f),
   ],
 };

@@ -6,6 +6,7 @@ import { toGrey, toSharp, turned } from "./pixels.js";
 
 const PLAINLY_UPRIGHT = 75;
 const GIBBERISH = 35;
+const FAINT_INK = 195;
 const DOUBTED = 85;
 const SHARPENED = { height: 42, stretch: 1.15, sharpen: true };
 
@@ -55,9 +56,26 @@ const withLastOneJoined = (words, size) =>
     ];
   }, []);
 
+/** Where a run's ink ends, with the stops, hyphens and faint letters that were not counted. */
+const endOfInk = ({ data, width }, run, step) => {
+  const hasInk = (x) => {
+    const middle = run.y + run.slope * (x - run.x);
+    for (let y = Math.ceil(middle - run.above); y < middle + run.below; y += 1) {
+      if (data[y * width + x] < FAINT_INK) return true;
+    }
+    return false;
+  };
+  const start = step < 0 ? run.left : run.right;
+  let [x, blank] = [start, 0];
+  while (blank < 1.2 * run.size && Math.abs(x - start) < 4 * run.size) {
+    x += step;
+    blank = hasInk(x) ? 0 : blank + 1;
+  }
+  return x;
+};
+
 const wordsOf = async (ink, run, page, manner) => {
-  // Full stops and hyphens at the ends are too small to have been counted as letters.
-  const padded = { ...run, left: run.left - 1.1 * run.size, right: run.right + run.size * 1.2 };
+  const padded = { ...run, left: endOfInk(ink, run, -1), right: endOfInk(ink, run, 1) };
   // Lines are measured alike, whether or not any of their letters has a tail.
   const reach = run.above + run.below;
   const spare = reach < 1.55 * run.size ? 0.3 * reach : 0;
