@@ -4,7 +4,7 @@ import { searchTextOf } from "#rules/search";
 import { plainText } from "#rules/text";
 import { DEFAULT_VISIT_RULES } from "#rules/visits/slots";
 import { lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
-import { unitStateAt } from "../../db/deadlines.js";
+import { hasUnitState } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
 import { insertRow, updateRow } from "../../db/rows.js";
 import { matching } from "../../db/search.js";
@@ -22,7 +22,7 @@ const selectProjects = (ctx) =>
     .selectAll()
     .select((eb) => [
       countUnits(eb).as("unitCount"),
-      countUnits(eb).where(unitStateAt(ctx.now), "=", "available").as("availableCount"),
+      countUnits(eb).where(hasUnitState("available", ctx.now)).as("availableCount"),
     ]);
 
 export const getProject = async (ctx, id) =>
