@@ -70,6 +70,7 @@ test("every list, filter and count shows a deadline that no timer has run for", 
   assert.deepEqual(read["owner /blocks?status=active"], {
     items: [],
     nextCursor: null,
+    holders: [],
     heldByFirm: 0,
   });
   assert.equal(read["/blocks?status=expired"].items.length, 3);
