@@ -33,8 +33,14 @@ const claimKey = async ({ db, now }, keyHash, bodyHash) => {
     .executeTakeFirstOrThrow();
 };
 
-/** Null if its record has since left the caller's reach. */
+const projectsNamedIn = (json) =>
+  Array.from(json.matchAll(/"projectId":"([\w-]+)"/g), ([, id]) => id);
+
+/** Null if its record has since left the caller's reach, or it is of a desk that they have left. */
 const replyOf = async (ctx, first) => {
+  const { confinedTo } = ctx.caller;
+  if (confinedTo && projectsNamedIn(first.reply).some((id) => !confinedTo.includes(id)))
+    return null;
   const reply = JSON.parse(first.reply);
   return reply.id && (await isOutOfReach(ctx, reply.id)) ? null : reply;
 };

@@ -150,13 +150,15 @@ test("sales who also keep one desk read every visit, and act only at that desk",
 test("a desk that is moved loses its notices and its saves' replies", async (t) => {
   const world = await worldFor(t);
   const { there, desk, mine } = await openTwoSites(world);
-  const path = `/visits/${mine.id}/confirm`;
-  await desk.send("POST", path, {}, { "idempotency-key": "k" });
+  const path = "/visits/confirm";
+  const stale = { visits: [{ id: mine.id, version: 9 }] };
+  await desk.send("POST", path, stale, { "idempotency-key": "k" });
+  const check = () => desk.ok.post("/saves/check", { method: "POST", path, key: "k" });
+  assert.ok(JSON.stringify(await check()).includes(mine.leadPhone));
   await world.staff.ok.patch(`/staff/${desk.id}`, { projectIds: [there.id] });
 
   assert.deepEqual(await noticesOf(desk), []);
-  const outcome = await desk.ok.post("/saves/check", { method: "POST", path, key: "k" });
-  assert.deepEqual(outcome, { outcome: "done", reply: null });
+  assert.deepEqual(await check(), { outcome: "done", reply: null });
 });
 
 test("a firm's papers leave with the onboarding duty: files, notices, conflicts and saves", async (t) => {

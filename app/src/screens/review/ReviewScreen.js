@@ -2,10 +2,15 @@ import { Chips, Screen } from "../../components/ui";
 import { STAFF_QUEUES } from "../../constants/staffQueues";
 import { useHome } from "../../hooks/api/home";
 
+const queueIn = (key) => STAFF_QUEUES.find((queue) => queue.section === key);
+
 const ReviewScreen = ({ navigation, route, sections }) => {
-  const section = sections.find(({ key }) => key === route.params?.section) ?? sections[0];
+  const section =
+    sections.find(({ key }) => key === route.params?.section) ??
+    sections.find(({ key }) => queueIn(key)) ??
+    sections[0];
   const waiting = useHome().data?.waiting;
-  const countIn = (key) => waiting?.[STAFF_QUEUES.find((queue) => queue.section === key)?.name];
+  const countIn = (key) => waiting?.[queueIn(key)?.name];
 
   return (
     <Screen

@@ -1,6 +1,7 @@
 import fp from "fastify-plugin";
 import { saveCheckSchema } from "#rules/changes";
 import { may } from "#rules/permissions";
+import { actingOn } from "../../access/caller.js";
 import { inTransaction } from "../../db/transaction.js";
 import { settleKey } from "../../idempotency.js";
 import { invalid } from "../../refusals.js";
@@ -18,7 +19,11 @@ export default fp(async (app) => {
     const [path] = url.split("?");
     const route = saves.find((save) => save.method === method && save.paths.test(path));
     if (!route) throw invalid({ path: "No route there takes an Idempotency-Key." });
-    const { done, reply } = await settleKey(ctx, { secret: app.secret, method, path, key });
+    const caller = actingOn(ctx.caller, route.config.allow);
+    const { done, reply } = await settleKey(
+      { ...ctx, caller },
+      { secret: app.secret, method, path, key },
+    );
     if (!done) return { outcome: "not_done" };
     const isStillAllowed = may(ctx.caller, route.config.allow);
     return { outcome: "done", reply: isStillAllowed ? reply : null };
