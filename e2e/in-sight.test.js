@@ -27,6 +27,10 @@ const tapTwice = async (page, first, second) => {
   await page.settle();
 };
 
+/** A field that is in sight is not scrolled to by the browser, though its error may be hidden. */
+const putJustAboveFooter = (field) =>
+  field.evaluate((input) => input.scrollIntoView({ block: "end" }));
+
 /** Waits until this text is on top, under neither the footer nor the edge of the window. */
 const seeUncovered = async (page, text) =>
   page.waitForFunction(
@@ -39,6 +43,11 @@ const seeUncovered = async (page, text) =>
 
 test("a second tap does not land on the next step's button, or on a new screen's row", async (t) => {
   const { world, openAgent } = await startAtSite(t);
+  const page = await openAgent("profile");
+  const reminders = page.getByRole("switch", { name: "Visit reminders" });
+  await tapTwice(page, row(page, "Notification settings"), reminders);
+  assert.equal(await reminders.isChecked(), true);
+
   const applicant = await world.signIn();
   const form = await world.open(applicant, "", { clock: at("09:00") });
   await attachCertificate(form);
@@ -48,11 +57,6 @@ test("a second tap does not land on the next step's button, or on a new screen's
   await tapTwice(form, form.button("Continue"), form.button("Submit"));
   assert.equal((await applicant.ok.get("/me")).partner, null);
   await form.heading("Check and submit").waitFor();
-
-  const page = await openAgent("profile");
-  const reminders = page.getByRole("switch", { name: "Visit reminders" });
-  await tapTwice(page, row(page, "Notification settings"), reminders);
-  assert.equal(await reminders.isChecked(), true);
 });
 
 test("the first error is scrolled into sight, on a desktop and on a phone", async (t) => {
@@ -61,6 +65,7 @@ test("the first error is scrolled into sight, on a desktop and on a phone", asyn
   const desk = await openDesk(`visits/${visit.id}`, { refusals: [422] });
   await desk.button("Move to another time").click();
   await desk.choice("9:30 am").click();
+  await putJustAboveFooter(desk.field("Reason"));
   await desk.button("Save changes").click();
   await seeUncovered(desk, "Give the agent a reason.");
 
@@ -68,6 +73,7 @@ test("the first error is scrolled into sight, on a desktop and on a phone", asyn
   await phone.choice("Tue 8 Jan").click();
   await phone.field("Note for the desk").fill("Wheelchair. ".repeat(100));
   await phone.choice("9:00 am").click();
+  await putJustAboveFooter(phone.field("Note for the desk"));
   await phone.button("Request visit").click();
   await seeUncovered(phone, /\d characters/);
 });
