@@ -74,8 +74,7 @@ test("on the same field both values are shown, and the choice outlasts a refusal
 
 test("two people each close a date, and both dates stay closed", async (t) => {
   const { site, openDesk } = await startAtSite(t);
-  const desk = await openDesk("review?section=site-desk", STALE);
-  await desk.button("Visit rules").click();
+  const desk = await openDesk(`projects/${site.project.id}/visit-rules`, STALE);
   await desk.button("Close dates").click();
   await desk.getByRole("checkbox", { name: "Wednesday 9 January" }).click();
   await desk.pressInSheet("Done");

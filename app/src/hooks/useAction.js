@@ -18,7 +18,8 @@ const explained = (error, what, describeStale) => {
  * may be functions of the input; `success`, a toast, of the reply and the input. `changes` are the
  * kinds of record to read again, `resource` is the kind that the reply is, and `draft` goes once it
  * is done. `onDone` runs even if the caller has gone, and `describeStale(current)` says what someone
- * else made of the record. A failure carries its `what`.
+ * else made of the record. A failure carries its `what`. One that `removes` its record from the
+ * account's sight has no reply when it is found out, and needs none.
  */
 export const useAction = (path, options) => {
   const { method = "POST", body = (input) => input, what, success, changes, resource } = options;
@@ -30,7 +31,9 @@ export const useAction = (path, options) => {
   const send = async (id, request, input) => {
     setProgress({ pending: true, error: null });
     const outcome = await save({ ...request, method, changes, resource, draft: options.draft })
-      .then((reply) => (reply ? { reply } : Promise.reject(ApiError.unsaved("out_of_sight"))))
+      .then((reply) =>
+        reply || options.removes ? { reply } : Promise.reject(ApiError.unsaved("out_of_sight")),
+      )
       .catch((error) => ({ error: explained(error, request.what, options.describeStale) }));
     underWay.current.delete(id);
     setProgress({ pending: underWay.current.size > 0, error: outcome.error ?? null });

@@ -58,6 +58,9 @@ const deactivated = after("owner", member, ({ id }) => `/members/${id}/deactivat
 const suspended = after("staff", firm, ({ id }) => `/partners/${id}/suspend`, { reason });
 const newStaff = (world) => ({ name: "Nila Rao", phone: world.newPhone(), duties: ["desk"] });
 const colleague = (s) => s.staff.ok.post("/staff", newStaff(s.world));
+const invitee = ({ world }) => ({ firmName: "Sen Homes", phone: world.newPhone() });
+const importing = (who, kind, csv, fieldsOf) =>
+  sending(who, async (s) => ({ file: { content: { csv } }, fields: await fieldsOf?.(s) }), [kind]);
 const offer = (s) => s.staff.ok.post("/offers", OFFER);
 
 // prettier-ignore
@@ -131,6 +134,15 @@ export const ROWS = [
   ["useInviteMember", sending("owner", ({ world }) => ({ name: "Ira Sen", phone: world.newPhone() }))],
   ["useDeactivateMember", deciding("owner", member)],
   ["useReactivateMember", deciding("owner", deactivated)],
+  ["useEditMember", editing("owner", member, { name: "Ira Sen" })],
+  ["useWithdrawMember", deciding("owner", member)],
+  ["useLeaveFirm", async ({ world, owner }) => {
+    const by = await world.member(owner);
+    return { by, input: { seen: { id: by.id } } };
+  }],
+  ["useAssignLeads", sending("owner", async (s) => ({ leadIds: [(await s.lead()).id], toMemberId: s.owner.id }))],
+  ["useInviteFirm", sending("staff", invitee)],
+  ["useWithdrawInvitation", deciding("staff", (s) => s.staff.ok.post("/invitations", invitee(s)))],
   ["useReleaseNumber", deciding("staff", member)],
   ["useReassignLeads", sending("owner", async (s) => ({ seen: await s.member(), toMemberId: s.agent.id }))],
 
@@ -139,7 +151,9 @@ export const ROWS = [
   ["useAddUnit", sending("staff", (s) => ({ projectId: s.project.id, label: "Z-1", tower: "Z", floor: 3, areaSqft: 900, price: 7_000_000 }))],
   ["useEditUnit", editing("staff", (s) => s.unit(), { price: 9_000_000 })],
   ["useRemoveUnit", async (s) => ({ by: s.staff, args: [await s.unit()] })],
-  ["useImportUnits", sending("staff", async ({ world }) => ({ projectId: (await world.project()).id, csv: unitsCsv(2) }))],
+  ["useImport", importing("staff", "units", unitsCsv(2), async ({ world }) => ({ projectId: (await world.project()).id }))],
+  ["useImport", importing("agent", "leads", "Name,Phone\nRavi,9700000000")],
+  ["useImport", importing("staff", "firms", "Firm,Phone\nSen Homes,9700000003")],
 
   ["usePublish", sending("staff", () => OFFER, ["offers"])],
   ["usePublish", sending("staff", (s) => ({ ...NEWS, projectId: s.project.id }), ["project-updates"])],

@@ -60,6 +60,7 @@ export const useReactivateMember = () =>
 export const useWithdrawMember = () =>
   useMemberDecision("withdraw", "Withdrawing the invitation of", {
     changes: ["members", "leads"],
+    removes: true,
     success: "Invitation withdrawn",
   });
 
@@ -67,6 +68,7 @@ export const useLeaveFirm = () =>
   useDecision(({ id }) => `/members/${id}/withdraw`, {
     changes: [],
     what: () => "Leaving the firm",
+    removes: true,
     success: "You have left the firm",
   });
 

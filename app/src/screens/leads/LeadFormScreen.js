@@ -40,7 +40,7 @@ const AddLead = ({ navigation, queuedId }) => {
     if (!isFormOpen()) return;
 
     if (leadId) toast.success("Lead added");
-    else toast.info("Saved. It is Pending until the server confirms it");
+    else toast.info("Saved here until the server confirms it");
 
     if (queued) navigation.goBack();
     else if (leadId) navigation.replace("LeadDetail", { leadId });
