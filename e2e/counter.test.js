@@ -17,11 +17,11 @@ const enterCode = async (desk, { code }) => {
 };
 
 test("a code and two keys check a buyer in, and the box is ready for the next", async (t) => {
-  const { site, confirmed, openDesk } = await startAtSite(t);
+  const { site, confirmed, openCounter } = await startAtSite(t);
   const visits = [await confirmed("Asha", at("12:00")), await confirmed("Bala", at("11:00", 1))];
   await site.insist(site.agent, visits[0], "heads-up", { answer: "late", minutes: 15 });
   site.travelTo(at("12:05"));
-  const desk = await openDesk("desk");
+  const desk = await openCounter("desk");
   await desk.seeOn("Asha", "From the agent");
 
   for (const visit of visits) {
@@ -58,7 +58,7 @@ test("a fast typist need not wait between the two keys", async (t) => {
 });
 
 test("an old code asks when the buyer came, and a time that changes who was first needs a reason", async (t) => {
-  const { world, site, leadCalled, openDesk } = await startAtSite(t);
+  const { world, site, leadCalled, openCounter } = await startAtSite(t);
   const missed = await site.bookConfirmed(at("12:00"), { lead: await leadCalled("Sneha", BUYER) });
   site.travelTo(at("13:00"));
   await site.insist(site.staff, missed, "no-show");
@@ -69,7 +69,7 @@ test("an old code asks when the buyer came, and a time that changes who was firs
   const firstFirm = async () =>
     (await site.staff.ok.get(`/claims?projectId=${site.project.id}&phone=${BUYER.phone}`)).first
       .partnerId;
-  const desk = await openDesk("desk", { refusals: [409] });
+  const desk = await openCounter("desk", { refusals: [409] });
 
   await enterCode(desk, missed);
   await desk.button("Check in").click();
@@ -126,11 +126,11 @@ test("another project's code asks which site the buyer is at", async (t) => {
 });
 
 test("unlisted and direct buyers are recorded on the spot, shown round, and printed", async (t) => {
-  const { world, site, confirmed, openDesk } = await startAtSite(t);
+  const { world, site, confirmed, openCounter } = await startAtSite(t);
   const firm = await world.firm({ firmName: "Keystone Homes" });
   const booked = await confirmed("Lata Pillai", at("15:00"));
   site.travelTo(at("12:10"));
-  const desk = await openDesk("desk", { viewport: SMALL_PHONE, refusals: [409] });
+  const desk = await openCounter("desk", { viewport: SMALL_PHONE, refusals: [409] });
   const walkIn = async (phone, source, name) => {
     await desk.button("Walk-in").click();
     await desk.field("Buyer's phone").fill(phone);
@@ -194,10 +194,10 @@ test("unlisted and direct buyers are recorded on the spot, shown round, and prin
 });
 
 test("the desk books for a firm that phones, and cannot overfill a slot", async (t) => {
-  const { world, confirmed, openDesk } = await startAtSite(t, { slotCapacity: 1 });
+  const { world, confirmed, openCounter } = await startAtSite(t, { slotCapacity: 1 });
   const firm = await world.firm({ firmName: "Keystone Homes" });
   const taken = await confirmed("Asha", at("12:00"));
-  const desk = await openDesk("desk");
+  const desk = await openCounter("desk");
 
   await desk.button("Book for a firm").click();
   await desk.field("Buyer's phone").fill(taken.leadPhone);

@@ -172,7 +172,7 @@ test("feedback keeps what a colleague added, and asks where both gave the intere
   // The save waits for the answer below, so the press is not awaited.
   fireEvent.press(screen.getByRole("button", { name: "Save" }));
   await screen.findByText("Theirs, saved now");
-  await press(/^Hot.*Yours/, "radio");
+  fireEvent.press(screen.getByText("Yours"));
   await press("Save with this choice");
   await screen.findByText("Saved: Asha");
   const { feedback } = await read(`/visits/${visit.id}`);

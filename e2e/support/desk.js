@@ -1,3 +1,4 @@
+import { hire } from "../../server/test/support/staff.js";
 import { at, openSite } from "../../server/test/support/visits.js";
 import { DESK, SMALL_PHONE, startJourney } from "./journey.js";
 
@@ -31,6 +32,9 @@ export const startAtSite = async (t, visitRules) => {
     site,
     leadCalled,
     openDesk: openAs(site.staff, DESK),
+    /** As one whose only duty is this project's desk. */
+    openCounter: async (...opening) =>
+      openAs(await hire(world, ["desk"], [site.project.id]), DESK)(...opening),
     openAgent: openAs(site.agent, SMALL_PHONE),
     request: async (name, when) => site.book(when, { lead: await leadCalled(name) }),
     confirmed: async (name, when) => site.bookConfirmed(when, { lead: await leadCalled(name) }),

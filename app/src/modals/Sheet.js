@@ -44,6 +44,7 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
   const scrolling = useMemo(() => ({ view: scroller, content }), []);
   const [hasTyped, setHasTyped] = useState(false);
   const [asking, setAsking] = useState(false);
+  const [closing, setClosing] = useState(false);
   const isSaving = useOwnSave().isOut;
   // If a save that is out fails after the sheet has closed, its refusal shows what was typed.
   const typed = !isSaving && hasTyped;
@@ -64,7 +65,7 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
 
   const close = () => {
     dismissed.current = true;
-    sheet.current?.close();
+    setClosing(true);
   };
   const closeOrAsk = () => {
     if (!typed) return close();
@@ -78,13 +79,14 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
   };
   const finish = useEffectEvent(onGone);
 
+  const isGoing = leaving || closing;
   useEffect(() => {
-    if (!leaving) return;
+    if (!isGoing) return;
     sheet.current?.close();
     // The sheet ignores a close that comes before it has been measured.
     const timer = setTimeout(finish, SLIDE.duration);
     return () => clearTimeout(timer);
-  }, [leaving]);
+  }, [isGoing]);
 
   return (
     <SheetLayer title={title} onRequestClose={closeOrAsk}>

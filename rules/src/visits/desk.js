@@ -73,7 +73,7 @@ export const describeRefused = (refused, visits, now) => {
     if (current) return describeChange(current, now);
     return `${leadName}, ${formatMoment(scheduledAt)}: ${message}`;
   };
-  return refused.map(lineOf).join("\n");
+  return refused.map((one) => `• ${lineOf(one)}`).join("\n");
 };
 
 /** A confirmed party that should be here by now. */

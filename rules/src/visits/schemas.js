@@ -25,7 +25,6 @@ export { CLAIM_DAYS };
 export const PARTY_SIZE = { least: 1, usual: 2, most: 10 };
 export const MOST_PARTIES_IN_SLOT = 100;
 export const MOST_CLOSED_DATES = 366;
-export const MOST_CONFIRMED_AT_ONCE = 200;
 export const MOST_AT_ONCE = 5000;
 
 const attendees = wholeNumberBetween("a party size", PARTY_SIZE.least, PARTY_SIZE.most);
