@@ -29,6 +29,10 @@ export const EXPORTS = {
   partners: { title: "RERA register", permission: "seeRegister", query: inPeriod() },
 };
 
+/** `me` is the app's account. */
+export const mayExport = (me) =>
+  Object.values(EXPORTS).some(({ permission }) => me.may(permission));
+
 /** `Visits 2030-01-01 to 2030-01-31` */
 export const exportTitle = (name, { from, to }) => {
   const { title, datedBy } = EXPORTS[name];

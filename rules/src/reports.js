@@ -1,7 +1,8 @@
 import * as z from "zod";
 import { choice, date, optional, reference, typedDate } from "./fields.js";
+import { groupBy } from "./lists.js";
 import { periodAt } from "./performance.js";
-import { formatDate, indiaDate, shiftDate, startOfIndiaDay } from "./time.js";
+import { daysBetween, formatDate, indiaDate, shiftDate, startOfIndiaDay } from "./time.js";
 
 export const GROUPINGS = { firm: "By firm", project: "By project", day: "By day" };
 
@@ -26,6 +27,44 @@ export const turnUpOf = ({ completed, noShow }) =>
 /** Still to come, or waiting for the desk to say what happened. */
 export const awaitedOf = ({ visits, completed, noShow, cancelled }) =>
   visits - completed - noShow - cancelled;
+
+const dayOfMonth = (date) => formatDate(date, "d MMM");
+
+// The first whose `mostDays` holds a period is the one that it is drawn in.
+const UNITS = [
+  { unit: "day", mostDays: 31, startOf: (date) => date, nameOf: dayOfMonth },
+  {
+    unit: "week",
+    mostDays: 140,
+    startOf: (date) => shiftDate(date, -((new Date(date).getUTCDay() + 6) % 7)),
+    nameOf: (monday) => `Week of ${dayOfMonth(monday)}`,
+  },
+  {
+    unit: "month",
+    mostDays: 731,
+    startOf: (date) => `${date.slice(0, 7)}-01`,
+    nameOf: (date) => formatDate(date, "MMM yyyy"),
+  },
+  {
+    unit: "year",
+    mostDays: Infinity,
+    startOf: (date) => `${date.slice(0, 4)}-01-01`,
+    nameOf: (date) => date.slice(0, 4),
+  },
+];
+
+/** A report's days as few enough `bars` to draw, with the empty ones too. A row's `name` is its date. */
+export const barsOverTime = (rows, { from, to }) => {
+  const length = daysBetween(from, to) + 1;
+  const { unit, startOf, nameOf } = UNITS.find(({ mostDays }) => length <= mostDays);
+  const rowsOf = groupBy(rows, ({ name }) => startOf(name));
+  const starts = new Set(Array.from({ length }, (_, day) => startOf(shiftDate(from, day))));
+  const bars = [...starts].map((start) => ({
+    name: nameOf(start),
+    ...sumFigures(rowsOf.get(start) ?? []),
+  }));
+  return { unit, bars };
+};
 
 const before = (kind, now) =>
   periodAt(kind, startOfIndiaDay(shiftDate(periodAt(kind, now).from, -1)));

@@ -4,7 +4,7 @@ import { parse } from "csv-parse/sync";
 import fc from "fast-check";
 import { phoneCell, textCell, timeCell } from "../src/csv-cells.js";
 import { normalisePhone } from "../src/phone.js";
-import { usualPeriods } from "../src/reports.js";
+import { NO_FIGURES, barsOverTime, usualPeriods } from "../src/reports.js";
 
 test("what a spreadsheet would run or change is guarded, and ordinary text is not", () => {
   const changed = ["001", "1-2", "3/4", "2E34", "Mar 5", "5-Sept", "10:30 am", "50%", "(7)", "००१"];
@@ -43,4 +43,20 @@ test("the usual periods turn with India's months and its financial year", () => 
     ["This financial year", "2030-04-01", "2030-04-30"],
     ["Last financial year", "2029-04-01", "2030-03-31"],
   ]);
+});
+
+test("a chart over time has a bar for every day, week or month, and loses no visit", () => {
+  const rows = ["2030-01-06", "2030-01-07", "2030-01-13"].map((name) => ({
+    ...NO_FIGURES,
+    name,
+    visits: 2,
+  }));
+  const drawn = (to) => {
+    const { unit, bars } = barsOverTime(rows, { from: "2030-01-06", to });
+    return [unit, ...bars.map(({ visits }) => visits)].join(" ");
+  };
+  assert.equal(drawn("2030-01-13"), "day 2 2 0 0 0 0 0 2");
+  assert.equal(drawn("2030-02-10"), "week 2 4 0 0 0 0");
+  assert.equal(drawn("2030-06-30"), "month 6 0 0 0 0 0");
+  assert.equal(drawn("2032-06-30"), "year 6 0 0");
 });

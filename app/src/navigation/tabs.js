@@ -14,6 +14,7 @@ const TABS = [
   { name: "Leads", path: "leads", icon: "users", needs: "sell" },
   { name: "Projects", path: "projects", icon: "grid", needs: "work" },
   { name: "Earnings", path: "earnings", icon: "trending-up", needs: "sell" },
+  { name: "Reports", path: "reports", icon: "bar-chart-2", needs: "seeReports" },
   { name: "Profile", path: "profile", icon: "user", needs: "work" },
 ];
 

@@ -5,12 +5,14 @@ import { useDisbursementList } from "../../hooks/api/invoices";
 import { DisbursementRow } from "./DisbursementRow";
 import { Figure } from "./Figure";
 import { BookingCard } from "./SaleCards";
+import { disbursementTable, useBookingTable } from "./tables";
 import { PagedList } from "../ui";
 
 export const BookingsSection = ({ navigation }) => (
   <PagedList
     cards
     query={useBookingList()}
+    table={useBookingTable()}
     renderItem={(booking) => <BookingCard booking={booking} />}
     empty={{
       icon: "key",
@@ -40,6 +42,7 @@ export const DisbursementsSection = ({ navigation }) => {
   return (
     <PagedList
       query={query}
+      table={disbursementTable(open)}
       header={query.firstPage && <Total {...query.firstPage} />}
       renderItem={(item) => <DisbursementRow disbursement={item} onPress={() => open(item)} />}
       empty={{

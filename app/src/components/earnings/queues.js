@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { useBookingList } from "../../hooks/api/bookings";
 import { useInvoiceList } from "../../hooks/api/invoices";
 import { BookingCard, InvoiceCard } from "./SaleCards";
+import { useBookingTable, useInvoiceTable } from "./tables";
 import { SectionSwitch } from "../SectionSwitch";
 import { PagedList } from "../ui";
 
@@ -22,7 +23,7 @@ const INVOICE_VIEWS = [
 const viewIn = (views, route) =>
   views.find(({ value }) => value === route.params?.status) ?? views[0];
 
-const Queue = ({ query, label, views, renderItem, navigation, route }) => {
+const Queue = ({ query, label, views, table, renderItem, navigation, route }) => {
   const view = viewIn(views, route);
   return (
     <>
@@ -38,6 +39,7 @@ const Queue = ({ query, label, views, renderItem, navigation, route }) => {
         cards
         key={view.value}
         query={query}
+        table={table}
         renderItem={renderItem}
         empty={{ icon: "check-circle", title: view.empty }}
       />
@@ -50,6 +52,7 @@ export const BookingQueue = (props) => (
     query={useBookingList({ status: viewIn(BOOKING_VIEWS, props.route).value })}
     label="Bookings by status"
     views={BOOKING_VIEWS}
+    table={useBookingTable()}
     renderItem={(booking) => <BookingCard booking={booking} />}
     {...props}
   />
@@ -60,6 +63,7 @@ export const InvoiceQueue = (props) => (
     query={useInvoiceList({ status: viewIn(INVOICE_VIEWS, props.route).value })}
     label="Invoices by status"
     views={INVOICE_VIEWS}
+    table={useInvoiceTable()}
     renderItem={(invoice) => <InvoiceCard invoice={invoice} />}
     {...props}
   />

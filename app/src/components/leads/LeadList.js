@@ -9,6 +9,7 @@ import { selectQueuedLeads } from "../../redux/slices/leadQueue";
 import { Chips, PagedList, SearchBox } from "../ui";
 import { AssignBar } from "./AssignBar";
 import { LeadRow, QueuedLeadRow } from "./LeadRow";
+import { useLeadTable } from "./leadTable";
 import { LeadTools } from "./LeadTools";
 
 const FILTERS = [
@@ -52,25 +53,23 @@ export const LeadList = () => {
   const justAdded = queued.find(({ id }) => !added.includes(id));
   if (justAdded) setAdded([...added, justAdded.id]);
 
+  const onPress = useCallback(
+    (item) => {
+      if (item.lead) navigation.navigate("QueuedLead", { queuedId: item.id });
+      else if (chosen) setChosen(toggled(chosen, item.id));
+      else navigation.navigate("LeadDetail", { leadId: item.id });
+    },
+    [navigation, chosen],
+  );
+  const table = useLeadTable({ chosen, onPress });
   const renderItem = useCallback(
     (item) =>
       item.lead ? (
-        <QueuedLeadRow
-          entry={item}
-          onPress={() => navigation.navigate("QueuedLead", { queuedId: item.id })}
-        />
+        <QueuedLeadRow entry={item} onPress={() => onPress(item)} />
       ) : (
-        <LeadRow
-          lead={item}
-          checked={chosen?.includes(item.id)}
-          onPress={() =>
-            chosen
-              ? setChosen(toggled(chosen, item.id))
-              : navigation.navigate("LeadDetail", { leadId: item.id })
-          }
-        />
+        <LeadRow lead={item} checked={chosen?.includes(item.id)} onPress={() => onPress(item)} />
       ),
-    [navigation, chosen],
+    [onPress, chosen],
   );
 
   const firstLead = {
@@ -99,6 +98,7 @@ export const LeadList = () => {
         key={`${Object.values(filters)} ${added.length}`}
         query={query}
         items={items}
+        table={table}
         renderItem={renderItem}
         empty={Object.values(filters).some(Boolean) ? NO_MATCH : firstLead}
       />

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { formatPhone } from "#rules/phone";
 import { PARTNER_STATUSES } from "#rules/standing";
 import { useFirmList } from "../../hooks/api/firms";
 import { expiryChipOf, statusChipOf } from "./firmStatus";
-import { Avatar, Chips, PagedList, Row, SearchBox, StatusChip } from "../ui";
+import { Avatar, Chips, Lines, PagedList, Row, SearchBox, StatusChip } from "../ui";
 import { useMe, useNow } from "../../hooks";
 
 const FILTERS = [
@@ -23,12 +24,26 @@ const NO_MATCH = {
   message: "Try another search or filter.",
 };
 
+const columnsAt = (now) => [
+  { title: "Firm", flex: 1.4, cell: (firm) => firm.firmName },
+  {
+    title: "Contact",
+    cell: (firm) => <Lines title={firm.contactName} note={formatPhone(firm.phone)} />,
+  },
+  { title: "RERA number", cell: (firm) => firm.reraNumber },
+  { title: "Registration", flex: 1.3, cell: (firm) => <StatusChip {...expiryChipOf(firm, now)} /> },
+  { title: "Status", flex: 0.9, cell: (firm) => <StatusChip {...statusChipOf(firm)} /> },
+];
+
 const FirmList = ({ navigation }) => {
   const [search, setSearch] = useState("");
   const [status, setStatus] = useState("");
   const query = useFirmList({ search, status });
   const now = useNow();
   const { may } = useMe();
+  const actionOf = ({ id }) => ({
+    onPress: () => navigation.navigate("FirmReview", { partnerId: id }),
+  });
 
   return (
     <>
@@ -39,6 +54,7 @@ const FirmList = ({ navigation }) => {
       <PagedList
         query={query}
         extraData={now}
+        table={{ label: "Firms", columns: columnsAt(now), actionOf }}
         header={
           may("inviteFirms") && (
             <Row
@@ -56,7 +72,7 @@ const FirmList = ({ navigation }) => {
             title={firm.firmName}
             subtitle={`${firm.contactName} · ${firm.reraNumber}`}
             chevron={false}
-            onPress={() => navigation.navigate("FirmReview", { partnerId: firm.id })}
+            {...actionOf(firm)}
           >
             <View className="mt-1 flex-row flex-wrap gap-1.5">
               <StatusChip {...statusChipOf(firm)} />

@@ -13,15 +13,31 @@ const waitedFor = (submittedAt, now) => {
   return days > 0 ? `Waiting ${countOf(days, "day")}` : `Today, ${formatTime(submittedAt)}`;
 };
 
+const KindChip = ({ kind }) => (
+  <StatusChip label={SUBMISSION_KINDS[kind]} tone={KIND_TONES[kind]} />
+);
+
+const columnsAt = (now) => [
+  { title: "Firm", flex: 1.4, cell: ({ firmName }) => firmName },
+  { title: "Contact", cell: ({ contactName }) => contactName },
+  { title: "RERA number", cell: ({ reraNumber }) => reraNumber },
+  { title: "Kind", flex: 1.1, cell: ({ kind }) => <KindChip kind={kind} /> },
+  { title: "Sent", cell: ({ submittedAt }) => waitedFor(submittedAt, now) },
+];
+
 const OnboardingQueue = ({ navigation }) => {
   const query = useWaitingSubmissions();
   const now = useNow();
   const total = query.firstPage?.total;
+  const actionOf = ({ partnerId }) => ({
+    onPress: () => navigation.navigate("FirmReview", { partnerId }),
+  });
 
   return (
     <PagedList
       query={query}
       extraData={now}
+      table={{ label: "Onboardings", columns: columnsAt(now), actionOf }}
       header={
         total > 0 && (
           <Text variant="label" tone="muted">
@@ -39,10 +55,10 @@ const OnboardingQueue = ({ navigation }) => {
           left={<Avatar name={firmName} />}
           title={firmName}
           subtitle={`${contactName} · ${reraNumber}`}
-          onPress={() => navigation.navigate("FirmReview", { partnerId })}
+          {...actionOf({ partnerId })}
         >
           <View className="mt-1 flex-row flex-wrap items-center gap-2">
-            <StatusChip label={SUBMISSION_KINDS[kind]} tone={KIND_TONES[kind]} />
+            <KindChip kind={kind} />
             <Text variant="small" tone="muted">
               {waitedFor(submittedAt, now)}
             </Text>

@@ -4,10 +4,10 @@ import { formatCountdown } from "#rules/blocks";
 import { SECOND, formatMoment } from "#rules/time";
 import { useNow } from "../../hooks";
 import { refresh } from "../../services/queryCache";
-import { Icon, Text } from "../ui";
+import { Icon, Lines, Text } from "../ui";
 
 /** The time that a block has left, by the server's clock. */
-export const Countdown = ({ expiresAt }) => {
+export const Countdown = ({ expiresAt, brief = false }) => {
   const now = useNow(SECOND);
   const isOver = now >= expiresAt;
 
@@ -15,6 +15,8 @@ export const Countdown = ({ expiresAt }) => {
     if (isOver) refresh(["blocks"]);
   }, [isOver]);
 
+  const left = isOver ? "Expired" : `${formatCountdown(expiresAt, now)} left`;
+  if (brief) return <Lines title={left} note={formatMoment(expiresAt)} />;
   return (
     <View className="flex-row items-center gap-3 rounded-2xl bg-warning-tint px-4 py-3">
       <Icon name="clock" tone="warning" />
@@ -25,7 +27,7 @@ export const Countdown = ({ expiresAt }) => {
           role="timer"
           style={{ fontVariant: ["tabular-nums"] }}
         >
-          {isOver ? "Expired" : `${formatCountdown(expiresAt, now)} left`}
+          {left}
         </Text>
         <Text variant="small">
           {isOver ? "Ended" : "Ends"} {formatMoment(expiresAt)}

@@ -1,4 +1,4 @@
-import { memo, useContext, useEffect, useMemo, useState } from "react";
+import { Fragment, memo, useContext, useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
 import { GUTTER } from "../../constants/theme";
 import { ScrollContext } from "../../contexts/screen";
@@ -9,6 +9,7 @@ import { EmptyState, ErrorState } from "./EmptyState";
 import { KEYBOARD_DISMISS_MODE } from "./keyboard";
 import { RowList } from "./RowList";
 import { SkeletonList } from "./Skeleton";
+import { TableHead, TableNote, TableRow, useColumns } from "./Table";
 import { Text } from "./Text";
 
 const withHeadings = (items, headingOf) =>
@@ -31,6 +32,10 @@ const ListRow = memo(function ListRow({ heading, item, index, renderItem, cards 
   ) : (
     <View className={cards ? "pb-3" : ""}>{renderItem(item, index)}</View>
   );
+});
+
+const ListTableRow = memo(function ListTableRow({ actionOf, ...row }) {
+  return <TableRow {...row} action={actionOf(row.item)} />;
 });
 
 const NOTHING_SAVED = {
@@ -72,7 +77,6 @@ const Rest = ({ query, cards }) =>
 const NextPage = ({ query, cards, hasRows }) => {
   if (query.data === undefined) return hasRows && <Rest query={query} cards={cards} />;
   if (query.isFetchingNextPage) return <SkeletonList cards={cards} count={1} />;
-  if (!query.hasNextPage) return null;
   const title = query.isFetchNextPageError ? "More didn't load. Try again" : "Show more";
   return <Button small variant="ghost" title={title} onPress={query.fetchNextPage} />;
 };
@@ -91,6 +95,7 @@ const useLoadMore = ({ data, hasNextPage, isFetching, isError, fetchNextPage }) 
 /**
  * A paged query, with all its states. It fills a Screen with `scroll={false}`.
  * While `renderItem` stays the same function, a row is drawn again only when its item changes.
+ * Given `table`, `{label, columns, actionOf(item)}` as in Table.js, a wide window draws that instead.
  */
 export const PagedList = ({
   query,
@@ -101,36 +106,86 @@ export const PagedList = ({
   empty,
   header,
   cards = false,
+  table,
   ...props
 }) => {
   const { onScroll, underlap, bottomSpace } = useContext(ScrollContext);
   const refresh = useRefresh(query.refetch);
   const loadMore = useLoadMore(query);
-  const rows = useMemo(() => withHeadings(items, headingOf), [items, headingOf]);
+  const columns = useColumns(table?.columns);
+  const headings = columns ? undefined : headingOf;
+  const rows = useMemo(() => withHeadings(items, headings), [items, headings]);
+  // Less than the frame's, where a scroll bar takes room.
+  const [rowsWidth, setRowsWidth] = useState();
+  const Note = columns ? TableNote : Fragment;
+  const state = { query, cards: cards && !columns };
+  const top = header ? <View className="gap-3 pb-3">{header}</View> : null;
+
+  const isWhole = query.data !== undefined && !query.hasNextPage;
+
+  const list = (
+    <RowList
+      data={rows}
+      renderItem={({ item: row }) =>
+        columns ? (
+          <ListTableRow {...row} columns={columns} actionOf={table.actionOf} />
+        ) : (
+          <ListRow {...row} renderItem={renderItem} cards={cards} />
+        )
+      }
+      keyExtractor={({ heading, item }) => `${heading ? "heading-" : ""}${keyOf(item)}`}
+      getItemType={({ heading }) => (heading ? "heading" : "item")}
+      ListHeaderComponent={columns ? null : top}
+      ListEmptyComponent={
+        <Note>
+          <Nothing {...state} empty={empty} />
+        </Note>
+      }
+      ListFooterComponent={
+        isWhole ? null : (
+          <Note>
+            <NextPage {...state} hasRows={items.length > 0} />
+          </Note>
+        )
+      }
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      onScroll={onScroll}
+      onContentSizeChange={columns ? setRowsWidth : undefined}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+      contentContainerStyle={{
+        paddingHorizontal: GUTTER,
+        paddingTop: columns ? 0 : 10,
+        paddingBottom: underlap + bottomSpace,
+      }}
+      {...refresh}
+      {...props}
+    />
+  );
 
   return (
     <View className="flex-1" style={{ marginBottom: -underlap }}>
-      <RowList
-        data={rows}
-        renderItem={({ item: row }) => <ListRow {...row} renderItem={renderItem} cards={cards} />}
-        keyExtractor={({ heading, item }) => `${heading ? "heading-" : ""}${keyOf(item)}`}
-        getItemType={({ heading }) => (heading ? "heading" : "item")}
-        ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}
-        ListEmptyComponent={<Nothing query={query} empty={empty} cards={cards} />}
-        ListFooterComponent={<NextPage query={query} cards={cards} hasRows={items.length > 0} />}
-        onEndReached={loadMore}
-        onEndReachedThreshold={1}
-        onScroll={onScroll}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
-        contentContainerStyle={{
-          paddingHorizontal: GUTTER,
-          paddingTop: 10,
-          paddingBottom: underlap + bottomSpace,
-        }}
-        {...refresh}
-        {...props}
-      />
+      {columns ? (
+        <>
+          <View className="px-5 pt-2.5">{top}</View>
+          <View
+            role="table"
+            aria-label={table.label}
+            aria-rowcount={isWhole ? items.length + 1 : -1}
+            className="flex-1"
+          >
+            {items.length > 0 && (
+              <View className="max-w-full px-5" style={{ width: rowsWidth }}>
+                <TableHead columns={columns} />
+              </View>
+            )}
+            {list}
+          </View>
+        </>
+      ) : (
+        list
+      )}
     </View>
   );
 };

@@ -25,6 +25,7 @@ export { ShowMore } from "./ShowMore";
 export { Skeleton, SkeletonList } from "./Skeleton";
 export { StatusChip } from "./StatusChip";
 export { Stepper } from "./Stepper";
+export { Lines } from "./Table";
 export { Text } from "./Text";
 export { Timeline } from "./Timeline";
 export { Switch, Tick } from "./Toggles";

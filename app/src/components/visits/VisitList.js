@@ -7,6 +7,7 @@ import { useVisitList } from "../../hooks/api/visits";
 import { Chips, IndiaTimeNote, PagedList, SearchBox } from "../ui";
 import { MemberFilter } from "./MemberFilter";
 import { VisitCard } from "./VisitCard";
+import { useVisitTable } from "./visitTable";
 
 const SEGMENTS = [
   { value: "upcoming", label: "Upcoming" },
@@ -55,6 +56,7 @@ export const VisitList = () => {
         cards
         key={segment}
         query={query}
+        table={useVisitTable()}
         headingOf={headingOf}
         renderItem={renderVisit}
         empty={search || member ? noMatch : none}

@@ -7,6 +7,7 @@ import invitations from "./invitations";
 import leads from "./leads";
 import onboarding from "./onboarding";
 import projects from "./projects";
+import reports from "./reports";
 import visits from "./visits";
 
 // The order of the areas is the order of the Review sections.
@@ -19,6 +20,7 @@ const AREAS = [
   invitations,
   leads,
   files,
+  reports,
   home,
   admin,
 ];

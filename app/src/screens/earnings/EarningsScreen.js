@@ -19,6 +19,7 @@ const EarningsScreen = ({ navigation, route }) => {
   return (
     <Screen
       title="Earnings"
+      width="wide"
       scroll={section.value === "performance"}
       onRefresh={refreshScreens}
       toolbar={

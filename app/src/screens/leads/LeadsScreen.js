@@ -13,6 +13,7 @@ const LeadsScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={label}
+      width="wide"
       scroll={false}
       toolbar={
         <Segments

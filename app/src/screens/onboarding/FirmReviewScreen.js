@@ -13,6 +13,7 @@ import {
 import { SupportingFiles } from "../../components/onboarding/SupportingFiles";
 import { SuspensionButton } from "../../components/onboarding/SuspensionButton";
 import { SuspensionHistory } from "../../components/onboarding/SuspensionHistory";
+import { FirmReport } from "../../components/reports/FirmReport";
 import { DecisionButtons } from "../../components/review/Decision";
 import { DocumentScreen, InlineDocument } from "../../components/review/DocumentScreen";
 import { FirmMembers } from "../../components/team/FirmMembers";
@@ -75,6 +76,7 @@ const FirmReviewScreen = ({ navigation, route }) => {
       </QueryState>
       {(firm || !query.error) && (
         <>
+          {firm && <FirmReport firm={firm} />}
           <SubmissionHistory partnerId={partnerId} />
           {firm && <SuspensionHistory suspensions={firm.suspensions} />}
           <PrintHistoryButton partnerId={partnerId} />

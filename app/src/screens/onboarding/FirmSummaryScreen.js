@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { FirmFacts } from "../../components/onboarding/FirmFacts";
 import { expiryChipOf, statusChipOf } from "../../components/onboarding/firmStatus";
 import { PersonHeading } from "../../components/PersonHeading";
+import { FirmReport } from "../../components/reports/FirmReport";
 import { FirmMembers } from "../../components/team/FirmMembers";
 import { QueryState, Screen, StatusChip } from "../../components/ui";
 import { useNow } from "../../hooks";
@@ -28,6 +29,7 @@ const FirmSummaryScreen = ({ route }) => {
               }
             />
             <FirmFacts details={firm} steps={["rera", "firm"]} />
+            <FirmReport firm={firm} />
           </>
         )}
       </QueryState>

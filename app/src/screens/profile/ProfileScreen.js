@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { mayExport } from "#rules/exports";
 import { formatPhone } from "#rules/phone";
 import { describeDuties } from "#rules/staff";
 import { formatDate } from "#rules/time";
@@ -48,6 +49,9 @@ const ProfileScreen = ({ navigation }) => {
               onPress={() => navigation.navigate("Developer")}
             />
           </>
+        )}
+        {mayExport({ may }) && (
+          <Row icon="download" title="Export data" onPress={() => navigation.navigate("Exports")} />
         )}
         <Row
           icon="bell"

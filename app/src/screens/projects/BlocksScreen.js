@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { BLOCK_HOURS, blocksInUse, describeHolders } from "#rules/blocks";
 import { BlockCard } from "../../components/projects/BlockCard";
+import { useBlockTable } from "../../components/projects/blockTable";
 import { ReleaseSheet } from "../../components/projects/ReleaseSheet";
 import { Banner, IndiaTimeNote, PagedList, Screen, Segments } from "../../components/ui";
 import { useMe } from "../../hooks";
@@ -24,6 +25,7 @@ const BlocksScreen = ({ navigation }) => {
     <Screen
       title="Blocks"
       subtitle={held == null ? undefined : blocksInUse(held)}
+      width="wide"
       scroll={false}
       toolbar={
         <>
@@ -35,6 +37,7 @@ const BlocksScreen = ({ navigation }) => {
       <PagedList
         cards
         query={blocks}
+        table={useBlockTable(setReleasing)}
         header={
           othersHold && <Banner title="Your firm's blocks" message={describeHolders(holders)} />
         }

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { InviteSheet } from "../../components/team/InviteSheet";
-import { MemberRow } from "../../components/team/MemberRow";
+import { MEMBER_COLUMNS, MemberRow } from "../../components/team/MemberRow";
 import { Banner, Button, PagedList, Screen, SearchBox } from "../../components/ui";
 import { useMemberList } from "../../hooks/api/team";
 
@@ -11,6 +11,9 @@ const TeamScreen = ({ navigation }) => {
   const query = useMemberList({ search });
   const isAlone = !search && query.data !== undefined && query.items.length === 1;
   const [inviting, setInviting] = useState(false);
+  const actionOf = ({ id }) => ({
+    onPress: () => navigation.navigate("TeamMember", { memberId: id }),
+  });
 
   return (
     <Screen
@@ -30,6 +33,7 @@ const TeamScreen = ({ navigation }) => {
       <PagedList
         key={search}
         query={query}
+        table={{ label: "Team", columns: MEMBER_COLUMNS, actionOf }}
         empty={NO_MATCH}
         header={
           isAlone && (
@@ -40,12 +44,7 @@ const TeamScreen = ({ navigation }) => {
             />
           )
         }
-        renderItem={(member) => (
-          <MemberRow
-            member={member}
-            onPress={() => navigation.navigate("TeamMember", { memberId: member.id })}
-          />
-        )}
+        renderItem={(member) => <MemberRow member={member} {...actionOf(member)} />}
       />
       <InviteSheet open={inviting} onClose={() => setInviting(false)} />
     </Screen>

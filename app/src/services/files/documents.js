@@ -12,7 +12,8 @@ const cacheNameOf = (url) => {
   return id && picture ? `${id}.${picture}` : id;
 };
 
-const download = (id, url, { signal: cancelled, onProgress }) => {
+/** Fetches a path of our server into the cache, under this name. */
+export const download = (id, url, { signal: cancelled, onProgress }) => {
   if (!isConnected()) throw ApiError.unanswered("offline");
   return withStallGuard({ cancelled }, ({ signal, noteProgress }) =>
     downloadToCache(id, url, {
