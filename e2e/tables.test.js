@@ -52,7 +52,7 @@ test("a long table mounts only rows near the screen, and every chip and label is
   const lines = Array.from({ length: 200 }, (_, row) => `Buyer ${row},${9_700_000_000 + row}`);
   await owner.ok.post("/leads/import", { csv: ["Name,Phone", ...lines].join("\n") });
   const project = await journey.project();
-  const labels = ["East", "West"].map((side) => `Garden Duplex Penthouse 1201 ${side}`);
+  const labels = ["East", "West"].map((side) => `GARDEN DUPLEX WING ${side}`);
   for (const label of labels) await makeUnit(journey, project, { label, tower: "Amaltas" });
   for (let tower = 1; tower < 10; tower += 1) {
     await makeUnit(journey, project, { tower: `Gulmohar Heights ${tower}` });

@@ -1,13 +1,15 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { barsOverTime } from "#rules/reports";
-import { useWide } from "../../hooks";
 import { Card, Text } from "../ui";
 import { BAR_PARTS, formatCount } from "./outcomes";
 
 const MOST_NAMES = 6;
 const PLOT_HEIGHT = 140;
+const DIGIT_WIDTH = 9;
+const NAME_WIDTH = 64;
 
-const share = (visits, largest) => `${(visits / largest) * 100}%`;
+const share = (part, whole) => `${(part / whole) * 100}%`;
 
 const Stack = ({ figures, className, style }) => (
   <View className={`overflow-hidden rounded-sm ${className}`} style={style}>
@@ -33,28 +35,36 @@ const NamedBars = ({ bars, largest }) =>
 const Caption = (props) => <Text variant="caption" tone="muted" {...props} />;
 
 const Columns = ({ bars, largest }) => {
-  const hasRoomForCounts = useWide() || bars.length <= 7;
-  const marks = new Set([0, Math.floor((bars.length - 1) / 2), bars.length - 1]);
+  const [width, setWidth] = useState(0);
+  const step = width / bars.length;
+  const showsCounts = step >= String(largest).length * DIGIT_WIDTH;
+  const namedEvery = Math.ceil(NAME_WIDTH / step);
+  // A name starts under its bar, unless that is wide enough to hold it.
+  const named = bars.filter((_, at) => at % namedEvery === 0 && at + namedEvery <= bars.length);
   return (
-    <View className="gap-1">
-      {!hasRoomForCounts && (
-        <Caption className="border-b border-line">{formatCount(largest)}</Caption>
-      )}
-      <View className="flex-row items-end gap-0.5 border-b border-outline">
+    <View className="gap-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      {!showsCounts && <Caption className="border-b border-line">{formatCount(largest)}</Caption>}
+      <View className="flex-row items-end border-b border-outline">
         {bars.map((bar) => (
-          <View key={bar.name} className="flex-1 items-center">
-            {hasRoomForCounts && bar.visits > 0 && <Caption>{bar.visits}</Caption>}
+          <View key={bar.name} className="flex-1 items-center px-px">
+            {showsCounts && bar.visits > 0 && <Caption>{bar.visits}</Caption>}
             <Stack
               figures={bar}
-              className="w-full max-w-12 flex-col-reverse"
+              className={`w-full flex-col-reverse ${namedEvery === 1 ? "max-w-16" : ""}`}
               style={{ height: (bar.visits / largest) * PLOT_HEIGHT }}
             />
           </View>
         ))}
       </View>
-      <View className={`flex-row ${marks.size > 1 ? "justify-between" : "justify-center"}`}>
-        {[...marks].map((at) => (
-          <Caption key={at}>{bars[at].name}</Caption>
+      <View className="min-h-4 flex-row">
+        {named.map(({ name }) => (
+          <Caption
+            key={name}
+            className={namedEvery === 1 ? "text-center" : "border-l border-outline pl-1"}
+            style={{ width: share(namedEvery, bars.length) }}
+          >
+            {name}
+          </Caption>
         ))}
       </View>
     </View>

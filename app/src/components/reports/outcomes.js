@@ -16,7 +16,7 @@ export const OUTCOMES = [
 /** What a bar is made of. These add up to its visits. */
 export const BAR_PARTS = [
   ...OUTCOMES,
-  { label: "No outcome yet", color: "#93C5FD", countIn: awaitedOf },
+  { label: "No outcome yet", color: colors.info.pale, countIn: awaitedOf },
 ];
 
 export const formatCount = (count) => count.toLocaleString("en-IN");

@@ -54,7 +54,7 @@ const ReportsScreen = ({ navigation, route }) => {
       <View className="flex-row flex-wrap items-center gap-2">
         <PeriodButton period={period} onChange={navigation.setParams} />
         <PickerFilter
-          name="All projects"
+          name="Project"
           icon="grid"
           label="Filter by project"
           title="Which project?"
