@@ -34,10 +34,10 @@ const dayOfMonth = (date) => formatDate(date, "d MMM");
 const UNITS = [
   { unit: "day", mostDays: 31, startOf: (date) => date, nameOf: dayOfMonth },
   {
-    unit: "week",
+    unit: "week, from Monday",
     mostDays: 140,
     startOf: (date) => shiftDate(date, -((new Date(date).getUTCDay() + 6) % 7)),
-    nameOf: (monday) => `Week of ${dayOfMonth(monday)}`,
+    nameOf: dayOfMonth,
   },
   {
     unit: "month",

@@ -5,6 +5,7 @@ import fc from "fast-check";
 import { phoneCell, textCell, timeCell } from "../src/csv-cells.js";
 import { normalisePhone } from "../src/phone.js";
 import { NO_FIGURES, barsOverTime, usualPeriods } from "../src/reports.js";
+import { indiaClock, indiaDate } from "../src/time.js";
 
 test("what a spreadsheet would run or change is guarded, and ordinary text is not", () => {
   const changed = ["001", "1-2", "3/4", "2E34", "Mar 5", "5-Sept", "10:30 am", "50%", "(7)", "००१"];
@@ -33,6 +34,14 @@ test("an exported phone reads back as the same number, and a time is India's", (
     assert.equal(normalisePhone(phoneCell(phone)), phone);
   }
   assert.equal(timeCell("2030-01-08T18:40:00.000Z"), "2030-01-09 00:10");
+  const moments = fc.date({ min: new Date("2000"), max: new Date("2100"), noInvalidDate: true });
+  fc.assert(
+    fc.property(
+      moments,
+      (at) => timeCell(at.toISOString()) === `${indiaDate(at)} ${indiaClock(at)}`,
+    ),
+    { seed: 16, numRuns: 1000 },
+  );
 });
 
 test("the usual periods turn with India's months and its financial year", () => {
@@ -56,7 +65,7 @@ test("a chart over time has a bar for every day, week or month, and loses no vis
     return [unit, ...bars.map(({ visits }) => visits)].join(" ");
   };
   assert.equal(drawn("2030-01-13"), "day 2 2 0 0 0 0 0 2");
-  assert.equal(drawn("2030-02-10"), "week 2 4 0 0 0 0");
+  assert.equal(drawn("2030-02-10"), "week, from Monday 2 4 0 0 0 0");
   assert.equal(drawn("2030-06-30"), "month 6 0 0 0 0 0");
   assert.equal(drawn("2032-06-30"), "year 6 0 0");
 });

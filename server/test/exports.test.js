@@ -84,7 +84,7 @@ test("a long export has every row in reach once, though many share one time", as
   const visit = await book(at("11:00", 1));
   const lead = await readRow(world.db, "leads", visit.leadId);
   const stored = await readRow(world.db, "visits", visit.id);
-  const leads = Array.from({ length: 1200 }, (_, serial) => ({
+  const leads = Array.from({ length: 2100 }, (_, serial) => ({
     ...{ ...lead, id: newId(), phone: `+9170000${10000 + serial}`, ownerMemberId: owner.id },
   }));
   await insertAll(world.db, "leads", leads);
@@ -95,8 +95,10 @@ test("a long export has every row in reach once, though many share one time", as
 
   const rival = await world.firm();
   for (const name of ["leads", "visits"]) {
-    const phones = (await exported(owner, name)).map(({ Phone }) => Phone);
-    assert.deepEqual([phones.length, new Set(phones).size], [1201, 1201]);
+    const phones = (await exported(owner, name, "from=2030-01-07&to=2030-01-08")).map(
+      ({ Phone }) => Phone,
+    );
+    assert.deepEqual([phones.length, new Set(phones).size], [2101, 2101]);
     assert.equal((await exported(agent, name)).length, 1);
     assert.deepEqual(await exported(rival, name), []);
   }
@@ -104,11 +106,12 @@ test("a long export has every row in reach once, though many share one time", as
 
 test("pages are read only as the file is taken, and a failure does not pass for its end", async () => {
   let reads = 0;
-  const read = async () => {
+  const pageOf = async () => {
     if ((reads += 1) > 1) throw new Error("The database went away");
-    return { items: [{ name: "Asha" }], nextCursor: "more" };
+    return { items: ["Asha"], nextCursor: "more" };
   };
-  const pieces = await writeCsv({ columns: [["Name", "name"]], read });
+  const rowsIn = () => shared().db.selectFrom("leads");
+  const pieces = await writeCsv({ columns: [["Name", "name"]], keys: [], rowsIn, pageOf }, {});
   await pieces.next();
   assert.deepEqual([(await pieces.next()).value, reads], ["Asha\r\n", 1]);
   await assert.rejects(pieces.next(), /went away/);

@@ -1,27 +1,56 @@
 import { setImmediate as letOthersRun } from "node:timers/promises";
+import { sql } from "kysely";
 import { textCell } from "#rules/csv-cells";
+import { readPage } from "../../db/paging.js";
 
 // Without it Excel reads the file in the computer's old code page.
 const UTF8_MARK = "\ufeff";
-const ROWS_AT_ONCE = 500;
+const ROWS_AT_ONCE = 1000;
+
+// A row crosses from the database as one text, which takes half the time of a dozen values. No
+// field takes a control character, and `concat` gives null as nothing.
+const BETWEEN_CELLS = "\x1f";
+
+const selectionOf = ({ keys, columns }) => {
+  const values = columns.map(([, source]) =>
+    typeof source === "string" ? sql.ref(source) : source,
+  );
+  return sql`${sql.join(keys.map((key) => sql.ref(key)))},
+    concat(${sql.join(values, sql`, ${sql.lit(BETWEEN_CELLS)}, `)}) as cells`;
+};
+
+const lineWriter = ({ columns }) => {
+  const writers = columns.map(([, , cellOf = textCell]) => cellOf);
+  return ({ cells }) =>
+    cells
+      .split(BETWEEN_CELLS)
+      .map((value, at) => value && writers[at](value))
+      .join(",");
+};
 
 /**
- * The pieces of a CSV file. `read({limit, cursor})` gives a page, and a column is
- * `[heading, field, cellOf]`. A slow reader holds no connection, and only a page of memory. The
- * first page is read at once, so that its failure is an ordinary refusal.
+ * The pieces of a CSV file, from one of sheets.js. A slow reader holds no connection, and only a
+ * page of memory. The first page is read at once, so that its failure is an ordinary refusal.
  */
-export const writeCsv = async ({ columns, read }) => {
-  const lineOf = (row) =>
-    `${columns.map(([, field, cellOf = textCell]) => cellOf(row[field])).join(",")}\r\n`;
-  let page = await read({ limit: ROWS_AT_ONCE });
+export const writeCsv = async (sheet, { from, to }) => {
+  const { columns, keys, direction, rowsIn, pageOf = readPage } = sheet;
+  const [selection, lineOf] = [selectionOf(sheet), lineWriter(sheet)];
+  // The cursor takes the last day's place. Given both, SQLite would start from that day each time.
+  const read = (cursor) =>
+    pageOf(
+      rowsIn({ from, to: cursor ? null : to }).select(selection),
+      { limit: ROWS_AT_ONCE, cursor },
+      { keys, direction, present: lineOf },
+    );
+  let page = await read();
 
   return (async function* () {
     yield `${UTF8_MARK}${columns.map(([heading]) => textCell(heading)).join(",")}\r\n`;
-    for (;;) {
-      yield page.items.map(lineOf).join("");
+    while (page.items.length > 0) {
+      yield `${page.items.join("\r\n")}\r\n`;
       if (!page.nextCursor) return;
       await letOthersRun();
-      page = await read({ limit: ROWS_AT_ONCE, cursor: page.nextCursor });
+      page = await read(page.nextCursor);
     }
   })();
 };

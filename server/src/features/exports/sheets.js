@@ -1,4 +1,5 @@
-// The columns and rows of each export, as csv.js takes them. None selects a bank account.
+// Each export's `columns`, as `[heading, column or expression, cellOf?]`, its `rowsIn(period)`, and
+// the `keys` that order them, newest first. None selects a bank account.
 // Left joins keep both databases reading the first table first, in the order of its index.
 import { sql } from "kysely";
 import { paiseCell, phoneCell, textCell, timeCell, valueCell } from "#rules/csv-cells";
@@ -8,27 +9,9 @@ import { indiaDate } from "#rules/time";
 import { LAPSE_REASON } from "#rules/visits/actions";
 import { selectInReach } from "../../access/reach.js";
 import { firmStatusAt, isLapsedRequest, visitStatusAt } from "../../db/deadlines.js";
-import { readPage, readSectionedPage } from "../../db/paging.js";
+import { readSectionedPage } from "../../db/paging.js";
 import { atInstants, onDates } from "../../db/periods.js";
-import { allOf } from "../../db/rows.js";
 import { visitConditions } from "../visits/filters.js";
-
-/** Here a column is `[heading, column or expression, cellOf]`. `keys` order the rows. */
-const sheet = (columns, keys, read) => {
-  const selection = sql.join([
-    ...keys.map((key) => sql.ref(key)),
-    ...columns.map(([, source], at) => {
-      const value = typeof source === "string" ? sql.ref(source) : source;
-      return sql`${value} as ${sql.ref(`c${at}`)}`;
-    }),
-  ]);
-  return {
-    columns: columns.map(([heading, , cellOf], at) => [heading, `c${at}`, cellOf]),
-    read: (page) => read(selection, page, { keys }),
-  };
-};
-
-const from = (rows) => (selection, page, order) => readPage(rows.select(selection), page, order);
 
 const FIRM = ["Firm", "partners.firmName"];
 const AGENT = ["Agent", "members.name"];
@@ -47,7 +30,7 @@ const withSale = (rows) =>
     .leftJoin("units", "units.id", "bookings.unitId")
     .leftJoin("projects", "projects.id", "units.projectId");
 
-const visits = (ctx, filters) => {
+const visits = (ctx, { status, projectId, partnerId }) => {
   const { db, now } = ctx;
   const rows = withSeller(selectInReach(ctx, "visits"), "visits")
     .leftJoin("leads", "leads.id", "visits.leadId")
@@ -65,19 +48,27 @@ const visits = (ctx, filters) => {
     ["Desk's note", "visits.outcomeNote"],
     ["Cancelled because", reason],
   ];
-  // The indexes by time hold the awaited visits apart from the settled ones.
-  const halves = [0, 1].map((awaited) =>
-    rows.where(allOf(visitConditions(now, { ...filters, awaited }))),
-  );
-  return sheet(columns, ["visits.scheduledAt", "visits.id"], (selection, page, order) =>
-    readSectionedPage(db, [halves.map((half) => half.select(selection))], page, order),
-  );
+  return {
+    columns,
+    keys: ["visits.scheduledAt", "visits.id"],
+    rowsIn: (period) =>
+      rows.where((eb) => eb.and(visitConditions(now, { status, projectId, partnerId, ...period }))),
+    // The indexes by time hold the awaited visits apart from the settled ones.
+    pageOf: (all, ...paging) =>
+      readSectionedPage(
+        db,
+        [[0, 1].map((flag) => all.where("visits.awaited", "=", flag))],
+        ...paging,
+      ),
+  };
 };
 
-const leads = (ctx, period) => {
-  const rows = withSeller(selectInReach(ctx, "leads"), "leads", "ownerMemberId")
-    .leftJoin("projects", "projects.id", "leads.projectId")
-    .where(atInstants("leads.createdAt", period));
+const leads = (ctx) => {
+  const rows = withSeller(selectInReach(ctx, "leads"), "leads", "ownerMemberId").leftJoin(
+    "projects",
+    "projects.id",
+    "leads.projectId",
+  );
   const columns = [
     ["Name", "leads.name"],
     ["Phone", "leads.phone", phoneCell],
@@ -90,7 +81,11 @@ const leads = (ctx, period) => {
     ...[FIRM, AGENT],
     ["Added", "leads.createdAt", timeCell],
   ];
-  return sheet(columns, ["leads.createdAt", "leads.id"], from(rows));
+  return {
+    columns,
+    keys: ["leads.createdAt", "leads.id"],
+    rowsIn: (period) => rows.where(atInstants("leads.createdAt", period)),
+  };
 };
 
 const INVOICE_OF_BOOKING = [
@@ -102,10 +97,12 @@ const INVOICE_OF_BOOKING = [
   ["Round-off", "invoices.roundOff", paiseCell],
 ];
 
-const bookings = (ctx, period) => {
-  const rows = withSale(withSeller(selectInReach(ctx, "bookings"), "bookings"))
-    .leftJoin("invoices", "invoices.id", "bookings.invoiceId")
-    .where(onDates("bookings.bookedAt", period));
+const bookings = (ctx) => {
+  const rows = withSale(withSeller(selectInReach(ctx, "bookings"), "bookings")).leftJoin(
+    "invoices",
+    "invoices.id",
+    "bookings.invoiceId",
+  );
   const ifConfirmed = (column) =>
     sql`case when bookings.status = 'confirmed' then ${sql.ref(column)} end`;
   const columns = [
@@ -119,15 +116,18 @@ const bookings = (ctx, period) => {
     ["Cancelled because", "bookings.rejectionReason"],
     ...(may(ctx.caller, "seeInvoices") ? INVOICE_OF_BOOKING : []),
   ];
-  return sheet(columns, ["bookings.bookedAt", "bookings.id"], from(rows));
+  return {
+    columns,
+    keys: ["bookings.bookedAt", "bookings.id"],
+    rowsIn: (period) => rows.where(onDates("bookings.bookedAt", period)),
+  };
 };
 
-const disbursements = (ctx, period) => {
+const disbursements = (ctx) => {
   const payments = selectInReach(ctx, "disbursements")
     .leftJoin("partners", "partners.id", "disbursements.partnerId")
     .leftJoin("invoices", "invoices.id", "disbursements.invoiceId")
-    .leftJoin("bookings", "bookings.id", "invoices.bookingId")
-    .where(onDates("disbursements.paidOn", period));
+    .leftJoin("bookings", "bookings.id", "invoices.bookingId");
   // A void payment's amounts stay out of these columns, so that their sums are right.
   const unlessVoid = (column) =>
     sql`case when disbursements."voidedAt" is null then ${sql.ref(`disbursements.${column}`)} end`;
@@ -148,10 +148,14 @@ const disbursements = (ctx, period) => {
     ],
     ["Voided because", "disbursements.voidReason"],
   ];
-  return sheet(columns, ["disbursements.paidOn", "disbursements.id"], from(withSale(payments)));
+  return {
+    columns,
+    keys: ["disbursements.paidOn", "disbursements.id"],
+    rowsIn: (period) => withSale(payments).where(onDates("disbursements.paidOn", period)),
+  };
 };
 
-const listCell = (wordsOf) => (json) => textCell(JSON.parse(json)?.map(wordsOf).join("; "));
+const listCell = (wordsOf) => (json) => textCell(JSON.parse(json).map(wordsOf).join("; "));
 
 /** The approval is of the details in force, which are those of the firm's `submissionId`. */
 const partners = (ctx) => {
@@ -179,9 +183,12 @@ const partners = (ctx) => {
     ["E-mail", "partners.email"],
     ["Applied", "partners.createdAt", timeCell],
   ];
-  return sheet(columns, ["partners.sortName", "partners.id"], (selection, page, order) =>
-    from(rows)(selection, page, { ...order, direction: "asc" }),
-  );
+  return {
+    columns,
+    keys: ["partners.sortName", "partners.id"],
+    direction: "asc",
+    rowsIn: () => rows,
+  };
 };
 
 export const SHEETS = { visits, leads, bookings, disbursements, partners };
