@@ -33,7 +33,7 @@ test("the agent shares, the buyer answers on the page, and the agent and the des
   };
   const message = await shared("Share the details");
   assert.match(message, new RegExp(`^Hello Sneha Reddy, .*3:00 pm.*${site.agent.name}`));
-  const desk = await openDesk("review?section=site-desk");
+  const desk = await openDesk("desk");
   await desk.seeOn("Sneha Reddy", "Confirmed");
 
   const buyer = await world.open(null, message.split(" ").at(-1), {
