@@ -2,11 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { sampleCertificate } from "../server/test/support/certificates/index.js";
 import { upload } from "../server/test/support/files.js";
-import { createInstallation } from "./support/installation.js";
+import { createInstallation, preloading } from "./support/installation.js";
 import { eventually } from "./support/eventually.js";
 
 test(
-  "a reading that a killed server had begun is finished by the next, unasked",
+  "a reading that a killed server had begun is finished by the next, unasked and with no network",
   { timeout: 180_000 },
   async (t) => {
     const installation = await createInstallation(t);
@@ -23,7 +23,7 @@ test(
     await first.stop("SIGKILL");
     assert.equal((await rows())[0].result, null);
 
-    const second = await installation.serve();
+    const second = await installation.serve(preloading("no-network.js"));
     await eventually(t, async () => assert.ok((await rows())[0].result));
     assert.equal((await second.as(broker).ok.get(`${url}/reading`)).reraNumber, "A52100004321");
   },
