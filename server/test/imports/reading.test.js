@@ -174,3 +174,41 @@ test("a bomb, endless rows or no workbook at all is refused with its cause", asy
   const formattedToTheEnd = withRows('<row r="1048576"><c r="A1048576" s="0"/></row>');
   assert.equal((await owner.ok.post("/leads/import", { xlsx: formattedToTheEnd })).imported, 1);
 });
+
+test("someone else's phone or e-mail is never taken for the row's own", async () => {
+  assert.deepEqual(
+    await readLeads(
+      "Agent Mobile,Broker Email,Customer Name,Customer Phone",
+      "9000000009,agent@example.com,Asha Rao,9876543210",
+    ),
+    [ASHA],
+  );
+  assert.match(
+    await readLeads("Name,Agent Mobile", "Asha Rao,9000000009"),
+    /no column named Phone/,
+  );
+  assert.deepEqual(
+    await readFirms("Firm,Client Mobile,Owner Phone", "Rao Realty,9000000009,9876543210"),
+    [{ firmName: "Rao Realty", phone: ASHA.phone }],
+  );
+});
+
+test("a country code in a column of its own is part of the phone", async () => {
+  const phones = [
+    ["+1,9175551234", "+19175551234"],
+    ["44,07911123456", "+447911123456"],
+    ["UAE (+971),501234567", "+971501234567"],
+    ["971,+971501234567", "+971501234567"],
+    ...["+91", "0091", "IN", "India", ""].map((code) => [`${code},9876543210`, ASHA.phone]),
+  ];
+  const rows = await readLeads(
+    "Name,Country Code,Mobile",
+    ...phones.map(([cells]) => `Asha Rao,${cells}`),
+    "Asha Rao,US,9175551234",
+  );
+  assert.match(rows.pop(), /Its country is US/);
+  assert.deepEqual(
+    rows,
+    phones.map(([, phone]) => ({ ...ASHA, phone })),
+  );
+});

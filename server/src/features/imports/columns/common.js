@@ -4,7 +4,6 @@ import { formatRupees, formatRupeesShort } from "#rules/money";
 import { formatPhone } from "#rules/phone";
 import { DAY_COUNT, damageToName, isDayCount } from "#rules/spreadsheet";
 
-const WHOSE = "(customer|client|buyer|lead|owner|broker|agent|cp|contact|primary)?s?";
 const NUMBER = "(no|nos|num|number)";
 
 /** A heading whose letters are one of these patterns. */
@@ -40,28 +39,63 @@ export const PRICE = {
   show: formatRupees,
 };
 
-export const PHONE = {
+// Facebook's lead forms write `p:` first, and a spreadsheet may format a phone as any number.
+const barePhone = (cell) =>
+  cell.replace(/^p:/, "").replace(/^([\d,]{10,})(\.0+)?$/, (_, whole) => whole.replace(/,/g, ""));
+
+/** The row's country, if it is not India and the number does not say so itself. */
+const countryAbroad = (cell, { countryCode }) =>
+  /^(\W*0*91\W*|in|ind|india)?$/i.test(countryCode) || /^\(?(\+|00)/.test(barePhone(cell))
+    ? null
+    : countryCode;
+
+const diallingCodeIn = (country) => /[1-9]\d*/.exec(country)?.[0];
+
+const phoneColumn = (whose) => ({
   name: "Phone",
   isNumber: true,
   headings: [
-    heading(`${WHOSE}(mobile|mob|cell)(phone)?${NUMBER}?`, "मोबा[इई]ल(नंबर|क्रमांक)?"),
-    heading(`${WHOSE}(phone|ph|telephone|tel)${NUMBER}?`, "फ़?ोन(नंबर)?"),
-    heading(`${WHOSE}contact${NUMBER}?`, `(phonemobile|mobilewhatsapp)${NUMBER}?`),
+    heading(`${whose}(mobile|mob|cell)(phone)?${NUMBER}?`, "मोबा[इई]ल(नंबर|क्रमांक)?"),
+    heading(`${whose}(phone|ph|telephone|tel)${NUMBER}?`, "फ़?ोन(नंबर)?"),
+    heading(`${whose}contact${NUMBER}?`, `(phonemobile|mobilewhatsapp)${NUMBER}?`),
     heading(`whatsapp${NUMBER}?`, "number"),
   ],
-  // Facebook's lead forms write `p:` first, and a spreadsheet may format a phone as any number.
-  clean: (cell) =>
-    cell.replace(/^p:/, "").replace(/^([\d,]{10,})(\.0+)?$/, (_, whole) => whole.replace(/,/g, "")),
-  // 9.19877E+11, formatted as a number again.
-  doubt: (cell) =>
-    /^91[1-9]\d{2}[1-9]0{6}$/.test(cell)
+  clean: (cell, { row }) => {
+    const code = diallingCodeIn(countryAbroad(cell, row) ?? "");
+    return code ? `+${code} ${barePhone(cell)}` : barePhone(cell);
+  },
+  doubt: (cell, _phone, { row }) => {
+    const country = countryAbroad(cell, row);
+    if (country && !diallingCodeIn(country)) {
+      return `Its country is ${country}. Start it with + and that country's code.`;
+    }
+    // 9.19877E+11, formatted as a number again.
+    return /^91[1-9]\d{2}[1-9]0{6}$/.test(cell)
       ? "A spreadsheet seems to have rounded this number. If it is right, start it with +91."
-      : null,
+      : null;
+  },
   show: formatPhone,
-};
+});
 
-export const EMAIL = {
-  name: "E-mail",
-  optional: true,
-  headings: [heading(`${WHOSE}e?mail(id|address)?`, "ई?मेल")],
+/**
+ * The columns that say how to reach the row's subject. `people` is a pattern of the words for them,
+ * so that a buyer is never given the number in "Agent mobile".
+ */
+export const contactColumns = (people) => {
+  const whose = `(${people}|contact|primary)?s?`;
+  return {
+    phone: phoneColumn(whose),
+    // Read as part of the phone, and not kept.
+    countryCode: {
+      name: "Country code",
+      optional: true,
+      headings: [heading("(phone|mobile)?(country|isd|dial|diall?ing|calling)code", "isd")],
+      damage: () => null,
+    },
+    email: {
+      name: "E-mail",
+      optional: true,
+      headings: [heading(`${whose}e?mail(id|address)?`, "ई?मेल")],
+    },
+  };
 };

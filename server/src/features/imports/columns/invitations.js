@@ -1,7 +1,7 @@
 import { invitationSchema } from "#rules/invitations";
 import { DAY_COUNT, damageToProse, isDayCount } from "#rules/spreadsheet";
 import { formatDate } from "#rules/time";
-import { EMAIL, NAME, PHONE, checkedBy, heading } from "./common.js";
+import { NAME, checkedBy, contactColumns, heading } from "./common.js";
 
 const FIRM = "(firm|company|agency|business|organi[sz]ation|channelpartner|partner|cp|cpfirm)";
 const PERSON = "(owner|proprietor|contactperson|person)";
@@ -36,14 +36,13 @@ export const invitationColumns = (reraNumberRule) =>
       name: "Firm",
       headings: [heading(`${FIRM}s?(name)?`, `nameof(the)?${FIRM}`), ANY_NAME],
     },
-    phone: PHONE,
+    ...contactColumns(`${PERSON}|broker|agent|cp`),
     contactName: {
       ...NAME,
       name: "Contact name",
       optional: true,
       headings: [heading(`${PERSON}s?(name)?`, "contactname"), ANY_NAME, heading("contact")],
     },
-    email: EMAIL,
     reraNumber: {
       name: "RERA number",
       optional: true,

@@ -1,7 +1,7 @@
 import { text } from "#rules/fields";
 import { leadSchema } from "#rules/leads";
 import { damageToProse } from "#rules/spreadsheet";
-import { EMAIL, NAME, PHONE, PRICE, checkedBy, heading } from "./common.js";
+import { NAME, PRICE, checkedBy, contactColumns, heading } from "./common.js";
 
 const BUYER = "(customer|client|buyer|lead|prospect|contact)";
 
@@ -23,8 +23,7 @@ export const leadColumns = () =>
       headings: [heading("lastname", "surname", "familyname")],
       schema: leadSchema.shape.name,
     },
-    phone: PHONE,
-    email: EMAIL,
+    ...contactColumns(BUYER),
     project: {
       name: "Project",
       optional: true,

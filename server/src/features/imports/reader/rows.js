@@ -2,7 +2,7 @@
 //
 // - `name`, and `headings`: patterns for its heading's letters, the best first
 // - `advice` for when it is missing, or `optional`: then "NA" is empty too, unless it `isLiteral`
-// - `schema`, which checks what `clean(cell)` gives
+// - `schema`, which checks what `clean(cell, {row})` gives
 // - `damage(cell)` and `doubt(cell, value, {row, survey})`, which say why it may not be as meant
 // - `survey(cells)`: what the whole column shows
 // - `isNumber`: it may come as a power of ten
@@ -33,7 +33,7 @@ const readCell = (typed, column, around) => {
   const cell = column.isNumber ? withoutPowerOfTen(typed) : typed;
   const { name, optional, schema, clean, damage = damageTo, doubt } = column;
   if (cell === "") return optional ? {} : { cause: `${name} is empty.` };
-  const { data: value, error } = schema?.safeParse(clean?.(cell) ?? cell) ?? {};
+  const { data: value, error } = schema?.safeParse(clean?.(cell, around) ?? cell) ?? {};
   const cause = damage(cell) ?? doubt?.(cell, value, around) ?? error?.issues[0].message;
   return cause ? { cause: `${name} "${tidy(cell).slice(0, 40)}": ${cause}` } : { value };
 };
