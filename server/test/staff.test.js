@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DUTIES } from "#rules/permissions";
 import { PRIVATE } from "./support/everything.js";
+import { makeUnit } from "./support/inventory.js";
 import { hire } from "./support/staff.js";
 import { at } from "./support/visits.js";
 import { worldFor } from "./support/world.js";
@@ -130,6 +131,21 @@ test("a desk receives a buyer whose lead was entered for another project", async
   await desk.ok.get(`/visits/planner?leadId=${lead.id}&projectId=${here.id}`);
   const visit = await desk.ok.post("/visits/walk-in", { leadId: lead.id, projectId: here.id });
   assert.equal(visit.status, "completed");
+});
+
+test("a lead's timeline tells a desk nothing of a booking at another project", async (t) => {
+  const world = await worldFor(t);
+  const { owner, here, there, desk } = await openTwoSites(world);
+  const lead = await world.lead(owner, { projectId: here.id });
+  const unit = await makeUnit(world, there, { label: "1204" });
+  const sale = { leadId: lead.id, unitId: unit.id, agreementValue: 8_500_000 };
+  const booking = await owner.ok.post("/bookings", sale);
+  await world.staff.ok.post(`/bookings/${booking.id}/reject`, { reason: "Loan refused" });
+
+  const notesFor = async (client) =>
+    (await client.ok.get(`/leads/${lead.id}`)).timeline.flatMap(({ note }) => note ?? []);
+  assert.deepEqual(await notesFor(desk), []);
+  assert.deepEqual(await notesFor(owner), ["1204, Tower A", "Booking cancelled: Loan refused"]);
 });
 
 test("sales who also keep one desk read every visit, and act only at that desk", async (t) => {

@@ -17,7 +17,7 @@ import { cancelVisitsOfLostLead, visitsOfLead } from "../visits/service.js";
 export const getLeadDetail = async (ctx, id) => {
   const lead = await getLead(ctx, id);
   const [timeline, visits, blocks, bookings] = await Promise.all([
-    readTimeline(ctx.db, id),
+    readTimeline(ctx, id),
     visitsOfLead(ctx, id),
     readBlocksOfLead(ctx, id),
     bookingsOfLead(ctx, id),

@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { toRupees } from "#rules/money";
+import { may } from "#rules/permissions";
 import { visitStatusAt } from "../../db/deadlines.js";
 import { selectFirmLeads } from "./duplicates.js";
 
@@ -37,11 +38,17 @@ export const findLeadWithPhone = (db, partnerId, phone) =>
 export const findLeadWithClientId = (db, partnerId, clientId) =>
   findFirmLead(db, partnerId, "clientId", clientId);
 
-export const readTimeline = (db, leadId) =>
-  db
+/** The note on entering or leaving Booked tells of the booking, which a desk may not see. */
+export const readTimeline = async ({ db, caller }, leadId) => {
+  const events = await db
     .selectFrom("leadEvents")
     .leftJoin("members", "members.id", "leadEvents.byMemberId")
     .select(["leadEvents.id", "fromStatus", "status", "note", "at", "members.name as byName"])
     .where("leadId", "=", leadId)
     .orderBy("leadEvents.id")
     .execute();
+  if (may(caller, "seeBookings")) return events;
+  return events.map((event) =>
+    [event.fromStatus, event.status].includes("booked") ? { ...event, note: null } : event,
+  );
+};
