@@ -34,6 +34,7 @@ const addressOf = (pattern) =>
     encodeURIComponent(scene[record][field]),
   );
 
+const JANUARY = "from=2030-01-01&to=2030-01-31";
 const BY_ID = /\(id=\?\)/;
 const OF_LEAD = /^visits_leadId \(leadId=\?\)/;
 
@@ -77,6 +78,15 @@ const PLANS = [
   ["owner", "/blocks?status=active", "blocks", /status=\? AND expiresAt>/],
   ["member", "/notices", "notices", /^notices_(memberId_id|unread)/],
   ["staff", "/partners?status=pending", "partners", /\(status=\?/],
+  [
+    "staff",
+    `/reports/visits?${JANUARY}`,
+    "visits",
+    /awaited=\? AND scheduledAt>\? AND scheduledAt</,
+  ],
+  ["staff", `/exports/visits.csv?${JANUARY}`, "visits", /awaited=\? AND scheduledAt>/],
+  ["staff", `/exports/leads.csv?${JANUARY}`, "leads", /^leads_createdAt_id/],
+  ["owner", `/exports/leads.csv?${JANUARY}`, "leads", /^leads_partnerId_createdAt/],
   ["staff", "/health", "timers", /^timers_(failing|runAt)/],
 ];
 

@@ -4,7 +4,7 @@ import { indiaDate, shiftDate } from "#rules/time";
 import { findInReach } from "../../access/reach.js";
 import { countBookingsBy, countDirectVisits, countVisitsBy, readNames } from "./queries.js";
 
-// SQLite stops the process for as long as a query runs, so a long period is counted in parts.
+// SQLite stops the process for as long as a query runs, so a long period's visits are counted in parts.
 const DAYS_AT_ONCE = 21;
 
 const busiestFirst = (a, b) =>
@@ -56,9 +56,9 @@ export const reportVisits = async (ctx, { by, ...filters }) => {
     for (const { key, ...counts } of await countVisitsBy(ctx, visits, part)) {
       add(idOfVisits(key), counts);
     }
-    for (const { key, ...counts } of await countBookingsBy(ctx, bookings, part)) add(key, counts);
     await letOthersRun();
   }
+  for (const { key, ...counts } of await countBookingsBy(ctx, bookings, filters)) add(key, counts);
 
   const nameOf = names && (await readNames(ctx, ...names));
   const rows = [...figures]
