@@ -94,6 +94,8 @@ test("acceptance 9: 1,00,000 and 1,36,000 pay the invoice, and a further 1 is re
   await desk.see(/^Paid$/);
   await seeLine(desk, "Disbursed", "₹2,36,000.00");
   await fillPayment(colleague, "1", "UTR-C");
+  await colleague.button("Yes, ₹1").click();
+  await colleague.button("Record payment").click();
   await colleague.see("This invoice is paid in full.");
   await colleague.sheet().getByText("₹0.00").waitFor();
   await colleague.shot("earnings/payment-refused");

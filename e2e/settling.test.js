@@ -20,7 +20,7 @@ test("finance close an invoice with tax and paise, and take back another's appro
   await desk.field("Amount paid").fill("1,98,203");
   await desk.see("₹3,417.23 will still be due.");
   await desk.getByRole("textbox", { name: /^Tax withheld/ }).fill("3417");
-  await desk.getByRole("switch", { name: "Round off ₹0.23, and close the invoice" }).waitFor();
+  await desk.getByRole("switch", { name: "Round off ₹0.23, and close the invoice" }).click();
   await desk.field("UTR or cheque number").fill("UTR1");
   await desk.button("Record payment").click();
   await desk.see(/^Paid$/);

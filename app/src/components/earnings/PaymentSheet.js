@@ -55,7 +55,7 @@ const PaymentForm = ({ question: { seen: invoice, answer, close } }) => {
       invoiceId: invoice.id,
       amount: "",
       taxWithheld: "",
-      roundsOff: true,
+      roundsOff: false,
       paidOn: asTypedDate(indiaDate(serverNow())),
       reference: "",
     },

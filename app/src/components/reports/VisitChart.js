@@ -6,7 +6,7 @@ import { BAR_PARTS, formatCount } from "./outcomes";
 
 const MOST_NAMES = 6;
 const PLOT_HEIGHT = 140;
-const DIGIT_WIDTH = 9;
+const DIGIT_WIDTH = 7;
 const NAME_WIDTH = 64;
 
 const share = (part, whole) => `${(part / whole) * 100}%`;
@@ -37,7 +37,7 @@ const Caption = (props) => <Text variant="caption" tone="muted" {...props} />;
 const Columns = ({ bars, largest }) => {
   const [width, setWidth] = useState(0);
   const step = width / bars.length;
-  const showsCounts = step >= String(largest).length * DIGIT_WIDTH;
+  const showsCounts = step >= (String(largest).length + 1) * DIGIT_WIDTH;
   const namedEvery = Math.ceil(NAME_WIDTH / step);
   // A name starts under its bar, unless that is wide enough to hold it.
   const named = bars.filter((_, at) => at % namedEvery === 0 && at + namedEvery <= bars.length);
