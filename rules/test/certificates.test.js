@@ -103,7 +103,11 @@ test("the expiry is the end of the latest term, and never a day of issue or sign
     ["first valid till 31/12/2029, is renewed from 01/01/2030 to 31/12/2034", END],
     ["Valid upto 31/12/2034\nCompetency certificate valid till 30/06/2036", END],
     ["Valid upto 31/12/2034\nApply for renewal by 30/09/2034", END],
+    ["Trade Licence valid upto :   31/03/2036\nValid upto :                 31/12/2034", null],
+    ["Valid upto 31/12/2034 (five years)", END],
     ["valid for five years from 01/01/2030", null],
+    ["good for five years from 01/01/2030.\nAnnual returns may be filed up to 30/09/2031", null],
+    ["Validity: 01/01/2030 (five years)", null],
     ["Validity: from 01/01/2030", null],
     ["Date of Issue 01/01/2030", null],
     ["first valid till 31/12/2029, is renewed from 31/12/2029 for five years", null],
@@ -158,6 +162,8 @@ test("the holder is read whole, without titles, kin or address", () => {
       "SKYLINE INFRA CONSULTANTS",
     ],
     [`To,\n${FIRM}\nShop 4, Hill Road`, FIRM],
+    [`To,\nThe Managing Partner,\n${FIRM}`, null],
+    [`Name of Agent      Authorised Signatory\n${FIRM}     Asha Rao`, FIRM],
     ["It is renewed for Five Years, from 1 January 2030 to: 31 December 2034", null],
     [`REAL ESTATE AGENT\nLicence holder: ${FIRM}`, FIRM],
     [`The registration of ${FIRM}, having its office at Pune, is renewed.`, FIRM],
@@ -269,7 +275,9 @@ test("a value that was not read is never found, nor is one on another paper", ()
     return [reraNumber, reraExpiry, holderName];
   };
   const text = `Skyline ${NUMBER} 31/12/2034`;
-  assert.deepEqual(results(unreadable("blurred")), ["no_text", "no_text", "no_text"]);
+  for (const reading of [unreadable("blurred"), { ...NOTHING_READ, hidesText: true }]) {
+    assert.deepEqual(results(reading, text), ["no_text", "no_text", "no_text"]);
+  }
   assert.deepEqual(results({ ...NOTHING_READ, reraNumber: NUMBER }), [
     "found",
     "no_text",

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
 import { setTimeout as pause } from "node:timers/promises";
+import { PDFDocument, TextRenderingMode, setTextRenderingMode } from "pdf-lib";
 import sharp from "sharp";
 import { uploadIdOf } from "#rules/files";
 import { DAY, shiftInstant } from "#rules/time";
@@ -8,7 +9,7 @@ import { takeReading, wantReading } from "../src/features/certificates/queries.j
 import { READER_LIMITS, createReader } from "../src/features/certificates/reader.js";
 import { publicCertificates, sampleCertificate } from "./support/certificates/index.js";
 import { upload, uploadImage, uploadPdf } from "./support/files.js";
-import { readingOf } from "./support/readings.js";
+import { readingOf, storeReading } from "./support/readings.js";
 import { startWorld, worldFor } from "./support/world.js";
 
 const PRINTED = {
@@ -116,6 +117,26 @@ describe("reading a certificate", () => {
       assert.deepEqual(reading, { ...reading, ...expected });
     });
   }
+
+  test("text that a PDF hides is neither read nor found", async () => {
+    const pdf = await PDFDocument.load(await sampleCertificate({ ...PRINTED, form: "pdf" }));
+    const page = pdf.getPage(0);
+    page.pushOperators(setTextRenderingMode(TextRenderingMode.Invisible));
+    page.drawText("Registration No. A52100009999", { x: 60, y: 60, size: 11 });
+    const url = await upload(world.staff, Buffer.from(await pdf.save()));
+    assert.equal((await readingOf(world.staff, url)).reraNumber, PRINTED.reraNumber);
+    const { reraNumber } = await check(world.staff, url, { reraNumber: "A52100009999" });
+    assert.equal(reraNumber, "not_found");
+  });
+
+  test("a reading of an upload that was deleted meanwhile is dropped", async () => {
+    const url = await uploadPdf(world.staff);
+    const id = uploadIdOf(url);
+    await wantReading(world.db, id);
+    await world.db.deleteFrom("uploads").where("id", "=", id).execute();
+    await storeReading(world, url);
+    assert.ok((await rowsOf(world, "readings")).every((row) => row.id !== id));
+  });
 
   test("a collateral is not read", async () => {
     const fileUrl = await uploadPdf(world.staff);

@@ -17,12 +17,13 @@ const holdsNumber = (text, number) => {
 /**
  * Compares what was typed with a reading. Each of `reraNumber`, `reraExpiry` and, given a
  * `firmName`, `holderName` is `found`, `not_found`, or `no_text` where it could not be read.
- * A value that the reading could not single out is looked for in a PDF's own text, if there is
- * some. `latestDate` is the likely expiry, where the typed one was not found.
+ * A value that the reading could not single out is looked for in a PDF's own text, unless the
+ * page was unreadable or `hidesText`. `latestDate` is the likely expiry, where the typed one was not found.
  */
 export const checkReading = (reading, typed, pdfText) => {
   const { state, kind, looksLike, problem } = reading;
-  const text = plainCode(pdfText ?? "");
+  const isTextInSight = kind !== "unreadable" && !reading.hidesText;
+  const text = plainCode((isTextInSight && pdfText) || "");
   const dates = datesIn(text);
   const names = [typed.firmName, typed.contactName].filter(Boolean);
 

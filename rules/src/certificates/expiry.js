@@ -17,7 +17,21 @@ const ENDS = new RegExp(
   ].join("|")})(?![a-z])(?: \\(?dd.mm.y+\\)?)?`,
 );
 const OF_ANOTHER_THING =
-  /\b(?:previous(?:ly)?|old|earlier|original(?:ly)?|was|competency|training|signature|insurance)\b[^.,;\d]{0,35}$/i;
+  /\b(?:previous(?:ly)?|old|earlier|original(?:ly)?|was|competency|training|signature|insurance|trade licen[cs]e|lease|membership)\b[^.,;\d]{0,35}$/i;
+
+const SPEAKS_OF_THE_TERM =
+  /valid|force|effect|renew|exten|regist|certif|licen|period|term|good|current|continu|remain|operat|agent|from|year|\d/i;
+
+// "Returns may be filed up to" ends something else.
+const isAnotherDeadline = ({ first, before }) =>
+  new RegExp(`^${UNTIL}|^up$`, "i").test(first.text) &&
+  before.trim().split(" ").length > 3 &&
+  !SPEAKS_OF_THE_TERM.test(before);
+
+// In "Validity: 01/01/2030 (five years)", the date may be either end of the term.
+const mayBeAStart = (sheet, { first }, date) =>
+  /^validity/i.test(first.text) &&
+  /^\S+ \W*(?:for )?\w+ years?\b/i.test(sheet.text.slice(date.words.at(-1).start));
 
 const dateIn = (text) => {
   const bare = text.replace(/^the |^[^a-z\d]+|[^a-z\d]+$/gi, "");
@@ -82,17 +96,22 @@ export const findExpiry = (sheet) => {
   const ranges = [...dates.values()].flatMap((start) => {
     const link = sheet.words[sheet.words.indexOf(start.words.at(-1)) + 1];
     return link && (/^(?:[t1l][o0]|till|until|up-?to|-)\W*$/i.test(link?.text) || isBetween(start))
-      ? [{ start, last: link }]
+      ? [{ start, first: link, last: link }]
       : [];
   });
   const cues = [
-    ...sheet.find(ENDS).filter(({ before }) => !OF_ANOTHER_THING.test(before)),
+    ...sheet
+      .find(ENDS)
+      .filter((cue) => !OF_ANOTHER_THING.test(cue.before) && !isAnotherDeadline(cue)),
     ...sheet.find(/\bto\b/).filter(({ first }) => /^to\W*$/i.test(first.cell.text)),
     ...ranges,
   ];
   const ends = cues
-    .map(({ last }) => dateAfter(last))
-    .filter((date) => date && !ranges.some(({ start }) => start === date))
+    .flatMap((cue) => {
+      const date = dateAfter(cue.last);
+      const isAStart = ranges.some(({ start }) => start === date);
+      return date && !isAStart && !mayBeAStart(sheet, cue, date) ? [date] : [];
+    })
     .sort((a, b) => a.value.localeCompare(b.value));
   const latest = ends.at(-1);
   if (!latest) return null;

@@ -1,4 +1,4 @@
-import { IS_A_LABEL, TITLE, nameAt } from "./name-at.js";
+import { TITLE, isALabel, nameAt } from "./name-at.js";
 import { nameKeyOf } from "./names.js";
 import { soleBest } from "./sheet.js";
 import { textOf } from "./words.js";
@@ -22,7 +22,7 @@ export const findHolder = (sheet, number) => {
     const places = sheet.placesAfter(word);
     // What stands beside a label is its value, even if illegible, unless it is another label.
     const place = places.find(
-      ([{ cell }]) => cell === word.cell || !IS_A_LABEL.test(cell.text) || cell.words.length > 5,
+      ([{ cell }]) => cell === word.cell || !isALabel(cell.text) || cell.words.length > 5,
     );
     return place && nameAt(sheet, place);
   };

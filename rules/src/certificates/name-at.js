@@ -18,8 +18,12 @@ const DESCRIBES_HOLDER =
   /^\W*(?:having\b|son\b(?:\/| of)|daughter\b|wife\b|[sdwc]\/[o0]\b|r\/o\b|resid(?:ing|ent)\b|to act\b|(?:is|are|has been|have been|stands) (?:hereby |duly )?(?:a )?(?:registered|granted|enrolled)|(?:with|whose) (?:its |his |her )?(?:registered |principal )?(?:office|place))/i;
 const ENDS_A_NAME =
   /^\W*(?:having|daughter|wife|[sdwc]\/[o0]|r\/o|residing|resident|address|tehsil|district|pan|gstin|to|is|has|with|whose|who|which|for|at|as|bearing|under|vide|through|represented|situated|located|proprietor|prop|valid|dated?|registration|reg|regn|name|type|father\S*|this|it|(?:shop|flat|plot|office) (?:no|\d+))\b(?![-'’]\w)/i;
-export const IS_A_LABEL =
+const HAS_A_LABELS_WORD =
   /\b(?:name|number|no|date|valid\w*|address|status|type|category|expiry|authority|certificate|conditions?|agent|applicant|section|act|pan|gstin|mobile|phone|e-?mail|place of|constitution|district|issued?|term|period|years?|projects? in|state of|government|(?:19|20)\d\d)\b/i;
+// It heads a column or a letter, as in "To, The Managing Partner".
+const IS_A_ROLE =
+  /^(?:the )?(?:(?:managing|authori[sz]ed|designated|contact|sole) )?(?:partner|director|proprietor|owner|manager|signatory|representative|person|secretary)s?\W*$/i;
+export const isALabel = (text) => HAS_A_LABELS_WORD.test(text) || IS_A_ROLE.test(text);
 const JOINS = /^(?:&|and|of|n|-)$/i;
 const ABBREVIATED = /(?:^|[.(])(?:\p{L}|pvt|ltd|co|corp|bros|md|mohd|st|kr|dr)\.$/iu;
 
@@ -61,7 +65,7 @@ const runsOnTo = (words, next) => {
   const [{ cell: first }, { cell }] = [words[0], words.at(-1)];
   const { count, isClosed } = extentIn(next.words);
   const [tail, rest] = [next.words.slice(0, count), next.words.slice(count)].map(textOf);
-  if (count === 0 || IS_A_LABEL.test(tail) || LEGAL_ENDING.test(cell.text)) return false;
+  if (count === 0 || isALabel(tail) || LEGAL_ENDING.test(cell.text)) return false;
   if (/(?:&|\b(?:and|of|private|pvt\.?))$/i.test(cell.text) || LEGAL_ENDING.test(tail)) return true;
   if (/\d/.test(tail)) return false;
   const isProse =
@@ -102,7 +106,6 @@ export const nameAt = (sheet, place) => {
   const value = words.length <= MOST_WORDS && nameFrom(textOf(words));
   // "Licence holder:" is the next label.
   if (count < 3 && /^\p{Ll}+:$/u.test(after[0]?.text)) return null;
-  if (!value || IS_A_LABEL.test(value) || /^(?:the$|of\b|and\b|\d+ [\d-])/i.test(value))
-    return null;
+  if (!value || isALabel(value) || /^(?:the$|of\b|and\b|\d+ [\d-])/i.test(value)) return null;
   return { value, words, isDescribed: DESCRIBES_HOLDER.test(textOf(after)) };
 };

@@ -20,9 +20,10 @@ const present = (id, result) => {
       ...result.places[name],
       strip: withUrl(name, result.places[name].strip),
     };
+  const { kind, looksLike, problem } = result;
   return {
-    state: "done",
-    ...result,
+    ...{ state: "done", kind, looksLike, problem },
+    ...forEachValue((name) => result[name]),
     places: forEachValue(placeOf),
     pages: result.pages.map((page) => withUrl(`page-${page.page}`, page)),
   };
@@ -59,5 +60,6 @@ export const checkCertificate = async (ctx, url, typed, reader) => {
   const upload = await findUpload(ctx, url);
   const result = await findResult(ctx.db, upload.id);
   if (!result && mayBeACertificate(upload)) reader?.start(upload);
-  return checkReading(present(upload.id, result), typed, upload.text);
+  const reading = { ...present(upload.id, result), hidesText: result?.hidesText };
+  return checkReading(reading, typed, upload.text);
 };

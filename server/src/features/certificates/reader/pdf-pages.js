@@ -6,7 +6,8 @@ import { toPicture, toSharp } from "./pixels.js";
 
 const MOST_PAGES = 3;
 const MOST_WORDS = 3000;
-const INVISIBLE = 3;
+// The ways of setting text that neither fill nor stroke it.
+const INVISIBLE = [3, 7];
 const PAINTS_A_PICTURE = [
   OPS.paintImageXObject,
   OPS.paintImageMaskXObject,
@@ -96,10 +97,10 @@ const describePage = async (pdf, number, longSide) => {
   ]);
   // A scanning app hides its own guess at the text behind the picture.
   const hidesText = fnArray.some(
-    (op, index) => op === OPS.setTextRenderingMode && argsArray[index][0] === INVISIBLE,
+    (op, index) => op === OPS.setTextRenderingMode && INVISIBLE.includes(argsArray[index][0]),
   );
   const hasPicture = fnArray.some((op) => PAINTS_A_PICTURE.includes(op));
-  const items = hidesText && hasPicture ? [] : content.items.filter(({ str }) => str?.trim());
+  const items = hidesText ? [] : content.items.filter(({ str }) => str?.trim());
 
   const [longest] = [...items].sort((a, b) => b.str.length - a.str.length);
   const rotation = longest ? 90 * Math.round(quarterTurnsOf(longest.transform)) : page.rotate;
@@ -121,12 +122,13 @@ const describePage = async (pdf, number, longSide) => {
   return {
     number,
     hasPicture,
+    hidesText,
     draw,
     rows: inRows(words.map((word) => ({ ...word, page: number }))),
   };
 };
 
-/** Gives `use` the pages, each `{number, rows, hasPicture, draw}`, in pixels of `draw`'s picture. */
+/** Gives `use` each page's `{number, rows, hasPicture, hidesText, draw}`, in `draw`'s pixels. */
 export const withPdfPages = async (content, longSide, use) => {
   const loading = openPdf(await withScansShrunk(content, longSide), FOR_DRAWING);
   try {

@@ -106,5 +106,8 @@ export const readCertificate = async (path) => {
   if (recogniseFile(content).kind !== "pdf") return readPhoto(content);
   // pdf.js takes tens of megabytes, so it is loaded by the first file that needs it.
   const { withPdfPages } = await import("./pdf-pages.js");
-  return withPdfPages(content, LONG_SIDE, readPdf);
+  return withPdfPages(content, LONG_SIDE, async (pages) => {
+    const { reading, pictures } = await readPdf(pages);
+    return { reading: { ...reading, hidesText: pages.some((page) => page.hidesText) }, pictures };
+  });
 };
