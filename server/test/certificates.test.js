@@ -182,12 +182,14 @@ test("two servers store one reading, and it goes when its unused upload does", a
   await other.close();
   assert.equal((await rowsOf(world, "readingPictures")).length, 4);
 
-  world.travelTo(shiftInstant(world.clock.now(), 31 * DAY));
-  await world.runDue();
-  assert.deepEqual(
-    [await rowsOf(world, "readings"), await rowsOf(world, "readingPictures")],
-    [[], []],
-  );
+  // It is put out of reach first, and deleted a week later.
+  for (const days of [31, 8]) {
+    world.travelTo(shiftInstant(world.clock.now(), days * DAY));
+    await world.runDue();
+  }
+  for (const table of ["uploads", "readings", "readingPictures"]) {
+    assert.equal((await rowsOf(world, table)).length, 0, table);
+  }
 });
 
 test("a reading that passes its limits fails, and the broker applies all the same", async (t) => {
