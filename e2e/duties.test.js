@@ -4,7 +4,15 @@ import { PRIVATE, makeEverything } from "../server/test/support/everything.js";
 import { makeImage } from "../server/test/support/files.js";
 import { hire } from "../server/test/support/staff.js";
 import { chooseFile, cropAndUpload } from "./support/attach.js";
-import { startJourney } from "./support/journey.js";
+import { chooseSheet } from "./support/sheets.js";
+import { DESK, startJourney } from "./support/journey.js";
+import {
+  BANK,
+  approveOnScreen,
+  attachCertificate,
+  finishStep,
+  openInQueue,
+} from "./support/onboarding.js";
 
 const row = (page, name) => page.getByRole("button", { name }).first();
 const tick = (page, name) => page.getByRole("checkbox", { name, exact: true }).click();
@@ -15,11 +23,21 @@ const tabsOf = async (page) => {
 };
 const storedBy = (page) => page.evaluate(() => localStorage.getItem("query-cache") ?? "");
 
-test("the first admin sets up the developer, a project and staff from Home", async (t) => {
+const FIRMS = `Firm,Owner,Mobile,E-mail,RERA No.,Valid till
+Harbour Homes,Asha Rao,98765 43210,asha@example.com,A51800012345,31/12/2034
+Sen Estates,Ira Sen,98765 43211,,,`;
+
+test("from an empty database, the first admin sets up the developer, its staff and its firms", async (t) => {
   const world = await startJourney(t);
-  const page = await world.open(world.staff);
+  const signedIn = async (phone, options) => {
+    const window = await world.open(null, "", options);
+    await world.signInOnScreen(window, phone);
+    return window;
+  };
+  const page = await signedIn(world.staff.phone, { viewport: DESK });
   const picture = await makeImage({ width: 800, height: 400 });
   await page.see("0 of 4 done");
+  await page.shot("setup/empty");
   await page.checkAccess();
 
   await row(page, "Add your name and logo").click();
@@ -56,6 +74,14 @@ test("the first admin sets up the developer, a project and staff from Home", asy
   await page.button("Add to staff").click();
   await page.see("Desk at 1 project");
 
+  await page.button("Add staff").click();
+  await page.field("Name").fill("Om Joshi");
+  await page.field("Mobile number").fill("98123 00002");
+  await tick(page, "Onboarding");
+  await page.button("Add to staff").click();
+  await row(page, "Om Joshi").waitFor();
+  await page.shot("setup/staff");
+
   page.expectRefusal(409);
   await row(page, "Test Staff").click();
   await tick(page, "Admin");
@@ -70,13 +96,44 @@ test("the first admin sets up the developer, a project and staff from Home", asy
   await page.seeNo("Desk at 1 project");
 
   await page.visit("");
-  await page.see("2 of 4 done");
+  await page.see("3 of 4 done");
   await row(page, "Invite your firms").click();
-  await page.heading("Invitations").waitFor();
+  await page.button("Import firms").click();
+  await chooseSheet(page, "brokers.csv", Buffer.from(FIRMS));
+  await page.button("Import 2 firms").click();
+  await page.see("Not joined · 2");
+  await page.shot("setup/invitations");
 
-  const signIn = await world.open(null);
-  await signIn.heading("Rao Homes").waitFor();
-  await signIn.locator('img[src^="data:image/jpeg"]').waitFor({ state: "attached" });
+  const owner = await world.open(null);
+  await owner.heading("Rao Homes").waitFor();
+  await owner.locator('img[src^="data:image/jpeg"]').waitFor({ state: "attached" });
+  await owner.shot("setup/sign-in");
+  await world.signInOnScreen(owner, "+919876543210");
+  assert.equal(await owner.field("RERA number").inputValue(), "A51800012345");
+  assert.equal(await owner.field("RERA expiry date").inputValue(), "31/12/2034");
+  await owner.shot("setup/filled-form");
+  await attachCertificate(owner);
+  await finishStep(owner, {});
+  assert.equal(await owner.field("Firm name").inputValue(), "Harbour Homes");
+  await finishStep(owner, {});
+  await finishStep(owner, BANK);
+  await row(owner, /^Submit/).click();
+  await owner.heading("Check and submit").waitFor({ state: "detached" });
+
+  const reviewer = await signedIn("+919812300002", { viewport: DESK });
+  await tabsOf(reviewer);
+  await openInQueue(reviewer, "Harbour Homes");
+  await approveOnScreen(reviewer);
+
+  await owner.visit("projects");
+  await row(owner, "Lakeside").waitFor();
+  await owner.shot("setup/projects");
+  await page.reload();
+  await page.see("Not joined · 1");
+  await page.visit("");
+  await page.see(/^Rao Homes$/);
+  await page.shot("setup/done");
+  await page.seeNo("of 4 done");
 });
 
 test("each duty gets its own tabs and buttons, and a change of duties drops what was stored", async (t) => {
