@@ -44,7 +44,7 @@ test("a crash is reported with the failed requests before it, and nothing person
     route.request().method() === "PATCH" ? route.abort() : route.continue(),
   );
   await page.getByRole("switch", { name: "Visit updates" }).click();
-  await page.see("We couldn't reach the server");
+  await page.see("That didn't go through");
 
   const [[envelope]] = await Promise.all([once(received, "envelope"), crash(page)]);
   const event = JSON.parse(envelope.body.split("\n")[2]);
