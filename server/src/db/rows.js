@@ -1,4 +1,5 @@
 import { randomInt } from "node:crypto";
+import { setImmediate as letOthersRun } from "node:timers/promises";
 import { sql } from "kysely";
 import { v7 } from "uuid";
 import { CLOCK_LEAP } from "../clock.js";
@@ -27,6 +28,7 @@ const ROWS_PER_INSERT = 1000;
 /** Any number of rows, in batches that stay under both databases' limits on bound values. */
 export const insertAll = async (db, table, rows) => {
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
+    if (start > 0) await letOthersRun();
     await db
       .insertInto(table)
       .values(rows.slice(start, start + ROWS_PER_INSERT))

@@ -18,6 +18,14 @@ const idOf = (column) => `'id' || replace("${column}", '-', '')`;
 // index's pending list and are merged together. Every search reads that list, so it is kept short.
 const SEARCH_INDEX = `"leadsSearch_terms_idx"`;
 const INDEX_LEADS_TOGETHER = [
+  // The same terms, without a function scan for each.
+  `create or replace function search_terms(searched text, lengths integer[]) returns text[]
+    language plpgsql immutable as $$ begin
+      return array(
+        select substr(word, generate_series(1, length(word) - size + 1), size)
+        from (select unnest(string_to_array(searched, ' ')) word, size
+          from (select unnest(lengths) size) sizes) words);
+    end $$`,
   `alter index ${SEARCH_INDEX} set (fastupdate = on)`,
   `alter function index_leads set gin_pending_list_limit = '64kB'`,
   `drop trigger keep_searchable on leads`,
