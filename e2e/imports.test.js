@@ -123,6 +123,7 @@ test("an owner imports leads for a member, filters them offline, and assigns som
   await page.button("Back").click();
   await fillLead(page, "Deepq", "9876500004");
   await named(page, "button", /Deepq/).click();
+  await page.seeNo("Not saved");
   await page.shot("imports/pending");
   await page.button("Edit lead").click();
   await fillLead(page, "Deepa", "9876500004");

@@ -12,6 +12,13 @@ const filtersWith = ({ invited = 0, signed_in: signedIn = 0, joined = 0 } = {}) 
   { value: "joined", label: "Joined", count: joined },
 ];
 
+const COLUMNS = [
+  { title: "Firm", flex: 1.4, cell: ({ firmName }) => firmName },
+  { title: "Contact", cell: ({ contactName }) => contactName ?? "" },
+  { title: "Phone", cell: ({ phone }) => formatPhone(phone) },
+  { title: "Status", cell: ({ status }) => <InvitationChip status={status} /> },
+];
+
 const NONE_YET = {
   icon: "send",
   title: "No firm is invited yet",
@@ -47,6 +54,7 @@ const InvitationsScreen = ({ navigation }) => {
     <Screen
       title="Invitations"
       scroll={false}
+
       toolbar={
         <View className="gap-1">
           <SearchBox
@@ -75,6 +83,11 @@ const InvitationsScreen = ({ navigation }) => {
     >
       <PagedList
         query={query}
+        table={{
+          label: "Invitations",
+          columns: COLUMNS,
+          actionOf: (item) => ({ onPress: () => open(item) }),
+        }}
         empty={emptyFor(counts, { search, status })}
         renderItem={(item) => (
           <Row

@@ -47,23 +47,31 @@ const AddLead = ({ navigation, queuedId }) => {
     else navigation.navigate("Leads", { section: "leads" });
   };
 
-  // The form stays beneath, in case the number was mistyped.
-  const openDuplicate = (leadId) => navigation.navigate("LeadDetail", { leadId, duplicate: "yes" });
+  const duplicateId = useRef(null);
+  const noteDuplicate = (leadId) => (duplicateId.current = leadId);
   const form = useAppForm({
     schema: newLeadSchema,
     defaultValues: {
       ...leadAsTyped(queued?.lead ?? {}),
       toMemberId: queued?.lead.toMemberId ?? null,
     },
-    onSubmit: (values) => save(values).catch(showingDuplicate(openDuplicate)),
+    onSubmit: (values) => save(values).catch(showingDuplicate(noteDuplicate)),
   });
+
+  // A duplicate opens once the form has shown the refusal. That stays beneath, in case of a typo.
+  const submit = async () => {
+    await form.submit();
+    const leadId = duplicateId.current;
+    duplicateId.current = null;
+    if (leadId) navigation.navigate("LeadDetail", { leadId, duplicate: "yes" });
+  };
 
   return (
     <LeadForm
       title={queued ? "Fix lead" : "New lead"}
       // One that is waiting may have reached the server, where only assigning moves it.
       asksWhose={may("runFirm") && queued?.state !== "waiting"}
-      form={form}
+      form={{ ...form, submit }}
       projectName={projectName}
       onProject={(project) => setProjectName(project?.name)}
     />
