@@ -4,12 +4,7 @@ import { formatted, workbookOf } from "../server/test/support/workbooks.js";
 import { DESK, SMALL_PHONE, startJourney } from "./support/journey.js";
 import { fillLead } from "./support/leads.js";
 import { BANK, attachCertificate, finishStep } from "./support/onboarding.js";
-
-const chooseSheet = async (page, name, buffer) => {
-  const chooser = page.waitForEvent("filechooser");
-  await page.button("Choose a file").click();
-  await (await chooser).setFiles({ name, mimeType: "", buffer });
-};
+import { chooseSheet } from "./support/sheets.js";
 
 const named = (page, role, name) => page.getByRole(role, { name }).filter({ visible: true });
 
