@@ -10,6 +10,7 @@ import { printedBy } from "./support/print.js";
 const BUYER = { phone: "9812345678" };
 
 const enterCode = async (desk, { code }) => {
+  await desk.getByRole("button", { name: /^Project: / }).waitFor();
   await desk.locator("[role=searchbox]:focus").waitFor();
   await desk.keyboard.type(formatVisitCode(code).toLowerCase());
   await desk.keyboard.press("Enter");
@@ -55,6 +56,21 @@ test("a fast typist need not wait between the two keys", async (t) => {
   await desk.keyboard.type(`${visit.code}\n\n`);
   await desk.see("Checked in: Asha");
   assert.equal((await site.read(visit)).status, "completed");
+});
+
+test("a cancelled visit's code receives its buyer as a walk-in", async (t) => {
+  const { site, confirmed, openDesk } = await startAtSite(t);
+  const visit = await confirmed("Asha", at("12:00"));
+  await site.insist(site.agent, visit, "cancel");
+  site.travelTo(at("12:05"));
+  const desk = await openDesk("desk");
+
+  await enterCode(desk, visit);
+  await desk.see("This visit was cancelled. Checking in records a walk-in.");
+  await desk.pressInSheet("Check in");
+  await desk.seeOn("Asha", "In at 12:05 pm");
+  const { items } = await site.agent.ok.get("/visits");
+  assert.deepEqual(items.map(({ status }) => status).sort(), ["cancelled", "completed"]);
 });
 
 test("an old code asks when the buyer came, and a time that changes who was first needs a reason", async (t) => {

@@ -155,7 +155,8 @@ test("Enter means the visit with that code, or today's only match, and never a g
   assert.equal(meant("asha", [one]), one);
   assert.equal(meant("asha", [one], dayBefore), null);
   assert.equal(meant("asha", [one, other]), null);
-  assert.equal(meant("k7m43q", [{ ...one, status: "cancelled" }]), null);
+  assert.equal(meant("k7m43q", [{ ...one, status: "completed" }]), null);
+  assert.equal(meant("k7m43q", [{ ...one, status: "cancelled" }]).status, "cancelled");
 });
 
 test("an earlier arrival needs a time that has passed, on a day since the visit was booked", () => {

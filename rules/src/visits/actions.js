@@ -26,6 +26,9 @@ export const isOpen = (visit, now) =>
 /** The last instant at which a partner can move or cancel the visit. */
 export const changeDeadline = (visit) => shiftInstant(visit.scheduledAt, -CHANGE_CUT_OFF);
 
+/** Cancelled by someone, and not merely left to lapse. */
+export const isCalledOff = (visit) => visit.status === "cancelled" && !visit.lapsed;
+
 export const isChangeable = (visit, now) => isOpen(visit, now) && now <= changeDeadline(visit);
 
 /** The first reminder of a visit that falls after this instant, or null. */
@@ -72,9 +75,7 @@ const unlessChangeable = (visit, now) => {
 };
 
 const unlessCompletable = (visit, now) => {
-  if (visit.status === "completed" || (visit.status === "cancelled" && !visit.lapsed)) {
-    return wrongState(visit);
-  }
+  if (visit.status === "completed" || isCalledOff(visit)) return wrongState(visit);
   const date = indiaDate(visit.scheduledAt);
   if (indiaDate(now) >= date) return null;
   return {

@@ -1,14 +1,15 @@
 // Receiving a buyer at the gate, and what the desk records after the tour.
 import { formatDay, indiaDate, shiftDate, startOfIndiaDay } from "../time.js";
-import { isOpen } from "./actions.js";
+import { isCalledOff, isOpen } from "./actions.js";
 
 const WALK_IN_DAYS_BACK = 7;
 
 export const INTEREST_LABELS = { hot: "Hot", warm: "Warm", cold: "Cold" };
 
-/** What the desk of `projectId` must ask first: `which_site`, `later_day`, `when` or null. */
+/** What the desk of `projectId` must raise: `which_site`, `cancelled`, `later_day`, `when` or null. */
 export const checkInQuestion = (visit, { projectId, now }) => {
   if (projectId && projectId !== visit.projectId) return "which_site";
+  if (isCalledOff(visit)) return "cancelled";
   const [date, today] = [indiaDate(visit.scheduledAt), indiaDate(now)];
   if (date === today) return null;
   return date > today ? "later_day" : "when";

@@ -11,7 +11,7 @@ import {
   shiftInstant,
   startOfIndiaDay,
 } from "../time.js";
-import { AWAITED_STATUSES, actionRefusal, allowedActions, isOpen } from "./actions.js";
+import { AWAITED_STATUSES, actionRefusal, allowedActions, isCalledOff, isOpen } from "./actions.js";
 import { arrivalTimeRefusal, isOnSite } from "./arrivals.js";
 import { visitCodeIn } from "./code.js";
 import { doubtsOf } from "./flags.js";
@@ -24,15 +24,15 @@ const KEPT_IN_SIGHT = HOUR;
 const FEW_EARLIER = 2;
 const ARRIVAL_DAYS_OFFERED = 8;
 
-/** A visit of a later day can be received today only as a walk-in. */
-const isForLaterDay = (visit, now) =>
-  isOpen(visit, now) && indiaDate(visit.scheduledAt) > indiaDate(now);
+/** The buyer of a cancelled visit, or of a later day's, can be received only as a walk-in. */
+const needsWalkIn = (visit, now) =>
+  isCalledOff(visit) || (isOpen(visit, now) && indiaDate(visit.scheduledAt) > indiaDate(now));
 
 /** All that staff can do to a visit: what changes its state, `feedback`, and `here-now`. */
 export const deskActions = (visit, now) => [
   ...allowedActions(visit, { role: "staff", now }),
   ...(visit.status === "completed" ? ["feedback"] : []),
-  ...(isForLaterDay(visit, now) ? ["here-now"] : []),
+  ...(needsWalkIn(visit, now) ? ["here-now"] : []),
 ];
 
 const callsOff = (action) => action === "reject" || action === "cancel";

@@ -16,11 +16,11 @@ import { Options } from "./Options";
 import { VisitFlags } from "./VisitFlags";
 import { summaryOf } from "./VisitParts";
 
-/** Checks the buyer in at `projectId`. At another site, or ahead of its day, that is a walk-in. */
+/** Checks the buyer in at `projectId`, as a walk-in where the visit itself cannot be completed. */
 const CheckInForm = ({ visit, projectId, now, onSubmit, onDone }) => {
   const walkIn = useWalkIn();
   const question = checkInQuestion(visit, { projectId, now });
-  const isWalkIn = question === "which_site" || question === "later_day";
+  const isWalkIn = ["which_site", "cancelled", "later_day"].includes(question);
   const asksWhen = question === "when";
   const form = useArrivalForm({
     schema: checkInSchema,
@@ -40,6 +40,9 @@ const CheckInForm = ({ visit, projectId, now, onSubmit, onDone }) => {
   if (form.arrived) return <AlreadyArrived form={form} onDone={onDone} />;
   return (
     <>
+      {question === "cancelled" && (
+        <Banner tone="warning" message="This visit was cancelled. Checking in records a walk-in." />
+      )}
       {question === "later_day" && (
         <Banner
           tone="warning"
