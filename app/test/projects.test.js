@@ -63,7 +63,7 @@ test("a CSV is read from the picker's copy, which is then removed", async () => 
   await press("Choose a file");
   await screen.findByText("Tower D.csv");
   expect(cachedFiles()).toEqual([]);
-  await press("Import units");
+  await press(/^Import \d+ units?$/);
   await waitFor(async () =>
     expect((await api.get(`/projects/${id}`)).data.unitCount).toBe(unitCount + 1),
   );
