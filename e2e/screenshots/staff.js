@@ -40,8 +40,11 @@ export const STAFF_SCENES = {
     await snap("rules", page);
   },
 
-  "firm-review": async ({ open, snap, waitingFirm }) =>
-    snap("review", await openBesideDocument(open, `firms/${waitingFirm.id}`)),
+  "firm-review": async ({ open, snap, waitingFirm }) => {
+    const page = await open("staff", `firms/${waitingFirm.id}`);
+    await page.getByRole("img", { name: "What was read on the certificate" }).first().waitFor();
+    await snap("review", page);
+  },
 
   payments: async ({ open, snap, partPaidInvoice }) =>
     snap("payments", await openBesideDocument(open, `invoices/${partPaidInvoice.id}`)),
