@@ -1,7 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 import App from "../App";
 import { api } from "../src/services/api";
-import { addressProblem } from "../src/services/serverAddress";
+import { addressProblem } from "../src/utils/addressProblem";
 
 // The real module, read as in a release build that was given a plain address.
 jest.mock("../src/services/serverAddress", () => {
