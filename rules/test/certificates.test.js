@@ -1,12 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { agreedValue } from "#rules/certificates/agreement";
+import { agreedNumber, agreedValue } from "#rules/certificates/agreement";
 import { checkReading } from "#rules/certificates/check";
 import { fitToGlyphs } from "#rules/certificates/glyphs";
-import { interpret } from "#rules/certificates/interpret";
+import { VALUE_FROM, interpret } from "#rules/certificates/interpret";
 import { sameName } from "#rules/certificates/names";
 import { NOTHING_READ, readingOf, unreadable } from "#rules/certificates/reading";
+import { letterSettled } from "#rules/certificates/slips";
 
 const HEADING = "Real Estate Regulatory Authority\nRegistration Certificate of Real Estate Agent\n";
 const NUMBER = "A52100004321";
@@ -300,7 +301,7 @@ test("looks settle a value by agreeing, and sooner when they are sure", () => {
   const settled = (values, weakest) =>
     agreedValue([...values].map((value) => ({ value, weakest })));
   assert.deepEqual(
-    ["a", "aa", "ab", "aab", "aaba", "abab"].map((one) => settled(one, 99)),
+    ["a", "aa", "ab", "aaba", "aabaa", "abab"].map((one) => settled(one, 99)),
     [null, "a", null, null, "a", null],
   );
   assert.deepEqual(
@@ -309,12 +310,73 @@ test("looks settle a value by agreeing, and sooner when they are sure", () => {
   );
 });
 
-test("an S before a digit needs five looks, and none that saw a 5", () => {
-  const settled = (...values) => agreedValue(values.map((value) => ({ value, weakest: 99 })));
-  const four = Array(4).fill("AS17");
+const numberSettled = (...counted) =>
+  agreedNumber(
+    counted.flatMap(([count, value, weakest = 95]) => Array(count).fill({ value, weakest })),
+  );
+
+test("a number needs a lead of four looks, one of them fairly sure", () => {
+  assert.equal(numberSettled([3, "A517"]), null);
+  assert.equal(numberSettled([4, "A517"]), "A517");
+  assert.equal(numberSettled([9, "A517", 70]), null);
+  assert.equal(numberSettled([5, "A517"], [2, "A317"]), null);
+});
+
+test("two looks that saw a digit or a slash outweigh those that saw its usual slips", () => {
+  assert.equal(numberSettled([5, "AS17"], [2, "A517"]), "A517");
+  assert.equal(numberSettled([4, "RAIAG/17"], [1, "RAAG/17"], [2, "RA/AG/17"]), "RA/AG/17");
+  assert.equal(numberSettled([4, `A${"/".repeat(80)}17`], [2, `A${"/".repeat(40)}18`]), null);
+  assert.equal(numberSettled([8, "AS17"], [1, "A517"]), null);
+  assert.equal(numberSettled([8, "AG/GY/AA17"], [1, "AG/GJ/AR17"]), null);
+});
+
+test("an I among slashes is looked at for longer, and never trusted before a digit", () => {
+  assert.equal(numberSettled([6, "AG/CITY/17"]), null);
+  assert.equal(numberSettled([7, "AG/CITY/17"]), "AG/CITY/17");
+  assert.equal(numberSettled([9, "RAJ/AI2030/17"]), null);
+});
+
+test("a letter before digits is settled by reading from it onward", () => {
   assert.deepEqual(
-    [settled(...four), settled(...four, "A517", "AS17"), settled(...four, "AS17")],
-    [null, null, "AS17"],
+    ["5046", "S046", "046", ""].map((piece) => letterSettled("AS0466", 1, piece)),
+    ["5", "S", "S", "S"],
+  );
+  assert.equal(letterSettled("AS5046", 1, "5046"), "");
+  assert.equal(letterSettled("AS5046", 1, "5504"), "5");
+});
+
+test("a name's capitals are restored where OCR cannot tell them from other letters", () => {
+  assert.deepEqual(
+    ["shri Vinayak and sons", "Tndigo Tmt Homes", "skyline realty"].map(VALUE_FROM.holderName),
+    ["Shri Vinayak and Sons", "Indigo Tmt Homes", "skyline realty"],
+  );
+});
+
+const byEye = (text) =>
+  interpret([rowsOfText(text).map((row) => row.map((word) => ({ ...word, confidence: 90 })))]);
+
+test("a number that OCR read twice, once with a usual slip, is looked at in both places", () => {
+  const twice = (other) =>
+    byEye(`${HEADING}Registration No. ${NUMBER}, Pune\nQuote Registration No. ${other} always`)
+      .found.reraNumber;
+  assert.equal(twice("AS2100004321").twin[0].text, "AS2100004321");
+  assert.equal(twice("A52100004329"), undefined);
+});
+
+test("OCR's commas, stops and sevens cut no value short, and hide no kind of paper", () => {
+  const { kind, reraNumber, reraExpiry, holderName } = readingOf(
+    byEye(
+      [
+        "Real Estate Regulatory Authority\nCertificate of Registration",
+        "It is hereby certified that SKYLINE HOMES PVT,",
+        "LTD.. 1s a registered real estate agent with Registration No. HRERA-PKI.-",
+        "REA-9671-2031, valid till 21/1172034.",
+      ].join("\n"),
+    ),
+  );
+  assert.deepEqual(
+    [kind, reraNumber, reraExpiry, holderName],
+    ["agent_certificate", "HRERA-PKL-REA-9671-2031", "2034-11-21", "SKYLINE HOMES PVT. LTD"],
   );
 });
 
@@ -336,6 +398,7 @@ test("the glyphs' shapes mend a slash read as an I, a doubled glyph, and an O fo
     ["RA/AGI/2030", "RA/AG/2030"],
     ["AO02400", "A02400"],
     ["AO2400", "A02400"],
+    ["RA370041AO00672,", "RA370041A000672"],
     ["AGG00240", "AGGO0240"],
     ["AGGO000260665", "AGGO00260665"],
     ["RIA/AG RA/2030", "RIA/AG RA/2030"],

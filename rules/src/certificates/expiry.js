@@ -38,12 +38,13 @@ const dateIn = (text) => {
   return /^\d+$/.test(bare) ? null : (parseTypedDate(bare).date ?? null);
 };
 
-// A raised "th" reads as punctuation.
+// A raised "th" reads as punctuation, and a slash as a 1 or a 7.
 const withDigitsMended = (text) =>
   text
     .replace(/^(\d\d?)[^\w\s/.-]{1,3}(?= [a-z])/i, "$1")
+    .replace(/^(\d\d)(?:[17](\d\d)\/|\/(\d\d)[17])(?=\d{4}\W*$)/, "$1/$2$3/")
     .replace(/(?<=\d)[\]|lI](?![a-z])|(?<![a-z])[|lI](?=\d)/g, "1")
-    .replace(/(?<=\d)O(?![a-zA-Z])|(?<![a-zA-Z])O(?=\d)/g, "0");
+    .replace(/(?<=\d)[OC](?![a-zA-Z])|(?<![a-zA-Z])[OC](?=\d)/g, "0");
 
 /** The date that a text is, apart from the punctuation around it and OCR's letters for digits. */
 export const dateFrom = (text) => dateIn(text) ?? dateIn(withDigitsMended(text));
@@ -95,7 +96,8 @@ export const findExpiry = (sheet) => {
   // In "X to Y" and "X - Y", only Y ends anything.
   const ranges = [...dates.values()].flatMap((start) => {
     const link = sheet.words[sheet.words.indexOf(start.words.at(-1)) + 1];
-    return link && (/^(?:[t1l][o0]|till|until|up-?to|-)\W*$/i.test(link?.text) || isBetween(start))
+    return link &&
+      (/^(?:[t1l][o0]|[tu1][il1]{2,3}|until|up-?to|-)\W*$/i.test(link?.text) || isBetween(start))
       ? [{ start, first: link, last: link }]
       : [];
   });

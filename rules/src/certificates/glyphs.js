@@ -16,8 +16,9 @@ const LOOK_ALIKES = ["0OQ", "/I1lL", "8SB", "5S", "2Z", "6G", "7T"];
 const MOST_TOUCHING = 6;
 const MOST_CHANGES = 6;
 const POOR_FIT = 0.04;
+const SLASH_SHOWN = 0.1;
 // In the same unit as a misfit: the square of a difference in width.
-const COST = { change: 0.03, drop: 0.03, wrongShape: 0.4, touching: 0.02, hiddenO: 0.12 };
+const COST = { change: 0.03, drop: 0.03, wrongShape: 0.4, touching: 0.02, hiddenO: 0.04 };
 
 const widthOf = (character) => WIDTHS.find(([some]) => some.test(character))[1];
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
@@ -62,7 +63,9 @@ const mendings = (characters, at) => {
       own !== "/" &&
       put(COST.drop + (/\d/.test(own) ? COST.change : 0)),
     /[I1l]/.test(own) && put(COST.change, "/"),
-    own === "O" && /\d/.test(before + after) && put(-COST.change / 2, "0"),
+    own === "O" &&
+      /\d/.test(before + after) &&
+      put(after === "0" ? COST.change : -COST.change / 2, "0"),
     own === "Z" && /\d/.test(after) && put(-COST.change / 2, "2"),
     own === "0" && /[A-Z]/.test(before) && put(COST.change, "O"),
   ].filter(Boolean);
@@ -89,10 +92,16 @@ const mend = (seen, glyphs) => {
  * Where none fits, an O before a digit is a zero, and one beside a zero cannot be settled.
  */
 export const fitToGlyphs = (text, glyphLists) => {
-  const seen = [...text.replaceAll(" ", "")];
+  // Stops and quotation marks are too small to be among the glyphs.
+  const seen = [...text.replace(/^[.,:;'‘’"“” ]+|[.,:;'‘’"“” ]+$| /g, "")];
   const [best] = glyphLists
-    .map((glyphs) => mend(seen, glyphs))
-    .sort((a, b) => a.misfit + 3 * a.spent - b.misfit - 3 * b.spent);
+    .map((glyphs) => {
+      const mended = mend(seen, glyphs);
+      // Glyphs that have run together fit almost any text, so a list that shows slashes says more.
+      const shown = SLASH_SHOWN * glyphs.filter(({ isSlash }) => isSlash).length;
+      return { ...mended, doubt: mended.misfit + 3 * mended.spent - shown };
+    })
+    .sort((a, b) => a.doubt - b.doubt);
   if (!(best.misfit <= POOR_FIT * seen.length))
     return /O0|0O/.test(text) ? "" : text.replace(/O(?=\d)/g, "0");
   // Of the gaps, only those between two words are a number's own.

@@ -3,12 +3,12 @@
 import { dateFrom, findExpiry } from "./expiry.js";
 import { findHolder } from "./holder.js";
 import { kindOf } from "./kind.js";
-import { nameFrom } from "./name-at.js";
+import { nameSeenIn } from "./name-at.js";
 import { findNumber, numberFrom } from "./number.js";
 import { createSheet } from "./sheet.js";
 
 /** For each value, what a text that holds nothing else comes to, or null. */
-export const VALUE_FROM = { reraNumber: numberFrom, reraExpiry: dateFrom, holderName: nameFrom };
+export const VALUE_FROM = { reraNumber: numberFrom, reraExpiry: dateFrom, holderName: nameSeenIn };
 
 /**
  * Takes the rows of each page, and gives `{paper, found}`. `paper` is as `kindOf` gives it. For an

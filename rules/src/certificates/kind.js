@@ -9,7 +9,8 @@ const SIGNS = {
     body: [
       "section 9\\b",
       "\\bform\\W*[hk]\\b",
-      `\\b(?:as|is) \\w{1,2} (?:registered )?${AGENT}`,
+      `(?:\\b(?:as|is) \\w{1,2}|regist\\w+|licen[cs]ed) ${AGENT}`,
+      "certificate of registration.{0,400}estate agent",
       `${AGENT}(?:'?s)? (?:registration|reg\\b|licen[cs]e|name|id\\b|shall)`,
       `(?:name|registration|certificate|register) of (?:the )?${AGENT}`,
     ],
@@ -21,7 +22,7 @@ const SIGNS = {
       "section [56]\\b",
       "\\bform\\W*[cf]\\b",
       "project registration n",
-      "promoter(?: shall|\\W*:|'?s? name)|name of (?:the )?promoter",
+      "promoter(?: shall|\\W*:|'?s? name)|name of (?:the )?promoter|promoted by",
       "project(?: name|\\W*:)|name of (?:the )?project",
       "seventy per|separate (?:bank )?account",
     ],

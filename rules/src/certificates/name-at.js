@@ -1,6 +1,6 @@
 // Where a name that starts at some word ends.
 import { BLESSINGS, TITLES } from "./names.js";
-import { textOf } from "./words.js";
+import { textOf, withStopMended } from "./words.js";
 
 const MOST_WORDS = 14;
 
@@ -34,10 +34,20 @@ const withoutTitles = (words) => {
 
 /** The name that a text is, without the punctuation around it. */
 export const nameFrom = (text) => {
-  const name = text.replace(/^[^\p{L}\d]+|[^\p{L}\p{M}\d.)]+$/gu, "");
+  const name = withStopMended(text).replace(/^[^\p{L}\d]+|[^\p{L}\p{M}\d.)]+$/gu, "");
   const bare = ABBREVIATED.test(name.split(" ").at(-1)) ? name : name.replace(/\.+$/, "");
   return /^[\p{L}\p{M}\d &.'’()+@-]+$/u.test(bare) && /\p{L}{3}/u.test(bare) ? bare : null;
 };
+
+/** The same of what OCR read, which takes some capitals for small letters, and an I for a T. */
+export const nameSeenIn = (text) =>
+  nameFrom(
+    /\b[A-Z][a-z]/.test(text)
+      ? text
+          .replace(/(?<!\S)[cosuvwz](?=[a-z]{2})/g, (letter) => letter.toUpperCase())
+          .replace(/\bT(?=[ln])/g, "I")
+      : text,
+  );
 
 /** How many of the words could be a name's, and whether something in them closes it. */
 const extentIn = (words) => {
@@ -106,6 +116,8 @@ export const nameAt = (sheet, place) => {
   const value = words.length <= MOST_WORDS && nameFrom(textOf(words));
   // "Licence holder:" is the next label.
   if (count < 3 && /^\p{Ll}+:$/u.test(after[0]?.text)) return null;
-  if (!value || isALabel(value) || /^(?:the$|of\b|and\b|\d+ [\d-])/i.test(value)) return null;
+  const isCutShort = /\b(?:pvt|private)\W*$/i.test(value);
+  if (!value || isCutShort || isALabel(value) || /^(?:the$|of\b|and\b|\d+ [\d-])/i.test(value))
+    return null;
   return { value, words, isDescribed: DESCRIBES_HOLDER.test(textOf(after)) };
 };

@@ -1,7 +1,8 @@
 import { RERA_NUMBER_RULES, reraKeyOf } from "../partners/identifiers.js";
 import { dateFrom } from "./expiry.js";
 import { linesBetween, soleBest } from "./sheet.js";
-import { textOf } from "./words.js";
+import { mayBeReadAs } from "./slips.js";
+import { isByEye, textOf } from "./words.js";
 
 const NO = "(?:n[o0e]s?|number|num|id|code)(?![a-z])\\.?(?: is\\b| being\\b)?";
 const REGISTRATION = "(?:registration|regn|regd|reg|enrol+ment)\\.?";
@@ -20,9 +21,16 @@ const TAX_ID = /^(?:\d\d)?[A-Z]{5}\d{4}[A-Z](?:[A-Z\d]{3})?$/;
 const bare = (text) => text.replace(/^[^a-z\d]+|[^a-z\d)\]]+$|['‘’]/gi, "");
 const isCode = (text) => /^[a-z\d/.()[\]'‘’}-]+$/i.test(text);
 
+// OCR reads a J as a bracket, and an L whose foot is faint as an I and a stop.
+const withLettersMended = (text) =>
+  text
+    .replace(/}|(?<=^[^([]*[A-Z])[)\]](?=\/)/g, "J")
+    .replace(/I\.(?=[/-])/g, "L")
+    .replace(/\.(?=[/-])/g, "");
+
 /** The registration number that a text is, without the gaps that print and OCR leave in it. */
 export const numberFrom = (text) => {
-  const closed = bare(text.replaceAll("}", "J"))
+  const closed = bare(withLettersMended(text))
     .replace(/(?<![a-z]{2}) | (?![a-z]{2})/gi, "")
     .toUpperCase();
   const number = closed.includes("(") ? closed : closed.replace(/\)+$/, "");
@@ -46,7 +54,7 @@ const continues = (sofar, [{ text }, after]) => {
 };
 
 const numberAt = (sheet, [first, ...rest]) => {
-  if (!/\d|\/|^\W*[A-Z-]+$/.test(first.text)) return null;
+  if (!/\d|\/|^\W*[A-Z-]+$|[A-Z].*-$/.test(first.text)) return null;
   const words = [first];
   for (let onward = rest, { cell } = first; ;) {
     while (onward.length > 0 && continues(words, onward)) words.push(onward.shift());
@@ -61,11 +69,26 @@ const numberAt = (sheet, [first, ...rest]) => {
     if (!isBroken && (isAnotherRow || !runsOn)) break;
     [cell, onward] = [next, [...next.words]];
   }
-  const value = !/[/-]$/.test(words.at(-1).text) && numberFrom(textOf(words));
+  // A speck in what OCR read is no reason to give up, since the number is looked at again.
+  const text = isByEye(first) ? textOf(words).replace(/[^\w /-]/g, "") : textOf(words);
+  const value =
+    !/[/-]$/.test(words.at(-1).text) &&
+    !dateFrom(textOf(words)) &&
+    (numberFrom(textOf(words)) ?? numberFrom(text));
   return value ? { value, words } : null;
 };
 
-/** The agent's registration number, by the words that introduce it. */
+const areTwins = (one, other) =>
+  one.words &&
+  other.words &&
+  one.words[0] !== other.words[0] &&
+  isByEye(one.words[0]) &&
+  (mayBeReadAs(one.value, other.value) || mayBeReadAs(other.value, one.value));
+
+/**
+ * The agent's registration number, by the words that introduce it. Where OCR read it in two places,
+ * alike but for its usual slips, the other's words are its `twin`.
+ */
 export const findNumber = (sheet) => {
   const disowned = new Set();
   const findings = CUES.flatMap((cue, rank) =>
@@ -82,6 +105,11 @@ export const findNumber = (sheet) => {
       return found && !isPlainDigits ? [{ ...found, rank }] : [];
     }),
   );
-  const best = soleBest(findings, reraKeyOf);
-  return best?.value ? best : null;
+  const [surest] = findings.toSorted((a, b) => a.rank - b.rank);
+  const twins = findings.filter((other) => areTwins(surest, other));
+  const best = soleBest(
+    findings.filter((one) => !twins.includes(one)),
+    reraKeyOf,
+  );
+  return best?.value ? { ...best, twin: twins[0]?.words } : null;
 };

@@ -4,6 +4,11 @@ export const textOf = (words) => words.map(({ text }) => text).join(" ");
 
 export const isPunctuation = (word) => !/[\p{L}\d]/u.test(word.text);
 
+export const isByEye = (word) => word.confidence !== undefined;
+
+/** OCR takes a stop for a comma, which would end a name at "Pvt." or at an initial. */
+export const withStopMended = (text) => text.replace(/(?<=(?:^| )(?:Pvt|PVT|[A-Z])),(?= |$)/g, ".");
+
 // Seals, codes and the edges of bands read as scraps.
 export const isNoise = (word) =>
   isPunctuation(word) || (word.confidence < 60 && /^\W*[^\d]{1,4}$/.test(word.text));
@@ -31,7 +36,7 @@ const plain = (word) => ({
 
 const CUE_WORDS = (
   "name agent valid until upto ending expiry expires validity bearing number registration " +
-  "registered certificate granted certify favour having estate project"
+  "registered certificate granted certify favour having estate project holder issued"
 ).split(" ");
 const oneSlipFrom = (word) =>
   new RegExp(
@@ -53,13 +58,16 @@ export const asCue = ({ text, confidence = 100 }) =>
 // What is left of a table's lines.
 const isRule = ({ text }) => /^[|[\]_~]+$/.test(text);
 
-// After a number and before a name, "10" is the word "to".
+// After "up" or "issued", or between a number and a name, "10" is the word "to".
 const asMeant = (word, at, row) => {
+  const [before, after] = [row[at - 1]?.text, row[at + 1]?.text];
   const isTo =
-    /^[1tl][0o][:-]*$/.test(word.text) &&
-    /[A-Z].*\d{3}/.test(row[at - 1]?.text) &&
-    !/^(?:\d|jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/i.test(row[at + 1]?.text);
-  return isTo && word.confidence !== undefined ? { ...word, text: "to" } : word;
+    /^[1tl(][0o][:-]*$/.test(word.text) &&
+    !/^(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/i.test(after) &&
+    (/^(?:up|issued|granted|valid)$/i.test(before) ||
+      (/[A-Z].*\d{3}/.test(before) && !/^\d/.test(after)));
+  if (!isByEye(word)) return word;
+  return { ...word, text: isTo ? "to" : withStopMended(word.text.replace(/^[1l]s$/, "is")) };
 };
 
 export const tidied = (row) =>

@@ -84,4 +84,37 @@ export const OTHER_WORDINGS = {
     },
     closing(f),
   ],
+  scheme: (f) => [
+    ...letterhead(f, "Project Registration Certificate"),
+    {
+      prose: `Sample Heights, promoted by *${f.name}*, is registered under No. ${f.number} until ${f.to}. Each real estate agent that sells it must be named to the Authority.`,
+    },
+    closing(f),
+  ],
+  shop: (f) => [
+    ...["Sample Municipal Corporation", "Registration Certificate of Establishment"].map(
+      (heading) => ({ heading }),
+    ),
+    {
+      table: [
+        ["Registration No.", f.application],
+        ["Name", f.name],
+        ["Nature of business", "Real estate agent"],
+        ["Valid upto", f.to],
+      ],
+    },
+    closing(f),
+  ],
+  payment: (f) => [
+    ...letterhead(f, "Payment Receipt"),
+    {
+      table: [
+        ["Paid by", f.name],
+        ["Towards", "Registration of real estate agent"],
+        ["Transaction No.", f.application],
+        ["Paid on", f.from],
+      ],
+    },
+    closing(f),
+  ],
 };

@@ -3,80 +3,112 @@
 import { closing, letterhead } from "./wordings.js";
 
 const TERMS = [
-  "a) Bookings may be arranged only in projects on the Authority's register.",
-  "b) Ledgers and receipts are preserved, and produced when an inspector calls for them.",
-  "c) This number is quoted in every advertisement and in each sale that is arranged.",
-  "d) Renewal is sought at least ninety days before the term is over.",
+  "1) No plot or flat is offered until its project is on the Authority's register.",
+  "2) Accounts of every sale are kept for inspection for eight years.",
+  "3) A change of partners or of address is reported within thirty days.",
+  "4) A false statement in the application is ground for cancelling this registration.",
 ].map((prose) => ({ prose }));
 
 export const UNSEEN_AGENTS = {
-  grant: (f) => [
-    ...letterhead(f, "Registration Certificate (Real Estate Agent)"),
+  statute: (f) => [
+    ...letterhead(f, "FORM 'F'", "Certificate of Registration of Real Estate Agent"),
     {
-      prose: `In exercise of its powers under section 9, the Authority has granted Registration Number *${f.number}* to ${f.isPerson ? `Shri *${f.name}*, resident of` : `*${f.name}*, situated at`} ${f.address}.`,
+      prose: `The Authority, being satisfied with the application, has this day issued a certificate of registration bearing number *${f.number}* in the name of *${f.name}*, ${f.isPerson ? "residing" : "with its principal office"} at ${f.address}, for facilitating sales in registered projects.`,
     },
     ...TERMS,
-    { prose: `The certificate is effective from ${f.from} and remains valid through *${f.to}*.` },
+    { prose: `Unless revoked earlier, it holds good from ${f.from} up to and including ${f.to}.` },
     closing(f),
   ],
-  particulars: (f) => [
-    ...letterhead(f, "Particulars of Registration of a Real Estate Agent"),
+  twice: (f) => [
+    ...letterhead(f, "Real Estate Agent Certificate"),
+    { cards: [[[`Reg. No: ${f.number}`]]] },
     {
+      prose: `This is to certify that ${f.isPerson ? "Sri" : "M/s"} *${f.name}*, ${f.address}, is enrolled with this Authority under Registration No. *${f.number}* and may act as a real estate agent throughout ${f.state}.`,
+    },
+    ...TERMS,
+    { cards: [[[`Date of approval: ${f.from}`], [`Expiry date: *${f.to}*`]]] },
+    closing(f),
+  ],
+  schedule: (f) => [
+    ...letterhead(f, "Agent Registration Details"),
+    {
+      hasHead: true,
       table: [
-        ["File No.", f.application],
-        ["Agent / Firm Name", f.name],
-        ["RERA Registration Number", `*${f.number}*`],
-        ["Registered On", f.from],
-        ["Registration Valid Till", f.to],
-        ["Registered Address", f.address],
+        ["Item", "Particulars"],
+        ["Acknowledgement No.", f.application],
+        ["Name of the Real Estate Agent", f.name],
+        ["Telephone", f.phone],
+        ["Certificate of Registration No.", f.number],
+        ["Period of Registration", `${f.from} to ${f.to}`],
       ],
     },
     ...TERMS,
     closing(f),
   ],
-  citation: (f) => [
-    ...letterhead(f, "Certificate of Registration"),
-    { centred: "It is hereby certified that" },
-    { centred: `*${f.name}*`, size: 1.4 },
+  intimation: (f) => [
+    ...letterhead(f),
+    { cards: [[[`Ref. No. ${f.application}`], [f.signed]], [["To,", `*${f.name}*`, f.address]]] },
+    { prose: "*Sub: Certificate of registration as real estate agent*" },
     {
-      centred: `is a registered real estate agent, holding Registration Certificate No. ${f.number},`,
+      prose: `Your application has been approved. Your registration number is *${f.number}*. The registration is valid for five years, that is, until ${f.to}.`,
     },
-    { centred: `for the period ${f.from} to ${f.to}.` },
+    ...TERMS,
     closing(f),
   ],
-  docket: (f) => [
-    ...letterhead(f, "REAL ESTATE AGENT CERTIFICATE"),
+  plaque: (f) => [
+    ...letterhead(f, "Registered Agent's Certificate"),
+    { centred: `Registration No. *${f.number}*`, size: 1.2 },
+    { centred: "Registration under section 9 of the Act is hereby granted to" },
+    { centred: `*${f.name}*`, size: 1.5 },
+    { centred: f.address },
+    { centred: `Valid from ${f.from} till ${f.to}` },
+    closing(f),
+  ],
+  ledger: (f) => [
+    ...letterhead(f, "Renewal of Real Estate Agent's Registration"),
     {
       isPlain: true,
       table: [
-        ["Agent Regn. No.", `: *${f.number}*`],
-        ["Applicant's Name", `: ${f.name}`],
-        ["PAN", `: ${f.pan}`],
-        ["Start Date", `: ${f.from}`],
-        ["End Date", `: ${f.to}`],
+        ["(a) Name of Firm / Individual", `: *${f.name}*`],
+        ["(b) Place of business", `: ${f.address}`],
+        ["(c) RERA Reg. Number", `: *${f.number}*`],
+        ["(d) Original date of issue", `: ${f.firstFrom}`],
+        ["(e) Date of renewal", `: ${f.from}`],
+        ["(f) Now valid up to", `: ${f.to}`],
       ],
     },
     ...TERMS,
     closing(f),
   ],
-  fresh: (f) => [
-    ...letterhead(f, "Certificate of Renewal: Real Estate Agent"),
+  portal: (f) => [
+    ...letterhead(f, "e-Certificate: Real Estate Agent"),
     {
-      prose: `Registration No. *${f.number}*, held by *${f.name}*, lapsed on ${f.firstTo}. On payment of the fee it is renewed, and will now expire on *${f.to}*.`,
+      cards: [
+        [["*Agent Registration ID*", f.number]],
+        [
+          ["*Name of Agent*", f.name],
+          ["*Agent Type*", f.isPerson ? "Individual" : "Firm"],
+        ],
+        [
+          ["*Approved On*", f.from],
+          ["*Certificate Expiry Date*", f.to],
+          ["*Status*", "Active"],
+        ],
+      ],
     },
     ...TERMS,
     closing(f),
   ],
-  panels: (f) => [
-    ...letterhead(f, "Certificate of Registration for Real Estate Agents"),
+  proceedings: (f) => [
+    ...letterhead(f, "Registration of Real Estate Agent under Section 9"),
     {
-      cards: [
-        [["Name of the certificate holder", `*${f.name}*`]],
-        [["Certificate number", `*${f.number}*`]],
-        [
-          ["Granted on", f.from],
-          ["Date of expiry", f.to],
-        ],
+      prose: `*${f.name}*, ${f.isPerson ? `son of ${f.father}` : "having its office"}${f.isPerson ? ", of" : " at"} ${f.address}, applied on ${f.firstTo} and has paid the fee. The applicant is accordingly registered as a real estate agent.`,
+    },
+    {
+      hasHead: true,
+      table: [
+        ["Registration No.", "Valid From", "Valid Until"],
+        [`*${f.number}*`, f.from, f.to],
       ],
     },
     ...TERMS,
@@ -85,37 +117,42 @@ export const UNSEEN_AGENTS = {
 };
 
 export const UNSEEN_OTHERS = {
-  scheme: (f) => [
-    ...letterhead(f, "Project Registration Certificate"),
+  phase: (f) => [
+    ...letterhead(f, "Certificate of Registration"),
     {
-      prose: `Sample Heights, promoted by *${f.name}*, is registered under No. ${f.number} until ${f.to}. Each real estate agent that sells it must be named to the Authority.`,
+      prose: `The real estate project Sample Gardens, Phase 2, is registered under section 5 with No. *${f.number}*. Promoter: *${f.name}*.`,
     },
+    { prose: "The promoter shall engage only a registered real estate agent to sell it." },
+    { prose: `The registration is valid from ${f.from} to ${f.to}.` },
     closing(f),
   ],
-  shop: (f) => [
-    ...["Sample Municipal Corporation", "Registration Certificate of Establishment"].map(
-      (heading) => ({ heading }),
-    ),
+  enterprise: (f) => [
+    ...["Ministry of Small Enterprises", "Udyam Registration Certificate"].map((heading) => ({
+      heading,
+    })),
     {
       table: [
-        ["Registration No.", f.application],
-        ["Name", f.name],
-        ["Nature of business", "Real estate agent"],
-        ["Valid upto", f.to],
+        ["Udyam Registration Number", `UDYAM-MH-26-00${f.phone.slice(5)}`],
+        ["Name of Enterprise", f.name],
+        ["Major Activity", "Services of a real estate agent"],
+        ["Date of Registration", f.from],
       ],
     },
     closing(f),
   ],
-  payment: (f) => [
-    ...letterhead(f, "Payment Receipt"),
+  pending: (f) => [
+    ...letterhead(f, "Acknowledgement"),
     {
-      table: [
-        ["Paid by", f.name],
-        ["Towards", "Registration of real estate agent"],
-        ["Transaction No.", f.application],
-        ["Paid on", f.from],
-      ],
+      prose: `The application of *${f.name}* for registration as a real estate agent was received on ${f.from} as No. ${f.application}. This slip is not a certificate of registration.`,
     },
+    closing(f),
+  ],
+  association: (f) => [
+    ...["Sample City Association of Realtors", "Certificate of Membership"].map((heading) => ({
+      heading,
+    })),
+    { centred: `*${f.name}*`, size: 1.4 },
+    { centred: `a real estate agent with RERA No. ${f.number}, is a member until ${f.to}.` },
     closing(f),
   ],
 };

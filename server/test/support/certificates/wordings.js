@@ -237,4 +237,76 @@ export const AGENT_WORDINGS = {
     ...CONDITIONS,
     closing(f),
   ],
+  grant: (f) => [
+    ...letterhead(f, "Registration Certificate (Real Estate Agent)"),
+    {
+      prose: `In exercise of its powers under section 9, the Authority has granted Registration Number *${f.number}* to ${f.isPerson ? `Shri *${f.name}*, resident of` : `*${f.name}*, situated at`} ${f.address}.`,
+    },
+    ...CONDITIONS,
+    { prose: `The certificate is effective from ${f.from} and remains valid through *${f.to}*.` },
+    closing(f),
+  ],
+  particulars: (f) => [
+    ...letterhead(f, "Particulars of Registration of a Real Estate Agent"),
+    {
+      table: [
+        ["File No.", f.application],
+        ["Agent / Firm Name", f.name],
+        ["RERA Registration Number", `*${f.number}*`],
+        ["Registered On", f.from],
+        ["Registration Valid Till", f.to],
+        ["Registered Address", f.address],
+      ],
+    },
+    ...CONDITIONS,
+    closing(f),
+  ],
+  citation: (f) => [
+    ...letterhead(f, "Certificate of Registration"),
+    { centred: "It is hereby certified that" },
+    { centred: `*${f.name}*`, size: 1.4 },
+    {
+      centred: `is a registered real estate agent, holding Registration Certificate No. ${f.number},`,
+    },
+    { centred: `for the period ${f.from} to ${f.to}.` },
+    closing(f),
+  ],
+  docket: (f) => [
+    ...letterhead(f, "REAL ESTATE AGENT CERTIFICATE"),
+    {
+      isPlain: true,
+      table: [
+        ["Agent Regn. No.", `: *${f.number}*`],
+        ["Applicant's Name", `: ${f.name}`],
+        ["PAN", `: ${f.pan}`],
+        ["Start Date", `: ${f.from}`],
+        ["End Date", `: ${f.to}`],
+      ],
+    },
+    ...CONDITIONS,
+    closing(f),
+  ],
+  fresh: (f) => [
+    ...letterhead(f, "Certificate of Renewal: Real Estate Agent"),
+    {
+      prose: `Registration No. *${f.number}*, held by *${f.name}*, lapsed on ${f.firstTo}. On payment of the fee it is renewed, and will now expire on *${f.to}*.`,
+    },
+    ...CONDITIONS,
+    closing(f),
+  ],
+  panels: (f) => [
+    ...letterhead(f, "Certificate of Registration for Real Estate Agents"),
+    {
+      cards: [
+        [["Name of the certificate holder", `*${f.name}*`]],
+        [["Certificate number", `*${f.number}*`]],
+        [
+          ["Granted on", f.from],
+          ["Date of expiry", f.to],
+        ],
+      ],
+    },
+    ...CONDITIONS,
+    closing(f),
+  ],
 };

@@ -35,9 +35,22 @@ const cutOut = ({ data, width, height }, { left, right, x, y, slope, above, belo
   return strip;
 };
 
+// Blur fades hairlines, such as a slash or the bar of an H, so faint ink is darkened.
+const deepened = ({ data, ...size }) => {
+  const darkest = data.toSorted()[Math.floor(data.length / 50)];
+  const share = (shade) => Math.max(0, shade - darkest) / Math.max(1, WHITE - darkest);
+  return { ...size, data: data.map((shade) => WHITE * share(shade) ** 1.7) };
+};
+
 /** A run of print, level and so many pixels high, in a white margin. */
 export const showRun = async (page, run, manner) => {
-  const { height = 36, stretch = 1, sharpen = false, isUpsideDown = false } = manner;
+  const {
+    height = 36,
+    stretch = 1,
+    sharpen = false,
+    deepen = false,
+    isUpsideDown = false,
+  } = manner;
   const cut = cutOut(page, run);
   const width = Math.max(1, Math.round((cut.width * stretch * height) / cut.height));
   const shown = toSharp(cut)
@@ -45,13 +58,16 @@ export const showRun = async (page, run, manner) => {
     .flip(isUpsideDown)
     .flop(isUpsideDown);
   if (sharpen) shown.sharpen({ sigma: height / 20, m1: 1.5, m2: 1.5 });
+  if (deepen) shown.sharpen({ sigma: height / 25, m1: 3, m2: 3, y2: 100, y3: 100 });
   const sides = { top: MARGIN, bottom: MARGIN, left: MARGIN, right: MARGIN };
-  return toGrey(shown.extend({ ...sides, background: "white" }));
+  const strip = await toGrey(shown.extend({ ...sides, background: "white" }));
+  return deepen ? deepened(strip) : strip;
 };
 
 /**
- * The words in a run of print, each with its `left`, `right`, `confidence` and that of its
- * `weakest` character. `manner` says how the run is shown to the engine.
+ * The words in a run of print, each with its `left`, `right`, `confidence`, that of its `weakest`
+ * character, and roughly where each character `starts`. `manner` says how the run is shown to the
+ * engine, and may list the `only` characters that it can hold.
  */
 export const readRun = async (page, run, manner = {}) => {
   const strip = await showRun(page, run, manner);
@@ -63,6 +79,7 @@ export const readRun = async (page, run, manner = {}) => {
     image,
     {
       tessedit_pageseg_mode: manner.isRaw ? PSM.RAW_LINE : PSM.SINGLE_LINE,
+      tessedit_char_whitelist: manner.only ?? "",
       tessedit_do_invert: "0",
       user_defined_dpi: "300",
     },
@@ -76,6 +93,7 @@ export const readRun = async (page, run, manner = {}) => {
     .flatMap(({ words }) => words)
     .map(({ text, confidence, bbox, symbols }) => ({
       ...{ text, confidence, left: onPage(bbox.x0), right: onPage(bbox.x1) },
+      starts: symbols.map((symbol) => onPage(symbol.bbox.x0)),
       weakest: Math.min(...symbols.map((symbol) => symbol.confidence)),
     }));
 };

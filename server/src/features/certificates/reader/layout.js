@@ -76,9 +76,11 @@ const fit = (points) => {
 };
 
 /** Where faint letters were missed, a line is found in pieces. */
-const joinNear = (runs, run) => {
+const joinNear = (areLinked) => (runs, run) => {
   const last = runs.at(-1);
-  if (!last || run.left - last.right > 4 * Math.max(last.size, run.size)) return [...runs, run];
+  if (!last) return [run];
+  const isNear = run.left - last.right <= 4 * Math.max(last.size, run.size);
+  if (!isNear && !areLinked(last, run)) return [...runs, run];
   const [long, short] = [last, run].sort((a, b) => b.right - b.left - (a.right - a.left));
   const drop = short.y - (long.y + long.slope * (short.x - long.x));
   const above = Math.max(long.above, short.above - drop);
@@ -90,8 +92,9 @@ const joinNear = (runs, run) => {
 /**
  * The runs of print on a straightened page, in rows. A run is `{left, right, x, y, slope, above,
  * below, size}`: it lies along the line through (x, y), and reaches so far above and below it.
+ * `areLinked` says whether faint ink leads from one run to the next.
  */
-export const rowsOfPrint = (blobs, letterSize) => {
+export const rowsOfPrint = (blobs, letterSize, areLinked) => {
   const letters = blobs.filter(
     ({ width, height }) =>
       height > 0.5 * letterSize && height < 5 * letterSize && width < 12 * height,
@@ -143,5 +146,5 @@ export const rowsOfPrint = (blobs, letterSize) => {
     if (isLevel && row.every(isBeside)) row.push(run);
     else rows.push([run]);
   }
-  return rows.map((row) => row.sort((a, b) => a.left - b.left).reduce(joinNear, []));
+  return rows.map((row) => row.sort((a, b) => a.left - b.left).reduce(joinNear(areLinked), []));
 };

@@ -15,7 +15,7 @@ const SMALL_PHOTO_SIDE = 900;
 const FEWEST_WORDS = 8;
 // The engine's confidence in a page's words. Below `least`, it misreads alike at every look. An
 // agent's certificate that gave up neither number nor date is hardly sharp.
-const LEGIBLE_AT = { least: 62, unknownPaper: 70, withoutValues: 88 };
+const LEGIBLE_AT = { least: 62, unknownPaper: 80, withoutValues: 88 };
 
 const countOf = ({ found }) => Object.keys(found).length;
 const isSettled = ({ paper, found }) =>

@@ -1,4 +1,5 @@
 // From a picture of a page, any way up, to its rows of words.
+import { endOfInk } from "./edges.js";
 import { readRun } from "./engine.js";
 import { blobsOf, eraseRules, evenLight, inkThreshold, withStrokesRaised } from "./ink.js";
 import { rowsOfPrint, slantOf } from "./layout.js";
@@ -6,19 +7,25 @@ import { toGrey, toSharp, turned } from "./pixels.js";
 
 const PLAINLY_UPRIGHT = 75;
 const GIBBERISH = 35;
-const FAINT_INK = 195;
 const DOUBTED = 85;
 const SHARPENED = { height: 42, stretch: 1.15, sharpen: true };
 
 const lengthOf = ({ left, right }) => right - left;
 const longestFirst = (rows) => rows.flat().sort((a, b) => lengthOf(b) - lengthOf(a));
 
+// Stops, hyphens and faint letters are not counted in a run.
+const padded = (ink, run) => {
+  const [left, right] = [-1, 1].map((step) => endOfInk(ink, run, step, { gap: 1.2, most: 4 }));
+  return { ...run, left, right };
+};
+
 const straighten = async (even, raised, threshold, { degrees, size }) => {
   const [ink, strokes] = await Promise.all(
     [even, raised].map((one) => toGrey(turned(one, -degrees))),
   );
   eraseRules(strokes, ink, threshold, size);
-  return { ink, degrees, rows: rowsOfPrint(blobsOf(strokes, threshold), size) };
+  const areLinked = (run, next) => padded(ink, run).right > padded(ink, next).left;
+  return { ink, degrees, rows: rowsOfPrint(blobsOf(strokes, threshold), size, areLinked) };
 };
 
 /** How sure the engine is of these words, out of 100, letter for letter. */
@@ -56,30 +63,11 @@ const withLastOneJoined = (words, size) =>
     ];
   }, []);
 
-/** Where a run's ink ends, with the stops, hyphens and faint letters that were not counted. */
-const endOfInk = ({ data, width }, run, step) => {
-  const hasInk = (x) => {
-    const middle = run.y + run.slope * (x - run.x);
-    for (let y = Math.ceil(middle - run.above); y < middle + run.below; y += 1) {
-      if (data[y * width + x] < FAINT_INK) return true;
-    }
-    return false;
-  };
-  const start = step < 0 ? run.left : run.right;
-  let [x, blank] = [start, 0];
-  while (blank < 1.2 * run.size && Math.abs(x - start) < 4 * run.size) {
-    x += step;
-    blank = hasInk(x) ? 0 : blank + 1;
-  }
-  return x;
-};
-
 const wordsOf = async (ink, run, page, manner) => {
-  const padded = { ...run, left: endOfInk(ink, run, -1), right: endOfInk(ink, run, 1) };
   // Lines are measured alike, whether or not any of their letters has a tail.
   const reach = run.above + run.below;
   const spare = reach < 1.55 * run.size ? 0.3 * reach : 0;
-  return withLastOneJoined(await readRun(ink, padded, manner), run.size).map((word) => {
+  return withLastOneJoined(await readRun(ink, padded(ink, run), manner), run.size).map((word) => {
     const middle = run.y + run.slope * ((word.left + word.right) / 2 - run.x);
     return {
       ...word,
