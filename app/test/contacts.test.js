@@ -52,7 +52,7 @@ const importFrom = async (setup) => {
   fireEvent.press(importButton());
   // A second tap while the picker opens does nothing.
   fireEvent.press(importButton());
-  await waitFor(() => expect(importButton()).toBeEnabled());
+  await waitFor(() => expect(screen.queryByRole("button", { busy: true })).toBeNull());
 };
 
 test("one number, however many times it is saved, fills the form at once", async () => {

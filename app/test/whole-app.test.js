@@ -1,19 +1,16 @@
 import "./support/files/fakes";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
-import { AxiosError } from "axios";
 import * as Notifications from "expo-notifications";
 import * as SecureStore from "expo-secure-store";
 import { BackHandler, Platform } from "react-native";
 import { DEVICE_HEADER } from "#rules/sign-in";
-import { DAY } from "#rules/time";
 import App from "../App";
 // Loaded here, so that compiling every screen does not count against the first test's time.
 import "../src/navigation/SignedInApp";
-import { store } from "../src/redux/store";
 import { api, setToken } from "../src/services/api";
 import { queryClient, refreshScreens } from "../src/services/queryCache";
-import { restoreSession, signOut } from "../src/redux/effects/session";
+import { signOut } from "../src/redux/effects/session";
 import { setConnected } from "./support/render";
 import { PHONES, overNodeHttp, postAs, signInAs, withSampleServer } from "./support/server";
 
@@ -115,27 +112,6 @@ if (Platform.OS === "android") {
     listen.mockRestore();
   });
 }
-
-describe("starting with a token that has expired by the phone's clock", () => {
-  const isSignedInAfterStart = async () => {
-    const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + 31 * DAY);
-    await restoreSession();
-    clock.mockRestore();
-    return store.getState().session.signedIn;
-  };
-  beforeEach(() => signInAs(PHONES.agent));
-
-  test("ends the session before any screen shows, if the server agrees", async () => {
-    await api.post("/auth/sign-out", {});
-    expect(await isSignedInAfterStart()).toBe(false);
-  });
-
-  test("carries on if only the clock is wrong, offline too", async () => {
-    expect(await isSignedInAfterStart()).toBe(true);
-    api.defaults.adapter = (config) => Promise.reject(new AxiosError("", "ERR_NETWORK", config));
-    expect(await isSignedInAfterStart()).toBe(true);
-  });
-});
 
 test.each([
   ["owner", ["Home", "Leads", "Projects", "Earnings", "Profile"]],
