@@ -5,12 +5,17 @@ import { fileOf } from "../../replies/shapes.js";
 import { writeCsv } from "./csv.js";
 import { SHEETS } from "./sheets.js";
 
+// A whole page is compressed in one go, lightly, on another thread, while the next is being read.
+const PAGE_BYTES = 256 * 1024;
+const compress = { zlibOptions: { level: 3, chunkSize: PAGE_BYTES, highWaterMark: PAGE_BYTES } };
+
 export default async (app) => {
   for (const [name, { title, permission, datedBy, query }] of Object.entries(EXPORTS)) {
     app.get(
       `/exports/${name}.csv`,
       {
         config: { allow: permission },
+        compress,
         schema: {
           summary: `${title} as CSV, ${datedBy ? `by ${datedBy}` : "as it stands, whatever the dates"}`,
           querystring: query,
@@ -23,7 +28,7 @@ export default async (app) => {
         return reply
           .type(`${file.mimeType}; charset=utf-8`)
           .header("content-disposition", `attachment; filename="${file.name}"`)
-          .send(Readable.from(text, { objectMode: false }));
+          .send(Readable.from(text, { objectMode: false, highWaterMark: PAGE_BYTES }));
       },
     );
   }
