@@ -5,7 +5,7 @@ import { selectQueuedLeads } from "../src/redux/slices/leadQueue";
 import { recognised, sessionExpired } from "../src/redux/slices/session";
 import { store } from "../src/redux/store";
 import { api } from "../src/services/api";
-import { addLead, sendQueuedLeads, stopResting } from "../src/redux/effects/leadQueue";
+import { addLead, sendQueuedLeads, cancelRetryDelay } from "../src/redux/effects/leadQueue";
 import { queryClient } from "../src/services/queryCache";
 import { meQuery, signOut } from "../src/redux/effects/session";
 import { refusalDismissed, selectRefusals } from "../src/redux/slices/saves";
@@ -65,7 +65,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  stopResting();
+  cancelRetryDelay();
   await signOut();
   queryClient.unmount();
 });
@@ -155,7 +155,7 @@ test("a refused lead stays with its reason, holds nothing up, and can be correct
 test("a waiting lead is corrected, whether or not it had reached the server", async () => {
   const correctTo = async (name) => {
     const [earlier] = queued();
-    stopResting();
+    cancelRetryDelay();
     await add({ ...earlier.lead, name }, { earlier });
     await emptied();
   };
@@ -195,7 +195,7 @@ test("after a 401 the queue waits for its own account, whoever signs in and out 
   await api.post("/auth/sign-out", {});
   await sendQueuedLeads();
   expect(store.getState().session.expired).toBe(true);
-  stopResting();
+  cancelRetryDelay();
 
   await enter(PHONES.owner);
   await sendQueuedLeads();

@@ -1,6 +1,6 @@
 // The page that shows a document, in a WebView on a phone and in a frame in the browser.
 // It has no network and no token: the app hands it the bytes, and draws the controls.
-const MOST_ZOOM = 6;
+const MAX_ZOOM = 6;
 const DOUBLE_TAP_ZOOM = 2.5;
 
 const scroller = document.getElementById("scroller");
@@ -26,7 +26,7 @@ const currentPage = () => {
 
 let lastView;
 const tellView = (page = currentPage()) => {
-  const view = { page, pages: sheets.children.length, zoom, mostZoom: MOST_ZOOM };
+  const view = { page, pages: sheets.children.length, zoom, mostZoom: MAX_ZOOM };
   if (JSON.stringify(view) === lastView) return;
   lastView = JSON.stringify(view);
   tell({ type: "view", ...view });
@@ -35,7 +35,7 @@ const tellView = (page = currentPage()) => {
 /** Keeps the point at (x, y) of the view where it is. */
 const zoomTo = (wanted, x = scroller.clientWidth / 2, y = scroller.clientHeight / 2) => {
   const before = sheets.getBoundingClientRect();
-  zoom = Math.min(Math.max(wanted, 1), MOST_ZOOM);
+  zoom = Math.min(Math.max(wanted, 1), MAX_ZOOM);
   sheets.style.setProperty("--zoom", zoom);
   const after = sheets.getBoundingClientRect();
   scroller.scrollBy(

@@ -1,6 +1,6 @@
 // Draws the pages of a PDF that are near the view, and frees the others.
 // iOS refuses a larger canvas, and a cheap phone has no memory for one.
-const MOST_CANVAS_PIXELS = 8_000_000;
+const MAX_CANVAS_PIXELS = 8_000_000;
 const REDRAW_AFTER_MILLISECONDS = 150;
 
 const embedded = (name) => document.getElementById(name).textContent;
@@ -38,7 +38,7 @@ const drawPage = async (pdf, page, sheet) => {
   const annotationMode = window.pdfjsLib.AnnotationMode.ENABLE_STORAGE;
   const natural = page.getViewport({ scale: 1 });
   const shownScale = sheet.clientWidth / natural.width;
-  const mostScale = Math.sqrt(MOST_CANVAS_PIXELS / (natural.width * natural.height));
+  const mostScale = Math.sqrt(MAX_CANVAS_PIXELS / (natural.width * natural.height));
   const sharpness = Math.max(2, window.devicePixelRatio);
   const viewport = page.getViewport({ scale: Math.min(shownScale * sharpness, mostScale) });
   sheet.style.aspectRatio = natural.width / natural.height;

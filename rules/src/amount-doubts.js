@@ -1,8 +1,8 @@
 // Amounts that are allowed but seldom meant. A form asks about them, and the API takes them as sent.
 import { CRORE, LAKH, formatRupeesShort, parseTypedAmount } from "./money.js";
 
-export const LEAST_USUAL = { property: LAKH, payment: 1000 };
-const MOST_LIKELY = 50 * CRORE;
+export const MIN_USUAL = { property: LAKH, payment: 1000 };
+const MAX_LIKELY_AMOUNT = 50 * CRORE;
 const FAR = 0.25;
 
 /** `60% below the unit's price of ₹1 Cr`, or null for a value that is within a quarter of it. */
@@ -21,14 +21,14 @@ export const farFromPrice = (rupees, price) => {
  * What to ask about a typed amount, as `{rupees, question, likely}`, or null. `likely` is what
  * may have been meant, as text. `price` is that of the unit which the amount is for, if any.
  */
-export const doubtAboutAmount = (typed, { leastUsual = LEAST_USUAL.property, price } = {}) => {
+export const doubtAboutAmount = (typed, { leastUsual = MIN_USUAL.property, price } = {}) => {
   const rupees = parseTypedAmount(String(typed ?? ""));
   if (!(rupees > 0)) return null;
   const shown = formatRupeesShort(rupees);
   if (rupees < leastUsual) {
     const likely = [`${rupees} L`, `${rupees} Cr`].filter((text) => {
       const meant = parseTypedAmount(text);
-      return meant <= MOST_LIKELY && !farFromPrice(meant, price);
+      return meant <= MAX_LIKELY_AMOUNT && !farFromPrice(meant, price);
     });
     return { rupees, likely, question: `This is only ${shown}. Is that right?` };
   }

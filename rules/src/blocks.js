@@ -4,7 +4,7 @@ import { isOpenLead } from "./leads.js";
 import { HOUR, MINUTE, SECOND, formatMoment, millisecondsBetween, shiftInstant } from "./time.js";
 
 export const BLOCK_HOURS = 24;
-export const MOST_BLOCKS_PER_FIRM = 3;
+export const MAX_BLOCKS_PER_FIRM = 3;
 
 export const BLOCK_STATUS_LABELS = {
   active: "Active",
@@ -18,11 +18,11 @@ export const UNIT_TAKEN = { code: "unit_taken", message: "Unit just taken" };
 export const BLOCK_LIMIT = {
   code: "block_limit",
   field: "unitId",
-  message: `Your firm has reached its limit of ${MOST_BLOCKS_PER_FIRM} active blocks. Release one, or wait for one to end.`,
+  message: `Your firm has reached its limit of ${MAX_BLOCKS_PER_FIRM} active blocks. Release one, or wait for one to end.`,
 };
 
 export const blocksInUse = (held) =>
-  `Your firm is using ${held} of its ${MOST_BLOCKS_PER_FIRM} blocks`;
+  `Your firm is using ${held} of its ${MAX_BLOCKS_PER_FIRM} blocks`;
 
 /** Whom to ask. `holders` are the firm's active blocks as `{memberName, expiresAt}`, soonest first. */
 export const describeHolders = (holders) => {
@@ -38,7 +38,7 @@ export const blockProblem = ({ unitState, leadStatus, holders }) => {
   if (!isOpenLead(leadStatus)) {
     return { code: "lead_closed", message: `This lead is ${leadStatus}. Choose an open lead.` };
   }
-  if (holders.length < MOST_BLOCKS_PER_FIRM) return null;
+  if (holders.length < MAX_BLOCKS_PER_FIRM) return null;
   return { ...BLOCK_LIMIT, message: `${BLOCK_LIMIT.message} ${describeHolders(holders)}` };
 };
 

@@ -10,7 +10,7 @@ export const PICTURE_TARGETS = {
 };
 
 const FIRST_QUALITY = 0.7;
-const LEAST_QUALITY = 0.4;
+const MIN_QUALITY = 0.4;
 
 export const firstTry = (purpose, size) => ({
   longSide: Math.min(PICTURE_TARGETS[purpose].longSide, Math.max(size.width, size.height)),
@@ -20,9 +20,9 @@ export const firstTry = (purpose, size) => ({
 /** What to try after an encoding of `bytes`, or null to keep it. PNG has no quality to give up. */
 export const nextTry = (purpose, { longSide, quality }, { bytes, lossless }) => {
   const { aimBytes } = PICTURE_TARGETS[purpose];
-  if (!lossless && bytes > aimBytes && quality > LEAST_QUALITY) {
+  if (!lossless && bytes > aimBytes && quality > MIN_QUALITY) {
     const step = bytes > 1.3 * aimBytes ? 0.3 : 0.15;
-    return { longSide, quality: Math.max(LEAST_QUALITY, Number((quality - step).toFixed(2))) };
+    return { longSide, quality: Math.max(MIN_QUALITY, Number((quality - step).toFixed(2))) };
   }
   if (bytes < PICTURE_BYTES_CEILING) return null;
   const scale = 0.9 * Math.sqrt(PICTURE_BYTES_CEILING / bytes);

@@ -4,7 +4,7 @@
 
 export const WHOLE_PICTURE = { left: 0, top: 0, right: 1, bottom: 1 };
 export const UNCROPPED = { frame: WHOLE_PICTURE, turns: 0 };
-const LEAST_SIDE = 0.1;
+const MIN_SIDE = 0.1;
 const NUDGE = 0.025;
 
 const clamp = (value, least, most) => {
@@ -19,10 +19,10 @@ export const resizeFrame = (frame, edges, by) => {
   const drag = (edge, shift, from, to) =>
     edges.includes(edge) ? clamp(frame[edge] + shift, from, to) : frame[edge];
   return {
-    left: drag("left", by.x, 0, Math.max(left, right - LEAST_SIDE)),
-    top: drag("top", by.y, 0, Math.max(top, bottom - LEAST_SIDE)),
-    right: drag("right", by.x, Math.min(right, left + LEAST_SIDE), 1),
-    bottom: drag("bottom", by.y, Math.min(bottom, top + LEAST_SIDE), 1),
+    left: drag("left", by.x, 0, Math.max(left, right - MIN_SIDE)),
+    top: drag("top", by.y, 0, Math.max(top, bottom - MIN_SIDE)),
+    right: drag("right", by.x, Math.min(right, left + MIN_SIDE), 1),
+    bottom: drag("bottom", by.y, Math.min(bottom, top + MIN_SIDE), 1),
   };
 };
 

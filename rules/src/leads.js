@@ -84,13 +84,13 @@ export const newLeadSchema = leadSchema.extend({
 
 export const leadImportSchema = importSchema.extend({ toMemberId });
 
-export const MOST_LEADS_ASSIGNED = 1000;
+export const MAX_LEADS_ASSIGNED = 1000;
 
 export const assignSchema = z.object({
   leadIds: z
     .array(reference("a lead"), "Choose the leads to assign.")
     .min(1, "Choose the leads to assign.")
-    .max(MOST_LEADS_ASSIGNED, `Assign at most ${MOST_LEADS_ASSIGNED} leads at a time.`),
+    .max(MAX_LEADS_ASSIGNED, `Assign at most ${MAX_LEADS_ASSIGNED} leads at a time.`),
   toMemberId: reference("who takes the leads"),
 });
 

@@ -1,7 +1,7 @@
 import * as z from "zod";
 import { choice, listQuery, optional, reference } from "./fields.js";
 
-export const MOST_UNREAD_COUNTED = 100;
+export const MAX_UNREAD_COUNTED = 100;
 
 /** The topics that can be muted. Notices about the firm's own approval cannot be. */
 export const NOTICE_TOPICS = {

@@ -16,7 +16,7 @@ import { plainCode } from "./text.js";
 import { formatDate, indiaDate } from "./time.js";
 
 export const LONGEST_CODE = 60;
-const MOST_ROUND_OFF = 0.99;
+const MAX_ROUND_OFF = 0.99;
 
 export const hasPayments = ({ paidAmount, taxWithheld, roundOff }) =>
   Boolean(paidAmount || taxWithheld || roundOff);
@@ -34,7 +34,7 @@ export const dueAfter = (invoice, { amount, taxWithheld, roundOff }) =>
 export const closingRoundOff = (invoice, { amount, taxWithheld }) => {
   const rest = dueAfter(invoice, { amount, taxWithheld });
   // Voiding another payment reopens an invoice that keeps its round-off.
-  const isSmall = (rupees) => Math.abs(toPaise(rupees)) <= toPaise(MOST_ROUND_OFF);
+  const isSmall = (rupees) => Math.abs(toPaise(rupees)) <= toPaise(MAX_ROUND_OFF);
   const isAllowed = isSmall(rest) && isSmall(rest + invoice.roundOff);
   return invoice.balance > 0 && rest !== 0 && isAllowed ? rest : null;
 };
@@ -113,7 +113,7 @@ const paymentWith = (fields) =>
 export const disbursementSchema = paymentWith({
   paidOn: date,
   roundOff: optional(
-    numberBetween("a round-off", -MOST_ROUND_OFF, MOST_ROUND_OFF).refine(
+    numberBetween("a round-off", -MAX_ROUND_OFF, MAX_ROUND_OFF).refine(
       hasAtMostTwoDecimals,
       "Use at most two decimals.",
     ),

@@ -112,7 +112,7 @@ export const withSignIn = (number, now) => ({
  * The sending that a sign-in takes off its address's count, so that a hall of people on one
  * network all get in. It is once an hour for a number, or one phone could send itself any amount.
  */
-export const sendingForgiven = ({ sent, signedInAt }, now) =>
+export const uncountedSending = ({ sent, signedInAt }, now) =>
   signedInAt && isWithin(HOUR, signedInAt, now) ? undefined : sent.at(-1);
 
 /** When nothing in a record that was last changed `now` matters any more. */

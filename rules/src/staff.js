@@ -18,18 +18,18 @@ export const describeDuties = (duties, projectIds = null) => {
   return duties.map((duty) => DUTY_WORDS[duty].label + where(duty)).join(", ");
 };
 
-const MOST_CHOSEN = 500;
+const MAX_CHOSEN = 500;
 const NO_DUTY = "Choose at least one duty.";
 
 export const staffSchema = personSchema.extend({
   duties: z
     .array(choice(DUTIES, "a duty"), NO_DUTY)
     .min(1, NO_DUTY)
-    .max(MOST_CHOSEN, "List each duty once.")
+    .max(MAX_CHOSEN, "List each duty once.")
     .transform((chosen) => DUTIES.filter((duty) => chosen.includes(duty))),
   projectIds: z
     .array(reference("a project"), "List the desk's projects, or send null for all.")
-    .max(MOST_CHOSEN, `Choose at most ${MOST_CHOSEN} projects.`)
+    .max(MAX_CHOSEN, `Choose at most ${MAX_CHOSEN} projects.`)
     .transform((ids) => [...new Set(ids)].sort())
     .nullable()
     .optional(),

@@ -16,7 +16,7 @@ export const UNIT_STATE_LABELS = { available: "Available", blocked: "Blocked", b
 export const UNIT_STATES = Object.keys(UNIT_STATE_LABELS);
 
 /** A project's whole inventory travels in one reply, so it is bounded. */
-export const MOST_UNITS_IN_PROJECT = 5000;
+export const MAX_UNITS_IN_PROJECT = 5000;
 
 export const unitSchema = z.object({
   label: text("the unit's label", 24),

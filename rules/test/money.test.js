@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { LEAST_USUAL, doubtAboutAmount } from "../src/amount-doubts.js";
+import { MIN_USUAL, doubtAboutAmount } from "../src/amount-doubts.js";
 import {
   MAX_RUPEES,
   formatRupees,
@@ -107,7 +107,7 @@ test("a small amount, or one far from the unit's price, is asked about", () => {
   for (const typed of ["1.05 Cr", "75 L", "", "abc"]) {
     assert.equal(doubtAboutAmount(typed, { price }), null, typed);
   }
-  assert.equal(doubtAboutAmount("5,000", { leastUsual: LEAST_USUAL.payment }), null);
+  assert.equal(doubtAboutAmount("5,000", { leastUsual: MIN_USUAL.payment }), null);
 });
 
 test("an unclear amount is not guessed at", () => {

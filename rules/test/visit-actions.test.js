@@ -2,12 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { atIndiaTime, shiftInstant } from "../src/time.js";
 import {
-  actionRefusal,
+  actionProblem,
   agentNextStep,
   allowedActions,
   nextReminder,
 } from "../src/visits/actions.js";
-import { clashRefusal, overlapping } from "../src/visits/clashes.js";
+import { clashProblem, overlapping } from "../src/visits/clashes.js";
 import { formatVisitCode, visitCodeIn } from "../src/visits/code.js";
 import { describeStatus, detailsForBuyer } from "../src/visits/wording.js";
 
@@ -51,12 +51,12 @@ test("each role is offered what the table of actions allows", () => {
 });
 
 test("the cut-off says when it was, and what to do", () => {
-  const refusal = actionRefusal("cancel", visit(), { role: "member", now: at("14:30") });
-  assert.equal(refusal.code, "too_late");
-  assert.match(refusal.message, /2:00 pm, 1 hour before the visit\. Give the site desk a heads-up/);
+  const problem = actionProblem("cancel", visit(), { role: "member", now: at("14:30") });
+  assert.equal(problem.code, "too_late");
+  assert.match(problem.message, /2:00 pm, 1 hour before the visit\. Give the site desk a heads-up/);
   const withPhone = visit({ deskPhone: "+919000000100" });
   assert.match(
-    actionRefusal("cancel", withPhone, { role: "member", now: at("14:30") }).message,
+    actionProblem("cancel", withPhone, { role: "member", now: at("14:30") }).message,
     /Call the site desk/,
   );
 });
@@ -70,16 +70,16 @@ test("reminders fall 24 hours and 2 hours before, and never in the past", () => 
 
 test("a lead gets a second visit to a project only once the first cannot be moved", () => {
   const wanted = visit({ id: "second", status: "requested", scheduledAt: at("18:00") });
-  assert.equal(clashRefusal(wanted, [visit()], at("14:00")).visitId, "first");
-  assert.equal(clashRefusal(wanted, [visit()], justAfter(at("14:00"))), null);
-  assert.equal(clashRefusal(wanted, [visit({ projectId: "south" })], EVE), null);
-  assert.equal(clashRefusal(visit(), [visit()], EVE), null);
+  assert.equal(clashProblem(wanted, [visit()], at("14:00")).visitId, "first");
+  assert.equal(clashProblem(wanted, [visit()], justAfter(at("14:00"))), null);
+  assert.equal(clashProblem(wanted, [visit({ projectId: "south" })], EVE), null);
+  assert.equal(clashProblem(visit(), [visit()], EVE), null);
 });
 
 test("a lead is never at two sites in one slot", () => {
   const wanted = visit({ id: "second", projectId: "south" });
-  assert.equal(clashRefusal(wanted, [visit()], EVE).code, "visit_exists");
-  assert.equal(clashRefusal(wanted, [visit({ status: "cancelled" })], EVE), null);
+  assert.equal(clashProblem(wanted, [visit()], EVE).code, "visit_exists");
+  assert.equal(clashProblem(wanted, [visit({ status: "cancelled" })], EVE), null);
 });
 
 test("an agent's visits overlap when they start less than an hour apart", () => {

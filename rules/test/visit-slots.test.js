@@ -10,7 +10,7 @@ import {
   listDays,
   nearestFree,
   slotHolding,
-  slotRefusal,
+  slotProblem,
   withWayForward,
 } from "../src/visits/slots.js";
 import { parseTypedTime } from "../src/visits/typed-time.js";
@@ -22,7 +22,7 @@ const siteWith = (rules = {}, taken = {}) => ({
   taken,
 });
 const codeFor = (site, startsAt, now, overbook) =>
-  slotRefusal(site, startsAt, { now, overbook })?.code ?? null;
+  slotProblem(site, startsAt, { now, overbook })?.code ?? null;
 
 test("a day has 21 slots, from 09:00 to 19:00 in India", () => {
   const [{ slots }] = listDays(siteWith(), { now: at("00:00"), days: 1 });
@@ -49,7 +49,7 @@ test("each broken rule is named", () => {
     [at("09:00", shiftDate(WEDNESDAY, 61)), "Visits are booked at most 60 days ahead."],
     [at("15:00"), "That slot is full."],
   ]) {
-    assert.equal(slotRefusal(site, startsAt, { now }).message, message);
+    assert.equal(slotProblem(site, startsAt, { now }).message, message);
   }
 });
 

@@ -5,7 +5,7 @@ import access from "./plugins/access.js";
 import errors, { sendError } from "./plugins/errors.js";
 import input from "./plugins/input.js";
 import openapi from "./plugins/openapi.js";
-import outside from "./plugins/outside.js";
+import external from "./plugins/external.js";
 import problems from "./plugins/problems.js";
 import timedWork from "./plugins/timed-work.js";
 import webApp from "./plugins/web-app.js";
@@ -55,7 +55,7 @@ export const buildApp = (parts) => {
   for (const plugin of [
     problems,
     errors,
-    outside,
+    external,
     timedWork,
     webhook,
     access,

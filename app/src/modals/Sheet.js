@@ -27,7 +27,7 @@ const Backdrop = (props) => (
   />
 );
 
-const FirmBackdrop = (props) => <Backdrop {...props} pressBehavior="none" />;
+const StaticBackdrop = (props) => <Backdrop {...props} pressBehavior="none" />;
 
 const Handle = () => (
   <View className="items-center pb-1 pt-2.5">
@@ -104,7 +104,7 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
         topInset={insets.top + 24}
         keyboardBlurBehavior="restore"
         animationConfigs={SLIDE}
-        backdropComponent={typed ? FirmBackdrop : Backdrop}
+        backdropComponent={typed ? StaticBackdrop : Backdrop}
         handleComponent={Handle}
         backgroundComponent={null}
         style={{

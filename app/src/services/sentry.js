@@ -3,7 +3,7 @@ import { name, version } from "../../package.json";
 import { withoutPersonalData } from "../utils/withoutPersonalData";
 
 // These would record the console, taps, and addresses, which can hold a searched phone number.
-const PRYING = ["Breadcrumbs", "HttpContext", "ExpoContext"];
+const DISABLED_INTEGRATIONS = ["Breadcrumbs", "HttpContext", "ExpoContext"];
 
 const scrub = ({ request, user, extra, ...event }) => ({
   ...event,
@@ -32,7 +32,7 @@ export const startSentry = (dsn) => {
     enableAutoSessionTracking: false,
     sendClientReports: false,
     sendDefaultPii: false,
-    integrations: (defaults) => defaults.filter((one) => !PRYING.includes(one.name)),
+    integrations: (defaults) => defaults.filter((one) => !DISABLED_INTEGRATIONS.includes(one.name)),
     beforeBreadcrumb: (crumb) => (crumb.category === "request" ? crumb : null),
     beforeSend: scrub,
   });

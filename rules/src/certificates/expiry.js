@@ -1,7 +1,7 @@
 import { parseTypedDate } from "../typed-date.js";
 import { textOf } from "./words.js";
 
-const MOST_WORDS = 6;
+const MAX_WORDS = 6;
 
 const UNTIL = "(?:up ?-?to|till|un(?:ti|u)l|through|thru)";
 const ENDS = new RegExp(
@@ -55,7 +55,7 @@ const dateAt = (sheet, word) => {
     ...words.slice(words.indexOf(word)),
     ...(sheet.nextLineOf(word.cell)?.words ?? []),
   ];
-  for (let count = 1; count <= Math.min(MOST_WORDS, onward.length); count += 1) {
+  for (let count = 1; count <= Math.min(MAX_WORDS, onward.length); count += 1) {
     const value = dateFrom(textOf(onward.slice(0, count)));
     // A year cut short reads as two digits.
     const isCut =

@@ -13,8 +13,8 @@ const WIDTHS = [
   [/./, 0.95],
 ];
 const LOOK_ALIKES = ["0OQ", "/I1lL", "8SB", "5S", "2Z", "6G", "7T"];
-const MOST_TOUCHING = 6;
-const MOST_CHANGES = 6;
+const MAX_TOUCHING = 6;
+const MAX_CHANGES = 6;
 const POOR_FIT = 0.04;
 const SLASH_SHOWN = 0.1;
 // In the same unit as a misfit: the square of a difference in width.
@@ -30,7 +30,7 @@ const misfit = (characters, glyphs, scale) => {
   for (const { width, isSlash } of glyphs) {
     const next = [];
     best.forEach((cost, from) => {
-      for (let to = from + 1; to <= Math.min(from + MOST_TOUCHING, widths.length); to += 1) {
+      for (let to = from + 1; to <= Math.min(from + MAX_TOUCHING, widths.length); to += 1) {
         const count = to - from;
         const isWrong = count === 1 ? isSlash !== (characters[from] === "/") : isSlash;
         const off = width - sum(widths.slice(from, to)) - 0.04 * (count - 1);
@@ -75,7 +75,7 @@ const mend = (seen, glyphs) => {
   const inked = sum(glyphs.map(({ width }) => width));
   const misfitOf = (characters) => misfit(characters, glyphs, inked / sum(characters.map(widthOf)));
   let best = { characters: seen, misfit: misfitOf(seen), spent: 0 };
-  for (let changes = 0; changes < MOST_CHANGES; changes += 1) {
+  for (let changes = 0; changes < MAX_CHANGES; changes += 1) {
     const [next] = best.characters
       .flatMap((_, at, characters) => mendings(characters, at))
       .map((one) => ({ ...one, misfit: misfitOf(one.characters) }))

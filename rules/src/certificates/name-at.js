@@ -1,15 +1,15 @@
 // Where a name that starts at some word ends.
-import { BLESSINGS, TITLES } from "./names.js";
+import { HONORIFICS, TITLES } from "./names.js";
 import { textOf, withStopMended } from "./words.js";
 
-const MOST_WORDS = 14;
+const MAX_WORDS = 14;
 
-export const TITLE = `(?:${TITLES}|${BLESSINGS})`;
+export const TITLE = `(?:${TITLES}|${HONORIFICS})`;
 const IS_TITLE = new RegExp(
   `^/?(?:${TITLES}|m[il1]s|m/\\w?|${TITLE}\\.?/(?:${TITLE}\\.?/?)*)\\W*$`,
   "i",
 );
-const IS_BLESSING = new RegExp(`^(?:${BLESSINGS})\\W*$`, "i");
+const IS_BLESSING = new RegExp(`^(?:${HONORIFICS})\\W*$`, "i");
 const OF_A_FIRM =
   /\b(?:ltd|limited|llp|co|company|realt\w+|estates?|propert\w+|homes|housing|associates|enterprises?|consult\w+|developers|builders|infra\w*|agency|services|ventures|group|solutions|advisors|brokers|spaces)\b/i;
 
@@ -101,7 +101,7 @@ export const nameAt = (sheet, place) => {
   let words = line.slice(0, count);
   while (
     !isClosed &&
-    words.length <= MOST_WORDS &&
+    words.length <= MAX_WORDS &&
     lineAfter(line) &&
     runsOnTo(words, lineAfter(line))
   ) {
@@ -113,7 +113,7 @@ export const nameAt = (sheet, place) => {
   words = words.slice(0, words.findLastIndex(({ text }) => !JOINS.test(text)) + 1);
   if (IS_BLESSING.test(words[0]?.text) && !OF_A_FIRM.test(textOf(words))) words = words.slice(1);
 
-  const value = words.length <= MOST_WORDS && nameFrom(textOf(words));
+  const value = words.length <= MAX_WORDS && nameFrom(textOf(words));
   // "Licence holder:" is the next label.
   if (count < 3 && /^\p{Ll}+:$/u.test(after[0]?.text)) return null;
   const isCutShort = /\b(?:pvt|private)\W*$/i.test(value);

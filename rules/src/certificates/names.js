@@ -3,9 +3,9 @@ import { withoutInvisibleMarks } from "../text.js";
 export const TITLES =
   "m/s|messrs|mr|mrs|ms|miss|dr|adv|smt|shrimati|sushri|kumari|km|thiru|tmt|selvi";
 /** Titles that also begin the names of firms, as in Shri Ganesh Realty. */
-export const BLESSINGS = "shri|shree|sri|sh";
+export const HONORIFICS = "shri|shree|sri|sh";
 
-const LEADING_TITLES = new RegExp(`^(?:(?:${TITLES.replace("/", " ")}|${BLESSINGS}|the) )+`);
+const LEADING_TITLES = new RegExp(`^(?:(?:${TITLES.replace("/", " ")}|${HONORIFICS}|the) )+`);
 const LEGAL_FORMS = {
   company: / (?:opc )?(?:(?:private|pvt|p) ?)?(?:limited|ltd)(?: opc)?$/,
   partnership: / (?:l ?l ?p|limited liability partnership)$/,

@@ -2,7 +2,7 @@ import { RERA_NUMBER_RULES, reraKeyOf } from "../partners/identifiers.js";
 import { dateFrom } from "./expiry.js";
 import { linesBetween, soleBest } from "./sheet.js";
 import { mayBeReadAs } from "./slips.js";
-import { isByEye, textOf } from "./words.js";
+import { isFromOcr, textOf } from "./words.js";
 
 const NO = "(?:n[o0e]s?|number|num|id|code)(?![a-z])\\.?(?: is\\b| being\\b)?";
 const REGISTRATION = "(?:registration|regn|regd|reg|enrol+ment)\\.?";
@@ -70,7 +70,7 @@ const numberAt = (sheet, [first, ...rest]) => {
     [cell, onward] = [next, [...next.words]];
   }
   // A speck in what OCR read is no reason to give up, since the number is looked at again.
-  const text = isByEye(first) ? textOf(words).replace(/[^\w /-]/g, "") : textOf(words);
+  const text = isFromOcr(first) ? textOf(words).replace(/[^\w /-]/g, "") : textOf(words);
   const value =
     !/[/-]$/.test(words.at(-1).text) &&
     !dateFrom(textOf(words)) &&
@@ -82,7 +82,7 @@ const areTwins = (one, other) =>
   one.words &&
   other.words &&
   one.words[0] !== other.words[0] &&
-  isByEye(one.words[0]) &&
+  isFromOcr(one.words[0]) &&
   (mayBeReadAs(one.value, other.value) || mayBeReadAs(other.value, one.value));
 
 /**

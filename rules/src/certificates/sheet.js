@@ -5,8 +5,8 @@
 // top and bottom are those of its line.
 import { asCue, isNoise, isPunctuation, textOf, tidied } from "./words.js";
 
-const MOST_MATCHES = 200;
-const MOST_LABEL_WORDS = 7;
+const MAX_MATCHES = 200;
+const MAX_LABEL_WORDS = 7;
 // As in "Expiry date of the registration is the …" and "granted to the firm …".
 const FILLER =
   /^(?:of (?:the |this )?(?:real estate )?(?:agent|registration|certificate)\W* )?(?:is |shall be )?(?:the (?:firm |company |agent |(?=\d)))?/i;
@@ -103,7 +103,7 @@ export const createSheet = (rows) => {
     const { cell } = word;
     const rest = cell.words.slice(cell.words.indexOf(word) + 1);
     // A label may go on, or be repeated in another language, before its colon or its cell's end.
-    const label = rest.slice(0, MOST_LABEL_WORDS + 1);
+    const label = rest.slice(0, MAX_LABEL_WORDS + 1);
     const colon = label.findIndex(({ text }) => text.endsWith(":"));
     const isRepeated =
       /^[/(]/.test(rest[0]?.text) && !/\d{3}/.test(textOf(rest.slice(0, colon + 1 || undefined)));
@@ -114,7 +114,7 @@ export const createSheet = (rows) => {
 
   /** Wherever a pattern matches: its `first` and `last` words, and the text just `before` it. */
   const find = (pattern) =>
-    [...text.matchAll(new RegExp(pattern, "gi"))].slice(0, MOST_MATCHES).map((match) => {
+    [...text.matchAll(new RegExp(pattern, "gi"))].slice(0, MAX_MATCHES).map((match) => {
       const first = wordAt(match.index);
       const last = wordAt(match.index + match[0].trimEnd().length - 1);
       const from = Math.max(match.index - 60, first.cell.words[0].start);

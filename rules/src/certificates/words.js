@@ -4,7 +4,7 @@ export const textOf = (words) => words.map(({ text }) => text).join(" ");
 
 export const isPunctuation = (word) => !/[\p{L}\d]/u.test(word.text);
 
-export const isByEye = (word) => word.confidence !== undefined;
+export const isFromOcr = (word) => word.confidence !== undefined;
 
 /** OCR takes a stop for a comma, which would end a name at "Pvt." or at an initial. */
 export const withStopMended = (text) => text.replace(/(?<=(?:^| )(?:Pvt|PVT|[A-Z])),(?= |$)/g, ".");
@@ -66,7 +66,7 @@ const asMeant = (word, at, row) => {
     !/^(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/i.test(after) &&
     (/^(?:up|issued|granted|valid)$/i.test(before) ||
       (/[A-Z].*\d{3}/.test(before) && !/^\d/.test(after)));
-  if (!isByEye(word)) return word;
+  if (!isFromOcr(word)) return word;
   return { ...word, text: isTo ? "to" : withStopMended(word.text.replace(/^[1l]s$/, "is")) };
 };
 

@@ -6,14 +6,14 @@ import { withoutGaps } from "./identifiers.js";
 import { partnerSchema, supportingFileSchema } from "./schemas.js";
 import {
   FIELD_LABELS,
-  MOST_SUPPORTING_FILES,
+  MAX_SUPPORTING_FILES,
   PARTS,
   SUBMISSION_FIELDS,
   documentProblem,
   wasApproved,
 } from "./submissions.js";
 
-export const FILE_SLOTS = Array.from({ length: MOST_SUPPORTING_FILES }, (_, index) => ({
+export const FILE_SLOTS = Array.from({ length: MAX_SUPPORTING_FILES }, (_, index) => ({
   file: `file${index + 1}`,
   name: `fileName${index + 1}`,
 }));

@@ -21,7 +21,7 @@ import {
   taxIdProblem,
   withoutGaps,
 } from "./identifiers.js";
-import { MOST_SUPPORTING_FILES, PARTS, REVIEW_CHECKS } from "./submissions.js";
+import { MAX_SUPPORTING_FILES, PARTS, REVIEW_CHECKS } from "./submissions.js";
 
 const LONGEST_TYPED_CODE = 200;
 const LONGEST_FILE_NAME = 60;
@@ -66,7 +66,7 @@ export const applicationSchema = (rule) =>
   partnerSchema(rule).extend({
     supportingFiles: z
       .array(supportingFileSchema, { error: "Give a list of files, each with a name and a url." })
-      .max(MOST_SUPPORTING_FILES, `Attach at most ${MOST_SUPPORTING_FILES} supporting files.`)
+      .max(MAX_SUPPORTING_FILES, `Attach at most ${MAX_SUPPORTING_FILES} supporting files.`)
       .optional(),
   });
 

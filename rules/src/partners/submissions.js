@@ -19,7 +19,7 @@ export const PARTS = {
   bank: { label: "Tax and bank", fields: ["taxId", "bankAccount", "bankCode"] },
 };
 
-export const MOST_SUPPORTING_FILES = 4;
+export const MAX_SUPPORTING_FILES = 4;
 
 /** What a reviewer may say that they checked. */
 export const REVIEW_CHECKS = {
@@ -59,7 +59,7 @@ export const partsProblem = (submission, parts) => {
 };
 
 /** What is wrong with an approval that refuses some parts, by field, or null. */
-export const refusalProblems = (submission, { refusedParts = [], reason }) => {
+export const refusedPartsProblems = (submission, { refusedParts = [], reason }) => {
   const problem = partsProblem(submission, refusedParts);
   if (problem) return { refusedParts: problem };
   return refusedParts.length > 0 && !reason ? { reason: "Say why that part is refused." } : null;

@@ -14,7 +14,7 @@ export const VISIT_STATUSES = ["requested", "confirmed", "completed", "cancelled
 export const AWAITED_STATUSES = ["requested", "confirmed"];
 const CHANGE_CUT_OFF = HOUR;
 const UNDO_WINDOW = DAY;
-const REMINDER_LEADS = [24 * HOUR, 2 * HOUR];
+const REMINDER_OFFSETS = [24 * HOUR, 2 * HOUR];
 export const LAPSE_REASON = "Not confirmed in time";
 
 export const dayEndOf = (visit) => endOfIndiaDay(indiaDate(visit.scheduledAt));
@@ -33,7 +33,7 @@ export const isChangeable = (visit, now) => isOpen(visit, now) && now <= changeD
 
 /** The first reminder of a visit that falls after this instant, or null. */
 export const nextReminder = (visit, after) =>
-  REMINDER_LEADS.map((lead) => shiftInstant(visit.scheduledAt, -lead)).find(
+  REMINDER_OFFSETS.map((lead) => shiftInstant(visit.scheduledAt, -lead)).find(
     (moment) => moment > after,
   ) ?? null;
 
@@ -114,7 +114,7 @@ const STAFF_ACTIONS = {
 const actionsOf = (role) => (role === "staff" ? STAFF_ACTIONS : PARTNER_ACTIONS);
 
 /** Why this role cannot take this action now: `{code, message}` or null. */
-export const actionRefusal = (action, visit, { role, now }) => {
+export const actionProblem = (action, visit, { role, now }) => {
   const check = actionsOf(role)[action];
   return check
     ? check(visit, now)
@@ -123,7 +123,7 @@ export const actionRefusal = (action, visit, { role, now }) => {
 
 /** The actions that this role can take now, named as their routes are. */
 export const allowedActions = (visit, { role, now }) =>
-  Object.keys(actionsOf(role)).filter((action) => !actionRefusal(action, visit, { role, now }));
+  Object.keys(actionsOf(role)).filter((action) => !actionProblem(action, visit, { role, now }));
 
 /** The buyer never came. */
 export const fellThrough = (visit) => visit.status === "cancelled" || visit.status === "no_show";

@@ -16,7 +16,7 @@ export const checkInQuestion = (visit, { projectId, now }) => {
 };
 
 /** Why the buyer of this visit, or of a walk-in without one, cannot have come then; or null. */
-export const arrivalTimeRefusal = (arrivedAt, { now, visit }) => {
+export const arrivalTimeProblem = (arrivedAt, { now, visit }) => {
   if (arrivedAt > now) return "That time is still to come. Give the time that the buyer came.";
   const earliest = visit
     ? indiaDate(visit.createdAt)

@@ -24,18 +24,18 @@ export const visitInSlot = (startsAt, leadVisits) =>
  * Why the lead cannot have this visit beside its others: `{code, message, visitId}` or null.
  * A visit never clashes with itself.
  */
-export const clashRefusal = (wanted, leadVisits, now) => {
+export const clashProblem = (wanted, leadVisits, now) => {
   const others = leadVisits.filter((visit) => visit.id !== wanted.id);
-  const refusal = (visit, message) => ({ code: "visit_exists", message, visitId: visit.id });
+  const problem = (visit, message) => ({ code: "visit_exists", message, visitId: visit.id });
 
   const movable = isChangeable(wanted, now) && movableVisitTo(wanted.projectId, others, now);
   if (movable) {
     const when = formatMoment(movable.scheduledAt);
-    return refusal(movable, `This lead already has a visit here on ${when}. Reschedule that one.`);
+    return problem(movable, `This lead already has a visit here on ${when}. Reschedule that one.`);
   }
   const sameSlot = visitInSlot(wanted.scheduledAt, others);
   return sameSlot
-    ? refusal(sameSlot, "This lead already has another visit at that time. Choose another slot.")
+    ? problem(sameSlot, "This lead already has another visit at that time. Choose another slot.")
     : null;
 };
 

@@ -11,8 +11,8 @@ import {
   shiftInstant,
   startOfIndiaDay,
 } from "../time.js";
-import { AWAITED_STATUSES, actionRefusal, allowedActions, isCalledOff, isOpen } from "./actions.js";
-import { arrivalTimeRefusal, isOnSite } from "./arrivals.js";
+import { AWAITED_STATUSES, actionProblem, allowedActions, isCalledOff, isOpen } from "./actions.js";
+import { arrivalTimeProblem, isOnSite } from "./arrivals.js";
 import { visitCodeIn } from "./code.js";
 import { doubtsOf } from "./flags.js";
 import { slotHolding } from "./slots.js";
@@ -54,7 +54,7 @@ export const arrangeBulkActions = (visits, now, actions) =>
   actions
     .map((action) => {
       const single = action === "move" ? "reschedule" : action;
-      const allows = (visit) => !actionRefusal(single, visit, { role: "staff", now });
+      const allows = (visit) => !actionProblem(single, visit, { role: "staff", now });
       return { action, allowed: visits.filter(allows) };
     })
     .filter(({ allowed }) => allowed.length > 0);
@@ -161,7 +161,7 @@ export const arrivalDays = ({ now, visit }) => {
     shiftDate(indiaDate(now), -back),
   );
   return [...new Set([...recent, indiaDate(visit?.scheduledAt ?? now)])].filter(
-    (date) => !arrivalTimeRefusal(startOfIndiaDay(date), { now, visit }),
+    (date) => !arrivalTimeProblem(startOfIndiaDay(date), { now, visit }),
   );
 };
 
@@ -171,7 +171,7 @@ export const readArrivalTime = ({ came, date, time }, { now, visit }) => {
   if (came === "now") return {};
   const { clock, error } = parseTypedTime(time);
   const arrivedAt = clock && atIndiaTime(date, clock);
-  const message = error ?? arrivalTimeRefusal(arrivedAt, { now, visit });
+  const message = error ?? arrivalTimeProblem(arrivedAt, { now, visit });
   return message ? { error: { field: "time", message } } : { arrivedAt };
 };
 

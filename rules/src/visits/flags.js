@@ -2,7 +2,7 @@
 import { formatMoment, indiaDate } from "../time.js";
 import { isOpen } from "./actions.js";
 import { claimOverVisit, describeFirst, formatArrival, presentClaim } from "./claims.js";
-import { rulesOn, timetableRefusal } from "./slots.js";
+import { rulesOn, timetableProblem } from "./slots.js";
 
 const flag = (code, tone, message) => ({ code, tone, message });
 
@@ -37,7 +37,7 @@ export const firmFlags = (partnerId, { firmStatus, claim, expected }) => {
 };
 
 const openVisitFlags = (visit, { now, visitRules, leadStatus }) => {
-  const outside = timetableRefusal(visitRules, visit.scheduledAt);
+  const outside = timetableProblem(visitRules, visit.scheduledAt);
   const isOverdue = visit.status === "requested" && now > visit.scheduledAt;
   return [
     outside && flag("outside_rules", "warning", outside.message),
@@ -66,7 +66,7 @@ export const isAboutRecord = ({ code }) => /^(other_firm|this_firm|came_directly
 export const misfitUnder = (visitRules, scheduledAt, taken) => {
   const { slotCapacity } = rulesOn(visitRules, indiaDate(scheduledAt));
   return (
-    timetableRefusal(visitRules, scheduledAt)?.message ??
+    timetableProblem(visitRules, scheduledAt)?.message ??
     (taken > slotCapacity
       ? `Its slot holds ${taken} parties, and would take ${slotCapacity}.`
       : null)

@@ -14,7 +14,7 @@ import { isOpen, nextReminder } from "./actions.js";
 
 const PASS_LASTS = 7 * DAY;
 const QUIET_HOURS = { from: "21:00", until: "08:00" };
-const MOST_MINUTES_LATE = 240;
+const MAX_MINUTES_LATE = 240;
 
 /** The most that one firm's own acts can send to one number. */
 export const BUYER_MESSAGES_A_DAY = 10;
@@ -59,7 +59,7 @@ export const answer = choice(Object.keys(ANSWERS), "an answer");
 export const headsUpSchema = z
   .object({
     answer,
-    minutes: wholeNumberBetween("a number of minutes", 1, MOST_MINUTES_LATE).nullish(),
+    minutes: wholeNumberBetween("a number of minutes", 1, MAX_MINUTES_LATE).nullish(),
   })
   .refine((given) => given.answer === "late" || !given.minutes, {
     path: ["minutes"],

@@ -1,7 +1,7 @@
 // The slots as one lead's visit form shows them. A `plan` is what GET /visits/planner gives.
 import { MINUTE, indiaDate, shiftInstant } from "../time.js";
 import { VISIT_LENGTH, overlapping, visitInSlot } from "./clashes.js";
-import { listDays, nearestFree, slotRefusal } from "./slots.js";
+import { listDays, nearestFree, slotProblem } from "./slots.js";
 
 const TRAVEL_TIME = 30 * MINUTE;
 const LEAD_BUSY = { code: "lead_busy", message: "This lead has another visit at that time." };
@@ -34,11 +34,11 @@ export const planDays = (plan, asked) => {
 };
 
 /** Why this time cannot be had, with the nearest that can: `{code, message, nearest}` or null. */
-export const planRefusal = (plan, startsAt, asked) => {
+export const planProblem = (plan, startsAt, asked) => {
   if (startsAt === plan.visit?.scheduledAt) return null;
-  const refusal =
-    slotRefusal(plan.project, startsAt, asked) ?? (leadIsBusy(plan, startsAt) ? LEAD_BUSY : null);
-  return refusal && { ...refusal, nearest: nearestFree(planDays(plan, asked), startsAt).sort() };
+  const problem =
+    slotProblem(plan.project, startsAt, asked) ?? (leadIsBusy(plan, startsAt) ? LEAD_BUSY : null);
+  return problem && { ...problem, nearest: nearestFree(planDays(plan, asked), startsAt).sort() };
 };
 
 /** The first slot that day that leaves time for a visit and the road, and suits the agent; or null. */

@@ -23,9 +23,9 @@ import { BOOKING_HORIZON_DAYS, DEFAULT_VISIT_RULES, SLOT_CLOCKS, rulesOn } from 
 export { CLAIM_DAYS };
 
 export const PARTY_SIZE = { least: 1, usual: 2, most: 10 };
-export const MOST_PARTIES_IN_SLOT = 100;
-export const MOST_CLOSED_DATES = 366;
-export const MOST_AT_ONCE = 5000;
+export const MAX_PARTIES_IN_SLOT = 100;
+export const MAX_CLOSED_DATES = 366;
+export const MAX_AT_ONCE = 5000;
 
 const attendees = wholeNumberBetween("a party size", PARTY_SIZE.least, PARTY_SIZE.most);
 const version = wholeNumberBetween("the visit's version", 0, 1_000_000).optional();
@@ -92,7 +92,7 @@ export const manyVisitsSchema = z.object({
   visits: z
     .array(z.object({ id: reference("a visit"), version }), { error: "Choose the visits." })
     .min(1, "Choose at least one visit.")
-    .max(MOST_AT_ONCE, `Choose at most ${MOST_AT_ONCE} visits at once.`),
+    .max(MAX_AT_ONCE, `Choose at most ${MAX_AT_ONCE} visits at once.`),
 });
 export const cancelManySchema = manyVisitsSchema.extend({ reason });
 export const moveManySchema = manyVisitsSchema.extend({ date, reason });
@@ -118,12 +118,12 @@ const slotClock = z.enum(SLOT_CLOCKS, {
 const dayRules = z.object({
   firstSlot: slotClock,
   lastSlot: slotClock,
-  slotCapacity: wholeNumberBetween("a number of parties", 1, MOST_PARTIES_IN_SLOT),
+  slotCapacity: wholeNumberBetween("a number of parties", 1, MAX_PARTIES_IN_SLOT),
 });
 
 const specialDates = z
   .array(dayRules.partial().extend({ date }), { error: "Give a list of dates with their rules." })
-  .max(MOST_CLOSED_DATES, `Keep at most ${MOST_CLOSED_DATES} special dates.`)
+  .max(MAX_CLOSED_DATES, `Keep at most ${MAX_CLOSED_DATES} special dates.`)
   .refine(
     (all) => new Set(all.map((special) => special.date)).size === all.length,
     "Give each date once.",
@@ -136,7 +136,7 @@ const visitRuleFields = dayRules.extend({
     .transform((days) => WEEKDAYS.filter((day) => days.includes(day))),
   closedDates: z
     .array(date, { error: "Give a list of dates." })
-    .max(MOST_CLOSED_DATES, `Keep at most ${MOST_CLOSED_DATES} closed dates.`)
+    .max(MAX_CLOSED_DATES, `Keep at most ${MAX_CLOSED_DATES} closed dates.`)
     .transform((dates) => [...new Set(dates)].sort()),
   specialDates,
   autoConfirm: z.boolean({ error: "Give true or false." }),

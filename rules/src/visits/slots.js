@@ -86,7 +86,7 @@ export const closureOn = (visitRules, date) => {
 };
 
 /** Why the project has no slot at this instant, whenever one asks: `{code, message}` or null. */
-export const timetableRefusal = (visitRules, startsAt) => {
+export const timetableProblem = (visitRules, startsAt) => {
   const thatDay = rulesOn(visitRules, indiaDate(startsAt));
   if (!withinHours(thatDay, indiaClock(startsAt))) {
     const hours = `${formatClock(thatDay.firstSlot)} and ${formatClock(thatDay.lastSlot)}`;
@@ -124,9 +124,9 @@ const slotDescriber = ({ taken }, now, overbook) => {
 };
 
 /** Why a visit cannot be booked at this instant: `{code, message}` or null. */
-export const slotRefusal = (site, startsAt, { now, overbook = false }) => {
-  const refusal = timetableRefusal(site.visitRules, startsAt);
-  if (refusal) return refusal;
+export const slotProblem = (site, startsAt, { now, overbook = false }) => {
+  const problem = timetableProblem(site.visitRules, startsAt);
+  if (problem) return problem;
   const thatDay = rulesOn(site.visitRules, indiaDate(startsAt));
   const { reason } = slotDescriber(site, now, overbook)(startsAt, thatDay);
   return reason && { code: reason, message: SLOT_MESSAGES[reason] };
@@ -183,7 +183,7 @@ export const nearestFree = (days, wanted, count = 3) => {
 
 export const NO_FREE_SLOT = `No slot is free in the next ${BOOKING_HORIZON_DAYS} days. Look again tomorrow, when another day opens.`;
 
-/** A refusal's message with the way forward after it. */
+/** A problem's message with the way forward after it. */
 export const withWayForward = (message, nearest) =>
   nearest.length === 0
     ? `${message} ${NO_FREE_SLOT}`

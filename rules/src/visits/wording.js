@@ -54,7 +54,7 @@ const EVENTS = {
       : "Confirmed",
   "auto-confirm": () => "Confirmed by the project's rule",
   feedback: () => "Feedback recorded",
-  reject: () => "Declined",
+  reject: () => "Rejected",
   reschedule: (event) => `Moved to ${describeMove(event)}`,
   attendees: ({ attendees }) => `Party changed to ${partyOf(attendees)}`,
   cancel: () => "Cancelled",

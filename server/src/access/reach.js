@@ -33,7 +33,7 @@ const leadsAt = (projectIds) => sql`(${heldAt("leads")(projectIds)} or exists (
   select 1 from visits seen where seen."leadId" = leads.id and ${heldAt("seen")(projectIds)}))`;
 
 /** An owner sees the firm's, and a member their own. */
-const worked = (what, table, staff, memberColumn = "memberId") => ({
+const ownedByMember = (what, table, staff, memberColumn = "memberId") => ({
   what,
   staff,
   owner: ofFirm(`${table}.partnerId`),
@@ -76,7 +76,7 @@ const REACH = {
   },
   submissions: ownersOnly("submission", "submissions", byDuty("seeFirmPapers")),
   invitations: { what: "invitation", staff: byDuty("inviteFirms") },
-  members: worked("member", "members", everything, "id"),
+  members: ownedByMember("member", "members", everything, "id"),
   notices: {
     what: "notice",
     staff: ofSelf("notices.memberId"),
@@ -94,11 +94,11 @@ const REACH = {
   collaterals: published("collateral"),
   projectUpdates: published("update"),
   offers: published("offer"),
-  leads: worked("lead", "leads", byDuty("seeLeads", leadsAt), "ownerMemberId"),
-  visits: worked("visit", "visits", byDuty("seeVisits", heldAt("visits"))),
+  leads: ownedByMember("lead", "leads", byDuty("seeLeads", leadsAt), "ownerMemberId"),
+  visits: ownedByMember("visit", "visits", byDuty("seeVisits", heldAt("visits"))),
   directVisits: { what: "visit", staff: byDuty("seeVisits", heldAt("directVisits")) },
-  blocks: worked("block", "blocks", byDuty("seeBlocks")),
-  bookings: worked("booking", "bookings", byDuty("seeBookings")),
+  blocks: ownedByMember("block", "blocks", byDuty("seeBlocks")),
+  bookings: ownedByMember("booking", "bookings", byDuty("seeBookings")),
   invoices: ownersOnly("invoice", "invoices", byDuty("seeInvoices")),
   disbursements: ownersOnly("disbursement", "disbursements", byDuty("seeInvoices")),
 };

@@ -9,15 +9,15 @@ import { layoutOf } from "../store.js";
 import { copyDurably, uploadsIn } from "./copy-files.js";
 import { fingerprintOf, readManifest } from "./manifest.js";
 
-const MOST_NAMED = 20;
+const MAX_NAMED = 20;
 const SQLITE_PAGE_BYTES = 4096;
 
 const refuseFor = (folder, problems) => {
   const found = problems.filter(Boolean);
   if (found.length === 0) return;
-  const more = found.length > MOST_NAMED ? [`And ${found.length - MOST_NAMED} more.`] : [];
+  const more = found.length > MAX_NAMED ? [`And ${found.length - MAX_NAMED} more.`] : [];
   throw new Error(
-    [`The backup in ${folder} is damaged:`, ...found.slice(0, MOST_NAMED), ...more].join("\n  "),
+    [`The backup in ${folder} is damaged:`, ...found.slice(0, MAX_NAMED), ...more].join("\n  "),
   );
 };
 

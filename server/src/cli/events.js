@@ -6,7 +6,7 @@ import { listEvents, retryEvents } from "../features/events/outbox.js";
 import { postEvent } from "../features/webhook/post.js";
 import { withStore } from "./with-store.js";
 
-const MOST_LISTED = 50;
+const MAX_LISTED = 50;
 
 const describe = ({ id, timestamp, type, state, tries, lastError }) =>
   [
@@ -22,7 +22,7 @@ const describe = ({ id, timestamp, type, state, tries, lastError }) =>
 
 export const list = async (settings, { state }) => {
   const events = await withStore(settings, ({ db }) =>
-    listEvents(db, { state, limit: MOST_LISTED }),
+    listEvents(db, { state, limit: MAX_LISTED }),
   );
   console.log(events.map(describe).join("\n") || "No events.");
   if (!settings.eventsWebhook) console.log("EVENTS_WEBHOOK_URL is not set, so none are sent.");

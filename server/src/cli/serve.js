@@ -3,12 +3,12 @@ import { systemClock } from "../clock.js";
 import { postCodeTo, printCode } from "../features/sign-in/senders.js";
 import { openStore } from "../store.js";
 import { listen } from "./listen.js";
-import { seeToFirstStaff } from "./staff.js";
+import { promptForFirstStaff } from "./staff.js";
 
 export const serve = async (settings, address) => {
   const { warnings, ...store } = await openStore(settings);
   warnings.forEach((warning) => console.error(warning));
-  await seeToFirstStaff(store.db);
+  await promptForFirstStaff(store.db);
   const sendCode = settings.otpWebhookUrl ? postCodeTo(settings.otpWebhookUrl) : printCode;
   const app = buildApp({ ...store, clock: systemClock, settings, sendCode });
   await listen(app, address);

@@ -55,7 +55,7 @@ const askFor = async (terminal, question, field) => {
 };
 
 /** Nobody can approve a firm until there is staff. */
-export const seeToFirstStaff = async (db) => {
+export const promptForFirstStaff = async (db) => {
   if ((await listStaff({ db })).length > 0) return;
   if (!process.stdin.isTTY || !process.stdout.isTTY) {
     console.log("There is no staff account yet. Add one, even while the server runs:");

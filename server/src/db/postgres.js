@@ -2,13 +2,13 @@ import { CompiledQuery, PostgresDialect, PostgresDriver, PostgresQueryCompiler }
 import pg from "pg";
 import { withLiteralLimits } from "./literal-limits.js";
 
-const MOST_PREPARED = 1000;
+const MAX_PREPARED = 1000;
 // Longer lists of values vary in length, and would use up the names.
-const MOST_VALUES_PREPARED = 64;
+const MAX_VALUES_PREPARED = 64;
 const statementNames = new Map();
 
 const nameOf = (text) => {
-  if (!statementNames.has(text) && statementNames.size < MOST_PREPARED) {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED) {
     statementNames.set(text, `s${statementNames.size}`);
   }
   return statementNames.get(text);
@@ -17,7 +17,7 @@ const nameOf = (text) => {
 // A named statement is parsed and planned once for each connection.
 class PreparingClient extends pg.Client {
   query(text, values, ...rest) {
-    if (!values?.length || values.length > MOST_VALUES_PREPARED)
+    if (!values?.length || values.length > MAX_VALUES_PREPARED)
       return super.query(text, values, ...rest);
     return super.query({ name: nameOf(text), text, values });
   }

@@ -10,7 +10,7 @@ import exportRoutes from "./exports/routes.js";
 import home from "./home/routes.js";
 import invitations from "./invitations/routes.js";
 import invoices from "./invoices/routes.js";
-import leadActs from "./lead-acts/routes.js";
+import leadLifecycle from "./lead-lifecycle/routes.js";
 import leads from "./leads/routes.js";
 import notices from "./notices/routes.js";
 import { expireRegistration, remindOfExpiry } from "./partners/expiry.js";
@@ -22,7 +22,7 @@ import projects from "./projects/routes.js";
 import publishing from "./publishing/routes.js";
 import reports from "./reports/routes.js";
 import saves from "./saves/routes.js";
-import service from "./service/routes.js";
+import system from "./system/routes.js";
 import signIn from "./sign-in/routes.js";
 import staff from "./staff/routes.js";
 import team from "./team/routes.js";
@@ -34,7 +34,7 @@ import { endVisitDay, remindBuyer, remindOfVisit } from "./visits/timed.js";
 
 export const featureRoutes = [
   saves,
-  service,
+  system,
   signIn,
   account,
   notices,
@@ -50,7 +50,7 @@ export const featureRoutes = [
   visits,
   claims,
   pass,
-  leadActs,
+  leadLifecycle,
   bookings,
   invoices,
   disbursements,

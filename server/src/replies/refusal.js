@@ -4,7 +4,7 @@ import { booking } from "../features/bookings/replies.js";
 import { developer } from "../features/developer/replies.js";
 import { rowCauses } from "../features/imports/replies.js";
 import { invoiceWithPayee } from "../features/invoices/replies.js";
-import { leadDetail } from "../features/lead-acts/replies.js";
+import { leadDetail } from "../features/lead-lifecycle/replies.js";
 import { firmDetail } from "../features/partners/replies.js";
 import { project, visitRules } from "../features/projects/replies.js";
 import { staffMember } from "../features/staff/replies.js";

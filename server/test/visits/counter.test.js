@@ -126,7 +126,7 @@ test("adding a project whose name sorts first leaves the desk where it was", asy
   assert.equal((await staff.ok.get("/visits/day")).project.id, before);
 });
 
-test("an owner who asks for a member's visit is told that it was declined", async () => {
+test("an owner who asks for a member's visit is told that it was rejected", async () => {
   const site = await openSite(world());
   const visit = await site.book(at("12:00"), {
     by: site.owner,
@@ -135,7 +135,7 @@ test("an owner who asks for a member's visit is told that it was declined", asyn
   const members = await site.book(at("12:00"));
   for (const one of [visit, members])
     await site.insist(site.staff, one, "reject", { reason: "Shut" });
-  assert.match((await noticesAbout(site.owner, visit))[0], /declined/);
+  assert.match((await noticesAbout(site.owner, visit))[0], /rejected/);
   assert.deepEqual(await noticesAbout(site.owner, members), []);
 });
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { doubtsOf } from "#rules/visits/flags";
-import { MOST_AT_ONCE } from "#rules/visits/schemas";
+import { MAX_AT_ONCE } from "#rules/visits/schemas";
 import { assertRefused } from "../support/client.js";
 import { siteWithReceiver } from "../support/events.js";
 import { at, openSite, sharedWorld } from "../support/visits.js";
@@ -163,7 +163,7 @@ test("a change of rules lists more visits than any page, and one request takes t
   const times = ["11:00", "12:00", "13:00"].flatMap((clock) => Array(67).fill(at(clock, 1)));
   await Promise.all(times.map((time) => site.book(time)));
   const { affected } = await site.setRules({ closedDates: ["2030-01-08"] });
-  const unknown = Array.from({ length: MOST_AT_ONCE - times.length }, (_, index) => ({
+  const unknown = Array.from({ length: MAX_AT_ONCE - times.length }, (_, index) => ({
     id: String(index).padStart(36, "0"),
     version: 1,
   }));

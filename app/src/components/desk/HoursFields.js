@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { formatClock } from "#rules/time";
-import { MOST_PARTIES_IN_SLOT } from "#rules/visits/schemas";
+import { MAX_PARTIES_IN_SLOT } from "#rules/visits/schemas";
 import { SLOT_CLOCKS } from "#rules/visits/slots";
 import { PickerField } from "../PickerField";
 import { Stepper } from "../ui";
@@ -31,7 +31,7 @@ export const HoursFields = (props) => {
         label="Parties per slot"
         hint="Agents cannot book a full slot."
         min={1}
-        max={MOST_PARTIES_IN_SLOT}
+        max={MAX_PARTIES_IN_SLOT}
         {...bindRule(props, "slotCapacity")}
       />
     </>

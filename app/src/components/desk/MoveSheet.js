@@ -2,7 +2,7 @@ import { useWatch } from "react-hook-form";
 import { countOf } from "#rules/text";
 import { formatDay, indiaDate } from "#rules/time";
 import { moveManySchema } from "#rules/visits/schemas";
-import { closureOn, lastBookableDate, sameTimeOn, slotRefusal } from "#rules/visits/slots";
+import { closureOn, lastBookableDate, sameTimeOn, slotProblem } from "#rules/visits/slots";
 import { useAppForm } from "../../hooks";
 import { useProject } from "../../hooks/api/projects";
 import { ReasonFields, Sheet } from "../../modals";
@@ -16,7 +16,7 @@ const PRESETS = ["The site is closed then", "Bad weather", "That day is crowded"
 const LeftBehind = ({ visits, visitRules, date, now }) => {
   const refusals = visits
     .map(({ scheduledAt }) => sameTimeOn(date, scheduledAt))
-    .map((startsAt) => slotRefusal({ visitRules, taken: {} }, startsAt, { now, overbook: true }))
+    .map((startsAt) => slotProblem({ visitRules, taken: {} }, startsAt, { now, overbook: true }))
     .filter(Boolean);
   if (refusals.length === 0) return null;
   const reasons = [...new Set(refusals.map(({ message }) => message))].join(" ");

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { WEEKDAYS, formatDay, indiaDate, shiftDate } from "#rules/time";
-import { MOST_CLOSED_DATES } from "#rules/visits/schemas";
+import { MAX_CLOSED_DATES } from "#rules/visits/schemas";
 import { Sheet } from "../../modals";
 import { Button, Chip, Field, FieldFrame, IconButton, Row, Switch, Text } from "../ui";
 import { DateGrid } from "./DateGrid";
@@ -34,7 +34,7 @@ const WeeklyOff = ({ value, onChange }) => (
 const ClosedDates = ({ value, error, onChange }) => {
   const today = indiaDate(useDesk().now);
   const [open, setOpen] = useState(false);
-  const last = shiftDate(today, MOST_CLOSED_DATES - 1);
+  const last = shiftDate(today, MAX_CLOSED_DATES - 1);
   // Dates that have passed close nothing, so they go with the next change.
   const coming = value.filter((date) => date >= today).sort();
   const toggle = (date) => onChange(toggled(coming, date).sort());

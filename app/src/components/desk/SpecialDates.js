@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { formatClock, formatDay, indiaDate, shiftDate } from "#rules/time";
-import { MOST_CLOSED_DATES, visitRulesSchema } from "#rules/visits/schemas";
+import { MAX_CLOSED_DATES, visitRulesSchema } from "#rules/visits/schemas";
 import { rulesOn } from "#rules/visits/slots";
 import { Sheet } from "../../modals";
 import { Banner, Button, FieldFrame, Row, Text } from "../ui";
@@ -43,7 +43,7 @@ const DateForm = ({ rules, date, onChange }) => {
 /** Dates with hours or capacity of their own. `onChange(date, special or null, as it was seen)`. */
 export const SpecialDates = ({ rules, error, onChange }) => {
   const today = indiaDate(useDesk().now);
-  const last = shiftDate(today, MOST_CLOSED_DATES - 1);
+  const last = shiftDate(today, MAX_CLOSED_DATES - 1);
   // `{}` while the date is being chosen, and then `{date}`.
   const [editing, setEditing] = useState(null);
   const coming = rules.specialDates

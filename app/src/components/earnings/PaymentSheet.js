@@ -1,5 +1,5 @@
 import { useWatch } from "react-hook-form";
-import { LEAST_USUAL } from "#rules/amount-doubts";
+import { MIN_USUAL } from "#rules/amount-doubts";
 import { formatRupees, parseTypedAmount } from "#rules/money";
 import { closingRoundOff, dueAfter, paymentFormSchema } from "#rules/payments";
 import { indiaDate } from "#rules/time";
@@ -78,7 +78,7 @@ const PaymentForm = ({ question: { seen: invoice, answer, close } }) => {
         form={form}
         name="amount"
         label="Amount paid"
-        leastUsual={Math.min(LEAST_USUAL.payment, invoice.balance)}
+        leastUsual={Math.min(MIN_USUAL.payment, invoice.balance)}
       />
       <FormField
         form={form}

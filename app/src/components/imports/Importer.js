@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { MOST_IMPORT_ROWS } from "#rules/imports";
+import { MAX_IMPORT_ROWS } from "#rules/imports";
 import { countOf } from "#rules/text";
 import { IMPORTS, useImport, useImportPreview } from "../../hooks/api/imports";
 import { pickSheet } from "../../services/files/sheets";
@@ -7,7 +7,7 @@ import { Banner, Button, Chips, FieldFrame, Screen, SkeletonList } from "../ui";
 import { Preview } from "./Preview";
 import { SkippedRows } from "./SkippedRows";
 
-const LIMIT = `Excel (.xlsx) or CSV, with up to ${MOST_IMPORT_ROWS.toLocaleString("en-IN")} rows.`;
+const LIMIT = `Excel (.xlsx) or CSV, with up to ${MAX_IMPORT_ROWS.toLocaleString("en-IN")} rows.`;
 
 const SheetChoice = ({ sheets, sheet, onChange }) => (
   <FieldFrame label="Sheet" hint="Import one now, and the others after it.">

@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 import { SECOND } from "#rules/time";
 import { useOnline } from "../../hooks";
 import { selectQueuedLeads } from "../../redux/slices/leadQueue";
-import { sendQueuedLeads, stopResting } from "../../redux/effects/leadQueue";
+import { sendQueuedLeads, cancelRetryDelay } from "../../redux/effects/leadQueue";
 
 const TAKE_OVER_AFTER = 15 * SECOND;
 
@@ -11,7 +11,7 @@ const TAKE_OVER_AFTER = 15 * SECOND;
 export const LeadSender = () => {
   const online = useOnline();
   const anyWaits = useSelector(selectQueuedLeads).some(({ state }) => state === "waiting");
-  useEffect(() => stopResting, []);
+  useEffect(() => cancelRetryDelay, []);
   useEffect(() => {
     if (online) sendQueuedLeads();
   }, [online]);

@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { useWatch } from "react-hook-form";
 import * as z from "zod";
 import { approvalSchema } from "#rules/partners/schemas";
-import { refusalProblems, separableParts } from "#rules/partners/submissions";
+import { refusedPartsProblems, separableParts } from "#rules/partners/submissions";
 import { useAppForm } from "../../hooks";
 import { Sheet } from "../../modals";
 import { Banner, Button, FormControl, FormError, FormField, FieldFrame } from "../ui";
@@ -23,7 +23,7 @@ const schemaFor = (submission) =>
     .object({ parts: z.array(z.string()), reason: approvalSchema.shape.reason })
     .transform(({ parts, reason }, context) => {
       const refusal = { refusedParts: refusedOf(submission, parts), reason };
-      const message = refusalProblems(submission, refusal)?.reason;
+      const message = refusedPartsProblems(submission, refusal)?.reason;
       if (message) context.addIssue({ code: "custom", path: ["reason"], message });
       return refusal.refusedParts.length > 0 ? refusal : {};
     });

@@ -8,7 +8,7 @@ import { Sheet } from "../../modals";
 import { Banner, Row, StatusChip, Text } from "../ui";
 import { unitLook } from "./looks";
 
-const MOST_SHOWN = 20;
+const MAX_SHOWN = 20;
 
 /** Tells staff of the flats that are in the inventory twice, and leads to each copy. */
 export const Twins = ({ twins }) => {
@@ -21,7 +21,7 @@ export const Twins = ({ twins }) => {
   };
   // Those that are already held twice matter most.
   const heldIn = (units) => units.filter(({ state }) => state !== "available").length;
-  const shown = [...twins].sort((a, b) => heldIn(b) - heldIn(a)).slice(0, MOST_SHOWN);
+  const shown = [...twins].sort((a, b) => heldIn(b) - heldIn(a)).slice(0, MAX_SHOWN);
 
   return (
     <>
@@ -35,7 +35,7 @@ export const Twins = ({ twins }) => {
       <Sheet open={open} onClose={() => setOpen(false)} title={title}>
         <Text variant="small" tone="muted">
           Remove the spare one of each, or give it its right name.
-          {twins.length > MOST_SHOWN && ` These are the first ${MOST_SHOWN}.`}
+          {twins.length > MAX_SHOWN && ` These are the first ${MAX_SHOWN}.`}
         </Text>
         {shown.map((units) => (
           <View key={units[0].id} className="rounded-2xl border border-line px-4">

@@ -13,7 +13,7 @@ import { UnitCell } from "./UnitCell";
 const FLOOR_WIDTH = 24;
 const CELL_WIDTH = 74;
 const LETTER_WIDTH = 8;
-const FEWEST_COLUMNS = 4;
+const MIN_COLUMNS = 4;
 
 const useColumns = (floors) => {
   const { width, fontScale } = useWindowDimensions();
@@ -25,7 +25,7 @@ const useColumns = (floors) => {
   // A label is never cut, since its end is what tells it from its neighbour's. Two lines hold it.
   const cellWidth = Math.max(CELL_WIDTH, (longest / 2 + 3) * LETTER_WIDTH);
   const fitting = Math.max(1, Math.floor(room / (cellWidth * fontScale)));
-  return columnsFor(Math.max(FEWEST_COLUMNS, ...floors.map(({ units }) => units.length)), fitting);
+  return columnsFor(Math.max(MIN_COLUMNS, ...floors.map(({ units }) => units.length)), fitting);
 };
 
 const Legend = ({ counts }) => (

@@ -4,7 +4,7 @@ import { barsOverTime } from "#rules/reports";
 import { Card, Text } from "../ui";
 import { BAR_PARTS, formatCount } from "./outcomes";
 
-const MOST_NAMES = 6;
+const MAX_NAMES = 6;
 const PLOT_HEIGHT = 140;
 const DIGIT_WIDTH = 7;
 const NAME_WIDTH = 64;
@@ -87,8 +87,8 @@ const chartOf = (rows, by, period) => {
     const { unit, bars } = barsOverTime(rows, period);
     return { Plot: Columns, bars, title: `Visits each ${unit}` };
   }
-  const title = rows.length > MOST_NAMES ? `The ${MOST_NAMES} busiest ${by}s` : `Visits by ${by}`;
-  return { Plot: NamedBars, bars: rows.slice(0, MOST_NAMES), title };
+  const title = rows.length > MAX_NAMES ? `The ${MAX_NAMES} busiest ${by}s` : `Visits by ${by}`;
+  return { Plot: NamedBars, bars: rows.slice(0, MAX_NAMES), title };
 };
 
 /** Visits split by what became of them, all to one scale. */

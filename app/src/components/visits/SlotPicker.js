@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { formatDay, indiaDate } from "#rules/time";
-import { mayOverbook, planDays, planOverlaps, planRefusal } from "#rules/visits/plan";
+import { mayOverbook, planDays, planOverlaps, planProblem } from "#rules/visits/plan";
 import { dayState } from "#rules/visits/slots";
 import { useMe, useNow } from "../../hooks";
 import { Banner, Button, IndiaTimeNote, Text } from "../ui";
@@ -92,7 +92,7 @@ export const SlotPicker = ({ plan, value, startOn = null, onChange }) => {
         open={sheet === "time"}
         onClose={closeSheet}
         date={day.date}
-        refusalOf={(startsAt) => planRefusal(plan, startsAt, { now, overbook })}
+        problemOf={(startsAt) => planProblem(plan, startsAt, { now, overbook })}
         onChange={onChange}
       />
     </View>

@@ -17,14 +17,14 @@ import { refresh } from "../../services/queryCache";
 import { showRefusal } from "./saves";
 import { dropLeads, loadLeads, storeAnswer, storeLead } from "./storedLeads";
 
-const REST_AFTER_SILENCE = 2 * SECOND;
-const REST_AFTER_FAILURE = 10 * SECOND;
+const RETRY_AFTER_SILENCE = 2 * SECOND;
+const RETRY_AFTER_FAILURE = 10 * SECOND;
 // Any other failure is about the account or the server, and says nothing of this lead.
 const ABOUT_THE_LEAD = [400, 404, 409, 413, 422];
 const ALREADY_SAVED = ["already_added", "already_done"];
 
 let sending = Promise.resolve();
-let resting = null;
+let retryTimer = null;
 // The lead whose form is waiting for the answer, and will show a refusal itself.
 let watched = null;
 
@@ -60,16 +60,16 @@ const deliver = async (entry) => {
   }
 };
 
-const rest = (error) => {
+const retryLater = (error) => {
   if (!(error instanceof ApiError)) reportError(error);
   const asked = error.details?.retryAfterSeconds * SECOND;
-  clearTimeout(resting);
-  resting = setTimeout(
+  clearTimeout(retryTimer);
+  retryTimer = setTimeout(
     () => {
-      resting = null;
+      retryTimer = null;
       sendQueuedLeads();
     },
-    asked || (error.isOffline ? REST_AFTER_SILENCE : REST_AFTER_FAILURE),
+    asked || (error.isOffline ? RETRY_AFTER_SILENCE : RETRY_AFTER_FAILURE),
   );
 };
 
@@ -99,7 +99,7 @@ const record = async ({ id, key, lead }, answer) => {
 const drain = async () => {
   // Another tab may have had its turn meanwhile.
   await loadLeads();
-  while (!resting && mayBeSent()) {
+  while (!retryTimer && mayBeSent()) {
     const [entry] = entriesIn("waiting");
     if (!entry) return;
     await record(entry, await deliver(entry));
@@ -109,16 +109,16 @@ const drain = async () => {
 /** Sends the account's waiting leads, oldest first, until one gets no definite answer. */
 export const sendQueuedLeads = () => {
   sending = sending.then(async () => {
-    await oneTabAtATime("lead-queue", drain).catch(rest);
+    await oneTabAtATime("lead-queue", drain).catch(retryLater);
     clearSent().catch(reportError);
   });
   return sending;
 };
 
-/** Ends a rest, as when another account signs in. */
-export const stopResting = () => {
-  clearTimeout(resting);
-  resting = null;
+/** Lets the next send start at once, as when another account signs in. */
+export const cancelRetryDelay = () => {
+  clearTimeout(retryTimer);
+  retryTimer = null;
 };
 
 export const discardQueuedLead = (id) => {

@@ -1,4 +1,4 @@
-import { IMPORT_TOO_LARGE, MOST_IMPORT_BYTES } from "#rules/imports";
+import { IMPORT_TOO_LARGE, MAX_IMPORT_BYTES } from "#rules/imports";
 import { randomId } from "../../utils/randomId";
 import { reportError } from "../crashReports";
 import { base64Of, discardFile, headOf, sizeOf, textOf } from "./localFile";
@@ -9,7 +9,7 @@ const WORKBOOK_STARTS = ["80,75,3,4", "208,207,17,224"];
 
 const read = async ({ uri, name }) => {
   try {
-    if ((await sizeOf(uri)) > MOST_IMPORT_BYTES) return { name, problem: IMPORT_TOO_LARGE };
+    if ((await sizeOf(uri)) > MAX_IMPORT_BYTES) return { name, problem: IMPORT_TOO_LARGE };
     const isWorkbook = WORKBOOK_STARTS.includes((await headOf(uri)).slice(0, 4).join());
     const content = isWorkbook ? { xlsx: await base64Of(uri) } : { csv: await textOf(uri) };
     return { id: randomId(), name, content };

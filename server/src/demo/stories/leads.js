@@ -1,5 +1,5 @@
 import { leadSchema } from "#rules/leads";
-import { changeLeadStatus } from "../../features/lead-acts/service.js";
+import { changeLeadStatus } from "../../features/lead-lifecycle/service.js";
 import { createLead } from "../../features/leads/service.js";
 
 // Key: [name, whose lead, project, budget in lakh, days ago, notes]. Visits and bookings move

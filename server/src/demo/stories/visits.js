@@ -24,7 +24,7 @@ const VISITS = [
   ["joseph", "orchard", -17, -12, "17:00", 3, "misses"],
   ["ritu", "meadows", -15, -11, "14:00", 2, "cancels"],
   ["snehaAtRival", "lakeside", -11, -9, "12:00", 2, "comes"],
-  ["sneha", "lakeside", -8, -6, "18:30", 3, "declined"],
+  ["sneha", "lakeside", -8, -6, "18:30", 3, "rejected"],
   ["nisha", "lakeside", -4, -3, "16:30", 2, "waits"],
   ["tarun", "lakeside", -3, -1, "17:30", 2, "confirmed"],
   ["lata", "lakeside", -2, 0, "10:00", 4, "comes", "Second visit, with her family."],
@@ -73,7 +73,7 @@ export const visits = ({ scene, day, date, ids }) => {
       }));
     });
     if (course === "waits") continue;
-    if (course === "declined") {
+    if (course === "rejected") {
       act(day(askedOn, "11:05"), "staff", rejectVisit, {
         reason: "The show flat is being painted",
       });

@@ -1,5 +1,5 @@
 import { FILE_PROBLEMS } from "#rules/files";
-import { MOST_IMPORT_BYTES, importSchema } from "#rules/imports";
+import { MAX_IMPORT_BYTES, importSchema } from "#rules/imports";
 import { creates } from "../../handlers.js";
 import { invalid } from "../../refusals.js";
 import { createTurns } from "../../turns.js";
@@ -33,7 +33,7 @@ const readUpload = async ({ caller, settings }, many, { csv, xlsx, sheet, dryRun
 export const importRoute = (many, { allow, ...schema }, service) => ({
   config: { allow },
   // In JSON a quote or a line break takes two bytes.
-  bodyLimit: 2 * MOST_IMPORT_BYTES,
+  bodyLimit: 2 * MAX_IMPORT_BYTES,
   schema: { body: importSchema, reply: importOutcome, ...schema },
   preHandler: async (request) => {
     request.importedFile = await readUpload(request.ctx, many, request.body);

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { MOST_UNREAD_COUNTED } from "#rules/notices";
+import { MAX_UNREAD_COUNTED } from "#rules/notices";
 import { findInReach, reachOf, selectInReach } from "../../access/reach.js";
 import { readPage } from "../../db/paging.js";
 import { updateRow } from "../../db/rows.js";
@@ -10,7 +10,7 @@ const countUnread = async (ctx) => {
   const unread = selectInReach(ctx, "notices")
     .select("memberId")
     .where("read", "=", sql.lit(0))
-    .limit(MOST_UNREAD_COUNTED);
+    .limit(MAX_UNREAD_COUNTED);
   const { count } = await ctx.db
     .selectFrom(unread.as("unread"))
     .select((eb) => eb.fn.countAll().as("count"))

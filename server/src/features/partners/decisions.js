@@ -5,7 +5,7 @@ import {
   canSuspend,
   documentProblem,
   fieldsOfParts,
-  refusalProblems,
+  refusedPartsProblems,
   wasApproved,
 } from "#rules/partners/submissions";
 import { updateRow } from "../../db/rows.js";
@@ -85,7 +85,7 @@ const approveInPart = async (ctx, before, whole, review) => {
 export const approvePartner = async (ctx, id, { submissionId, ...review }) => {
   const partner = await lockFirm(ctx, id);
   const submission = await submissionSeen(ctx, id, submissionId);
-  const problems = refusalProblems(presentSubmission(submission), review);
+  const problems = refusedPartsProblems(presentSubmission(submission), review);
   if (problems) throw invalid(problems);
   const decide = review.refusedParts?.length > 0 ? approveInPart : approve;
   return presentPartner(await decide(ctx, partner, submission, review), ctx);

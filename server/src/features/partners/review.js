@@ -8,7 +8,7 @@ import { findSubmission, readSubmission, selectSubmissions } from "./queries.js"
 import { readSuspensions } from "./suspensions.js";
 
 const DUPLICATE_KEYS = { reraNumber: "reraKey", taxId: "pan", bankAccount: "bankAccount" };
-const MOST_DUPLICATES_SHOWN = 10;
+const MAX_DUPLICATES_SHOWN = 10;
 
 export const countWaitingSubmissions = async ({ db }) => {
   const { count } = await db
@@ -50,7 +50,7 @@ const findDuplicates = async ({ db, now }, submission, field) => {
       ),
     )
     .orderBy("partners.id")
-    .limit(MOST_DUPLICATES_SHOWN)
+    .limit(MAX_DUPLICATES_SHOWN)
     .execute();
   return firms.map((firm) => ({ field, ...firm }));
 };

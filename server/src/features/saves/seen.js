@@ -5,7 +5,7 @@ import { lockRow } from "../../db/rows.js";
 import { getAccount } from "../account/service.js";
 import { getBooking } from "../bookings/queries.js";
 import { getInvoiceWithPayee } from "../invoices/service.js";
-import { getLeadDetail } from "../lead-acts/service.js";
+import { getLeadDetail } from "../lead-lifecycle/service.js";
 import { getPartner } from "../partners/directory.js";
 import { getProject } from "../projects/service.js";
 import { getMember } from "../team/queries.js";

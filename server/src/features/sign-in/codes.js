@@ -89,7 +89,7 @@ export const createCodes = ({ secret, sendCode, log }) => {
       return missed;
     }
     await saveRecord(ctx, phone, limits.withSignIn(number, now));
-    const forgiven = limits.sendingForgiven(number, now);
+    const forgiven = limits.uncountedSending(number, now);
     if (forgiven) await uncount(ctx, forgiven.subject, forgiven);
     return null;
   };

@@ -2,7 +2,7 @@ import { listQuery } from "#rules/fields";
 import { staffChangeSchema, staffSchema } from "#rules/staff";
 import { acts, creates, reads } from "../../handlers.js";
 import { staffMember, staffPage } from "./replies.js";
-import { dismissStaff, editStaff, getStaff, hireStaff, lockOne, pageOfStaff } from "./service.js";
+import { deleteStaff, editStaff, getStaff, createStaff, lockOne, pageOfStaff } from "./service.js";
 
 const forAdmin = (summary, schema) => ({
   config: { allow: "administer" },
@@ -27,7 +27,7 @@ export default async (app) => {
   app.post(
     "/staff",
     forAdmin("Add a member of staff", { body: staffSchema }),
-    creates((ctx, { body }) => hireStaff(ctx, body)),
+    creates((ctx, { body }) => createStaff(ctx, body)),
   );
 
   app.patch(
@@ -39,6 +39,6 @@ export default async (app) => {
   app.post(
     "/staff/:id/remove",
     forAdmin("Shut a member of staff out, and free their number"),
-    acts((ctx, { params }) => dismissStaff(ctx, params.id), seenStaff),
+    acts((ctx, { params }) => deleteStaff(ctx, params.id), seenStaff),
   );
 };

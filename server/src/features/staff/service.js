@@ -43,7 +43,7 @@ const saveStaff = async (ctx, person) => {
   return presentMember(await addStaff(ctx, person));
 };
 
-export const hireStaff = async (ctx, person) => {
+export const createStaff = async (ctx, person) => {
   const account = await findOrCreateAccount(ctx, person.phone);
   if (account.role === "staff") {
     const phone = `${account.name} is already staff, with ${formatPhone(person.phone)}.`;
@@ -60,7 +60,7 @@ export const editStaff = async (ctx, id, changes) => {
   return saveStaff(ctx, { ...person, projectIds, ...changes });
 };
 
-export const dismissStaff = async (ctx, id) => {
+export const deleteStaff = async (ctx, id) => {
   const { staff, person } = await lockOne(ctx, id);
   refuseFor(lastAdminProblem(staff, person, []));
   return presentMember(await removeStaff(ctx, person));

@@ -1,6 +1,6 @@
 import { toPaise } from "#rules/money";
 import { searchTextOf } from "#rules/search";
-import { MOST_UNITS_IN_PROJECT, formatUnit, towerSpeller, unitKey } from "#rules/units";
+import { MAX_UNITS_IN_PROJECT, formatUnit, towerSpeller, unitKey } from "#rules/units";
 import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
 import { hasUnitState, unitStateAt } from "../../db/deadlines.js";
 import { readPage } from "../../db/paging.js";
@@ -52,10 +52,10 @@ export const lockUnitNames = async (ctx, projectId) => {
 };
 
 export const refuseOverflow = (present, added) => {
-  if (present + added <= MOST_UNITS_IN_PROJECT) return;
+  if (present + added <= MAX_UNITS_IN_PROJECT) return;
   throw conflict(
     "project_full",
-    `A project holds at most ${MOST_UNITS_IN_PROJECT} units, and this one has ${present}. Make the next phase a project of its own.`,
+    `A project holds at most ${MAX_UNITS_IN_PROJECT} units, and this one has ${present}. Make the next phase a project of its own.`,
   );
 };
 

@@ -4,7 +4,7 @@ import { may } from "#rules/permissions";
 import { SECOND } from "#rules/time";
 import { tooOften } from "../../refusals.js";
 
-const MOST_DRAINED_BYTES = 3 * FILE_LIMITS.pdfBytes;
+const MAX_DRAINED_BYTES = 3 * FILE_LIMITS.pdfBytes;
 const LINGER = 5 * SECOND;
 const RETRY_WHEN_BUSY = 10 * SECOND;
 
@@ -39,7 +39,7 @@ export const createUploadGate = () => {
  * Resolves if the sender falls under the `slowest` pace, and otherwise never. Its connection is
  * then closed as soon as it has been answered.
  */
-export const whenDawdling = (request, response, slowest) =>
+export const whenTooSlow = (request, response, slowest) =>
   new Promise((resolve) => {
     let bytesRead = request.socket.bytesRead;
     const watch = setInterval(() => {
@@ -62,8 +62,8 @@ export const whenDawdling = (request, response, slowest) =>
 export const drain = (request) =>
   new Promise((resolve) => {
     if (request.readableEnded || request.destroyed) return resolve();
-    let allowance = MOST_DRAINED_BYTES;
-    if (request.headers["content-length"] > MOST_DRAINED_BYTES) allowance = 0;
+    let allowance = MAX_DRAINED_BYTES;
+    if (request.headers["content-length"] > MAX_DRAINED_BYTES) allowance = 0;
 
     const count = (chunk) => {
       allowance -= chunk.length;

@@ -3,7 +3,7 @@ import multipart from "@fastify/multipart";
 import * as z from "zod";
 import { FILE_LIMITS, FILE_PROBLEMS, sharedAs, uploadUrlOf } from "#rules/files";
 import { Refusal, invalid } from "../../refusals.js";
-import { createUploadGate, drain, whenDawdling } from "./intake.js";
+import { createUploadGate, drain, whenTooSlow } from "./intake.js";
 import { download, storedUpload } from "./replies.js";
 import { findUpload, pathOfUpload, storeUpload } from "./service.js";
 
@@ -23,7 +23,7 @@ export default async (app, { slowestSender = FILE_LIMITS.slowestSender }) => {
 
   app.decorateRequest("dawdling", null);
   const dawdling = (request, reply) =>
-    (request.dawdling ??= whenDawdling(request.raw, reply.raw, slowestSender));
+    (request.dawdling ??= whenTooSlow(request.raw, reply.raw, slowestSender));
 
   const upload = async (request, reply) => {
     const { ctx } = request;

@@ -1,12 +1,12 @@
 // Asks the rules, and turns a "no" into the API's refusal.
 import { indiaDate } from "#rules/time";
-import { actionRefusal } from "#rules/visits/actions";
-import { LOST_LEAD, clashRefusal } from "#rules/visits/clashes";
+import { actionProblem } from "#rules/visits/actions";
+import { LOST_LEAD, clashProblem } from "#rules/visits/clashes";
 import {
   BOOKING_HORIZON_DAYS,
   listDays,
   nearestFree,
-  slotRefusal,
+  slotProblem,
   withWayForward,
 } from "#rules/visits/slots";
 import { conflict, forbidden, invalid } from "../../refusals.js";
@@ -16,9 +16,9 @@ export const isStaff = (ctx) => ctx.caller.role === "staff";
 
 /** Why the caller may not take this action on a visit now, or null. */
 export const refusalOfAction = ({ caller, now }, action, visit) => {
-  const refusal = actionRefusal(action, visit, { role: caller.role, now });
-  if (!refusal) return null;
-  const { code, message } = refusal;
+  const problem = actionProblem(action, visit, { role: caller.role, now });
+  if (!problem) return null;
+  const { code, message } = problem;
   if (code === "forbidden") return forbidden("not_allowed", message);
   if (code === "wrong_status") return conflict(code, message);
   return invalid({ scheduledAt: message }, { code });
@@ -37,7 +37,7 @@ export const refuseLostLead = (lead) => {
 };
 
 export const refuseClash = ({ now }, wanted, leadVisits) => {
-  const clash = clashRefusal(wanted, leadVisits, now);
+  const clash = clashProblem(wanted, leadVisits, now);
   if (clash) throw conflict(clash.code, clash.message, { visitId: clash.visitId });
 };
 
@@ -53,12 +53,12 @@ export const slotChecker = (ctx, { id, visitRules }, { overbook }) => {
     return listDays({ visitRules, taken }, asked);
   };
   return async (startsAt, others = 0) => {
-    const refusal = slotRefusal({ visitRules, taken: { [startsAt]: others } }, startsAt, asked);
-    if (!refusal) return;
+    const problem = slotProblem({ visitRules, taken: { [startsAt]: others } }, startsAt, asked);
+    if (!problem) return;
     days ??= await readDays();
     const nearest = nearestFree(days, startsAt);
-    const message = withWayForward(refusal.message, nearest);
-    if (refusal.code === "full") throw conflict("slot_full", message, { nearest });
-    throw invalid({ scheduledAt: message }, { code: refusal.code, nearest });
+    const message = withWayForward(problem.message, nearest);
+    if (problem.code === "full") throw conflict("slot_full", message, { nearest });
+    throw invalid({ scheduledAt: message }, { code: problem.code, nearest });
   };
 };

@@ -1,4 +1,4 @@
-// Confirming, declining and cancelling, and marking that nobody came.
+// Confirming, rejecting and cancelling, and marking that nobody came.
 import { actOnMany, actOnOne, applyChanges } from "./acts.js";
 import { refuseLostLead, requireReasonOfStaff } from "./checks.js";
 

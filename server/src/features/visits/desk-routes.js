@@ -1,5 +1,5 @@
 import {
-  MOST_AT_ONCE,
+  MAX_AT_ONCE,
   cancelManySchema,
   deskDayQuery,
   deskSearchQuery,
@@ -53,7 +53,7 @@ const BULK_ACTIONS = {
     "Move several visits to their times on another day",
   ],
 };
-const BULK_BODY_LIMIT = MOST_AT_ONCE * 100;
+const BULK_BODY_LIMIT = MAX_AT_ONCE * 100;
 
 export default async (app) => {
   app.get(

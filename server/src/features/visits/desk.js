@@ -7,7 +7,7 @@ import { LOST_LEAD } from "#rules/visits/clashes";
 import { visitCodeIn } from "#rules/visits/code";
 import { expectedFirst } from "#rules/visits/desk";
 import { firmFlags } from "#rules/visits/flags";
-import { MOST_AT_ONCE } from "#rules/visits/schemas";
+import { MAX_AT_ONCE } from "#rules/visits/schemas";
 import { closureOn, rulesOn, slotHolding, slotStartsOn } from "#rules/visits/slots";
 import { atOwnProjects } from "../../access/reach.js";
 import { firmStatusAt, isOutcomeDue, isWaitingRequest } from "../../db/deadlines.js";
@@ -27,7 +27,7 @@ import {
 } from "./queries.js";
 import { searchByAnyone } from "./search.js";
 
-const MOST_SHOWN = 50;
+const MAX_SHOWN = 50;
 const NAME_SEARCH_DAYS = { back: 7, ahead: 7 };
 
 const atProject = (projectId) => (projectId ? sql`visits."projectId" = ${projectId}` : sql`1 = 1`);
@@ -41,7 +41,7 @@ const readForDesk = async (ctx, visits) =>
 export const readAllForDesk = async (ctx, condition) => ({
   items: await readForDesk(
     ctx,
-    soonestFirst(selectVisits(ctx).where(condition)).limit(MOST_AT_ONCE),
+    soonestFirst(selectVisits(ctx).where(condition)).limit(MAX_AT_ONCE),
   ),
   total: await countVisits(ctx, condition),
 });
@@ -121,7 +121,7 @@ export const readDay = async (ctx, query) => {
     readForDesk(ctx, soonestFirst(here.where(onDates(date, date)))),
     readForDesk(
       ctx,
-      here.where(isOutcomeDue(ctx.now)).orderBy("visits.scheduledAt", "desc").limit(MOST_SHOWN),
+      here.where(isOutcomeDue(ctx.now)).orderBy("visits.scheduledAt", "desc").limit(MAX_SHOWN),
     ),
     readDirectVisits(ctx, projectId, date),
   ]);
@@ -144,7 +144,7 @@ export const findAtDesk = async (ctx, { search, projectId }) => {
   const today = indiaDate(ctx.now);
   const [code, phone] = [visitCodeIn(search), normalisePhone(search)];
   const { back, ahead } = NAME_SEARCH_DAYS;
-  const visits = selectVisits(ctx).limit(MOST_SHOWN);
+  const visits = selectVisits(ctx).limit(MAX_SHOWN);
   const latest = visits.orderBy("visits.scheduledAt", "desc");
   const searched = !phone && (await searchByAnyone(ctx.db, search));
   const matchingOn = (first, last) => {
@@ -171,7 +171,7 @@ export const findAtDesk = async (ctx, { search, projectId }) => {
   const rank = (visit) =>
     visit.code === code ? -1 : Math.abs(daysBetween(today, indiaDate(visit.scheduledAt)));
   found.sort((a, b) => rank(a) - rank(b) || expectedFirst(a, b));
-  return { items: await withDeskFacts(ctx, found.slice(0, MOST_SHOWN)) };
+  return { items: await withDeskFacts(ctx, found.slice(0, MAX_SHOWN)) };
 };
 
 /**

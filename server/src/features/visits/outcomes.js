@@ -1,7 +1,7 @@
 // What happened at the gate: check-in, walk-in, and undoing them or a no-show.
 import { indiaDate } from "#rules/time";
 import { isChangeable, isOpen } from "#rules/visits/actions";
-import { arrivalTimeRefusal, visitForWalkIn } from "#rules/visits/arrivals";
+import { arrivalTimeProblem, visitForWalkIn } from "#rules/visits/arrivals";
 import { PARTY_SIZE } from "#rules/visits/schemas";
 import { rulesOn } from "#rules/visits/slots";
 import { conflict, invalid } from "../../refusals.js";
@@ -52,7 +52,7 @@ const unmarkLeadVisited = async (ctx, lead, leadEventId) => {
 };
 
 const refuseArrivalTime = ({ now }, { arrivedAt }, visit) => {
-  const message = arrivedAt && arrivalTimeRefusal(arrivedAt, { now, visit });
+  const message = arrivedAt && arrivalTimeProblem(arrivedAt, { now, visit });
   if (message) throw invalid({ arrivedAt: message });
 };
 

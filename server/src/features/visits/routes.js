@@ -30,7 +30,7 @@ const ACTIONS = {
   ],
   cancel: [cancelVisit, "bookVisits", cancelSchema, "Cancel a visit"],
   confirm: [confirmVisit, "runDesk", versionSchema, "Confirm a request"],
-  reject: [rejectVisit, "runDesk", rejectSchema, "Decline a request"],
+  reject: [rejectVisit, "runDesk", rejectSchema, "Reject a request"],
   complete: [completeVisit, "runDesk", checkInSchema, "Check the buyer in"],
   "no-show": [markNoShow, "runDesk", versionSchema, "Record that the buyer did not come"],
   undo: [undoOutcome, "runDesk", versionSchema, "Undo a check-in or a no-show"],

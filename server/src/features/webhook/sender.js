@@ -5,7 +5,7 @@ import { allowanceOf } from "./allowance.js";
 import { withMessages } from "./messages.js";
 import { postEvent } from "./post.js";
 
-const MOST_AT_ONCE = 8;
+const MAX_AT_ONCE = 8;
 const CLAIM_LASTS = GATEWAY_TIME_LIMIT + 5 * SECOND;
 const GRACE_AT_SHUTDOWN = 2 * SECOND;
 
@@ -46,7 +46,7 @@ export const createSender = ({ db, clock, settings, createContext, log }) => {
   };
 
   const claim = async () => {
-    const [now, most] = [clock.real(), MOST_AT_ONCE - requests.size];
+    const [now, most] = [clock.real(), MAX_AT_ONCE - requests.size];
     if (isStopped || most === 0) return;
     (await claimDue(db, { now, most, until: shiftInstant(now, CLAIM_LASTS) })).forEach(start);
   };

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { formatMoment } from "#rules/time";
-import { actionRefusal, changeDeadline, isChangeable } from "#rules/visits/actions";
+import { actionProblem, changeDeadline, isChangeable } from "#rules/visits/actions";
 import { Banner, Row, Section } from "../../ui";
 import { PartyStepper } from "../PartyStepper";
 import { useMe, useQuestion } from "../../../hooks";
@@ -11,9 +11,9 @@ import { ConfirmSheet, ReasonSheet } from "../../../modals";
 const CANCEL_REASONS = ["Buyer can't come", "Buyer lost interest", "Booked by mistake"];
 
 export const TooLateNotice = ({ visit, now }) => {
-  const refusal = actionRefusal("cancel", visit, { role: useMe().member.role, now });
+  const problem = actionProblem("cancel", visit, { role: useMe().member.role, now });
   return (
-    refusal?.code === "too_late" && <Banner tone="neutral" icon="lock" message={refusal.message} />
+    problem?.code === "too_late" && <Banner tone="neutral" icon="lock" message={problem.message} />
   );
 };
 

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { formatMoment } from "#rules/time";
-import { actionRefusal } from "#rules/visits/actions";
+import { actionProblem } from "#rules/visits/actions";
 import { rescheduleSchema } from "#rules/visits/schemas";
 import { describeChange } from "#rules/visits/wording";
 import { LeaveGuard } from "../../LeaveGuard";
@@ -38,8 +38,8 @@ const Form = ({ plan, plan: { visit } }) => {
   });
   const { scheduledAt, attendees, reason } = useWatch({ control: form.control });
   const unchanged = scheduledAt === visit.scheduledAt && attendees === visit.attendees;
-  const refusal =
-    !form.submitting && actionRefusal("reschedule", visit, { role: member.role, now });
+  const problem =
+    !form.submitting && actionProblem("reschedule", visit, { role: member.role, now });
   const buyer = (
     <BuyerLine
       name={visit.leadName}
@@ -47,7 +47,7 @@ const Form = ({ plan, plan: { visit } }) => {
     />
   );
 
-  if (refusal) {
+  if (problem) {
     return (
       <Screen
         title={TITLE}
@@ -58,7 +58,7 @@ const Form = ({ plan, plan: { visit } }) => {
         }
       >
         {buyer}
-        <Banner tone="warning" message={refusal.message} />
+        <Banner tone="warning" message={problem.message} />
       </Screen>
     );
   }

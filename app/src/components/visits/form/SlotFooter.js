@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { formatNearDay, formatTime, indiaDate } from "#rules/time";
-import { mayOverbook, planOverlaps, planRefusal } from "#rules/visits/plan";
+import { mayOverbook, planOverlaps, planProblem } from "#rules/visits/plan";
 import { partyOf } from "#rules/visits/wording";
 import { Button, Icon, Text } from "../../ui";
 import { NearestSlots } from "../slots/NearestSlots";
@@ -69,14 +69,14 @@ export const SlotFooter = ({ form, plan, missing, title }) => {
 
   const date = indiaDate(scheduledAt);
   const when = `${formatNearDay(date, now)}, ${formatTime(scheduledAt)}`;
-  const refusal =
+  const problem =
     !form.submitting &&
-    planRefusal(plan, scheduledAt, { now, overbook: mayOverbook(plan, isStaff) });
-  if (refusal) {
+    planProblem(plan, scheduledAt, { now, overbook: mayOverbook(plan, isStaff) });
+  if (problem) {
     return (
       <>
-        <FooterNote tone="danger">{`${when} can't be booked. ${refusal.message}`}</FooterNote>
-        <NearestSlots nearest={refusal.nearest} date={date} onPick={pick} />
+        <FooterNote tone="danger">{`${when} can't be booked. ${problem.message}`}</FooterNote>
+        <NearestSlots nearest={problem.nearest} date={date} onPick={pick} />
       </>
     );
   }

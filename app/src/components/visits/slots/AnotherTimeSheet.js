@@ -5,7 +5,7 @@ import { Sheet } from "../../../modals";
 import { Button, Field } from "../../ui";
 import { NearestSlots } from "./NearestSlots";
 
-const TimeForm = ({ date, refusalOf, onPick }) => {
+const TimeForm = ({ date, problemOf, onPick }) => {
   const [typed, setTyped] = useState("");
   const [problem, setProblem] = useState(null);
 
@@ -13,8 +13,8 @@ const TimeForm = ({ date, refusalOf, onPick }) => {
     const { clock, error } = parseTypedTime(typed);
     if (error) return setProblem({ message: error });
     const startsAt = atIndiaTime(date, clock);
-    const refusal = refusalOf(startsAt);
-    return refusal ? setProblem(refusal) : onPick(startsAt);
+    const found = problemOf(startsAt);
+    return found ? setProblem(found) : onPick(startsAt);
   };
 
   return (
@@ -42,7 +42,7 @@ const TimeForm = ({ date, refusalOf, onPick }) => {
 };
 
 /** Takes a typed time on `date`, and answers with the rule that it breaks. */
-export const AnotherTimeSheet = ({ open, onClose, date, refusalOf, onChange }) => (
+export const AnotherTimeSheet = ({ open, onClose, date, problemOf, onChange }) => (
   <Sheet
     open={open}
     onClose={onClose}
@@ -51,7 +51,7 @@ export const AnotherTimeSheet = ({ open, onClose, date, refusalOf, onChange }) =
   >
     <TimeForm
       date={date}
-      refusalOf={refusalOf}
+      problemOf={problemOf}
       onPick={(startsAt) => {
         onChange(startsAt);
         onClose();

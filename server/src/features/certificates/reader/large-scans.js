@@ -3,14 +3,14 @@
 import { PDFDocument, PDFName, PDFRawStream } from "pdf-lib";
 import sharp from "sharp";
 
-const MOST_PIXELS = 10_000_000;
+const MAX_PIXELS = 10_000_000;
 
 const entry = ({ dict }, name) => dict.lookup(PDFName.of(name));
 
 const isLargeJpeg = (object) =>
   object instanceof PDFRawStream &&
   /^\W*DCTDecode\W*$/.test(entry(object, "Filter")) &&
-  Number(entry(object, "Width")) * Number(entry(object, "Height")) > MOST_PIXELS;
+  Number(entry(object, "Width")) * Number(entry(object, "Height")) > MAX_PIXELS;
 
 const shrinkScans = async (content, longSide) => {
   const pdf = await PDFDocument.load(content, { updateMetadata: false, parseSpeed: Infinity });

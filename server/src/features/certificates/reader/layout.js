@@ -3,9 +3,9 @@
 import { median } from "./pixels.js";
 
 const LETTER_PIXELS = { least: 6, most: 90 };
-const FEWEST_LETTERS = 25;
+const MIN_LETTERS = 25;
 // A full page of small print has about 60 lines. A patterned tablecloth has thousands.
-const MOST_RUNS = 160;
+const MAX_RUNS = 160;
 
 const sizeOf = ({ width, height }) => Math.max(width, height);
 const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
@@ -29,7 +29,7 @@ export const slantOf = (blobs) => {
       sizeOf(blob) <= LETTER_PIXELS.most &&
       Math.min(blob.width, blob.height) > sizeOf(blob) / 3,
   );
-  if (letters.length < FEWEST_LETTERS) return null;
+  if (letters.length < MIN_LETTERS) return null;
   const size = median(letters.map(sizeOf));
   const bestOf = (angles) =>
     angles
@@ -101,7 +101,7 @@ export const rowsOfPrint = (blobs, letterSize, areLinked) => {
   );
   const chains = chainLetters(letters)
     .sort((a, b) => b.length - a.length)
-    .slice(0, MOST_RUNS)
+    .slice(0, MAX_RUNS)
     .map((chain) => ({ chain, ...fit(chain) }));
   if (chains.length === 0) return [];
 

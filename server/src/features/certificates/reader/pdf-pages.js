@@ -4,8 +4,8 @@ import { FOR_DRAWING, filledFieldsOf, openPdf } from "../../uploads/inspection/o
 import { withScansShrunk } from "./large-scans.js";
 import { toPicture, toSharp } from "./pixels.js";
 
-const MOST_PAGES = 3;
-const MOST_WORDS = 3000;
+const MAX_PAGES = 3;
+const MAX_WORDS = 3000;
 // The ways of setting text that neither fill nor stroke it.
 const INVISIBLE = [3, 7];
 const PAINTS_A_PICTURE = [
@@ -106,7 +106,7 @@ const describePage = async (pdf, number, longSide) => {
   const rotation = longest ? 90 * Math.round(quarterTurnsOf(longest.transform)) : page.rotate;
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({ scale: longSide / Math.max(width, height), rotation });
-  const words = phrasesOf(items, fields, viewport).flatMap(wordsOf).slice(0, MOST_WORDS);
+  const words = phrasesOf(items, fields, viewport).flatMap(wordsOf).slice(0, MAX_WORDS);
 
   const draw = async () => {
     const size = { width: Math.ceil(viewport.width), height: Math.ceil(viewport.height) };
@@ -134,7 +134,7 @@ export const withPdfPages = async (content, longSide, use) => {
   try {
     const pdf = await loading.promise;
     const pages = [];
-    for (let number = 1; number <= Math.min(pdf.numPages, MOST_PAGES); number += 1) {
+    for (let number = 1; number <= Math.min(pdf.numPages, MAX_PAGES); number += 1) {
       pages.push(await describePage(pdf, number, longSide));
     }
     return await use(pages);

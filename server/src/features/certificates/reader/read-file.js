@@ -12,7 +12,7 @@ import { confirm } from "./second-look.js";
 
 const LONG_SIDE = 2200;
 const SMALL_PHOTO_SIDE = 900;
-const FEWEST_WORDS = 8;
+const MIN_WORDS = 8;
 // The engine's confidence in a page's words. Below `least`, it misreads alike at every look. An
 // agent's certificate that gave up neither number nor date is hardly sharp.
 const LEGIBLE_AT = { least: 62, unknownPaper: 80, withoutValues: 88 };
@@ -31,7 +31,7 @@ const legibilityOf = (scans) => {
   const words = scans
     .flatMap(({ rows }) => rows.flat())
     .filter(({ text }) => /[a-z]{3}/i.test(text));
-  return words.length < FEWEST_WORDS ? 0 : confidenceIn(words);
+  return words.length < MIN_WORDS ? 0 : confidenceIn(words);
 };
 
 const interpretScans = async (scans) => {

@@ -108,9 +108,9 @@ export default {
     forBuyer: (visit) => `Your ${yours(visit)} is confirmed for ${when(visit)}. ${gate(visit)}`,
   }),
   "visit.rejected": visitEvent("visit_rejected", {
-    summary: "The desk declined a request",
+    summary: "The desk rejected a request",
     audiences: ASKERS,
-    says: (visit) => `${who(visit)} declined ${whole(visit)}.`,
+    says: (visit) => `${who(visit)} rejected ${whole(visit)}.`,
     forBuyer: calledOff,
   }),
   "visit.rescheduled": visitEvent("visit_rescheduled", {

@@ -1,5 +1,5 @@
 // What several kinds of file have in common. reader/rows.js says how a column is described.
-import { LEAST_USUAL } from "#rules/amount-doubts";
+import { MIN_USUAL } from "#rules/amount-doubts";
 import { formatRupees, formatRupeesShort } from "#rules/money";
 import { formatPhone } from "#rules/phone";
 import { DAY_COUNT, damageToName, isDayCount } from "#rules/spreadsheet";
@@ -33,8 +33,8 @@ export const PRICE = {
   // Price sheets often count in lakhs or crores, and 85.5 must not become ₹85.50.
   doubt: (cell, rupees) =>
     doubtAboutComma(cell) ??
-    (rupees < LEAST_USUAL.property
-      ? `This is under ${formatRupeesShort(LEAST_USUAL.property)}. Write the whole price in rupees, such as 8550000, or as 85.5 L.`
+    (rupees < MIN_USUAL.property
+      ? `This is under ${formatRupeesShort(MIN_USUAL.property)}. Write the whole price in rupees, such as 8550000, or as 85.5 L.`
       : null),
   show: formatRupees,
 };

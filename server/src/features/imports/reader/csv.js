@@ -1,13 +1,13 @@
 import { CsvError, parse } from "csv-parse/sync";
 import { findHeader } from "./header.js";
-import { HEADER_WITHIN, MOST_COLUMNS, MOST_LINES, tooManyRows } from "./limits.js";
+import { HEADER_WITHIN, MAX_COLUMNS, MAX_LINES, tooManyRows } from "./limits.js";
 import { Unreadable } from "./unreadable.js";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 
 const refuseTooWide = (cells) => {
-  if (cells.length <= MOST_COLUMNS) return cells;
-  throw new Unreadable(`A row may have at most ${MOST_COLUMNS} columns.`);
+  if (cells.length <= MAX_COLUMNS) return cells;
+  throw new Unreadable(`A row may have at most ${MAX_COLUMNS} columns.`);
 };
 
 const readRecords = (text, delimiter, more) =>
@@ -36,8 +36,8 @@ const readWhole = (text, separator) => {
 /** The text's `{header, records}`, under whichever separator names the most columns. */
 export const readCsv = (text, { many, columns }) => {
   // Counting lines first keeps the refusal of a huge file quick.
-  if (text.split(/\r\n?|\n/, MOST_LINES + 1).length > MOST_LINES) {
-    throw new Unreadable(tooManyRows(many, `over ${MOST_LINES} lines`));
+  if (text.split(/\r\n?|\n/, MAX_LINES + 1).length > MAX_LINES) {
+    throw new Unreadable(tooManyRows(many, `over ${MAX_LINES} lines`));
   }
   if (text.includes("\0")) {
     throw new Unreadable("This is not a CSV file in UTF-8. Save the sheet as .xlsx or CSV UTF-8.");

@@ -8,7 +8,7 @@
 // - `isNumber`: it may come as a power of ten
 // - `isProse`: it keeps its lines, and joins all the columns that fit
 // - `show(value)`, for the preview
-import { MOST_IMPORT_ROWS } from "#rules/imports";
+import { MAX_IMPORT_ROWS } from "#rules/imports";
 import { damageTo, unguardCell, withoutPowerOfTen } from "#rules/spreadsheet";
 import { plainText } from "#rules/text";
 import { tidy } from "./header.js";
@@ -55,7 +55,7 @@ export const readRows = ({ sheet = null, header, records, canOverflow }, { many,
   if (filled.length === 0) {
     throw new Unreadable(`There are no ${many} under the row of column names.`);
   }
-  if (filled.length > MOST_IMPORT_ROWS) throw new Unreadable(tooManyRows(many, filled.length));
+  if (filled.length > MAX_IMPORT_ROWS) throw new Unreadable(tooManyRows(many, filled.length));
 
   const fields = Object.keys(columns);
   const byField = (valueOf) => Object.fromEntries(fields.map((field) => [field, valueOf(field)]));

@@ -1,13 +1,7 @@
 import { SSF, read } from "@e965/xlsx";
 import { unzipSync } from "fflate";
 import { findHeader, hasHeader } from "./header.js";
-import {
-  HEADER_WITHIN,
-  MOST_CELLS,
-  MOST_LINES,
-  MOST_UNPACKED_BYTES,
-  tooManyRows,
-} from "./limits.js";
+import { HEADER_WITHIN, MAX_CELLS, MAX_LINES, MAX_UNPACKED_BYTES, tooManyRows } from "./limits.js";
 import { Unreadable } from "./unreadable.js";
 
 const NOT_A_WORKBOOK =
@@ -24,12 +18,12 @@ const unpackedBytes = (bytes) => {
 
 const open = (bytes) => {
   try {
-    if (unpackedBytes(bytes) <= MOST_UNPACKED_BYTES) return read(bytes, OPTIONS);
+    if (unpackedBytes(bytes) <= MAX_UNPACKED_BYTES) return read(bytes, OPTIONS);
   } catch (cause) {
     throw Object.assign(new Unreadable(NOT_A_WORKBOOK), { cause });
   }
   throw new Unreadable(
-    `This workbook unpacks to over ${MOST_UNPACKED_BYTES / 1024 / 1024} MB. Copy just the filled rows into a new one.`,
+    `This workbook unpacks to over ${MAX_UNPACKED_BYTES / 1024 / 1024} MB. Copy just the filled rows into a new one.`,
   );
 };
 
@@ -90,7 +84,7 @@ export const readWorkbook = (bytes, kind, wanted) => {
     // The library leaves out a sheet that it could not read.
     if (!Sheets[name]) throw new Unreadable(NOT_A_WORKBOOK);
     const rows = Sheets[name]["!data"] ?? [];
-    if (rows.reduce((sum, cells) => sum + cells.length, 0) > MOST_CELLS) {
+    if (rows.reduce((sum, cells) => sum + cells.length, 0) > MAX_CELLS) {
       throw new Unreadable(
         `The sheet ${name} is too wide. Copy just its filled columns into a new file.`,
       );
@@ -101,9 +95,9 @@ export const readWorkbook = (bytes, kind, wanted) => {
 
   const { header, table } = findHeader(chooseSheets(sheets, wanted, kind), kind.columns);
   const { name, rows } = table;
-  if (rows.slice(MOST_LINES).some((cells) => cells.some(hasValue))) {
-    throw new Unreadable(tooManyRows(kind.many, `values below row ${MOST_LINES}`));
+  if (rows.slice(MAX_LINES).some((cells) => cells.some(hasValue))) {
+    throw new Unreadable(tooManyRows(kind.many, `values below row ${MAX_LINES}`));
   }
   const merges = Sheets[name]["!merges"]?.filter(({ s: start }) => start.r > header.index);
-  return { sheet: name, header, records: fillMerged(asText(rows.slice(0, MOST_LINES)), merges) };
+  return { sheet: name, header, records: fillMerged(asText(rows.slice(0, MAX_LINES)), merges) };
 };

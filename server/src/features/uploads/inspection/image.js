@@ -6,7 +6,7 @@ import { FILE_LIMITS, FILE_PROBLEMS } from "#rules/files";
 sharp.cache(false);
 sharp.concurrency(1);
 
-const MOST_STORED_PIXELS = 17_000_000;
+const MAX_STORED_PIXELS = 17_000_000;
 const LONGEST_JPEG_SIDE = 65_500;
 const QUALITIES = [85, 65];
 
@@ -34,7 +34,7 @@ const clean = async (content) => {
   const pixels = size.width * size.height;
   if (pixels > FILE_LIMITS.imagePixels) return { problem: FILE_PROBLEMS.imageTooManyPixels };
 
-  const longSide = Math.max(size.width, size.height) * Math.sqrt(MOST_STORED_PIXELS / pixels);
+  const longSide = Math.max(size.width, size.height) * Math.sqrt(MAX_STORED_PIXELS / pixels);
   const stored = shrinkTo(size, Math.min(longSide, LONGEST_JPEG_SIDE));
   return { jpeg: await encodeWithinLimit(content, stored) };
 };
