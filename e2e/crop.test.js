@@ -103,10 +103,13 @@ test("the frame moves whole, resets, and steps without dragging", async (t) => {
     await dragCrop(page, "left", { x: 0.5 });
     await page.button("Rotate").click();
     await page.button("Reset").click();
+    // With time stopped, the keys come while a second tap would still be ignored.
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
     await page.button("Adjust").click();
     await page.getByRole("tab", { name: "Bottom" }).press("Enter");
     for (let step = 0; step < 4; step += 1)
       await page.button("Move in the bottom edge").press("Enter");
+    await page.clock.resume();
   });
   assert.deepEqual([stepped.width, stepped.height], [600, 720]);
 });

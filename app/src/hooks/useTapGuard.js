@@ -6,20 +6,21 @@ const BROUGHT_UP_WITHIN = 1000;
 
 let lastTapAt = -Infinity;
 
+/** A key is never the second tap, and what it brings up has none to fear. */
+export const noteKey = () => {
+  lastTapAt = -Infinity;
+};
+
 /** Props for the view around a screen or a sheet, which hears of each tap in it and takes none. */
 export const NOTING_TAPS = {
   onStartShouldSetResponderCapture: () => {
     lastTapAt = performance.now();
     return false;
   },
+  onKeyDownCapture: noteKey,
 };
 
-/** What a key brings up has no second tap to fear. */
-export const noteKey = () => {
-  lastTapAt = -Infinity;
-};
-
-const followsTap = () => performance.now() - lastTapAt < BROUGHT_UP_WITHIN;
+export const followsTap = () => performance.now() - lastTapAt < BROUGHT_UP_WITHIN;
 
 /**
  * True for a moment after a tap has brought a control up, or has changed its `meaning`. The second

@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { ActivityIndicator, Pressable, StyleSheet } from "react-native";
 import { brandGradient, colors } from "../../constants/theme";
-import { useTapGuard } from "../../hooks/useTapGuard";
+import { followsTap, useTapGuard } from "../../hooks/useTapGuard";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -37,7 +37,7 @@ export const Button = ({
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
-      onPress={() => isGuarded || onPress()}
+      onPress={() => (isGuarded && followsTap()) || onPress()}
       style={{ ...style, pointerEvents: isGuarded ? "none" : "auto" }}
       className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-xl active:opacity-70 ${size} ${VARIANTS[look].box} ${className}`}
       {...props}
