@@ -90,6 +90,7 @@ export default defineConfig([
     files: ["app/*.config.js", "app/plugins/**", "app/viewer/build.js"],
     languageOptions: { globals: globals.node },
   },
+  { files: ["app/web/**"], languageOptions: { globals: globals.serviceworker } },
   {
     files: ["app/test/**", "app/**/*.test.js"],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },

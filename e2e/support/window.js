@@ -22,11 +22,12 @@ const storedSession = (token) => [
 
 const watchForFaults = (page, faults, crashes) => {
   const expected = new Set();
+  const isProvoked = (text) => crashes.some((crash) => text.includes(crash));
   page.on("pageerror", (error) => {
-    if (!crashes.includes(error.message)) faults.push(error.stack ?? error.message);
+    if (!isProvoked(error.message)) faults.push(error.stack ?? error.message);
   });
   page.on("console", (message) => {
-    if (message.type() !== "error") return;
+    if (message.type() !== "error" || isProvoked(message.text())) return;
     const request = message.text().match(FAILED_REQUEST);
     if (request && expected.has(Number(request[1] ?? 0))) return;
     faults.push(`${message.text()} (${message.location().url})`);
@@ -58,6 +59,8 @@ export const openWindow = async ({ browser, origin, faults }, token, path, optio
     viewport,
     timezoneId: zone,
     locale: "en-IN",
+    // Playwright cannot route what a worker answers.
+    serviceWorkers: "block",
     storageState: {
       cookies: [],
       origins: token ? [{ origin, localStorage: storedSession(token) }] : [],

@@ -1,7 +1,7 @@
-// Nothing in this folder imports a package at load, since it runs before any is installed.
+// This, and all that `npm start` loads first, imports no package, since none may be installed yet.
 import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
-import { existsSync, readFileSync } from "node:fs";
+import { existsSync, readFileSync, readdirSync } from "node:fs";
 import { createRequire } from "node:module";
 import { join, relative } from "node:path";
 import { fileURLToPath } from "node:url";
@@ -33,6 +33,15 @@ export const runOrStop = (command, args, options) => {
 };
 
 export const appTool = (module) => createRequire(join(APP, "index.js")).resolve(module);
+
+export const filesIn = (folder, isSkipped = () => false) =>
+  readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !isSkipped(name))
+    .flatMap((entry) => {
+      const path = join(folder, entry.name);
+      return entry.isDirectory() ? filesIn(path, isSkipped) : [path];
+    })
+    .sort();
 
 export const fingerprintOf = (paths, extra = "") => {
   const hash = createHash("sha256").update(extra);

@@ -1,22 +1,13 @@
-import { readFileSync, readdirSync, writeFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
-import { APP, ROOT, announce, fingerprintOf, runOrStop, stampSays } from "./run.js";
+import { APP, ROOT, announce, filesIn, fingerprintOf, runOrStop, stampSays } from "./run.js";
 
 const BUILD = join(APP, "dist");
 const STAMP = join(BUILD, ".built-from");
 const NOT_SOURCE = /^(\.|(node_modules|dist|generated|android|ios|test)$)/;
 const COMPRESSIBLE = /\.(js|mjs|css|html|json|ttf|wasm)$/;
-
-const filesIn = (folder, isSkipped = () => false) =>
-  readdirSync(folder, { withFileTypes: true })
-    .filter(({ name }) => !isSkipped(name))
-    .flatMap((entry) => {
-      const path = join(folder, entry.name);
-      return entry.isDirectory() ? filesIn(path, isSkipped) : [path];
-    })
-    .sort();
 
 const sourceFingerprint = () => {
   const sources = [APP, join(ROOT, "rules")].flatMap((folder) =>
@@ -26,7 +17,7 @@ const sourceFingerprint = () => {
     name.startsWith("EXPO_PUBLIC_"),
   );
   return fingerprintOf(
-    [...sources, join(ROOT, "package-lock.json")],
+    [...sources, join(ROOT, "package-lock.json"), join(ROOT, "scripts/support/installable.js")],
     String(builtInSettings.sort()),
   );
 };

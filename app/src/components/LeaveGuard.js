@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 import { useFormKey } from "../hooks/useKeptForm";
+import { useHoldReload } from "../hooks/useNewVersion";
 import { useOwnSave } from "../hooks/useOwnSave";
 import { useUnloadWarning } from "../hooks/useUnloadWarning";
 import { ConfirmSheet } from "../modals/ConfirmSheet";
@@ -26,6 +27,7 @@ export const LeaveGuard = ({ form, when = form.formState.isDirty }) => {
   const save = useOwnSave(useFormKey());
 
   useUnloadWarning(when);
+  useHoldReload(when);
   usePreventRemove(when, ({ data: { action } }) =>
     form?.isSaving() && !save.isOutNow() ? navigation.dispatch(action) : setLeaving(action),
   );

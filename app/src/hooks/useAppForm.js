@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useCallback, useRef } from "react";
 import { useForm } from "react-hook-form";
 import { useFailure } from "./useFailure";
+import { useHoldReload } from "./useNewVersion";
 
 /**
  * react-hook-form with a zod schema. `submit()` checks the values and hands the parsed ones to
@@ -13,6 +14,7 @@ export const useAppForm = ({ schema, onSubmit, ...options }) => {
   const form = useForm({ resolver: zodResolver(schema), ...options });
   const { failure, fail, isInFront, clearFailure } = useFailure();
   const saving = useRef(false);
+  useHoldReload(form.formState.isDirty);
 
   const questions = useRef({});
   const setQuestion = useCallback((name, question) => {

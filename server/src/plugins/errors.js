@@ -69,7 +69,8 @@ export const refusalOf = (error, request, reply) => {
   }
   if (PROBLEMS[code]) request.server.noteProblem(PROBLEMS[code]);
   if (details.retryAfter) reply.header("retry-after", details.retryAfter);
-  reply.code(status);
+  // The route may already have said that its file can be kept for a year.
+  reply.code(status).header("cache-control", "no-store");
   return { code, message, ...details };
 };
 

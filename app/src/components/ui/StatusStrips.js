@@ -3,6 +3,7 @@ import { colors } from "../../constants/theme";
 import { useConfig } from "../../hooks/api/config";
 import { useOnline } from "../../hooks/useOnline";
 import { Icon } from "./Icon";
+import { NewVersionStrip } from "./NewVersionStrip";
 import { Text } from "./Text";
 
 export const StatusStrips = () => {
@@ -26,6 +27,7 @@ export const StatusStrips = () => {
           </Text>
         </View>
       )}
+      <NewVersionStrip />
     </>
   );
 };

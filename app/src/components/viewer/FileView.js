@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from "react-native";
 import { colors } from "../../constants/theme";
 import { REQUEST_TIMEOUT } from "../../services/api";
 import { reportError } from "../../services/crashReports";
+import { MissingPart } from "../MissingPart";
 import { EmptyState, IconButton, Text } from "../ui";
 import { ViewerPage, readAsset } from "./ViewerPage";
 import { characterMaps } from "./viewerPages";
@@ -44,6 +45,7 @@ const Attempt = ({ file, label, onRetry }) => {
   const page = useRef(null);
   const [view, setView] = useState(null);
   const [failed, setFailed] = useState(false);
+  const [isMissing, setIsMissing] = useState(false);
 
   const onEvent = useCallback((event) => {
     const fail = (cause) => {
@@ -51,6 +53,7 @@ const Attempt = ({ file, label, onRetry }) => {
       setFailed(true);
     };
     if (event.type === "view") return setView(event);
+    if (event.type === "missing") return setIsMissing(true);
     if (event.type !== "needsMap") return fail(event.cause);
     readMap(event.name).then(
       (map) => page.current?.send({ type: "map", ...map }),
@@ -64,6 +67,7 @@ const Attempt = ({ file, label, onRetry }) => {
     return () => clearTimeout(timer);
   }, [view]);
 
+  if (isMissing) return <MissingPart />;
   if (failed) {
     return (
       <EmptyState

@@ -1,3 +1,4 @@
+import { OfflineKeeper } from "../../components/OfflineKeeper";
 import { SaveFinder } from "../../components/saves/SaveFinder";
 import HomeScreen from "../../screens/home/HomeScreen";
 import { NoticeAlerts } from "../../components/notices/NoticeAlerts";
@@ -27,5 +28,6 @@ export default {
   workers: [
     { key: "notice-alerts", component: NoticeAlerts, needs: "useAccount" },
     { key: "save-finder", component: SaveFinder, needs: "useAccount" },
+    { key: "offline-keeper", component: OfflineKeeper, needs: "useAccount" },
   ],
 };

@@ -6,6 +6,7 @@ import { formatDate } from "#rules/time";
 import { Avatar, Card, Row, Screen, StatusChip, Text } from "../../components/ui";
 import { ProtectedImage } from "../../components/viewer/ProtectedImage";
 import { useMe } from "../../hooks";
+import { InstallRow } from "../../components/profile/InstallRow";
 import { LeaveFirmRow } from "../../components/profile/LeaveFirmRow";
 import { SignOutRow } from "../../components/profile/SignOutRow";
 
@@ -58,6 +59,7 @@ const ProfileScreen = ({ navigation }) => {
           title="Notification settings"
           onPress={() => navigation.navigate("NoticeSettings")}
         />
+        <InstallRow />
         {member.role === "member" && <LeaveFirmRow />}
         <SignOutRow />
       </View>
