@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { UNCROPPED } from "#rules/crop";
 import { FocusContext } from "../../contexts/screen";
+import { NOTING_TAPS } from "../../hooks/useTapGuard";
 import { SheetLayer } from "../../modals/SheetLayer";
 import { reportError } from "../../services/crashReports";
 import { discardFile } from "../../services/files/localFile";
@@ -84,7 +85,7 @@ export const PictureEditor = (props) => {
   if (!useContext(FocusContext)) return null;
   return (
     <SheetLayer title={`Crop ${props.label}`} onRequestClose={() => steps.current.back()}>
-      <View
+      <View {...NOTING_TAPS}
         className="flex-1 bg-white"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
