@@ -17,6 +17,8 @@ test("words are found in any order, whole or in part, and every one is needed", 
 const SAME = {
   punctuation: [
     ["D'Souza", "D’Souza", "DSouza", "D Souza", "Dʼsouza", "D`Souza", "D´Souza", "D. Souza"],
+    ["De Souza", "DeSouza", "De-Souza"],
+    ["Om Prakash Al Hasan", "Omprakash Al-Hasan"],
     ["S.K. Realty", "SK Realty", "S K Realty", "S. K. Realty"],
     ["M/s. Om (India) Pvt. Ltd.", "Ms Om India Pvt Ltd"],
     ["Rao-Kulkarni", "Rao – Kulkarni", "Rao Kulkarni"],

@@ -101,10 +101,10 @@ test("the server finds just what the rule finds in memory", async () => {
 test("the index answers a search that finds nothing, however short or common elsewhere", async () => {
   const [large, small] = [await world().firm(), await world().firm()];
   await makeManyLeads(world(), large, 510);
-  const lookUp = (search, holders) => findFewMatches(world().db, "leads", search, { holders });
+  const lookUp = (search, partnerId) => findFewMatches(world().db, "leads", search, { partnerId });
 
   assert.equal(await lookUp("buyer"), null);
-  assert.deepEqual(await lookUp("buyer", [small.partnerId]), []);
+  assert.deepEqual(await lookUp("buyer", small.partnerId), []);
   for (const search of ["q", "zq", "ळ", "buyer nobody", "#", "5555 5555"]) {
     assert.deepEqual(await lookUp(search), [], search);
   }

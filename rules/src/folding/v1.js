@@ -89,11 +89,13 @@ export const soughtWords = (search) => {
   return words.length > 0 ? words : marksOf(search);
 };
 
-// Punctuation is closed up and an initial joins the next word, so `dsouza` finds "D. Souza".
+// Punctuation is closed up, and an initial or a word of two letters joins the next word, so `dsouza`
+// finds "D. Souza" and `desouza` finds "De Souza".
+const JOINS_NEXT = /^(.|[a-z]{2})$/;
 const keptWords = (name) =>
   wordsOf(
     wordsOf(foldLetters(name).replace(PUNCTUATION, ""))
-      .map((word) => (word.length === 1 ? word : `${word} `))
+      .map((word) => (JOINS_NEXT.test(word) ? word : `${word} `))
       .join(""),
   );
 

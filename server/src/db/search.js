@@ -5,7 +5,11 @@ import { allOf, anyOf, isAmong, unindexed } from "./rows.js";
 
 // A search that matches more fills its page soonest by reading a list in its order.
 const FEW = 500;
-const LONGEST_TERM = 3;
+// As migration 014 makes the terms.
+const LONGEST_RUN = 3;
+const TAG_LENGTH = 6;
+// A number's end tells it from others. Its start is that of a great many.
+const TELLING_DIGITS = 7;
 
 /** A condition on the columns that hold a row's `names`, `phones` and `codes`. */
 export const matching = (search, columns) =>
@@ -44,19 +48,23 @@ const queryBuilder = (syntax) => {
   };
   const [all, any] = [join(syntax.all, true), join(syntax.any, false)];
   const term = (text) => `${syntax.quote}${text}${syntax.quote}`;
-  const holds = (part) => {
-    const letters = [...part];
-    const starts = letters.slice(0, Math.max(1, letters.length - LONGEST_TERM + 1));
-    return all(starts.map((_, at) => term(letters.slice(at, at + LONGEST_TERM).join(""))));
+  const plain = (id) => id.replace(/\W|_/g, "");
+  const heldBy = (id) => !id || term(`id${plain(id)}`);
+  const holds = (part, partnerId) => {
+    const isNumber = /^\+?\d+$/.test(part);
+    const letters = [...(isNumber ? part.slice(-TELLING_DIGITS) : part)];
+    // One or two digits are in too many phones to be worth their terms.
+    if (letters.length < LONGEST_RUN) return isNumber || all([term(part), heldBy(partnerId)]);
+    const tag = partnerId ? plain(partnerId).slice(-TAG_LENGTH) : "";
+    const runAt = (start) => term(tag + letters.slice(start, start + LONGEST_RUN).join(""));
+    return all(letters.slice(LONGEST_RUN - 1).map((_, start) => runAt(start)));
   };
-  const heldBy = (ids) =>
-    all(ids.filter(Boolean).map((id) => term(`id${id.replace(/\W|_/g, "")}`)));
   return { all, any, holds, heldBy };
 };
 
 /**
  * The ids of the rows of `table` that may meet the query which `build` makes of `all`, `any`,
- * `holds(part)` and `heldBy(ids)`, or null if there are more than `most`.
+ * `holds(part, partnerId?)` and `heldBy(id)`, or null if there are more than `most`.
  */
 export const lookUp = async (db, table, build, most = FEW) => {
   const syntax = db.introspection instanceof PostgresIntrospector ? POSTGRES : SQLITE;
@@ -69,13 +77,14 @@ export const lookUp = async (db, table, build, most = FEW) => {
 };
 
 /**
- * The ids of the rows whose names and phone may match, or null if they are many. `holders` are
- * the ids of a firm or member that the rows must have, and `excused` are words that they may lack.
+ * The ids of the rows whose names and phone may match, or null if they are many. They are those of
+ * the firm and the member, if given. `excused` are words that they may lack.
  */
-export const findFewMatches = (db, table, search, { holders = [], excused = [] } = {}) =>
+export const findFewMatches = (db, table, search, { partnerId, memberId, excused = [] } = {}) =>
   lookUp(db, table, ({ all, any, holds, heldBy }) => {
-    const has = (field, part) => field !== "codes" && (excused.includes(part) || holds(part));
-    return all([searchCondition(search, { all, any, has }), heldBy(holders)]);
+    const has = (field, part) =>
+      field !== "codes" && (excused.includes(part) || holds(part, partnerId));
+    return all([searchCondition(search, { all, any, has }), heldBy(memberId)]);
   });
 
 /** The same condition, read from these few ids if there are any, and not from its own index. */
@@ -84,9 +93,9 @@ export const narrowedTo = (column, few, condition) =>
 
 /** The condition of a list of an indexed table: those `conditions` that are set, and its search. */
 export const withSearch = async (db, table, conditions, options) => {
-  const { search, holders, names = "searchName" } = options;
+  const { search, names = "searchName", ...holders } = options;
   const columns = { names: [`${table}.${names}`], phones: [`${table}.phone`] };
   const wanted = allOf([...conditions, search && matching(search, columns)].filter(Boolean));
-  const few = search && (await findFewMatches(db, table, search, { holders }));
+  const few = search && (await findFewMatches(db, table, search, holders));
   return narrowedTo(`${table}.id`, few, wanted);
 };

@@ -1,6 +1,7 @@
 // Folds every searched name again, and gives each large table an index such as "leadsSearch".
-// It holds every run of up to three characters in a row's text, and the ids of the row's holders,
-// so that any part of a word is looked up within one firm. Triggers keep it in step.
+// Its terms are the short runs of characters in a row's text, by which any part of a word is looked
+// up, and the ids of the row's holders. The runs of three are there again after a tag, the end of
+// the firm's id, so that a firm's search reads no other firm's rows. Triggers keep it in step.
 import { sql } from "kysely";
 import { searchTextOf } from "#rules/folding/v1";
 
@@ -15,19 +16,22 @@ const FOLDED = [
   ["units", "searchText", (row) => [`Tower ${row.tower} ${row.label}`]],
 ];
 
+// Each text has the lengths of its runs.
+const OF_PERSON = { searchName: [1, 2, 3], phone: [3] };
 const INDEXED = [
-  { table: "leads", texts: ["searchName", "phone"], holders: ["partnerId", "ownerMemberId"] },
-  { table: "members", texts: ["searchName", "phone"], holders: ["partnerId"] },
-  { table: "partners", texts: ["searchText", "phone"], holders: [] },
-  { table: "visits", texts: ["code"], holders: [], lengths: [3] },
+  { table: "leads", texts: OF_PERSON, holders: ["partnerId", "ownerMemberId"] },
+  { table: "members", texts: OF_PERSON, holders: ["partnerId"] },
+  { table: "partners", texts: { searchText: [1, 2, 3], phone: [3] }, holders: [] },
 ];
 
-const NEW_COLUMNS = [
+const NEW_COLUMNS_AND_INDEXES = [
   `alter table partners add column "searchName" text not null default ''`,
   `alter table projects add column "searchText" text not null default ''`,
   `drop index "units_projectId_searchKey"`,
   `alter table units rename column "searchKey" to "searchText"`,
   `create unique index "units_projectId_tower_label" on units ("projectId", tower, label)`,
+  // With "visits_code", these find three or more characters of a gate code, wherever they start.
+  ...[2, 3, 4].map((at) => `create index visits_code_from_${at} on visits (substr(code, ${at}))`),
 ];
 
 const foldAgain = async (db, [table, column, namesOf]) => {
@@ -44,54 +48,81 @@ const foldAgain = async (db, [table, column, namesOf]) => {
 };
 
 // The pieces of SQL below read a row by the name "new", as a trigger does.
-const textOf = (columns) => `lower(${columns.map((name) => `new."${name}"`).join(" || ' ' || ")})`;
 const termOf = (id) => `'id' || replace(coalesce(${id}, ''), '-', '')`;
 const termsOf = (columns) => columns.map((name) => termOf(`new."${name}"`));
-const listOf = (columns) => columns.map((name) => `"${name}"`).join(", ");
+const columnsOf = ({ texts, holders }) =>
+  [...Object.keys(texts), ...holders].map((name) => `"${name}"`).join(", ");
+
+const FIRM_TAG = `substr(coalesce(new."partnerId", ''), 31)`;
+
+/** Each text, with the `[length, prefix]` of each kind of its runs. */
+const runsIn = ({ texts, holders }) =>
+  Object.entries(texts).map(([name, lengths]) => ({
+    text: `lower(new."${name}")`,
+    kinds: [
+      ...lengths.map((length) => [length, ""]),
+      ...(holders.includes("partnerId") ? [[3, `${FIRM_TAG} || `]] : []),
+    ],
+  }));
 
 const POSTGRES = {
-  before: [
-    `drop view "leadSearch"`,
-    `drop index leads_trigrams`,
-    `create function search_terms(searched text, lengths integer[]) returns text[]
-      language plpgsql immutable as $$ begin
-        return array(
-          select term from generate_series(1, length(searched)) place, unnest(lengths) size,
-            substr(searched, place, size) term
-          where strpos(term, ' ') = 0 and length(term) = size);
-      end $$`,
-  ],
-  index: ({ table, texts, holders, lengths }) => {
-    const terms = `array_to_tsvector(search_terms(${textOf(texts)}, array[${lengths}])
-      || array[${termsOf(holders)}]::text[])`;
+  before: [`drop view "leadSearch"`, `drop index leads_trigrams`],
+  index: (indexed) => {
+    const { table, holders } = indexed;
+    const index = `"${table}Search"`;
+    const runs = runsIn(indexed).flatMap(({ text, kinds }) =>
+      kinds.map(
+        ([length, prefix]) => `array(select ${prefix}run from (
+          select substr(${text}, generate_series(1, length(${text}) - ${length - 1}), ${length}) run
+        ) runs where strpos(run, ' ') = 0)`,
+      ),
+    );
+    const terms = `array_to_tsvector(${runs.join(" || ")} || array[${termsOf(holders)}]::text[])`;
+    // New terms wait in the index's pending list, and are merged together. Every search reads
+    // that list, so it is kept short, except within a statement that adds many rows.
+    const trigger = `returns trigger language plpgsql
+      set gin_pending_list_limit = '64kB' set jit = off`;
     return [
-      `create table "${table}Search" (
+      `create table ${index} (
         id text collate "C" primary key references ${table} on delete cascade,
         terms tsvector not null)`,
-      `insert into "${table}Search" select id, ${terms} from ${table} as new`,
-      `create index on "${table}Search" using gin (terms) with (fastupdate = off)`,
-      `create function index_${table}() returns trigger language plpgsql as $$ begin
-        insert into "${table}Search" values (new.id, ${terms})
-        on conflict (id) do update set terms = excluded.terms;
+      `insert into ${index} select id, ${terms} from ${table} as new`,
+      `create index ${table}_terms on ${index} using gin (terms)`,
+      `create function index_new_${table}() ${trigger} as $$
+        #variable_conflict use_column
+        declare are_many boolean := (select count(*) > 100 from added);
+        begin
+          if are_many then set local gin_pending_list_limit = '16MB'; end if;
+          insert into ${index} select id, ${terms} from added as new;
+          if are_many then perform gin_clean_pending_list(to_regclass('${table}_terms')); end if;
+          return null;
+        end $$`,
+      `create trigger make_searchable after insert on ${table} referencing new table as added
+        for each statement execute function index_new_${table}()`,
+      `create function index_edited_${table}() ${trigger} as $$ begin
+        update ${index} set terms = ${terms} where id = new.id;
         return null;
       end $$`,
-      `create trigger keep_searchable after insert or update of ${listOf([...texts, ...holders])}
-        on ${table} for each row execute function index_${table}()`,
+      `create trigger keep_searchable after update of ${columnsOf(indexed)} on ${table}
+        for each row execute function index_edited_${table}()`,
     ];
   },
 };
 
 const SQLITE = {
   before: [`drop trigger lead_added`, `drop trigger lead_edited`, `drop table "leadSearch"`],
-  index: ({ table, texts, holders, lengths }) => {
+  index: (indexed) => {
+    const { table, holders } = indexed;
     const index = `"${table}Search"`;
-    const runs = `(
-      with recursive tails(tail) as (
-        select ${textOf(texts)} union all select substr(tail, 2) from tails where tail != '')
-      select group_concat(${lengths.map((length) => `substr(tail, 1, ${length})`).join(" || ' ' || ")}, ' ')
-      from tails)`;
+    const spaced = (pieces) => pieces.join(" || ' ' || ");
+    const runs = runsIn(indexed).map(({ text, kinds }) => {
+      const heads = kinds.map(([length, prefix]) => `${prefix}substr(tail, 1, ${length})`);
+      return `(with recursive tails(tail) as (
+          select ${text} union all select substr(tail, 2) from tails where tail != '')
+        select group_concat(${spaced(heads)}, ' ') from tails)`;
+    });
     // A row's own id is a term too, by which its entry is found again.
-    const terms = [runs, ...termsOf(["id", ...holders])].join(" || ' ' || ");
+    const terms = spaced([...runs, ...termsOf(["id", ...holders])]);
     const add = `insert into ${index} values (new.id, ${terms});`;
     const remove = `delete from ${index} where ${index} match ${termOf("old.id")};`;
     return [
@@ -101,7 +132,7 @@ const SQLITE = {
       `insert into ${index} select id, ${terms} from ${table} as new`,
       `create trigger ${table}_added after insert on ${table} begin ${add} end`,
       `create trigger ${table}_removed after delete on ${table} begin ${remove} end`,
-      `create trigger ${table}_edited after update of ${listOf([...texts, ...holders])} on ${table}
+      `create trigger ${table}_edited after update of ${columnsOf(indexed)} on ${table}
         begin ${remove} ${add} end`,
     ];
   },
@@ -112,7 +143,7 @@ export const up = async ({ db, isPostgres }) => {
     for (const statement of statements) await sql.raw(statement).execute(db);
   };
   const { before, index } = isPostgres ? POSTGRES : SQLITE;
-  await run([...before, ...NEW_COLUMNS]);
+  await run([...before, ...NEW_COLUMNS_AND_INDEXES]);
   for (const folded of FOLDED) await foldAgain(db, folded);
-  await run(INDEXED.flatMap((indexed) => index({ lengths: [1, 2, 3], ...indexed })));
+  await run(INDEXED.flatMap(index));
 };

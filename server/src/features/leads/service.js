@@ -41,9 +41,12 @@ export const listLeads = async (ctx, { search, status, memberId, projectId, ...p
     memberId && sql`leads."ownerMemberId" = ${memberId}`,
     projectId && sql`leads."projectId" = ${projectId}`,
   ];
-  const holders = [caller.partnerId, memberId, caller.role === "member" && caller.id];
+  const holders = {
+    partnerId: caller.partnerId,
+    memberId: caller.role === "member" ? caller.id : memberId,
+  };
   const leads = selectAnyLeads(ctx).where(
-    await withSearch(db, "leads", conditions, { search, holders }),
+    await withSearch(db, "leads", conditions, { search, ...holders }),
   );
   return readPage(leads, page, { keys: ["leads.updatedAt", "leads.id"], present: presentLead });
 };

@@ -39,9 +39,11 @@ export const listMembers = async ({ db, caller }, { partnerId, active, search, .
     partnerId && sql`members."partnerId" = ${partnerId}`,
     active != null && sql`members.active = ${Number(active)}`,
   ];
-  const holders = [caller.partnerId, partnerId];
   const members = selectTeam(db).where(
-    await withSearch(db, "members", conditions, { search, holders }),
+    await withSearch(db, "members", conditions, {
+      search,
+      partnerId: caller.partnerId ?? partnerId,
+    }),
   );
   return readPage(members, page, { keys: ["members.id"], direction: "asc", present });
 };

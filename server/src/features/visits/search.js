@@ -1,6 +1,7 @@
+import { sql } from "kysely";
 import { partsSought } from "#rules/search";
-import { couldBeInCode } from "#rules/visits/code";
-import { allOf, isAmong } from "../../db/rows.js";
+import { CODE_LENGTH, couldBeInCode } from "#rules/visits/code";
+import { allOf, anyOf } from "../../db/rows.js";
 import { findFewMatches, lookUp, matching, narrowedTo } from "../../db/search.js";
 
 const BUYER = { names: ["leads.searchName"], phones: ["leads.phone"], codes: ["visits.code"] };
@@ -9,11 +10,18 @@ const BUYER_AGENT_AND_FIRM = {
   names: [...BUYER.names, "members.searchName", "partners.searchName"],
 };
 
+// Each has an index.
+const CODE_ENDINGS = ["code", "substr(code, 2)", "substr(code, 3)", "substr(code, 4)"].map(sql.raw);
+
 const findLeadsByCode = async (db, search) => {
   const parts = partsSought(search, "codes").filter(couldBeInCode);
-  const ids = await lookUp(db, "visits", ({ any, holds }) => any(parts.map(holds)));
-  if (!ids?.length) return ids;
-  const visits = await db.selectFrom("visits").select("leadId").where(isAmong("id", ids)).execute();
+  if (parts.length === 0) return [];
+  const starts = parts.flatMap((part) =>
+    CODE_ENDINGS.slice(0, CODE_LENGTH - part.length + 1).map(
+      (ending) => sql`${ending} between ${part.toUpperCase()} and ${`${part.toUpperCase()}~`}`,
+    ),
+  );
+  const visits = await db.selectFrom("visits").select("leadId").where(anyOf(starts)).execute();
   return visits.map(({ leadId }) => leadId);
 };
 
@@ -22,14 +30,14 @@ const prepareSearch = async (db, search, columns, options) => {
     findFewMatches(db, "leads", search, options),
     findLeadsByCode(db, search),
   ]);
-  const few = named && coded && [...named, ...coded];
+  const few = named && [...named, ...coded];
   return (condition) =>
     narrowedTo("visits.leadId", few, allOf([condition, matching(search, columns)]));
 };
 
 /** Gives a function that adds a search by buyer or gate code to a condition on visits. */
 export const searchByBuyer = (db, search, partnerId) =>
-  prepareSearch(db, search, BUYER, { holders: [partnerId] });
+  prepareSearch(db, search, BUYER, { partnerId });
 
 /** The same, also by agent or firm. The query must join `partners`. */
 export const searchByAnyone = async (db, search) => {
