@@ -2,6 +2,7 @@ import { createHmac } from "node:crypto";
 import { LONGEST_SAVE_KEY, SAVE_REMEMBERED_FOR } from "#rules/changes";
 import { shiftInstant } from "#rules/time";
 import { isOutOfReach } from "./access/reach.js";
+import { compileOnce } from "./db/compile-once.js";
 import { conflict, invalid } from "./refusals.js";
 
 // In place of a body's hash, for a key that was asked about before its save arrived.
@@ -14,17 +15,24 @@ const hashOf = (secret, value) =>
 const keyHashOf = ({ caller }, { secret, method, path, key }) =>
   hashOf(secret, [caller.id, method, path, key]);
 
-/** Takes a free key and gives null, or gives what holds it, once that one's transaction ends. */
-const claimKey = async ({ db, now }, keyHash, bodyHash) => {
-  const claim = { bodyHash, reply: null, expiresAt: shiftInstant(now, SAVE_REMEMBERED_FOR) };
-  const claimed = await db
+const insertClaim = compileOnce(({ db, now }, { keyHash, claim }) =>
+  db
     .insertInto("rememberedReplies")
     .values({ keyHash, ...claim })
     .onConflict((existing) =>
       existing.column("keyHash").doUpdateSet(claim).where("rememberedReplies.expiresAt", "<=", now),
     )
-    .returning("keyHash")
-    .executeTakeFirst();
+    .returning("keyHash"),
+);
+
+const rememberReply = compileOnce(({ db }, { keyHash, reply }) =>
+  db.updateTable("rememberedReplies").set({ reply }).where("keyHash", "=", keyHash),
+);
+
+/** Takes a free key and gives null, or gives what holds it, once that one's transaction ends. */
+const claimKey = async ({ db, now }, keyHash, bodyHash) => {
+  const claim = { bodyHash, reply: null, expiresAt: shiftInstant(now, SAVE_REMEMBERED_FOR) };
+  const [claimed] = await insertClaim({ db, now }, { keyHash, claim });
   if (claimed) return null;
   return db
     .selectFrom("rememberedReplies")
@@ -64,11 +72,7 @@ export const onceForKey = async (ctx, request, act) => {
   const first = await claimKey(ctx, keyHash, bodyHash);
   if (!first) {
     const result = await act();
-    await ctx.db
-      .updateTable("rememberedReplies")
-      .set({ reply: JSON.stringify(result) })
-      .where("keyHash", "=", keyHash)
-      .execute();
+    await rememberReply(ctx, { keyHash, reply: JSON.stringify(result) });
     return result;
   }
 

@@ -1,7 +1,7 @@
 // Always on SQLite, which has no statistics here, and so plans a few rows as it would a million.
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { CompiledQuery, DefaultQueryCompiler } from "kysely";
+import { CompiledQuery, DefaultQueryExecutor } from "kysely";
 import { claimDue } from "../src/features/events/outbox.js";
 import { recordAll } from "../src/features/events/record.js";
 import { makeEverything } from "./support/everything.js";
@@ -18,10 +18,10 @@ after(() => world.close());
 
 /** The steps of the plan of each query that this work runs. */
 const plansOf = async (t, work) => {
-  const compiling = t.mock.method(DefaultQueryCompiler.prototype, "compileQuery");
+  const executing = t.mock.method(DefaultQueryExecutor.prototype, "executeQuery");
   await work();
-  const queries = compiling.mock.calls.map(({ result }) => result);
-  compiling.mock.restore();
+  const queries = executing.mock.calls.map((call) => call.arguments[0]);
+  executing.mock.restore();
   const explain = async ({ sql, parameters }) => {
     const query = CompiledQuery.raw(`explain query plan ${sql}`, parameters);
     return (await world.db.executeQuery(query)).rows.map(({ detail }) => detail);

@@ -1,6 +1,7 @@
 // Which records each caller may see. A record outside that reach does not exist for them.
 import { sql } from "kysely";
 import { may, projectsFor } from "#rules/permissions";
+import { compileOnce } from "../db/compile-once.js";
 import { isAmong, unindexed } from "../db/rows.js";
 import { notFound } from "../refusals.js";
 
@@ -116,19 +117,27 @@ export const selectOfLead = ({ db, caller }, table, leadId) =>
     .where(`${table}.leadId`, "=", leadId)
     .where(unindexed(reachOf(caller, table)));
 
-/** The row that a query on `table` has for this id, or a 404. */
-export const oneOrNotFound = async (query, table, id) => {
-  const row = await query.where(`${table}.id`, "=", id).executeTakeFirst();
+/** The first of these rows of `table`, or a 404. */
+export const firstOrNotFound = ([row], table) => {
   if (!row) throw notFound(REACH[table].what);
   return row;
 };
 
-export const findInReach = (ctx, table, id) =>
-  oneOrNotFound(selectInReach(ctx, table).selectAll(), table, id);
+/** The row that a query on `table` has for this id, or a 404. */
+export const oneOrNotFound = async (query, table, id) =>
+  firstOrNotFound(await query.where(`${table}.id`, "=", id).execute(), table);
+
+const selectById = (ctx, id, table) =>
+  selectInReach(ctx, table).selectAll().where(`${table}.id`, "=", id);
+const readById = compileOnce(selectById);
+const lockById = compileOnce((...given) => selectById(...given).forNoKeyUpdate());
+
+export const findInReach = async (ctx, table, id) =>
+  firstOrNotFound(await readById(ctx, id, table), table);
 
 /** As `findInReach`, holding the row until the transaction ends; see `lockRow` for the order. */
-export const lockInReach = (ctx, table, id) =>
-  oneOrNotFound(selectInReach(ctx, table).selectAll().forNoKeyUpdate(), table, id);
+export const lockInReach = async (ctx, table, id) =>
+  firstOrNotFound(await lockById(ctx, id, table), table);
 
 /** Whether this id is that of a record, of any kind, which the caller may not see. */
 export const isOutOfReach = async (ctx, id) => {

@@ -3,10 +3,13 @@
 // A filter is not written on a CASE, which PostgreSQL takes for rare, and so sorts the whole list.
 import { sql } from "kysely";
 import { indiaDate, startOfIndiaDay } from "#rules/time";
+import { derived } from "./compile-once.js";
+
+export const today = derived(indiaDate);
 
 /** As `firmAt` in the rules, which does the same for a row at hand. */
 export const firmStatusAt = (now) => sql`(case
-  when partners.status = 'approved' and partners."reraExpiry" < ${indiaDate(now)} then 'suspended'
+  when partners.status = 'approved' and partners."reraExpiry" < ${today(now)} then 'suspended'
   else partners.status end)`;
 
 export const unitStateAt = (now) =>
@@ -36,7 +39,7 @@ export const hasBlockStatus = (status, now) => {
 };
 
 // Statuses are written as literals, so that the partial indexes are used.
-export const startOfToday = (now) => startOfIndiaDay(indiaDate(now));
+export const startOfToday = derived((now) => startOfIndiaDay(indiaDate(now)));
 const isDayOver = (now) => sql`visits."scheduledAt" < ${startOfToday(now)}`;
 const isDayToCome = (now) => sql`visits."scheduledAt" >= ${startOfToday(now)}`;
 

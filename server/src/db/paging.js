@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import * as z from "zod";
 import { invalid } from "../refusals.js";
+import { compileOnce } from "./compile-once.js";
 
 const keyText = z.string().regex(/^[^\0]*$/);
 
@@ -8,7 +9,7 @@ const nameOf = (key) => key.split(".").pop();
 const foreignCursor = () =>
   invalid({ cursor: "This cursor is not from this list. Start from the first page." });
 
-const readCursor = (cursor, keys, integerKeys) => {
+const readCursor = (cursor, { keys, integerKeys = [] }) => {
   const shape = z.tuple(keys.map((key) => (integerKeys.includes(key) ? z.int32() : keyText)));
   try {
     return shape.parse(JSON.parse(Buffer.from(cursor, "base64url").toString()));
@@ -42,17 +43,28 @@ const toPage = (rows, limit, { keys, present = (row) => row }) => ({
  * that order makes every page cost the same.
  */
 export const readPage = async (query, { limit, cursor }, order) => {
-  const after = cursor && readCursor(cursor, order.keys, order.integerKeys ?? []);
+  const after = cursor && readCursor(cursor, order);
   return toPage(await inOrder(query, after, limit, order).execute(), limit, order);
 };
 
+/** As `readPage`, for a `build` that `compileOnce` takes. Gives `(ctx, page, values, fixed)`. */
+export const compilePage = (build, order) => {
+  const read = compileOnce((ctx, [after, values], [limit, fixed]) =>
+    inOrder(build(ctx, values, fixed), after, limit, order),
+  );
+  return async (ctx, { limit, cursor }, values, fixed) => {
+    const after = cursor && readCursor(cursor, order);
+    return toPage(await read(ctx, [after, values], [limit, fixed]), limit, order);
+  };
+};
+
 /**
- * The same for a list that no one index holds in order, latest first. Its `sections` follow one
- * another, and each merges several queries.
+ * As `readPage`, for a list that no one index holds in order, latest first. Its `sections`
+ * follow one another, and each merges several queries.
  */
 export const readSectionedPage = async (db, sections, { limit, cursor }, order) => {
   const keys = ["section", ...order.keys];
-  const [first, ...after] = cursor ? readCursor(cursor, keys, ["section"]) : [-1];
+  const [first, ...after] = cursor ? readCursor(cursor, { keys, integerKeys: ["section"] }) : [-1];
   const parts = sections.flatMap((queries, section) =>
     (section < first ? [] : queries).map((query) => {
       const part = inOrder(query, section === first && after, limit, order);

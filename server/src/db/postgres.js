@@ -1,46 +1,27 @@
-import { CompiledQuery, PostgresDialect, PostgresDriver, PostgresQueryCompiler } from "kysely";
+import { PostgresDialect, PostgresQueryCompiler } from "kysely";
 import pg from "pg";
 import { withLiteralLimits } from "./literal-limits.js";
-
-const MAX_PREPARED = 1000;
-// Longer lists of values vary in length, and would use up the names.
-const MAX_VALUES_PREPARED = 64;
-const statementNames = new Map();
-
-const nameOf = (text) => {
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED) {
-    statementNames.set(text, `s${statementNames.size}`);
-  }
-  return statementNames.get(text);
-};
-
-// A named statement is parsed and planned once for each connection.
-class PreparingClient extends pg.Client {
-  query(text, values, ...rest) {
-    if (!values?.length || values.length > MAX_VALUES_PREPARED)
-      return super.query(text, values, ...rest);
-    return super.query({ name: nameOf(text), text, values });
-  }
-}
+import { connectionOn } from "./postgres-connection.js";
 
 const Compiler = withLiteralLimits(PostgresQueryCompiler);
 
-// One try at a lock. `inTransaction` makes more.
-const BEGIN = CompiledQuery.raw("begin; set local lock_timeout = 250");
-
-class ImpatientDriver extends PostgresDriver {
-  async beginTransaction(connection, settings) {
-    if (settings.isolationLevel || settings.accessMode) {
-      await super.beginTransaction(connection, settings);
-    } else await connection.executeQuery(BEGIN);
+const beginFor = ({ isolationLevel, accessMode }, waitLimit) => {
+  if (isolationLevel || accessMode) {
+    return `begin isolation level ${isolationLevel ?? "read committed"} ${accessMode ?? ""}`;
   }
-}
+  // One try at a lock. `inTransaction` makes more.
+  return waitLimit ? "begin; set local lock_timeout = 250" : "begin";
+};
 
-const dialectOf = (pool, Driver) =>
-  Object.assign(new PostgresDialect({ pool }), {
-    createDriver: () => new Driver({ pool }),
-    createQueryCompiler: () => new Compiler(),
-  });
+const createDriver = (pool, waitLimit) => ({
+  init: async () => undefined,
+  acquireConnection: async () => connectionOn(await pool.connect()),
+  beginTransaction: async (connection, settings) => connection.begin(beginFor(settings, waitLimit)),
+  commitTransaction: (connection) => connection.commit(),
+  rollbackTransaction: (connection) => connection.rollback(),
+  releaseConnection: async (connection) => connection.release(),
+  destroy: () => pool.end(),
+});
 
 // PostgreSQL frees the locks of a server that has gone silent, so that the others can go on. These
 // are set once connected, since a pooler may refuse them as parameters of the connection.
@@ -70,7 +51,7 @@ export const postgresDialect = (connectionString, waitLimit) => {
   const pool = new pg.Pool({
     connectionString,
     types,
-    Client: PreparingClient,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
@@ -80,5 +61,8 @@ export const postgresDialect = (connectionString, waitLimit) => {
   // Unheard, these would end the process. Whoever uses a lost connection gets the error too.
   pool.on("error", () => undefined);
   pool.on("connect", (client) => client.on("error", () => undefined));
-  return dialectOf(pool, waitLimit ? ImpatientDriver : PostgresDriver);
+  return Object.assign(new PostgresDialect({ pool }), {
+    createDriver: () => createDriver(pool, waitLimit),
+    createQueryCompiler: () => new Compiler(),
+  });
 };

@@ -3,6 +3,7 @@ import { setImmediate as letOthersRun } from "node:timers/promises";
 import { sql } from "kysely";
 import { v7 } from "uuid";
 import { CLOCK_LEAP } from "../clock.js";
+import { compileOnce } from "./compile-once.js";
 
 let last = { msecs: 0, seq: 0 };
 
@@ -17,9 +18,11 @@ export const newId = () => {
   return v7(last);
 };
 
+const insert = compileOnce(({ db }, rows, table) => db.insertInto(table).values(rows));
+
 export const insertRow = async (db, table, values) => {
   const row = { id: newId(), ...values };
-  await db.insertInto(table).values(row).execute();
+  await insert({ db }, row, table);
   return row;
 };
 
@@ -29,10 +32,7 @@ const ROWS_PER_INSERT = 1000;
 export const insertAll = async (db, table, rows) => {
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
     if (start > 0) await letOthersRun();
-    await db
-      .insertInto(table)
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .execute();
+    await insert({ db }, rows.slice(start, start + ROWS_PER_INSERT), table);
   }
 };
 
@@ -47,16 +47,18 @@ export const insertRows = (db, table, rows) =>
 export const updateRow = (db, table, id, changes) =>
   db.updateTable(table).set(changes).where("id", "=", id).returningAll().executeTakeFirstOrThrow();
 
-export const readRow = (db, table, id) =>
-  db.selectFrom(table).selectAll().where("id", "=", id).executeTakeFirst();
+const selectById = ({ db }, id, table) => db.selectFrom(table).selectAll().where("id", "=", id);
+const readById = compileOnce(selectById);
+const lockById = compileOnce((...given) => selectById(...given).forNoKeyUpdate());
+
+export const readRow = async (db, table, id) => (await readById({ db }, id, table))[0];
 
 /**
  * Reads a row and holds it until the transaction ends. Whatever is counted and then inserted
  * locks its parent first, in this order: partner, member, lead, visit, project, slot, unit,
  * booking, invoice. Several rows of one table are locked in the order of their ids.
  */
-export const lockRow = (db, table, id) =>
-  db.selectFrom(table).selectAll().where("id", "=", id).forNoKeyUpdate().executeTakeFirst();
+export const lockRow = async (db, table, id) => (await lockById({ db }, id, table))[0];
 
 /** A condition that also takes an empty list, which PostgreSQL's IN does not. */
 export const isAmong = (column, values) =>

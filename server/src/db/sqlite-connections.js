@@ -49,7 +49,8 @@ const connect = (source) => {
   database.pragma(`journal_size_limit = ${LOG_BYTES_KEPT}`);
   const statements = new LRUCache({ max: 1000 });
   const prepared = (sql) => {
-    if (statements.has(sql)) return statements.get(sql);
+    const known = statements.get(sql);
+    if (known) return known;
     // Those already prepared would go on using the old names of columns.
     if (CHANGES_SCHEMA.test(sql)) statements.clear();
     return statements.set(sql, prepare(database, sql)).get(sql);

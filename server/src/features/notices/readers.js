@@ -1,8 +1,9 @@
 // Who an event is told to. An audience is `{kind, key}`, so that those of many events are read
-// together, in one query for each kind.
+// together, in one query.
 import { sql } from "kysely";
 import { hasDutyAt } from "#rules/staff";
 import { dutiesOf } from "../../access/caller.js";
+import { compileOnce } from "../../db/compile-once.js";
 import { firmStatusAt } from "../../db/deadlines.js";
 
 export const toMember = (memberId) => ({ kind: "member", key: memberId });
@@ -21,6 +22,8 @@ const AGENT_OR_OWNER = sql`members.id = case when agent.active = 1 then agent.id
 const keyedBy = (column, members, keys) =>
   members.select(`${column} as key`).where(column, "in", keys);
 
+const unkeyed = (members) => members.select(sql`null`.as("key"));
+
 const KINDS = {
   member: (members, keys) => keyedBy("members.id", members, keys),
   agent: (members, keys) =>
@@ -32,32 +35,36 @@ const KINDS = {
   firm: (members, keys) => keyedBy("members.partnerId", members, keys),
   owner: (members, keys) => KINDS.firm(members, keys).where("members.role", "=", "owner"),
   approvedFirms: (members, _keys, now) =>
-    members
+    unkeyed(members)
       .innerJoin("partners", "partners.id", "members.partnerId")
       .where(firmStatusAt(now), "=", "approved"),
-  staff: (members) => members.where("members.role", "=", "staff").select(["duties", "projectIds"]),
+  staff: (members) => unkeyed(members).where("members.role", "=", "staff"),
 };
 
-const nameOf = ({ kind, key = null }) => `${kind} ${key}`;
+const READER = ["id", "name", "role", "phone", "mutedTopics", "duties", "projectIds"];
+
+const readKinds = compileOnce(({ db, now }, keysOfKinds) =>
+  Object.entries(keysOfKinds)
+    .map(([kind, keys]) =>
+      KINDS[kind](db.selectFrom("members"), keys, now)
+        .select([sql.lit(kind).as("kind"), ...READER.map((column) => `members.${column}`)])
+        .where("members.active", "=", 1),
+    )
+    .reduce((all, one) => all.unionAll(one)),
+);
+
+const nameOf = ({ kind, key }) => `${kind} ${key}`;
 
 /** Gives a function from each of these audiences to its active members. */
 export const findReaders = async ({ db, now }, audiences) => {
-  const found = new Map(audiences.map((audience) => [nameOf(audience), []]));
-  for (const kind of new Set(audiences.map((audience) => audience.kind))) {
-    const keys = new Set(audiences.filter((one) => one.kind === kind).map(({ key }) => key));
-    const members = await KINDS[kind](db.selectFrom("members"), [...keys], now)
-      .select([
-        "members.id",
-        "members.name",
-        "members.role",
-        "members.phone",
-        "members.mutedTopics",
-      ])
-      .where("members.active", "=", 1)
-      .execute();
-    for (const { key, mutedTopics, ...member } of members) {
-      found.get(nameOf({ kind, key })).push({ ...member, mutedTopics: JSON.parse(mutedTopics) });
-    }
+  const found = new Map();
+  const keysOfKinds = {};
+  for (const audience of audiences) {
+    if (!found.has(nameOf(audience))) (keysOfKinds[audience.kind] ??= []).push(audience.key);
+    found.set(nameOf(audience), []);
+  }
+  for (const row of found.size > 0 ? await readKinds({ db, now }, keysOfKinds) : []) {
+    found.get(nameOf(row)).push({ ...row, mutedTopics: JSON.parse(row.mutedTopics) });
   }
   return (audience) => {
     const members = found.get(nameOf(audience));

@@ -1,28 +1,31 @@
 import { sql } from "kysely";
 import { MAX_UNREAD_COUNTED } from "#rules/notices";
 import { findInReach, reachOf, selectInReach } from "../../access/reach.js";
-import { readPage } from "../../db/paging.js";
+import { compileOnce } from "../../db/compile-once.js";
+import { compilePage } from "../../db/paging.js";
 import { updateRow } from "../../db/rows.js";
 
 const present = ({ dueAt, ...row }) => ({ ...row, read: row.read === 1, moved: row.moved === 1 });
 
-const countUnread = async (ctx) => {
+const countUnread = compileOnce((ctx) => {
   const unread = selectInReach(ctx, "notices")
     .select("memberId")
     .where("read", "=", sql.lit(0))
     .limit(MAX_UNREAD_COUNTED);
-  const { count } = await ctx.db
-    .selectFrom(unread.as("unread"))
-    .select((eb) => eb.fn.countAll().as("count"))
-    .executeTakeFirstOrThrow();
-  return count;
-};
+  return ctx.db.selectFrom(unread.as("unread")).select((eb) => eb.fn.countAll().as("unreadCount"));
+});
+
+const readNotices = compilePage(
+  (ctx, after) => {
+    const notices = selectInReach(ctx, "notices").selectAll();
+    return after ? notices.where("id", ">", after) : notices;
+  },
+  { keys: ["id"], present },
+);
 
 export const listNotices = async (ctx, { after, ...page }) => {
-  let notices = selectInReach(ctx, "notices").selectAll();
-  if (after) notices = notices.where("id", ">", after);
-  const [list, unreadCount] = await Promise.all([
-    readPage(notices, page, { keys: ["id"], present }),
+  const [list, [{ unreadCount }]] = await Promise.all([
+    readNotices(ctx, page, after),
     countUnread(ctx),
   ]);
   return { ...list, unreadCount };

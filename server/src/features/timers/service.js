@@ -1,11 +1,9 @@
 // A timer is a row that says when to tell people something, or to tidy up. It runs in the
 // background, perhaps late, so no status may depend on it. A record has at most one of each kind.
+import { compileOnce } from "../../db/compile-once.js";
 
-/** Sets or moves timers: `[{targetId, kind, dueAt}]`. */
-export const setAllTimers = async ({ db }, timers) => {
-  const rows = timers.map((timer) => ({ ...timer, runAt: timer.dueAt }));
-  if (rows.length === 0) return;
-  await db
+const saveTimers = compileOnce(({ db }, rows) =>
+  db
     .insertInto("timers")
     .values(rows)
     .onConflict((existing) =>
@@ -14,8 +12,13 @@ export const setAllTimers = async ({ db }, timers) => {
         runAt: eb.ref("excluded.runAt"),
         failures: null,
       })),
-    )
-    .execute();
+    ),
+);
+
+/** Sets or moves timers: `[{targetId, kind, dueAt}]`. */
+export const setAllTimers = async ({ db }, timers) => {
+  const rows = timers.map((timer) => ({ ...timer, runAt: timer.dueAt }));
+  if (rows.length > 0) await saveTimers({ db }, rows);
 };
 
 /** The same on one record: `{kind: dueAt}`. */

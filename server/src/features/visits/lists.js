@@ -2,7 +2,7 @@
 import { cameFirst } from "#rules/visits/claims";
 import { reachOf } from "../../access/reach.js";
 import { IS_SETTLED, isLeftOpen, isOpenVisit } from "../../db/deadlines.js";
-import { readPage, readSectionedPage } from "../../db/paging.js";
+import { compilePage, readPage, readSectionedPage } from "../../db/paging.js";
 import { allOf, unindexed } from "../../db/rows.js";
 import { notFound } from "../../refusals.js";
 import { readRecords } from "../claims/record.js";
@@ -12,6 +12,7 @@ import { presentVisit, readHistories, selectAnyVisits } from "./queries.js";
 import { searchByBuyer } from "./search.js";
 
 const BY_TIME = { keys: ["visits.scheduledAt", "visits.id"], present: presentVisit };
+const SOONEST_FIRST = { ...BY_TIME, direction: "asc" };
 
 const forCaller = (ctx, visits) =>
   ctx.caller.role === "staff" ? withDeskFacts(ctx, visits) : visits;
@@ -23,23 +24,34 @@ const pageForCaller = async (ctx, { items, nextCursor }) => ({
 
 /** Soonest first. */
 export const readVisitPage = async (ctx, visits, page) =>
-  pageForCaller(ctx, await readPage(visits, page, { ...BY_TIME, direction: "asc" }));
+  pageForCaller(ctx, await readPage(visits, page, SOONEST_FIRST));
 
-export const listVisits = async (ctx, { segment, search, limit, cursor, ...filters }) => {
-  const { db, now } = ctx;
-  const conditions = visitConditions(now, filters);
+const selectPart = (ctx, { ids, found }, filters, condition) => {
   const reach = reachOf(ctx.caller, "visits");
-  conditions.push(filters.memberId || filters.leadId ? unindexed(reach) : reach);
+  const all = allOf([
+    ...visitConditions(ctx.now, { ...filters, ...ids }),
+    ids.memberId || ids.leadId ? unindexed(reach) : reach,
+    ids.leadId ? unindexed(condition) : condition,
+  ]);
+  return selectAnyVisits(ctx).where(found ? found(all) : all);
+};
 
+const selectUpcoming = (ctx, values, filters) =>
+  selectPart(ctx, values, filters, isOpenVisit(ctx.now));
+const readUpcoming = compilePage(selectUpcoming, SOONEST_FIRST);
+
+export const listVisits = async (ctx, query) => {
+  const { db, now } = ctx;
+  const { segment, search, limit, cursor, status, from, to, ...ids } = query;
   const found = search && (await searchByBuyer(db, search, ctx.caller.partnerId));
-  const part = (condition) => {
-    const all = allOf([...conditions, filters.leadId ? unindexed(condition) : condition]);
-    return selectAnyVisits(ctx).where(found ? found(all) : all);
-  };
   const page = { limit, cursor };
-  if (segment === "upcoming") return readVisitPage(ctx, part(isOpenVisit(now)), page);
-  const past = [part(IS_SETTLED), part(isLeftOpen(now))];
-  const sections = segment === "past" ? [past] : [[part(isOpenVisit(now))], past];
+  const sought = [
+    { ids, found },
+    { status, from, to },
+  ];
+  if (segment === "upcoming") return pageForCaller(ctx, await readUpcoming(ctx, page, ...sought));
+  const past = [IS_SETTLED, isLeftOpen(now)].map((part) => selectPart(ctx, ...sought, part));
+  const sections = segment === "past" ? [past] : [[selectUpcoming(ctx, ...sought)], past];
   return pageForCaller(ctx, await readSectionedPage(db, sections, page, BY_TIME));
 };
 

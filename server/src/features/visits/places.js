@@ -2,6 +2,7 @@
 import { sql } from "kysely";
 import { shiftDate, startOfIndiaDay } from "#rules/time";
 import { slotHolding } from "#rules/visits/slots";
+import { compileOnce } from "../../db/compile-once.js";
 import { isLapsedRequest, startOfToday } from "../../db/deadlines.js";
 
 /** A request that has lapsed is still in the stored count, and holds no place. */
@@ -28,6 +29,18 @@ const slotHeldBy = (visit) =>
     ? `${visit.projectId} ${slotHolding(visit.scheduledAt)}`
     : null;
 
+const addToSlots = compileOnce(({ db }, changes) =>
+  db
+    .insertInto("visitSlots")
+    .values(changes)
+    .onConflict((existing) =>
+      existing
+        .columns(["projectId", "startsAt"])
+        .doUpdateSet({ taken: sql`"visitSlots".taken + excluded.taken` }),
+    )
+    .returning(["projectId", "startsAt", "taken"]),
+);
+
 /**
  * Moves places as visits change, each `{before, after}`, and holds those slots until the transaction
  * ends. Gives for each how many other parties are in the slot that it enters, or 0 if it enters none.
@@ -49,16 +62,7 @@ export const movePlaces = async (db, moves) => {
     const [projectId, startsAt] = slot.split(" ");
     return { projectId, startsAt, taken: gains.get(slot) };
   });
-  const slots = await db
-    .insertInto("visitSlots")
-    .values(changes)
-    .onConflict((existing) =>
-      existing
-        .columns(["projectId", "startsAt"])
-        .doUpdateSet({ taken: sql`"visitSlots".taken + excluded.taken` }),
-    )
-    .returning(["projectId", "startsAt", "taken"])
-    .execute();
+  const slots = await addToSlots({ db }, changes);
   const taken = new Map(slots.map((slot) => [`${slot.projectId} ${slot.startsAt}`, slot.taken]));
   return entered.map((slot) => (slot ? taken.get(slot) - 1 : 0));
 };

@@ -1,7 +1,8 @@
 import { sql } from "kysely";
 import { groupBy } from "#rules/lists";
 import { LAPSE_REASON, dayEndOf } from "#rules/visits/actions";
-import { atOwnProjects, oneOrNotFound, reachOf } from "../../access/reach.js";
+import { atOwnProjects, firstOrNotFound, oneOrNotFound, reachOf } from "../../access/reach.js";
+import { compileOnce } from "../../db/compile-once.js";
 import { isLapsedRequest, visitStatusAt } from "../../db/deadlines.js";
 import { isAmong } from "../../db/rows.js";
 import { passUrlOf } from "./pass-link.js";
@@ -84,8 +85,9 @@ const selectTimes = ({ db, now }) =>
     .orderBy("scheduledAt");
 
 /** What the rules on clashes need to know of a lead's visits. */
-export const readLeadVisits = (ctx, leadId) =>
-  selectTimes(ctx).where("leadId", "=", leadId).execute();
+export const readLeadVisits = compileOnce((ctx, leadId) =>
+  selectTimes(ctx).where("leadId", "=", leadId),
+);
 
 /** The same for several leads, as a Map. */
 export const readVisitsOfLeads = async (ctx, leadIds) =>
@@ -151,13 +153,15 @@ export const readProjectChoices = ({ db, caller }) =>
     .orderBy("name")
     .execute();
 
+const readSiteById = compileOnce(({ db }, id) =>
+  db
+    .selectFrom("projects")
+    .select(["id", "name", "city", "address", "deskPhone", "visitRules"])
+    .where("id", "=", id),
+);
+
 /** A project as the visit rules and screens need it. */
 export const readSite = async ({ db }, projectId) => {
-  const columns = ["id", "name", "city", "address", "deskPhone", "visitRules"];
-  const project = await oneOrNotFound(
-    db.selectFrom("projects").select(columns),
-    "projects",
-    projectId,
-  );
+  const project = firstOrNotFound(await readSiteById({ db }, projectId), "projects");
   return { ...project, visitRules: JSON.parse(project.visitRules) };
 };
