@@ -83,11 +83,13 @@ export const compileOnce = (build) => {
 
     const dialect = db.getExecutor().adapter.constructor.name;
     const key = JSON.stringify([dialect, role, standing, duties, fixed]) + shape;
-    const compiled =
-      compiledFor.get(key) ?? compiledFor.set(key, compile(withPlaceholders(given))).get(key);
-    const parameters = compiled.parameters.map((one) =>
-      one instanceof Placeholder ? one.read(bound) : one,
-    );
-    return (await db.executeQuery({ ...compiled, parameters })).rows;
+    const {
+      query,
+      queryId,
+      sql,
+      parameters: places,
+    } = compiledFor.get(key) ?? compiledFor.set(key, compile(withPlaceholders(given))).get(key);
+    const parameters = places.map((one) => (one instanceof Placeholder ? one.read(bound) : one));
+    return (await db.executeQuery({ query, queryId, sql, parameters })).rows;
   };
 };

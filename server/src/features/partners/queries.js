@@ -3,6 +3,7 @@ import { searchTextOf } from "#rules/search";
 import { firmAt } from "#rules/standing";
 import { plainText } from "#rules/text";
 import { lockInReach } from "../../access/reach.js";
+import { compileOnce } from "../../db/compile-once.js";
 import { updateRow } from "../../db/rows.js";
 import { nameColumns } from "../members/name.js";
 
@@ -36,13 +37,16 @@ export const findSubmission = (db, partnerId, status) =>
     .limit(1)
     .executeTakeFirst();
 
-/** The one that waits, else the newest. Ids from two servers' clocks need not be in order. */
-export const findLatestSubmission = (db, partnerId) =>
+const readLatestSubmission = compileOnce(({ db }, partnerId) =>
   selectSubmissionsOf(db, partnerId)
     .orderBy((eb) => eb("submissions.status", "=", "pending"), "desc")
     .orderBy("submissions.id", "desc")
-    .limit(1)
-    .executeTakeFirst();
+    .limit(1),
+);
+
+/** The one that waits, else the newest. Ids from two servers' clocks need not be in order. */
+export const findLatestSubmission = async (db, partnerId) =>
+  (await readLatestSubmission({ db }, partnerId))[0];
 
 /** The columns of a firm that holds this submission's details. */
 export const partnerColumns = (submission) => {

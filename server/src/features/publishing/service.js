@@ -1,8 +1,8 @@
 // What staff publish to every approved firm: the tables offers, collaterals and projectUpdates.
 import { isOfferValid } from "#rules/publishing";
-import { indiaDate } from "#rules/time";
 import { findInReach, lockInReach, oneOrNotFound, selectInReach } from "../../access/reach.js";
-import { readPage } from "../../db/paging.js";
+import { today } from "../../db/deadlines.js";
+import { compilePage, readPage } from "../../db/paging.js";
 import { insertRow } from "../../db/rows.js";
 import { invalid } from "../../refusals.js";
 import { record } from "../events/record.js";
@@ -25,13 +25,14 @@ export const listOfProject = (ctx, table, { projectId, ...page }) => {
 };
 
 /** The offers that still hold. An offer with no project holds for every project. */
-export const listOffers = (ctx, { projectId, ...page }) => {
-  let offers = selectPublished(ctx, "offers").where("validUntil", ">=", indiaDate(ctx.now));
-  if (projectId) {
-    offers = offers.where((eb) => eb("projectId", "=", projectId).or("projectId", "is", null));
-  }
-  return readPage(offers, page, { keys: ["offers.id"] });
+const selectOffers = (ctx, projectId) => {
+  const offers = selectPublished(ctx, "offers").where("validUntil", ">=", today(ctx.now));
+  if (!projectId) return offers;
+  return offers.where((eb) => eb("projectId", "=", projectId).or("projectId", "is", null));
 };
+const readOffers = compilePage(selectOffers, { keys: ["offers.id"] });
+
+export const listOffers = (ctx, { projectId, ...page }) => readOffers(ctx, page, projectId);
 
 export const latestOffer = async (ctx) => (await listOffers(ctx, { limit: 1 })).items[0] ?? null;
 

@@ -2,6 +2,7 @@
 import { lastEndedStart } from "#rules/visits/clashes";
 import { isChangeable } from "#rules/visits/actions";
 import { atOwnProjects } from "../../access/reach.js";
+import { compileOnce } from "../../db/compile-once.js";
 import { isOpenVisit, isOutcomeDue, isWaitingRequest } from "../../db/deadlines.js";
 import { applyChanges } from "./acts.js";
 import { callingOff } from "./decisions.js";
@@ -28,13 +29,16 @@ export const cancelVisitsOfLostLead = async (ctx, lead) => {
   await applyChanges(ctx, changes);
 };
 
-/** The caller's next open visits. One that has ended unmarked gives way to those still ahead. */
-export const nextOpenVisits = async (ctx, count) => {
-  const open = selectVisits(ctx)
+const readOpenVisits = compileOnce((ctx, after, count) =>
+  soonestFirst(selectVisits(ctx))
     .where(isOpenVisit(ctx.now))
-    .where("visits.scheduledAt", ">", lastEndedStart(ctx.now));
-  return (await soonestFirst(open).limit(count).execute()).map(presentVisit);
-};
+    .where("visits.scheduledAt", ">", after)
+    .limit(count),
+);
+
+/** The caller's next open visits. One that has ended unmarked gives way to those still ahead. */
+export const nextOpenVisits = async (ctx, count) =>
+  (await readOpenVisits(ctx, lastEndedStart(ctx.now), count)).map(presentVisit);
 
 /** Latest first. */
 export const visitsOfLead = async (ctx, leadId) => {
