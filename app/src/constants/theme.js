@@ -23,6 +23,9 @@ export const shadows = {
   raised: { boxShadow: "0px 6px 20px #00000029" },
 };
 
+/** How far a skeleton fades, and in how many milliseconds. */
+export const PULSE = { opacity: 0.45, duration: 700 };
+
 export const GUTTER = 20;
 export const WIDE_WINDOW = 900;
 /** From here a table has room beside the side rail. */

@@ -1,23 +1,11 @@
-import { useEffect, useState } from "react";
-import { Animated, Platform, View } from "react-native";
+import { View } from "react-native";
 import { colors } from "../../constants/theme";
 import { Card } from "./Card";
+import { Pulse } from "./Pulse";
 
-export const Skeleton = ({ width = "100%", height = 14, radius = 8 }) => {
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const fadeTo = (toValue) =>
-      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: Platform.OS !== "web" });
-    const shimmer = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
-    shimmer.start();
-    return () => shimmer.stop();
-  }, [opacity]);
-  return (
-    <Animated.View
-      style={{ width, height, borderRadius: radius, backgroundColor: colors.line, opacity }}
-    />
-  );
-};
+export const Skeleton = ({ width = "100%", height = 14, radius = 8 }) => (
+  <Pulse style={{ width, height, borderRadius: radius, backgroundColor: colors.line }} />
+);
 
 /** Stands in for a list of rows, or of `cards`. */
 export const SkeletonList = ({ count = 5, cards = false }) => {
