@@ -1,44 +1,20 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useContext, useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
-import { Platform, View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner } from "../components/ui/Banner";
 import { IconButton } from "../components/ui/IconButton";
 import { SavesInDoubt } from "../components/ui/SaveNotes";
 import { TapShield } from "../components/ui/TapShield";
 import { Text } from "../components/ui/Text";
-import { COLUMN_WIDTHS, colors } from "../constants/theme";
 import { FocusContext, InSheetContext, ScrollerContext } from "../contexts/screen";
 import { useOwnSave } from "../hooks/useOwnSave";
 import { NOTING_TAPS } from "../hooks/useTapGuard";
 import { SheetLayer } from "./SheetLayer";
-
-const SLIDE = { duration: 220 };
-
-const Backdrop = (props) => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    opacity={0.4}
-    accessible={false}
-    accessibilityRole="none"
-    accessibilityLabel={null}
-  />
-);
-
-const StaticBackdrop = (props) => <Backdrop {...props} pressBehavior="none" />;
-
-const Handle = () => (
-  <View className="items-center pb-1 pt-2.5">
-    <View className="h-1 w-10 rounded-full bg-outline" />
-  </View>
-);
+import { SLIDE_TIME } from "./sheetLook";
+import { SheetPanel } from "./SheetPanel";
 
 const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
-  const sheet = useRef(null);
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
   const scroller = useRef(null);
   const content = useRef(null);
   const scrolling = useMemo(() => ({ view: scroller, content }), []);
@@ -82,69 +58,49 @@ const OpenSheet = ({ leaving, onGone, title, subtitle, tall, children }) => {
   const isGoing = leaving || closing;
   useEffect(() => {
     if (!isGoing) return;
-    sheet.current?.close();
-    // The sheet ignores a close that comes before it has been measured.
-    const timer = setTimeout(finish, SLIDE.duration);
+    // A panel ignores a close that comes before it has been measured.
+    const timer = setTimeout(finish, SLIDE_TIME);
     return () => clearTimeout(timer);
   }, [isGoing]);
 
   return (
     <SheetLayer title={title} onRequestClose={closeOrAsk}>
-      <BottomSheet
-        ref={sheet}
-        onClose={handleClose}
-        accessible={false}
-        accessibilityRole="none"
-        accessibilityLabel={null}
-        enablePanDownToClose={!typed}
-        // With a mouse, dragging the content selects text.
-        enableContentPanningGesture={Platform.OS !== "web"}
-        enableDynamicSizing={!tall}
-        snapPoints={tall ? ["90%"] : undefined}
-        topInset={insets.top + 24}
-        keyboardBlurBehavior="restore"
-        animationConfigs={SLIDE}
-        backdropComponent={typed ? StaticBackdrop : Backdrop}
-        handleComponent={Handle}
-        backgroundComponent={null}
-        style={{
-          marginHorizontal: Math.max(0, (window.width - COLUMN_WIDTHS.sheet) / 2),
-          backgroundColor: colors.white,
-          borderTopLeftRadius: 25,
-          borderTopRightRadius: 25,
-        }}
+      <SheetPanel
+        {...{ isGoing, tall }}
+        dismissible={!typed}
+        onDismiss={close}
+        onGone={handleClose}
+        scrollRef={scroller}
       >
-        <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled">
-          <View
-            ref={content}
-            collapsable={false}
-            className="gap-4 px-5"
-            style={{ paddingBottom: insets.bottom + 20 }}
-            {...NOTING_TAPS}
-          >
-            <View className="-mr-2.5 flex-row items-start gap-2">
-              <View className="flex-1 gap-1 pt-2">
-                <Text variant="heading" role="heading" aria-level={2}>
-                  {title}
-                </Text>
-                {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
-              </View>
-              <IconButton plain icon="x" tone="neutral" label="Close" onPress={closeOrAsk} />
+        <View
+          ref={content}
+          collapsable={false}
+          className="gap-4 px-5"
+          style={{ paddingBottom: insets.bottom + 20 }}
+          {...NOTING_TAPS}
+        >
+          <View className="-mr-2.5 flex-row items-start gap-2">
+            <View className="flex-1 gap-1 pt-2">
+              <Text variant="heading" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
             </View>
-            {asking && typed && (
-              <Banner
-                tone="warning"
-                message="What you typed has not been saved."
-                action={{ title: "Discard and close", onPress: close }}
-              />
-            )}
-            <InSheetContext value={inSheet}>
-              <ScrollerContext value={scrolling}>{children}</ScrollerContext>
-            </InSheetContext>
-            {isSaving && <SavesInDoubt onLayout={() => scroller.current?.scrollToEnd()} />}
+            <IconButton plain icon="x" tone="neutral" label="Close" onPress={closeOrAsk} />
           </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          {asking && typed && (
+            <Banner
+              tone="warning"
+              message="What you typed has not been saved."
+              action={{ title: "Discard and close", onPress: close }}
+            />
+          )}
+          <InSheetContext value={inSheet}>
+            <ScrollerContext value={scrolling}>{children}</ScrollerContext>
+          </InSheetContext>
+          {isSaving && <SavesInDoubt onLayout={() => scroller.current?.scrollToEnd()} />}
+        </View>
+      </SheetPanel>
       <TapShield />
     </SheetLayer>
   );
