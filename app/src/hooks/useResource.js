@@ -1,9 +1,9 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useContext, useMemo } from "react";
+import { useContext, useEffect, useMemo } from "react";
 import { MINUTE, SECOND } from "#rules/time";
 import { FocusContext } from "../contexts/screen";
 import { get, resourceQuery, withoutBlanks } from "../services/queries";
-import { FRESH_FOR } from "../services/queryCache";
+import { FRESH_FOR, queryClient } from "../services/queryCache";
 import { recordPath, savedRecord } from "../services/savedRecords";
 
 const POLL_EVERY = 30 * SECOND;
@@ -47,21 +47,39 @@ export const useRecord = (resource, id, options) =>
     ...options,
   });
 
+const pagedQuery = (path, filters) => ({
+  queryKey: [path, filters, "pages"],
+  queryFn: ({ pageParam: cursor, signal }) =>
+    get(path, { ...filters, ...(cursor && { cursor, limit: LATER_PAGE_SIZE }) }, signal),
+  initialPageParam: null,
+  getNextPageParam: (page) => page.nextCursor,
+});
+
+/**
+ * Reads a list's first page ahead of its screen, unless the phone has it. As with a stored list,
+ * the screen shows that at once and reads it again.
+ */
+export const usePrefetchedList = (path) =>
+  useEffect(() => {
+    const list = pagedQuery(path, {});
+    const { queryKey } = list;
+    if (queryClient.getQueryState(queryKey)) return;
+    queryClient
+      .prefetchInfiniteQuery(list)
+      .then(() => queryClient.invalidateQueries({ queryKey, exact: true, type: "inactive" }));
+  }, [path]);
+
 /** A list of `{items, nextCursor}` pages. Adds `items`, and `firstPage` for its totals. */
 export const usePagedResource = (path, params, options = {}) => {
   const filters = withoutBlanks(params);
-  const queryKey = [path ?? "", filters, "pages"];
+  const list = pagedQuery(path ?? "", filters);
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam: cursor, signal }) =>
-      get(path, { ...filters, ...(cursor && { cursor, limit: LATER_PAGE_SIZE }) }, signal),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    ...list,
     refetchInterval: (list) => !isLong(list) && POLL_EVERY,
     staleTime: (list) => (isLong(list) ? LONG_LIST_FRESH_FOR : FRESH_FOR),
     ...useSharedOptions(path, { persist: !filters.search, ...options }),
   });
   const pages = query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  return { ...query, queryKey, items, firstPage: pages?.[0] };
+  return { ...query, queryKey: list.queryKey, items, firstPage: pages?.[0] };
 };

@@ -12,11 +12,15 @@ import { serverNow } from "../../services/serverClock";
 import { toast } from "../../services/toast";
 import { useAction } from "../useAction";
 import { useEdit } from "../useEdit";
-import { usePagedResource, useResource } from "../useResource";
+import { usePagedResource, usePrefetchedList, useResource } from "../useResource";
 import { VISIT_ACTION, useVisitAction } from "./visits";
 
+const REQUESTS = "/visits/requests";
+
+export const usePrefetchedRequests = () => usePrefetchedList(REQUESTS);
+
 export const useRequests = (projectId) =>
-  usePagedResource("/visits/requests", { projectId }, { keepPrevious: true });
+  usePagedResource(REQUESTS, { projectId }, { keepPrevious: true });
 
 export const useDeskDay = (projectId, date) =>
   useResource("/visits/day", { projectId, date }, { keepPrevious: true, shows: ["projects"] });

@@ -7,7 +7,7 @@ import { useAction } from "../useAction";
 import { useDecision } from "../useDecision";
 import { useEdit } from "../useEdit";
 import { useList } from "../useList";
-import { useRecord } from "../useResource";
+import { usePrefetchedList, useRecord } from "../useResource";
 
 export const LEADS = {
   path: "/leads",
@@ -22,6 +22,8 @@ export const LEADS = {
 
 /** `filters` are `{search?, status?, memberId?, projectId?}`. */
 export const useLeadList = (filters) => useList(LEADS, filters);
+
+export const usePrefetchedLeads = () => usePrefetchedList(LEADS.path);
 
 export const savedLeadWithPhone = (phone) =>
   savedRows(LEADS, {}).find((lead) => lead.phone === phone);

@@ -1,0 +1,6 @@
+import { usePrefetchedRequests } from "../../hooks/api/desk";
+
+export const RequestsPrefetcher = () => {
+  usePrefetchedRequests();
+  return null;
+};
