@@ -10,6 +10,10 @@ const RULES = path.join(__dirname, "../rules/src");
 const ZOD_TRANSLATIONS = /zod.v4.locales.index\.c?js$/;
 const config = getDefaultConfig(__dirname);
 
+// A module runs when one of its named exports is first used, so the app starts with few of them.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.watchFolders.push(RULES);
 config.resolver.resolveRequest = (context, name, platform) => {
   if (name.startsWith("#rules/")) {

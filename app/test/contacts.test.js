@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { phone } from "expo-contacts";
 import * as Linking from "expo-linking";
-import LeadFormScreen from "../src/screens/leads/LeadFormScreen";
+import { LeadFormScreen } from "../src/screens/leads/LeadFormScreen";
 import { reportError } from "../src/services/crashReports";
 import { renderInApp } from "./support/render";
 
@@ -52,7 +52,7 @@ const importFrom = async (setup) => {
   fireEvent.press(importButton());
   // A second tap while the picker opens does nothing.
   fireEvent.press(importButton());
-  await waitFor(() => expect(screen.queryByRole("button", { busy: true })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole("button", { busy: true })).not.toBeOnTheScreen());
 };
 
 test("one number, however many times it is saved, fills the form at once", async () => {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { atIndiaTime, indiaDate, shiftDate, toInstant } from "#rules/time";
 import { StaffActions } from "../src/components/desk/StaffActions";
-import RequestsSection from "../src/components/desk/RequestsSection";
-import VisitRulesScreen from "../src/screens/desk/VisitRulesScreen";
+import { RequestsSection } from "../src/components/desk/RequestsSection";
+import { VisitRulesScreen } from "../src/screens/desk/VisitRulesScreen";
 import { Screen } from "../src/components/ui";
 import { api } from "../src/services/api";
 import { refreshScreens } from "../src/services/queryCache";

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import BookingDetailScreen from "../src/screens/earnings/BookingDetailScreen";
-import BookingFormScreen from "../src/screens/earnings/BookingFormScreen";
-import EarningsScreen from "../src/screens/earnings/EarningsScreen";
-import InvoiceDetailScreen from "../src/screens/earnings/InvoiceDetailScreen";
-import InvoiceFormScreen from "../src/screens/earnings/InvoiceFormScreen";
+import { BookingDetailScreen } from "../src/screens/earnings/BookingDetailScreen";
+import { BookingFormScreen } from "../src/screens/earnings/BookingFormScreen";
+import { EarningsScreen } from "../src/screens/earnings/EarningsScreen";
+import { InvoiceDetailScreen } from "../src/screens/earnings/InvoiceDetailScreen";
+import { InvoiceFormScreen } from "../src/screens/earnings/InvoiceFormScreen";
 import { api } from "../src/services/api";
 import { renderInApp } from "./support/render";
 import { PHONES, signInAs, withSampleServer } from "./support/server";

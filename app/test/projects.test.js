@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { Linking, Share } from "react-native";
-import ProjectDetailScreen from "../src/screens/projects/ProjectDetailScreen";
-import UnitImportScreen from "../src/screens/publish/UnitImportScreen";
+import { ProjectDetailScreen } from "../src/screens/projects/ProjectDetailScreen";
+import { UnitImportScreen } from "../src/screens/publish/UnitImportScreen";
 import { api } from "../src/services/api";
 import { expectConsoleError } from "./support/consoleErrors";
 import { cachedFiles } from "./support/files/fileSystem";

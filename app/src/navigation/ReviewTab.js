@@ -1,5 +1,5 @@
 import { useMe } from "../hooks/useMe";
-import ReviewScreen from "../screens/review/ReviewScreen";
+import { ReviewScreen } from "../screens/review/ReviewScreen";
 import { reviewSectionsFor } from "./routes";
 
 export const ReviewTab = (props) => (

@@ -1,5 +1,5 @@
 import { useIsRestoring, useQuery } from "@tanstack/react-query";
-import { Suspense, lazy, useEffect, useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 import { MINUTE, SECOND } from "#rules/time";
 import { useConfig } from "../hooks/api/config";
@@ -8,15 +8,26 @@ import { MeContext, describeAccount } from "../hooks/useMe";
 import { useOnline } from "../hooks/useOnline";
 import { selectSession } from "../redux/slices/session";
 import { LockedOutScreen, NoServerScreen, StartingScreen } from "../screens/sign-in/GateScreens";
-import SignInScreen from "../screens/sign-in/SignInScreen";
+import { SignInScreen } from "../screens/sign-in/SignInScreen";
 import { startCrashReports } from "../services/crashReports";
 import { SERVER_ADDRESS_PROBLEM } from "../services/serverAddress";
 import { meQuery } from "../redux/effects/session";
 import { loadSignedInApp } from "./loadSignedInApp";
 
-const SignedInApp = lazy(loadSignedInApp);
+// If this fails, signing in tries again and shows the failure.
+const preloadSignedInApp = () => loadSignedInApp().catch(() => {});
 
-const AccountGate = ({ lockout }) => {
+/** Not `lazy`, since Suspense keeps its fallback up for 300 ms however soon the code is there. */
+const useSignedInApp = (wanted) => {
+  const [{ SignedInApp, error }, setOutcome] = useState({});
+  useEffect(() => {
+    if (wanted) loadSignedInApp().then(setOutcome, (failure) => setOutcome({ error: failure }));
+  }, [wanted]);
+  if (error) throw error;
+  return SignedInApp;
+};
+
+const AccountGate = ({ lockout, SignedInApp }) => {
   const online = useOnline();
   const query = useQuery({
     ...meQuery,
@@ -27,23 +38,19 @@ const AccountGate = ({ lockout }) => {
   const me = useMemo(() => query.data && describeAccount(query.data), [query.data]);
   const hasNewDuties = useDutiesChange(me);
 
-  useEffect(() => {
-    loadSignedInApp();
-  }, []);
-
   if (lockout || (me && !me.may("useAccount"))) return <LockedOutScreen lockout={lockout} />;
   if (!me || hasNewDuties) return <StartingScreen query={query} />;
+  if (!SignedInApp) return <StartingScreen />;
   return (
     <MeContext value={me}>
-      <Suspense fallback={<StartingScreen />}>
-        <SignedInApp key={`${me.member.id} ${me.standing}`} />
-      </Suspense>
+      <SignedInApp key={`${me.member.id} ${me.standing}`} />
     </MeContext>
   );
 };
 
 const SignInGate = () => {
   const { signedIn, lockout } = useSelector(selectSession);
+  const SignedInApp = useSignedInApp(signedIn);
   const restoring = useIsRestoring();
   const sentryDsn = useConfig()?.sentryDsn;
 
@@ -53,9 +60,9 @@ const SignInGate = () => {
 
   if (restoring) return <StartingScreen />;
   return signedIn ? (
-    <AccountGate lockout={lockout} />
+    <AccountGate {...{ lockout, SignedInApp }} />
   ) : (
-    <SignInScreen onCodeSent={loadSignedInApp} />
+    <SignInScreen onBegin={preloadSignedInApp} />
   );
 };
 

@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { colors } from "../constants/theme";
 import { useMe } from "../hooks/useMe";
 import { SheetHost } from "../modals/SheetLayer";
+import { GestureRoot } from "./GestureRoot";
 import { linkingFor } from "./linking";
 import { screensFor, workersFor } from "./routes";
 import { ScreenPlace } from "./ScreenPlace";
@@ -28,13 +28,13 @@ const titleOf = (_options, route) =>
     .filter(Boolean)
     .join(" · ");
 
-const SignedInApp = () => {
+export const SignedInApp = () => {
   const me = useMe();
   const tabs = tabsFor(me);
   const screens = screensFor(me);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <NavigationContainer
         theme={THEME}
         linking={linkingFor(tabs, screens)}
@@ -47,10 +47,10 @@ const SignedInApp = () => {
             screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
           >
             {tabs.length > 0 && <Stack.Screen name="Tabs" component={TabNavigator} />}
-            {screens.map(({ name, component, options }) => (
+            {screens.map(({ name, getComponent, options }) => (
               <Stack.Screen
                 key={name}
-                {...{ name, component, options }}
+                {...{ name, getComponent, options }}
                 layout={({ children }) => <ScreenPlace>{children}</ScreenPlace>}
               />
             ))}
@@ -60,8 +60,6 @@ const SignedInApp = () => {
           ))}
         </SheetHost>
       </NavigationContainer>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 };
-
-export default SignedInApp;

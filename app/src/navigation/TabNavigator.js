@@ -62,11 +62,11 @@ export const TabNavigator = () => {
         ...(wide ? SIDE_RAIL : bottomBar(insets)),
       }}
     >
-      {tabsFor(me).map(({ name, icon, component }) => (
+      {tabsFor(me).map(({ name, icon, getComponent }) => (
         <Tab.Screen
           key={name}
           name={name}
-          component={component}
+          getComponent={getComponent}
           options={{
             tabBarAccessibilityLabel: name,
             tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,

@@ -9,7 +9,7 @@ const TABS = [
     path: "review",
     icon: "check-square",
     when: (me) => reviewSectionsFor(me).length > 0,
-    component: ReviewTab,
+    getComponent: () => ReviewTab,
   },
   { name: "Leads", path: "leads", icon: "users", needs: "sell" },
   { name: "Projects", path: "projects", icon: "grid", needs: "work" },
@@ -21,4 +21,4 @@ const TABS = [
 export const tabsFor = (me) =>
   TABS.filter(isOpenTo(me))
     .map((tab) => ({ ...tab, ...tabScreensFor(me).find(({ name }) => name === tab.name) }))
-    .filter(({ component }) => component);
+    .filter(({ getComponent }) => getComponent);

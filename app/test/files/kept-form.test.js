@@ -14,7 +14,7 @@ import "../../src/navigation/SignedInApp";
 import { draftChanged } from "../../src/redux/slices/drafts";
 import { sessionExpired, signedIn } from "../../src/redux/slices/session";
 import { store } from "../../src/redux/store";
-import InvoiceFormScreen from "../../src/screens/earnings/InvoiceFormScreen";
+import { InvoiceFormScreen } from "../../src/screens/earnings/InvoiceFormScreen";
 import { api } from "../../src/services/api";
 import { cancelAllUploads, currentUploads } from "../../src/services/files/uploads";
 import { formKeyOf } from "../../src/utils/formKey";

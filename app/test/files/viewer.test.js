@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { truncateSync, utimesSync } from "node:fs";
 import { store } from "../../src/redux/store";
-import ViewerScreen from "../../src/screens/files/ViewerScreen";
+import { ViewerScreen } from "../../src/screens/files/ViewerScreen";
 import { api, authHeaders, setToken } from "../../src/services/api";
 import { CACHE_BYTES } from "../../src/services/files/cacheFolder";
 import { cachedUri, copyToCache } from "../../src/services/files/documentCache";

@@ -83,10 +83,8 @@ const Requests = ({ navigation }) => {
   );
 };
 
-const RequestsSection = ({ navigation }) => (
+export const RequestsSection = ({ navigation }) => (
   <DeskProvider>
     <Requests navigation={navigation} />
   </DeskProvider>
 );
-
-export default RequestsSection;

@@ -35,7 +35,7 @@ const columnsAt = (now) => [
   { title: "Status", flex: 0.9, cell: (firm) => <StatusChip {...statusChipOf(firm)} /> },
 ];
 
-const FirmList = ({ navigation }) => {
+export const FirmList = ({ navigation }) => {
   const [search, setSearch] = useState("");
   const [status, setStatus] = useState("");
   const query = useFirmList({ search, status });
@@ -84,5 +84,3 @@ const FirmList = ({ navigation }) => {
     </>
   );
 };
-
-export default FirmList;

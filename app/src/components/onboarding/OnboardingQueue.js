@@ -25,7 +25,7 @@ const columnsAt = (now) => [
   { title: "Sent", cell: ({ submittedAt }) => waitedFor(submittedAt, now) },
 ];
 
-const OnboardingQueue = ({ navigation }) => {
+export const OnboardingQueue = ({ navigation }) => {
   const query = useWaitingSubmissions();
   const now = useNow();
   const total = query.firstPage?.total;
@@ -68,5 +68,3 @@ const OnboardingQueue = ({ navigation }) => {
     />
   );
 };
-
-export default OnboardingQueue;

@@ -16,7 +16,7 @@ import { SampleAccounts } from "./SampleAccounts";
 
 const national = (phone = "") => phone.replace("+91", "");
 
-export const PhoneStep = ({ awaited, onSend, onHaveCode }) => {
+export const PhoneStep = ({ awaited, onType, onSend, onHaveCode }) => {
   const { expired } = useSelector(selectSession);
   const { name, logo } = useConfig()?.developer ?? {};
   const form = useAppForm({
@@ -64,6 +64,7 @@ export const PhoneStep = ({ awaited, onSend, onHaveCode }) => {
         placeholder="98765 43210"
         autoComplete="tel"
         hint="New here? The same step starts your firm's registration."
+        onChangeText={onType}
         onSubmitEditing={form.submit}
       />
       <SampleAccounts onChoose={continueAs} />

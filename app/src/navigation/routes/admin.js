@@ -1,16 +1,21 @@
-import DeveloperScreen from "../../screens/admin/DeveloperScreen";
-import StaffMemberScreen from "../../screens/admin/StaffMemberScreen";
-import StaffScreen from "../../screens/admin/StaffScreen";
+import { DeveloperScreen } from "../../screens/admin/DeveloperScreen";
+import { StaffMemberScreen } from "../../screens/admin/StaffMemberScreen";
+import { StaffScreen } from "../../screens/admin/StaffScreen";
 
 export default {
   screens: [
-    { name: "Staff", path: "staff", component: StaffScreen, needs: "administer" },
+    { name: "Staff", path: "staff", getComponent: () => StaffScreen, needs: "administer" },
     {
       name: "StaffMember",
       path: "staff/member",
-      component: StaffMemberScreen,
+      getComponent: () => StaffMemberScreen,
       needs: "administer",
     },
-    { name: "Developer", path: "developer", component: DeveloperScreen, needs: "administer" },
+    {
+      name: "Developer",
+      path: "developer",
+      getComponent: () => DeveloperScreen,
+      needs: "administer",
+    },
   ],
 };

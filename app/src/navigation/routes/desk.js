@@ -1,25 +1,27 @@
-import RequestsSection from "../../components/desk/RequestsSection";
-import DeskBookingScreen from "../../screens/desk/DeskBookingScreen";
-import DeskScreen from "../../screens/desk/DeskScreen";
-import VisitRulesScreen from "../../screens/desk/VisitRulesScreen";
+import { RequestsPrefetcher } from "../../components/desk/RequestsPrefetcher";
+import { RequestsSection } from "../../components/desk/RequestsSection";
+import { DeskBookingScreen } from "../../screens/desk/DeskBookingScreen";
+import { DeskScreen } from "../../screens/desk/DeskScreen";
+import { VisitRulesScreen } from "../../screens/desk/VisitRulesScreen";
 
 export default {
-  tabs: [{ name: "Desk", component: DeskScreen }],
+  tabs: [{ name: "Desk", getComponent: () => DeskScreen }],
   reviewSections: [
-    { key: "requests", label: "Requests", component: RequestsSection, needs: "runDesk" },
+    { key: "requests", label: "Requests", getComponent: () => RequestsSection, needs: "runDesk" },
   ],
   screens: [
     {
       name: "DeskBooking",
       path: "projects/:projectId/book-visit",
-      component: DeskBookingScreen,
+      getComponent: () => DeskBookingScreen,
       needs: "runDesk",
     },
     {
       name: "VisitRules",
       path: "projects/:projectId/visit-rules",
-      component: VisitRulesScreen,
+      getComponent: () => VisitRulesScreen,
       needs: "runDesk",
     },
   ],
+  workers: [{ key: "first-requests", component: RequestsPrefetcher, needs: "runDesk" }],
 };

@@ -1,40 +1,45 @@
-import BookingDetailScreen from "../../screens/earnings/BookingDetailScreen";
-import BookingFormScreen from "../../screens/earnings/BookingFormScreen";
-import EarningsScreen from "../../screens/earnings/EarningsScreen";
-import InvoiceDetailScreen from "../../screens/earnings/InvoiceDetailScreen";
-import InvoiceFormScreen from "../../screens/earnings/InvoiceFormScreen";
+import { BookingDetailScreen } from "../../screens/earnings/BookingDetailScreen";
+import { BookingFormScreen } from "../../screens/earnings/BookingFormScreen";
+import { EarningsScreen } from "../../screens/earnings/EarningsScreen";
+import { InvoiceDetailScreen } from "../../screens/earnings/InvoiceDetailScreen";
+import { InvoiceFormScreen } from "../../screens/earnings/InvoiceFormScreen";
 import { BookingQueue, InvoiceQueue } from "../../components/earnings/queues";
 
 export default {
-  tabs: [{ name: "Earnings", component: EarningsScreen }],
+  tabs: [{ name: "Earnings", getComponent: () => EarningsScreen }],
   screens: [
     {
       name: "BookingForm",
       path: "leads/:leadId/book",
-      component: BookingFormScreen,
+      getComponent: () => BookingFormScreen,
       needs: "sell",
     },
     {
       name: "BookingDetail",
       path: "bookings/:bookingId",
-      component: BookingDetailScreen,
+      getComponent: () => BookingDetailScreen,
       needs: "seeBookings",
     },
     {
       name: "InvoiceForm",
       path: "bookings/:bookingId/invoice",
-      component: InvoiceFormScreen,
+      getComponent: () => InvoiceFormScreen,
       needs: "runFirm",
     },
     {
       name: "InvoiceDetail",
       path: "invoices/:invoiceId",
-      component: InvoiceDetailScreen,
+      getComponent: () => InvoiceDetailScreen,
       needs: "seeInvoices",
     },
   ],
   reviewSections: [
-    { key: "bookings", label: "Bookings", component: BookingQueue, needs: "decideBookings" },
-    { key: "invoices", label: "Invoices", component: InvoiceQueue, needs: "payInvoices" },
+    {
+      key: "bookings",
+      label: "Bookings",
+      getComponent: () => BookingQueue,
+      needs: "decideBookings",
+    },
+    { key: "invoices", label: "Invoices", getComponent: () => InvoiceQueue, needs: "payInvoices" },
   ],
 };

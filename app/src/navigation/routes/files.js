@@ -1,7 +1,9 @@
 import { FormReopener } from "../../components/files/FormReopener";
-import ViewerScreen from "../../screens/files/ViewerScreen";
+import { ViewerScreen } from "../../screens/files/ViewerScreen";
 
 export default {
-  screens: [{ name: "Viewer", path: "viewer", component: ViewerScreen, needs: "useAccount" }],
+  screens: [
+    { name: "Viewer", path: "viewer", getComponent: () => ViewerScreen, needs: "useAccount" },
+  ],
   workers: [{ key: "form-reopener", component: FormReopener }],
 };

@@ -1,27 +1,27 @@
 import { OfflineKeeper } from "../../components/OfflineKeeper";
 import { SaveFinder } from "../../components/saves/SaveFinder";
-import HomeScreen from "../../screens/home/HomeScreen";
+import { HomeScreen } from "../../screens/home/HomeScreen";
 import { NoticeAlerts } from "../../components/notices/NoticeAlerts";
-import NotificationsScreen from "../../screens/notices/NotificationsScreen";
-import NoticeSettingsScreen from "../../screens/profile/NoticeSettingsScreen";
-import ProfileScreen from "../../screens/profile/ProfileScreen";
+import { NotificationsScreen } from "../../screens/notices/NotificationsScreen";
+import { NoticeSettingsScreen } from "../../screens/profile/NoticeSettingsScreen";
+import { ProfileScreen } from "../../screens/profile/ProfileScreen";
 
 export default {
   tabs: [
-    { name: "Home", component: HomeScreen },
-    { name: "Profile", component: ProfileScreen },
+    { name: "Home", getComponent: () => HomeScreen },
+    { name: "Profile", getComponent: () => ProfileScreen },
   ],
   screens: [
     {
       name: "Notifications",
       path: "notifications",
-      component: NotificationsScreen,
+      getComponent: () => NotificationsScreen,
       needs: "useAccount",
     },
     {
       name: "NoticeSettings",
       path: "profile/notifications",
-      component: NoticeSettingsScreen,
+      getComponent: () => NoticeSettingsScreen,
       needs: "work",
     },
   ],

@@ -33,13 +33,13 @@ export const isOpenTo =
 
 const openTo = (kind) => (me) => AREAS.flatMap((area) => area[kind] ?? []).filter(isOpenTo(me));
 
-/** `{name, path, component, needs, when?, options?}`. With no tabs, the first is the start. */
+/** `{name, path, getComponent, needs, when?, options?}`. With no tabs, the first is the start. */
 export const screensFor = openTo("screens");
 
-/** `{name, component}`. tabs.js says who gets which. */
+/** `{name, getComponent}`. tabs.js says who gets which. */
 export const tabScreensFor = openTo("tabs");
 
-/** `{key, label, component, needs}` */
+/** `{key, label, getComponent, needs}` */
 export const reviewSectionsFor = openTo("reviewSections");
 
 /** `{key, component, needs}`: mounted once, draws nothing, and works behind every screen. */

@@ -1,11 +1,11 @@
-import AwaitingApprovalScreen from "../../screens/onboarding/AwaitingApprovalScreen";
-import FirmDetailsScreen from "../../screens/onboarding/FirmDetailsScreen";
-import FirmList from "../../components/onboarding/FirmList";
-import FirmReviewScreen from "../../screens/onboarding/FirmReviewScreen";
-import OnboardingQueue from "../../components/onboarding/OnboardingQueue";
-import FirmSummaryScreen from "../../screens/onboarding/FirmSummaryScreen";
-import OnboardingScreen from "../../screens/onboarding/OnboardingScreen";
-import RenewScreen from "../../screens/onboarding/RenewScreen";
+import { AwaitingApprovalScreen } from "../../screens/onboarding/AwaitingApprovalScreen";
+import { FirmDetailsScreen } from "../../screens/onboarding/FirmDetailsScreen";
+import { FirmList } from "../../components/onboarding/FirmList";
+import { FirmReviewScreen } from "../../screens/onboarding/FirmReviewScreen";
+import { OnboardingQueue } from "../../components/onboarding/OnboardingQueue";
+import { FirmSummaryScreen } from "../../screens/onboarding/FirmSummaryScreen";
+import { OnboardingScreen } from "../../screens/onboarding/OnboardingScreen";
+import { RenewScreen } from "../../screens/onboarding/RenewScreen";
 
 const hasFirm = ({ partner }) => Boolean(partner);
 
@@ -14,42 +14,47 @@ export default {
     {
       name: "Onboarding",
       path: "onboarding",
-      component: OnboardingScreen,
+      getComponent: () => OnboardingScreen,
       needs: "awaitApproval",
       when: (me) => !hasFirm(me),
     },
     {
       name: "AwaitingApproval",
       path: "awaiting-approval",
-      component: AwaitingApprovalScreen,
+      getComponent: () => AwaitingApprovalScreen,
       needs: "awaitApproval",
       when: hasFirm,
     },
-    { name: "Renew", path: "renew", component: RenewScreen, needs: "renewRegistration" },
-    { name: "FirmDetails", path: "firm", component: FirmDetailsScreen, needs: "sell" },
+    { name: "Renew", path: "renew", getComponent: () => RenewScreen, needs: "renewRegistration" },
+    { name: "FirmDetails", path: "firm", getComponent: () => FirmDetailsScreen, needs: "sell" },
     {
       name: "EditFirm",
       path: "firm/edit",
-      component: OnboardingScreen,
+      getComponent: () => OnboardingScreen,
       needs: "submitFirm",
       when: hasFirm,
     },
     {
       name: "FirmReview",
       path: "firms/:partnerId",
-      component: FirmReviewScreen,
+      getComponent: () => FirmReviewScreen,
       needs: "seeWholeAccounts",
     },
     {
       name: "FirmReview",
       path: "firms/:partnerId",
-      component: FirmSummaryScreen,
+      getComponent: () => FirmSummaryScreen,
       needs: "browseFirms",
       when: (me) => !me.may("seeWholeAccounts"),
     },
   ],
   reviewSections: [
-    { key: "onboardings", label: "Onboardings", component: OnboardingQueue, needs: "reviewFirms" },
-    { key: "firms", label: "Firms", component: FirmList, needs: "browseFirms" },
+    {
+      key: "onboardings",
+      label: "Onboardings",
+      getComponent: () => OnboardingQueue,
+      needs: "reviewFirms",
+    },
+    { key: "firms", label: "Firms", getComponent: () => FirmList, needs: "browseFirms" },
   ],
 };

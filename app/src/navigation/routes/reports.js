@@ -1,17 +1,17 @@
 import { mayExport } from "#rules/exports";
-import CountedVisitsScreen from "../../screens/reports/CountedVisitsScreen";
-import ExportsScreen from "../../screens/reports/ExportsScreen";
-import ReportsScreen from "../../screens/reports/ReportsScreen";
+import { CountedVisitsScreen } from "../../screens/reports/CountedVisitsScreen";
+import { ExportsScreen } from "../../screens/reports/ExportsScreen";
+import { ReportsScreen } from "../../screens/reports/ReportsScreen";
 
 export default {
-  tabs: [{ name: "Reports", component: ReportsScreen }],
+  tabs: [{ name: "Reports", getComponent: () => ReportsScreen }],
   screens: [
     {
       name: "CountedVisits",
       path: "reports/visits",
-      component: CountedVisitsScreen,
+      getComponent: () => CountedVisitsScreen,
       needs: "seeReports",
     },
-    { name: "Exports", path: "exports", component: ExportsScreen, when: mayExport },
+    { name: "Exports", path: "exports", getComponent: () => ExportsScreen, when: mayExport },
   ],
 };

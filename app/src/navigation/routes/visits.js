@@ -5,17 +5,22 @@ import { VisitFormScreen } from "../../screens/visits/VisitFormScreen";
 
 export default {
   screens: [
-    { name: "VisitForm", path: "visits/schedule", component: VisitFormScreen, needs: "bookVisits" },
+    {
+      name: "VisitForm",
+      path: "visits/schedule",
+      getComponent: () => VisitFormScreen,
+      needs: "bookVisits",
+    },
     {
       name: "VisitDetail",
       path: "visits/:visitId",
-      component: VisitDetailScreen,
+      getComponent: () => VisitDetailScreen,
       needs: "seeVisits",
     },
     {
       name: "BuyerRecord",
       path: "projects/:projectId/buyer",
-      component: BuyerRecordScreen,
+      getComponent: () => BuyerRecordScreen,
       needs: "seeBuyerRecords",
     },
   ],

@@ -42,10 +42,8 @@ const DeveloperForm = ({ developer, navigation }) => {
   );
 };
 
-const DeveloperScreen = ({ navigation }) => (
+export const DeveloperScreen = ({ navigation }) => (
   <WhenLoaded title={TITLE} query={useDeveloper()}>
     {(developer) => <DeveloperForm developer={developer} navigation={navigation} />}
   </WhenLoaded>
 );
-
-export default DeveloperScreen;

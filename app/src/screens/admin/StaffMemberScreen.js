@@ -79,7 +79,7 @@ const EditStaff = ({ person, navigation }) => {
   );
 };
 
-const StaffMemberScreen = ({ navigation, route: { params } }) => {
+export const StaffMemberScreen = ({ navigation, route: { params } }) => {
   const query = useStaffMember(params?.staffId);
   if (!params?.staffId) return <NewStaff navigation={navigation} />;
   return (
@@ -88,5 +88,3 @@ const StaffMemberScreen = ({ navigation, route: { params } }) => {
     </WhenLoaded>
   );
 };
-
-export default StaffMemberScreen;

@@ -4,7 +4,7 @@ import { Avatar, Button, PagedList, Row, Screen, StatusChip, Text } from "../../
 import { useMe } from "../../hooks";
 import { useStaffList } from "../../hooks/api/staff";
 
-const StaffScreen = ({ navigation: { navigate } }) => {
+export const StaffScreen = ({ navigation: { navigate } }) => {
   const { member } = useMe();
   return (
     <Screen
@@ -32,5 +32,3 @@ const StaffScreen = ({ navigation: { navigate } }) => {
     </Screen>
   );
 };
-
-export default StaffScreen;

@@ -19,7 +19,7 @@ const schema = withBuyerChoice(visitBookingSchema);
 const describeVisit = ({ scheduledAt }) => `It has a visit on ${formatMoment(scheduledAt)}.`;
 
 /** Books a visit for a firm that phones, under the rules that the firm itself would meet. */
-const DeskBookingScreen = ({ navigation, route: { params } }) => {
+export const DeskBookingScreen = ({ navigation, route: { params } }) => {
   const { projectId } = params;
   const now = useNow();
   const book = useBookForFirm();
@@ -81,5 +81,3 @@ const DeskBookingScreen = ({ navigation, route: { params } }) => {
     </Screen>
   );
 };
-
-export default DeskBookingScreen;

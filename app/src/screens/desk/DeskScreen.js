@@ -67,7 +67,7 @@ const Counter = ({ query, project, projects, date, view, showsDue, chooseProject
 };
 
 /** With `show: "outcomes-due"` it opens on the earlier visits that nobody has marked. */
-const DeskScreen = ({ navigation, route }) => {
+export const DeskScreen = ({ navigation, route }) => {
   const now = useNow();
   const wide = useWide();
   const [chosenProject, chooseProject] = useDeskProject();
@@ -124,5 +124,3 @@ const DeskScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default DeskScreen;

@@ -148,10 +148,8 @@ const VisitRules = ({ projectId }) => {
   );
 };
 
-const VisitRulesScreen = ({ route: { params } }) => (
+export const VisitRulesScreen = ({ route: { params } }) => (
   <DeskProvider>
     <VisitRules key={params.projectId} projectId={params.projectId} />
   </DeskProvider>
 );
-
-export default VisitRulesScreen;

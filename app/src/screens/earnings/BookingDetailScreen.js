@@ -82,7 +82,7 @@ const Booking = ({ booking, navigation }) => {
   );
 };
 
-const BookingDetailScreen = ({ navigation, route }) => {
+export const BookingDetailScreen = ({ navigation, route }) => {
   const { bookingId } = route.params;
   const { may, isOwner } = useMe();
   const mayDecide = may("decideBookings");
@@ -110,5 +110,3 @@ const BookingDetailScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default BookingDetailScreen;

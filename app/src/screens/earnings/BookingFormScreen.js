@@ -122,7 +122,7 @@ const BookingForm = ({ lead, navigation }) => {
   );
 };
 
-const BookingFormScreen = ({ navigation, route }) => {
+export const BookingFormScreen = ({ navigation, route }) => {
   const query = useLead(route.params.leadId);
   // A list's row does not say which units are blocked for the lead.
   const detail = query.data?.blocks && query.data;
@@ -132,5 +132,3 @@ const BookingFormScreen = ({ navigation, route }) => {
     </WhenLoaded>
   );
 };
-
-export default BookingFormScreen;

@@ -11,7 +11,7 @@ const SECTIONS = [
   { value: "performance", label: "Performance", component: PerformanceSection },
 ];
 
-const EarningsScreen = ({ navigation, route }) => {
+export const EarningsScreen = ({ navigation, route }) => {
   const { isOwner } = useMe();
   const sections = SECTIONS.filter(({ owner }) => isOwner || !owner);
   const section = sections.find(({ value }) => value === route.params?.section) ?? sections[0];
@@ -35,5 +35,3 @@ const EarningsScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default EarningsScreen;

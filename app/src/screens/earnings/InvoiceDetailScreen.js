@@ -60,7 +60,7 @@ const Facts = ({ invoice, navigation, onReject }) => {
   );
 };
 
-const InvoiceDetailScreen = ({ navigation, route }) => {
+export const InvoiceDetailScreen = ({ navigation, route }) => {
   const { isStaff } = useMe();
   const query = useInvoice(route.params.invoiceId);
   const invoice = query.data;
@@ -102,5 +102,3 @@ const InvoiceDetailScreen = ({ navigation, route }) => {
     </DocumentScreen>
   );
 };
-
-export default InvoiceDetailScreen;

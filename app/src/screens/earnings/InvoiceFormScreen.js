@@ -86,10 +86,8 @@ const InvoiceForm = ({ booking, navigation }) => {
   );
 };
 
-const InvoiceFormScreen = ({ navigation, route }) => (
+export const InvoiceFormScreen = ({ navigation, route }) => (
   <WhenLoaded title={TITLE} query={useBooking(route.params.bookingId)}>
     {(booking) => <InvoiceForm booking={booking} navigation={navigation} />}
   </WhenLoaded>
 );
-
-export default InvoiceFormScreen;

@@ -6,7 +6,7 @@ import { SHARE_ACTION, shareFile } from "../../services/files/share";
 import { toast } from "../../services/toast";
 import { messageOf } from "../../services/messageOf";
 
-const ViewerScreen = ({ route }) => {
+export const ViewerScreen = ({ route }) => {
   const { url = "none", title = "Document" } = route.params ?? {};
   const query = useDocument(url);
   const share = useMutation({
@@ -31,5 +31,3 @@ const ViewerScreen = ({ route }) => {
     </Screen>
   );
 };
-
-export default ViewerScreen;

@@ -9,7 +9,7 @@ import { QueryState, Screen, Section } from "../../components/ui";
 import { useMe } from "../../hooks";
 import { useHome } from "../../hooks/api/home";
 
-const HomeScreen = ({ navigation }) => {
+export const HomeScreen = ({ navigation }) => {
   const { member, partner, may } = useMe();
   const home = useHome();
   const allOffers = {
@@ -44,5 +44,3 @@ const HomeScreen = ({ navigation }) => {
     </Screen>
   );
 };
-
-export default HomeScreen;

@@ -37,7 +37,7 @@ const emptyFor = (counts = {}, { search, status }) => {
   return !search && status === "not_joined" ? ALL_JOINED : NO_MATCH;
 };
 
-const InvitationsScreen = ({ navigation }) => {
+export const InvitationsScreen = ({ navigation }) => {
   const [search, setSearch] = useState("");
   const [status, setStatus] = useState("not_joined");
   const [{ sheet, invitation }, setShown] = useState({});
@@ -107,5 +107,3 @@ const InvitationsScreen = ({ navigation }) => {
     </Screen>
   );
 };
-
-export default InvitationsScreen;

@@ -28,7 +28,7 @@ const Records = ({ lead, query }) => {
   );
 };
 
-const LeadDetailScreen = ({ navigation, route }) => {
+export const LeadDetailScreen = ({ navigation, route }) => {
   const { leadId, duplicate } = route.params;
   const query = useLead(leadId);
   const mayAct = !useMe().isStaff && query.data && query.error?.status !== 404;
@@ -64,5 +64,3 @@ const LeadDetailScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default LeadDetailScreen;

@@ -111,11 +111,9 @@ const EditLead = ({ navigation, leadId }) => {
   );
 };
 
-const LeadFormScreen = ({ navigation, route: { params } }) =>
+export const LeadFormScreen = ({ navigation, route: { params } }) =>
   params?.leadId ? (
     <EditLead navigation={navigation} leadId={params.leadId} />
   ) : (
     <AddLead navigation={navigation} queuedId={params?.queuedId} />
   );
-
-export default LeadFormScreen;

@@ -3,7 +3,7 @@ import { Importer } from "../../components/imports/Importer";
 import { HolderPicker } from "../../components/team/HolderPicker";
 import { useMe } from "../../hooks";
 
-const LeadImportScreen = ({ navigation }) => {
+export const LeadImportScreen = ({ navigation }) => {
   const [toMemberId, setToMemberId] = useState(null);
   const { may } = useMe();
   return (
@@ -17,5 +17,3 @@ const LeadImportScreen = ({ navigation }) => {
     </Importer>
   );
 };
-
-export default LeadImportScreen;

@@ -7,7 +7,7 @@ const SECTIONS = [
   { value: "visits", label: "Visits", List: VisitList, add: "Schedule visit", form: "VisitForm" },
 ];
 
-const LeadsScreen = ({ navigation, route }) => {
+export const LeadsScreen = ({ navigation, route }) => {
   const { value, label, List, add, form } =
     SECTIONS.find((section) => section.value === route.params?.section) ?? SECTIONS[0];
   return (
@@ -29,5 +29,3 @@ const LeadsScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default LeadsScreen;

@@ -25,7 +25,7 @@ const Refusal = ({ refusal: { message, leadId }, navigation }) => (
 );
 
 /** A lead that is only on this phone. Once it is sent, its own detail takes this screen's place. */
-const QueuedLeadScreen = ({ navigation, route }) => {
+export const QueuedLeadScreen = ({ navigation, route }) => {
   const { queuedId } = route.params;
   const focused = useIsFocused();
   const [discarding, setDiscarding] = useState(false);
@@ -88,5 +88,3 @@ const QueuedLeadScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default QueuedLeadScreen;

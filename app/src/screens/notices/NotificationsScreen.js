@@ -28,7 +28,7 @@ const NoticeRow = ({ notice, onPress }) => {
   );
 };
 
-const NotificationsScreen = () => {
+export const NotificationsScreen = () => {
   const notices = useNotices();
   const markAllRead = useMarkAllRead();
   const openNotice = useOpenNotice();
@@ -54,5 +54,3 @@ const NotificationsScreen = () => {
     </Screen>
   );
 };
-
-export default NotificationsScreen;

@@ -21,7 +21,7 @@ const ENDED = {
   },
 };
 
-const AwaitingApprovalScreen = ({ navigation }) => {
+export const AwaitingApprovalScreen = ({ navigation }) => {
   const { submission } = useMe().partner;
   const now = useNow();
   const stopped = hasLapsed(submission, now) ? lapseOf(submission) : ENDED[submission.status];
@@ -47,5 +47,3 @@ const AwaitingApprovalScreen = ({ navigation }) => {
     </WaitingRoom>
   );
 };
-
-export default AwaitingApprovalScreen;

@@ -9,7 +9,7 @@ import { Button, Screen, StatusChip, Text } from "../../components/ui";
 import { useMe, useNow } from "../../hooks";
 import { refreshScreens } from "../../services/queryCache";
 
-const FirmDetailsScreen = ({ navigation }) => {
+export const FirmDetailsScreen = ({ navigation }) => {
   const { partner, isOwner } = useMe();
   const submission = openSubmissionOf(partner);
   const now = useNow();
@@ -47,5 +47,3 @@ const FirmDetailsScreen = ({ navigation }) => {
     </Screen>
   );
 };
-
-export default FirmDetailsScreen;

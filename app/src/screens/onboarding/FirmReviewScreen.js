@@ -23,7 +23,7 @@ import { useFirmReview } from "../../hooks/api/firms";
 import { useCertificateView } from "../../hooks/useCertificateView";
 import { useReviewNotes } from "../../hooks/useReviewNotes";
 
-const FirmReviewScreen = ({ navigation, route }) => {
+export const FirmReviewScreen = ({ navigation, route }) => {
   const { partnerId } = route.params;
   const query = useFirmReview(partnerId);
   const firm = query.data;
@@ -94,5 +94,3 @@ const FirmReviewScreen = ({ navigation, route }) => {
     </DocumentScreen>
   );
 };
-
-export default FirmReviewScreen;

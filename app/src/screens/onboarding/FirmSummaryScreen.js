@@ -9,7 +9,7 @@ import { useNow } from "../../hooks";
 import { useFirm } from "../../hooks/api/firms";
 
 /** A firm, for staff who may not see its papers. */
-const FirmSummaryScreen = ({ route }) => {
+export const FirmSummaryScreen = ({ route }) => {
   const { partnerId } = route.params;
   const query = useFirm(partnerId);
   const now = useNow();
@@ -37,5 +37,3 @@ const FirmSummaryScreen = ({ route }) => {
     </Screen>
   );
 };
-
-export default FirmSummaryScreen;

@@ -43,7 +43,7 @@ const summaryLead = (partner, { carried, details }) => {
     : "The developer's team reviews these, and you get a notice when they decide.";
 };
 
-const OnboardingScreen = ({ navigation, route }) => {
+export const OnboardingScreen = ({ navigation, route }) => {
   const { partner } = useMe();
   const [purpose] = useState(purposeOf(partner, route.params?.purpose));
   const leave = () => navigation.canGoBack() && navigation.goBack();
@@ -117,5 +117,3 @@ const OnboardingScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default OnboardingScreen;

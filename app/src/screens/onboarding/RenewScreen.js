@@ -14,7 +14,7 @@ const ACTIONS = {
   rejected: { title: "Edit and resubmit", purpose: "resubmit" },
 };
 
-const RenewScreen = ({ navigation }) => {
+export const RenewScreen = ({ navigation }) => {
   const { partner } = useMe();
   const now = useNow();
   const renewal = openRenewalOf(partner);
@@ -53,5 +53,3 @@ const RenewScreen = ({ navigation }) => {
     </WaitingRoom>
   );
 };
-
-export default RenewScreen;

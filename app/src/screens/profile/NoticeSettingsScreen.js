@@ -26,7 +26,7 @@ const useMutedTopics = () => {
   return [unsaved ?? saved, change];
 };
 
-const NoticeSettingsScreen = () => {
+export const NoticeSettingsScreen = () => {
   const [muted, setMuted] = useMutedTopics();
   const permission = useQuery({
     queryKey: ["notice-permission"],
@@ -62,5 +62,3 @@ const NoticeSettingsScreen = () => {
     </Screen>
   );
 };
-
-export default NoticeSettingsScreen;

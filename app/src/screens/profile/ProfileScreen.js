@@ -12,7 +12,7 @@ import { SignOutRow } from "../../components/profile/SignOutRow";
 
 const ROLE_NAMES = { owner: "Owner", member: "Team member", staff: "Developer staff" };
 
-const ProfileScreen = ({ navigation }) => {
+export const ProfileScreen = ({ navigation }) => {
   const { member, partner, isOwner, isStaff, duties, projectIds, may } = useMe();
   return (
     <Screen title="Profile">
@@ -66,5 +66,3 @@ const ProfileScreen = ({ navigation }) => {
     </Screen>
   );
 };
-
-export default ProfileScreen;

@@ -12,7 +12,7 @@ const VIEWS = [
   { value: "", label: "All" },
 ];
 
-const BlocksScreen = ({ navigation }) => {
+export const BlocksScreen = ({ navigation }) => {
   const { isStaff } = useMe();
   const [status, setStatus] = useState("active");
   const [releasing, setReleasing] = useState(null);
@@ -60,5 +60,3 @@ const BlocksScreen = ({ navigation }) => {
     </Screen>
   );
 };
-
-export default BlocksScreen;

@@ -41,7 +41,7 @@ const Offer = ({ offer, navigate }) => {
   );
 };
 
-const OfferDetailScreen = ({ navigation, route }) => {
+export const OfferDetailScreen = ({ navigation, route }) => {
   const { offerId } = route.params;
   const mayPublish = useMe().may("publish");
   const [doomed, setDoomed] = useState(null);
@@ -79,5 +79,3 @@ const OfferDetailScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default OfferDetailScreen;

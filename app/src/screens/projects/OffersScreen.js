@@ -3,7 +3,7 @@ import { AddButton, PagedList, Screen } from "../../components/ui";
 import { useMe } from "../../hooks";
 import { usePublishedList } from "../../hooks/api/publishing";
 
-const OffersScreen = ({ navigation, route }) => {
+export const OffersScreen = ({ navigation, route }) => {
   const mayPublish = useMe().may("publish");
   const projectId = route.params?.projectId;
   const offers = usePublishedList("offers", projectId);
@@ -30,5 +30,3 @@ const OffersScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default OffersScreen;

@@ -39,7 +39,7 @@ const Buttons = ({ buttons }) => (
   </View>
 );
 
-const ProjectDetailScreen = ({ navigation, route }) => {
+export const ProjectDetailScreen = ({ navigation, route }) => {
   const { projectId, leadId, section: asked } = route.params;
   const section = SECTIONS.some(({ value }) => value === asked) ? asked : "overview";
   const me = useMe();
@@ -90,5 +90,3 @@ const ProjectDetailScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default ProjectDetailScreen;

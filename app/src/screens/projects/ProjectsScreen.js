@@ -4,7 +4,7 @@ import { AddButton, Button, PagedList, Screen } from "../../components/ui";
 import { useMe } from "../../hooks";
 import { useProjectList } from "../../hooks/api/projects";
 
-const ProjectsScreen = ({ navigation: { navigate } }) => {
+export const ProjectsScreen = ({ navigation: { navigate } }) => {
   const me = useMe();
   const mayPublish = me.may("publish");
   const projects = useProjectList();
@@ -42,5 +42,3 @@ const ProjectsScreen = ({ navigation: { navigate } }) => {
     </Screen>
   );
 };
-
-export default ProjectsScreen;

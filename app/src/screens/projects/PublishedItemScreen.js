@@ -7,7 +7,7 @@ const UPDATE = { kind: "project-updates", title: "Project update", Item: Update 
 const COLLATERAL = { kind: "collaterals", title: "Collateral", Item: Collateral };
 
 /** The collateral or update that a notice is about. A file goes straight on to the viewer. */
-const PublishedItemScreen = ({ navigation, route: { params } }) => {
+export const PublishedItemScreen = ({ navigation, route: { params } }) => {
   const { kind, title, Item } = params.kind === UPDATE.kind ? UPDATE : COLLATERAL;
   const query = usePublishedItem(kind, params.itemId);
   const isGone = query.error?.status === 404;
@@ -41,5 +41,3 @@ const PublishedItemScreen = ({ navigation, route: { params } }) => {
     </Screen>
   );
 };
-
-export default PublishedItemScreen;

@@ -56,7 +56,7 @@ const SourceFields = ({ form, isVideo }) => {
   );
 };
 
-const CollateralFormScreen = ({ navigation, route }) => {
+export const CollateralFormScreen = ({ navigation, route }) => {
   const upload = useUpload("collateral");
   const publish = usePublish("collaterals");
   const form = useAppForm({
@@ -95,5 +95,3 @@ const CollateralFormScreen = ({ navigation, route }) => {
     </StaffForm>
   );
 };
-
-export default CollateralFormScreen;

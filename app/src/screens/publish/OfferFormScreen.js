@@ -5,7 +5,7 @@ import { FormField } from "../../components/ui";
 import { useAppForm } from "../../hooks";
 import { usePublish } from "../../hooks/api/publishing";
 
-const OfferFormScreen = ({ navigation, route }) => {
+export const OfferFormScreen = ({ navigation, route }) => {
   const publish = usePublish("offers");
   const form = useAppForm({
     schema: offerSchema,
@@ -40,5 +40,3 @@ const OfferFormScreen = ({ navigation, route }) => {
     </StaffForm>
   );
 };
-
-export default OfferFormScreen;

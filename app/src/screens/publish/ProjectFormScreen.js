@@ -102,7 +102,7 @@ const EditProject = ({ project, navigation }) => {
   );
 };
 
-const ProjectFormScreen = ({ navigation, route: { params } }) => {
+export const ProjectFormScreen = ({ navigation, route: { params } }) => {
   const query = useProject(params?.projectId);
   if (!params?.projectId) return <NewProject navigation={navigation} />;
   return (
@@ -111,5 +111,3 @@ const ProjectFormScreen = ({ navigation, route: { params } }) => {
     </WhenLoaded>
   );
 };
-
-export default ProjectFormScreen;

@@ -86,7 +86,7 @@ const EditUnit = ({ unit, navigation }) => {
   );
 };
 
-const UnitFormScreen = ({ navigation, route: { params } }) => {
+export const UnitFormScreen = ({ navigation, route: { params } }) => {
   const query = useUnit(params?.unitId);
   if (!params?.unitId) return <NewUnit projectId={params?.projectId} navigation={navigation} />;
   return (
@@ -95,5 +95,3 @@ const UnitFormScreen = ({ navigation, route: { params } }) => {
     </WhenLoaded>
   );
 };
-
-export default UnitFormScreen;

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { Importer } from "../../components/imports/Importer";
 import { ProjectPicker } from "../../components/projects/StaffForm";
 
-const UnitImportScreen = ({ navigation, route }) => {
+export const UnitImportScreen = ({ navigation, route }) => {
   const [projectId, setProjectId] = useState(route.params?.projectId ?? null);
   return (
     <Importer
@@ -16,5 +16,3 @@ const UnitImportScreen = ({ navigation, route }) => {
     </Importer>
   );
 };
-
-export default UnitImportScreen;

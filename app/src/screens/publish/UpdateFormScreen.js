@@ -4,7 +4,7 @@ import { FormField } from "../../components/ui";
 import { useAppForm } from "../../hooks";
 import { usePublish } from "../../hooks/api/publishing";
 
-const UpdateFormScreen = ({ navigation, route }) => {
+export const UpdateFormScreen = ({ navigation, route }) => {
   const publish = usePublish("project-updates");
   const form = useAppForm({
     schema: projectUpdateSchema,
@@ -28,5 +28,3 @@ const UpdateFormScreen = ({ navigation, route }) => {
     </StaffForm>
   );
 };
-
-export default UpdateFormScreen;

@@ -10,7 +10,7 @@ import { useCountedVisits, useVisitReport } from "../../hooks/api/reports";
 const renderVisit = (visit) => <VisitCard visit={visit} />;
 
 /** The visits behind a report's figure. The params `of` and `at` name its firm and its project. */
-const CountedVisitsScreen = ({ navigation, route: { params = {} } }) => {
+export const CountedVisitsScreen = ({ navigation, route: { params = {} } }) => {
   const { partnerId, projectId, of, at, status = "" } = params;
   const { from, to } = usePeriod(params);
   const counted = { from, to, partnerId, projectId };
@@ -51,5 +51,3 @@ const CountedVisitsScreen = ({ navigation, route: { params = {} } }) => {
     </Screen>
   );
 };
-
-export default CountedVisitsScreen;

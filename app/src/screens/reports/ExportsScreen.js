@@ -6,7 +6,7 @@ import { PeriodButton, usePeriod } from "../../components/reports/PeriodButton";
 import { Row, Screen, Text } from "../../components/ui";
 import { useMe } from "../../hooks";
 
-const ExportsScreen = ({ navigation, route }) => {
+export const ExportsScreen = ({ navigation, route }) => {
   const { may } = useMe();
   const period = usePeriod(route.params);
   const filters = { from: period.from, to: period.to };
@@ -33,5 +33,3 @@ const ExportsScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default ExportsScreen;

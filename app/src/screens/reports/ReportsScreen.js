@@ -27,7 +27,7 @@ const SUBJECTS = {
 };
 const OPTIONS = Object.entries(GROUPINGS).map(([value, label]) => ({ value, label }));
 
-const ReportsScreen = ({ navigation, route }) => {
+export const ReportsScreen = ({ navigation, route }) => {
   const period = usePeriod(route.params);
   const by = OPTIONS.find(({ value }) => value === route.params?.by)?.value ?? "firm";
   const [project, setProject] = useState(null);
@@ -103,5 +103,3 @@ const ReportsScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default ReportsScreen;

@@ -1,10 +1,11 @@
+import { createElement } from "react";
 import { Chips, Screen } from "../../components/ui";
 import { STAFF_QUEUES } from "../../constants/staffQueues";
 import { useHome } from "../../hooks/api/home";
 
 const queueIn = (key) => STAFF_QUEUES.find((queue) => queue.section === key);
 
-const ReviewScreen = ({ navigation, route, sections }) => {
+export const ReviewScreen = ({ navigation, route, sections }) => {
   const section =
     sections.find(({ key }) => key === route.params?.section) ??
     sections.find(({ key }) => queueIn(key)) ??
@@ -27,9 +28,7 @@ const ReviewScreen = ({ navigation, route, sections }) => {
         />
       }
     >
-      {section && <section.component key={section.key} navigation={navigation} route={route} />}
+      {section && createElement(section.getComponent(), { key: section.key, navigation, route })}
     </Screen>
   );
 };
-
-export default ReviewScreen;

@@ -4,13 +4,14 @@ import { CodeStep } from "../../components/sign-in/CodeStep";
 import { PhoneStep } from "../../components/sign-in/PhoneStep";
 import { isRecent } from "../../redux/slices/awaitedCode";
 
-const SignInScreen = ({ onCodeSent }) => {
+/** `onBegin` is called, perhaps many times, once someone has begun to sign in. */
+export const SignInScreen = ({ onBegin }) => {
   const { awaited, requestCode, awaitCode, verify } = useSignIn();
   const [isOnCode, setIsOnCode] = useState(() => isRecent(awaited));
 
   useEffect(() => {
-    if (isOnCode) onCodeSent();
-  }, [isOnCode, onCodeSent]);
+    if (isOnCode) onBegin();
+  }, [isOnCode, onBegin]);
 
   const goOnAfter = (act) => async (values) => {
     await act(values);
@@ -27,10 +28,9 @@ const SignInScreen = ({ onCodeSent }) => {
   ) : (
     <PhoneStep
       awaited={awaited}
+      onType={onBegin}
       onSend={goOnAfter(requestCode)}
       onHaveCode={goOnAfter(awaitCode)}
     />
   );
 };
-
-export default SignInScreen;

@@ -89,7 +89,7 @@ const Member = ({ member, onWithdrawn }) => {
   );
 };
 
-const TeamMemberScreen = ({ navigation, route }) => {
+export const TeamMemberScreen = ({ navigation, route }) => {
   const query = useMember(route.params.memberId);
   return (
     <Screen title="Team member" width="narrow" onRefresh={query.refetch}>
@@ -99,5 +99,3 @@ const TeamMemberScreen = ({ navigation, route }) => {
     </Screen>
   );
 };
-
-export default TeamMemberScreen;

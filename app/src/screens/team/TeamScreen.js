@@ -6,7 +6,7 @@ import { useMemberList } from "../../hooks/api/team";
 
 const NO_MATCH = { icon: "search", title: "No member matches", message: "Try fewer letters." };
 
-const TeamScreen = ({ navigation }) => {
+export const TeamScreen = ({ navigation }) => {
   const [search, setSearch] = useState("");
   const query = useMemberList({ search });
   const isAlone = !search && query.data !== undefined && query.items.length === 1;
@@ -50,5 +50,3 @@ const TeamScreen = ({ navigation }) => {
     </Screen>
   );
 };
-
-export default TeamScreen;
