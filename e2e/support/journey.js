@@ -5,18 +5,17 @@ import { PEOPLE } from "../../server/src/demo/cast.js";
 import { readSettings } from "../../server/src/settings.js";
 import { createClient, injectInto } from "../../server/test/support/client.js";
 import { START, startWorld } from "../../server/test/support/world.js";
-import { launchChromium } from "./chromium.js";
+import { borrowChromium } from "./chromium.js";
 import { openWindow } from "./window.js";
 
 export { DESK, PHONE, SMALL_PHONE } from "./window.js";
 
 const withBrowser = async (t, world) => {
   const origin = await world.app.listen({ host: "127.0.0.1", port: 0 });
-  const browser = await launchChromium();
+  const browser = await borrowChromium();
   const faults = [];
   t.after(async () => {
-    await browser.close();
-    await world.close();
+    await browser.close().finally(world.close);
     assert.deepEqual(faults, [], "the browser's console has errors");
   });
 

@@ -28,13 +28,17 @@ export const startPostgres = async ({ syncsToDisk = false } = {}) => {
   const folder = mkdtempSync(join(tmpdir(), "channel-partner-postgres-"));
   const [data, passwordFile] = [join(folder, "data"), join(folder, "password")];
   const password = randomBytes(12).toString("hex");
-  const port = await freePort();
   const user = unprivileged();
   writeFileSync(passwordFile, password, { mode: 0o644 });
   if (user.uid) chownSync(folder, user.uid, user.gid);
 
   const run = (program, ...args) =>
     execFileSync(join(programs, program), ["-D", data, ...args], { ...user, cwd: folder });
+  const login = ["-U", "postgres", "-A", "md5", "--pwfile", passwordFile];
+  run("initdb", ...login, "-E", "UTF8", "--no-locale", "--no-sync");
+
+  // Found last, so that nothing else has long to take it.
+  const port = await freePort();
   const options = [
     `-p ${port} -h 127.0.0.1 -k "${folder}" -c max_connections=300`,
     `-c fsync=${syncsToDisk ? "on" : "off"}`,
@@ -54,8 +58,6 @@ export const startPostgres = async ({ syncsToDisk = false } = {}) => {
     rmSync(folder, { recursive: true, force: true });
   };
 
-  const login = ["-U", "postgres", "-A", "md5", "--pwfile", passwordFile];
-  run("initdb", ...login, "-E", "UTF8", "--no-locale", "--no-sync");
   start();
   process.once("exit", remove);
   return { url: `postgres://postgres:${password}@127.0.0.1:${port}/postgres`, start, stop, remove };

@@ -7,7 +7,7 @@ import { readSettings } from "../../src/settings.js";
 import { openStore } from "../../src/store.js";
 import { createBusiness } from "./business.js";
 import { createClient, injectInto } from "./client.js";
-import { createEmptyStore } from "./database.js";
+import { createMigratedStore } from "./database.js";
 
 const ERROR_LEVEL = 50;
 
@@ -27,7 +27,7 @@ export const startWorld = async (options = {}) => {
     runsTimers = true,
     ...parts
   } = options;
-  const empty = await createEmptyStore();
+  const empty = await createMigratedStore();
   const settings = readSettings({ ...empty.environment, ...environment });
   const store = await openStore(settings);
   const clock = createStoppableClock(now);

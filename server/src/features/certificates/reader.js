@@ -23,10 +23,11 @@ export const READER_PROGRAM = new URL("./reader/process.js", import.meta.url);
 const HELD_FOR = 10 * SECOND;
 const TRIES = 2;
 
+const readInChild = createChildInspector(READER_PROGRAM);
+const inTurn = createTurns();
+
 export const createReader = ({ createContext, clock, log, limits = READER_LIMITS }) => {
   const { db } = createContext();
-  const readInChild = createChildInspector(READER_PROGRAM);
-  const inTurn = createTurns();
   const underWay = new Map();
   const endings = new EventEmitter().setMaxListeners(0);
   const closing = new AbortController();
