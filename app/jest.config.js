@@ -1,19 +1,22 @@
 const { readFileSync, readdirSync } = require("node:fs");
 const { join } = require("node:path");
 
-// These are published as untranspiled source or as ES modules.
-const UNTRANSPILED = [
+// These are published as untranspiled source or as ES modules. Only the first need Babel's presets.
+const FOR_BABEL = [
   "(jest-)?react-native",
   "@react-native",
-  "@react-navigation",
   "expo",
   "@expo",
-  "@sentry",
   "@gorhom",
+  "nativewind",
+];
+const FOR_ESBUILD = [
+  "react-native-(reanimated|toast-message)/",
+  "@react-navigation",
+  "@sentry",
   "@shopify/flash-list",
   "@reduxjs",
   "immer",
-  "nativewind",
   "react-redux",
   "standard-navigation",
 ];
@@ -31,7 +34,10 @@ const on = (platform, files) => ({
   resolver: "react-native-worklets/jest/resolver",
   setupFiles: ["react-native-gesture-handler/jestSetup", "./test/support/nativeFakes.js"],
   setupFilesAfterEnv: ["./test/support/eachTest.js", "./test/support/files/fakes.js"],
-  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED.join("|")})`],
+  transform: {
+    [`/node_modules/(${FOR_ESBUILD.join("|")}).*\\.[jt]sx?$`]: "./test/support/esbuildTransform.js",
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${[...FOR_BABEL, ...FOR_ESBUILD].join("|")})`],
   moduleNameMapper: {
     "^#rules/(.*)$": "<rootDir>/../rules/src/$1.js",
     "\\.css$": "<rootDir>/test/support/noStyles.js",
@@ -42,5 +48,6 @@ const on = (platform, files) => ({
 // Every test runs as Android. A file that reads Platform.OS runs as iOS too.
 module.exports = {
   projects: [on("android", testFiles), on("ios", testFiles.filter(differsByPlatform))],
+  globalSetup: "./test/support/startSampleServers.js",
   testTimeout: 60_000,
 };

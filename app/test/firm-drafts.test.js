@@ -50,7 +50,7 @@ const openFirmDetails = async () => {
 };
 const leaveSummary = async (button) => {
   await press(button);
-  await waitFor(() => expect(screen.queryByText("Check and submit")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Check and submit")).not.toBeOnTheScreen());
 };
 
 test("the account on the summary is the one stored, though its submission is rejected meanwhile", async () => {

@@ -73,7 +73,7 @@ test("typed text is not lost without a question", async () => {
 
   await act(async () => navigation.goBack());
   await press("Keep editing");
-  await waitFor(() => expect(screen.queryByText("Discard your changes?")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Discard your changes?")).not.toBeOnTheScreen());
   expect(navigation.getCurrentRoute().name).toBe("Subject");
 
   await act(async () => navigation.goBack());

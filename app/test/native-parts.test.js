@@ -37,7 +37,7 @@ describe("a sheet", () => {
   test("closes on Android's Back, and its screen stays", async () => {
     const { navigation } = await openSheet();
     await act(async () => pressBack());
-    await waitFor(() => expect(screen.queryByText("Reason")).toBeNull());
+    await waitFor(() => expect(screen.queryByText("Reason")).not.toBeOnTheScreen());
     expect(navigation.getCurrentRoute().name).toBe("Subject");
   });
 

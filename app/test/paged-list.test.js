@@ -50,7 +50,7 @@ test("a row's size that is reported after a search has shortened the list harms 
 
   rows.length = 1;
   await act(refreshScreens);
-  await waitFor(() => expect(screen.queryByText("Chitra")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Chitra")).not.toBeOnTheScreen());
   await act(async () => reportSize({ nativeEvent: { layout: { width: 300, height: 77 } } }));
   expect(screen.getByText("Asha")).toBeTruthy();
 });

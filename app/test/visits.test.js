@@ -131,7 +131,7 @@ test("an owner narrows the firm's visits to one member", async () => {
   await press("Filter by team member");
   await screen.findByRole("radio", { name: new RegExp(me.member.name) });
   fireEvent.changeText(screen.getByLabelText("Search by name or phone"), "sharma");
-  await waitFor(() => expect(screen.queryByText(me.member.name)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(me.member.name)).not.toBeOnTheScreen());
   await press(new RegExp(agents.me.member.name), "radio");
   await screen.findByText(agents.visit.leadName);
   expect(screen.queryByText(visit.leadName)).toBeNull();

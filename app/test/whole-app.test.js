@@ -25,8 +25,7 @@ afterEach(() => act(signOut));
 
 const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 const openTab = async (name) => fireEvent.press(await screen.findByLabelText(name));
-const stored = async () =>
-  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+const stored = async () => (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
 const untilStored = (text) => waitFor(async () => expect(await stored()).toContain(text));
 
 const startAs = async (phone) => {
@@ -128,7 +127,7 @@ test("after a cold start with no network, what was seen is there under the offli
   const [notice] = (await api.get("/notices")).data.items;
   await press(/^Notifications/);
   await screen.findAllByText(notice.text);
-  await untilStored("pageParams");
+  await untilStored(JSON.stringify(["/notices", {}, "pages"]));
 
   killApp();
   await setConnected(false);
@@ -139,7 +138,7 @@ test("after a cold start with no network, what was seen is there under the offli
   await screen.findAllByText(notice.text);
 
   await setConnected(true);
-  await waitFor(() => expect(screen.queryByText(/You're offline/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/You're offline/)).not.toBeOnTheScreen());
 });
 
 test("signing out leaves nothing of the account on the phone", async () => {

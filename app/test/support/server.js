@@ -1,8 +1,7 @@
 import { AxiosError, CanceledError } from "axios";
-import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { request } from "node:http";
-import { join } from "node:path";
+import { connect } from "node:net";
 import { text } from "node:stream/consumers";
 import { api } from "../../src/services/api";
 import { startSession } from "../../src/redux/effects/session";
@@ -59,30 +58,18 @@ export const overNodeHttp = overNetwork((deliver) => deliver());
 
 /** Runs the real server, with its sample data, for the tests of one file. */
 export const withSampleServer = () => {
-  let server;
+  let loan;
 
   beforeAll(async () => {
-    const main = join(__dirname, "../../../server/src/cli/main.js");
-    const checkingReplies = join(__dirname, "../../../server/test/support/declared-replies.js");
-    server = spawn(process.execPath, ["--import", checkingReplies, main, "demo", "--port", "0"], {
-      stdio: ["ignore", "pipe", "inherit"],
-    });
-    api.defaults.baseURL = await new Promise((resolve, reject) => {
-      server.once("exit", () => reject(new Error("The sample server did not start.")));
-      server.stdout.on("data", (output) => {
-        const [origin] = String(output).match(/http:\/\/[\w.]+:\d+/) ?? [];
-        if (origin) resolve(origin);
-      });
-    });
+    loan = connect(process.env.SAMPLE_SERVERS_PORT, "127.0.0.1");
+    api.defaults.baseURL = String((await once(loan, "data"))[0]);
   });
 
   beforeEach(() => {
     api.defaults.adapter = overNodeHttp;
   });
 
-  afterAll(async () => {
-    if (server.kill()) await once(server, "exit");
-  });
+  afterAll(() => once(loan.end(), "close"));
 };
 
 const post = async (path, body, token) => {
