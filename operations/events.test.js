@@ -1,15 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
 import { startReceiver } from "../server/test/support/receiver.js";
+import { eventually } from "./support/eventually.js";
 import { createInstallation, inDays, sharedPostgres } from "./support/installation.js";
 
 const COURSE = ["visit.requested", "visit.confirmed", "visit.cancelled"];
 const postgres = sharedPostgres();
 
-const until = async ({ signal }, isDone) => {
-  while (!(await isDone())) await sleep(50, null, { signal });
-};
+const until = (t, isDone) => eventually(t, async () => assert.ok(await isDone()));
 
 const withReceiver = async (t, options) => {
   const receiver = await startReceiver();

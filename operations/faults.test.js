@@ -8,6 +8,7 @@ import { assertRefused } from "../server/test/support/client.js";
 import { uploadPdf } from "../server/test/support/files.js";
 import { makeUnit } from "../server/test/support/inventory.js";
 import { assertNothingHalfDone } from "./support/consistency.js";
+import { eventually } from "./support/eventually.js";
 import { createInstallation, inDays, sharedPostgres } from "./support/installation.js";
 
 const KILLS = 20;
@@ -119,7 +120,8 @@ test("SIGTERM lets a request in hand finish, and then ends the process", async (
   });
   await once(sending, "continue");
   const ended = server.stop("SIGTERM");
-  await sleep(300);
+  // It has begun to stop once it takes no new connection.
+  await eventually(t, () => assert.rejects(fetch(`${server.origin}/health`)));
   sending.end(JSON.stringify({ name: "Asha", phone: "9876543210" }));
 
   const [response] = await once(sending, "response");

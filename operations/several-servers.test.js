@@ -5,7 +5,9 @@ import { HOUR, indiaDate, shiftInstant } from "#rules/time";
 import { countStatuses } from "../server/test/support/client.js";
 import { uploadPdf } from "../server/test/support/files.js";
 import { makeUnit, makeUnits, tryBlock } from "../server/test/support/inventory.js";
+import { noticesOfType } from "../server/test/support/partners.js";
 import { assertNothingHalfDone } from "./support/consistency.js";
+import { eventually } from "./support/eventually.js";
 import { createInstallation, inDays, sharedPostgres, stoppedAt } from "./support/installation.js";
 
 const postgres = sharedPostgres();
@@ -87,17 +89,17 @@ test("three servers on one PostgreSQL and one DATA_DIR", async (t) => {
     assert.deepEqual(countStatuses(replies), { 201: 2, 422: 10 });
   });
 
-  await t.test("each reminder is sent once", async () => {
+  await t.test("each reminder is sent once", { timeout: 120_000 }, async (t) => {
     const visitIds = await times(9, async (at) => {
       const asked = await askForVisit(await business.lead(owner), inDays(3, `${10 + at}:00`));
       return (await staff.ok.post(`/visits/${asked.body.id}/confirm`)).id;
     });
     await Promise.all(servers.map((server) => server.stop()));
     servers = await startThree(stoppedAt(shiftInstant(inDays(3, "18:00"), -24 * HOUR)));
-    for (const { items } of await times(6, () => owner.ok.get("/notices?limit=200"))) {
-      const reminded = items.filter(({ type }) => type === "visit_reminder");
-      assert.deepEqual(reminded.map(({ targetId }) => targetId).sort(), visitIds.toSorted());
-    }
+    const reminded = async () =>
+      (await noticesOfType(owner, "visit_reminder")).map(({ targetId }) => targetId).sort();
+    await eventually(t, async () => assert.ok((await reminded()).length >= visitIds.length));
+    for (const ids of await times(6, reminded)) assert.deepEqual(ids, visitIds.toSorted());
   });
 
   await assertNothingHalfDone(installation);

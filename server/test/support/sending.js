@@ -13,6 +13,11 @@ export const untilIncoming = async (world, count) => {
   while ((await readdir(incomingOf(world))).length !== count) await pause(10);
 };
 
+/** Waits until the server has taken this many bytes from a connection. */
+export const untilRead = async (socket, bytes) => {
+  while (socket.bytesRead < bytes) await pause(1);
+};
+
 /** Sends the first `bytes` of an upload, and holds back the rest. */
 export const startSending = (origin, token, { payload, headers }, bytes) => {
   const outgoing = request(`${origin}/uploads`, {

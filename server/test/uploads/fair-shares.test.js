@@ -2,12 +2,11 @@ import assert from "node:assert/strict";
 import { once } from "node:events";
 import { json } from "node:stream/consumers";
 import { test } from "node:test";
-import { setTimeout as pause } from "node:timers/promises";
 import { DAILY_UPLOADS, FILE_LIMITS, uploadIdOf } from "#rules/files";
 import { updateRow } from "../../src/db/rows.js";
 import { assertRefused, countStatuses } from "../support/client.js";
 import { makeHeavyPdf, makePdf, multipartOf, sendFile, uploadPdf } from "../support/files.js";
-import { listening, startSending, untilIncoming } from "../support/sending.js";
+import { listening, startSending, untilIncoming, untilRead } from "../support/sending.js";
 import { worldFor } from "../support/world.js";
 
 const LONG = { timeout: 90_000 };
@@ -95,10 +94,19 @@ test(
     });
     const body = await multipartOf(await makePdf({ bytes: 10_000 }));
     const { keep } = world.files;
-    t.mock.method(world.files, "keep", (id) => pause(900).then(() => keep(id)));
-    const { outgoing, response } = startSending(origin, world.staff.token, body, 0);
-    for (let sent = 0; sent < body.payload.length; sent += 250) {
-      await pause(25, outgoing.write(body.payload.subarray(sent, sent + 250)));
+    t.mock.method(world.files, "keep", (id) => {
+      t.mock.timers.tick(900);
+      return keep(id);
+    });
+    t.mock.timers.enable({ apis: ["setInterval"] });
+    const { outgoing, response } = startSending(origin, world.staff.token, body, 250);
+    const [{ socket }] = await once(world.app.server, "request");
+    await untilIncoming(world, 1);
+    for (let sent = 250; sent < body.payload.length; sent += 250) {
+      const piece = body.payload.subarray(sent, sent + 250);
+      outgoing.write(piece);
+      await untilRead(socket, socket.bytesRead + piece.length);
+      t.mock.timers.tick(400);
     }
     outgoing.end();
     assert.equal((await response).statusCode, 201);

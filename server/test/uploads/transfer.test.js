@@ -1,14 +1,20 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
 import { readdir, rm, truncate, utimes } from "node:fs/promises";
 import { join } from "node:path";
 import { json } from "node:stream/consumers";
 import { test } from "node:test";
-import { setTimeout as pause } from "node:timers/promises";
 import { FILE_PROBLEMS, uploadIdOf } from "#rules/files";
 import { sweepAbandonedUploads } from "../../src/features/uploads/service.js";
 import { assertRefused } from "../support/client.js";
 import { makePdf, multipartOf, sendFile, uploadPdf } from "../support/files.js";
-import { incomingOf, listening, startSending, untilIncoming } from "../support/sending.js";
+import {
+  incomingOf,
+  listening,
+  startSending,
+  untilIncoming,
+  untilRead,
+} from "../support/sending.js";
 import { worldFor } from "../support/world.js";
 
 const LONG = { timeout: 60_000 };
@@ -27,10 +33,12 @@ test("a connection cut halfway leaves nothing, and the next try works", LONG, as
 });
 
 test("a 9 MB PDF with a dead token is read to its end before the 401", LONG, async (t) => {
-  const { origin } = await listening(t);
+  const { world, origin } = await listening(t);
   const body = await multipartOf(await makePdf({ bytes: 9_000_000 }));
-  const sending = startSending(origin, "expired", body, 100_000);
-  assert.equal(await Promise.race([sending.response, pause(200, "no answer")]), "no answer");
+  const sending = startSending(origin, "expired", body, 8_000_000);
+  const [{ socket }, answer] = await once(world.app.server, "request");
+  await untilRead(socket, 8_000_000);
+  assert.equal(answer.headersSent, false);
   await sending.finish();
   const response = await sending.response;
   assert.deepEqual([response.statusCode, (await json(response)).code], [401, "unauthorised"]);
