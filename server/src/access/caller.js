@@ -31,7 +31,17 @@ export const toCaller = (row, now) => {
     ? firmAt({ firmName, status, reraExpiry, suspensionReason }, now)
     : null;
   const standing = standingOf(row, partner);
-  return { id, partnerId, name, phone, role, partner, standing, ...dutiesOf(row) };
+  return {
+    id,
+    partnerId,
+    name,
+    phone,
+    role,
+    partner,
+    standing,
+    confinedTo: null,
+    ...dutiesOf(row),
+  };
 };
 
 /** The caller at work under one permission, which may leave them `confinedTo` some projects. */

@@ -24,11 +24,11 @@ const readNotices = compilePage(
 );
 
 export const listNotices = async (ctx, { after, ...page }) => {
-  const [list, [{ unreadCount }]] = await Promise.all([
+  const [{ items, nextCursor }, [{ unreadCount }]] = await Promise.all([
     readNotices(ctx, page, after),
     countUnread(ctx),
   ]);
-  return { ...list, unreadCount };
+  return { items, nextCursor, unreadCount };
 };
 
 export const getNotice = async (ctx, id) => present(await findInReach(ctx, "notices", id));

@@ -17,7 +17,7 @@ const saveTimers = compileOnce(({ db }, rows) =>
 
 /** Sets or moves timers: `[{targetId, kind, dueAt}]`. */
 export const setAllTimers = async ({ db }, timers) => {
-  const rows = timers.map((timer) => ({ ...timer, runAt: timer.dueAt }));
+  const rows = timers.map((timer) => ({ runAt: timer.dueAt, ...timer }));
   if (rows.length > 0) await saveTimers({ db }, rows);
 };
 

@@ -29,7 +29,6 @@ const book = async (ctx, lead, input, { status, action }) => {
   const agent =
     saved.memberId === caller.id ? caller : await readRow(db, "members", saved.memberId);
   const visit = {
-    ...saved,
     leadName: lead.name,
     leadPhone: lead.phone,
     projectName: site.name,
@@ -37,6 +36,7 @@ const book = async (ctx, lead, input, { status, action }) => {
     projectAddress: site.address,
     deskPhone: site.deskPhone,
     memberName: agent.name,
+    ...saved,
   };
   return { site, visit };
 };
@@ -55,7 +55,7 @@ const request = async (ctx, input) => {
   const lead = await lockBuyer(ctx, input);
   const { site, visit } = await book(ctx, lead, input, { status: "requested", action: "request" });
   const { autoConfirm } = site.visitRules;
-  await record(ctx, "visit.requested", { ...visit, autoConfirmed: autoConfirm });
+  await record(ctx, "visit.requested", { autoConfirmed: autoConfirm, ...visit });
   return autoConfirm ? confirmByRule(ctx, lead, visit) : visit;
 };
 

@@ -98,11 +98,11 @@ export const insertVisit = async (ctx, lead, fields, { checkRoom, ...event }) =>
     ...fields,
   });
   const visit = {
-    ...NOT_ARRIVED,
     headsUp: null,
     note: null,
     cancelReason: null,
     markedAt: null,
+    ...NOT_ARRIVED,
     ...saved,
   };
   await insertAll(ctx.db, "visitEvents", [eventRow(ctx, visit, event)]);
