@@ -1,5 +1,9 @@
 import { waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
+import { MINUTE, SECOND } from "#rules/time";
+import { NOTING_TAPS } from "../src/hooks/useTapGuard";
+import { meQuery } from "../src/redux/effects/session";
+import { noteUse, paced } from "../src/services/pollPace";
 import { latestNotices, pushChannel } from "../src/services/pushChannel";
 import { queryClient, refreshScreens } from "../src/services/queryCache";
 import { PHONES, postAs, signInAs, withSampleServer } from "./support/server";
@@ -64,4 +68,21 @@ test("a notice that was saved after a later one had been seen is emitted too", a
   stop();
 
   expect(texts).toEqual(["Slow", ...later].map((title) => expect.stringContaining(title)));
+});
+
+test("a partner's app polls less often once it lies untouched, and the desk's never does", async () => {
+  const clock = jest.spyOn(performance, "now");
+  const start = Math.round(performance.now());
+  const paceAfter = (minutes) => {
+    clock.mockReturnValue(start + minutes * MINUTE);
+    return paced(10 * SECOND) / SECOND;
+  };
+  queryClient.setQueryData(meQuery.queryKey, { member: { role: "member" } });
+  noteUse();
+  expect([paceAfter(4), paceAfter(6)]).toEqual([10, 30]);
+  NOTING_TAPS.onStartShouldSetResponderCapture();
+  expect([paceAfter(10), paceAfter(12)]).toEqual([10, 30]);
+  queryClient.setQueryData(meQuery.queryKey, { member: { role: "staff" } });
+  expect(paceAfter(60)).toBe(10);
+  clock.mockRestore();
 });

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { noteUse } from "../services/pollPace";
 
 const DOUBLE_TAP = 350;
 // A slow phone can take this long to draw what a tap brought up.
@@ -8,12 +9,14 @@ let lastTapAt = -Infinity;
 
 /** A key is never the second tap, and what it brings up has none to fear. */
 export const noteKey = () => {
+  noteUse();
   lastTapAt = -Infinity;
 };
 
 /** Props for the view around a screen or a sheet, which hears of each tap in it and takes none. */
 export const NOTING_TAPS = {
   onStartShouldSetResponderCapture: () => {
+    noteUse();
     lastTapAt = performance.now();
     return false;
   },

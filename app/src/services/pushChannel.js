@@ -1,6 +1,7 @@
 import { QueryObserver } from "@tanstack/react-query";
 import { SECOND } from "#rules/time";
 import { askPermission, readPermission } from "./noticePermission";
+import { paced } from "./pollPace";
 import { get } from "./queries";
 import { queryClient } from "./queryCache";
 
@@ -57,7 +58,7 @@ export const pushChannel = {
     known = null;
     const observer = new QueryObserver(queryClient, {
       ...latestNotices,
-      refetchInterval: CHECK_EVERY,
+      refetchInterval: () => paced(CHECK_EVERY),
       refetchOnMount: "always",
     });
     return observer.subscribe(({ data, isFetchedAfterMount, isSuccess }) => {
