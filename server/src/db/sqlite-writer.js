@@ -82,7 +82,8 @@ export const createWriter = (connection, waitLimit) => {
       if (!batch) {
         await lockFile(deadline);
         batch = signal();
-        setImmediate(commitBatch, batch);
+        // Two turns of the event loop, so that the requests that arrive meanwhile join in.
+        setImmediate(setImmediate, commitBatch, batch);
       }
       run("savepoint work");
     } catch (error) {
