@@ -2,6 +2,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-qu
 import { useContext, useEffect, useMemo } from "react";
 import { MINUTE, SECOND } from "#rules/time";
 import { FocusContext } from "../contexts/screen";
+import { paced } from "../services/pollPace";
 import { get, resourceQuery, withoutBlanks } from "../services/queries";
 import { FRESH_FOR, queryClient } from "../services/queryCache";
 import { recordPath, savedRecord } from "../services/savedRecords";
@@ -32,7 +33,7 @@ const useSharedOptions = (
 export const useResource = (path, params, options = {}) =>
   useQuery({
     ...resourceQuery(path ?? "", params),
-    refetchInterval: POLL_EVERY,
+    refetchInterval: () => paced(POLL_EVERY),
     ...useSharedOptions(path, options),
   });
 
@@ -75,7 +76,7 @@ export const usePagedResource = (path, params, options = {}) => {
   const list = pagedQuery(path ?? "", filters);
   const query = useInfiniteQuery({
     ...list,
-    refetchInterval: (list) => !isLong(list) && POLL_EVERY,
+    refetchInterval: (list) => !isLong(list) && paced(POLL_EVERY),
     staleTime: (list) => (isLong(list) ? LONG_LIST_FRESH_FOR : FRESH_FOR),
     ...useSharedOptions(path, { persist: !filters.search, ...options }),
   });
