@@ -1,12 +1,13 @@
 import assert from "node:assert/strict";
 import { after, before, describe, test } from "node:test";
 import { setTimeout as pause } from "node:timers/promises";
-import { PDFDocument, TextRenderingMode, setTextRenderingMode } from "pdf-lib";
+import { PDFDocument, TextRenderingMode, grayscale, setTextRenderingMode } from "pdf-lib";
 import sharp from "sharp";
 import { uploadIdOf } from "#rules/files";
 import { DAY, shiftInstant } from "#rules/time";
 import { takeReading, wantReading } from "../src/features/certificates/queries.js";
 import { READER_LIMITS, createReader } from "../src/features/certificates/reader.js";
+import { withPdfPages } from "../src/features/certificates/reader/pdf-pages.js";
 import { publicCertificates, sampleCertificate } from "./support/certificates/index.js";
 import { upload, uploadImage, uploadPdf } from "./support/files.js";
 import { readingOf, storeReading } from "./support/readings.js";
@@ -118,12 +119,40 @@ describe("reading a certificate", () => {
     });
   }
 
+  const HIDDEN = { x: 60, y: 60, size: 11 };
+  const hidings = {
+    invisible: (page, text) => {
+      page.pushOperators(setTextRenderingMode(TextRenderingMode.Invisible));
+      page.drawText(text, HIDDEN);
+    },
+    white: (page, text) => page.drawText(text, { ...HIDDEN, color: grayscale(1) }),
+    "pasted over": (page, text) => {
+      page.drawText(text, HIDDEN);
+      page.drawRectangle({ x: 50, y: 56, width: 300, height: 16, color: grayscale(1) });
+      page.drawText("Keep this paper with care", HIDDEN);
+    },
+    "behind a scan": async (page, text) => {
+      page.drawText(text, HIDDEN);
+      const scan = new Uint8Array(await sampleCertificate({ form: "forwarded" }));
+      page.drawImage(await page.doc.embedJpg(scan), page.getSize());
+    },
+  };
+  const pdfThatHides = async (hide) => {
+    const printed = await sampleCertificate({ ...PRINTED, form: "pdf", document: "diploma" });
+    const pdf = await PDFDocument.load(printed);
+    await hide(pdf.getPage(0), "Registration No. A52100009999");
+    return Buffer.from(await pdf.save());
+  };
+
+  for (const [manner, hide] of Object.entries(hidings)) {
+    test(`a PDF's page gives no text if some of it is ${manner}`, async () => {
+      const [{ hidesText, rows }] = await withPdfPages(await pdfThatHides(hide), 800, (all) => all);
+      assert.deepEqual([hidesText, rows], [true, []]);
+    });
+  }
+
   test("text that a PDF hides is neither read nor found", async () => {
-    const pdf = await PDFDocument.load(await sampleCertificate({ ...PRINTED, form: "pdf" }));
-    const page = pdf.getPage(0);
-    page.pushOperators(setTextRenderingMode(TextRenderingMode.Invisible));
-    page.drawText("Registration No. A52100009999", { x: 60, y: 60, size: 11 });
-    const url = await upload(world.staff, Buffer.from(await pdf.save()));
+    const url = await upload(world.staff, await pdfThatHides(hidings.white));
     assert.equal((await readingOf(world.staff, url)).reraNumber, PRINTED.reraNumber);
     const { reraNumber } = await check(world.staff, url, { reraNumber: "A52100009999" });
     assert.equal(reraNumber, "not_found");

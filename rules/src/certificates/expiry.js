@@ -1,3 +1,4 @@
+import { DAY } from "../time.js";
 import { parseTypedDate } from "../typed-date.js";
 import { textOf } from "./words.js";
 
@@ -9,10 +10,11 @@ const ENDS = new RegExp(
     `${UNTIL}(?: and (?:including|inclusive of)| date| the (?:end|close) of)?`,
     "(?:valid|extended|renewed) (?:to(?: date)?|[til1]{3,4})",
     "(?<=[-/. ](?:19|20)\\d\\d )to",
-    "(?:ending|ends?|expir[a-z]+|laps[a-z]+|ceas[a-z]+|terminat[a-z]+)(?: date| dt\\.?)?(?: with| on| at| after)?",
+    "(?:ending|ends?|conclud[a-z]+|expir[a-z]+|laps[a-z]+|ceas[a-z]+|terminat[a-z]+)(?: date| dt\\.?)?(?: with| on| at| after)?",
     "(?:expiry|end|last (?:day|date)) of (?:the )?(?:registration|validity|certificate|licen[cs]e|term)",
     "validity(?: period| date| of (?:the )?(?:registration|certificate|licen[cs]e))?",
     "(?:renewal due|due for renewal)(?: date| on| by)?",
+    "(?:valid|effect|force) (?:beyond|after)",
     "to date",
   ].join("|")})(?![a-z])(?: \\(?dd.mm.y+\\)?)?`,
 );
@@ -28,10 +30,12 @@ const isAnotherDeadline = ({ first, before }) =>
   before.trim().split(" ").length > 3 &&
   !SPEAKS_OF_THE_TERM.test(before);
 
+const isBeforeYears = (sheet, { words }) =>
+  /^\S+ \W*(?:for (?:[a-z]+ ){0,4})?\w+ years?\b/i.test(sheet.text.slice(words.at(-1).start));
+
 // In "Validity: 01/01/2030 (five years)", the date may be either end of the term.
 const mayBeAStart = (sheet, { first }, date) =>
-  /^validity/i.test(first.text) &&
-  /^\S+ \W*(?:for )?\w+ years?\b/i.test(sheet.text.slice(date.words.at(-1).start));
+  /^validity/i.test(first.text) && isBeforeYears(sheet, date);
 
 const dateIn = (text) => {
   const bare = text.replace(/^the |^[^a-z\d]+|[^a-z\d]+$/gi, "");
@@ -80,6 +84,20 @@ const datesOn = (sheet) => {
   return dates;
 };
 
+const NOT_AN_END =
+  /\b(?:from|w\.?e\.?f|since|effective|commenc\w+|start\w*|begin\w*|issued?|dated?|signed|printed|paid|by|before|due|(?:granted|registered|renewed|approved|effect) on|date of (?!exp)\w+)\W*(?:(?:on|date|the)\W+)*$/i;
+
+/** Whatever it is called, a last date that stands alone, whole years after another, ends a term. */
+const endsWholeYears = (sheet, last, dates) => {
+  const years = dates
+    .map(({ value }) => (Date.parse(last.value) - Date.parse(value)) / DAY / 365.25)
+    .filter((span) => span > 0);
+  const isATerm =
+    years.every((span) => span > 0.5) &&
+    years.some((span) => span < 10.1 && Math.abs(span - Math.round(span)) < 0.06);
+  return isATerm && !NOT_AN_END.test(sheet.leadInTo(last.words[0])) && !isBeforeYears(sheet, last);
+};
+
 /**
  * The last day of the term. A renewal may name the old one too, so the latest is taken, and none
  * is where a later one may have been misread.
@@ -108,15 +126,18 @@ export const findExpiry = (sheet) => {
     ...sheet.find(/\bto\b/).filter(({ first }) => /^to\W*$/i.test(first.cell.text)),
     ...ranges,
   ];
-  const ends = cues
-    .flatMap((cue) => {
-      const date = dateAfter(cue.last);
-      const isAStart = ranges.some(({ start }) => start === date);
-      return date && !isAStart && !mayBeAStart(sheet, cue, date) ? [date] : [];
-    })
-    .sort((a, b) => a.value.localeCompare(b.value));
-  const latest = ends.at(-1);
-  if (!latest) return null;
+  const ends = cues.flatMap((cue) => {
+    const date = dateAfter(cue.last);
+    const isAStart = ranges.some(({ start }) => start === date);
+    return date && !isAStart && !mayBeAStart(sheet, cue, date) ? [date] : [];
+  });
+  const isDisowned = ({ words: [{ start, cell }] }) =>
+    OF_ANOTHER_THING.test(sheet.text.slice(cell.words[0].start, start));
+  const all = [...dates.values()];
+  const latest = [...all.filter((date) => !isDisowned(date)), ...ends]
+    .sort((a, b) => a.value.localeCompare(b.value))
+    .at(-1);
+  if (!latest || !(ends.includes(latest) || endsWholeYears(sheet, latest, all))) return null;
 
   // An illegible start of a term casts no doubt on its end.
   const isGarbled = ({ last }) => {
@@ -125,11 +146,8 @@ export const findExpiry = (sheet) => {
       !dateAfter(last) && /\d.*\d.*\d.*\d/.test(place[0]?.text) && place[2] !== latest.words[0]
     );
   };
-  const isDisowned = ({ words: [{ start, cell }] }) =>
-    OF_ANOTHER_THING.test(sheet.text.slice(cell.words[0].start, start));
-  const outlasts = (date) => !ends.includes(date) && date.value > latest.value && !isDisowned(date);
   const startsATerm = sheet
     .find(/\b(?:from|w\.e\.f)\b/)
     .some(({ last }) => dateAfter(last)?.value >= latest.value);
-  return cues.some(isGarbled) || [...dates.values()].some(outlasts) || startsATerm ? null : latest;
+  return cues.some(isGarbled) || startsATerm ? null : latest;
 };

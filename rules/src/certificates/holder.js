@@ -1,20 +1,44 @@
-import { TITLE, isALabel, nameAt } from "./name-at.js";
+import { OF_A_FIRM, TITLE, isALabel, nameAt } from "./name-at.js";
 import { nameKeyOf } from "./names.js";
 import { soleBest } from "./sheet.js";
 import { textOf } from "./words.js";
 
 const PARTY =
-  "(?:(?:registered |real estate |certificate |registration |licen[cs]e )*(?:agent|agency|broker|holder|firm|company|applicant|entity|individual|organi[sz]ation|enterprise|business|registrant|licensee|person))";
+  "(?:(?:registered |real estate |certificate |registration |licen[cs]e )*(?:agent|agency|broker|holder|firm|company|applicant|entity|individual|organi[sz]ation|enterprise|business|registrant|proprietorship|partnership|licensee|person))";
 const PARTIES = `${PARTY}(?: ?(?:/|or) ?${PARTY})*`;
-const LABEL = `\\b(?:name (?:(?:and|&) address )?of (?:the )?${PARTIES}|${PARTIES}(?:['’]?s)? name(?! of))(?: \\([^)]{1,30}\\))?`;
+const LABEL = `\\b(?:name (?:(?:and|&|/) \\w+ )?of (?:the )?${PARTIES}|${PARTIES}(?:['’]?s)? name(?! of))(?: \\([^)]{1,30}\\))?`;
 const BARE_LABEL = new RegExp(
-  `^(?:\\d+\\W+|[^']* / )?(?:(?:full |legal )?name(?: of(?: the)?(?: real)?(?: estate)?)?|${PARTIES})(?: / .*)?\\W*$`,
+  `^(?:\\d+\\W+|[^']* / )?(?:(?:full |legal )?name(?: (?:and|&) address)?(?: of(?: the)?(?: real)?(?: estate)?)?|${PARTIES})(?: / .*)?\\W*$`,
   "i",
 );
 const GRANT =
-  "\\b(?:(?:granted|issued|given|awarded|accorded|renewed|allotted|belongs)(?: hereby)? to|(?:favou?r|in the name|in respect) of|certif(?:y|ies|ied) that|held by|registers|registered (?:to|name)|to ?[:,-])";
+  "\\b(?:(?:granted|issued|given|awarded|accorded|renewed|allotted|belongs)(?: hereby)? to|(?:conferred|bestowed) (?:up)?on|(?:favou?r|in the name|in respect) of|(?:certif(?:y|ies|ied)|known|confirm(?:s|ed)?|declare[sd]) that|(?:known|styled) as|held by|registers|authori[sz]es|recogni[sz]es|registered (?:to|name)|to ?[:,-])";
 const OF_ANOTHER_PARTY =
-  /\b(?:father|husband|mother|spouse|guardian|signatory|officer|promoter|project|bank|contact|authori[sz]ed|copy|(?:son|daughter|wife) of|[sdwc]\/o)\S*\s*$/i;
+  /\b(?:father|husband|mother|spouse|guardian|signatory|officer|promoter|project|bank|contact|authori[sz]ed|copy|signed by|proprietor|partner|director|(?:son|daughter|wife) of|[sdwc]\/o)\S*\s*$/i;
+
+const STARTS_AN_ADDRESS =
+  /^\W*(?:(?:of|at) )?(?:(?:shop|flat|plot|office|unit|house|door|h\.? ?no|sco)\b|#|\d+\S*,)/i;
+const IS_A_PLACE_OR_LAW =
+  /\b(?:road|street|marg|nagar|floor|bhaw?v?an|building|towers?|complex|sector|colony|firm|form|rules?|order|india$)\b|^(?:the )?real estate$/i;
+
+/** Every run of two or more capitalised words that may be a name, in the order of the page. */
+const namesOn = (sheet) => {
+  const names = [];
+  for (const word of sheet.words) {
+    const { words } = word.cell;
+    const before = words[words.indexOf(word) - 1]?.text ?? "";
+    const isStart = /^(?:|\p{Ll}.*|.*[:-]|\D*,|WHEREAS|Whereas|THAT|TO)$/u.test(before);
+    if (!isStart || names.at(-1)?.words.includes(word)) continue;
+    const name = nameAt(sheet, words.slice(words.indexOf(word)));
+    if (name) names.push(name);
+  }
+  return names.filter(({ value, words }) => {
+    const leadIn = sheet.leadInTo(words[0]);
+    const isAnothers =
+      OF_ANOTHER_PARTY.test(leadIn) || /\b(?:at|in|address|place)\W*$/i.test(leadIn);
+    return words.length > 1 && !isAnothers && !IS_A_PLACE_OR_LAW.test(value);
+  });
+};
 
 /** The firm or person to whom the registration is given. `number` is its number, if found. */
 export const findHolder = (sheet, number) => {
@@ -40,7 +64,9 @@ export const findHolder = (sheet, number) => {
     const isLabel = columns > 1 || /:|name/i.test(textOf(label));
     return isLabel && BARE_LABEL.test(textOf(label)) ? [{ last: label.at(-1) }] : [];
   });
-  const labels = cued(LABEL);
+  const isInOneCell = ({ first: { cell }, last }) =>
+    cell === last.cell || cell.row !== last.cell.row;
+  const labels = cued(LABEL).filter(isInOneCell);
   // A firm's certificate may also name whoever applied for it.
   const isOfAPerson = ({ first, last }) => /applicant|person/i.test(first.text + last.text);
   const tos = cued(/\bto\b/);
@@ -49,6 +75,12 @@ export const findHolder = (sheet, number) => {
   const titled = cued(`\\b${TITLE}\\b`).map(({ first }) =>
     nameAt(sheet, first.cell.words.slice(first.cell.words.indexOf(first))),
   );
+
+  const unlabelled = namesOn(sheet);
+  const following = ({ words }) => {
+    const last = sheet.words.indexOf(words.at(-1));
+    return textOf(sheet.words.slice(last + 1, last + 4));
+  };
 
   const bySureness = [
     [
@@ -60,8 +92,10 @@ export const findHolder = (sheet, number) => {
     afterEach(bareLabels).filter(Boolean).slice(0, 1),
     described(afterEach(cued(/\b(?:registration|certificate|licen[cs]e|application) of\b/))),
     described(titled).slice(0, 1),
-    described(sheet.cells.map(({ words }) => nameAt(sheet, words))).slice(0, 1),
+    described(unlabelled).slice(0, 1),
     afterEach(cued(/\bm\/s\b/)),
+    unlabelled.filter((name) => STARTS_AN_ADDRESS.test(following(name))).slice(0, 1),
+    unlabelled.filter(({ value }) => OF_A_FIRM.test(value)),
   ];
   const findings = bySureness.flatMap((names, rank) =>
     names.filter(Boolean).map((name) => ({ ...name, rank })),

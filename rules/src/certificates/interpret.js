@@ -1,14 +1,10 @@
 // What a document's words say. It goes by the page's own labels and phrases, and knows no state's
 // pattern of numbers.
-import { dateFrom, findExpiry } from "./expiry.js";
+import { findExpiry } from "./expiry.js";
 import { findHolder } from "./holder.js";
 import { kindOf } from "./kind.js";
-import { nameSeenIn } from "./name-at.js";
-import { findNumber, numberFrom } from "./number.js";
+import { findNumber } from "./number.js";
 import { createSheet } from "./sheet.js";
-
-/** For each value, what a text that holds nothing else comes to, or null. */
-export const VALUE_FROM = { reraNumber: numberFrom, reraExpiry: dateFrom, holderName: nameSeenIn };
 
 /**
  * Takes the rows of each page, and gives `{paper, found}`. `paper` is as `kindOf` gives it. For an

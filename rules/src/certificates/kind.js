@@ -8,6 +8,7 @@ const SIGNS = {
     heading: `\\b${AGENT}\\b`,
     body: [
       "section 9\\b",
+      "estate (?:agent|broker)",
       "\\bform\\W*[hk]\\b",
       `(?:\\b(?:as|is) \\w{1,2}|regist\\w+|licen[cs]ed) ${AGENT}`,
       "certificate of registration.{0,400}estate agent",
@@ -22,7 +23,10 @@ const SIGNS = {
       "section [56]\\b",
       "\\bform\\W*[cf]\\b",
       "project registration n",
+      "\\b(?:promoter|developer)\\b.{0,200}\\bproject\\b(?! (?:which|that|not))|project (?:named|called|known as|situated|located)",
+      "(?:the|this|following) (?:real estate )?project\\b[^.]{0,80}(?:is|has been|stands) (?:hereby )?registered",
       "promoter(?: shall|\\W*:|'?s? name)|name of (?:the )?promoter|promoted by",
+      "(?:developed|constructed) by|date of completion|completion date|\\bdeveloper\\W*(?:name|:)",
       "project(?: name|\\W*:)|name of (?:the )?project",
       "seventy per|separate (?:bank )?account",
     ],
@@ -45,26 +49,35 @@ const SIGNS = {
     ],
   },
   application: {
-    heading: "application (?:for|form)|acknowledge?ment|receipt|challan",
+    heading: "application (?:for|form)|acknowledge?ment|receipt|challan|payment",
     body: [
       "(?:i|we) (?:hereby |beg to )?apply",
       "application.{0,60}(?:received|submitted|under (?:scrutiny|process))",
-      "received (?:from|with thanks)",
+      "received (?:from|with thanks)|paid by",
+      "is not a (?:certificate|registration)",
     ],
   },
   other: {
     heading:
-      "invoice|agreement|rejection|revocation|cancellation|show cause|notice|incorporation|income tax|udyam|establishments?\\b|insurance|trade licen|affidavit|membership|empanel|appointment",
-    body: ["(?:is|stands) (?:hereby )?(?:rejected|revoked|cancelled)\\.", "amount (?:due|payable)"],
+      "invoice|agreement|rejection|revocation|cancellation|show cause|notice|incorporation|income tax|udyam|establishments?\\b|insurance|trade licen|affidavit|membership|empanel|appointment|reminder|suspension|surrender|withdrawal|refusal|labour|shops? (?:act|and|&)|channel partner|association|chamber of|professional? tax|deed\\b|complaint|penalty|appreciation|\\bbank\\b|letter of|attorney|certificate of (?!re|ag|br|pr|en|li|ex|gr|an? |the )[a-z]{5}",
+    verdict:
+      "(?<!\\b(?:if|unless|until|till|when|where|once|case|event)\\b.{0,90})\\b(?:is|stands|has been) (?:hereby )?(?:rejected|revoked|cancelled|suspended|refused)\\b(?!.{0,40}\\b(?:if|on|upon|when)\\b(?! \\d))",
+    body: ["amount (?:due|payable)", "nature of business", "please apply"],
   },
 };
 
 // An agent's visiting card names the registration too, and other trades have agents.
 const OF_THE_ACT = [
-  "rera|real ?estate|regulatory|section 9\\b",
+  "rera|regulat(?:ory|ion)|section 9\\b|real ?estate.*authority|authority.*real ?estate",
   "regist|regn|licen[cs]e|rera n",
   "certif|grant|valid|expir|authority",
 ];
+
+// A project's certificate speaks of agents at large.
+const OF_ANY_AGENT = new RegExp(
+  `\\b(?:only|every|each|any|all|through|engages?|appoints?|but)(?: an?)? (?:duly |rera )?(?:registered )?${AGENT}`,
+  "gi",
+);
 
 const HEADING = { rows: 7, words: 11 };
 
@@ -87,13 +100,16 @@ const headingOf = ({ grid }) => {
 
 /** `agent`, one of `OTHER_DOCUMENTS`, `other` for a paper of some third kind, or null. */
 export const kindOf = (sheet) => {
-  const heading = headingOf(sheet);
+  const [heading, text] = [headingOf(sheet), sheet.text].map((all) =>
+    all.replace(OF_ANY_AGENT, ""),
+  );
   const has = (text, pattern) => new RegExp(pattern, "i").test(text);
   const scores = Object.entries(SIGNS).map(([kind, signs]) => {
     // "Application for registration of real estate agent" is no certificate.
-    const weight = kind === "agent" ? 3 : 8;
-    const inBody = signs.body.filter((sign) => has(sheet.text, sign)).length;
-    return { kind, score: (has(heading, signs.heading) ? weight : 0) + inBody };
+    const weight = { agent: 3, other: 9 }[kind] ?? 11;
+    const isPlain = has(heading, signs.heading) || (signs.verdict && has(text, signs.verdict));
+    const inBody = signs.body.filter((sign) => has(text, sign)).length;
+    return { kind, score: (isPlain ? weight : 0) + inBody };
   });
   const [first, second] = scores.sort((a, b) => b.score - a.score);
   if (first.score === second.score) return null;

@@ -6,20 +6,20 @@ const MAX_WORDS = 14;
 
 export const TITLE = `(?:${TITLES}|${HONORIFICS})`;
 const IS_TITLE = new RegExp(
-  `^/?(?:${TITLES}|m[il1]s|m/\\w?|${TITLE}\\.?/(?:${TITLE}\\.?/?)*)\\W*$`,
+  `^/?(?:${TITLES}|whereas|m[il1]s|m/\\w?|${TITLE}\\.?/(?:${TITLE}\\.?/?)*)\\W*$`,
   "i",
 );
 const IS_BLESSING = new RegExp(`^(?:${HONORIFICS})\\W*$`, "i");
-const OF_A_FIRM =
+export const OF_A_FIRM =
   /\b(?:ltd|limited|llp|co|company|realt\w+|estates?|propert\w+|homes|housing|associates|enterprises?|consult\w+|developers|builders|infra\w*|agency|services|ventures|group|solutions|advisors|brokers|spaces)\b/i;
 
 // What follows the holder's name, and no other.
 const DESCRIBES_HOLDER =
-  /^\W*(?:having\b|son\b(?:\/| of)|daughter\b|wife\b|[sdwc]\/[o0]\b|r\/o\b|resid(?:ing|ent)\b|to act\b|(?:is|are|has been|have been|stands) (?:hereby |duly )?(?:a )?(?:registered|granted|enrolled)|(?:with|whose) (?:its |his |her )?(?:registered |principal )?(?:office|place))/i;
+  /^\(pan\b|^\W*(?:having\b|son\b(?:\/| of)|daughter\b|wife\b|[sdwc]\/[o0]\b|r\/o\b|resid(?:ing|ent)\b|to (?:act|carry on|practi[sc]e|operate)\b|carrying on\b|(?:through|represented by) its\b|hereinafter\b|as an? (?:registered )?(?:real estate )?agent|(?:is|are|has been|have been|stands) (?:hereby |duly )?(?:a )?(?:registered|granted|enrolled|entered|authori[sz]ed|licen[cs]ed|permitted|entitled|applied)|has (?:applied|paid|satisfied|complied|fulfilled)|(?:with|whose) (?:its |his |her )?(?:registered |principal )?(?:office|place))/i;
 const ENDS_A_NAME =
   /^\W*(?:having|daughter|wife|[sdwc]\/[o0]|r\/o|residing|resident|address|tehsil|district|pan|gstin|to|is|has|with|whose|who|which|for|at|as|bearing|under|vide|through|represented|situated|located|proprietor|prop|valid|dated?|registration|reg|regn|name|type|father\S*|this|it|(?:shop|flat|plot|office) (?:no|\d+))\b(?![-'’]\w)/i;
 const HAS_A_LABELS_WORD =
-  /\b(?:name|number|no|date|valid\w*|address|status|type|category|expiry|authority|certificate|conditions?|agent|applicant|section|act|pan|gstin|mobile|phone|e-?mail|place of|constitution|district|issued?|term|period|years?|projects? in|state of|government|(?:19|20)\d\d)\b/i;
+  /\b(?:name|number|no|date|valid\w*|address|status|type|category|expiry|authority|certificate|conditions?|agent|dealer|register|registration|licen[cs]e|regulatory|department|applicant|section|act|pan|gstin|mobile|phone|e-?mail|place of|constitution|district|issued?|term|period|years?|projects? in|state of|government|\w*\d{4}\w*)\b/i;
 // It heads a column or a letter, as in "To, The Managing Partner".
 const IS_A_ROLE =
   /^(?:the )?(?:(?:managing|authori[sz]ed|designated|contact|sole) )?(?:partner|director|proprietor|owner|manager|signatory|representative|person|secretary)s?\W*$/i;
@@ -33,21 +33,11 @@ const withoutTitles = (words) => {
 };
 
 /** The name that a text is, without the punctuation around it. */
-export const nameFrom = (text) => {
+const nameFrom = (text) => {
   const name = withStopMended(text).replace(/^[^\p{L}\d]+|[^\p{L}\p{M}\d.)]+$/gu, "");
   const bare = ABBREVIATED.test(name.split(" ").at(-1)) ? name : name.replace(/\.+$/, "");
   return /^[\p{L}\p{M}\d &.'’()+@-]+$/u.test(bare) && /\p{L}{3}/u.test(bare) ? bare : null;
 };
-
-/** The same of what OCR read, which takes some capitals for small letters, and an I for a T. */
-export const nameSeenIn = (text) =>
-  nameFrom(
-    /\b[A-Z][a-z]/.test(text)
-      ? text
-          .replace(/(?<!\S)[cosuvwz](?=[a-z]{2})/g, (letter) => letter.toUpperCase())
-          .replace(/\bT(?=[ln])/g, "I")
-      : text,
-  );
 
 /** How many of the words could be a name's, and whether something in them closes it. */
 const extentIn = (words) => {
@@ -117,7 +107,14 @@ export const nameAt = (sheet, place) => {
   // "Licence holder:" is the next label.
   if (count < 3 && /^\p{Ll}+:$/u.test(after[0]?.text)) return null;
   const isCutShort = /\b(?:pvt|private)\W*$/i.test(value);
-  if (!value || isCutShort || isALabel(value) || /^(?:the$|of\b|and\b|\d+ [\d-])/i.test(value))
+  if (
+    !value ||
+    isCutShort ||
+    isALabel(value) ||
+    /^(?:the$|of\b|and\b|\d+ [\d-])|^\d+(?:st|nd|rd|th)? (?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)\w*$/i.test(
+      value,
+    )
+  )
     return null;
   return { value, words, isDescribed: DESCRIBES_HOLDER.test(textOf(after)) };
 };

@@ -1,30 +1,36 @@
 import { RERA_NUMBER_RULES, reraKeyOf } from "../partners/identifiers.js";
 import { dateFrom } from "./expiry.js";
 import { linesBetween, soleBest } from "./sheet.js";
-import { mayBeReadAs } from "./slips.js";
 import { isFromOcr, textOf } from "./words.js";
 
-const NO = "(?:n[o0e]s?|number|num|id|code)(?![a-z])\\.?(?: is\\b| being\\b)?";
+const NO = "(?:n[o0e]s?|number|num|id|code|#)(?![a-z])\\.?";
+// As in "the registration number allotted to you is".
+const IS = "(?:(?: [a-z]+){0,6}? (?:is|being|shall be)\\b)?";
 const REGISTRATION = "(?:registration|regn|regd|reg|enrol+ment)\\.?";
 
 // Surest first. A page that gives a registration number may number the certificate besides.
 const CUES = [
-  `\\b(?:${REGISTRATION}|[a-z]*rera) ?(?:agent |certificate |cert\\.? |serial )?${NO}`,
+  `\\b(?:${REGISTRATION}|[a-z]*rera) ?(?:agent |certificate |cert\\.? |serial |unique )?(?:${NO}|ref(?:erence)?\\b)`,
   `\\b(?:bearing|agent|broker|licen[cs]e)(?:'?s)? (?:the |unique )?${NO}`,
   `\\b(?:(?:certificate|cert\\.?|registered (?:as|at|under|with|vide)|under|vide|allotted|assigned) (?:the )?${NO}|${NO} of (?:the )?registration)`,
   `\\b(?:${NO}|${REGISTRATION}(?![a-z])(?! ${NO}))`,
-];
-const OF_ANOTHER_THING =
-  /\b(?:application|acknowledge?ment|project|gst(?:in)?|pan|tan|cin|llpin|company|firm|society|udyam|aadhaa?r|previous|old|earlier|former|receipt|challan|payment|transaction|file|memo|order|letter|notification|ref(?:erence)?|serial|sl|sr|dispatch|outward|competency|phone|mobile|tel|contact|fax|account|shop|plot|flat|door|house|office|survey|pin|verification|security|document|dsc)(?:'?s)?\W{0,3}(?:rera )?$/i;
+].map((cue) => cue + IS);
+const WEAKEST = CUES.length - 1;
+const ANOTHER_THING =
+  /\b(?:application|acknowledge?ment|project|gst(?:in)?|pan|tan|cin|llpin|company|firm|society|udyam|aadhaa?r|previous|old|earlier|former|receipt|challan|payment|transaction|file|memo|order|letter|notification|ref(?:erence)?|serial|sl|sr|dispatch|outward|competency|phone|mobile|tel|contact|fax|account|shop|plot|flat|door|house|office|survey|pin|verification|security|document|dsc|ifsc|rule|form)(?:'?s)?/i;
+const OF_ANOTHER_THING = new RegExp(`${ANOTHER_THING.source}\\W{0,3}(?:rera )?$`, "i");
+const NEAR_ANOTHER_THING = new RegExp(`${ANOTHER_THING.source}\\b\\W*(?:\\S+\\s+)?\\S*\\s*$`, "i");
+const BEGINS_A_CODE = /[A-Z\d][/-][A-Z\d/ -]*$/;
 const TAX_ID = /^(?:\d\d)?[A-Z]{5}\d{4}[A-Z](?:[A-Z\d]{3})?$/;
 
 const bare = (text) => text.replace(/^[^a-z\d]+|[^a-z\d)\]]+$|['‘’]/gi, "");
 const isCode = (text) => /^[a-z\d/.()[\]'‘’}-]+$/i.test(text);
 
-// OCR reads a J as a bracket, and an L whose foot is faint as an I and a stop.
+// OCR reads a J as a bracket or a stop and an I, and an L whose foot is faint as an I and a stop.
 const withLettersMended = (text) =>
   text
     .replace(/}|(?<=^[^([]*[A-Z])[)\]](?=\/)/g, "J")
+    .replace(/(?<=[A-Z])\.I(?=[/-])/g, "J")
     .replace(/I\.(?=[/-])/g, "L")
     .replace(/\.(?=[/-])/g, "");
 
@@ -64,6 +70,7 @@ const numberAt = (sheet, [first, ...rest]) => {
     const isAnotherRow = next.column > 0 || linesBetween(cell, next) > 1.9;
     const runsOn =
       next.words.length === 1 ||
+      /^[A-Z\d]+\/[A-Z\d/ ]+$/.test(next.text) ||
       next.words[0].text.endsWith(",") ||
       /^(?:to|is|dated)\b/i.test(next.words[1].text);
     if (!isBroken && (isAnotherRow || !runsOn)) break;
@@ -78,17 +85,23 @@ const numberAt = (sheet, [first, ...rest]) => {
   return value ? { value, words } : null;
 };
 
-const areTwins = (one, other) =>
-  one.words &&
-  other.words &&
-  one.words[0] !== other.words[0] &&
-  isFromOcr(one.words[0]) &&
-  (mayBeReadAs(one.value, other.value) || mayBeReadAs(other.value, one.value));
+/** Codes that nothing calls the number of another thing, whatever else stands before them. */
+const codesOn = (sheet) => {
+  const codes = [];
+  for (const word of sheet.words) {
+    const isStart = /^\W*[A-Z\d]+(?:[/-]|[A-Z]\d)|^\W*[A-Z]\d/.test(word.text);
+    if (!isStart || codes.at(-1)?.words.includes(word)) continue;
+    const code = numberAt(sheet, word.cell.words.slice(word.cell.words.indexOf(word)));
+    if (code) codes.push(code);
+  }
+  return codes.filter(({ value, words }) => {
+    const leadIn = sheet.leadInTo(words[0]);
+    const isAnothers = NEAR_ANOTHER_THING.test(leadIn) || BEGINS_A_CODE.test(leadIn);
+    return /[A-Z]/.test(value) && /(?:\d\D*){4}/.test(value) && !isAnothers;
+  });
+};
 
-/**
- * The agent's registration number, by the words that introduce it. Where OCR read it in two places,
- * alike but for its usual slips, the other's words are its `twin`.
- */
+/** The agent's registration number, by the words that introduce it, or as the page's only code. */
 export const findNumber = (sheet) => {
   const disowned = new Set();
   const findings = CUES.flatMap((cue, rank) =>
@@ -98,18 +111,16 @@ export const findNumber = (sheet) => {
       const places = sheet.placesAfter(last);
       const found = places.map((place) => numberAt(sheet, place)).find(Boolean);
       // A sure label over something illegible: a lesser number must not stand in for it.
-      const isGarbled =
-        !found && rank < 2 && /\d.*\d.*\d/.test(textOf(places[0]?.slice(0, 3) ?? []));
+      const start = textOf(places[0]?.slice(0, 3) ?? []);
+      const isBegun =
+        /^[A-Z]{2,}$/.test(start) && places[0][0].cell === last.cell && /[a-z]/.test(last.text);
+      const isGarbled = !found && rank < 2 && (isBegun || /(?:[\d/].*){3}/.test(start));
       if (isGarbled) return [{ rank: 1.5, value: "" }];
-      const isPlainDigits = rank === CUES.length - 1 && !/[A-Z]/.test(found?.value);
+      const isPlainDigits = rank === WEAKEST && !/[A-Z]/.test(found?.value);
       return found && !isPlainDigits ? [{ ...found, rank }] : [];
     }),
   );
-  const [surest] = findings.toSorted((a, b) => a.rank - b.rank);
-  const twins = findings.filter((other) => areTwins(surest, other));
-  const best = soleBest(
-    findings.filter((one) => !twins.includes(one)),
-    reraKeyOf,
-  );
-  return best?.value ? { ...best, twin: twins[0]?.words } : null;
+  const codes = codesOn(sheet).map((code) => ({ ...code, rank: WEAKEST }));
+  const best = soleBest([...findings, ...codes], reraKeyOf);
+  return best?.value ? best : null;
 };

@@ -3,13 +3,15 @@
 //
 // It is made from `rows`, top first, of words `{text, page, left, right, top, bottom}`. A word's
 // top and bottom are those of its line.
-import { asCue, isNoise, isPunctuation, textOf, tidied } from "./words.js";
+import { isNoise, isPunctuation, textOf, tidied } from "./words.js";
 
 const MAX_MATCHES = 200;
 const MAX_LABEL_WORDS = 7;
 // As in "Expiry date of the registration is the …" and "granted to the firm …".
 const FILLER =
   /^(?:of (?:the |this )?(?:real estate )?(?:agent|registration|certificate)\W* )?(?:is |shall be )?(?:the (?:firm |company |agent |(?=\d)))?/i;
+
+const MAY_BE_A_CAPTION = /^[^:]*\b(?:name|no|number|date|valid)\b[^:]*$/i;
 
 const hasWords = (words) => words.length > 0;
 
@@ -62,7 +64,7 @@ export const createSheet = (rows) => {
   for (const cell of cells) {
     cell.words = cell.words.map((word) => {
       const start = text.length;
-      text += `${asCue(word)} `;
+      text += `${word.text} `;
       return { ...word, start, cell };
     });
   }
@@ -92,10 +94,22 @@ export const createSheet = (rows) => {
 
   const wordAt = (offset) => words.findLast(({ start }) => start <= offset);
 
+  const above = (cell) => grid[cell.row - 1]?.findLast((other) => overlap(cell, other) > 0);
+
+  // A caption stands close under its value, and well clear of whatever follows.
+  const captionedBy = (cell) => {
+    const [over, under] = [above(cell), below(cell)];
+    const isClose =
+      over && linesBetween(over, cell) < Math.min(2, under ? 0.7 * linesBetween(cell, under) : 2);
+    return isClose && cell.words.length < 5 && MAY_BE_A_CAPTION.test(cell.text) && over;
+  };
+
   const cellsAfter = (cell) => {
     const right = rightOf(cell);
     const onward = right ? undefined : grid[cell.row + 1]?.[0];
-    return [...new Set([right, below(cell), onward])].filter(Boolean).map((next) => next.words);
+    return [...new Set([right, captionedBy(cell), below(cell), onward])]
+      .filter(Boolean)
+      .map((next) => next.words);
   };
 
   /** Each place where a value may start after this word, likeliest first, to its cell's end. */
@@ -106,10 +120,21 @@ export const createSheet = (rows) => {
     const label = rest.slice(0, MAX_LABEL_WORDS + 1);
     const colon = label.findIndex(({ text }) => text.endsWith(":"));
     const isRepeated =
-      /^[/(]/.test(rest[0]?.text) && !/\d{3}/.test(textOf(rest.slice(0, colon + 1 || undefined)));
+      (colon === -1 ? /^[/(]/ : /^[/(&]|^and$/i).test(rest[0]?.text) &&
+      !/\d{3}/.test(textOf(rest.slice(0, colon + 1 || undefined)));
     const fillers = FILLER.exec(`${textOf(label)} `)[0].split(" ").length - 1;
     const own = fromItsValue(rest.slice(isRepeated ? colon + 1 || rest.length : fillers));
     return hasWords(own) ? [own] : cellsAfter(cell).map(fromItsValue);
+  };
+
+  /** What introduces a word: the text before it, or else the cell beside or above that heads it. */
+  const leadInTo = (word) => {
+    const { cell } = word;
+    const own = text.slice(cell.words[0].start, word.start);
+    const beside = grid[cell.row][cell.column - 1];
+    const label = beside && !/\d{3}/.test(beside.text) ? beside : above(cell);
+    const isWhole = /[a-z]{3}/i.test(own.replace(/\bnumber\b/i, ""));
+    return (isWhole || !label ? own : `${label.text} ${own}`).slice(-60);
   };
 
   /** Wherever a pattern matches: its `first` and `last` words, and the text just `before` it. */
@@ -121,7 +146,7 @@ export const createSheet = (rows) => {
       return { first, last, before: text.slice(from, match.index) };
     });
 
-  return { text, grid, cells, words, find, placesAfter, nextLineOf };
+  return { text, grid, cells, words, find, placesAfter, leadInTo, nextLineOf };
 };
 
 /** The one finding of the best rank, or null if those of that rank disagree. */

@@ -14,11 +14,20 @@ export const isNoise = (word) =>
   isPunctuation(word) || (word.confidence < 60 && /^\W*[^\d]{1,4}$/.test(word.text));
 
 // "No.A518…" and "Name:Asha" are each a label and a value. "K.Rao" and "12:51" are not.
-const GLUED =
-  /(?<=^no[.:]-?|[a-z.]:-?|^M\/s\.|^M[rs]s?\.)(?=[a-z\d])|(?<=^\d\d[/.]\d\d[/.]\d{4}-?)(?=-?\d\d[/.]\d\d[/.])/i;
+const GLUED = new RegExp(
+  [
+    "(?<=^no[.:]-?|[a-z.]:-?|^M/s\\.|^M[rs]s?\\.|^Pvt\\.|[a-z.],)(?=[a-z\\d])",
+    "(?<=^\\d\\d[/.]\\d\\d[/.]\\d{4}-?)(?=-?\\d\\d[/.]\\d\\d[/.])",
+    "(?<=\\d{3})(?=(?:to|till|until|and)\\b)",
+    "(?<=^(?:to|from|till|until|upto|with|on))(?=\\d)|(?<=^to-?)(?=-|(?<=-)[a-z])",
+  ].join("|"),
+  "i",
+);
+
+const AFTER_A_STOP = /(?<=[\da-z]\.)(?=[A-Za-z][a-z]{2,}\W*$)/;
 
 const unglued = (word) => {
-  const parts = word.text.split(GLUED);
+  const parts = word.text.split(GLUED).flatMap((part) => part.split(AFTER_A_STOP));
   const step = (word.right - word.left) / word.text.length;
   let right = word.left;
   return parts.map((text) => ({
@@ -34,40 +43,48 @@ const plain = (word) => ({
   text: word.text.normalize("NFKC").replace(/[\u2010-\u2015\u2212]/g, "-"),
 });
 
-const CUE_WORDS = (
-  "name agent valid until upto ending expiry expires validity bearing number registration " +
-  "registered certificate granted certify favour having estate project holder issued"
-).split(" ");
-const oneSlipFrom = (word) =>
-  new RegExp(
-    `^(?:${[...word].map((_, at) => `${word.slice(0, at)}.{0,2}${word.slice(at + 1)}`).join("|")})$`,
-  );
-const SLIPS = CUE_WORDS.map((word) => [word, oneSlipFrom(word)]);
+const USUAL_WORDS = `name agent valid until upto ending expiry expires validity bearing number
+  registration registered certificate granted certify favour having estate estates project holder
+  issued authority realty realtors property properties private limited consultants associates
+  enterprises advisors homes services january february march april august september october november
+  december`.split(/\s+/);
+const oneSlipFrom = (word) => {
+  const slips = [...word].map((_, at) => `${word.slice(0, at)}.${word.slice(at + 1)}`).slice(1);
+  return new RegExp(`^(?:${slips.join("|")})(?![a-z])`, "i");
+};
+const SLIPS = USUAL_WORDS.map((word) => [word, oneSlipFrom(word)]);
 
-/** A word as patterns see it: one that OCR doubted is taken for the cue that it nearly is. */
-export const asCue = ({ text, confidence = 100 }) =>
-  confidence >= 85
-    ? text
-    : text.replace(/^[a-z]{4,}/i, (word) => {
-        const lower = word.toLowerCase();
-        return CUE_WORDS.includes(lower)
-          ? word
-          : (SLIPS.find(([, slip]) => slip.test(lower))?.[0] ?? word);
-      });
+/** A word with a doubted letter is taken for the usual word that it nearly is, in its own case. */
+const asUsual = ({ text, weakest }) => {
+  const [usual, slip] = (weakest < 90 && SLIPS.find(([, one]) => one.test(text))) || [];
+  if (!usual) return text;
+  if (/[A-Z]{2}/.test(text)) return text.replace(slip, usual.toUpperCase());
+  return text.replace(slip, /^[A-Z]/.test(text) ? usual[0].toUpperCase() + usual.slice(1) : usual);
+};
+
+// In many typefaces a capital I and a small L are the same stroke.
+const withStrokesMended = (text) =>
+  text
+    .replace(/^l(?=[A-Z]{2}|[bcdfghklmnpqrsvwxyz][a-z])|(?<=[A-Z]{2})l(?![a-z])/g, "I")
+    .replace(/0(?=ct|CT)/, "O")
+    .replace(/(?<=[a-z])I+(?![A-Z])|(?<=^I)I+(?=[a-z])/g, (strokes) => "l".repeat(strokes.length));
 
 // What is left of a table's lines.
 const isRule = ({ text }) => /^[|[\]_~]+$/.test(text);
 
-// After "up" or "issued", or between a number and a name, "10" is the word "to".
-const asMeant = (word, at, row) => {
-  const [before, after] = [row[at - 1]?.text, row[at + 1]?.text];
-  const isTo =
-    /^[1tl(][0o][:-]*$/.test(word.text) &&
-    !/^(?:jan|feb|ma[ry]|apr|ju[nl]|aug|sep|oct|nov|dec)/i.test(after) &&
-    (/^(?:up|issued|granted|valid)$/i.test(before) ||
-      (/[A-Z].*\d{3}/.test(before) && !/^\d/.test(after)));
-  if (!isFromOcr(word)) return word;
-  return { ...word, text: isTo ? "to" : withStopMended(word.text.replace(/^[1l]s$/, "is")) };
+const asMeant = (word) =>
+  isFromOcr(word) ? { ...word, text: withStopMended(withStrokesMended(asUsual(word))) } : word;
+
+// A narrow 1 may be read as a word of its own, which would turn the 18th into the 8th.
+const withDaysJoined = (words, word) => {
+  const last = words.at(-1);
+  const isParted =
+    isFromOcr(word) &&
+    /^[1-3]$/.test(last?.text) &&
+    /^\d(?!\d)/.test(word.text) &&
+    word.left - last.right < word.bottom - word.top;
+  if (!isParted) return [...words, word];
+  return [...words.slice(0, -1), { ...word, text: last.text + word.text, left: last.left }];
 };
 
 export const tidied = (row) =>
@@ -75,4 +92,5 @@ export const tidied = (row) =>
     .filter((word) => !isRule(word))
     .map(plain)
     .flatMap(unglued)
-    .map(asMeant);
+    .map(asMeant)
+    .reduce(withDaysJoined, []);

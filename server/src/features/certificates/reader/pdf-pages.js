@@ -1,13 +1,12 @@
 // A PDF's first pages, as words and as pictures.
 import { OPS, Util } from "pdfjs-dist/legacy/build/pdf.min.mjs";
 import { FOR_DRAWING, filledFieldsOf, openPdf } from "../../uploads/inspection/open-pdf.js";
+import { hidesText } from "./hidden-text.js";
 import { withScansShrunk } from "./large-scans.js";
-import { toPicture, toSharp } from "./pixels.js";
+import { toGrey, toPicture, toSharp } from "./pixels.js";
 
 const MAX_PAGES = 3;
 const MAX_WORDS = 3000;
-// The ways of setting text that neither fill nor stroke it.
-const INVISIBLE = [3, 7];
 const PAINTS_A_PICTURE = [
   OPS.paintImageXObject,
   OPS.paintImageMaskXObject,
@@ -43,24 +42,25 @@ const wordsOf = ({ text, x, y, width, size }) => {
 
 const quarterTurnsOf = ([a, b]) => (Math.atan2(b, a) / (Math.PI / 2) + 4) % 4;
 
-const phrasesOf = (items, fields, viewport) => [
-  ...items.flatMap(({ str, transform, width }) => {
+const phrasesOf = (items, viewport) =>
+  items.flatMap(({ str, transform, width }) => {
     const [a, b, c, d, x, y] = Util.transform(viewport.transform, transform);
     // Watermarks run aslant.
     const isLevel = a > 20 * Math.abs(b);
     return isLevel
       ? [{ text: str, x, y, width: width * viewport.scale, size: Math.hypot(c, d) }]
       : [];
-  }),
-  ...fields.map(({ fieldValue, rect }) => {
+  });
+
+const phrasesOfFields = (fields, viewport) =>
+  fields.map(({ fieldValue, rect }) => {
     const [left, top, right, bottom] = Util.normalizeRect(
       viewport.convertToViewportRectangle(rect),
     );
     const size = Math.min(bottom - top, 11 * viewport.scale);
     const width = Math.min(right - left, size * widthOf(fieldValue));
     return { text: fieldValue, x: left, y: (top + bottom) / 2 + 0.3 * size, width, size };
-  }),
-];
+  });
 
 // A PDF may set a word in several pieces, or twice over to make it bold.
 const joinPieces = (row) =>
@@ -90,23 +90,18 @@ const inRows = (words) => {
 
 const describePage = async (pdf, number, longSide) => {
   const page = await pdf.getPage(number);
-  const [content, fields, { fnArray, argsArray }] = await Promise.all([
+  const [content, fields, operators] = await Promise.all([
     page.getTextContent(),
     filledFieldsOf(page),
     page.getOperatorList(),
   ]);
-  // A scanning app hides its own guess at the text behind the picture.
-  const hidesText = fnArray.some(
-    (op, index) => op === OPS.setTextRenderingMode && INVISIBLE.includes(argsArray[index][0]),
-  );
-  const hasPicture = fnArray.some((op) => PAINTS_A_PICTURE.includes(op));
-  const items = hidesText ? [] : content.items.filter(({ str }) => str?.trim());
+  const hasPicture = operators.fnArray.some((op) => PAINTS_A_PICTURE.includes(op));
+  const items = content.items.filter(({ str }) => str?.trim()).slice(0, MAX_WORDS);
 
   const [longest] = [...items].sort((a, b) => b.str.length - a.str.length);
   const rotation = longest ? 90 * Math.round(quarterTurnsOf(longest.transform)) : page.rotate;
   const { width, height } = page.getViewport({ scale: 1 });
   const viewport = page.getViewport({ scale: longSide / Math.max(width, height), rotation });
-  const words = phrasesOf(items, fields, viewport).flatMap(wordsOf).slice(0, MAX_WORDS);
 
   const draw = async () => {
     const size = { width: Math.ceil(viewport.width), height: Math.ceil(viewport.height) };
@@ -119,10 +114,15 @@ const describePage = async (pdf, number, longSide) => {
     page.cleanup();
     return picture;
   };
+  const phrases = phrasesOf(items, viewport);
+  const hides = await hidesText(operators, phrases, async () => toGrey(toSharp(await draw())));
+  const words = [...(hides ? [] : phrases), ...phrasesOfFields(fields, viewport)]
+    .flatMap(wordsOf)
+    .slice(0, MAX_WORDS);
   return {
     number,
     hasPicture,
-    hidesText,
+    hidesText: hides,
     draw,
     rows: inRows(words.map((word) => ({ ...word, page: number }))),
   };

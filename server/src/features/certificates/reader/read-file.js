@@ -7,15 +7,14 @@ import { textOf } from "#rules/certificates/words";
 import { recogniseFile } from "#rules/files";
 import { picturesOf } from "./pictures.js";
 import { toPicture, turned } from "./pixels.js";
-import { confidenceIn, rereadDoubtful, scanPage } from "./scan.js";
-import { confirm } from "./second-look.js";
+import { confidenceIn, scanPage } from "./scan.js";
+import { interpretScans } from "./second-look.js";
 
 const LONG_SIDE = 2200;
 const SMALL_PHOTO_SIDE = 900;
 const MIN_WORDS = 8;
-// The engine's confidence in a page's words. Below `least`, it misreads alike at every look. An
-// agent's certificate that gave up neither number nor date is hardly sharp.
-const LEGIBLE_AT = { least: 62, unknownPaper: 80, withoutValues: 88 };
+// The engine's confidence in a page's words. Below `least`, it misreads alike at every look.
+const LEGIBLE_AT = { least: 75, unlessAllIsRead: 90 };
 
 const countOf = ({ found }) => Object.keys(found).length;
 const isSettled = ({ paper, found }) =>
@@ -29,18 +28,9 @@ const withPictures = async (meaning, uprightPage) => {
 
 const legibilityOf = (scans) => {
   const words = scans
-    .flatMap(({ rows }) => rows.flat())
+    .flatMap(({ rows }) => rows.flat().flatMap((line) => line.words))
     .filter(({ text }) => /[a-z]{3}/i.test(text));
   return words.length < MIN_WORDS ? 0 : confidenceIn(words);
-};
-
-const interpretScans = async (scans) => {
-  const first = interpret(scans.map(({ rows }) => rows));
-  if (isSettled(first)) return first;
-  const pages = [];
-  for (const scan of scans) pages.push(await rereadDoubtful(scan));
-  const second = interpret(pages);
-  return { paper: first.paper ?? second.paper, found: { ...second.found, ...first.found } };
 };
 
 const readByEye = async (pages) => {
@@ -55,15 +45,16 @@ const readByEye = async (pages) => {
   const legibility = legibilityOf(all);
   if (legibility < LEGIBLE_AT.least) return { problem: "blurred" };
 
-  const { paper, found: glimpsed } = await interpretScans(all);
-  const found = {};
-  for (const [name, finding] of Object.entries(glimpsed)) {
-    const value = await confirm(name, finding, (page) => scans.get(page).ink);
-    if (value) found[name] = { ...finding, value };
+  const { paper, found } = await interpretScans(all);
+  // Blur spares the large print of a heading.
+  const read = [found.reraNumber, found.reraExpiry].filter(Boolean).length;
+  const isPoorlyRead = paper === "agent" ? read < 2 : paper === null;
+  if (
+    (paper === "agent" && read === 0) ||
+    (isPoorlyRead && legibility < LEGIBLE_AT.unlessAllIsRead)
+  ) {
+    return { problem: "blurred" };
   }
-  const isBare = paper === "agent" && !found.reraNumber && !found.reraExpiry;
-  if (isBare && legibility < LEGIBLE_AT.withoutValues) return { problem: "blurred" };
-  if (!paper && legibility < LEGIBLE_AT.unknownPaper) return { problem: "blurred" };
   const uprightPage = (page) =>
     toPicture(turned(scans.get(page).picture, -scans.get(page).degrees));
   return { paper, found, uprightPage };

@@ -1,123 +1,77 @@
 // From a picture of a page, any way up, to its rows of words.
-import { endOfInk } from "./edges.js";
-import { readRun } from "./engine.js";
-import { blobsOf, eraseRules, evenLight, inkThreshold, withStrokesRaised } from "./ink.js";
-import { rowsOfPrint, slantOf } from "./layout.js";
-import { toGrey, toSharp, turned } from "./pixels.js";
+import { decodeWords } from "#rules/certificates/decode";
+import { STRIP_HEIGHT, detect, recognise } from "./engine.js";
+import { heightAt, lengthOf, patchesOf, rowsOf, shapeOf, slantOf } from "./lines.js";
+import { toGrey, toSharp } from "./pixels.js";
+import { shapesIn } from "./shapes.js";
+import { stripOf } from "./strips.js";
 
-const PLAINLY_UPRIGHT = 75;
-const GIBBERISH = 35;
-const DOUBTED = 85;
-const SHARPENED = { height: 42, stretch: 1.15, sharpen: true };
+const SAMPLE = { lines: 6, heights: 10 };
+const GIBBERISH = 55;
+const PLAINLY_UPRIGHT = 88;
+// Time goes by a strip's width, and letters much narrower than this many pixels are dropped.
+const LETTER_WIDTH = 15;
+const FIRST_LOOK = { zoom: 0.9, sharpen: 0.7 };
 
-const lengthOf = ({ left, right }) => right - left;
-const longestFirst = (rows) => rows.flat().sort((a, b) => lengthOf(b) - lengthOf(a));
-
-// Stops, hyphens and faint letters are not counted in a run.
-const padded = (ink, run) => {
-  const [left, right] = [-1, 1].map((step) => endOfInk(ink, run, step, { gap: 1.2, most: 4 }));
-  return { ...run, left, right };
-};
-
-const straighten = async (even, raised, threshold, { degrees, size }) => {
-  const [ink, strokes] = await Promise.all(
-    [even, raised].map((one) => toGrey(turned(one, -degrees))),
-  );
-  eraseRules(strokes, ink, threshold, size);
-  const areLinked = (run, next) => padded(ink, run).right > padded(ink, next).left;
-  return { ink, degrees, rows: rowsOfPrint(blobsOf(strokes, threshold), size, areLinked) };
-};
+const sizeOf = (words) => words.reduce((sum, { text }) => sum + text.length, 0);
 
 /** How sure the engine is of these words, out of 100, letter for letter. */
-export const confidenceIn = (words) => {
-  const letters = words.reduce((sum, { text }) => sum + text.length, 0);
-  return words.reduce((sum, { text, confidence }) => sum + (confidence * text.length) / letters, 0);
-};
+export const confidenceIn = (words) =>
+  words.reduce((sum, { text, confidence }) => sum + (confidence * text.length) / sizeOf(words), 0);
 
-/** How well some long lines read each way up: `[upright, upsideDown]`. */
-const tryBothWays = async ({ ink, rows }) => {
-  const scores = [0, 0];
-  for (const run of longestFirst(rows).slice(0, 5)) {
-    const start = { ...run, right: Math.min(run.right, run.left + 30 * run.size) };
-    for (const side of [0, 1]) {
-      const words = await readRun(ink, start, { isUpsideDown: side === 1 });
-      scores[side] = Math.max(scores[side], confidenceIn(words));
-      if (scores[side] > PLAINLY_UPRIGHT) return scores;
-    }
-  }
-  return scores;
-};
-
-// A narrow 1 at the end of a number is often read as a word of its own.
-const withLastOneJoined = (words, size) =>
-  words.reduce((joined, word) => {
-    const last = joined.at(-1);
-    const isLoose =
-      /\d/.test(last?.text) &&
-      /^[1|lI\]]\W?$/.test(word.text) &&
-      word.left - last.right < 0.4 * size;
-    if (!isLoose) return [...joined, word];
-    return [
-      ...joined.slice(0, -1),
-      { ...last, text: `${last.text}1${word.text.slice(1)}`, right: word.right, weakest: 0 },
-    ];
-  }, []);
-
-const wordsOf = async (ink, run, page, manner) => {
-  // Lines are measured alike, whether or not any of their letters has a tail.
-  const reach = run.above + run.below;
-  const spare = reach < 1.55 * run.size ? 0.3 * reach : 0;
-  return withLastOneJoined(await readRun(ink, padded(ink, run), manner), run.size).map((word) => {
-    const middle = run.y + run.slope * ((word.left + word.right) / 2 - run.x);
+/** The words of a line, placed on the upright page. `manner` is as `stripOf` takes it. */
+export const readLine = async (line, manner) => {
+  const { page, left, path, height } = line;
+  const { width: across, height: down } = page.grey;
+  const [sin, cos] = [Math.sin, Math.cos].map((of) => Math.abs(of(page.slant)));
+  const centre = { x: (across * cos + down * sin) / 2, y: (across * sin + down * cos) / 2 };
+  const strip = await stripOf(page, line, manner);
+  const words = decodeWords(await recognise(strip), shapesIn(strip, line, manner));
+  return words.map(({ from, to, ...word }) => {
+    const [start, end] = [from, to].map((share) => left + share * lengthOf(line));
+    const middle = centre.y + heightAt(path, (start + end) / 2);
     return {
-      ...word,
-      page,
-      run,
-      top: middle - run.above - spare / 3,
-      bottom: middle + run.below + (2 * spare) / 3,
+      ...{ ...word, line, page: page.number, left: centre.x + start, right: centre.x + end },
+      ...{ top: middle - 0.42 * height, bottom: middle + 0.42 * height },
     };
   });
 };
 
-/**
- * Gives the `rows` of words, the cleaned `ink` that they were read from, and the `degrees` by
- * which the picture is askew. Null if it shows no print.
- */
-export const scanPage = async (picture, page) => {
-  const even = await evenLight(await toGrey(toSharp(picture)));
-  const raised = await withStrokesRaised(even);
-  const threshold = inkThreshold(raised);
-  const slant = slantOf(blobsOf(raised, threshold));
-  if (!slant) return null;
-
-  let print = await straighten(even, raised, threshold, slant);
-  const [upright, upsideDown] = await tryBothWays(print);
-  if (upsideDown > upright) {
-    print = await straighten(even, raised, threshold, { ...slant, degrees: slant.degrees + 180 });
+/** The page's lines if it is askew by `slant`, and how well and how wide its long ones read. */
+const tryWayUp = async (patches, page) => {
+  const rows = rowsOf(patches, page.slant).map((row) => row.map((line) => ({ ...line, page })));
+  let best = { confidence: 0 };
+  const longest = rows.flat().sort((a, b) => shapeOf(b) - shapeOf(a));
+  for (const line of longest.slice(0, SAMPLE.lines)) {
+    const start = {
+      ...line,
+      right: Math.min(line.right, line.left + SAMPLE.heights * line.height),
+    };
+    const words = await readLine(start);
+    const letterWidth = (STRIP_HEIGHT * shapeOf(start)) / (sizeOf(words) + words.length);
+    const confidence = sizeOf(words) > shapeOf(start) ? confidenceIn(words) : 0;
+    if (confidence > best.confidence) best = { confidence, stretch: LETTER_WIDTH / letterWidth };
+    if (confidence > PLAINLY_UPRIGHT) break;
   }
-  const isHopeless = Math.max(upright, upsideDown) < GIBBERISH;
-  const rows = [];
-  for (const runs of isHopeless ? [] : print.rows) {
-    const row = [];
-    for (const run of runs) {
-      row.push(...(await wordsOf(print.ink, run, page)));
-    }
-    rows.push(row);
-  }
-  return { ...print, rows };
+  return { ...best, rows, slant: page.slant };
 };
 
-/** A scan's rows, with each run that holds a doubted word read again, sharpened. */
-export const rereadDoubtful = async ({ ink, rows }) => {
-  const again = [];
-  for (const row of rows) {
-    const words = [];
-    for (const run of new Set(row.map((word) => word.run))) {
-      const own = row.filter((word) => word.run === run);
-      const isDoubted = own.some(({ text, confidence }) => text.length > 3 && confidence < DOUBTED);
-      words.push(...(isDoubted ? await wordsOf(ink, run, own[0].page, SHARPENED) : own));
-    }
-    again.push(words);
+/**
+ * Gives the `rows` of lines, each with its `words`, and the `degrees` by which the picture is
+ * askew. Null if it shows no print.
+ */
+export const scanPage = async (picture, number) => {
+  const grey = await toGrey(toSharp(picture));
+  const patches = patchesOf(await detect(grey), grey);
+  if (patches.length === 0) return null;
+
+  let way = await tryWayUp(patches, { number, grey, slant: slantOf(patches) });
+  if (way.confidence <= PLAINLY_UPRIGHT) {
+    const other = await tryWayUp(patches, { number, grey, slant: way.slant + Math.PI });
+    if (other.confidence > way.confidence) way = other;
   }
-  return again;
+  const rows = way.confidence < GIBBERISH ? [] : way.rows;
+  const stretch = Math.max(0.75, way.stretch) / FIRST_LOOK.zoom;
+  for (const line of rows.flat()) line.words = await readLine(line, { ...FIRST_LOOK, stretch });
+  return { rows, degrees: (way.slant * 180) / Math.PI };
 };

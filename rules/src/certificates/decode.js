@@ -1,0 +1,99 @@
+// From the recogniser's chances to words. It gives, for each narrow slice of a line, the chance of
+// each character and of none (""). A character may fill several slices running.
+
+// It learnt mostly from Chinese and is slow to see a space, so the paper has a say too: the wider
+// the blank between two characters, in heights of the line, the less chance a space needs.
+const SPACE_NEEDS = [
+  { blank: 0.19, chance: 0.003 },
+  { blank: 0.1, chance: 0.04 },
+  { blank: 0, chance: 0.25 },
+];
+// A stop, a slash or a 1 leaves a blank beside it anyway.
+const IS_ROOMY = /.[.,)]|\d\d|1.|.1|[A-Z\d][/-]|[/-][A-Z\d]/;
+
+const isSpace = (before, { text, space }, blank) => {
+  const spare = IS_ROOMY.test(before.text + text) ? blank - 0.15 : blank;
+  return space > (SPACE_NEEDS.find((needs) => spare >= needs.blank)?.chance ?? 0.5);
+};
+
+const likeliestOf = (chances, ...besides) =>
+  Object.entries(chances).reduce(
+    (best, one) => (one[1] > best[1] && !besides.includes(one[0]) ? one : best),
+    ["", 0],
+  );
+
+// It leans to words, and so takes a slash for an I or misses it. It seldom errs the other way.
+const SLASH_WEIGHT = 12;
+const withSlashFavoured = (chances) =>
+  /^[Il]?$/.test(likeliestOf(chances, "/")[0]) && chances["/"]
+    ? { ...chances, "/": Math.min(1, SLASH_WEIGHT * chances["/"]) }
+    : chances;
+
+// Width over height. A zero is about 0.6 in most typefaces, and an O about 0.85.
+const ROUNDNESS = { zero: 0.66, doubt: 0.73, letter: 0.78 };
+
+/** It tells an O from a zero poorly. In a code, the neighbours decide, or else the ring's shape. */
+const withRingsSettled = (word, roundnessOf) =>
+  word.map((character, at) => {
+    const isInCode = /[Oo0]/.test(character.text) && word.some(({ text }) => /[1-9]/.test(text));
+    if (!isInCode) return character;
+    const as = (text) => ({ ...character, text, sureness: Math.max(85, character.sureness) });
+    const neighbours = (word[at - 1]?.text ?? " ") + (word[at + 1]?.text ?? " ");
+    if (/[A-NP-Z]{2}/.test(neighbours)) return as("O");
+    if (/\d[\doO]|o\d/.test(neighbours)) return as("0");
+    if (!/[A-Z]/.test(neighbours) || /[a-z]/.test(neighbours)) return character;
+    const roundness = roundnessOf(character);
+    if (roundness >= ROUNDNESS.letter) return as("O");
+    if (roundness >= ROUNDNESS.doubt) return { ...character, sureness: 50 };
+    return roundness <= ROUNDNESS.zero ? as("0") : character;
+  });
+
+const charactersOf = (slices) => {
+  const characters = [];
+  let [before, space] = ["", 0];
+  slices.forEach((chances, slice) => {
+    const [text, chance] = likeliestOf(chances);
+    space = Math.max(space, chances[" "] ?? 0);
+    if (text.trim() && text !== before) {
+      characters.push({ text, chance, space, slice });
+      space = 0;
+    }
+    before = text;
+  });
+  return characters;
+};
+
+// A rival is another character in its slices, or one that was nearly seen before the next.
+const surenessOf = ({ text, slice }, next, slices) => {
+  const own = slices.slice(slice, next?.slice);
+  const chance = Math.max(...own.map((chances) => chances[text] ?? 0));
+  const rivals = own.map((chances) => likeliestOf(chances, "", " ", text, next?.text)[1]);
+  return (100 * chance) / (chance + Math.max(...rivals));
+};
+
+/**
+ * The words, each with its `confidence` and that of its `weakest` character, out of 100. A word
+ * runs `from` one share of the line `to` another. `blankIn` measures the widest blank between two
+ * such shares, and `roundnessAt` the ring at one.
+ */
+export const decodeWords = (seen, { blankIn, roundnessAt }) => {
+  const slices = seen.map(withSlashFavoured);
+  const shareAt = (slice) => (slice + 0.5) / slices.length;
+  const words = [];
+  charactersOf(slices).forEach((character, at, all) => {
+    const before = all[at - 1];
+    const blank = before && blankIn(shareAt(before.slice), shareAt(character.slice));
+    if (!before || isSpace(before, character, blank)) words.push([]);
+    words.at(-1).push({ ...character, sureness: surenessOf(character, all[at + 1], slices) });
+  });
+  const roundnessOf = ({ slice }) => roundnessAt(shareAt(slice));
+  return words
+    .map((word) => withRingsSettled(word, roundnessOf))
+    .map((characters) => ({
+      text: characters.map(({ text }) => text).join(""),
+      confidence: characters.reduce((sum, { chance }) => sum + 100 * chance, 0) / characters.length,
+      weakest: Math.min(...characters.map(({ sureness }) => sureness)),
+      from: shareAt(characters[0].slice - 0.9),
+      to: shareAt(characters.at(-1).slice + 0.9),
+    }));
+};
