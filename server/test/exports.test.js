@@ -104,15 +104,19 @@ test("a long export has every row in reach once, though many share one time", as
   }
 });
 
-test("pages are read only as the file is taken, and a failure does not pass for its end", async () => {
+test("pages are read one ahead of what is taken, and a failure does not pass for its end", async () => {
   let reads = 0;
   const pageOf = async () => {
-    if ((reads += 1) > 1) throw new Error("The database went away");
-    return { items: ["Asha"], nextCursor: "more" };
+    if ((reads += 1) > 2) throw new Error("The database went away");
+    return { items: [{ cells: "Asha" }], nextCursor: "more" };
   };
   const rowsIn = () => shared().db.selectFrom("leads");
-  const pieces = await writeCsv({ columns: [["Name", "name"]], keys: [], rowsIn, pageOf }, {});
+  const pieces = await writeCsv(
+    shared().db,
+    { columns: [["Name", "name"]], keys: [], rowsIn, pageOf },
+    {},
+  );
   await pieces.next();
-  assert.deepEqual([(await pieces.next()).value, reads], ["Asha\r\n", 1]);
+  assert.deepEqual([(await pieces.next()).value, reads], ["Asha\r\n", 2]);
   await assert.rejects(pieces.next(), /went away/);
 });

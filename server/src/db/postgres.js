@@ -23,6 +23,9 @@ const createDriver = (pool, waitLimit) => ({
   destroy: () => pool.end(),
 });
 
+// Starting workers, or compiling a plan, takes longer than any of a request's queries.
+const FOR_SHORT_QUERIES = "set max_parallel_workers_per_gather = 0; set jit = off";
+
 // PostgreSQL frees the locks of a server that has gone silent, so that the others can go on. These
 // are set once connected, since a pooler may refuse them as parameters of the connection.
 // Only tcp_user_timeout ends a session that was cut off while it sent a long answer.
@@ -39,7 +42,8 @@ const setDeadlines = (waitLimit) => async (client) => {
     set tcp_user_timeout = ${waitLimit * 2};
     set tcp_keepalives_idle = 10;
     set tcp_keepalives_interval = 3;
-    set tcp_keepalives_count = 3`);
+    set tcp_keepalives_count = 3;
+    ${FOR_SHORT_QUERIES}`);
 };
 
 /** `waitLimit` is the milliseconds that a lock is waited for. With none, no query has a deadline. */

@@ -2,6 +2,7 @@ import { setImmediate as letOthersRun } from "node:timers/promises";
 import { sql } from "kysely";
 import { textCell } from "#rules/csv-cells";
 import { readPage } from "../../db/paging.js";
+import { createNameCells } from "./names.js";
 
 // Without it Excel reads the file in the computer's old code page.
 const UTF8_MARK = "\ufeff";
@@ -19,38 +20,47 @@ const selectionOf = ({ keys, columns }) => {
     concat(${sql.join(values, sql`, ${sql.lit(BETWEEN_CELLS)}, `)}) as cells`;
 };
 
-const lineWriter = ({ columns }) => {
-  const writers = columns.map(([, , cellOf = textCell]) => cellOf);
-  return ({ cells }) =>
-    cells
-      .split(BETWEEN_CELLS)
-      .map((value, at) => value && writers[at](value))
-      .join(",");
+const pageWriter = (db, { columns }) => {
+  const writers = columns.map(([, , how = textCell]) =>
+    how.table ? createNameCells(db, how) : (values) => values.map((value) => value && how(value)),
+  );
+  return async (items) => {
+    const rows = items.map(({ cells }) => cells.split(BETWEEN_CELLS));
+    for (const [at, cellsOf] of writers.entries()) {
+      const cells = await cellsOf(rows.map((row) => row[at]));
+      rows.forEach((row, index) => (row[at] = cells[index]));
+    }
+    return `${rows.map((row) => row.join(",")).join("\r\n")}\r\n`;
+  };
 };
 
 /**
- * The pieces of a CSV file, from one of sheets.js. A slow reader holds no connection, and only a
- * page of memory. The first page is read at once, so that its failure is an ordinary refusal.
+ * The pieces of a CSV file, from one of sheets.js. A slow reader holds no connection, and only two
+ * pages of memory. The first page is read at once, so that its failure is an ordinary refusal.
  */
-export const writeCsv = async (sheet, { from, to }) => {
+export const writeCsv = async (db, sheet, { from, to }) => {
   const { columns, keys, direction, rowsIn, pageOf = readPage } = sheet;
-  const [selection, lineOf] = [selectionOf(sheet), lineWriter(sheet)];
+  const [selection, write] = [selectionOf(sheet), pageWriter(db, sheet)];
   // The cursor takes the last day's place. Given both, SQLite would start from that day each time.
   const read = (cursor) =>
     pageOf(
       rowsIn({ from, to: cursor ? null : to }).select(selection),
       { limit: ROWS_AT_ONCE, cursor },
-      { keys, direction, present: lineOf },
+      { keys, direction },
     );
   let page = await read();
 
   return (async function* () {
     yield `${UTF8_MARK}${columns.map(([heading]) => textCell(heading)).join(",")}\r\n`;
-    while (page.items.length > 0) {
-      yield `${page.items.join("\r\n")}\r\n`;
-      if (!page.nextCursor) return;
-      await letOthersRun();
-      page = await read(page.nextCursor);
+    while (page?.items.length > 0) {
+      const { items, nextCursor } = page;
+      // PostgreSQL reads the next page while this one is written.
+      const [next, text] = await Promise.all([
+        nextCursor && read(nextCursor),
+        letOthersRun(items).then(write),
+      ]);
+      page = next;
+      yield text;
     }
   })();
 };

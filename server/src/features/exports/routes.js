@@ -24,7 +24,7 @@ export default async (app) => {
       },
       async ({ ctx, query: filters }, reply) => {
         const file = sharedAs(exportTitle(name, filters), "csv");
-        const text = await writeCsv(SHEETS[name](ctx, filters), filters);
+        const text = await writeCsv(ctx.db, SHEETS[name](ctx, filters), filters);
         return reply
           .type(`${file.mimeType}; charset=utf-8`)
           .header("content-disposition", `attachment; filename="${file.name}"`)

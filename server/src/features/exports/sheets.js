@@ -1,5 +1,6 @@
 // Each export's `columns`, as `[heading, column or expression, cellOf?]`, its `rowsIn(period)`, and
-// the `keys` that order them, newest first. None selects a bank account.
+// the `keys` that order them, newest first. In place of `cellOf`, a `{table, column}` turns an id
+// into a name. None selects a bank account.
 // Left joins keep both databases reading the first table first, in the order of its index.
 import { sql } from "kysely";
 import { paiseCell, phoneCell, textCell, timeCell, valueCell } from "#rules/csv-cells";
@@ -14,32 +15,32 @@ import { atInstants, onDates } from "../../db/periods.js";
 import { visitConditions } from "../visits/filters.js";
 
 const FIRM = ["Firm", "partners.firmName"];
-const AGENT = ["Agent", "members.name"];
-const PROJECT = ["Project", "projects.name"];
 const BUYER = ["Buyer", "leads.name"];
-const UNIT = [PROJECT, ["Tower", "units.tower"], ["Unit", "units.label"]];
 
-const withSeller = (rows, table, memberColumn = "memberId") =>
-  rows
-    .leftJoin("partners", "partners.id", `${table}.partnerId`)
-    .leftJoin("members", "members.id", `${table}.${memberColumn}`);
+const projectOf = (table) => [
+  "Project",
+  `${table}.projectId`,
+  { table: "projects", column: "name" },
+];
+const sellerOf = (table, memberColumn = "memberId") => [
+  ["Firm", `${table}.partnerId`, { table: "partners", column: "firmName" }],
+  ["Agent", `${table}.${memberColumn}`, { table: "members", column: "name" }],
+];
+const UNIT = [projectOf("units"), ["Tower", "units.tower"], ["Unit", "units.label"]];
 
 const withSale = (rows) =>
   rows
     .leftJoin("leads", "leads.id", "bookings.leadId")
-    .leftJoin("units", "units.id", "bookings.unitId")
-    .leftJoin("projects", "projects.id", "units.projectId");
+    .leftJoin("units", "units.id", "bookings.unitId");
 
 const visits = (ctx, { status, projectId, partnerId }) => {
   const { db, now } = ctx;
-  const rows = withSeller(selectInReach(ctx, "visits"), "visits")
-    .leftJoin("leads", "leads.id", "visits.leadId")
-    .leftJoin("projects", "projects.id", "visits.projectId");
+  const rows = selectInReach(ctx, "visits").leftJoin("leads", "leads.id", "visits.leadId");
   const reason = sql`case when ${isLapsedRequest(now)} then ${LAPSE_REASON} else visits."cancelReason" end`;
   const columns = [
     ["Visit time", "visits.scheduledAt", timeCell],
     ["Status", visitStatusAt(now), valueCell],
-    ...[PROJECT, FIRM, AGENT, BUYER],
+    ...[projectOf("visits"), ...sellerOf("visits"), BUYER],
     ["Phone", "leads.phone", phoneCell],
     ["Party", "visits.attendees", valueCell],
     ["Gate code", "visits.code"],
@@ -64,27 +65,22 @@ const visits = (ctx, { status, projectId, partnerId }) => {
 };
 
 const leads = (ctx) => {
-  const rows = withSeller(selectInReach(ctx, "leads"), "leads", "ownerMemberId").leftJoin(
-    "projects",
-    "projects.id",
-    "leads.projectId",
-  );
   const columns = [
     ["Name", "leads.name"],
     ["Phone", "leads.phone", phoneCell],
     ["E-mail", "leads.email"],
-    PROJECT,
+    projectOf("leads"),
     ["Budget", "leads.budget", paiseCell],
     ["Notes", "leads.notes"],
     ["Status", "leads.status", valueCell],
     ["Lost because", "leads.lostReason"],
-    ...[FIRM, AGENT],
+    ...sellerOf("leads", "ownerMemberId"),
     ["Added", "leads.createdAt", timeCell],
   ];
   return {
     columns,
     keys: ["leads.createdAt", "leads.id"],
-    rowsIn: (period) => rows.where(atInstants("leads.createdAt", period)),
+    rowsIn: (period) => selectInReach(ctx, "leads").where(atInstants("leads.createdAt", period)),
   };
 };
 
@@ -98,7 +94,7 @@ const INVOICE_OF_BOOKING = [
 ];
 
 const bookings = (ctx) => {
-  const rows = withSale(withSeller(selectInReach(ctx, "bookings"), "bookings")).leftJoin(
+  const rows = withSale(selectInReach(ctx, "bookings")).leftJoin(
     "invoices",
     "invoices.id",
     "bookings.invoiceId",
@@ -108,7 +104,7 @@ const bookings = (ctx) => {
   const columns = [
     ["Booked on", "bookings.bookedAt", valueCell],
     ["Status", "bookings.status", valueCell],
-    ...[...UNIT, FIRM, AGENT, BUYER],
+    ...[...UNIT, ...sellerOf("bookings"), BUYER],
     ["Phone", "leads.phone", phoneCell],
     ["Agreement value", "bookings.agreementValue", paiseCell],
     ["Commission %", ifConfirmed("bookings.commissionRate"), valueCell],
