@@ -1,4 +1,4 @@
-// Always on SQLite, which has no statistics here, and so plans a few rows as it would a million.
+// Always on SQLite, which gathers no statistics here, and so plans a few rows as it would a million.
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import { CompiledQuery, DefaultQueryExecutor } from "kysely";
@@ -58,7 +58,7 @@ const PLANS = [
     "staff",
     "/visits/day?projectId={project.id}",
     "visits",
-    /projectId=\? AND scheduledAt|leadId=|\(scheduledAt<|awaited=\? AND scheduledAt</,
+    /projectId=\? AND (awaited=\? AND )?scheduledAt|scheduledAt=|leadId=|\(scheduledAt<|awaited=\? AND scheduledAt</,
   ],
   [
     "staff",
@@ -69,6 +69,27 @@ const PLANS = [
   ["staff", "/claims?projectId={project.id}&phone={lead.phone}", "visits", OF_LEAD],
   ["staff", "/claims?projectId={project.id}&phone={lead.phone}", "bookings", /\(leadId=\?/],
   ["staff", "/visits/{walkIn.id}", "claimEntries", /\(phone=\?/],
+  [
+    "staff",
+    "/visits?projectId={project.id}",
+    "visits",
+    /\(projectId=\? AND awaited=\?|scheduledAt=|leadId=/,
+  ],
+  ["owner", "/visits?projectId={project.id}", "visits", /_projectId \(partnerId=\? AND awaited=\?/],
+  ["member", "/visits?projectId={project.id}", "visits", /_projectId \(memberId=\? AND awaited=\?/],
+  ["owner", "/visits?search={visit.code}", "visits", /^visits_code|^visits_leadId/],
+  ["owner", "/visits?search=K7M", "visits", /^visits_code|^visits_leadId/],
+  [
+    "staff",
+    "/visits/search?projectId={project.id}&search=firm",
+    "visits",
+    /projectId=\? AND awaited=\? AND scheduledAt>|scheduledAt=|leadId=/,
+  ],
+  ["owner", "/leads?projectId={project.id}", "leads", /_projectId \(partnerId=\?/],
+  ["member", "/leads?projectId={project.id}", "leads", /_projectId \(ownerMemberId=\?/],
+  ["staff", "/leads?projectId={project.id}", "leads", /\(projectId=\?/],
+  ["staff", "/leads?status=lost", "leads", /\(status=\?/],
+  ["staff", "/blocks?unitId={unit.id}", "blocks", /\(unitId=\?/],
   ["staff", "/home", "visits", /scheduledAt[<>]\?/],
   ["owner", "/leads", "visits", OF_LEAD],
   ["owner", "/performance?period=year", "visits", /awaited=\? AND scheduledAt>\? AND scheduledAt</],

@@ -103,7 +103,7 @@ test("the index answers a search that finds nothing, however short or common els
   await makeManyLeads(world(), large, 510);
   const lookUp = (search, partnerId) => findFewMatches(world().db, "leads", search, { partnerId });
 
-  assert.equal(await lookUp("buyer"), null);
+  assert.equal(await lookUp("buyer", large.partnerId), null);
   assert.deepEqual(await lookUp("buyer", small.partnerId), []);
   for (const search of ["q", "zq", "ळ", "buyer nobody", "#", "5555 5555"]) {
     assert.deepEqual(await lookUp(search), [], search);

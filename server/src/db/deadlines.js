@@ -3,6 +3,7 @@
 // A filter is not written on a CASE, which PostgreSQL takes for rare, and so sorts the whole list.
 import { sql } from "kysely";
 import { indiaDate, startOfIndiaDay } from "#rules/time";
+import { unindexed } from "./rows.js";
 import { derived } from "./compile-once.js";
 
 export const today = derived(indiaDate);
@@ -35,7 +36,8 @@ export const blockStatusAt = (now) =>
 export const hasBlockStatus = (status, now) => {
   if (status === "active") return isActiveBlock(now);
   const stored = sql`blocks.status = ${status}`;
-  return status === "expired" ? sql`(${stored} or ${isOverdueBlock(now)})` : stored;
+  // A good share of blocks expire, so the index in the list's own order is the one to read.
+  return status === "expired" ? unindexed(sql`(${stored} or ${isOverdueBlock(now)})`) : stored;
 };
 
 // Statuses are written as literals, so that the partial indexes are used.

@@ -1,10 +1,12 @@
 // The search rule in SQL. `matching` decides which rows match; an index only tells where to look.
 import { PostgresIntrospector, sql } from "kysely";
 import { searchCondition } from "#rules/search";
-import { allOf, anyOf, isAmong, unindexed } from "./rows.js";
+import { allOf, anyOf, unindexed } from "./rows.js";
 
-// A search that matches more fills its page soonest by reading a list in its order.
-const FEW = 500;
+// A search that matches more fills its page soonest by reading a list in its order. The longer the
+// list, the further apart those matches lie.
+const FEW_IN_FIRM = 500;
+const FEW = 2000;
 // As migration 014 makes the terms.
 const LONGEST_RUN = 3;
 const TAG_LENGTH = 6;
@@ -27,6 +29,7 @@ const SQLITE = {
   any: " OR ",
   quote: '"',
   select: (index, query) => sql`select id from ${index}(${query})`,
+  among: (ids) => sql`in (select value from json_each(${JSON.stringify(ids)}))`,
 };
 
 const POSTGRES = {
@@ -37,7 +40,10 @@ const POSTGRES = {
   select: (index, query) => sql`
     with found as materialized (select id from ${index} where terms @@ cast(${query} as tsquery))
     select id from found`,
+  among: (ids) => sql`= any(${ids})`,
 };
+
+const syntaxOf = (db) => (db.introspection instanceof PostgresIntrospector ? POSTGRES : SQLITE);
 
 /** Builds an index's query. Each piece is text, or true or false where that is known already. */
 const queryBuilder = (syntax) => {
@@ -66,8 +72,8 @@ const queryBuilder = (syntax) => {
  * The ids of the rows of `table` that may meet the query which `build` makes of `all`, `any`,
  * `holds(part, partnerId?)` and `heldBy(id)`, or null if there are more than `most`.
  */
-export const lookUp = async (db, table, build, most = FEW) => {
-  const syntax = db.introspection instanceof PostgresIntrospector ? POSTGRES : SQLITE;
+const lookUp = async (db, table, build, most) => {
+  const syntax = syntaxOf(db);
   const query = build(queryBuilder(syntax));
   if (query === true) return null;
   if (query === false) return [];
@@ -77,25 +83,40 @@ export const lookUp = async (db, table, build, most = FEW) => {
 };
 
 /**
+ * All the conditions, read from these few ids if there are any, and not from their own indexes.
+ * The ids are bound as one value, so that the statement is prepared once however many they are.
+ */
+export const narrowedTo = (db, column, few, conditions) => {
+  if (!few) return allOf(conditions);
+  return allOf([sql`${sql.ref(column)} ${syntaxOf(db).among(few)}`, ...conditions.map(unindexed)]);
+};
+
+/**
  * The ids of the rows whose names and phone may match, or null if they are many. They are those of
  * the firm and the member, if given. `excused` are words that they may lack.
  */
-export const findFewMatches = (db, table, search, { partnerId, memberId, excused = [] } = {}) =>
-  lookUp(db, table, ({ all, any, holds, heldBy }) => {
+export const findFewMatches = (db, table, search, { partnerId, memberId, excused = [] } = {}) => {
+  const build = ({ all, any, holds, heldBy }) => {
     const has = (field, part) =>
       field !== "codes" && (excused.includes(part) || holds(part, partnerId));
     return all([searchCondition(search, { all, any, has }), heldBy(memberId)]);
-  });
+  };
+  return lookUp(db, table, build, partnerId ? FEW_IN_FIRM : FEW);
+};
 
-/** The same condition, read from these few ids if there are any, and not from its own index. */
-export const narrowedTo = (column, few, condition) =>
-  few ? allOf([isAmong(column, few), unindexed(condition)]) : condition;
+/** Whether any row's names hold this word. Where a great many may, it takes that for a yes. */
+export const isInAnyName = async (db, table, word) => {
+  const few = await lookUp(db, table, ({ holds }) => holds(word), FEW_IN_FIRM);
+  if (!few?.length) return few === null;
+  const named = narrowedTo(db, "id", few, [matching(word, { names: ["searchName"] })]);
+  return Boolean(await db.selectFrom(table).select("id").where(named).limit(1).executeTakeFirst());
+};
 
 /** The condition of a list of an indexed table: those `conditions` that are set, and its search. */
 export const withSearch = async (db, table, conditions, options) => {
   const { search, names = "searchName", ...holders } = options;
   const columns = { names: [`${table}.${names}`], phones: [`${table}.phone`] };
-  const wanted = allOf([...conditions, search && matching(search, columns)].filter(Boolean));
+  const wanted = [...conditions, search && matching(search, columns)].filter(Boolean);
   const few = search && (await findFewMatches(db, table, search, holders));
-  return narrowedTo(`${table}.id`, few, wanted);
+  return narrowedTo(db, `${table}.id`, few, wanted);
 };

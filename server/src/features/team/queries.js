@@ -37,7 +37,7 @@ export const listMembers = async ({ db, caller }, { partnerId, active, search, .
   const conditions = [
     inTeamOf(caller),
     partnerId && sql`members."partnerId" = ${partnerId}`,
-    active != null && sql`members.active = ${Number(active)}`,
+    active != null && sql`members.active = ${sql.lit(Number(active))}`,
   ];
   const members = selectTeam(db).where(
     await withSearch(db, "members", conditions, {

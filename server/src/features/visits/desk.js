@@ -34,6 +34,8 @@ const atProject = (projectId) => (projectId ? sql`visits."projectId" = ${project
 const onDates = (first, last) =>
   sql`visits."scheduledAt" >= ${startOfIndiaDay(first)} and visits."scheduledAt" < ${endOfIndiaDay(last)}`;
 
+const latestFirst = (visits) => visits.orderBy("visits.scheduledAt", "desc");
+
 const readForDesk = async (ctx, visits) =>
   withDeskFacts(ctx, (await visits.execute()).map(presentVisit));
 
@@ -61,18 +63,18 @@ const countByProject = ({ db, caller }, condition) =>
 export const listRequests = async (ctx, { projectId, ...page }) => {
   const here = unindexed(atProject(projectId));
   const requests = selectVisits(ctx).where(isWaitingRequest(ctx.now)).where(here);
-  return {
-    ...(await readVisitPage(ctx, requests, page)),
-    total: await countVisits(ctx, isWaitingRequest(ctx.now), here),
-    projects: await countByProject(ctx, isWaitingRequest(ctx.now)),
-  };
+  const projects = await countByProject(ctx, isWaitingRequest(ctx.now));
+  const total = projects
+    .filter(({ id }) => !projectId || id === projectId)
+    .reduce((sum, { waiting }) => sum + waiting, 0);
+  return { ...(await readVisitPage(ctx, requests, page)), total, projects };
 };
 
 const SELECTIONS = { requests: isWaitingRequest, "outcome-due": isOutcomeDue };
 
 /** All that a bulk action and its question need of every visit in a list: `{items, total}`. */
 export const readSelection = async (ctx, { of, projectId }) => {
-  const matches = allOf([SELECTIONS[of](ctx.now), atProject(projectId)]);
+  const matches = allOf([SELECTIONS[of](ctx.now), unindexed(atProject(projectId))]);
   const { items, total } = await readAllForDesk(ctx, matches);
   const brief = (visit) => Object.fromEntries(SELECTED_FIELDS.map((name) => [name, visit[name]]));
   return { items: items.map(brief), total };
@@ -118,11 +120,11 @@ export const readDay = async (ctx, query) => {
   const project = await readSite(ctx, projectId);
   const here = selectVisits(ctx).where(atProject(projectId));
   const [visits, items, direct] = await Promise.all([
-    readForDesk(ctx, soonestFirst(here.where(onDates(date, date)))),
     readForDesk(
       ctx,
-      here.where(isOutcomeDue(ctx.now)).orderBy("visits.scheduledAt", "desc").limit(MAX_SHOWN),
+      soonestFirst(here.where(sql`visits.awaited in (0, 1)`).where(onDates(date, date))),
     ),
+    readForDesk(ctx, latestFirst(here.where(isOutcomeDue(ctx.now))).limit(MAX_SHOWN)),
     readDirectVisits(ctx, projectId, date),
   ]);
   return {
@@ -145,26 +147,22 @@ export const findAtDesk = async (ctx, { search, projectId }) => {
   const [code, phone] = [visitCodeIn(search), normalisePhone(search)];
   const { back, ahead } = NAME_SEARCH_DAYS;
   const visits = selectVisits(ctx).limit(MAX_SHOWN);
-  const latest = visits.orderBy("visits.scheduledAt", "desc");
+  const latest = latestFirst(visits);
   const searched = !phone && (await searchByAnyone(ctx.db, search));
-  const matchingOn = (first, last) => {
-    const nearby = allOf([
-      atProject(projectId),
-      sql`visits.awaited in (0, 1)`,
-      onDates(first, last),
-    ]);
-    return visits.leftJoin("partners", "partners.id", "visits.partnerId").where(searched(nearby));
-  };
+  // The indexes by time hold the awaited visits apart from the settled ones.
+  const matchingOn = (first, last) =>
+    [0, 1].map((flag) => {
+      const nearby = [atProject(projectId), sql`visits.awaited = ${flag}`, onDates(first, last)];
+      const withFirms = visits.leftJoin("partners", "partners.id", "visits.partnerId");
+      return withFirms.where(searched(allOf(nearby)));
+    });
 
   const searches = phone
     ? [latest.where("leads.phone", "=", phone)]
     : [
         ...(code ? [latest.where("visits.code", "=", code)] : []),
-        soonestFirst(matchingOn(today, shiftDate(today, ahead))),
-        matchingOn(shiftDate(today, -back), shiftDate(today, -1)).orderBy(
-          "visits.scheduledAt",
-          "desc",
-        ),
+        ...matchingOn(today, shiftDate(today, ahead)).map(soonestFirst),
+        ...matchingOn(shiftDate(today, -back), shiftDate(today, -1)).map(latestFirst),
       ];
   const rows = (await Promise.all(searches.map((query) => query.execute()))).flat();
   const found = [...new Map(rows.map((row) => [row.id, presentVisit(row)])).values()];

@@ -1,4 +1,5 @@
 // Reading visits, as a firm or as staff.
+import { sql } from "kysely";
 import { cameFirst } from "#rules/visits/claims";
 import { reachOf } from "../../access/reach.js";
 import { IS_SETTLED, isLeftOpen, isOpenVisit } from "../../db/deadlines.js";
@@ -11,6 +12,7 @@ import { withDeskFacts } from "./flags.js";
 import { presentVisit, readHistories, selectAnyVisits } from "./queries.js";
 import { searchByBuyer } from "./search.js";
 
+const NEVER = sql`1 = 0`;
 const BY_TIME = { keys: ["visits.scheduledAt", "visits.id"], present: presentVisit };
 const SOONEST_FIRST = { ...BY_TIME, direction: "asc" };
 
@@ -36,8 +38,9 @@ const selectPart = (ctx, { ids, found }, filters, condition) => {
   return selectAnyVisits(ctx).where(found ? found(all) : all);
 };
 
+// No upcoming visit is cancelled, which the database would learn only by reading them all.
 const selectUpcoming = (ctx, values, filters) =>
-  selectPart(ctx, values, filters, isOpenVisit(ctx.now));
+  selectPart(ctx, values, filters, filters.status === "cancelled" ? NEVER : isOpenVisit(ctx.now));
 const readUpcoming = compilePage(selectUpcoming, SOONEST_FIRST);
 
 export const listVisits = async (ctx, query) => {

@@ -1,8 +1,8 @@
 import { sql } from "kysely";
 import { partsSought } from "#rules/search";
 import { CODE_LENGTH, couldBeInCode } from "#rules/visits/code";
-import { allOf, anyOf } from "../../db/rows.js";
-import { findFewMatches, lookUp, matching, narrowedTo } from "../../db/search.js";
+import { anyOf } from "../../db/rows.js";
+import { findFewMatches, isInAnyName, matching, narrowedTo } from "../../db/search.js";
 
 const BUYER = { names: ["leads.searchName"], phones: ["leads.phone"], codes: ["visits.code"] };
 const BUYER_AGENT_AND_FIRM = {
@@ -32,7 +32,7 @@ const prepareSearch = async (db, search, columns, options) => {
   ]);
   const few = named && [...named, ...coded];
   return (condition) =>
-    narrowedTo("visits.leadId", few, allOf([condition, matching(search, columns)]));
+    narrowedTo(db, "visits.leadId", few, [condition, matching(search, columns)]);
 };
 
 /** Gives a function that adds a search by buyer or gate code to a condition on visits. */
@@ -43,7 +43,7 @@ export const searchByBuyer = (db, search, partnerId) =>
 export const searchByAnyone = async (db, search) => {
   const excused = [];
   for (const word of partsSought(search, "names")) {
-    const isIn = async (table) => (await lookUp(db, table, ({ holds }) => holds(word), 0)) === null;
+    const isIn = (table) => isInAnyName(db, table, word);
     if ((await isIn("members")) || (await isIn("partners"))) excused.push(word);
   }
   return prepareSearch(db, search, BUYER_AGENT_AND_FIRM, { excused });
