@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { formatVisitCode } from "#rules/visits/code";
 import { at } from "../server/test/support/visits.js";
+import { nextPoll } from "./support/activity.js";
 import { startAtSite } from "./support/desk.js";
 import { SMALL_PHONE } from "./support/journey.js";
 
@@ -19,6 +20,7 @@ test("request, confirm, reschedule, confirm, check in", async (t) => {
   await agent.see("Waiting for the site desk to confirm.");
   const [visit] = (await site.agent.ok.get("/visits")).items;
 
+  await nextPoll(desk);
   await desk.heading("Tomorrow").waitFor();
   for (const fact of ["11:00 am", "1 of 4 booked", "2 people", site.agent.name]) {
     await desk.seeOn("Sneha Reddy", fact);
@@ -26,6 +28,7 @@ test("request, confirm, reschedule, confirm, check in", async (t) => {
   await desk.checkAccess();
   await desk.button("Confirm: Sneha Reddy").click();
   await desk.see("No requests waiting");
+  await nextPoll(agent);
   await agent.see("The site desk is expecting");
   assert.equal(await site.leadStatus(visit), "visit_scheduled");
 
@@ -35,9 +38,12 @@ test("request, confirm, reschedule, confirm, check in", async (t) => {
   await agent.button("Save changes").click();
   await agent.see("Waiting for the site desk to confirm.");
 
+  await nextPoll(desk);
   await desk.heading("Today").waitFor();
   await desk.seeOn("Sneha Reddy", "3:00 pm");
   await desk.button("Confirm: Sneha Reddy").click();
+  await desk.see("No requests waiting");
+  await nextPoll(agent);
   await agent.see("The site desk is expecting");
 
   site.travelTo(at("15:05"));
@@ -53,6 +59,7 @@ test("request, confirm, reschedule, confirm, check in", async (t) => {
   await desk.pressInSheet("Check in");
   await desk.seeOn("Sneha Reddy", "In at 3:05 pm");
 
+  await nextPoll(agent);
   await agent.see("Checked in, 3 people");
   await agent.see("Liked the corner flat.");
   const expected = ["request", "confirm", "reschedule", "confirm", "complete"];
@@ -72,6 +79,7 @@ test("the agent cancels one visit, and the desk marks another a no-show", async 
   await agent.button("Cancel visit").click();
   await agent.choice("Buyer can't come").click();
   await agent.pressInSheet("Cancel visit");
+  await nextPoll(desk);
   await desk.see("1 of 4 booked");
   await desk.choice("Cancelled · 1").click();
   await desk.seeOn("Karan Bose", "Buyer can't come");
@@ -80,11 +88,13 @@ test("the agent cancels one visit, and the desk marks another a no-show", async 
   await agent.visit(`visits/${missed.id}`);
   await agent.see("The site desk is expecting");
   site.travelTo(at("12:40"));
+  await nextPoll(desk);
   await desk.seeOn("Lata Pillai", "Late");
   await desk.checkAccess();
   await desk.button("No-show: Lata Pillai").click();
   await desk.button("Undo: Lata Pillai").waitFor();
 
+  await nextPoll(agent);
   await agent.see("The site desk recorded that the buyer did not come.");
   await agent.button("Book again").waitFor();
   assert.deepEqual(await actionsOn(dropped), ["request", "confirm", "cancel"]);
@@ -108,6 +118,7 @@ test("the desk moves a request into a full slot, then cancels it from its screen
   await desk.choice("As the buyer asked").click();
   await desk.button("Save changes").click();
   await desk.see("No requests waiting");
+  await nextPoll(agent);
   await agent.see("Moved to Tue 8 Jan, 4:00 pm");
 
   await desk.openTab("Desk");
@@ -121,6 +132,7 @@ test("the desk moves a request into a full slot, then cancels it from its screen
   await desk.choice("Bad weather").click();
   await desk.pressInSheet("Cancel visit");
 
+  await nextPoll(agent);
   await agent.see("Reason: Bad weather");
   assert.equal((await site.read(visit)).status, "cancelled");
 });

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { HOUR, SECOND, shiftInstant } from "#rules/time";
 import { makeBlock, makeUnit, unitsCsv } from "../server/test/support/inventory.js";
 import { START } from "../server/test/support/world.js";
+import { holdPolls } from "./support/activity.js";
 import { startJourney } from "./support/journey.js";
 
 const cell = (page, label, state) =>
@@ -36,6 +37,7 @@ test("two windows block one unit together: one has it, the other sees Unit just 
       const page = await world.open(person, grid, { refusals: [409] });
       await cell(page, "101", "Available").click();
       await chooseLead(page, leadName);
+      await holdPolls(page);
       return page;
     }),
   );
@@ -165,11 +167,7 @@ test("of 2,000 units only those in sight are mounted, and the last can be reache
   await page.checkAccess();
 
   const last = cell(page, "10-2508", "Available");
-  for (let turns = 0; turns < 100 && !(await last.isVisible()); turns += 1) {
-    await page.mouse.wheel(0, 5000);
-    await page.evaluate(() => new Promise(window.requestAnimationFrame));
-  }
-  await last.waitFor();
+  await page.scrollTo(last, 5000);
   assert.ok((await anyCell(page).count()) < 150);
 
   await page.getByRole("radio", { name: "Tower 2" }).click();

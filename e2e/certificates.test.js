@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { sampleCertificate } from "../server/test/support/certificates/index.js";
 import { makeImage, upload } from "../server/test/support/files.js";
 import { decide, firmOf } from "../server/test/support/partners.js";
+import { nextPoll } from "./support/activity.js";
 import { chooseFile, cropAndUpload } from "./support/attach.js";
 import { DESK, SMALL_PHONE, startJourney } from "./support/journey.js";
 import { BANK, fillIn, finishStep, openInQueue } from "./support/onboarding.js";
@@ -58,6 +59,7 @@ test("a broker registers from a photo without typing its number, expiry or name"
   );
 
   await decide(journey.staff, { partnerId: submission.partnerId }, "reject", { reason: "Again." });
+  await nextPoll(page);
   await page.button("Edit and resubmit").click();
   await page.button("View Cancelled cheque").last().waitFor();
   await page.button("Edit RERA registration").click();
@@ -68,31 +70,25 @@ test("a broker registers from a photo without typing its number, expiry or name"
 test("a reading advises, replaces only what it filled in, and never what was typed", async (t) => {
   const journey = await startJourney(t);
   const page = await journey.open(await journey.signIn(), "", { viewport: DESK });
-  const typedIn = (label) => page.field(label).inputValue();
+  const seeTyped = async (number, expiry) => {
+    await page.seeValue("RERA expiry date", expiry);
+    await page.seeValue("RERA number", number);
+  };
   await fillIn(page, { "RERA number": "A51800099999" });
   await attachPdf(page, { ...PRINTED, reraExpiry: "2029-12-31" });
   await page.see("This certificate expired on 31 Dec 2029");
   await page.see("Your certificate seems to say A51800012345.");
-  assert.deepEqual(
-    [await typedIn("RERA number"), await typedIn("RERA expiry date")],
-    ["A51800099999", "31/12/2029"],
-  );
+  await seeTyped("A51800099999", "31/12/2029");
   await page.shot("certificates/advice");
 
   await attachPdf(page, { ...PRINTED, document: "project" });
   await page.see("This looks like a project's certificate");
-  assert.deepEqual(
-    [await typedIn("RERA number"), await typedIn("RERA expiry date")],
-    ["A51800099999", ""],
-  );
+  await seeTyped("A51800099999", "");
 
   await attachPdf(page, PRINTED);
   await page.button("Use the certificate's RERA number").click();
   await page.see("As on your certificate.");
-  assert.deepEqual(
-    [await typedIn("RERA number"), await typedIn("RERA expiry date")],
-    ["A51800012345", "31/12/2034"],
-  );
+  await seeTyped("A51800012345", "31/12/2034");
 });
 
 test("a reviewer is warned of another name, records the checks, moves on and prints", async (t) => {

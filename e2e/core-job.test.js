@@ -1,6 +1,7 @@
 // The product's whole thread, on screen, from a database that holds one staff account.
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { holdPolls, nextPoll } from "./support/activity.js";
 import { DESK, startJourney } from "./support/journey.js";
 import { fillLead } from "./support/leads.js";
 import { approveOnScreen, fillApplication, fillIn, openInQueue } from "./support/onboarding.js";
@@ -28,6 +29,7 @@ test("a new broker is approved, adds a lead, books a visit and hears it is confi
 
   await openInQueue(desk, "Harbour Homes");
   await approveOnScreen(desk);
+  await nextPoll(page);
 
   await page.openTab("Leads");
   await page.button("Add your first lead").click();
@@ -40,9 +42,12 @@ test("a new broker is approved, adds a lead, books a visit and hears it is confi
   await page.button("Request visit").click();
   await page.see("Waiting for the site desk to confirm.");
 
+  await holdPolls(page);
   await desk.visit("review?section=requests");
   const request = desk.getByRole("group", { name: "Sneha Reddy" });
   await request.getByRole("button", { name: /^Confirm/ }).click();
+  await request.waitFor({ state: "detached" });
+  await nextPoll(page);
   await page.see(/Tue 8 Jan, 11:00 am.* is confirmed\./);
 
   const [lead] = (await journey.staff.ok.get("/leads")).items;

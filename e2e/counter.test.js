@@ -3,14 +3,18 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { formatVisitCode } from "#rules/visits/code";
 import { at } from "../server/test/support/visits.js";
+import { holdPolls } from "./support/activity.js";
 import { startAtSite } from "./support/desk.js";
 import { SMALL_PHONE } from "./support/journey.js";
 import { printedBy } from "./support/print.js";
+import { holdRequests } from "./support/signal.js";
 
 const BUYER = { phone: "9812345678" };
 
+const seeProject = (desk) => desk.getByRole("button", { name: /^Project: (?!Choose$)/ }).waitFor();
+
 const enterCode = async (desk, { code }) => {
-  await desk.getByRole("button", { name: /^Project: / }).waitFor();
+  await seeProject(desk);
   await desk.locator("[role=searchbox]:focus").waitFor();
   await desk.keyboard.type(formatVisitCode(code).toLowerCase());
   await desk.keyboard.press("Enter");
@@ -30,15 +34,17 @@ test("a code and two keys check a buyer in, and the box is ready for the next", 
     await desk.keyboard.press("Enter");
     await desk.getByRole("dialog").waitFor({ state: "detached" });
     await desk.seeOn(visit.leadName, "In at 12:05 pm");
-    assert.equal(await desk.getByRole("searchbox").inputValue(), "");
+    await desk.soon(async () => assert.equal(await desk.getByRole("searchbox").inputValue(), ""));
     assert.equal((await site.read(visit)).arrivedAt, at("12:05"));
   }
 
   // A code that has been used stays on show, and the next one replaces it.
+  await desk.locator("[role=searchbox]:focus").waitFor();
   await desk.keyboard.type(visits[0].code);
   await desk.keyboard.press("Enter");
   await desk.seeOn("Asha", "Mon 7 Jan, 12:00 pm");
   await enterCode(desk, await confirmed("Chitra", at("15:00")));
+  await desk.settle();
   await desk.keyboard.press("Escape");
   await desk.locator("[role=searchbox]:focus").waitFor();
   await desk.getByRole("searchbox").fill(site.agent.name);
@@ -56,6 +62,23 @@ test("a fast typist need not wait between the two keys", async (t) => {
   await desk.keyboard.type(`${visit.code}\n\n`);
   await desk.see("Checked in: Asha");
   assert.equal((await site.read(visit)).status, "completed");
+});
+
+test("a code that is entered before the day has loaded still opens its check-in", async (t) => {
+  const { confirmed, openDesk } = await startAtSite(t);
+  const visit = await confirmed("Asha", at("12:00"));
+  let releaseDay;
+  const desk = await openDesk("desk", {
+    beforeOpening: async (page) => (releaseDay = await holdRequests(page, /visits\/day/)),
+  });
+  const releaseSearch = await holdRequests(desk, /visits\/search/);
+
+  await desk.locator("[role=searchbox]:focus").waitFor();
+  await desk.keyboard.type(`${visit.code}\n`);
+  releaseDay();
+  await seeProject(desk);
+  releaseSearch();
+  await desk.heading("Check in").waitFor();
 });
 
 test("a cancelled visit's code receives its buyer as a walk-in", async (t) => {
@@ -222,7 +245,7 @@ test("the desk books for a firm that phones, and cannot overfill a slot", async 
   await desk.button("Firm: Choose").click();
   await desk.choice("Keystone Homes").click();
   await desk.field("Buyer's name").fill("Sneha Reddy");
-  assert.ok(await desk.choice("12:00 pm, Full").isDisabled());
+  await desk.soon(async () => assert.ok(await desk.choice("12:00 pm, Full").isDisabled()));
   await desk.choice("12:30 pm").click();
   await desk.checkAccess();
   await desk.button("Book visit").click();
@@ -240,6 +263,7 @@ test("a note is kept, and can be added, when a colleague checks the buyer in fir
 
   await desk.button("Check in: Asha").click();
   await desk.field("Outcome note").fill("Needs a loan.");
+  await holdPolls(desk);
   await site.insist(site.staff, visit, "complete", { outcomeNote: "Came with her son." });
   await desk.button("Check in").click();
   await desk.see("Asha is already checked in");

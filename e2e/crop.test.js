@@ -9,6 +9,7 @@ import {
   makeUndecodableHeic,
   publicFiles,
 } from "../server/test/support/files.js";
+import { START } from "../server/test/support/world.js";
 import { chooseFile, cropAndUpload, dragCrop, makePagePhoto } from "./support/attach.js";
 import { SMALL_PHONE, startJourney } from "./support/journey.js";
 
@@ -27,6 +28,7 @@ const atCertificate = async (t, options) => {
   const attach = async (content, edit, picking) => {
     await chooseFile(page, LABEL, content, picking);
     await page.getByTestId("crop-frame").waitFor();
+    await page.settle();
     await edit?.();
     const { bytes: image } = await owner.get(await cropAndUpload(page));
     const { width, height, exif } = await sharp(image).metadata();
@@ -89,7 +91,7 @@ test("a crop made after rotating comes out as it was shown", async (t) => {
 });
 
 test("the frame moves whole, resets, and steps without dragging", async (t) => {
-  const { page, attach } = await atCertificate(t);
+  const { page, attach } = await atCertificate(t, { clock: START });
   const moved = await attach(await makeImage(), async () => {
     await dragCrop(page, "bottom-right", { x: -0.6, y: -0.6 });
     await page.shot("crop");
@@ -119,14 +121,14 @@ test("a finger drags the frame too", async (t) => {
   const stored = await attach(await makeImage(), async () => {
     const { x, y, width, height } = await page.getByTestId("crop-frame").boundingBox();
     const screen = await page.context().newCDPSession(page);
+    // The finger rests between its moves, since a tap after a flick would only stop the flick.
+    let timestamp = Date.now() / 1000 - 2;
     const touch = (type, touchPoints) =>
-      screen.send("Input.dispatchTouchEvent", { type, touchPoints });
+      screen.send("Input.dispatchTouchEvent", { type, touchPoints, timestamp: (timestamp += 0.3) });
     const at = (down) => [{ x: x + width / 4, y: y + 15 + down * height }];
     await touch("touchStart", at(0));
     for (const down of [0.2, 0.4, 0.5, 0.5]) await touch("touchMove", at(down));
     await touch("touchEnd", []);
-    // A tap that comes at once after a swipe only stops its fling.
-    await page.waitForTimeout(300);
   });
   assertSize(stored, 600, 400);
 });
@@ -178,7 +180,7 @@ test("transparency ends on white, and a picture that will not open changes nothi
   await chooseFile(page, LABEL, makeUndecodableHeic());
   await page.see("can't open that picture");
   await page.see("Uploaded");
-  assert.equal(await page.field("RERA number").inputValue(), "A51800012345");
+  await page.seeValue("RERA number", "A51800012345");
 });
 
 if (publicFiles.length > 0) {

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { PRIVATE, makeEverything } from "../server/test/support/everything.js";
 import { makeImage } from "../server/test/support/files.js";
 import { hire } from "../server/test/support/staff.js";
+import { holdPolls, nextPoll } from "./support/activity.js";
 import { chooseFile, cropAndUpload } from "./support/attach.js";
 import { chooseSheet } from "./support/sheets.js";
 import { DESK, startJourney } from "./support/journey.js";
@@ -109,12 +110,12 @@ test("from an empty database, the first admin sets up the developer, its staff a
   await owner.locator('img[src^="data:image/jpeg"]').waitFor({ state: "attached" });
   await owner.shot("setup/sign-in");
   await world.signInOnScreen(owner, "+919876543210");
-  assert.equal(await owner.field("RERA number").inputValue(), "A51800012345");
-  assert.equal(await owner.field("RERA expiry date").inputValue(), "31/12/2034");
+  await owner.seeValue("RERA number", "A51800012345");
+  await owner.seeValue("RERA expiry date", "31/12/2034");
   await owner.shot("setup/filled-form");
   await attachCertificate(owner);
   await finishStep(owner, {});
-  assert.equal(await owner.field("Firm name").inputValue(), "Harbour Homes");
+  await owner.seeValue("Firm name", "Harbour Homes");
   await finishStep(owner, {});
   await finishStep(owner, BANK);
   await row(owner, /^Submit/).click();
@@ -125,7 +126,8 @@ test("from an empty database, the first admin sets up the developer, its staff a
   await openInQueue(reviewer, "Harbour Homes");
   await approveOnScreen(reviewer);
 
-  await owner.visit("projects");
+  await nextPoll(owner);
+  await owner.openTab("Projects");
   await row(owner, "Lakeside").waitFor();
   await owner.shot("setup/projects");
   await page.reload();
@@ -171,6 +173,7 @@ test("each duty gets its own tabs and buttons, and a change of duties drops what
     PRIVATE.buyerName,
   );
 
+  await holdPolls(desk);
   await world.staff.ok.patch(`/staff/${person.id}`, { duties: ["finance"] });
   desk.expectRefusal(403);
   await row(desk, PRIVATE.buyerName).click();

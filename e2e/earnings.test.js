@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { openSales } from "../server/test/support/earnings.js";
 import { makeImage, makePdf } from "../server/test/support/files.js";
 import { makeBlock, makeUnit } from "../server/test/support/inventory.js";
+import { holdPolls } from "./support/activity.js";
 import { chooseFile, cropAndUpload, uploadedBy } from "./support/attach.js";
 import { DESK, SMALL_PHONE, startJourney, startSampleJourney } from "./support/journey.js";
 
@@ -90,6 +91,7 @@ test("acceptance 9: 1,00,000 and 1,36,000 pay the invoice, and a further 1 is re
   const options = { viewport: SMALL_PHONE, refusals: [409] };
   const colleague = await journey.open(staff, `invoices/${invoice.id}`, options);
   await colleague.button("Record a disbursement").click();
+  await holdPolls(colleague);
   await recordPayment(desk, "₹1,36,000", "UTR-B");
   await desk.see(/^Paid$/);
   await seeLine(desk, "Disbursed", "₹2,36,000.00");
@@ -173,6 +175,7 @@ test("a unit taken meanwhile keeps the form, and a rejection shows its reason", 
   await pick("Project", project.name);
   await pick("Unit", `${wanted.label},`);
   await phone.field("Agreement value").fill("9000000");
+  await holdPolls(phone);
   await book({ by: owner, unit: wanted });
   await phone.button("Submit booking").click();
   await phone.see("Unit just taken");
@@ -207,7 +210,7 @@ test("a rejected invoice shows its reason, is raised again and approved", async 
   const phone = await journey.open(owner, `invoices/${invoice.id}`);
   await phone.see("The invoice is not signed");
   await phone.button("Raise invoice again").click();
-  assert.equal(await phone.field("Invoice number").inputValue(), invoice.invoiceNumber);
+  await phone.seeValue("Invoice number", invoice.invoiceNumber);
   const pdf = await makePdf({ title: "Signed" });
   const fileUrl = await uploadedBy(phone, () => chooseFile(phone, FILE, pdf));
   await phone.button(`Replace ${FILE}`).waitFor();
@@ -282,6 +285,7 @@ test("a link to the Invoices queue keeps its chip in sight when the counts arriv
   const journey = await startSampleJourney(t);
   const page = await journey.open(await journey.as("staff"), "profile", { viewport: SMALL_PHONE });
   await page.heading("Profile").waitFor();
+  await page.settle();
   const counts = new Promise((resolve) => page.route("**/home", resolve, { times: 1 }));
   await page.visit("review?section=invoices");
   await page.see("SKY/0044");

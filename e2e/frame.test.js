@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DESK, startJourney } from "./support/journey.js";
 
-const pathOf = (page) => new URL(page.url()).pathname;
+const waitForPath = (page, path) => page.waitForURL(({ pathname }) => pathname === path);
 
 const openAsOwner = async (t, path, options) => {
   const world = await startJourney(t);
@@ -15,7 +15,7 @@ test("each screen has an address, and the browser's Back, Forward and reload fol
   await page.openTab("Profile");
   await page.button("Notification settings").click();
   await page.heading("Notification settings").waitFor();
-  assert.equal(pathOf(page), "/app/profile/notifications");
+  await waitForPath(page, "/app/profile/notifications");
 
   await page.goBack();
   await page.heading("Profile").waitFor();
@@ -47,16 +47,17 @@ test("the browser's Back asks before a form's text is lost", async (t) => {
   await page.button("Add lead").click();
   await page.field("Name").fill("Half typed");
 
+  await page.settle();
   await page.goBack();
   await page.button("Keep editing").click();
   await page.sheet().waitFor({ state: "detached" });
-  assert.equal(await page.field("Name").inputValue(), "Half typed");
-  assert.equal(pathOf(page), "/app/lead-form");
+  await page.seeValue("Name", "Half typed");
+  await waitForPath(page, "/app/lead-form");
 
   await page.goBack();
   await page.button("Discard").click();
   await page.heading("Leads").waitFor();
-  assert.equal(pathOf(page), "/app/leads");
+  await waitForPath(page, "/app/leads");
 });
 
 test("a sheet sits on the bottom edge, and asks before its text is lost", async (t) => {
@@ -70,10 +71,11 @@ test("a sheet sits on the bottom edge, and asks before its text is lost", async 
 
   await page.button("Invite a member").click();
   await page.field("Name").fill("Half typed");
+  await page.settle();
   await page.mouse.click(100, 100);
   await page.keyboard.press("Escape");
   await page.see("What you typed has not been saved.");
-  assert.equal(await page.field("Name").inputValue(), "Half typed");
+  await page.seeValue("Name", "Half typed");
   await page.button("Discard and close").click();
   await page.sheet().waitFor({ state: "detached" });
 });
@@ -88,10 +90,6 @@ test("a long list loads as it scrolls, and keeps few rows mounted", async (t) =>
 
   const last = page.getByText("Row 1", { exact: true });
   await page.mouse.move(200, 500);
-  for (let turn = 0; turn < 200 && !(await last.isVisible()); turn += 1) {
-    await page.mouse.wheel(0, 700);
-    await page.waitForTimeout(100);
-  }
-  await last.waitFor();
+  await page.scrollTo(last, 700);
   assert.ok((await page.getByText(/^Row \d+$/).count()) < 60);
 });

@@ -54,10 +54,10 @@ test("staff invite firms from a workbook, and an owner finds the form filled", a
   await desk.see("Not joined · 1");
 
   const owner = await journey.open(await journey.signIn("+919876543210"));
-  assert.equal(await owner.field("RERA expiry date").inputValue(), "31/12/2034");
+  await owner.seeValue("RERA expiry date", "31/12/2034");
   await attachCertificate(owner);
   await finishStep(owner, {});
-  assert.equal(await owner.field("E-mail").inputValue(), "asha@example.com");
+  await owner.seeValue("E-mail", "asha@example.com");
   await finishStep(owner, {});
   await finishStep(owner, BANK);
   await named(owner, "button", /^Submit/).click();

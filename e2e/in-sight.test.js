@@ -4,9 +4,10 @@ import { test } from "node:test";
 import { makeBlock, makeUnit } from "../server/test/support/inventory.js";
 import { uploadPdf } from "../server/test/support/files.js";
 import { at } from "../server/test/support/visits.js";
+import { holdPolls, nextPoll } from "./support/activity.js";
 import { startAtSite } from "./support/desk.js";
 import { BANK, FIRM, RERA, attachCertificate, fillIn, finishStep } from "./support/onboarding.js";
-import { NOT_ARRIVED, nextPoll } from "./support/signal.js";
+import { NOT_ARRIVED } from "./support/signal.js";
 
 const row = (page, name) => page.getByRole("button", { name }).first();
 
@@ -19,7 +20,7 @@ const centreOf = async (control) => {
 const tapTwice = async (page, first, second) => {
   await first.click({ trial: true });
   const place = await centreOf(first);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
   await page.mouse.click(...place);
   await page.clock.runFor(180);
   await page.mouse.click(...(await centreOf(second)));
@@ -90,7 +91,7 @@ test("a card on Home opens the list that it counted, whatever was filtered befor
   await page.seeNo("Asha Rao");
   await page.openTab("Home");
   await page.openTab("Leads");
-  assert.equal(await page.getByRole("searchbox").inputValue(), "Bala");
+  await page.soon(async () => assert.equal(await page.getByRole("searchbox").inputValue(), "Bala"));
   await page.openTab("Home");
   await page.button("2 Leads").click();
   await page.getByTestId("lead-row").getByText("Asha Rao").waitFor();
@@ -146,13 +147,14 @@ test("a form that another screen covers tells its refusal there, and keeps its s
   const page = await openAgent(`leads/${lead.id}`);
   await page.button("Edit lead").click();
   await page.field("Notes").fill("Two beds");
+  await holdPolls(page);
 
   const saveUnderNotice = async (action, { arrives }) => {
     await site.insist(site.staff, visit, action, { reason: "Closed" });
     const held = new Promise((hold) => page.route(`**/leads/${lead.id}`, hold, { times: 1 }));
     await page.button("Save lead").click();
     const route = await held;
-    await page.clock.fastForward(10_000);
+    await nextPoll(page);
     await page.getByText(/Tarun/).click();
     await page.waitForURL(`**/visits/${visit.id}`);
     await (arrives ? route.continue() : route.abort());
@@ -163,7 +165,7 @@ test("a form that another screen covers tells its refusal there, and keeps its s
   await page.see("Saving Asha Rao");
   await page.see(NOT_ARRIVED);
   await page.button("Back").click();
-  assert.equal(await page.field("Notes").inputValue(), "Two beds");
+  await page.seeValue("Notes", "Two beds");
 
   await saveUnderNotice("cancel", { arrives: true });
   await page.see("Lead saved");

@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { SLOT_CLOCKS } from "#rules/visits/slots";
 import { at } from "../server/test/support/visits.js";
+import { holdPolls } from "./support/activity.js";
 import { startAtSite } from "./support/desk.js";
 
 const ROOMY = { slotCapacity: 30 };
@@ -47,10 +48,10 @@ test("300 requests are confirmed in 3 clicks, and their day opens at the current
   site.travelTo(at("14:10", 1));
   await desk.visit("desk");
   await desk.group("2:00 pm").getByText("Now").waitFor();
-  assert.ok((await desk.group("2:00 pm").boundingBox()).y < 300);
+  await desk.soon(async () => assert.ok((await desk.group("2:00 pm").boundingBox()).y < 300));
   assert.ok((await desk.getByRole("group", { name: /^Buyer/ }).count()) < 100);
   await desk.group("2:00 pm").hover();
-  while ((await desk.group(nameOf(299)).count()) === 0) await desk.mouse.wheel(0, 1500);
+  await desk.scrollTo(desk.group(nameOf(299)), 1500);
   assert.ok((await desk.getByRole("group", { name: /^Buyer/ }).count()) < 100);
 
   await desk.choice("Late · 143").click();
@@ -75,6 +76,7 @@ test("a closed day's 130 visits are moved in 6 clicks, and one that cannot move 
   await desk.choice("Thursday 10 January").click();
   await desk.choice("The site is closed then").click();
   await desk.checkAccess();
+  await holdPolls(desk);
   await site.insist(site.staff, first, "cancel", { reason: "The buyer called" });
   await desk.pressInSheet("Move to Thu 10 Jan");
   assert.equal(clicks(), 6);
@@ -108,6 +110,7 @@ test("flagged requests are asked about, and each that is refused is named until 
   await desk.button("Confirm 5").click();
   await desk.heading("2 requests are flagged").waitFor();
   await desk.checkAccess();
+  await holdPolls(desk);
   await site.insist(site.agent, moved, "reschedule", { scheduledAt: at("16:00", 1) });
   await desk.pressInSheet("Confirm the other 3");
   await desk.see("4 requests waiting");
@@ -135,17 +138,17 @@ test("Tab follows the screen down a long list, Space ticks, and Enter confirms t
   const { site, request, openDesk } = await startAtSite(t, ROOMY);
   await fillTomorrow(request, 40);
   const desk = await openDesk("review?section=requests");
-  const focused = () => desk.evaluate(() => document.activeElement.ariaLabel);
+  const seeFocusOn = (label) => desk.locator(`[aria-label="${label}"]:focus`).waitFor();
   const press = async (...keys) => {
     for (const key of keys) await desk.keyboard.press(key);
   };
 
   await desk.getByRole("checkbox", { name: `Select ${nameOf(0)}` }).focus();
   for (let index = 0; index < 40; index += 1) {
-    assert.equal(await focused(), `Select ${nameOf(index)}`);
+    await seeFocusOn(`Select ${nameOf(index)}`);
     if (index % 4 === 0) {
       await press("Tab", "Tab");
-      assert.equal(await focused(), `Confirm: ${nameOf(index)}`);
+      await seeFocusOn(`Confirm: ${nameOf(index)}`);
       await press("Enter");
       await desk.group(nameOf(index)).waitFor({ state: "detached" });
     } else {
@@ -196,13 +199,14 @@ test("a launch date opens on a day off, and two people who set it are shown both
 
   await desk.getByRole("switch", { name: "Confirm automatically" }).click();
   await desk.field("Days that a first arrival holds").fill("0");
-  assert.ok(await desk.button("Save rules").isDisabled());
+  await desk.soon(async () => assert.ok(await desk.button("Save rules").isDisabled()));
   await desk.field("Days that a first arrival holds").fill("45");
   await desk.button("Add a special date").click();
   await desk.choice("Sunday 13 January").click();
   await desk.sheet().getByRole("button", { name: "Increase parties per slot" }).click();
   await desk.checkAccess();
   await desk.pressInSheet("Done");
+  await holdPolls(desk);
   await site.setRules({ specialDates: [saturday, { date: "2030-01-13", slotCapacity: 20 }] });
 
   await desk.button("Save rules").click();

@@ -25,11 +25,11 @@ test("acceptance check 3: a duplicate number warns, and opens the existing lead"
   await page.checkAccess();
   const { items } = await owner.ok.get("/leads");
   assert.equal(items.length, 1);
-  assert.ok(page.url().includes(items[0].id));
+  await page.waitForURL(`**/leads/${items[0].id}*`);
 
   await page.button("Back").click();
   await page.see("Asha Rao is already a lead with this number.");
-  assert.equal(await page.field("Name").inputValue(), "Asha again");
+  await page.seeValue("Name", "Asha again");
 });
 
 test("a teammate's duplicate says whose it is, and stays closed", async (t) => {
@@ -108,11 +108,13 @@ test("a list of 5,000 leads mounts under 60 rows, however far it is scrolled", a
   await page.see("Buyer 5000");
 
   let most = 0;
-  await page.mouse.move(200, 500);
-  for (let turn = 0; !(await page.getByText("Buyer 1", { exact: true }).isVisible()); turn += 1) {
-    assert.ok(turn < 2000, "the end of the list is reached");
-    await page.mouse.wheel(0, 30_000);
-    await page.waitForTimeout(50);
+  for (let jump = 0; !(await page.getByText("Buyer 1", { exact: true }).isVisible()); jump += 1) {
+    assert.ok(jump < 5000, "the end of the list is reached");
+    // The list grows by a screen or two each time that it is scrolled to its end.
+    await rows.first().evaluate((row) => {
+      for (let box = row; box; box = box.parentElement) box.scrollTop = box.scrollHeight;
+      return new Promise(requestAnimationFrame);
+    });
     most = Math.max(most, await rows.count());
   }
   assert.ok(most > 0 && most < 60, `${most} rows were mounted`);

@@ -10,7 +10,7 @@ import { at } from "../server/test/support/visits.js";
 import { chooseFile, uploadedBy } from "./support/attach.js";
 import { startAtSite } from "./support/desk.js";
 import { DESK, SMALL_PHONE } from "./support/journey.js";
-import { storedText } from "./support/onboarding.js";
+import { storedWork } from "./support/onboarding.js";
 import { DOUBT, NOT_ARRIVED, cutNextSave } from "./support/signal.js";
 
 const CLAIMS = /has not been saved|never sent later|already has|already been|just taken|Try again/;
@@ -169,7 +169,7 @@ test("a save in doubt can be left, and its outcome then finds the user", async (
   // A second tab, which is a restart too, learns of the doubt and comes to the same answer.
   const lost = await cutNextSave(page, { arrives: true });
   await cancel();
-  await page.waitForFunction(() => localStorage["persist:client"].includes('inDoubt\\":true'));
+  await page.soon(async () => assert.match(await storedWork(page), /inDoubt\\?":true/));
   const other = await page.openAnotherTab(`visits/${visit.id}`);
   other.expectRefusal(0);
   await other.see(DOUBT);
@@ -200,12 +200,11 @@ test("a form in doubt asks truly before it is left, and is emptied if it proves 
   page.on("dialog", (warning) => warning.accept());
   await page.reload();
   await page.see(DOUBT);
-  assert.equal(await page.field("Invoice number").inputValue(), "SKY/9");
+  await page.seeValue("Invoice number", "SKY/9");
   await tryToLeave();
   await restore();
   await page.see("Submitting invoice SKY/9 went through");
   await page.field("Invoice number").waitFor({ state: "detached" });
   assert.equal(await countOf(owner, "/invoices"), 1);
-  const { drafts } = JSON.parse(JSON.parse(await storedText(page))["persist:client"]);
-  assert.doesNotMatch(drafts, /uploads/);
+  await page.soon(async () => assert.doesNotMatch(await storedWork(page), /uploads/));
 });

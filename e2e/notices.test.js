@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { at, openSite } from "../server/test/support/visits.js";
+import { holdPolls, nextPoll } from "./support/activity.js";
 import { startJourney } from "./support/journey.js";
 
 const publish = (world, title) =>
@@ -15,6 +16,7 @@ test("a confirmed visit reaches the agent's open Home, and its notice opens the 
   await page.getByRole("button", { name: /11:00 am.*Requested/ }).waitFor();
 
   await insist(staff, visit, "confirm");
+  await nextPoll(page);
   await page.getByRole("button", { name: /11:00 am.*Confirmed/ }).waitFor();
   await page.button("Notifications, 1 unread").click();
   await page.checkAccess();
@@ -29,14 +31,27 @@ test("a confirmed visit reaches the agent's open Home, and its notice opens the 
 test("a muted topic raises no alert, and all can be marked read", async (t) => {
   const world = await startJourney(t);
   const owner = await world.firm();
-  await publish(world, "Loud offer");
   const page = await world.open(owner, "profile/notifications");
+  await holdPolls(page);
+  const alerts = page.getByRole("status");
+  await publish(world, "Loud offer");
+  await nextPoll(page);
+  await alerts.getByText("Loud offer").waitFor();
 
   await Promise.all([
     page.waitForResponse((reply) => reply.request().method() === "PATCH"),
     page.getByRole("switch", { name: "Offers and project news" }).click(),
   ]);
   await publish(world, "Quiet offer");
+  await Promise.all([
+    page.waitForResponse(
+      async (reply) => /notices/.test(reply.url()) && /Quiet/.test(await reply.text()),
+    ),
+    nextPoll(page),
+  ]);
+  await page.settle();
+  assert.equal(await alerts.getByText("Quiet offer").count(), 0);
+
   await page.visit("notifications");
   await page.see("Quiet offer");
   const unread = page.getByRole("button", { name: /^Unread\./ });
@@ -57,5 +72,5 @@ test("a setting that could not be saved goes back, and says so", async (t) => {
   await page.setOffline(true);
   await reminders.click();
   await page.see("Connect to the internet and try again.");
-  assert.equal(await reminders.isChecked(), true);
+  await reminders.and(page.getByRole("switch", { checked: true })).waitFor();
 });

@@ -13,7 +13,7 @@ const openLeads = async (t) => {
   await journey.lead(owner, { name: "Earlier Buyer", phone: "9876500000" });
   const page = await journey.open(owner, "leads", { refusals: [0, 409] });
   await page.see("Earlier Buyer");
-  await page.waitForLoadState("networkidle");
+  await page.settle();
 
   const add = async (name, phone) => {
     await page.button("Add lead").click();
@@ -45,14 +45,14 @@ test("acceptance check 11: a lead added offline is pending, then syncs", async (
   await fillLead(page, "Asha Rao", "98765 43210");
   await row("Asha Rao").getByText("Pending").click();
   for (const action of ["Schedule visit", "Block unit", "Mark booked"]) {
-    assert.equal(await page.button(action).isDisabled(), true);
+    await page.soon(async () => assert.equal(await page.button(action).isDisabled(), true));
   }
   await page.checkAccess();
   assert.equal((await onServer()).length, 1);
 
   await page.setOffline(false);
   await page.see("Timeline");
-  assert.equal(await page.button("Schedule visit").isEnabled(), true);
+  await page.soon(async () => assert.equal(await page.button("Schedule visit").isEnabled(), true));
   await page.button("Back").click();
   await row("Asha Rao").getByText("New").waitFor();
   assert.equal(await row("Asha Rao").count(), 1);
@@ -160,15 +160,16 @@ test("a lead added offline comes into sight in a list that was scrolled", async 
   const page = await journey.open(owner, "leads");
   await page.see("Buyer 20");
   await page.mouse.move(200, 500);
-  await page.mouse.wheel(0, 3000);
-  await page.see(/^Buyer 1$/);
+  await page.scrollTo(page.getByText(/^Buyer 1$/), 3000);
 
   await page.setOffline(true);
   await page.button("Add lead").click();
   await fillLead(page, "Asha Rao", "98765 43210");
   await page.see("Pending");
-  const { y } = await page.getByText("Pending", { exact: true }).boundingBox();
-  assert.ok(y > 0 && y < PHONE.height / 2, `the new row is at ${y}`);
+  await page.soon(async () => {
+    const { y } = await page.getByText("Pending", { exact: true }).boundingBox();
+    assert.ok(y > 0 && y < PHONE.height / 2, `the new row is at ${y}`);
+  });
 });
 
 test("a lead never opened before shows offline, and what needs the server says so", async (t) => {

@@ -4,9 +4,10 @@ import { test } from "node:test";
 import { formatVisitCode } from "#rules/visits/code";
 import { openSales } from "../server/test/support/earnings.js";
 import { at } from "../server/test/support/visits.js";
+import { nextPoll } from "./support/activity.js";
 import { startAtSite } from "./support/desk.js";
 import { fillLead } from "./support/leads.js";
-import { DOUBT, cutNextSave, loseServer, nextPoll, whenStored } from "./support/signal.js";
+import { DOUBT, cutNextSave, loseServer, whenStored } from "./support/signal.js";
 
 const card = (page, name) => page.getByRole("button", { name }).first();
 const search = (page, text) => page.getByRole("searchbox").fill(text);

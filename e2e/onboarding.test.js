@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { makeImage } from "../server/test/support/files.js";
 import { firmOf } from "../server/test/support/partners.js";
+import { nextPoll } from "./support/activity.js";
 import { chooseFile, cropAndUpload } from "./support/attach.js";
 import { DESK, SMALL_PHONE, startJourney } from "./support/journey.js";
 import {
@@ -16,6 +17,7 @@ import {
   makeCertificate,
   openInQueue,
   storedText,
+  storedWork,
 } from "./support/onboarding.js";
 
 test("a past expiry is blocked, a future one is pending, and approval opens Home", async (t) => {
@@ -68,6 +70,7 @@ test("a past expiry is blocked, a future one is pending, and approval opens Home
   await desk.see("50100123456789");
   await desk.checkAccess();
   await approveOnScreen(desk);
+  await nextPoll(page);
 
   await page.button("Notifications, 1 unread").and(page.locator(":visible")).waitFor();
   await page.openTab("Profile");
@@ -97,14 +100,16 @@ test("a mismatch is shown before sending, and a rejected owner fixes it", async 
   await desk.getByRole("radio", { name: "The expiry date does not match" }).click();
   await desk.shot("onboarding/reject-sheet");
   await desk.sheet().getByRole("button", { name: "Reject" }).click();
+  await desk.see("No firm is waiting");
 
+  await nextPoll(page);
   await page.heading("Changes needed").waitFor();
   await page.see("The expiry date does not match the certificate.");
   await page.shot("onboarding/rejected");
   await page.button("Edit and resubmit").click();
   await page.see("••••6789");
   await page.button("Edit RERA registration").click();
-  assert.equal(await page.field("RERA number").inputValue(), "A51800012345");
+  await page.seeValue("RERA number", "A51800012345");
   await fillIn(page, { "RERA expiry date": "31/12/2034" });
   await page.button("Done").click();
   await page.see("was 31 Dec 2035");
@@ -117,6 +122,7 @@ test("a mismatch is shown before sending, and a rejected owner fixes it", async 
   await desk.see("50100123456789");
   await desk.shot("onboarding/review-resubmitted");
   await approveOnScreen(desk);
+  await nextPoll(page);
   await page.openTab("Leads");
 });
 
@@ -125,25 +131,26 @@ test("the draft outlives a reload and an ended session, without the account numb
   const owner = await journey.signIn();
   const page = await journey.open(owner, "", { refusals: [401] });
   await fillApplication(page);
-  await page.waitForFunction(() => localStorage["persist:client"].includes("hdfc 0001234"));
+  await page.soon(async () => assert.match(await storedWork(page), /hdfc 0001234/));
   assert.doesNotMatch(await storedText(page), /456789/);
 
   const assertResumed = async () => {
     await page.heading("Tax and bank").waitFor();
-    assert.equal(await page.field("IFSC").inputValue(), BANK.IFSC);
-    assert.equal(await page.field("Account number").inputValue(), "");
+    await page.seeValue("IFSC", BANK.IFSC);
+    await page.seeValue("Account number", "");
   };
   await page.reload();
   await assertResumed();
 
   await owner.ok.post("/auth/sign-out");
+  await nextPoll(page);
   await journey.signInOnScreen(page, owner.phone);
   await assertResumed();
   await finishStep(page, BANK);
   await page.see("The RERA number, expiry date and name match your certificate.");
   await page.button("Submit").click();
   await page.heading("Awaiting approval").waitFor();
-  await page.waitForFunction(() => !localStorage["persist:client"].includes("Harbour"));
+  await page.soon(async () => assert.doesNotMatch(await storedWork(page), /Harbour/));
 });
 
 test("the form goes on during an upload, waits for it, and returns to one that failed", async (t) => {

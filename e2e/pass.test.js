@@ -1,11 +1,12 @@
 // The buyer's page, in a browser that runs no script of the page's.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import axe from "axe-core";
 import jsQR from "jsqr";
 import sharp from "sharp";
 import { startReceiver } from "../server/test/support/receiver.js";
 import { at, openSite } from "../server/test/support/visits.js";
+import { findViolations } from "./support/accessibility.js";
+import { nextPoll } from "./support/activity.js";
 import { startAtSite } from "./support/desk.js";
 import { startJourney } from "./support/journey.js";
 
@@ -43,16 +44,19 @@ test("the agent shares, the buyer answers on the page, and the agent and the des
   assert.equal(await scan(buyer), visit.code);
   await buyer.button("I need another day").click();
   await buyer.see("Your agent has been told");
+  await nextPoll(agent, desk);
   await agent.see("From the buyer · Today, 9:00 am");
   await desk.seeOn("Sneha Reddy", "Needs another day");
 
   site.travelTo(at("14:30"));
+  await nextPoll(agent);
   await agent.button("Give a heads-up").click();
   await agent.choice("Running late").click();
   await agent.choice("20 min").click();
   await agent.checkAccess();
   await agent.shot("pass/heads-up-sheet");
   await agent.pressInSheet("Tell the desk");
+  await nextPoll(desk);
   await desk.seeOn("Sneha Reddy", "20 min late");
   await desk.shot("pass/desk");
   await agent.shot("pass/agent");
@@ -101,8 +105,7 @@ test("the page fits 320 px and is accessible in every state, and asks for nothin
   page.on("request", (request) => asked.push(new URL(request.url()).pathname));
   const inspect = async (text) => {
     await page.see(text);
-    await page.evaluate(axe.source);
-    assert.deepEqual((await page.evaluate(() => window.axe.run())).violations, [], text);
+    assert.deepEqual(await findViolations(page), [], text);
     assert.equal(await page.evaluate(() => document.documentElement.scrollWidth), NARROW.width);
     await page.shot(`pass/${text}`, { fullPage: true });
   };

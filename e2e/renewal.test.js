@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { decide, firmOf, renew, submit } from "../server/test/support/partners.js";
+import { holdPolls, nextPoll } from "./support/activity.js";
 import { DESK, SMALL_PHONE, startJourney } from "./support/journey.js";
 import { approveOnScreen, attachCertificate, fillIn, openInQueue } from "./support/onboarding.js";
 
@@ -27,7 +28,7 @@ test("expiry stops the firm, its owner renews, and approval lets everyone back i
   await page.shot("onboarding/renew");
 
   await page.button("Send renewed certificate").click();
-  assert.equal(await page.field("RERA number").inputValue(), HARBOUR.reraNumber);
+  await page.seeValue("RERA number", HARBOUR.reraNumber);
   await attachCertificate(page, "2035-01-19");
   await page.see("Valid until 19 January 2035");
   await page.button("Continue").click();
@@ -40,6 +41,7 @@ test("expiry stops the firm, its owner renews, and approval lets everyone back i
   await desk.see("was 19 Jan 2030");
   await desk.shot("onboarding/review-renewal");
   await approveOnScreen(desk);
+  await nextPoll(page, agent);
   for (const window of [page, agent]) await window.openTab("Leads");
 });
 
@@ -50,7 +52,7 @@ test("a change of account waits for approval, and a rejected one can be sent aga
   await page.see("••••1111");
   await page.checkAccess();
   await page.button("Change details").click();
-  assert.equal(await page.button("Submit").isDisabled(), true);
+  await page.soon(async () => assert.equal(await page.button("Submit").isDisabled(), true));
 
   const account = { "Account number": "222200002222", "Account number again": "222200002222" };
   await page.button("Edit Tax and bank").click();
@@ -141,6 +143,7 @@ test("staff cannot approve details that changed while they were deciding", async
   const desk = await journey.open(journey.staff, "", { viewport: DESK, refusals: [409] });
   await openInQueue(desk, "Harbour Homes");
   await desk.button("Approve").click();
+  await holdPolls(desk);
   await submit(owner, { bankAccount: "999900009999" });
 
   for (let tries = 0; tries < 2; tries += 1) {

@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { CODE_LIFETIME } from "#rules/sign-in";
 import { shiftInstant } from "#rules/time";
 import { assertRefused } from "../server/test/support/client.js";
+import { nextPoll } from "./support/activity.js";
 import { startJourney, startSampleJourney } from "./support/journey.js";
 
 const PHONE = "+919876543210";
@@ -35,8 +36,8 @@ test("an owner signs in, stays signed in after a reload, and signs out as a know
   await page.button("Sign out").click();
   await page.sheet().getByRole("button", { name: "Sign out" }).click();
   await page.field("Mobile number").waitFor();
-  assert.equal(new URL(page.url()).pathname, "/app/");
-  assert.equal(await page.evaluate(() => localStorage.getItem("session-token")), null);
+  await page.waitForURL("**/app/");
+  await page.waitForFunction(() => localStorage.getItem("session-token") === null);
 
   // Others at this address use up its wrong guesses, but the browser is still known.
   for (let round = 0; round < 2; round += 1) {
@@ -90,6 +91,7 @@ test("the code can always be typed, and the page says only what happened", async
   await page.see("We sent a 6-digit code");
   assert.equal(asked, 3);
 
+  await page.settle();
   await page.reload();
   await page.field("Code").fill(world.codeFor(PHONE));
   await page.heading("RERA registration").waitFor();
@@ -117,6 +119,7 @@ test("a suspended firm is told why, and let back in once it is reinstated", asyn
   await page.see("Contact the developer's sales office");
 
   await world.staff.ok.post(`/partners/${owner.partnerId}/reinstate`);
+  await nextPoll(page);
   await page.heading("Profile").waitFor();
 });
 

@@ -22,10 +22,11 @@ const TABLES = {
   },
 };
 
-const assertInSight = async (page, locator) => {
-  const { x, width } = await locator.boundingBox();
-  assert.ok(x >= 0 && x + width <= page.viewportSize().width, await locator.innerText());
-};
+const assertInSight = (page, locator) =>
+  page.soon(async () => {
+    const { x, width } = await locator.boundingBox();
+    assert.ok(x >= 0 && x + width <= page.viewportSize().width, await locator.innerText());
+  });
 
 test("from 900 px each long list is a table, whose rows a keyboard opens", async (t) => {
   const journey = await startSampleJourney(t);
@@ -64,7 +65,7 @@ test("a long table mounts only rows near the screen, and every chip and label is
   await assertInSight(page, page.getByRole("radio", { name: LEAD_STATUS_LABELS.lost }));
   await names.first().hover();
   const mounted = page.locator('[role="table"][aria-rowcount="201"] [aria-rowindex="201"]');
-  while (!(await mounted.isVisible())) await page.mouse.wheel(0, 600);
+  await page.scrollTo(mounted, 600);
   assert.ok((await names.count()) < 120);
 
   const units = `projects/${project.id}?section=units`;

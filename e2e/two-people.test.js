@@ -6,9 +6,10 @@ import { uploadPdf } from "../server/test/support/files.js";
 import { makeUnit } from "../server/test/support/inventory.js";
 import { decide } from "../server/test/support/partners.js";
 import { at } from "../server/test/support/visits.js";
+import { holdPolls, nextPoll } from "./support/activity.js";
 import { startAtSite } from "./support/desk.js";
 import { openInQueue, storedText } from "./support/onboarding.js";
-import { nextPoll, whenStored } from "./support/signal.js";
+import { whenStored } from "./support/signal.js";
 
 const CONFLICT = "Someone else changed this too";
 const STALE = { refusals: [409] };
@@ -19,6 +20,7 @@ test("edits of different fields both stand, on a lead, a project and a unit", as
   const [lead, unit] = [await leadCalled("Asha", { budget: 8e6 }), await makeUnit(world, project)];
 
   const saveAfter = async (page, button, colleague, path, theirs) => {
+    await holdPolls(page);
     await colleague.ok.patch(path, theirs);
     await page.button(button).click();
     await page.see(/^(Lead|Project|Unit) saved$/);
@@ -50,6 +52,7 @@ test("on the same field both values are shown, and the choice outlasts a refusal
   await page.field("Budget").fill("85,00,000");
   await page.field("Notes").fill("Mine");
   await page.field("Phone").fill(taken);
+  await holdPolls(page);
   await site.owner.ok.patch(`/leads/${lead.id}`, { budget: 9e6, notes: "Theirs" });
 
   await page.button("Save lead").click();
@@ -64,7 +67,7 @@ test("on the same field both values are shown, and the choice outlasts a refusal
   await page.button("Save with this choice").click();
 
   await page.see("Bala Iyer is already a lead with this number.");
-  assert.equal(await page.field("Notes").inputValue(), "Theirs");
+  await page.seeValue("Notes", "Theirs");
   await page.field("Phone").fill(lead.phone);
   await page.button("Save lead").click();
   await page.see("Lead saved");
@@ -78,6 +81,7 @@ test("two people each close a date, and both dates stay closed", async (t) => {
   await desk.button("Close dates").click();
   await desk.getByRole("checkbox", { name: "Wednesday 9 January" }).click();
   await desk.pressInSheet("Done");
+  await holdPolls(desk);
   await site.setRules({ closedDates: ["2030-01-26"] });
   await desk.button("Save rules").click();
 
@@ -95,6 +99,7 @@ test("a rate or a file that was not seen is not approved", async (t) => {
   const desk = await openDesk(`bookings/${booking.id}`, { refusals: [404, 409] });
   await desk.button("Confirm").click();
   await desk.see("This fixes the commission at 2%");
+  await holdPolls(desk);
   await staff.ok.patch(`/projects/${project.id}`, { commissionRate: 3 });
   await desk.button("Confirm booking").click();
   await desk.see("The rates have just changed, to 3% commission");
@@ -106,6 +111,7 @@ test("a rate or a file that was not seen is not approved", async (t) => {
   await desk.visit(`invoices/${invoice.id}`);
   await desk.button("Approve").click();
   await desk.heading("Approve this invoice?").waitFor();
+  await holdPolls(desk);
   await staff.ok.post(`/invoices/${invoice.id}/reject`, { reason: "Not signed" });
   const { bookingId, invoiceNumber } = invoice;
   const fileUrl = await uploadPdf(owner, { title: "Another" });
@@ -123,6 +129,7 @@ test("a refusal outlasts refetches and notices, and no account number is stored"
   await desk.see("777700004321");
   await desk.button("Reject").click();
   await desk.field("Reason").fill("The stamp is missing");
+  await holdPolls(desk);
   await decide(world.staff, owner, "approve");
   const [reply] = await Promise.all([
     desk.waitForResponse("**/reject"),
@@ -140,7 +147,7 @@ test("a refusal outlasts refetches and notices, and no account number is stored"
   await nextPoll(desk);
   await desk.shot("saves/refused-decision");
   assert.ok(await desk.getByRole("alert").getByText(message).isVisible());
-  assert.equal(await desk.field("Reason").inputValue(), "The stamp is missing");
+  await desk.seeValue("Reason", "The stamp is missing");
 
   await whenStored(desk, "Keystone Realty");
   assert.doesNotMatch(await storedText(desk), /777700004321/);
@@ -153,6 +160,7 @@ test("every change to a visit is told, and so is the desk's, under an open form"
   await page.button("Reschedule").click();
   await page.choice("4:00 pm").click();
   await page.button("Increase attendees").click();
+  await holdPolls(page);
   const moved = { scheduledAt: at("12:00", 1), reason: "Crowded" };
   await site.insist(site.staff, visit, "reschedule", moved);
 

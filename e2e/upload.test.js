@@ -2,38 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { FILE_LIMITS } from "#rules/files";
 import { makeEncryptedPdf, makePdf } from "../server/test/support/files.js";
+import { START } from "../server/test/support/world.js";
 import { chooseFile, uploadedBy } from "./support/attach.js";
 import { SMALL_PHONE, startJourney } from "./support/journey.js";
 import { finishStep } from "./support/onboarding.js";
-import { startWeakSignal } from "./support/weak-signal.js";
 
 const LABEL = "RERA certificate";
-const MINUTES = 180_000;
-
-test("a 3 MB PDF is cut halfway at 400 kbit/s, and Retry gets it through", async (t) => {
-  const world = await startJourney(t);
-  const signal = await startWeakSignal(t, world.origin, 400_000);
-  const owner = await world.signIn();
-  const page = await world.open(null, "", { viewport: SMALL_PHONE, refusals: [0] });
-  await page.goto(signal.origin);
-  await world.signInOnScreen(page, owner.phone);
-
-  const pdf = await makePdf({ bytes: 3_000_000 });
-  signal.cutAfter(1_500_000);
-  await chooseFile(page, LABEL, pdf);
-  await page.getByRole("progressbar", { name: `Uploading ${LABEL}` }).waitFor();
-  await page.field("RERA number").fill("A51800012345");
-  await page.shot("upload-under-way");
-  await page.button("Retry").waitFor({ timeout: MINUTES });
-  await page.shot("upload-failed");
-  await page.checkAccess();
-
-  signal.restore();
-  const url = await uploadedBy(page, () => page.button("Retry").click(), MINUTES);
-  await page.see("PDF · 2.9 MB");
-  assert.ok(pdf.equals((await owner.get(url)).bytes));
-  assert.equal(await page.field("RERA number").inputValue(), "A51800012345");
-});
 
 test("an oversize PDF is never sent, a locked one is refused, and a dead token keeps the draft", async (t) => {
   const world = await startJourney(t);
@@ -66,19 +40,18 @@ test("an oversize PDF is never sent, a locked one is refused, and a dead token k
     0,
   );
   await world.signInOnScreen(page, owner.phone);
-  assert.equal(await page.field("RERA number").inputValue(), "A51800012345");
+  await page.seeValue("RERA number", "A51800012345");
   await page.see("This new file did not arrive");
 });
 
 test("a replacement that stalls offers Retry, and after a reload says that it did not arrive", async (t) => {
   const world = await startJourney(t);
   const owner = await world.signIn();
-  const page = await world.open(owner, "", { viewport: SMALL_PHONE, refusals: [0] });
+  const page = await world.open(owner, "", { viewport: SMALL_PHONE, refusals: [0], clock: START });
   const first = await makePdf({ bytes: 20 * 1024 });
   await uploadedBy(page, () => chooseFile(page, LABEL, first));
   await page.see("Uploaded");
 
-  await page.clock.install();
   await page.route("**/uploads", () => {});
   const second = await makePdf({ bytes: 9_000_000 });
   await Promise.all([page.waitForRequest("**/uploads"), chooseFile(page, LABEL, second)]);

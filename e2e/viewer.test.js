@@ -43,13 +43,13 @@ test("a PDF is drawn page by page, zooms, and downloads unchanged", async (t) =>
     await page.see(`${number} of 8`);
   }
   await documentOn(page).getByText("Unit 200:").waitFor();
-  assert.ok(await page.button("Next page").isDisabled());
+  await page.soon(async () => assert.ok(await page.button("Next page").isDisabled()));
 
   const widthNow = async () => (await documentOn(page).getByLabel("Page 8").boundingBox()).width;
   const before = await widthNow();
   await page.button("Zoom in").click();
   await page.see("160%");
-  assert.ok(Math.abs((await widthNow()) / before - 1.6) < 0.01);
+  await page.soon(async () => assert.ok(Math.abs((await widthNow()) / before - 1.6) < 0.01));
 
   const [download] = await Promise.all([
     page.waitForEvent("download"),
@@ -128,7 +128,7 @@ test("another firm's file is not found", async (t) => {
   const { reraDocUrl } = (await owner.ok.get("/me")).partner;
   const page = await world.open(rival, addressOf(reraDocUrl), { refusals: [404] });
   await page.see("This file was not found.");
-  assert.ok(await page.button("Download").isDisabled());
+  await page.soon(async () => assert.ok(await page.button("Download").isDisabled()));
 });
 
 if (publicFiles.length > 0) {

@@ -4,6 +4,7 @@ import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 import { formatVisitCode } from "#rules/visits/code";
 import { at, openSite } from "../server/test/support/visits.js";
+import { holdPolls } from "./support/activity.js";
 import { SMALL_PHONE, startJourney } from "./support/journey.js";
 
 const ABROAD = { zone: "America/Los_Angeles", clock: at("09:00", 1), viewport: SMALL_PHONE };
@@ -33,7 +34,7 @@ test("20:00 gets a validation error, and 11:00 the next day is requested", async
   const { lead, open, saved } = await start(t);
   const page = await open(`visits/schedule?leadId=${lead.id}`);
   await page.see("Times are in India time");
-  assert.equal(await page.choice("Today 7 Jan").isChecked(), true);
+  await page.soon(async () => assert.equal(await page.choice("Today 7 Jan").isChecked(), true));
   assert.equal(await page.choice("10:30 am").count(), 0);
   await page.see("Visits are booked at least 2 hours ahead.");
   await page.checkAccess();
@@ -82,6 +83,8 @@ const isInReach = async (page, locator) => {
 test("on a small phone the next visit and the times need no scrolling, and a second project follows", async (t) => {
   const { world, site, lead, saved } = await start(t);
   await world.project({ name: "Orchard Heights" });
+  // At 9:00 sharp the app's clock, which runs, has already passed the last moment to book 11:00.
+  world.travelTo(at("08:45"));
   const page = await world.open(site.owner, `visits/schedule?leadId=${lead.id}`, {
     viewport: SMALL_PHONE,
   });
@@ -116,12 +119,13 @@ test("a slot lost while the form is open keeps the form and offers the nearest",
   const page = await openFormAt("11:00 am");
   await page.field("Note for the desk").fill("Needs a wheelchair");
   await page.button("Increase attendees").click();
+  await holdPolls(page);
   await site.book(at("11:00", 1), { by: await world.firm() });
 
   page.expectRefusal(409);
   await page.button("Request visit").click();
   await page.see("That slot is full.");
-  assert.equal(await page.choice("11:00 am, Full").isDisabled(), true);
+  await page.soon(async () => assert.equal(await page.choice("11:00 am, Full").isDisabled(), true));
   await page.button("11:30 am").click();
   await page.seeNo("That slot is full.");
   await page.button("Request visit").click();
@@ -168,11 +172,15 @@ test("a lead that has a visit is offered its reschedule, on a day from the month
   await site.book(at("15:00", 38));
   const page = await open(`visits/schedule?leadId=${lead.id}`);
   await page.button("Reschedule that visit").click();
-  assert.equal(await page.choice("11:00 am, Current").isChecked(), true);
+  await page.soon(async () =>
+    assert.equal(await page.choice("11:00 am, Current").isChecked(), true),
+  );
 
   await page.button("Month view").click();
   await page.button("Later month").click();
-  assert.equal(await page.button("Wednesday, February 13, Closed").isDisabled(), true);
+  await page.soon(async () =>
+    assert.equal(await page.button("Wednesday, February 13, Closed").isDisabled(), true),
+  );
   await page.checkAccess();
   await page.button("Thursday, February 14").click();
   // A closing sheet gives the focus back, which can scroll the slots from under a click.

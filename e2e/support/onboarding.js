@@ -64,3 +64,7 @@ export const approveOnScreen = async (desk) => {
 
 /** All that the app keeps in this browser, but for downloaded files. */
 export const storedText = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+
+/** The same without what the server sent: drafts, saves under way and settings. */
+export const storedWork = (page) =>
+  page.evaluate(() => Object.values({ ...localStorage, "query-cache": "" }).join());

@@ -36,12 +36,17 @@ export const cutNextSave = async (page, { arrives }) => {
   return { saves, restore };
 };
 
+/** Keeps back the requests for an address. Gives a function that lets them, and later ones, go. */
+export const holdRequests = async (page, url) => {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(url, (route) => released.then(() => route.continue()));
+  return release;
+};
+
 /** Waits until the screens' data that the phone has stored holds all of these. */
 export const whenStored = (page, ...texts) =>
   page.waitForFunction(
     (all) => all.every((text) => localStorage["query-cache"]?.includes(text)),
     texts,
   );
-
-/** Brings on the app's next poll, in a window that was opened with a `clock`. */
-export const nextPoll = (page) => page.clock.fastForward(31_000);

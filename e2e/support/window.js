@@ -2,13 +2,17 @@ import assert from "node:assert/strict";
 import { mkdir } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
-import axe from "axe-core";
+import { eventually } from "../../operations/support/eventually.js";
+import { findViolations } from "./accessibility.js";
+import { settle, watchActivity } from "./activity.js";
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
 export const DESK = { width: 1280, height: 800 };
 
 const SHOTS = process.env.SHOTS_DIR ?? fileURLToPath(new URL("../shots", import.meta.url));
+const PATIENCE = 45_000;
+const MAX_TURNS = 300;
 const FAILED_REQUEST = /^Failed to load resource: (?:.* status of (\d+)|net::)/;
 
 /** What the app keeps in a browser once someone has signed in. */
@@ -35,15 +39,6 @@ const watchForFaults = (page, faults, crashes) => {
   return expected;
 };
 
-const settle = async (page) => {
-  await page
-    .getByRole("progressbar", { name: /^Loading/ })
-    .first()
-    .waitFor({ state: "detached" });
-  // Sheets and toasts slide in.
-  await page.waitForTimeout(400);
-};
-
 /** A Playwright page on the app, with a few helpers. Its console errors are added to `faults`. */
 export const openWindow = async ({ browser, origin, faults }, token, path, options) => {
   const {
@@ -67,8 +62,10 @@ export const openWindow = async ({ browser, origin, faults }, token, path, optio
     },
     ...more,
   });
-  context.setDefaultTimeout(45_000);
+  context.setDefaultTimeout(PATIENCE);
   if (clock) await context.clock.setSystemTime(clock);
+  // After the clock, which it watches. So a journey that uses `page.clock` opens with a `clock`.
+  await context.addInitScript(watchActivity);
   return openPage({ context, origin, faults, refusals, crashes, beforeOpening }, path);
 };
 
@@ -91,11 +88,26 @@ const openPage = async (setting, path) => {
     see: (text) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     seeNo: (text) =>
       page.getByText(text).filter({ visible: true }).first().waitFor({ state: "detached" }),
+    /** Waits until a check of what the screen shows stops throwing. */
+    soon: (check) => eventually({ signal: AbortSignal.timeout(PATIENCE) }, check),
+    seeValue: (name, value) =>
+      helpers.soon(async () => assert.equal(await helpers.field(name).inputValue(), value)),
+    /** Turns the wheel where the mouse is until this shows. */
+    scrollTo: async (locator, pixelsATurn) => {
+      for (let turn = 0; !(await locator.isVisible()); turn += 1) {
+        assert.ok(turn < MAX_TURNS, `${locator} was not reached`);
+        await page.mouse.wheel(0, pixelsATurn);
+        await settle(page);
+      }
+    },
     /** Declares the statuses that this journey provokes; 0 is a request that gets no answer. */
     expectRefusal: (...statuses) => statuses.forEach((status) => expected.add(status)),
-    setOffline: (offline) => {
+    /** Going offline waits for what is loading, so that it always cuts the same things. */
+    setOffline: async (offline) => {
       expected.add(0);
-      return context.setOffline(offline);
+      if (offline) await settle(page);
+      await context.setOffline(offline);
+      await page.waitForFunction((isOnline) => navigator.onLine === isOnline, !offline);
     },
     settle: () => settle(page),
     shot: async (name, options) => {
@@ -106,10 +118,7 @@ const openPage = async (setting, path) => {
     },
     /** Fails if axe-core finds anything serious on the screen. */
     checkAccess: async () => {
-      await settle(page);
-      await page.evaluate(axe.source);
-      const { violations } = await page.evaluate(() => window.axe.run());
-      const serious = violations
+      const serious = (await findViolations(page))
         .filter(({ impact }) => impact === "serious" || impact === "critical")
         .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 300)}`));
       assert.deepEqual(serious, []);
