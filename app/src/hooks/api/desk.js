@@ -30,9 +30,11 @@ export const useDeskSearch = (projectId, search) =>
 
 /** What useDeskSearch finds, as of now. If that fails there is nothing, and its list says why. */
 export const searchNow = async (projectId, search) => {
-  const query = resourceQuery("/visits/search", { projectId, search });
-  await queryClient.prefetchQuery({ ...query, meta: { persist: false }, staleTime: 0 });
-  return queryClient.getQueryData(query.queryKey)?.items ?? [];
+  const { queryKey } = resourceQuery("/visits/search", { projectId, search });
+  // It takes no signal, so it goes on if the list turns to another project meanwhile.
+  const queryFn = () => get(...queryKey);
+  await queryClient.prefetchQuery({ queryKey, queryFn, meta: { persist: false }, staleTime: 0 });
+  return queryClient.getQueryData(queryKey)?.items ?? [];
 };
 
 export const readVisit = (id) => get(`/visits/${id}`);
