@@ -105,7 +105,7 @@ test("the index answers a search that finds nothing, however short or common els
 
   assert.equal(await lookUp("buyer", large.partnerId), null);
   assert.deepEqual(await lookUp("buyer", small.partnerId), []);
-  for (const search of ["q", "zq", "ळ", "buyer nobody", "#", "5555 5555"]) {
+  for (const search of ["q", "zq", "ळ", "buyer nobody", "#", "5555 5555", "55 66 77 88"]) {
     assert.deepEqual(await lookUp(search), [], search);
   }
 });

@@ -57,10 +57,8 @@ const queryBuilder = (syntax) => {
   const plain = (id) => id.replace(/\W|_/g, "");
   const heldBy = (id) => !id || term(`id${plain(id)}`);
   const holds = (part, partnerId) => {
-    const isNumber = /^\+?\d+$/.test(part);
-    const letters = [...(isNumber ? part.slice(-TELLING_DIGITS) : part)];
-    // One or two digits are in too many phones to be worth their terms.
-    if (letters.length < LONGEST_RUN) return isNumber || all([term(part), heldBy(partnerId)]);
+    const letters = [...(/^\+?\d+$/.test(part) ? part.slice(-TELLING_DIGITS) : part)];
+    if (letters.length < LONGEST_RUN) return all([term(part), heldBy(partnerId)]);
     const tag = partnerId ? plain(partnerId).slice(-TAG_LENGTH) : "";
     const runAt = (start) => term(tag + letters.slice(start, start + LONGEST_RUN).join(""));
     return all(letters.slice(LONGEST_RUN - 1).map((_, start) => runAt(start)));
@@ -97,8 +95,11 @@ export const narrowedTo = (db, column, few, conditions) => {
  */
 export const findFewMatches = (db, table, search, { partnerId, memberId, excused = [] } = {}) => {
   const build = ({ all, any, holds, heldBy }) => {
-    const has = (field, part) =>
-      field !== "codes" && (excused.includes(part) || holds(part, partnerId));
+    const has = (field, part) => {
+      // One or two digits are in too many phones to be worth their terms.
+      if (field === "phones") return part.length < LONGEST_RUN || holds(part, partnerId);
+      return field === "names" && (excused.includes(part) || holds(part, partnerId));
+    };
     return all([searchCondition(search, { all, any, has }), heldBy(memberId)]);
   };
   return lookUp(db, table, build, partnerId ? FEW_IN_FIRM : FEW);
