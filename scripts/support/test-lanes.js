@@ -6,7 +6,8 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { APP, ROOT, appTool } from "./run.js";
 
-const HUNG_AFTER = 15 * 60_000;
+// All of Jest is one job, which on two busy cores can take a quarter of an hour.
+const HUNG_AFTER = 45 * 60_000;
 
 const PRELOAD = `--import=${new URL("./usual-priority.js", import.meta.url)}`;
 const ENVIRONMENT = {
