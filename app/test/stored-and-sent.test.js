@@ -2,8 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { QueryClient, dehydrate, onlineManager } from "@tanstack/react-query";
 import { persistQueryClientSave } from "@tanstack/react-query-persist-client";
 import * as Network from "expo-network";
+import { DAY, SECOND } from "#rules/time";
 import { noteServerAnswers } from "../src/services/connection";
-import { persistOptions } from "../src/services/queryCache";
+import { persistOptions, queryClient } from "../src/services/queryCache";
 import { noteServerTime, serverNow } from "../src/services/serverClock";
 import { PAGES_KEPT, SNAPSHOT_CHARACTERS, boundedSnapshot } from "../src/utils/boundedSnapshot";
 import { withoutPersonalData } from "../src/utils/withoutPersonalData";
@@ -38,13 +39,31 @@ test("only a long list's first pages are stored, and nothing that opts out", asy
   expect(queries.map(({ state }) => state.data)).toEqual([{ pages: kept, pageParams: kept }]);
 });
 
+const readAndStore = async (path, data) => {
+  queryClient.setQueryData([path], data);
+  persistQueryClientSave({ queryClient, ...persistOptions });
+  await jest.advanceTimersByTimeAsync(2 * SECOND);
+};
+
+afterEach(() => jest.useRealTimers());
+
 test("a refresh that brings nothing new is not stored again", async () => {
-  const queryClient = new QueryClient();
-  for (const unread of [1, 1, 1, 2]) {
-    await queryClient.fetchQuery({ queryKey: ["/notices"], queryFn: () => ({ unread }) });
-    await persistQueryClientSave({ queryClient, ...persistOptions });
-  }
+  jest.useFakeTimers();
+  for (const unread of [1, 1, 1, 2]) await readAndStore("/notices", { unread });
   expect(AsyncStorage.setItem).toHaveBeenCalledTimes(2);
+});
+
+test("after the phone's clock is put back, replies are still stored, and count as the newer", async () => {
+  jest.useFakeTimers();
+  noteServerTime(new Date().toISOString());
+  await readAndStore("/visits", "before");
+  const rightTime = new Date().toISOString();
+  jest.setSystemTime(Date.now() - DAY);
+  noteServerTime(rightTime);
+  await readAndStore("/home", "after");
+
+  const { queries } = JSON.parse(await AsyncStorage.getItem("query-cache")).clientState;
+  expect(queries.map(({ state }) => state.data)).toEqual(["after", "before"]);
 });
 
 test("a silent server keeps the app offline until the network really changes", () => {

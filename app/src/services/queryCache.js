@@ -1,11 +1,9 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient, focusManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { shallowEqual } from "react-redux";
 import { DAY, SECOND } from "#rules/time";
 import { version } from "../../package.json";
-import { boundedSnapshot } from "../utils/boundedSnapshot";
+import { persister } from "./queryPersister";
+import { onClockCorrection } from "./serverClock";
 
 export const FRESH_FOR = 2 * SECOND;
 const KEPT_FOR = 14 * DAY;
@@ -32,23 +30,18 @@ focusManager.setEventListener((setFocused) => {
   return () => subscription.remove();
 });
 
-const storage = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: "query-cache",
-  serialize: boundedSnapshot,
+// Replies are dated by the phone's clock. Once that is put back, the earlier ones would pass for
+// the newest, and for fresh.
+onClockCorrection(() => {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ predicate: ({ state }) => state.dataUpdatedAt > 0 });
+  const excess = Math.max(...queries.map(({ state }) => state.dataUpdatedAt)) - Date.now();
+  if (excess <= 0) return;
+  for (const query of queries) {
+    query.setState({ dataUpdatedAt: query.state.dataUpdatedAt - excess - FRESH_FOR });
+  }
 });
-
-// Most refreshes bring nothing new, and then leave the same objects in the cache.
-let storedData = [];
-const persister = {
-  ...storage,
-  persistClient: async (snapshot) => {
-    const data = snapshot.clientState.queries.map(({ state }) => state.data);
-    if (shallowEqual(data, storedData)) return;
-    storedData = data;
-    await storage.persistClient(snapshot);
-  },
-};
 
 export const persistOptions = {
   persister,
@@ -96,6 +89,5 @@ export const forgetRecords = () =>
 
 export const clearCache = () => {
   queryClient.removeQueries(OF_THE_ACCOUNT);
-  storedData = [];
   return persister.removeClient();
 };
