@@ -1,6 +1,7 @@
 import { NavigationContainerRefContext, useRoute } from "@react-navigation/native";
 import { useContext, useEffect, useMemo } from "react";
 import { useStore } from "react-redux";
+import { holdDraft } from "../redux/effects/sharedDrafts";
 import { draftChanged, draftClosed, draftDropped, selectDraftsOf } from "../redux/slices/drafts";
 import { useMe } from "./useMe";
 import { useCancelUploads } from "./useUploads";
@@ -31,6 +32,12 @@ export const useDraft = (purpose, { waits = false } = {}) => {
       },
     };
   }, [store, memberId, purpose, cancelUploads]);
+
+  // One that waits is erased only by sending or discarding it, which counts for every tab.
+  useEffect(
+    () => (waits ? undefined : holdDraft({ memberId, purpose })),
+    [memberId, purpose, waits],
+  );
 
   useEffect(() => {
     draft.save({ openAt: { screen, params } });

@@ -30,14 +30,15 @@ const fromKeptForm = ({ screen, params, values }) => ({
 });
 
 const joinDrafts = ({ firmDraft = {}, keptForm = {}, ...state }) => {
-  const drafts = {};
+  // A window that is still on 0.1.0 may have stored its form since these were.
+  const drafts = { ...state.drafts };
   const add = (byMember, convert) => {
     for (const [memberId, stored] of Object.entries(byMember)) {
-      drafts[memberId] = { ...drafts[memberId], ...convert(stored) };
+      drafts[memberId] = { ...convert(stored), ...drafts[memberId] };
     }
   };
-  add(firmDraft, fromFirmDraft);
   add(keptForm, fromKeptForm);
+  add(firmDraft, fromFirmDraft);
   return { ...state, drafts };
 };
 

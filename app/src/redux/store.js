@@ -1,4 +1,3 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { combineSlices, configureStore } from "@reduxjs/toolkit";
 import {
   FLUSH,
@@ -8,16 +7,21 @@ import {
   persistReducer,
   persistStore,
 } from "redux-persist";
+import { reportError } from "../services/crashReports";
 import { MIGRATIONS, STORED_FORM } from "./migrations";
 import { slices } from "./slices";
 import { leadQueueSlice } from "./slices/leadQueue";
+import { storage } from "./storage";
 
 export const store = configureStore({
   // With a timeout, a slow start would overwrite what is stored with an empty state.
   reducer: persistReducer(
     {
       key: "client",
-      storage: AsyncStorage,
+      storage,
+      serialize: false,
+      deserialize: false,
+      writeFailHandler: reportError,
       timeout: 0,
       blacklist: [leadQueueSlice.name],
       version: STORED_FORM,

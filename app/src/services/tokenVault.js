@@ -6,6 +6,7 @@ const vaultAt = (key) => ({
   erase: () => SecureStore.deleteItemAsync(key),
 });
 
-export const tokenVault = vaultAt("session-token");
+export const TOKEN_KEY = "session-token";
+export const tokenVault = vaultAt(TOKEN_KEY);
 /** Shows the server that this device has signed in before, so it is kept after signing out. */
 export const deviceVault = vaultAt("device-token");

@@ -5,5 +5,6 @@ const vaultAt = (key) => ({
   erase: async () => window.localStorage.removeItem(key),
 });
 
-export const tokenVault = vaultAt("session-token");
+export const TOKEN_KEY = "session-token";
+export const tokenVault = vaultAt(TOKEN_KEY);
 export const deviceVault = vaultAt("device-token");

@@ -8,16 +8,19 @@ import {
   signedIn,
   signedOut,
 } from "../slices/session";
+import { eraseWorkOf } from "../storage";
 import { store } from "../store";
 import { looksExpired } from "../../utils/tokenClaims";
 import { api, setRefusalHandler, setToken } from "../../services/api";
 import { reportError } from "../../services/crashReports";
 import { forgetAddress } from "../../services/device";
 import { forgetFiles } from "../../services/files/forgetFiles";
+import { onStoredByOtherTab } from "../../services/otherTabs";
 import { clearCache, forgetRecords, queryClient } from "../../services/queryCache";
 import { onClockCorrection, setAheadOfPhone } from "../../services/serverClock";
+import "./sharedDrafts";
 import { dropLeadsOf, loadLeads } from "./storedLeads";
-import { tokenVault } from "../../services/tokenVault";
+import { TOKEN_KEY, tokenVault } from "../../services/tokenVault";
 
 const LOCKOUT_CODES = ["partner_suspended", "member_deactivated"];
 const ME = "/me";
@@ -34,11 +37,14 @@ export const meQuery = {
   },
 };
 
-const endSession = async (action) => {
+const forgetSession = (action) => {
   setToken(null);
   store.dispatch(action);
-  await Promise.all([tokenVault.erase(), clearCache(), forgetFiles()]).catch(reportError);
+  return Promise.all([clearCache(), forgetFiles()]);
 };
+
+const endSession = (action) =>
+  Promise.all([forgetSession(action), tokenVault.erase()]).catch(reportError);
 
 const unlessExpected = (error) => {
   if (!error.isOffline && !error.isRefusal) reportError(error);
@@ -49,6 +55,14 @@ export const startSession = async (token) => {
   setToken(token);
   store.dispatch(signedIn());
 };
+
+// A browser has one session, whichever of its tabs begins or ends it. That tab sees to the drafts.
+onStoredByOtherTab(TOKEN_KEY, (_key, token) => {
+  forgetSession(signedOut({ memberId: null })).catch(reportError);
+  if (!token) return;
+  setToken(token);
+  store.dispatch(signedIn());
+});
 
 const resume = async () => {
   const token = await tokenVault.read();
@@ -73,12 +87,12 @@ export const restoreSession = async () => {
 };
 
 export const signOut = async () => {
-  const action = signedOut({ memberId: session().memberId });
+  const { memberId } = session();
   // Leaving must work offline too: the phone then only forgets the token.
   await api.post("/auth/sign-out", {}, BRIEFLY).catch(unlessExpected);
-  const ended = endSession(action);
+  const ended = endSession(signedOut({ memberId }));
   forgetAddress();
-  await Promise.all([ended, dropLeadsOf(action.payload.memberId).catch(reportError)]);
+  await Promise.all([ended, dropLeadsOf(memberId), eraseWorkOf(memberId)]).catch(reportError);
 };
 
 setRefusalHandler(({ status, code, message }, path) => {

@@ -36,6 +36,9 @@ export const draftsSlice = createSlice({
         };
       },
     },
+    draftReplaced: (drafts, { payload: { memberId, purpose, draft } }) => {
+      (drafts[memberId] ??= {})[purpose] = draft;
+    },
     draftClosed: (drafts, { payload: { memberId, purpose } }) => {
       const own = drafts[memberId];
       if (hasInput(own?.[purpose])) delete own[purpose].openAt;
@@ -48,5 +51,5 @@ export const draftsSlice = createSlice({
     builder.addCase(signedOut, (drafts, { payload }) => void delete drafts[payload.memberId]),
 });
 
-export const { draftChanged, draftClosed, draftDropped } = draftsSlice.actions;
+export const { draftChanged, draftReplaced, draftClosed, draftDropped } = draftsSlice.actions;
 export const selectDraftsOf = (state, memberId) => state.drafts[memberId] ?? NO_DRAFTS;
