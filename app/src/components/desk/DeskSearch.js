@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef } from "react";
+import { useContext, useEffect, useEffectEvent, useRef } from "react";
 import { visitCodeIn } from "#rules/visits/code";
 import { findInDay, visitToReceive } from "#rules/visits/desk";
 import { FocusContext } from "../../contexts/screen";
@@ -13,16 +13,17 @@ import { useDesk } from "./deskContext";
  * The desk's search. Enter opens the check-in of the one visit that it means, and once the buyer is
  * in, the box is empty. Where there is a `keyboard`, the box has the focus between buyers.
  */
-export const DeskSearch = ({ projectId, view, day, keyboard, onSearch }) => {
+export const DeskSearch = ({ projectId, chosen, day, keyboard, onSearch }) => {
   const { start, arrivals, closings } = useDesk();
   const box = useFirstFocus(useContext(FocusContext) && keyboard);
   const sought = useRef("");
   const takesFocusBack = useRef(false);
+  const enteredEarly = useRef(null);
 
-  // Another project or day ends a search too, which would otherwise hide it.
+  // A project or day that is `chosen` ends a search too, which would otherwise hide it.
   useEffect(() => {
     if (sought.current) box.current.clear();
-  }, [arrivals, view, box]);
+  }, [arrivals, chosen, box]);
   useEffect(() => {
     takesFocusBack.current = arrivals > 0;
   }, [arrivals]);
@@ -37,6 +38,9 @@ export const DeskSearch = ({ projectId, view, day, keyboard, onSearch }) => {
   };
 
   const receive = async (text) => {
+    // Until the desk knows its site, it cannot tell another project's code from its own.
+    enteredEarly.current = projectId ? null : text;
+    if (!projectId) return;
     const code = visitCodeIn(text);
     const atHand = day ? findInDay(day, text).filter((visit) => visit.code === code) : [];
     const found = atHand.length > 0 ? atHand : await searchNow(projectId, text);
@@ -47,6 +51,11 @@ export const DeskSearch = ({ projectId, view, day, keyboard, onSearch }) => {
     takesFocusBack.current = true;
     start("complete", visit);
   };
+
+  const receiveEarlyEntry = useEffectEvent(() => {
+    if (enteredEarly.current) receive(enteredEarly.current);
+  });
+  useEffect(() => receiveEarlyEntry(), [projectId]);
 
   return (
     <SearchBox

@@ -19,7 +19,16 @@ import { useDeskDay } from "../../hooks/api/desk";
 import { useDeskProject } from "../../hooks/useDeskProject";
 import { serverNow } from "../../services/serverClock";
 
-const Counter = ({ query, project, projects, date, view, showsDue, chooseProject, chooseDate }) => {
+const Counter = ({
+  query,
+  project,
+  projects,
+  date,
+  chosen,
+  showsDue,
+  chooseProject,
+  chooseDate,
+}) => {
   const { start } = useDesk();
   const wide = useWide(TABLE_WINDOW);
   const keyboard = useWide();
@@ -36,20 +45,16 @@ const Counter = ({ query, project, projects, date, view, showsDue, chooseProject
         {wide && <View className="mr-4 max-w-80">{site}</View>}
         {wide && <View className="w-72">{days}</View>}
         <View className="flex-1">
-          <DeskSearch projectId={project?.id} {...{ view, day, keyboard }} onSearch={setSearch} />
+          <DeskSearch projectId={project?.id} {...{ chosen, day, keyboard }} onSearch={setSearch} />
         </View>
         <Button small title="Walk-in" disabled={!project} onPress={walkIn} />
       </View>
-      {search ? (
-        <SearchResults
-          {...{ search, day, wide }}
-          projectId={project?.id}
-          onWalkIn={project && walkIn}
-        />
+      {search && project ? (
+        <SearchResults {...{ search, day, wide }} projectId={project.id} onWalkIn={walkIn} />
       ) : (
         <DayList
           // Another day starts from its top, with nothing ticked.
-          key={view}
+          key={`${chosen} ${date}`}
           {...{ query, wide }}
           due={{ startsOpen: showsDue, onChooseProject: chooseProject }}
           header={
@@ -115,7 +120,7 @@ export const DeskScreen = ({ navigation, route }) => {
           <Counter
             query={{ ...query, data: day }}
             projects={query.data?.projects}
-            view={`${chosenProject?.id} ${date}`}
+            chosen={`${chosenProject?.id} ${chosenDate}`}
             showsDue={route.params?.show === "outcomes-due"}
             {...{ project, date, chooseProject, chooseDate }}
           />
