@@ -15,5 +15,8 @@ export const ScrollerContext = createContext(null);
  */
 export const InSheetContext = createContext(null);
 
+/** False inside a sheet for as long as the sheet beneath it would take the keyboard's focus back. */
+export const MayFocusContext = createContext(true);
+
 /** Where a screen sits in the navigators. */
 export const PlaceContext = createContext({ isTab: false, tabBarHeight: 0, goBack: undefined });

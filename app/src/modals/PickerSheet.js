@@ -9,6 +9,8 @@ import { SearchBox } from "../components/ui/SearchBox";
 import { ShowMore } from "../components/ui/ShowMore";
 import { SkeletonList } from "../components/ui/Skeleton";
 import { useChoices } from "../hooks/api/choices";
+import { useFirstFocus } from "../hooks/useFirstFocus";
+import { useWide } from "../hooks/useWide";
 import { Sheet } from "./Sheet";
 
 const FEW_OPTIONS = 8;
@@ -60,11 +62,16 @@ const ServerOptions = ({ source: { resource, params, toOption = byName }, search
 
 const Choices = ({ options, source, searchable, searchLabel = "Search", ...props }) => {
   const [search, setSearch] = useState("");
+  // On a phone the keyboard would cover the choices.
+  const keyboard = useWide();
+  const box = useFirstFocus(keyboard);
   const matches = ({ label, description = "" }) =>
     matchesSearch(search, { names: [label, description] });
   return (
     <>
-      {searchable && <SearchBox label={searchLabel} onSearch={setSearch} />}
+      {searchable && (
+        <SearchBox ref={box} label={searchLabel} onSearch={setSearch} blurOnSubmit={!keyboard} />
+      )}
       {source ? (
         <ServerOptions source={source} search={search} {...props} />
       ) : (
