@@ -13,6 +13,8 @@ export const DESK = { width: 1280, height: 800 };
 const SHOTS = process.env.SHOTS_DIR ?? fileURLToPath(new URL("../shots", import.meta.url));
 const PATIENCE = 45_000;
 const MAX_TURNS = 300;
+// Playwright's clock sets a timer in every frame, and the one that prints allows no script.
+const CLOCK_IN_PRINT_FRAME = "Blocked script execution in 'about:srcdoc'";
 const FAILED_REQUEST = /^Failed to load resource: (?:.* status of (\d+)|net::)/;
 
 /** What the app keeps in a browser once someone has signed in. */
@@ -26,7 +28,8 @@ const storedSession = (token) => [
 
 const watchForFaults = (page, faults, crashes) => {
   const expected = new Set();
-  const isProvoked = (text) => crashes.some((crash) => text.includes(crash));
+  const isProvoked = (text) =>
+    [CLOCK_IN_PRINT_FRAME, ...crashes].some((crash) => text.includes(crash));
   page.on("pageerror", (error) => {
     if (!isProvoked(error.message)) faults.push(error.stack ?? error.message);
   });
