@@ -10,7 +10,7 @@ const ENDS = new RegExp(
     `${UNTIL}(?: and (?:including|inclusive of)| date| the (?:end|close) of)?`,
     "(?:valid|extended|renewed) (?:to(?: date)?|[til1]{3,4})",
     "(?<=[-/. ](?:19|20)\\d\\d )to",
-    "(?:ending|ends?|conclud[a-z]+|expir[a-z]+|laps[a-z]+|ceas[a-z]+|terminat[a-z]+)(?: date| dt\\.?)?(?: with| on| at| after)?",
+    "(?:ending|ends?|conclud[a-z]+|cessation|expir[a-z]+|laps[a-z]+|ceas[a-z]+|terminat[a-z]+)(?: date| dt\\.?)?(?: with| on| at| after)?",
     "(?:expiry|end|last (?:day|date)) of (?:the )?(?:registration|validity|certificate|licen[cs]e|term)",
     "validity(?: period| date| of (?:the )?(?:registration|certificate|licen[cs]e))?",
     "(?:renewal due|due for renewal)(?: date| on| by)?",
@@ -85,7 +85,7 @@ const datesOn = (sheet) => {
 };
 
 const NOT_AN_END =
-  /\b(?:from|w\.?e\.?f|since|effective|commenc\w+|start\w*|begin\w*|issued?|dated?|signed|printed|paid|by|before|due|(?:granted|registered|renewed|approved|effect) on|date of (?!exp)\w+)\W*(?:(?:on|date|the)\W+)*$/i;
+  /\b(?:from|w\.?e\.?f|since|effective|commenc\w+|start\w*|begin\w*|issued?|dated|^date|(?:grant|approval|renewal|registration|order) date|signed|printed|paid|by|before|due|(?:granted|registered|renewed|approved|effect) on|date of (?:re|gr|ap|si|pr|pa|or)\w+)\W*(?:(?:on|date|the)\W+)*$/i;
 
 /** Whatever it is called, a last date that stands alone, whole years after another, ends a term. */
 const endsWholeYears = (sheet, last, dates) => {

@@ -1,6 +1,6 @@
 import { OF_A_FIRM, TITLE, isALabel, nameAt } from "./name-at.js";
 import { nameKeyOf } from "./names.js";
-import { soleBest } from "./sheet.js";
+import { heightOf, soleBest } from "./sheet.js";
 import { textOf } from "./words.js";
 
 const PARTY =
@@ -82,6 +82,10 @@ export const findHolder = (sheet, number) => {
     return textOf(sheet.words.slice(last + 1, last + 4));
   };
 
+  const heights = sheet.words.map(heightOf).sort((a, b) => a - b);
+  const isDisplayed = ({ words: [first, ...rest] }) =>
+    first.cell.words.length === rest.length + 1 && heightOf(first) > 1.25 * heights[heights.length >> 1];
+
   const bySureness = [
     [
       ...afterEach(labels.filter((label) => !isOfAPerson(label))),
@@ -96,6 +100,7 @@ export const findHolder = (sheet, number) => {
     afterEach(cued(/\bm\/s\b/)),
     unlabelled.filter((name) => STARTS_AN_ADDRESS.test(following(name))).slice(0, 1),
     unlabelled.filter(({ value }) => OF_A_FIRM.test(value)),
+    unlabelled.filter(isDisplayed),
   ];
   const findings = bySureness.flatMap((names, rank) =>
     names.filter(Boolean).map((name) => ({ ...name, rank })),

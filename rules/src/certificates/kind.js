@@ -18,7 +18,7 @@ const SIGNS = {
   },
   project: {
     heading:
-      "(?:certificate|registration) (?:of|for) (?:a |the )?(?:real estate )?project|project (?:registration|certificate)",
+      "(?:certificate|registration) (?:of|for) (?:a |the )?(?:real estate )?project|project (?:registration|certificate)|promoter",
     body: [
       "section [56]\\b",
       "\\bform\\W*[cf]\\b",
@@ -59,7 +59,7 @@ const SIGNS = {
   },
   other: {
     heading:
-      "invoice|agreement|rejection|revocation|cancellation|show cause|notice|incorporation|income tax|udyam|establishments?\\b|insurance|trade licen|affidavit|membership|empanel|appointment|reminder|suspension|surrender|withdrawal|refusal|labour|shops? (?:act|and|&)|channel partner|association|chamber of|professional? tax|deed\\b|complaint|penalty|appreciation|\\bbank\\b|letter of|attorney|certificate of (?!re|ag|br|pr|en|li|ex|gr|an? |the )[a-z]{5}",
+      "invoice|agreement|rejection|revocation|cancellation|show cause|notice|incorporation|income tax|udyam|establishments?\\b|insurance|trade licen|affidavit|membership|empanel|appointment|reminder|deficien|report|declaration|undertaking|circular|suspension|surrender|withdrawal|refusal|labour|shops? (?:act|and|&)|channel partner|association|chamber of|professional? tax|deed\\b|complaint|penalty|appreciation|\\bbank\\b|letter of|attorney|certificate of (?!re|ag|br|pr|en|li|ex|gr|an? |the )[a-z]{5}",
     verdict:
       "(?<!\\b(?:if|unless|until|till|when|where|once|case|event)\\b.{0,90})\\b(?:is|stands|has been) (?:hereby )?(?:rejected|revoked|cancelled|suspended|refused)\\b(?!.{0,40}\\b(?:if|on|upon|when)\\b(?! \\d))",
     body: ["amount (?:due|payable)", "nature of business", "please apply"],
@@ -115,5 +115,8 @@ export const kindOf = (sheet) => {
   if (first.score === second.score) return null;
   if (first.kind !== "agent") return first.score > 1 ? first.kind : null;
   const isOfTheAct = OF_THE_ACT.every((sign) => has(sheet.text, sign));
-  return isOfTheAct ? "agent" : null;
+  // Other people's letters say that someone is a registered agent, too.
+  const isTheAuthoritys =
+    has(heading, `rera|regulat|authority|govern|form\\b|${AGENT}`) || has(text, "section 9\\b");
+  return isOfTheAct && isTheAuthoritys ? "agent" : null;
 };

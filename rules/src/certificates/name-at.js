@@ -6,7 +6,7 @@ const MAX_WORDS = 14;
 
 export const TITLE = `(?:${TITLES}|${HONORIFICS})`;
 const IS_TITLE = new RegExp(
-  `^/?(?:${TITLES}|whereas|m[il1]s|m/\\w?|${TITLE}\\.?/(?:${TITLE}\\.?/?)*)\\W*$`,
+  `^/?(?:${TITLES}|whereas|dear|m[il1]s|m/\\w?|${TITLE}\\.?/(?:${TITLE}\\.?/?)*)\\W*$`,
   "i",
 );
 const IS_BLESSING = new RegExp(`^(?:${HONORIFICS})\\W*$`, "i");
@@ -20,9 +20,9 @@ const ENDS_A_NAME =
   /^\W*(?:having|daughter|wife|[sdwc]\/[o0]|r\/o|residing|resident|address|tehsil|district|pan|gstin|to|is|has|with|whose|who|which|for|at|as|bearing|under|vide|through|represented|situated|located|proprietor|prop|valid|dated?|registration|reg|regn|name|type|father\S*|this|it|(?:shop|flat|plot|office) (?:no|\d+))\b(?![-'’]\w)/i;
 const HAS_A_LABELS_WORD =
   /\b(?:name|number|no|date|valid\w*|address|status|type|category|expiry|authority|certificate|conditions?|agent|dealer|register|registration|licen[cs]e|regulatory|department|applicant|section|act|pan|gstin|mobile|phone|e-?mail|place of|constitution|district|issued?|term|period|years?|projects? in|state of|government|\w*\d{4}\w*)\b/i;
-// It heads a column or a letter, as in "To, The Managing Partner".
+// It heads a column or a letter, as in "To, The Managing Partner", or is a kind of holder.
 const IS_A_ROLE =
-  /^(?:the )?(?:(?:managing|authori[sz]ed|designated|contact|sole) )?(?:partner|director|proprietor|owner|manager|signatory|representative|person|secretary)s?\W*$/i;
+  /^(?:the )?(?:(?:managing|authori[sz]ed|designated|contact|sole) )?(?:partner|director|proprietor|owner|manager|signatory|representative|person|secretary|individual|firm|partnership|proprietorship|company|sir|madam|sir\/madam)s?\W*$/i;
 export const isALabel = (text) => HAS_A_LABELS_WORD.test(text) || IS_A_ROLE.test(text);
 const JOINS = /^(?:&|and|of|n|-)$/i;
 const ABBREVIATED = /(?:^|[.(])(?:\p{L}|pvt|ltd|co|corp|bros|md|mohd|st|kr|dr)\.$/iu;

@@ -15,7 +15,7 @@ const MAY_BE_A_CAPTION = /^[^:]*\b(?:name|no|number|date|valid)\b[^:]*$/i;
 
 const hasWords = (words) => words.length > 0;
 
-const heightOf = ({ top, bottom }) => bottom - top;
+export const heightOf = ({ top, bottom }) => bottom - top;
 
 // Justified prose has wide gaps too, but all of them are.
 const cellsOf = (row) => {

@@ -16,7 +16,7 @@ export const isNoise = (word) =>
 // "No.A518…" and "Name:Asha" are each a label and a value. "K.Rao" and "12:51" are not.
 const GLUED = new RegExp(
   [
-    "(?<=^no[.:]-?|[a-z.]:-?|^M/s\\.|^M[rs]s?\\.|^Pvt\\.|[a-z.],)(?=[a-z\\d])",
+    "(?<=\\bno[.:]-?|^dt\\.|[a-z.]:-?|^M/s\\.|^M[rs]s?\\.|^Pvt\\.|[a-z.],)(?=[a-z\\d])",
     "(?<=^\\d\\d[/.]\\d\\d[/.]\\d{4}-?)(?=-?\\d\\d[/.]\\d\\d[/.])",
     "(?<=\\d{3})(?=(?:to|till|until|and)\\b)",
     "(?<=^(?:to|from|till|until|upto|with|on))(?=\\d)|(?<=^to-?)(?=-|(?<=-)[a-z])",
