@@ -2,7 +2,7 @@
 // `{value, words}`, and each word says how sure it is of its `weakest` character, out of 100.
 
 // How sure the surest look must be, by how many more looks saw its value than any other.
-const SURE_AT_A_LEAD_OF = { 2: 90, 3: 80, 4: 65, 5: 55 };
+const SURE_AT_A_LEAD_OF = { 2: 90, 3: 80, 4: 70, 5: 60 };
 
 // "Pvt. Ltd." and "Pvt Ltd" agree.
 const keyOf = ({ value }) => value.replaceAll(".", "");

@@ -4,9 +4,9 @@
 // It learnt mostly from Chinese and is slow to see a space, so the paper has a say too: the wider
 // the blank between two characters, in heights of the line, the less chance a space needs.
 const SPACE_NEEDS = [
-  { blank: 0.19, chance: 0.003 },
-  { blank: 0.1, chance: 0.04 },
-  { blank: 0, chance: 0.25 },
+  { blank: 0.25, chance: 0.015 },
+  { blank: 0.16, chance: 0.06 },
+  { blank: 0, chance: 0.3 },
 ];
 // A stop, a slash or a 1 leaves a blank beside it anyway.
 const IS_ROOMY = /.[.,)]|\d\d|1.|.1|[A-Z\d][/-]|[/-][A-Z\d]/;
@@ -32,21 +32,26 @@ const withSlashFavoured = (chances) =>
 // Width over height. A zero is about 0.6 in most typefaces, and an O about 0.85.
 const ROUNDNESS = { zero: 0.66, doubt: 0.73, letter: 0.78 };
 
-/** It tells an O from a zero poorly. In a code, the neighbours decide, or else the ring's shape. */
-const withRingsSettled = (word, roundnessOf) =>
-  word.map((character, at) => {
-    const isInCode = /[Oo0]/.test(character.text) && word.some(({ text }) => /[1-9]/.test(text));
-    if (!isInCode) return character;
+/** It tells an O from a zero poorly. The neighbours decide, or else the ring's shape. */
+const withRingsSettled = (word, roundnessOf) => {
+  const spelling = word.map(({ text }) => text).join("");
+  const isPlainWord =
+    /^\W*[A-Z0]*[A-Z][A-Z0]+\W*$/.test(spelling) && !/00|^\W*\w{2}\W*$/.test(spelling);
+  if (!isPlainWord && !/[1-9]/.test(spelling)) return word;
+  // Among capitals and digits, a small o is one of them too.
+  const plain = /[a-np-z]/.test(spelling) ? spelling : spelling.replaceAll("o", "0");
+  return word.map((character, at) => {
+    if (!/[O0]/.test(plain[at])) return character;
     const as = (text) => ({ ...character, text, sureness: Math.max(85, character.sureness) });
-    const neighbours = (word[at - 1]?.text ?? " ") + (word[at + 1]?.text ?? " ");
-    if (/[A-NP-Z]{2}/.test(neighbours)) return as("O");
-    if (/\d[\doO]|o\d/.test(neighbours)) return as("0");
-    if (!/[A-Z]/.test(neighbours) || /[a-z]/.test(neighbours)) return character;
-    const roundness = roundnessOf(character);
+    const neighbours = (plain[at - 1] ?? " ") + (plain[at + 1] ?? " ");
+    if (isPlainWord || /[A-NP-Z]{2}/.test(neighbours)) return as("O");
+    if (/\d/.test(neighbours) && !/[A-NP-Za-z]/.test(neighbours)) return as("0");
+    const roundness = /[A-Z]/.test(neighbours) ? roundnessOf(character) : NaN;
     if (roundness >= ROUNDNESS.letter) return as("O");
     if (roundness >= ROUNDNESS.doubt) return { ...character, sureness: 50 };
-    return roundness <= ROUNDNESS.zero ? as("0") : character;
+    return roundness <= ROUNDNESS.zero ? as("0") : { ...character, text: plain[at] };
   });
+};
 
 const charactersOf = (slices) => {
   const characters = [];
@@ -63,11 +68,17 @@ const charactersOf = (slices) => {
   return characters;
 };
 
+// These differ by size alone, or not at all, and words and codes have their own rules of case.
+const twinsOf = (text) =>
+  /[Il]/.test(text) ? ["I", "l"] : [text.toUpperCase(), text.toLowerCase()];
+
 // A rival is another character in its slices, or one that was nearly seen before the next.
 const surenessOf = ({ text, slice }, next, slices) => {
   const own = slices.slice(slice, next?.slice);
   const chance = Math.max(...own.map((chances) => chances[text] ?? 0));
-  const rivals = own.map((chances) => likeliestOf(chances, "", " ", text, next?.text)[1]);
+  const rivals = own.map(
+    (chances) => likeliestOf(chances, "", " ", next?.text, ...twinsOf(text))[1],
+  );
   return (100 * chance) / (chance + Math.max(...rivals));
 };
 

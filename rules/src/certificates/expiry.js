@@ -42,11 +42,13 @@ const dateIn = (text) => {
   return /^\d+$/.test(bare) ? null : (parseTypedDate(bare).date ?? null);
 };
 
-// A raised "th" reads as punctuation, and a slash as a 1 or a 7.
+// A raised "th" reads as punctuation, and a slash as a 1, a 7 or nothing.
 const withDigitsMended = (text) =>
   text
     .replace(/^(\d\d?)[^\w\s/.-]{1,3}(?= [a-z])/i, "$1")
     .replace(/^(\d\d)(?:[17](\d\d)\/|\/(\d\d)[17])(?=\d{4}\W*$)/, "$1/$2$3/")
+    .replace(/^(\d\d)([/.-])(\d\d)(?=20\d\d\W*$)|^(\d\d)(\d\d)([/.-])(?=20\d\d\W*$)/, "$1$4/$3$5/")
+    .replace(/^[\dio/.-]{8,}\W*$/, (date) => date.replaceAll("i", "1").replaceAll("o", "0"))
     .replace(/(?<=\d)[\]|lI](?![a-z])|(?<![a-z])[|lI](?=\d)/g, "1")
     .replace(/(?<=\d)[OC](?![a-zA-Z])|(?<![a-zA-Z])[OC](?=\d)/g, "0");
 

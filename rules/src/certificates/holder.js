@@ -84,7 +84,8 @@ export const findHolder = (sheet, number) => {
 
   const heights = sheet.words.map(heightOf).sort((a, b) => a - b);
   const isDisplayed = ({ words: [first, ...rest] }) =>
-    first.cell.words.length === rest.length + 1 && heightOf(first) > 1.25 * heights[heights.length >> 1];
+    first.cell.words.length === rest.length + 1 &&
+    heightOf(first) > 1.25 * heights[heights.length >> 1];
 
   const bySureness = [
     [

@@ -20,7 +20,7 @@ const ANOTHER_THING =
   /\b(?:application|acknowledge?ment|project|gst(?:in)?|pan|tan|cin|llpin|company|firm|society|udyam|aadhaa?r|previous|old|earlier|former|receipt|challan|payment|transaction|file|memo|order|letter|notification|ref(?:erence)?|serial|sl|sr|dispatch|outward|competency|phone|mobile|tel|contact|fax|account|shop|plot|flat|door|house|office|survey|pin|verification|security|document|dsc|ifsc|rule|form)(?:'?s)?/i;
 const OF_ANOTHER_THING = new RegExp(`${ANOTHER_THING.source}\\W{0,3}(?:rera )?$`, "i");
 const NEAR_ANOTHER_THING = new RegExp(`${ANOTHER_THING.source}\\b\\W*(?:\\S+\\s+)?\\S*\\s*$`, "i");
-const BEGINS_A_CODE = /[A-Z\d][/-][A-Z\d/ -]*$/;
+const BEGINS_A_CODE = /[A-Z\d][/-][A-Z\d/ -]*$|^[A-Z]+ $/;
 const TAX_ID = /^(?:\d\d)?[A-Z]{5}\d{4}[A-Z](?:[A-Z\d]{3})?$/;
 
 const bare = (text) => text.replace(/^[^a-z\d]+|[^a-z\d)\]]+$|['‘’]/gi, "");
@@ -59,6 +59,14 @@ const continues = (sofar, [{ text }, after]) => {
   return /\d/.test(piece) || /\w\/\w\w/.test(piece) || hasOnlyBegun;
 };
 
+// OCR reads a hairline slash as a gap or as a small L.
+const mayHaveLostASlash = (words) =>
+  /^[^a-km-z]*l[^a-km-z]*$/.test(textOf(words)) ||
+  words.some(
+    (word, at) =>
+      word.cell === words[at - 1]?.cell && /\d \w|\w \d/.test(`${words[at - 1].text} ${word.text}`),
+  );
+
 const numberAt = (sheet, [first, ...rest]) => {
   if (!/\d|\/|^\W*[A-Z-]+$|[A-Z].*-$/.test(first.text)) return null;
   const words = [first];
@@ -76,12 +84,9 @@ const numberAt = (sheet, [first, ...rest]) => {
     if (!isBroken && (isAnotherRow || !runsOn)) break;
     [cell, onward] = [next, [...next.words]];
   }
-  // A speck in what OCR read is no reason to give up, since the number is looked at again.
-  const text = isFromOcr(first) ? textOf(words).replace(/[^\w /-]/g, "") : textOf(words);
-  const value =
-    !/[/-]$/.test(words.at(-1).text) &&
-    !dateFrom(textOf(words)) &&
-    (numberFrom(textOf(words)) ?? numberFrom(text));
+  const text = textOf(words);
+  const isWhole = !/[/-]$/.test(text) && !(isFromOcr(first) && mayHaveLostASlash(words));
+  const value = isWhole && !dateFrom(text) && numberFrom(text);
   return value ? { value, words } : null;
 };
 

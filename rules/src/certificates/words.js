@@ -18,13 +18,14 @@ const GLUED = new RegExp(
   [
     "(?<=\\bno[.:]-?|^dt\\.|[a-z.]:-?|^M/s\\.|^M[rs]s?\\.|^Pvt\\.|[a-z.],)(?=[a-z\\d])",
     "(?<=^\\d\\d[/.]\\d\\d[/.]\\d{4}-?)(?=-?\\d\\d[/.]\\d\\d[/.])",
+    "(?<=[a-z]{3})(?=&)|(?<=[a-z]{3}&|^&)(?=[a-z]{2})",
     "(?<=\\d{3})(?=(?:to|till|until|and)\\b)",
     "(?<=^(?:to|from|till|until|upto|with|on))(?=\\d)|(?<=^to-?)(?=-|(?<=-)[a-z])",
   ].join("|"),
   "i",
 );
 
-const AFTER_A_STOP = /(?<=[\da-z]\.)(?=[A-Za-z][a-z]{2,}\W*$)/;
+const AFTER_A_STOP = /(?<=^-)(?=[A-Z][a-z])|(?<=[\da-z]\.\.?)(?=[A-Za-z][a-z]{2,}\W*$)/;
 
 const unglued = (word) => {
   const parts = word.text.split(GLUED).flatMap((part) => part.split(AFTER_A_STOP));
@@ -65,7 +66,7 @@ const asUsual = ({ text, weakest }) => {
 // In many typefaces a capital I and a small L are the same stroke.
 const withStrokesMended = (text) =>
   text
-    .replace(/^l(?=[A-Z]{2}|[bcdfghklmnpqrsvwxyz][a-z])|(?<=[A-Z]{2})l(?![a-z])/g, "I")
+    .replace(/^l(?=[A-Z]{2}|[bcdfghklmnpqrsvwxyz][a-z])|(?<=^[A-Z]{2,})l(?![a-z\d/])/g, "I")
     .replace(/0(?=ct|CT)/, "O")
     .replace(/(?<=[a-z])I+(?![A-Z])|(?<=^I)I+(?=[a-z])/g, (strokes) => "l".repeat(strokes.length));
 

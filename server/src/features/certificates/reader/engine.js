@@ -6,7 +6,7 @@ import { WHITE, toGrey, toSharp } from "./pixels.js";
 
 export const STRIP_HEIGHT = 48;
 // The detector takes sides that are whole steps, and misses small print on a smaller map.
-const MAP = { pixels: 1_400_000, step: 32, bands: 3 };
+const MAP = { pixels: 1_400_000, step: 32, bands: 4 };
 
 const load = (path) =>
   ort.InferenceSession.create(path, { intraOpNumThreads: 1, enableMemPattern: false });

@@ -3,7 +3,7 @@
 import { PDFDocument, PDFName, PDFRawStream } from "pdf-lib";
 import sharp from "sharp";
 
-const MAX_PIXELS = 10_000_000;
+const MAX_PIXELS = 5_000_000;
 
 const entry = ({ dict }, name) => dict.lookup(PDFName.of(name));
 

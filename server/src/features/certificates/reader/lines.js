@@ -12,7 +12,8 @@ const mean = (items, valueOf) => sum(items, valueOf) / items.length;
 /** Each patch of print on the map, as its points in the picture's pixels from its centre. */
 export const patchesOf = ({ data, width, height }, picture) => {
   const [across, down] = [picture.width / width, picture.height / height];
-  const isFree = data.map((chance) => chance > IN_PRINT);
+  const isFree = new Uint8Array(data.length);
+  for (let at = 0; at < data.length; at += 1) isFree[at] = data[at] > IN_PRINT;
   const patches = [];
   for (let start = 0; start < data.length; start += 1) {
     if (!isFree[start]) continue;

@@ -32,7 +32,7 @@ export const readLine = async (line, manner) => {
     const middle = centre.y + heightAt(path, (start + end) / 2);
     return {
       ...{ ...word, line, page: page.number, left: centre.x + start, right: centre.x + end },
-      ...{ top: middle - 0.42 * height, bottom: middle + 0.42 * height },
+      ...{ top: middle - 0.47 * height, bottom: middle + 0.47 * height },
     };
   });
 };

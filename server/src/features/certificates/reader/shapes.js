@@ -6,7 +6,7 @@ const FAINT_STROKE = 45;
 
 const blanksIn = ({ data, width, height }) => {
   const isInked = new Uint8Array(width);
-  for (let at = width * Math.round(height / 4); at < width * height * 0.75; at += 1) {
+  for (let at = width * Math.round(height / 6); at < width * height * 0.8; at += 1) {
     if (data[at] < PALEST_INK) isInked[at % width] = 1;
   }
   return (from, to) =>

@@ -6,15 +6,23 @@ import { WHITE, toGrey, toSharp } from "./pixels.js";
 const shadeAt = ({ data, width, height }, across, down) => {
   const x = Math.max(0, Math.min(width - 1.01, across - 0.5));
   const y = Math.max(0, Math.min(height - 1.01, down - 0.5));
-  const [at, right, below] = [Math.floor(y) * width + Math.floor(x), x % 1, y % 1];
-  const along = (from) => data[from] * (1 - right) + data[from + 1] * right;
-  return along(at) * (1 - below) + along(at + width) * below;
+  const at = Math.floor(y) * width + Math.floor(x);
+  const right = x - Math.floor(x);
+  const below = y - Math.floor(y);
+  const upper = data[at] * (1 - right) + data[at + 1] * right;
+  const lower = data[at + width] * (1 - right) + data[at + width + 1] * right;
+  return upper * (1 - below) + lower * below;
 };
 
-const inFullContrast = (data) => {
-  const sorted = data.toSorted();
-  const [dark, light] = [0.01, 0.99].map((share) => sorted[Math.floor(share * data.length)]);
-  return data.map((shade) => (WHITE * (shade - dark)) / Math.max(1, light - dark));
+const raiseContrast = (data) => {
+  const counts = new Uint32Array(WHITE + 1);
+  for (let at = 0; at < data.length; at += 1) counts[data[at]] += 1;
+  const [dark, light] = [0.01, 0.99].map((share) => {
+    let darker = 0;
+    return counts.findIndex((count) => (darker += count) > share * data.length);
+  });
+  const range = Math.max(1, light - dark);
+  for (let at = 0; at < data.length; at += 1) data[at] = (WHITE * (data[at] - dark)) / range;
 };
 
 /** `page` is `{grey, slant}`. The print is shown `zoom` times as large, then `stretch` as wide. */
@@ -35,6 +43,7 @@ export const stripOf = ({ grey, slant }, line, { stretch = 1, zoom = 1, sharpen 
       );
     }
   }
-  const strip = toSharp({ data: inFullContrast(data), width, height: STRIP_HEIGHT });
-  return toGrey(sharpen ? strip.sharpen({ sigma: 2, m1: sharpen, m2: sharpen }) : strip);
+  raiseContrast(data);
+  const strip = { data, width, height: STRIP_HEIGHT };
+  return sharpen ? toGrey(toSharp(strip).sharpen({ sigma: 2, m1: sharpen, m2: sharpen })) : strip;
 };
