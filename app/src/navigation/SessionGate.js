@@ -10,6 +10,7 @@ import { selectSession } from "../redux/slices/session";
 import { LockedOutScreen, NoServerScreen, StartingScreen } from "../screens/sign-in/GateScreens";
 import { SignInScreen } from "../screens/sign-in/SignInScreen";
 import { startCrashReports } from "../services/crashReports";
+import { paced } from "../services/pollPace";
 import { SERVER_ADDRESS_PROBLEM } from "../services/serverAddress";
 import { meQuery } from "../redux/effects/session";
 import { loadSignedInApp } from "./loadSignedInApp";
@@ -33,7 +34,7 @@ const AccountGate = ({ lockout, SignedInApp }) => {
     ...meQuery,
     // Whoever waits, for approval or for the server, moves on without touching anything.
     refetchInterval: ({ state: { data } }) =>
-      online && !lockout && data && describeAccount(data).may("work") ? MINUTE : 4 * SECOND,
+      online && !lockout && data && describeAccount(data).may("work") ? paced(MINUTE) : 4 * SECOND,
   });
   const me = useMemo(() => query.data && describeAccount(query.data), [query.data]);
   const hasNewDuties = useDutiesChange(me);

@@ -3,6 +3,7 @@ import { matchesSearch } from "#rules/search";
 import { MINUTE } from "#rules/time";
 import { isOpen } from "#rules/visits/actions";
 import { describeChange } from "#rules/visits/wording";
+import { paced } from "../../services/pollPace";
 import { resourceQuery } from "../../services/queries";
 import { queryClient } from "../../services/queryCache";
 import { recordPath, savedCopies, savedRecord } from "../../services/savedRecords";
@@ -39,7 +40,7 @@ export const useVisit = (id) => useRecord(VISITS, id);
 export const savedVisit = (id) => savedRecord(VISITS, id);
 
 const KEPT = { segment: "upcoming", limit: 200 };
-const KEEPING = { essential: true, refetchInterval: 5 * MINUTE };
+const KEEPING = { essential: true, refetchInterval: () => paced(5 * MINUTE) };
 
 /** Keeps the upcoming visits on the phone: the firm's first for an owner, and all of one's own. */
 export const useKeepUpcomingVisits = () => {
