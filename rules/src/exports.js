@@ -1,32 +1,10 @@
-import * as z from "zod";
-import { choice, optional } from "./fields.js";
-import { inDateOrder, periodFields, subjectFields } from "./reports.js";
-import { VISIT_STATUSES } from "./visits/actions.js";
-
-const inPeriod = (filters) => inDateOrder(z.object({ ...periodFields, ...filters }));
-
 /** What can be taken out as CSV. `datedBy` says which date the period is of, if it has one. */
 export const EXPORTS = {
-  visits: {
-    title: "Visits",
-    permission: "seeVisits",
-    datedBy: "the day of the visit",
-    query: inPeriod({ ...subjectFields, status: optional(choice(VISIT_STATUSES, "a status")) }),
-  },
-  leads: { title: "Leads", permission: "seeLeads", datedBy: "the day added", query: inPeriod() },
-  bookings: {
-    title: "Bookings",
-    permission: "seeBookings",
-    datedBy: "the day booked",
-    query: inPeriod(),
-  },
-  disbursements: {
-    title: "Disbursements",
-    permission: "seeInvoices",
-    datedBy: "the day paid",
-    query: inPeriod(),
-  },
-  partners: { title: "RERA register", permission: "seeRegister", query: inPeriod() },
+  visits: { title: "Visits", permission: "seeVisits", datedBy: "the day of the visit" },
+  leads: { title: "Leads", permission: "seeLeads", datedBy: "the day added" },
+  bookings: { title: "Bookings", permission: "seeBookings", datedBy: "the day booked" },
+  disbursements: { title: "Disbursements", permission: "seeInvoices", datedBy: "the day paid" },
+  partners: { title: "RERA register", permission: "seeRegister" },
 };
 
 /** `me` is the app's account. */

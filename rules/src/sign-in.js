@@ -1,6 +1,3 @@
-import * as z from "zod";
-import { mobile } from "./fields.js";
-import { withPlainDigits } from "./text.js";
 import { DAY, MINUTE, SECOND } from "./time.js";
 
 export const CODE_DIGITS = 6;
@@ -12,14 +9,3 @@ export const TOKEN_LIFETIME = 30 * DAY;
 export const DEVICE_HEADER = "x-device-token";
 export const DEVICE_LIFETIME = 365 * DAY;
 export const NUMBERS_PER_DEVICE = 10;
-
-const codeMessage = `Enter the ${CODE_DIGITS}-digit code.`;
-
-export const codeRequestSchema = z.object({ phone: mobile });
-export const codeCheckSchema = z.object({
-  phone: mobile,
-  code: z
-    .string({ error: codeMessage })
-    .transform((typed) => withPlainDigits(typed).replace(/[\s-]/g, ""))
-    .pipe(z.string().regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), codeMessage)),
-});

@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 import { Platform } from "react-native";
 import { formatPhone } from "#rules/phone";
-import { CODE_DIGITS, CODE_RESEND_GAP, codeCheckSchema } from "#rules/sign-in";
+import { CODE_DIGITS, CODE_RESEND_GAP } from "#rules/sign-in";
+import { codeCheckSchema } from "#rules/sign-in-schemas";
 import { SECOND } from "#rules/time";
 import { Banner, FormError } from "../ui/Banner";
 import { Button } from "../ui/Button";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { useSelector } from "react-redux";
-import { codeRequestSchema } from "#rules/sign-in";
+import { codeRequestSchema } from "#rules/sign-in-schemas";
 import { useConfig } from "../../hooks/api/config";
 import { DeveloperLogo } from "../DeveloperLogo";
 import { Banner, FormError } from "../ui/Banner";

@@ -1,6 +1,10 @@
 import { Readable } from "node:stream";
+import * as z from "zod";
 import { EXPORTS, exportTitle } from "#rules/exports";
+import { choice, optional } from "#rules/fields";
 import { sharedAs } from "#rules/files";
+import { inDateOrder, periodFields, subjectFields } from "#rules/reports";
+import { VISIT_STATUSES } from "#rules/visits/actions";
 import { fileOf } from "../../replies/shapes.js";
 import { writeCsv } from "./csv.js";
 import { SHEETS } from "./sheets.js";
@@ -9,8 +13,12 @@ import { SHEETS } from "./sheets.js";
 const PAGE_BYTES = 256 * 1024;
 const compress = { zlibOptions: { level: 3, chunkSize: PAGE_BYTES, highWaterMark: PAGE_BYTES } };
 
+const MORE_FILTERS = {
+  visits: { ...subjectFields, status: optional(choice(VISIT_STATUSES, "a status")) },
+};
+
 export default async (app) => {
-  for (const [name, { title, permission, datedBy, query }] of Object.entries(EXPORTS)) {
+  for (const [name, { title, permission, datedBy }] of Object.entries(EXPORTS)) {
     app.get(
       `/exports/${name}.csv`,
       {
@@ -18,7 +26,7 @@ export default async (app) => {
         compress,
         schema: {
           summary: `${title} as CSV, ${datedBy ? `by ${datedBy}` : "as it stands, whatever the dates"}`,
-          querystring: query,
+          querystring: inDateOrder(z.object({ ...periodFields, ...MORE_FILTERS[name] })),
           reply: fileOf("text/csv"),
         },
       },

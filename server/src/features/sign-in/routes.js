@@ -1,5 +1,6 @@
 import * as z from "zod";
-import { DEVICE_HEADER, codeCheckSchema, codeRequestSchema } from "#rules/sign-in";
+import { DEVICE_HEADER } from "#rules/sign-in";
+import { codeCheckSchema, codeRequestSchema } from "#rules/sign-in-schemas";
 import { PUBLIC } from "../../access/audiences.js";
 import { addressOf } from "../../addresses.js";
 import { acts } from "../../handlers.js";
