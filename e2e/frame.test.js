@@ -60,13 +60,20 @@ test("the browser's Back asks before a form's text is lost", async (t) => {
   await waitForPath(page, "/app/leads");
 });
 
-test("a sheet sits on the bottom edge, and asks before its text is lost", async (t) => {
+test("a sheet sits on the bottom edge, can be pulled down, and asks before its text is lost", async (t) => {
   const { page } = await openAsOwner(t, "team");
   await page.button("Invite a member").click();
   await page.checkAccess();
   const { y, height } = await page.button("Invite").boundingBox();
   assert.equal(Math.round(page.viewportSize().height - y - height), 20);
   await page.mouse.click(100, 100);
+  await page.sheet().waitFor({ state: "detached" });
+
+  await page.button("Invite a member").click();
+  await page.getByTestId("sheet-handle").hover();
+  await page.mouse.down();
+  await page.mouse.move(200, page.viewportSize().height - 10, { steps: 4 });
+  await page.mouse.up();
   await page.sheet().waitFor({ state: "detached" });
 
   await page.button("Invite a member").click();

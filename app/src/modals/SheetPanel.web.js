@@ -37,14 +37,15 @@ const styles = StyleSheet.create({
 const usePull = (onRelease) => {
   const start = useRef(0);
   const [pulled, setPulled] = useState(0);
+  const distanceOf = ({ nativeEvent }) => Math.max(0, nativeEvent.pageY - start.current);
   const props = {
     onStartShouldSetResponder: () => true,
     onResponderGrant: ({ nativeEvent }) => void (start.current = nativeEvent.pageY),
-    onResponderMove: ({ nativeEvent }) => setPulled(Math.max(0, nativeEvent.pageY - start.current)),
+    onResponderMove: (event) => setPulled(distanceOf(event)),
     onResponderTerminate: () => setPulled(0),
-    onResponderRelease: () => {
+    onResponderRelease: (event) => {
       setPulled(0);
-      onRelease(pulled);
+      onRelease(distanceOf(event));
     },
   };
   return [pulled, props];
@@ -64,7 +65,7 @@ export const SheetPanel = ({ isGoing, dismissible, onDismiss, tall, scrollRef, c
           isGoing && AWAY.panel,
         ]}
       >
-        <View style={styles.grip} {...grip}>
+        <View testID="sheet-handle" style={styles.grip} {...grip}>
           <Handle />
         </View>
         <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
