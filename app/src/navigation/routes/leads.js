@@ -1,4 +1,5 @@
 import { LeadSender } from "../../components/leads/LeadSender";
+import { LeadsPrefetcher } from "../../components/leads/LeadsPrefetcher";
 import { LeadDetailScreen } from "../../screens/leads/LeadDetailScreen";
 import { LeadFormScreen } from "../../screens/leads/LeadFormScreen";
 import { LeadImportScreen } from "../../screens/leads/LeadImportScreen";
@@ -37,5 +38,8 @@ export default {
       needs: "runFirm",
     },
   ],
-  workers: [{ key: "lead-queue", component: LeadSender, needs: "sell" }],
+  workers: [
+    { key: "lead-queue", component: LeadSender, needs: "sell" },
+    { key: "first-leads", component: LeadsPrefetcher, needs: "sell" },
+  ],
 };

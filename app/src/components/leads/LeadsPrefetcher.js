@@ -1,0 +1,6 @@
+import { usePrefetchedLeads } from "../../hooks/api/leads";
+
+export const LeadsPrefetcher = () => {
+  usePrefetchedLeads();
+  return null;
+};
