@@ -11,7 +11,7 @@ const openSiteDesk = async (open, project) => {
 
 const openBesideDocument = async (open, path) => {
   const page = await open("staff", path);
-  await page.frameLocator("iframe").locator("canvas").first().waitFor();
+  await page.frameLocator("iframe[title]").locator("canvas").first().waitFor();
   return page;
 };
 

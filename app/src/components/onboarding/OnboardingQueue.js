@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { SUBMISSION_KINDS } from "#rules/partners/submissions";
 import { countOf } from "#rules/text";
 import { daysBetween, formatTime, indiaDate } from "#rules/time";
-import { useWaitingSubmissions } from "../../hooks/api/firms";
+import { usePrefetchedCertificate, useWaitingSubmissions } from "../../hooks/api/firms";
 import { Avatar, PagedList, Row, StatusChip, Text } from "../ui";
 import { useNow } from "../../hooks";
 
@@ -27,6 +27,7 @@ const columnsAt = (now) => [
 
 export const OnboardingQueue = ({ navigation }) => {
   const query = useWaitingSubmissions();
+  usePrefetchedCertificate(query.items[0]?.partnerId);
   const now = useNow();
   const total = query.firstPage?.total;
   const actionOf = ({ partnerId }) => ({

@@ -2,6 +2,7 @@ import { ScrollView, View } from "react-native";
 import { useWide } from "../../hooks";
 import { Screen, Segments } from "../ui";
 import { DocumentViewer } from "../viewer/DocumentViewer";
+import { ViewerPreload } from "../viewer/ViewerPreload";
 
 const Framed = ({ document, className }) => (
   <View className={`overflow-hidden rounded-[20px] border border-line bg-fill ${className}`}>
@@ -35,6 +36,7 @@ export const DocumentScreen = ({ document, footer, children, ...screen }) => {
       footer={footer && <View className="w-[440px] self-end">{footer}</View>}
     >
       <View className="flex-1 flex-row pl-5">
+        <ViewerPreload />
         <Framed document={document} className="mb-4 mt-2.5 flex-1" />
         <View className="w-[480px]">
           <ScrollView contentContainerClassName="gap-4 px-5 pb-5 pt-2.5">{children}</ScrollView>

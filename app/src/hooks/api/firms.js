@@ -9,6 +9,7 @@ import { serverNow } from "../../services/serverClock";
 import { orderBy } from "../../utils/orderBy";
 import { useAction } from "../useAction";
 import { useDecision } from "../useDecision";
+import { prefetchDocument } from "../useDocument";
 import { useList } from "../useList";
 import { usePagedResource, useRecord, useResource } from "../useResource";
 
@@ -65,12 +66,38 @@ const UNTIL_READ = {
 /** What the certificate at `url` says. The server holds each request until it knows, or for 10 s. */
 export const useReading = (url) => useResource(url && `${url}/reading`, { wait: 10 }, UNTIL_READ);
 
+/** A review opens on the certificate's first marked page, which downloads while the rest is drawn. */
+const readReview = async (partnerId, signal) => {
+  const firm = await get(`/partners/${partnerId}`, {}, signal);
+  const [page] = firm.reading.pages;
+  if (page) prefetchDocument(page.url);
+  return firm;
+};
+
+/** Gets the certificate of the firm that is likely to be reviewed next. Its details are not kept. */
+export const usePrefetchedCertificate = (partnerId) =>
+  useResource(
+    partnerId && "next-certificate",
+    { partnerId },
+    {
+      queryFn: ({ signal }) => readReview(partnerId, signal).then(() => null),
+      staleTime: Infinity,
+      refetchInterval: false,
+      persist: false,
+    },
+  );
+
 /** It has whole account numbers, so it is never stored on the device. Its name may be known first. */
 export const useFirmReview = (partnerId) => {
-  const query = useResource(`/partners/${partnerId}`, null, { persist: false });
+  const query = useResource(`/partners/${partnerId}`, null, {
+    queryFn: ({ signal }) => readReview(partnerId, signal),
+    persist: false,
+  });
   const { data: firm, refetch } = query;
   const isBeingRead = firm?.checks.certificate.state === "reading";
   const checksAreBehind = isRead(useReading(isBeingRead ? firm.submission.reraDocUrl : null));
+
+  usePrefetchedCertificate(firm?.nextPartnerId);
 
   useEffect(() => {
     if (checksAreBehind) refetch();
