@@ -7,6 +7,7 @@ import { describe, test } from "node:test";
 import { pathToFileURL } from "node:url";
 import { promisify } from "node:util";
 import { launchChromium } from "../e2e/support/chromium.js";
+import { whenKeptForOffline } from "../e2e/support/web-app.js";
 import { openWindow } from "../e2e/support/window.js";
 import { ROOT } from "../scripts/support/run.js";
 import { sampleCertificate } from "../server/test/support/certificates/index.js";
@@ -40,8 +41,12 @@ const seeInBrowser = async (t, { origin }, token, path, text) => {
   const browser = await launchChromium();
   t.after(() => browser.close());
   const faults = [];
-  const page = await openWindow({ browser, origin, faults }, token, path, {});
+  const page = await openWindow({ browser, origin, faults }, token, path, {
+    serviceWorkers: "allow",
+  });
   await page.see(text);
+  // The worker takes over only if the package holds every file that it stores.
+  if (token) await whenKeptForOffline(page);
   assert.deepEqual(faults, []);
 };
 

@@ -8,11 +8,14 @@ const MAC_CHROME = "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome
 const onPath = (...names) =>
   names.flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)));
 
-// The headless shell has no interface of its own to draw, so journeys take a third less work in it.
-const BROWSERS = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
+export const findWholeChromium = () =>
+  [...onPath("chromium", "chromium-browser", "google-chrome"), MAC_CHROME].find(existsSync);
 
+// The headless shell has no interface of its own to draw, so journeys take a third less work in it.
 export const findChromium = () =>
-  process.env.CHROMIUM_PATH ?? [...onPath(...BROWSERS), MAC_CHROME].find(existsSync);
+  process.env.CHROMIUM_PATH ??
+  onPath("chromium-headless-shell").find(existsSync) ??
+  findWholeChromium();
 
 /** The folder of PostgreSQL's server programs, which Debian keeps off the PATH. */
 export const findPostgres = () => {
