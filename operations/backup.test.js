@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { makeEverything } from "../server/test/support/everything.js";
 import { uploadPdf } from "../server/test/support/files.js";
+import { readingOf } from "../server/test/support/readings.js";
 import { assertNothingHalfDone } from "./support/consistency.js";
 import { createInstallation, inDays, sharedPostgres } from "./support/installation.js";
 import { assertRefusal } from "./support/processes.js";
@@ -27,6 +28,8 @@ for (const from of DATABASES) {
   test(`a backup of ${from} restores whole into either database, with its files and tokens`, async (t) => {
     const { installation, business, folder } = await inBusiness(t, from);
     const { owner } = await makeEverything(business, Date.now());
+    // The certificate is read in the background, which would change the firm's replies.
+    await readingOf(owner, owner.sent.reraDocUrl);
     const before = await readEverything({ owner, staff: business.staff });
     await installation.insist(["backup", folder]);
 
