@@ -85,7 +85,8 @@ export const PictureEditor = (props) => {
   if (!useContext(FocusContext)) return null;
   return (
     <SheetLayer title={`Crop ${props.label}`} onRequestClose={() => steps.current.back()}>
-      <View {...NOTING_TAPS}
+      <View
+        {...NOTING_TAPS}
         className="flex-1 bg-white"
         style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
       >
