@@ -19,6 +19,8 @@ export const agreedFinding = (findings) => {
   const rivals = findings.filter((other) => keyOf(other) !== keyOf(best));
   const lead = backingOf(best) - Math.max(0, ...rivals.map(backingOf));
   // OCR misses slashes far more often than it imagines them.
-  if (rivals.some((rival) => slashesIn(rival) > slashesIn(best))) return null;
-  return surenessOf(best) >= SURE_AT_A_LEAD_OF[lead] ? best : null;
+  const isAsLikely = (rival) =>
+    slashesIn(rival) > slashesIn(best) ||
+    surenessOf(rival) > Math.max(SURE_AT_A_LEAD_OF[2], surenessOf(best));
+  return surenessOf(best) >= SURE_AT_A_LEAD_OF[lead] && !rivals.some(isAsLikely) ? best : null;
 };

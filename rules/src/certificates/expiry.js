@@ -45,7 +45,7 @@ const dateIn = (text) => {
 // A raised "th" reads as punctuation, and a slash as a 1, a 7 or nothing.
 const withDigitsMended = (text) =>
   text
-    .replace(/^(\d\d?)[^\w\s/.-]{1,3}(?= [a-z])/i, "$1")
+    .replace(/^(\d\d?)(?:[^\w\s/.-]{1,3}|[a-z]h)(?= [a-z])/i, "$1")
     .replace(/^(\d\d)(?:[17](\d\d)\/|\/(\d\d)[17])(?=\d{4}\W*$)/, "$1/$2$3/")
     .replace(/^(\d\d)([/.-])(\d\d)(?=20\d\d\W*$)|^(\d\d)(\d\d)([/.-])(?=20\d\d\W*$)/, "$1$4/$3$5/")
     .replace(/^[\dio/.-]{8,}\W*$/, (date) => date.replaceAll("i", "1").replaceAll("o", "0"))

@@ -24,10 +24,14 @@ const IS_A_PLACE_OR_LAW =
 /** Every run of two or more capitalised words that may be a name, in the order of the page. */
 const namesOn = (sheet) => {
   const names = [];
-  for (const word of sheet.words) {
+  for (const [at, word] of sheet.words.entries()) {
     const { words } = word.cell;
-    const before = words[words.indexOf(word) - 1]?.text ?? "";
-    const isStart = /^(?:|\p{Ll}.*|.*[:-]|\D*,|WHEREAS|Whereas|THAT|TO)$/u.test(before);
+    // In prose, a name may have begun on the line before.
+    const last = sheet.words[at - 1];
+    const before = last && (last.cell === word.cell || last.cell.words.length > 8) ? last.text : "";
+    const isStart = /^(?:|\p{Ll}\P{Lu}*|.*[:-]|.{4,}\.|\D*,|WHEREAS|Whereas|THAT|TO)$/u.test(
+      before,
+    );
     if (!isStart || names.at(-1)?.words.includes(word)) continue;
     const name = nameAt(sheet, words.slice(words.indexOf(word)));
     if (name) names.push(name);

@@ -16,9 +16,11 @@ export const isNoise = (word) =>
 // "No.A518…" and "Name:Asha" are each a label and a value. "K.Rao" and "12:51" are not.
 const GLUED = new RegExp(
   [
-    "(?<=\\bno[.:]-?|^dt\\.|[a-z.]:-?|^M/s\\.|^M[rs]s?\\.|^Pvt\\.|[a-z.],)(?=[a-z\\d])",
+    "(?<=\\bno[.:]-?|^dt\\.|[a-z.]:-?|^M/s\\.|^M[rs]s?\\.|^Pvt\\.|^Ltd\\.|[a-z.],)(?=[a-z\\d])",
     "(?<=^\\d\\d[/.]\\d\\d[/.]\\d{4}-?)(?=-?\\d\\d[/.]\\d\\d[/.])",
     "(?<=[a-z]{3})(?=&)|(?<=[a-z]{3}&|^&)(?=[a-z]{2})",
+    "(?<=^\\d{2,4}-\\w{2,3}-\\d{2,4}-?)(?=-?(?<!\\d(?=\\d))\\d{2,4}-\\w{2,3}-\\d{2,4}\\W*$)",
+    "(?<=^20\\d\\d)(?=-\\d\\d?(?:st|nd|rd|th)?$)|(?<=^20\\d\\d-)(?=\\d\\d?(?:st|nd|rd|th)?$)",
     "(?<=\\d{3})(?=(?:to|till|until|and)\\b)",
     "(?<=^(?:to|from|till|until|upto|with|on))(?=\\d)|(?<=^to-?)(?=-|(?<=-)[a-z])",
   ].join("|"),
@@ -63,10 +65,16 @@ const asUsual = ({ text, weakest }) => {
   return text.replace(slip, /^[A-Z]/.test(text) ? usual[0].toUpperCase() + usual.slice(1) : usual);
 };
 
-// In many typefaces a capital I and a small L are the same stroke.
+// In many typefaces a capital I and a small L are the same stroke, and an S or an O has one shape.
 const withStrokesMended = (text) =>
   text
-    .replace(/^l(?=[A-Z]{2}|[bcdfghklmnpqrsvwxyz][a-z])|(?<=^[A-Z]{2,})l(?![a-z\d/])/g, "I")
+    .replace(
+      /^l(?=[A-Z]{2}|[bcdfghklmnpqrsvwxyz][a-z])|(?<=[A-Z]\/)l(?=\/)|(?<=^[A-Z]{2,})l(?![a-z\d/])/g,
+      "I",
+    )
+    .replace(/^(?=.{4})[A-Z]*[cosuvwz][A-Z]*$/, (word) =>
+      /s$/.test(word) ? word : word.toUpperCase(),
+    )
     .replace(/0(?=ct|CT)/, "O")
     .replace(/(?<=[a-z])I+(?![A-Z])|(?<=^I)I+(?=[a-z])/g, (strokes) => "l".repeat(strokes.length));
 

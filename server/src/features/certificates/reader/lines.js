@@ -92,6 +92,18 @@ const slopeOf = ({ path }) => (path.at(-1).y - path[0].y) / (path.at(-1).x - pat
 export const lengthOf = ({ left, right }) => right - left;
 export const shapeOf = (line) => lengthOf(line) / line.height;
 
+// The detector may part a line, even inside a word.
+const withPartsJoined = (lines, line) => {
+  const last = lines.at(-1);
+  if (!last || line.left > last.right) return [...lines, line];
+  const { height } = lengthOf(last) > lengthOf(line) ? last : line;
+  const path = [...last.path, ...line.path].sort((a, b) => a.x - b.x);
+  return [
+    ...lines.slice(0, -1),
+    { ...last, right: Math.max(last.right, line.right), height, path },
+  ];
+};
+
 /**
  * The lines, top first, in rows. A line is `{left, right, height, path}`, measured from the centre
  * of the page once that is turned upright.
@@ -117,10 +129,10 @@ export const rowsOf = (patches, slant) => {
   for (const line of levelled.sort((a, b) => a.level - b.level)) {
     const row = rows.at(-1);
     const isBeside = (other) =>
-      Math.min(other.right, line.right) - Math.max(other.left, line.left) < 1.2 * line.height;
+      Math.min(other.right, line.right) - Math.max(other.left, line.left) < 2 * line.height;
     const isLevel = row && line.level - row[0].level < 0.55 * Math.max(line.height, row[0].height);
     if (isLevel && row.every(isBeside)) row.push(line);
     else rows.push([line]);
   }
-  return rows.map((row) => row.sort((a, b) => a.left - b.left));
+  return rows.map((row) => row.sort((a, b) => a.left - b.left).reduce(withPartsJoined, []));
 };
