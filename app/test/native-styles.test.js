@@ -5,7 +5,7 @@ import { requireInNode } from "./support/files/node";
 
 jest.mock("../viewer/build", () => () => {});
 jest.mock("expo/metro-config", () => ({
-  getDefaultConfig: () => ({ watchFolders: [], resolver: {} }),
+  getDefaultConfig: () => ({ watchFolders: [], resolver: {}, transformer: {} }),
 }));
 jest.mock("nativewind/metro", () => ({ withNativeWind: (_config, options) => options }));
 
