@@ -98,6 +98,19 @@ test("the server finds just what the rule finds in memory", async () => {
   assert.ok(hits > 100, `Only ${hits} searches found anything.`);
 });
 
+test("the desk finds a visit by a mark in its agent's or its firm's name", async () => {
+  const owner = await world().firm({ firmName: "Shah + Sons" });
+  const agent = await world().member(owner, "Asha (Baner)");
+  const [lead, project] = [await world().lead(agent), await world().project()];
+  const request = { leadId: lead.id, projectId: project.id, scheduledAt: at("12:00", 1) };
+  const { id } = await agent.ok.post("/visits", { ...request, attendees: 2 });
+
+  for (const mark of ["+", "("]) {
+    const ids = await found(world().staff, "/visits/search", mark, { projectId: project.id });
+    assert.deepEqual(ids, [id], mark);
+  }
+});
+
 test("the index answers a search that finds nothing, however short or common elsewhere", async () => {
   const [large, small] = [await world().firm(), await world().firm()];
   await makeManyLeads(world(), large, 510);

@@ -13,14 +13,16 @@ const TAG_LENGTH = 6;
 // A number's end tells it from others. Its start is that of a great many.
 const TELLING_DIGITS = 7;
 
+const holdsPart = (column, part) => sql`${sql.ref(column)} like ${`%${part}%`}`;
+
 /** A condition on the columns that hold a row's `names`, `phones` and `codes`. */
 export const matching = (search, columns) =>
   searchCondition(search, {
     all: allOf,
     any: anyOf,
     has: (field, part) => {
-      const pattern = `%${field === "codes" ? part.toUpperCase() : part}%`;
-      return anyOf((columns[field] ?? []).map((column) => sql`${sql.ref(column)} like ${pattern}`));
+      const stored = field === "codes" ? part.toUpperCase() : part;
+      return anyOf((columns[field] ?? []).map((column) => holdsPart(column, stored)));
     },
   });
 
@@ -105,11 +107,11 @@ export const findFewMatches = (db, table, search, { partnerId, memberId, excused
   return lookUp(db, table, build, partnerId ? FEW_IN_FIRM : FEW);
 };
 
-/** Whether any row's names hold this word. Where a great many may, it takes that for a yes. */
+/** Whether any row's names hold this folded word. Where a great many may, that counts as a yes. */
 export const isInAnyName = async (db, table, word) => {
   const few = await lookUp(db, table, ({ holds }) => holds(word), FEW_IN_FIRM);
   if (!few?.length) return few === null;
-  const named = narrowedTo(db, "id", few, [matching(word, { names: ["searchName"] })]);
+  const named = narrowedTo(db, "id", few, [holdsPart("searchName", word)]);
   return Boolean(await db.selectFrom(table).select("id").where(named).limit(1).executeTakeFirst());
 };
 
