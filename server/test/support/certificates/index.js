@@ -40,35 +40,6 @@ export const sampleCertificate = async ({ form = "photo", document = "agent", ..
   return (await inventDocument({ seed: 1, form, wording, style: PLAIN, given })).content;
 };
 
-const READABLE = ["pdf", "scan", "photo", "sideways", "forwarded"];
-
-/** Each agent's wording in each readable form and once blurred, and each other paper twice. */
-export async function* inventSet({
-  seed,
-  agents = AGENT_WORDINGS,
-  others = OTHER_WORDINGS,
-  fonts,
-  forms,
-}) {
-  const plans = [
-    ...Object.entries(agents).flatMap((entry) =>
-      [...READABLE, "blurred"].map((form) => [...entry, form, true]),
-    ),
-    ...Object.entries(others).flatMap((entry, index) =>
-      ["photo", READABLE[index % 2]].map((form) => [...entry, form, false]),
-    ),
-  ];
-  for (const [index, [name, wording, form, isAgents]] of plans.entries()) {
-    if (forms && !forms.includes(form)) continue;
-    const file = `${name}-${form}.${["pdf", "scan"].includes(form) ? "pdf" : "jpg"}`;
-    yield {
-      file,
-      form,
-      ...(await inventDocument({ seed: seed * 1000 + index, form, wording, isAgents, fonts })),
-    };
-  }
-}
-
 const { SAMPLE_CERTIFICATES_DIR } = process.env;
 const publicFile = (name) => readFileSync(join(SAMPLE_CERTIFICATES_DIR, name));
 
