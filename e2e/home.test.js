@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { holdPolls } from "./support/activity.js";
 import { startJourney, startSampleJourney } from "./support/journey.js";
 
 const card = (page, name) => page.getByRole("button", { name });
@@ -49,4 +50,25 @@ test("each count on a staff Home opens its queue", async (t) => {
     await page.getByRole("radio", { name: queue, checked: true }).waitFor();
     await page.openTab("Home");
   }
+});
+
+test("a list is read once ahead of its tab, and again when that opens", async (t) => {
+  const world = await startJourney(t);
+  const owner = await world.firm();
+  await world.lead(owner, { name: "Asha Rao" });
+  let reads = 0;
+  const page = await world.open(owner, "", {
+    beforeOpening: (blank) =>
+      blank.on("request", (request) => {
+        if (request.url() === `${world.origin}/leads`) reads += 1;
+      }),
+  });
+  await page.soon(() => assert.ok(reads > 0));
+  await page.settle();
+  assert.equal(reads, 1);
+
+  await holdPolls(page);
+  await world.lead(owner, { name: "Vikram Shah" });
+  await page.openTab("Leads");
+  await page.see("Vikram Shah");
 });

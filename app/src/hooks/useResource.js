@@ -65,9 +65,8 @@ export const usePrefetchedList = (path) =>
     const list = pagedQuery(path, {});
     const { queryKey } = list;
     if (queryClient.getQueryState(queryKey)) return;
-    queryClient
-      .prefetchInfiniteQuery(list)
-      .then(() => queryClient.invalidateQueries({ queryKey, exact: true, type: "inactive" }));
+    const unopened = { queryKey, exact: true, type: "inactive", refetchType: "none" };
+    queryClient.prefetchInfiniteQuery(list).then(() => queryClient.invalidateQueries(unopened));
   }, [path]);
 
 /** A list of `{items, nextCursor}` pages. Adds `items`, and `firstPage` for its totals. */
