@@ -31,7 +31,7 @@ const uploadCertificate = async (ctx, { firmName, contactName, reraNumber, reraE
     title: "Registration certificate of real estate agent",
     lines: [
       `Registration number: ${reraNumber}`,
-      `This registration is granted to ${firmName}, represented by ${contactName}, to act as a real estate agent in the sale of plots, apartments and buildings in registered projects.`,
+      `This registration is granted under section 9 of the Act to ${firmName}, represented by ${contactName}, to act as a real estate agent in the sale of plots, apartments and buildings in registered projects.`,
       "The agent shall keep books of account, and shall not facilitate a sale in any project that is not registered.",
       `The registration is valid until ${formatDate(reraExpiry, "dd/MM/yyyy")}, unless it is renewed.`,
     ],
