@@ -184,6 +184,7 @@ test("the holder is read whole, without titles, kin or address", () => {
     [`Name of Agent      Authorised Signatory\n${FIRM}     Asha Rao`, FIRM],
     ["It is renewed for Five Years, from 1 January 2030 to: 31 December 2034", null],
     [`REAL ESTATE AGENT\nLicence holder: ${FIRM}`, FIRM],
+    [`Granted under section 9 to ${FIRM}, represented by Om Patil, to act as an agent`, FIRM],
     [`The registration of ${FIRM}, having its office at Pune, is renewed.`, FIRM],
     [`WHEREAS ${FIRM} (hereinafter the Agent) has applied`, FIRM],
     ["The register now lists Asha Rao, Flat 4, Hill Road", "Asha Rao"],

@@ -14,7 +14,7 @@ const BARE_LABEL = new RegExp(
 const GRANT =
   "\\b(?:(?:granted|issued|given|awarded|accorded|renewed|allotted|belongs)(?: hereby)? to|(?:conferred|bestowed) (?:up)?on|(?:favou?r|in the name|in respect) of|(?:certif(?:y|ies|ied)|known|confirm(?:s|ed)?|declare[sd]) that|(?:known|styled) as|held by|registers|authori[sz]es|recogni[sz]es|registered (?:to|name)|to ?[:,-])";
 const OF_ANOTHER_PARTY =
-  /\b(?:father|husband|mother|spouse|guardian|signatory|officer|promoter|project|bank|contact|authori[sz]ed|copy|signed by|proprietor|partner|director|(?:son|daughter|wife) of|[sdwc]\/o)\S*\s*$/i;
+  /\b(?:father|husband|mother|spouse|guardian|signatory|officer|promoter|project|bank|contact|authori[sz]ed|copy|(?:signed|represented) by|proprietor|partner|director|(?:son|daughter|wife) of|[sdwc]\/o)\S*\s*$/i;
 
 const STARTS_AN_ADDRESS =
   /^\W*(?:(?:of|at) )?(?:(?:shop|flat|plot|office|unit|house|door|h\.? ?no|sco)\b|#|\d+\S*,)/i;
