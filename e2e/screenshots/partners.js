@@ -13,7 +13,8 @@ const photoOnTable = async () => {
     lines: [
       `Registration number: ${RERA["RERA number"]}`,
       "",
-      `This registration is granted to ${FIRM["Firm name"]}, represented by ${FIRM["Contact name"]},`,
+      "This registration is granted under section 9 of the Act",
+      `to ${FIRM["Firm name"]}, represented by ${FIRM["Contact name"]},`,
       "to act as a real estate agent in the sale of plots, apartments and buildings",
       "in registered projects, on these conditions:",
       "",
