@@ -19,11 +19,8 @@ for (const [family, files] of Object.entries(FONT_FILES)) {
   }
 }
 
-export const inventStyle = (
-  { pick, below },
-  fonts = ["SampleSans", "SampleSerif", "SampleSans", "SampleSerif", "SampleMono"],
-) => ({
-  font: pick(fonts),
+export const inventStyle = ({ pick, below }) => ({
+  font: pick(Object.keys(FONT_FILES)),
   size: pick([9, 10, 11, 12]),
   leading: pick([1.25, 1.4, 1.6]),
   colour: pick(["#1e3a8a", "#7f1d1d", "#14532d", "#111111"]),
