@@ -347,6 +347,16 @@ test("looks settle a value by agreeing, and sooner when they are sure", () => {
   assert.equal(settled(99)(["AG1", "AG/1", "AG1", "AG1"]), null);
 });
 
+test("a look that only missed a space or a slash casts no doubt", () => {
+  const settled = (...values) =>
+    agreedFinding(values.map((value) => ({ value, words: [{ weakest: 95 }] })))?.value ?? null;
+  assert.equal(settled("OAKHOMES LLP", "OAK HOMES LLP"), "OAK HOMES LLP");
+  assert.equal(settled("OAK PVT LTD.", "OAK PVT. LTD."), "OAK PVT. LTD.");
+  assert.equal(settled("UP RERA12", "UPRERA12"), null);
+  assert.equal(settled("AG/GJ/(1)", "AGIGJ/(1)", "AG/GJ/(1)"), "AG/GJ/(1)");
+  assert.equal(settled("AG/GJ/1", "AG7GJ/1", "AG/GJ/1"), null);
+});
+
 /** Each slice is a sure character, `_` for none, or its chances. */
 const decoded = (slices, { blank = 0, roundness = NaN } = {}) =>
   decodeWords(
@@ -369,6 +379,8 @@ test("a word is as weak as its closest rival is strong, be that another characte
   assert.equal(weakest("A", { 0: 0.6, O: 0.4 }, "1"), 60);
   assert.equal(weakest("A", { "": 0.75, 7: 0.25 }, "1"), 80);
   assert.equal(weakest("A", { 0: 0.6, "": 0.4 }, "1"), 100);
+  assert.equal(weakest("A", "1", { ".": 0.6, ",": 0.4 }), 100);
+  assert.equal(weakest({ I: 0.4, l: 0.4, H: 0.2 }, "a"), 80);
 });
 
 test("a slash is favoured over an I, and an O is told from a zero by neighbours or shape", () => {
@@ -382,6 +394,28 @@ test("a slash is favoured over an I, and an O is told from a zero by neighbours 
     [read("G017", 0.85), read("GO17", 0.55), read("G017")],
     ["GO17", "G017", "G017"],
   );
+});
+
+test("in narrow or wide type, a ring is measured against the zeros in its line", () => {
+  const read = (ring, zero) => {
+    const slices = [..."G0_0624"].map((one) => ({ [one.replace("_", "")]: 1 }));
+    const roundnessAt = (share) => (share < 0.3 ? ring : zero);
+    const [{ text, weakest }] = decodeWords(slices, { blankIn: () => 0, roundnessAt });
+    return weakest > 50 ? text : null;
+  };
+  assert.deepEqual(
+    [read(0.66, 0.48), read(0.78, 0.74), read(0.6, 0.5), read(0.7, NaN)],
+    ["GO0624", "G00624", null, null],
+  );
+});
+
+test("a doubt about a label is none about the value that is glued to it", () => {
+  const rows = rowsOfText(`${HEADING}bearing N0.TN/0885/2023`);
+  const glued = rows.at(-1).at(-1);
+  const sureness = [...glued.text].map((_, at) => (at === 1 ? 50 : 99));
+  Object.assign(glued, { confidence: 95, weakest: 50, sureness });
+  const { value, words } = interpret([rows]).found.reraNumber;
+  assert.deepEqual([value, words[0].weakest], ["TN/0885/2023", 99]);
 });
 
 test("a faint space counts where the paper is blank too, but not inside a number", () => {
@@ -411,6 +445,25 @@ test("OCR's slips in and around a value are seen through, and its scraps passed 
     ),
     [NUMBER, "2034-12-18", "Indigo Hill Realtors"],
   );
+  for (const [seen, name] of [
+    ["M/s. J.k.v. Estate Agency having its office", "J.K.V. Estate Agency"],
+    ["M/sOak HomeS having its office", "Oak Homes"],
+    ["OAK HOMESLLP having its office", "OAK HOMES LLP"],
+    ["Shree Qjas Mart through its partner", "Shree Ojas Mart"],
+    ["ms asha, daughter of Mr. Bashir Namuna, residing at Pune", null],
+  ]) {
+    assert.deepEqual(valuesIn(`Bearing No. ${NUMBER}.to ${seen}\nValid till February_27.2034`), [
+      NUMBER,
+      "2034-02-27",
+      name,
+    ]);
+  }
+  for (const end of ["22.09.2030,unless", "22.09.2030unless"]) {
+    assert.deepEqual(
+      valuesIn(`laichi Hill Homes\nis registered with number${NUMBER}\nvalid till ${end} revoked`),
+      [NUMBER, "2030-09-22", null],
+    );
+  }
   for (const slashless of ["RA 91 2030 00373", "RA/91l2030/00373"]) {
     assert.deepEqual(valuesIn(`Registration No. ${slashless}\nValid till 31.122034`), [
       null,

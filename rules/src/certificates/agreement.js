@@ -4,10 +4,19 @@
 // How sure the surest look must be, by how many more looks saw its value than any other.
 const SURE_AT_A_LEAD_OF = { 2: 90, 3: 80, 4: 70, 5: 60 };
 
-// "Pvt. Ltd." and "Pvt Ltd" agree.
-const keyOf = ({ value }) => value.replaceAll(".", "");
+const isInWords = ({ value }) => !/\d/.test(value);
+// "Pvt. Ltd." and "PvtLtd" agree.
+const keyOf = (finding) => finding.value.replace(isInWords(finding) ? /[. ]/g : /\./g, "");
 const slashesIn = ({ value }) => value.split("/").length - 1;
 const surenessOf = ({ words }) => Math.min(...words.map(({ weakest }) => weakest));
+
+/** Whether one finding is another but for slashes that it missed, or took for an I. */
+const lacksSlashesOf = (one, other) =>
+  new RegExp(
+    `^${keyOf(other)
+      .replace(/[^\w/]/g, "\\$&")
+      .replaceAll("/", "[/I]?")}$`,
+  ).test(keyOf(one));
 
 /** The finding on which the looks so far settle, or null while they leave a doubt. */
 export const agreedFinding = (findings) => {
@@ -16,11 +25,14 @@ export const agreedFinding = (findings) => {
     (a, b) => backingOf(b) - backingOf(a) || surenessOf(b) - surenessOf(a),
   );
   if (!best) return null;
-  const rivals = findings.filter((other) => keyOf(other) !== keyOf(best));
+  // OCR misses slashes, spaces and stops far more often than it imagines them.
+  const rivals = findings.filter((other) => !lacksSlashesOf(other, best));
   const lead = backingOf(best) - Math.max(0, ...rivals.map(backingOf));
-  // OCR misses slashes far more often than it imagines them.
   const isAsLikely = (rival) =>
     slashesIn(rival) > slashesIn(best) ||
     surenessOf(rival) > Math.max(SURE_AT_A_LEAD_OF[2], surenessOf(best));
-  return surenessOf(best) >= SURE_AT_A_LEAD_OF[lead] && !rivals.some(isAsLikely) ? best : null;
+  if (!(surenessOf(best) >= SURE_AT_A_LEAD_OF[lead]) || rivals.some(isAsLikely)) return null;
+  return findings
+    .filter((other) => isInWords(other) && keyOf(other) === keyOf(best))
+    .reduce((fullest, one) => (one.value.length > fullest.value.length ? one : fullest), best);
 };

@@ -10,9 +10,12 @@ const SPACE_NEEDS = [
 ];
 // A stop, a slash or a 1 leaves a blank beside it anyway.
 const IS_ROOMY = /.[.,)]|\d\d|1.|.1|[A-Z\d][/-]|[/-][A-Z\d]/;
+// A capital seldom follows a small letter inside a word.
+const STARTS_A_WORD = /[a-z][A-Z]/;
 
 const isSpace = (before, { text, space }, blank) => {
-  const spare = IS_ROOMY.test(before.text + text) ? blank - 0.15 : blank;
+  const pair = before.text + text;
+  const spare = blank - (IS_ROOMY.test(pair) ? 0.15 : 0) + (STARTS_A_WORD.test(pair) ? 0.08 : 0);
   return space > (SPACE_NEEDS.find((needs) => spare >= needs.blank)?.chance ?? 0.5);
 };
 
@@ -24,17 +27,42 @@ const likeliestOf = (chances, ...besides) =>
 
 // It leans to words, and so takes a slash for an I or misses it. It seldom errs the other way.
 const SLASH_WEIGHT = 12;
-const withSlashFavoured = (chances) =>
-  /^[Il]?$/.test(likeliestOf(chances, "/")[0]) && chances["/"]
-    ? { ...chances, "/": Math.min(1, SLASH_WEIGHT * chances["/"]) }
-    : chances;
+const withSlashFavoured = (chances) => {
+  if (!chances["/"] || !/^[Il]?$/.test(likeliestOf(chances, "/")[0])) return chances;
+  const total = 1 + (SLASH_WEIGHT - 1) * chances["/"];
+  const weighed = Object.entries({ ...chances, "/": SLASH_WEIGHT * chances["/"] });
+  return Object.fromEntries(weighed.map(([text, chance]) => [text, chance / total]));
+};
 
-// Width over height. A zero is about 0.6 in most typefaces, and an O about 0.85.
-const ROUNDNESS = { zero: 0.66, doubt: 0.73, letter: 0.78 };
+// A ring's width over its height. A zero is about 0.6 in most typefaces, and an O about 0.85. Narrow
+// type narrows both, so the zeros in the same line are the better measure: an O is 1.4 of them.
+const ROUNDNESS = {
+  alone: { zero: 0.66, letter: 0.78 },
+  inZeros: { zero: 1.15, letter: 1.27 },
+};
+
+const spellingOf = (word) => word.map(({ text }) => text).join("");
+
+/** The rings that stand among digits, and so can only be zeros. */
+const zerosIn = (word) =>
+  [...spellingOf(word).matchAll(/(?<![A-Za-z])0(?=\d)|(?<=\d)0(?![A-Za-z])/g)].map(
+    ({ index }) => word[index],
+  );
+
+/** Gives a function that says what a ring is by its shape: "0", "O", "either", or null if unseen. */
+const ringJudgeFor = (words, roundnessOf) => (ring) => {
+  const zeros = words.flatMap(zerosIn).map(roundnessOf).filter(Number.isFinite);
+  const usual = zeros.sort((a, b) => a - b)[zeros.length >> 1];
+  const { zero, letter } = usual ? ROUNDNESS.inZeros : ROUNDNESS.alone;
+  const roundness = roundnessOf(ring) / (usual ?? 1);
+  if (Number.isNaN(roundness)) return null;
+  if (roundness >= letter) return "O";
+  return roundness <= zero ? "0" : "either";
+};
 
 /** It tells an O from a zero poorly. The neighbours decide, or else the ring's shape. */
-const withRingsSettled = (word, roundnessOf) => {
-  const spelling = word.map(({ text }) => text).join("");
+const withRingsSettled = (word, judge) => {
+  const spelling = spellingOf(word);
   const isPlainWord =
     /^\W*[A-Z0]*[A-Z][A-Z0]+\W*$/.test(spelling) && !/00|^\W*\w{2}\W*$/.test(spelling);
   if (!isPlainWord && !/[1-9]/.test(spelling)) return word;
@@ -46,10 +74,9 @@ const withRingsSettled = (word, roundnessOf) => {
     const neighbours = (plain[at - 1] ?? " ") + (plain[at + 1] ?? " ");
     if (isPlainWord || /[A-NP-Z]{2}/.test(neighbours)) return as("O");
     if (/\d/.test(neighbours) && !/[A-NP-Za-z]/.test(neighbours)) return as("0");
-    const roundness = /[A-Z]/.test(neighbours) ? roundnessOf(character) : NaN;
-    if (roundness >= ROUNDNESS.letter) return as("O");
-    if (roundness >= ROUNDNESS.doubt) return { ...character, sureness: 50 };
-    return roundness <= ROUNDNESS.zero ? as("0") : { ...character, text: plain[at] };
+    const shape = /[A-Z]/.test(neighbours) ? judge(character) : null;
+    if (shape === "either") return { ...character, sureness: 50 };
+    return shape ? as(shape) : { ...character, text: plain[at] };
   });
 };
 
@@ -70,22 +97,27 @@ const charactersOf = (slices) => {
 
 // These differ by size alone, or not at all, and words and codes have their own rules of case.
 const twinsOf = (text) =>
-  /[Il]/.test(text) ? ["I", "l"] : [text.toUpperCase(), text.toLowerCase()];
+  /[Il]/.test(text) ? ["I", "l"] : [...new Set([text.toUpperCase(), text.toLowerCase()])];
+// A speck or an underline reads as one of these, and no value turns on which.
+const SPECKS = [".", ",", ":", ";", "_"];
 
 // A rival is another character in its slices, or one that was nearly seen before the next.
 const surenessOf = ({ text, slice }, next, slices) => {
   const own = slices.slice(slice, next?.slice);
-  const chance = Math.max(...own.map((chances) => chances[text] ?? 0));
+  const twins = twinsOf(text);
+  const chance = Math.max(
+    ...own.map((chances) => twins.reduce((sum, twin) => sum + (chances[twin] ?? 0), 0)),
+  );
   const rivals = own.map(
-    (chances) => likeliestOf(chances, "", " ", next?.text, ...twinsOf(text))[1],
+    (chances) => likeliestOf(chances, "", " ", next?.text, ...twins, ...SPECKS)[1],
   );
   return (100 * chance) / (chance + Math.max(...rivals));
 };
 
 /**
- * The words, each with its `confidence` and that of its `weakest` character, out of 100. A word
- * runs `from` one share of the line `to` another. `blankIn` measures the widest blank between two
- * such shares, and `roundnessAt` the ring at one.
+ * The words, each with its `confidence`, the `sureness` of each character and that of the `weakest`,
+ * out of 100. A word runs `from` one share of the line `to` another. `blankIn` measures the widest
+ * blank between two such shares, and `roundnessAt` the ring at one.
  */
 export const decodeWords = (seen, { blankIn, roundnessAt }) => {
   const slices = seen.map(withSlashFavoured);
@@ -97,12 +129,13 @@ export const decodeWords = (seen, { blankIn, roundnessAt }) => {
     if (!before || isSpace(before, character, blank)) words.push([]);
     words.at(-1).push({ ...character, sureness: surenessOf(character, all[at + 1], slices) });
   });
-  const roundnessOf = ({ slice }) => roundnessAt(shareAt(slice));
+  const judge = ringJudgeFor(words, ({ slice }) => roundnessAt(shareAt(slice)));
   return words
-    .map((word) => withRingsSettled(word, roundnessOf))
+    .map((word) => withRingsSettled(word, judge))
     .map((characters) => ({
-      text: characters.map(({ text }) => text).join(""),
+      text: spellingOf(characters),
       confidence: characters.reduce((sum, { chance }) => sum + 100 * chance, 0) / characters.length,
+      sureness: characters.map(({ sureness }) => sureness),
       weakest: Math.min(...characters.map(({ sureness }) => sureness)),
       from: shareAt(characters[0].slice - 0.9),
       to: shareAt(characters.at(-1).slice + 0.9),

@@ -42,9 +42,10 @@ const dateIn = (text) => {
   return /^\d+$/.test(bare) ? null : (parseTypedDate(bare).date ?? null);
 };
 
-// A raised "th" reads as punctuation, and a slash as a 1, a 7 or nothing.
+// A gap may read as an underline, a raised "th" as punctuation, and a slash as a 1, a 7 or nothing.
 const withDigitsMended = (text) =>
   text
+    .replace(/ ?_+ ?/g, " ")
     .replace(/^(\d\d?)(?:[^\w\s/.-]{1,3}|[a-z]h)(?= [a-z])/i, "$1")
     .replace(/^(\d\d)(?:[17](\d\d)\/|\/(\d\d)[17])(?=\d{4}\W*$)/, "$1/$2$3/")
     .replace(/^(\d\d)([/.-])(\d\d)(?=20\d\d\W*$)|^(\d\d)(\d\d)([/.-])(?=20\d\d\W*$)/, "$1$4/$3$5/")

@@ -1,7 +1,7 @@
 import { OF_A_FIRM, TITLE, isALabel, nameAt } from "./name-at.js";
 import { nameKeyOf } from "./names.js";
 import { heightOf, soleBest } from "./sheet.js";
-import { textOf } from "./words.js";
+import { isFromOcr, textOf } from "./words.js";
 
 const PARTY =
   "(?:(?:registered |real estate |certificate |registration |licen[cs]e )*(?:agent|agency|broker|holder|firm|company|applicant|entity|individual|organi[sz]ation|enterprise|business|registrant|proprietorship|partnership|licensee|person))";
@@ -13,8 +13,10 @@ const BARE_LABEL = new RegExp(
 );
 const GRANT =
   "\\b(?:(?:granted|issued|given|awarded|accorded|renewed|allotted|belongs)(?: hereby)? to|(?:conferred|bestowed) (?:up)?on|(?:favou?r|in the name|in respect) of|(?:certif(?:y|ies|ied)|known|confirm(?:s|ed)?|declare[sd]) that|(?:known|styled) as|held by|registers|authori[sz]es|recogni[sz]es|registered (?:to|name)|to ?[:,-])";
-const OF_ANOTHER_PARTY =
-  /\b(?:father|husband|mother|spouse|guardian|signatory|officer|promoter|project|bank|contact|authori[sz]ed|copy|(?:signed|represented) by|proprietor|partner|director|(?:son|daughter|wife) of|[sdwc]\/o)\S*\s*$/i;
+const OF_ANOTHER_PARTY = new RegExp(
+  `\\b(?:father|husband|mother|spouse|guardian|signatory|officer|promoter|project|bank|contact|authori[sz]ed|copy|(?:signed|represented) by|proprietor|partner|director|(?:son|daughter|wife) of|[sdwc]/o)\\S*\\s*(?:(?:late|${TITLE})\\W+)*$`,
+  "i",
+);
 
 const STARTS_AN_ADDRESS =
   /^\W*(?:(?:of|at) )?(?:(?:shop|flat|plot|office|unit|house|door|h\.? ?no|sco)\b|#|\d+\S*,)/i;
@@ -32,7 +34,9 @@ const namesOn = (sheet) => {
     const isStart = /^(?:|\p{Ll}\P{Lu}*|.*[:-]|.{4,}\.|\D*,|WHEREAS|Whereas|THAT|TO)$/u.test(
       before,
     );
-    if (!isStart || names.at(-1)?.words.includes(word)) continue;
+    // OCR may take the I that begins a name for a small L, which leaves only the rest capitalised.
+    const isMidway = isFromOcr(word) && last === words[0] && /^l/.test(before);
+    if (!isStart || isMidway || names.at(-1)?.words.includes(word)) continue;
     const name = nameAt(sheet, words.slice(words.indexOf(word)));
     if (name) names.push(name);
   }

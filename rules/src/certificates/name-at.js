@@ -101,7 +101,8 @@ export const nameAt = (sheet, place) => {
   }
   const after = [...line.slice(count), ...(lineAfter(line)?.words ?? [])];
   words = words.slice(0, words.findLastIndex(({ text }) => !JOINS.test(text)) + 1);
-  if (IS_BLESSING.test(words[0]?.text) && !OF_A_FIRM.test(textOf(words))) words = words.slice(1);
+  const isAFirm = OF_A_FIRM.test(textOf(words)) || /^\W*\w+ its\b/i.test(textOf(after));
+  if (IS_BLESSING.test(words[0]?.text) && !isAFirm) words = words.slice(1);
 
   const value = words.length <= MAX_WORDS && nameFrom(textOf(words));
   // "Licence holder:" is the next label.

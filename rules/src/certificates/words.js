@@ -16,29 +16,40 @@ export const isNoise = (word) =>
 // "No.A518…" and "Name:Asha" are each a label and a value. "K.Rao" and "12:51" are not.
 const GLUED = new RegExp(
   [
-    "(?<=\\bno[.:]-?|^dt\\.|[a-z.]:-?|^M/s\\.|^M[rs]s?\\.|^Pvt\\.|^Ltd\\.|[a-z.],)(?=[a-z\\d])",
+    "(?<=\\bn[o0][.:]-?|^dt\\.|[a-z.]:-?|^M/s\\.|^M[rs]s?\\.|^Pvt\\.|^Ltd\\.|[a-z.)][,;]|\\d{4}[,;])(?=[a-z\\d])",
     "(?<=^\\d\\d[/.]\\d\\d[/.]\\d{4}-?)(?=-?\\d\\d[/.]\\d\\d[/.])",
     "(?<=[a-z]{3})(?=&)|(?<=[a-z]{3}&|^&)(?=[a-z]{2})",
     "(?<=^\\d{2,4}-\\w{2,3}-\\d{2,4}-?)(?=-?(?<!\\d(?=\\d))\\d{2,4}-\\w{2,3}-\\d{2,4}\\W*$)",
     "(?<=^20\\d\\d)(?=-\\d\\d?(?:st|nd|rd|th)?$)|(?<=^20\\d\\d-)(?=\\d\\d?(?:st|nd|rd|th)?$)",
-    "(?<=\\d{3})(?=(?:to|till|until|and)\\b)",
+    "(?<=\\d{3}\\.?)(?=(?:to|till|until|and|dated)\\b)",
+    "(?<=[a-z]{3})(?=(?:llp|pvt|ltd|private|limited)\\W*$)",
     "(?<=^(?:to|from|till|until|upto|with|on))(?=\\d)|(?<=^to-?)(?=-|(?<=-)[a-z])",
   ].join("|"),
   "i",
 );
 
 const AFTER_A_STOP = /(?<=^-)(?=[A-Z][a-z])|(?<=[\da-z]\.\.?)(?=[A-Za-z][a-z]{2,}\W*$)/;
+const AFTER_A_TITLE = /(?<=^(?:M\/s|Mrs?|Smt|Shri))(?=[A-Z][a-z])/;
+// As in "numberA518…" and "2030unless".
+const BESIDE_PROSE =
+  /(?<=^(?:to|of|[a-z]{4,}))(?=[A-Z]\w|\d[\d/.-])|(?<=\d{4})(?=\(?[a-z]{4,}\W*$)/;
 
 const unglued = (word) => {
-  const parts = word.text.split(GLUED).flatMap((part) => part.split(AFTER_A_STOP));
+  const parts = [GLUED, AFTER_A_STOP, AFTER_A_TITLE, BESIDE_PROSE].reduce(
+    (texts, joint) => texts.flatMap((text) => text.split(joint)),
+    [word.text],
+  );
   const step = (word.right - word.left) / word.text.length;
-  let right = word.left;
-  return parts.map((text) => ({
-    ...word,
-    text,
-    left: right,
-    right: (right += step * text.length),
-  }));
+  let end = 0;
+  return parts.map((text) => {
+    const start = end;
+    end += text.length;
+    const part = { ...word, text, left: word.left + step * start, right: word.left + step * end };
+    // A doubt about a label is none about its value.
+    return word.sureness
+      ? { ...part, weakest: Math.min(...word.sureness.slice(start, end)) }
+      : part;
+  });
 };
 
 const plain = (word) => ({
@@ -75,7 +86,10 @@ const withStrokesMended = (text) =>
     .replace(/^(?=.{4})[A-Z]*[cosuvwz][A-Z]*$/, (word) =>
       /s$/.test(word) ? word : word.toUpperCase(),
     )
-    .replace(/0(?=ct|CT)/, "O")
+    .replace(/^(?=.*[A-Z])(?:[A-Za-z]\.){2,}(?:[A-Za-z]\b)?/, (initials) => initials.toUpperCase())
+    .replace(/(?<=[a-z]{3})[COSUVWZ](?=\W*$)/, (last) => last.toLowerCase())
+    // The tail of a Q may be that of the j or the p beside it.
+    .replace(/0(?=ct|CT)|^Q(?=[gjpy][a-z])/, "O")
     .replace(/(?<=[a-z])I+(?![A-Z])|(?<=^I)I+(?=[a-z])/g, (strokes) => "l".repeat(strokes.length));
 
 // What is left of a table's lines.
