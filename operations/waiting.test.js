@@ -74,6 +74,31 @@ describe("waiting", { concurrency: true, timeout: 240_000 }, () => {
     await owner.ok.get("/me");
   });
 
+  test("a backup and a start outwait the deadlines of requests, or need no lock", async (t) => {
+    const installation = await createInstallation(t, { postgres: postgres() });
+    const { owner } = await startSite(installation);
+    const folder = join(installation.environment.DATA_DIR, "../backup");
+    const { backup } = await installation.withDatabase((db) =>
+      db.transaction().execute(async (holder) => {
+        await sql`lock table leads`.execute(holder);
+        const backup = installation.insist(["backup", folder]);
+        await installation.serve();
+        assertRefused(await owner.get("/leads"), 503, "storage_away");
+        await eventually(t, async () => {
+          const { rows } = await sql`select 1 from pg_stat_activity
+            where datname = current_database() and wait_event_type = 'Lock'
+            and now() - query_start > interval '13 seconds'`.execute(db);
+          assert.equal(rows.length, 1);
+        });
+        return { backup };
+      }),
+    );
+    await backup;
+  });
+});
+
+// These race a request against a deadline, so nothing else of this file runs beside them.
+describe("going ahead of those who wait", { timeout: 240_000 }, () => {
   test("a locked lead holds up only its own saves, and not even its timer", async (t) => {
     const installation = await createInstallation(t, { postgres: postgres() });
     const { server, owner, business, book } = await startSite(installation);
@@ -121,28 +146,6 @@ describe("waiting", { concurrency: true, timeout: 240_000 }, () => {
         assert.deepEqual(countStatuses(await Promise.all(edits)), { 503: 12 });
       }),
     );
-  });
-
-  test("a backup and a start outwait the deadlines of requests, or need no lock", async (t) => {
-    const installation = await createInstallation(t, { postgres: postgres() });
-    const { owner } = await startSite(installation);
-    const folder = join(installation.environment.DATA_DIR, "../backup");
-    const { backup } = await installation.withDatabase((db) =>
-      db.transaction().execute(async (holder) => {
-        await sql`lock table leads`.execute(holder);
-        const backup = installation.insist(["backup", folder]);
-        await installation.serve();
-        assertRefused(await owner.get("/leads"), 503, "storage_away");
-        await eventually(t, async () => {
-          const { rows } = await sql`select 1 from pg_stat_activity
-            where datname = current_database() and wait_event_type = 'Lock'
-            and now() - query_start > interval '13 seconds'`.execute(db);
-          assert.equal(rows.length, 1);
-        });
-        return { backup };
-      }),
-    );
-    await backup;
   });
 
   test("while another process holds SQLite's lock, reads and a start do not wait", async (t) => {

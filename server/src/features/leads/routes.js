@@ -1,7 +1,7 @@
 import { leadImportSchema, leadListQuery, leadSchema, newLeadSchema } from "#rules/leads";
 import { acts, creates, reads } from "../../handlers.js";
 import { importRoute } from "../imports/route.js";
-import { seenLead } from "../saves/seen.js";
+import { seenLeadToEdit } from "../saves/seen.js";
 import { importLeads } from "./import.js";
 import { lead, leadPage } from "./replies.js";
 import { createLead, editLead, listLeads } from "./service.js";
@@ -40,6 +40,6 @@ export default async (app) => {
       config: { allow: "sell" },
       schema: { summary: "Edit a lead", body: leadSchema.partial(), reply: lead },
     },
-    acts((ctx, { params, body }) => editLead(ctx, params.id, body), seenLead),
+    acts((ctx, { params, body }) => editLead(ctx, params.id, body), seenLeadToEdit),
   );
 };

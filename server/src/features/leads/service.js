@@ -132,9 +132,14 @@ const keepPhoneChange = ({ db, now, caller }, lead, toPhone) =>
     at: now,
   });
 
+/** Only a new phone needs the firm, whose other saves would wait behind an edit that is held up. */
+export const lockLeadToEdit = async (ctx, id, { phone }) => {
+  if (phone) await lockRow(ctx.db, "partners", ctx.caller.partnerId);
+  return lockInReach(ctx, "leads", id);
+};
+
 export const editLead = async (ctx, id, changes) => {
-  await lockRow(ctx.db, "partners", ctx.caller.partnerId);
-  const lead = await lockInReach(ctx, "leads", id);
+  const lead = await lockLeadToEdit(ctx, id, changes);
   if (changes.phone && changes.phone !== lead.phone) {
     await refuseDuplicate(ctx, changes.phone);
     await keepPhoneChange(ctx, lead, changes.phone);

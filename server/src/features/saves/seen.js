@@ -6,6 +6,7 @@ import { getAccount } from "../account/service.js";
 import { getBooking } from "../bookings/queries.js";
 import { getInvoiceWithPayee } from "../invoices/service.js";
 import { getLeadDetail } from "../lead-lifecycle/service.js";
+import { lockLeadToEdit } from "../leads/service.js";
 import { getPartner } from "../partners/directory.js";
 import { getProject } from "../projects/service.js";
 import { getMember } from "../team/queries.js";
@@ -32,6 +33,11 @@ export const seenFirm = async (ctx, { params: { id } }) => {
 export const seenLead = async (ctx, { params: { id } }) => {
   await lockOwnFirm(ctx);
   await lockInReach(ctx, "leads", id);
+  return getLeadDetail(ctx, id);
+};
+
+export const seenLeadToEdit = async (ctx, { params: { id }, body }) => {
+  await lockLeadToEdit(ctx, id, body);
   return getLeadDetail(ctx, id);
 };
 
