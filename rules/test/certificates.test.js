@@ -409,6 +409,15 @@ test("in narrow or wide type, a ring is measured against the zeros in its line",
   );
 });
 
+test("a name whose initials are misread is not given without them", () => {
+  for (const initials of ["J.KV.", ".K.V."]) {
+    const rows = rowsOfText(
+      `${HEADING}to M/s ${initials} Infra Consultants having its office here`,
+    );
+    assert.equal(interpret([rows]).found.holderName?.value, undefined, initials);
+  }
+});
+
 test("a doubt about a label is none about the value that is glued to it", () => {
   const rows = rowsOfText(`${HEADING}bearing N0.TN/0885/2023`);
   const glued = rows.at(-1).at(-1);

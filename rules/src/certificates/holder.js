@@ -22,6 +22,8 @@ const STARTS_AN_ADDRESS =
   /^\W*(?:(?:of|at) )?(?:(?:shop|flat|plot|office|unit|house|door|h\.? ?no|sco)\b|#|\d+\S*,)/i;
 const IS_A_PLACE_OR_LAW =
   /\b(?:road|street|marg|nagar|floor|bhaw?v?an|building|towers?|complex|sector|colony|firm|form|rules?|order|india$)\b|^(?:the )?real estate$/i;
+// What follows them is the rest of a name, even if OCR has lost a letter or a stop.
+const INITIALS = /^\.?(?:\p{Lu}{1,3}\.){2,}$/u;
 
 /** Every run of two or more capitalised words that may be a name, in the order of the page. */
 const namesOn = (sheet) => {
@@ -36,7 +38,8 @@ const namesOn = (sheet) => {
     );
     // OCR may take the I that begins a name for a small L, which leaves only the rest capitalised.
     const isMidway = isFromOcr(word) && last === words[0] && /^l/.test(before);
-    if (!isStart || isMidway || names.at(-1)?.words.includes(word)) continue;
+    if (!isStart || isMidway || INITIALS.test(before) || names.at(-1)?.words.includes(word))
+      continue;
     const name = nameAt(sheet, words.slice(words.indexOf(word)));
     if (name) names.push(name);
   }

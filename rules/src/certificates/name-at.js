@@ -9,7 +9,7 @@ const IS_TITLE = new RegExp(
   `^/?(?:${TITLES}|whereas|dear|m[il1]s|m/\\w?|${TITLE}\\.?/(?:${TITLE}\\.?/?)*)\\W*$`,
   "i",
 );
-const IS_BLESSING = new RegExp(`^(?:${HONORIFICS})\\W*$`, "i");
+const IS_HONORIFIC = new RegExp(`^(?:${HONORIFICS})\\W*$`, "i");
 export const OF_A_FIRM =
   /\b(?:ltd|limited|llp|co|company|realt\w+|estates?|propert\w+|homes|housing|associates|enterprises?|consult\w+|developers|builders|infra\w*|agency|services|ventures|group|solutions|advisors|brokers|spaces)\b/i;
 
@@ -102,7 +102,7 @@ export const nameAt = (sheet, place) => {
   const after = [...line.slice(count), ...(lineAfter(line)?.words ?? [])];
   words = words.slice(0, words.findLastIndex(({ text }) => !JOINS.test(text)) + 1);
   const isAFirm = OF_A_FIRM.test(textOf(words)) || /^\W*\w+ its\b/i.test(textOf(after));
-  if (IS_BLESSING.test(words[0]?.text) && !isAFirm) words = words.slice(1);
+  if (IS_HONORIFIC.test(words[0]?.text) && !isAFirm) words = words.slice(1);
 
   const value = words.length <= MAX_WORDS && nameFrom(textOf(words));
   // "Licence holder:" is the next label.
