@@ -2,7 +2,7 @@ import { setImmediate as letOthersRun } from "node:timers/promises";
 import { sql } from "kysely";
 import { textCell } from "#rules/csv-cells";
 import { readPage } from "../../db/paging.js";
-import { createNameCells } from "./names.js";
+import { createNameWriter } from "./names.js";
 
 // Without it Excel reads the file in the computer's old code page.
 const UTF8_MARK = "\ufeff";
@@ -21,15 +21,15 @@ const selectionOf = ({ keys, columns }) => {
 };
 
 const pageWriter = (db, { columns }) => {
-  const writers = columns.map(([, , how = textCell]) =>
-    how.table ? createNameCells(db, how) : (values) => values.map((value) => value && how(value)),
-  );
+  const writers = columns.map(([, , how = textCell], at) => {
+    if (how.table) return createNameWriter(db, how, at);
+    return (rows) => {
+      for (const row of rows) if (row[at]) row[at] = how(row[at]);
+    };
+  });
   return async (items) => {
     const rows = items.map(({ cells }) => cells.split(BETWEEN_CELLS));
-    for (const [at, cellsOf] of writers.entries()) {
-      const cells = await cellsOf(rows.map((row) => row[at]));
-      rows.forEach((row, index) => (row[at] = cells[index]));
-    }
+    for (const write of writers) await write(rows);
     return `${rows.map((row) => row.join(",")).join("\r\n")}\r\n`;
   };
 };
